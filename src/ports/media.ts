@@ -1,0 +1,43 @@
+/** Length of a thumbnail's longer side. */
+export const THUMBNAIL_SIZE_PX = 360;
+
+/** Writes JPEG thumbnails, replacing `outputPath`. Paths are `FileStore` paths. Safe while the microphone runs. */
+export interface Thumbnailer {
+  createVideoThumbnail(videoPath: string, timeSec: number, outputPath: string): Promise<void>;
+  createPhotoThumbnail(photoPath: string, outputPath: string): Promise<void>;
+}
+
+export interface SharedFile {
+  /** A `FileStore` path. */
+  path: string;
+  /** The name that the recipient sees. Its extension gives the type: mp4, mov, m4a, jpg, pdf or csv. */
+  fileName: string;
+}
+
+export interface ShareSheet {
+  /**
+   * Copies `files` under their `fileName`, reporting each copy, then opens the system's share sheet. Resolves when the
+   * sheet closes, also if the user cancels. The originals are not needed after that.
+   */
+  shareFiles(files: readonly SharedFile[], onProgress: (copiedCount: number) => void): Promise<void>;
+}
+
+/** The `FileStore` directory that holds the share sheet's copies, without subdirectories. The caller empties it. */
+export const SHARE_DIRECTORY = 'cache/share';
+
+export interface PhotoLibrary {
+  /** Adds the video or photo at a `FileStore` path. Needs the `photos` permission. */
+  saveFile(path: string): Promise<void>;
+}
+
+/** In points (1/72 inch). */
+export interface PageLayout {
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+}
+
+export interface PdfRenderer {
+  /** Renders self-contained `html`, whose `@page` rule states the same layout, replacing a `FileStore` path. */
+  renderPdf(html: string, pageLayout: PageLayout, outputPath: string): Promise<void>;
+}

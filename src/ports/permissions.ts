@@ -1,0 +1,12 @@
+/** `photos` is permission to add to the photo library. */
+export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos';
+
+/** `requestable`: a request shows the system dialog. `denied`: only system settings can grant it. */
+export type PermissionStatus = 'granted' | 'requestable' | 'denied';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  /** Resolves after the user answers, or at once if the system shows no dialog. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  openSystemSettings(): Promise<void>;
+}

@@ -1,0 +1,69 @@
+import type { ComponentType, ReactElement, Ref } from 'react';
+import type { Coordinates } from './location';
+
+export interface MediaPlayerHandle {
+  seekTo(timeSec: number): void;
+}
+
+/** Plays a video or audio file inside its parent, without controls. Never mount it while the microphone runs. */
+export interface MediaPlayerProps {
+  ref: Ref<MediaPlayerHandle>;
+  /** Constant for the lifetime of the view. */
+  uri: string;
+  isPlaying: boolean;
+  isMuted: boolean;
+  /** Called about 10 times a second during playback. */
+  onTimeChange: (timeSec: number) => void;
+  /** The system paused playback, for a call or on backgrounding. */
+  onPause: () => void;
+  onEnd: () => void;
+  onError: () => void;
+}
+
+/** In degrees. `east` exceeds 180 when the area crosses the antimeridian. */
+export interface MapBounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  accessibilityLabel: string;
+  /** Drawn with its bottom centre on the coordinates. It handles no touches. */
+  content: ReactElement;
+}
+
+/** A tiled map that fills its parent. It is mounted only while the phone is online. */
+export interface MapViewProps {
+  initialBounds: MapBounds;
+  markers: readonly MapMarker[];
+  colorScheme: 'light' | 'dark';
+  onMarkerPress: (id: string) => void;
+  /** Called when a pan or zoom ends. */
+  onBoundsChange: (bounds: MapBounds) => void;
+  /** The map could not load. iOS never reports this. */
+  onLoadError: () => void;
+}
+
+/** A compact control that shows a date or a time of day and opens the platform's picker. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  /** `value` as text, for a platform whose picker has no control of its own. */
+  valueLabel: string;
+  accessibilityLabel: string;
+  accentColor: string;
+  backgroundColor: string;
+  colorScheme: 'light' | 'dark';
+  onChange: (value: Date) => void;
+}
+
+export interface NativeViews {
+  /** Fills its parent with the picture of `Camera`, and is black while the camera is closed. */
+  CameraPreview: ComponentType;
+  MediaPlayer: ComponentType<MediaPlayerProps>;
+  MapView: ComponentType<MapViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
