@@ -1,0 +1,119 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Adapters } from '../../src/ports/adapters';
+import type { AppVisibility, BatteryStatus, Gravity, Orientation } from '../../src/ports/device';
+import type { LocationFix } from '../../src/ports/location';
+import type { PermissionName, PermissionStatus } from '../../src/ports/permissions';
+
+export type Posture = Orientation | 'flat';
+
+const GRAVITY_BY_POSTURE: Record<Posture, Gravity> = {
+  portrait: { x: 0, y: -1, z: 0 },
+  landscapeLeft: { x: -1, y: 0, z: 0 },
+  landscapeRight: { x: 1, y: 0, z: 0 },
+  flat: { x: 0, y: 0, z: -1 },
+};
+
+/** What the phone and its user supply. */
+export interface DeviceInputs {
+  permissions: Record<PermissionName, PermissionStatus>;
+  /** The user's answer to a permission dialog. */
+  permissionAnswer: PermissionStatus;
+  posture: Posture;
+  batteryStatus: BatteryStatus | null;
+  lastKnownFix: LocationFix | null;
+  /** With `null`, a request for the current fix never settles. */
+  currentFix: LocationFix | null;
+}
+
+/** What the app has done to the phone. */
+export interface DeviceOutputs {
+  lockedOrientation: Orientation | null;
+  isKeptAwake: boolean;
+  isDimmed: boolean;
+  hapticCount: number;
+  systemSettingsOpenCount: number;
+  openedUrl: string | null;
+}
+
+export interface SimulatedDevice {
+  inputs: StoreApi<DeviceInputs>;
+  outputs: StoreApi<DeviceOutputs>;
+  adapters: Pick<
+    Adapters,
+    'permissions' | 'location' | 'motionSensor' | 'display' | 'battery' | 'haptics' | 'openUrl'
+  > & {
+    appVisibility: StoreApi<AppVisibility>;
+    isOnline: StoreApi<boolean>;
+  };
+}
+
+const DEFAULT_INPUTS: DeviceInputs = {
+  permissions: { camera: 'requestable', microphone: 'requestable', location: 'requestable', photos: 'requestable' },
+  permissionAnswer: 'granted',
+  posture: 'portrait',
+  batteryStatus: { levelPercent: 80, isPluggedIn: true },
+  lastKnownFix: null,
+  currentFix: { lat: 51.752, lon: -1.258, accuracyM: 12 },
+};
+
+/** The stand-ins that the preview and the tests share: permissions, sensors, display and connectivity. */
+export function createSimulatedDevice(overrides: Partial<DeviceInputs> = {}): SimulatedDevice {
+  const inputs = createStore<DeviceInputs>(() => ({ ...DEFAULT_INPUTS, ...overrides }));
+  const outputs = createStore<DeviceOutputs>(() => ({
+    lockedOrientation: null,
+    isKeptAwake: false,
+    isDimmed: false,
+    hapticCount: 0,
+    systemSettingsOpenCount: 0,
+    openedUrl: null,
+  }));
+
+  function assertLocationPermission(): void {
+    if (inputs.getState().permissions.location !== 'granted') throw new Error('Location permission is not granted');
+  }
+
+  return {
+    inputs,
+    outputs,
+    adapters: {
+      appVisibility: createStore<AppVisibility>(() => 'foreground'),
+      isOnline: createStore<boolean>(() => true),
+      permissions: {
+        getStatus: async (name) => inputs.getState().permissions[name],
+        async requestPermission(name) {
+          const { permissions, permissionAnswer } = inputs.getState();
+          if (permissions[name] !== 'requestable') return permissions[name];
+          inputs.setState({ permissions: { ...permissions, [name]: permissionAnswer } });
+          return permissionAnswer;
+        },
+        openSystemSettings: async () =>
+          outputs.setState((state) => ({ systemSettingsOpenCount: state.systemSettingsOpenCount + 1 })),
+      },
+      location: {
+        async getLastKnownFix() {
+          assertLocationPermission();
+          return inputs.getState().lastKnownFix;
+        },
+        async getCurrentFix() {
+          assertLocationPermission();
+          return inputs.getState().currentFix ?? new Promise<never>(() => {});
+        },
+      },
+      motionSensor: {
+        subscribeToGravity(listener) {
+          listener(GRAVITY_BY_POSTURE[inputs.getState().posture]);
+          return inputs.subscribe(({ posture }) => listener(GRAVITY_BY_POSTURE[posture]));
+        },
+      },
+      display: {
+        lockOrientation: async (lockedOrientation) => outputs.setState({ lockedOrientation }),
+        setKeepAwake: async (isKeptAwake) => outputs.setState({ isKeptAwake }),
+        setDimmed: async (isDimmed) => outputs.setState({ isDimmed }),
+        setAppearance: () => {},
+      },
+      battery: { getStatus: async () => inputs.getState().batteryStatus },
+      haptics: { playFeedback: () => outputs.setState((state) => ({ hapticCount: state.hapticCount + 1 })) },
+      openUrl: async (openedUrl) => outputs.setState({ openedUrl }),
+    },
+  };
+}
