@@ -1,0 +1,66 @@
+import { CustomSource, Input, MP4, QTFF } from 'mediabunny';
+
+import type { FileReader, FileTree } from '../../ports/files';
+import { readAudioTrack, readVideoTrack, type AudioTrack, type VideoTrack } from './readTracks';
+import { UnreadableMediaError } from './UnreadableMediaError';
+
+export interface MediaFile {
+  sizeBytes: number;
+  video: VideoTrack | null;
+  audio: AudioTrack | null;
+}
+
+/** Packets are read in file order, so a larger cache would only hold bytes that are never read again. */
+const READ_CACHE_SIZE_BYTES = 1024 * 1024;
+
+/**
+ * Parses the index of the MOV, MP4 or M4A file at `path`, and keeps the file open until `callback` settles.
+ * Rejects with `UnreadableMediaError` if the bytes cannot be parsed. An I/O error passes through unchanged.
+ */
+export async function readMediaFile<Result>(
+  files: FileTree,
+  path: string,
+  callback: (mediaFile: MediaFile) => Result | Promise<Result>,
+): Promise<Result> {
+  const reader = await files.openReader(path);
+  const readErrors: unknown[] = [];
+  const input = createInput(reader, (error) => readErrors.push(error));
+
+  try {
+    const [video, audio] = await Promise.all([readVideoTrack(input), readAudioTrack(input)]).catch((cause: unknown) => {
+      // mediabunny has no error class for a damaged file, so a parse error is any error that no read caused.
+      if (readErrors.length > 0) throw readErrors[0];
+      throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4 or M4A file', { cause });
+    });
+    return await callback({ sizeBytes: reader.sizeBytes, video, audio });
+  } finally {
+    input.dispose();
+    await reader.close();
+  }
+}
+
+function createInput(reader: FileReader, onReadError: (error: unknown) => void): Input {
+  async function readRange(startOffset: number, endOffset: number): Promise<Uint8Array> {
+    try {
+      const bytes = await reader.readBytes(startOffset, endOffset);
+      if (bytes.length < endOffset - startOffset) {
+        throw new Error(`Read of range [${startOffset}, ${endOffset}) returned only ${bytes.length} bytes`);
+      }
+      return bytes;
+    } catch (error) {
+      onReadError(error);
+      throw error;
+    }
+  }
+
+  return new Input({
+    formats: [MP4, QTFF],
+    source: new CustomSource({
+      getSize: () => reader.sizeBytes,
+      read: readRange,
+      maxCacheSize: READ_CACHE_SIZE_BYTES,
+      prefetchProfile: 'fileSystem',
+      handleUnhandledError: onReadError,
+    }),
+  });
+}

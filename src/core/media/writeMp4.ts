@@ -1,0 +1,93 @@
+import { Mp4OutputFormat, Output, StreamTarget, type EncodedPacket, type StreamTargetChunk } from 'mediabunny';
+
+import type { Clock } from '../../ports/clock';
+import type { FileTree, FileWriter } from '../../ports/files';
+
+type MuxClock = Pick<Clock, 'getMonotonicMs' | 'yieldToEventLoop'>;
+
+export interface MuxDependencies {
+  files: FileTree;
+  clock: MuxClock;
+}
+
+/** The part of one input track that goes into the output, as a sequence of input packets in decode order. */
+export interface TrackSegment {
+  firstPacket: EncodedPacket;
+  /** Resolves with `null` after the segment's last packet. */
+  readNextPacket(packet: EncodedPacket): Promise<EncodedPacket | null>;
+  /** Added to an input timestamp, gives the output timestamp. */
+  offsetSec: number;
+  addTrack(output: Output): void;
+  writePacket(packet: EncodedPacket): Promise<void>;
+}
+
+interface Cursor {
+  segment: TrackSegment;
+  packet: EncodedPacket;
+}
+
+const WRITE_CHUNK_SIZE_BYTES = 512 * 1024;
+
+/** File I/O is synchronous on the phone, so without a yield a mux would block input and rendering until it ends. */
+const YIELD_INTERVAL_MS = 16;
+
+/** Streams the interleaved tracks to `outputPath`. On failure the partial file is deleted. */
+export async function writeMp4(
+  { files, clock }: MuxDependencies,
+  segments: readonly TrackSegment[],
+  outputPath: string,
+): Promise<void> {
+  try {
+    const writer = await files.openWriter(outputPath);
+    await writeSegments(clock, segments, createOutput(writer)).finally(() => writer.close());
+  } catch (error) {
+    await files.deleteFile(outputPath);
+    throw error;
+  }
+}
+
+function createOutput(writer: FileWriter): Output {
+  const stream = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) => writer.writeBytes(data, position),
+  });
+  return new Output({
+    // An index at the start of the file would keep every packet in memory until the end.
+    format: new Mp4OutputFormat({ fastStart: false }),
+    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_SIZE_BYTES }),
+  });
+}
+
+async function writeSegments(clock: MuxClock, segments: readonly TrackSegment[], output: Output): Promise<void> {
+  try {
+    for (const segment of segments) segment.addTrack(output);
+    await output.start();
+    await interleavePackets(clock, segments);
+    await output.finalize();
+  } catch (error) {
+    await output.cancel();
+    throw error;
+  }
+}
+
+async function interleavePackets(clock: MuxClock, segments: readonly TrackSegment[]): Promise<void> {
+  let cursors: Cursor[] = segments.map((segment) => ({ segment, packet: segment.firstPacket }));
+  let lastYieldMs = clock.getMonotonicMs();
+
+  while (cursors.length > 0) {
+    const cursor = cursors.reduce((left, right) => (getOutputTimeSec(right) < getOutputTimeSec(left) ? right : left));
+    await cursor.segment.writePacket(cursor.packet);
+
+    const nextPacket = await cursor.segment.readNextPacket(cursor.packet);
+    if (nextPacket) cursor.packet = nextPacket;
+    else cursors = cursors.filter((other) => other !== cursor);
+
+    if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
+      await clock.yieldToEventLoop();
+      lastYieldMs = clock.getMonotonicMs();
+    }
+  }
+}
+
+function getOutputTimeSec({ segment, packet }: Cursor): number {
+  return packet.timestamp + segment.offsetSec;
+}

@@ -1,0 +1,117 @@
+// Real containers around tiny payloads that no decoder accepts: enough for probing and muxing, and cheap to create.
+import {
+  BufferSource,
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  Input,
+  MovOutputFormat,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+} from 'mediabunny';
+
+export interface SyntheticVideoOptions {
+  durationSec: number;
+  container: 'mov' | 'mp4';
+  isPortrait: boolean;
+  frameRate?: number;
+  keyFrameIntervalSec?: number;
+}
+
+const AUDIO_PACKET_DURATION_SEC = 0.1;
+const ROUNDING_TOLERANCE_SEC = 0.001;
+
+const VIDEO_METADATA = {
+  decoderConfig: {
+    codec: 'avc1.42001f',
+    codedWidth: 1280,
+    codedHeight: 720,
+    // An AVCDecoderConfigurationRecord: Baseline profile, level 3.1, no parameter sets.
+    description: Uint8Array.of(0x01, 0x42, 0x00, 0x1f, 0xff, 0xe0, 0x00),
+  },
+};
+
+const AUDIO_METADATA = {
+  decoderConfig: {
+    codec: 'mp4a.40.2',
+    sampleRate: 48_000,
+    numberOfChannels: 1,
+    // An AudioSpecificConfig: AAC-LC, 48 kHz, mono.
+    description: Uint8Array.of(0x11, 0x88),
+  },
+};
+
+/** One length-prefixed NAL unit that has only its header. */
+const FRAME_PAYLOADS = { key: Uint8Array.of(0, 0, 0, 1, 0x65), delta: Uint8Array.of(0, 0, 0, 1, 0x41) };
+
+/** A 1280×720 H.264 video, rotated by 90° if `isPortrait`. A `durationSec` of 0 gives a file with no track. */
+export async function createSyntheticVideo({
+  durationSec,
+  container,
+  isPortrait,
+  frameRate = 5,
+  keyFrameIntervalSec = 1,
+}: SyntheticVideoOptions): Promise<Uint8Array> {
+  const format =
+    container === 'mov' ? new MovOutputFormat({ fastStart: false }) : new Mp4OutputFormat({ fastStart: false });
+  const output = new Output({ format, target: new BufferTarget() });
+  const source = new EncodedVideoPacketSource('avc');
+  output.addVideoTrack(source, { rotation: isPortrait ? 90 : 0 });
+  await output.start();
+
+  const frameCount = Math.ceil((durationSec - ROUNDING_TOLERANCE_SEC) * frameRate);
+  const framesPerKeyFrame = Math.max(1, Math.round(keyFrameIntervalSec * frameRate));
+  for (let index = 0; index < frameCount; index++) {
+    const type = index % framesPerKeyFrame === 0 ? 'key' : 'delta';
+    const timestampSec = index / frameRate;
+    const frameDurationSec = Math.min(1 / frameRate, durationSec - timestampSec);
+    await source.add(new EncodedPacket(FRAME_PAYLOADS[type], type, timestampSec, frameDurationSec), VIDEO_METADATA);
+  }
+  return finalizeOutput(output);
+}
+
+/** An AAC M4A file with one 100 ms packet for each level (0 to 100), which is the packet's payload. */
+export async function createSyntheticAudio(levels: readonly number[]): Promise<Uint8Array> {
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new BufferTarget() });
+  const source = new EncodedAudioPacketSource('aac');
+  output.addAudioTrack(source);
+  await output.start();
+
+  for (const [index, level] of levels.entries()) {
+    const timestampSec = index * AUDIO_PACKET_DURATION_SEC;
+    await source.add(
+      new EncodedPacket(encodeLevel(level), 'key', timestampSec, AUDIO_PACKET_DURATION_SEC),
+      AUDIO_METADATA,
+    );
+  }
+  return finalizeOutput(output);
+}
+
+/** The level of each 100 ms packet that a player would play, in whole or in part. Empty if there is no audio track. */
+export async function readSyntheticAudioLevels(bytes: Uint8Array): Promise<number[]> {
+  const track = await new Input({ formats: [MP4, QTFF], source: new BufferSource(bytes) }).getPrimaryAudioTrack();
+  if (!track) return [];
+
+  const levels: number[] = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    if (packet.timestamp + packet.duration > ROUNDING_TOLERANCE_SEC) levels.push(decodeLevel(packet.data));
+  }
+  return levels;
+}
+
+function encodeLevel(level: number): Uint8Array {
+  return new Uint8Array(Float64Array.of(level).buffer);
+}
+
+function decodeLevel(payload: Uint8Array): number {
+  return new Float64Array(Uint8Array.from(payload).buffer)[0]!;
+}
+
+async function finalizeOutput(output: Output<MovOutputFormat | Mp4OutputFormat, BufferTarget>): Promise<Uint8Array> {
+  await output.finalize();
+  return new Uint8Array(output.target.buffer!);
+}
