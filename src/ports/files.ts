@@ -30,6 +30,8 @@ export interface FileTree {
 export interface FileStore extends FileTree {
   /** Rejects if the file does not exist. */
   getSizeBytes(path: string): Promise<number>;
+  /** Epoch time of the last write, which a move keeps. Rejects if the file does not exist. */
+  getModifiedAtMs(path: string): Promise<number>;
   /** Renames atomically and creates the destination's directory. Rejects if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** A URI for an image view or a player. Never store it. */

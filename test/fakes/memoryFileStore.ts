@@ -1,6 +1,7 @@
 import type { FileStore } from '../../src/ports/files';
 
-export function createMemoryFileStore() {
+export function createMemoryFileStore(getEpochMs = () => 0) {
+  const modifiedAtMsByPath = new Map<string, number>();
   const contents = new Map<string, Uint8Array>();
   const disk = { freeSpaceBytes: 16_000_000_000 };
 
@@ -8,6 +9,16 @@ export function createMemoryFileStore() {
     const content = contents.get(path);
     if (!content) throw new Error(`File does not exist: ${path}`);
     return content;
+  }
+
+  function writeFile(path: string, content: Uint8Array, modifiedAtMs = getEpochMs()) {
+    contents.set(path, content);
+    modifiedAtMsByPath.set(path, modifiedAtMs);
+  }
+
+  async function deleteFile(path: string) {
+    contents.delete(path);
+    modifiedAtMsByPath.delete(path);
   }
 
   const files: FileStore = {
@@ -28,7 +39,7 @@ export function createMemoryFileStore() {
       };
     },
     async openWriter(path) {
-      contents.set(path, new Uint8Array());
+      writeFile(path, new Uint8Array());
       return {
         async writeBytes(bytes, offset) {
           if (disk.freeSpaceBytes < bytes.length) throw new Error(`No space left on device: ${path}`);
@@ -36,25 +47,27 @@ export function createMemoryFileStore() {
           const nextContent = new Uint8Array(Math.max(content.length, offset + bytes.length));
           nextContent.set(content);
           nextContent.set(bytes, offset);
-          contents.set(path, nextContent);
+          writeFile(path, nextContent);
         },
         close: async () => {},
       };
     },
-    async deleteFile(path) {
-      contents.delete(path);
-    },
+    deleteFile,
     getSizeBytes: async (path) => getContent(path).length,
+    async getModifiedAtMs(path) {
+      getContent(path);
+      return modifiedAtMsByPath.get(path) ?? 0;
+    },
     async moveFile(sourcePath, destinationPath) {
       if (contents.has(destinationPath)) throw new Error(`Destination exists: ${destinationPath}`);
-      contents.set(destinationPath, getContent(sourcePath));
-      contents.delete(sourcePath);
+      writeFile(destinationPath, getContent(sourcePath), modifiedAtMsByPath.get(sourcePath));
+      await deleteFile(sourcePath);
     },
     getUri: (path) => `file:///documents/${path}`,
     getFreeSpaceBytes: async () => disk.freeSpaceBytes,
   };
 
-  return { ...files, contents, disk, listPaths: () => [...contents.keys()].sort() };
+  return { ...files, contents, disk, writeFile, listPaths: () => [...contents.keys()].sort() };
 }
 
 export type MemoryFileStore = ReturnType<typeof createMemoryFileStore>;

@@ -1,0 +1,115 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import type { Observable } from '../../ports/observable';
+import type { TableDependencies } from '../storage/table';
+import { recordingTable, type Recording } from './recording';
+import { tagTable, type Tag } from './tag';
+
+export interface LibraryState {
+  isLoaded: boolean;
+  /** Newest first. */
+  recordings: readonly Recording[];
+  /** Ordered by name. */
+  tags: readonly Tag[];
+}
+
+export interface LibraryChange {
+  addedRecordings?: readonly Recording[];
+  /** Replaces rows with the same `id` and `createdAt`. */
+  updatedRecordings?: readonly Recording[];
+  removedRecordingIds?: readonly string[];
+  /** Added or replaced. */
+  savedTags?: readonly Tag[];
+  removedTagIds?: readonly string[];
+}
+
+/** The rows of recordings and tags, in storage and in memory. It touches no media file. */
+export interface LibraryIndex {
+  store: Observable<LibraryState>;
+  loadRows(): Promise<{ damagedRowCount: number }>;
+  getRecording(id: string): Recording | undefined;
+  /**
+   * Writes the change in one transaction, then publishes it. Calls run one at a time, so `createChange` sees the result
+   * of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
+   */
+  commitChange(createChange: (state: LibraryState) => LibraryChange): Promise<void>;
+}
+
+function compareNewestFirst(a: Recording, b: Recording): number {
+  if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
+  return a.createdAt > b.createdAt ? -1 : 1;
+}
+
+/** Merges instead of sorting again, because Hermes takes as long to sort an ordered array as a shuffled one. */
+function insertNewestFirst(recordings: readonly Recording[], addedRecordings: readonly Recording[]): Recording[] {
+  const merged: Recording[] = [];
+  let index = 0;
+  for (const added of [...addedRecordings].sort(compareNewestFirst)) {
+    while (index < recordings.length && compareNewestFirst(recordings[index]!, added) < 0) {
+      merged.push(recordings[index++]!);
+    }
+    merged.push(added);
+  }
+  return merged.concat(recordings.slice(index));
+}
+
+export function createLibraryIndex(dependencies: TableDependencies): LibraryIndex {
+  const store = createStore<LibraryState>(() => ({ isLoaded: false, recordings: [], tags: [] }));
+  const recordingsById = new Map<string, Recording>();
+  const tagsById = new Map<string, Tag>();
+  const mutex = new Mutex();
+
+  function applyRecordingChange(recordings: readonly Recording[], change: LibraryChange): readonly Recording[] {
+    const { addedRecordings = [], updatedRecordings = [], removedRecordingIds = [] } = change;
+    for (const recording of [...addedRecordings, ...updatedRecordings]) recordingsById.set(recording.id, recording);
+    for (const id of removedRecordingIds) recordingsById.delete(id);
+    const keptRecordings =
+      updatedRecordings.length + removedRecordingIds.length === 0
+        ? recordings
+        : recordings.map(({ id }) => recordingsById.get(id)).filter((recording) => recording !== undefined);
+    return addedRecordings.length === 0 ? keptRecordings : insertNewestFirst(keptRecordings, addedRecordings);
+  }
+
+  function applyTagChange(tags: readonly Tag[], { savedTags = [], removedTagIds = [] }: LibraryChange): readonly Tag[] {
+    if (savedTags.length + removedTagIds.length === 0) return tags;
+    for (const tag of savedTags) tagsById.set(tag.id, tag);
+    for (const id of removedTagIds) tagsById.delete(id);
+    return [...tagsById.values()].sort((a, b) => a.name.localeCompare(b.name));
+  }
+
+  return {
+    store,
+    getRecording: (id) => recordingsById.get(id),
+    loadRows: () =>
+      mutex.runExclusive(async () => {
+        const tags = await tagTable.loadRows(dependencies);
+        const recordings = await recordingTable.loadRows(dependencies);
+        recordingsById.clear();
+        tagsById.clear();
+        store.setState({
+          isLoaded: true,
+          recordings: applyRecordingChange([], { addedRecordings: recordings.rows }),
+          tags: applyTagChange([], { savedTags: tags.rows }),
+        });
+        return { damagedRowCount: tags.damagedRowCount + recordings.damagedRowCount };
+      }),
+    commitChange: (createChange) =>
+      mutex.runExclusive(async () => {
+        const state = store.getState();
+        const change = createChange(state);
+        const writes = [
+          ...(change.addedRecordings ?? []).map(recordingTable.createPut),
+          ...(change.updatedRecordings ?? []).map(recordingTable.createPut),
+          ...(change.removedRecordingIds ?? []).map(recordingTable.createDelete),
+          ...(change.savedTags ?? []).map(tagTable.createPut),
+          ...(change.removedTagIds ?? []).map(tagTable.createDelete),
+        ];
+        if (writes.length === 0) return;
+        await dependencies.keyValueStore.writeBatch(writes);
+        store.setState({
+          recordings: applyRecordingChange(state.recordings, change),
+          tags: applyTagChange(state.tags, change),
+        });
+      }),
+  };
+}

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import type { Adapters } from '../ports/adapters';
+import type { Observable } from '../ports/observable';
+import type { PermissionName, PermissionStatus } from '../ports/permissions';
+
+const PERMISSION_NAMES: readonly PermissionName[] = ['camera', 'microphone', 'location', 'photos'];
+
+export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
+
+export interface PermissionService {
+  store: Observable<PermissionStatuses>;
+  /** Reads every status again. Never rejects. */
+  refreshStatuses(): Promise<void>;
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  /** Shows the system dialog if the system still offers one, and otherwise opens system settings. */
+  requestOrOpenSettings(name: PermissionName): Promise<void>;
+}
+
+export function createPermissionService({
+  permissions,
+  logError,
+}: Pick<Adapters, 'permissions' | 'logError'>): PermissionService {
+  const store = createStore<PermissionStatuses>(() => ({
+    camera: 'requestable',
+    microphone: 'requestable',
+    location: 'requestable',
+    photos: 'requestable',
+  }));
+
+  async function refreshStatus(name: PermissionName): Promise<void> {
+    try {
+      store.setState({ [name]: await permissions.getStatus(name) });
+    } catch (error) {
+      logError(`Reading the ${name} permission`, error);
+    }
+  }
+
+  async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+    const status = await permissions.requestPermission(name);
+    store.setState({ [name]: status });
+    return status;
+  }
+
+  return {
+    store,
+    requestPermission,
+    async refreshStatuses() {
+      await Promise.all(PERMISSION_NAMES.map(refreshStatus));
+    },
+    async requestOrOpenSettings(name) {
+      if (store.getState()[name] === 'denied') await permissions.openSystemSettings();
+      else await requestPermission(name);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import type { KeyValueEntry, KeyValueStore, KeyValueWrite } from '../../ports/keyValueStore';
+import { decodeLevels, encodedLevelsSchema, encodeLevels } from '../audio/levelEncoding';
+
+/** A history holds the highest meter level of each interval since the session's start. */
+export const HISTORY_INTERVAL_MS = 1000;
+/** A history is stored in chunks, so that a flush rewrites only the last one. */
+const CHUNK_VALUE_COUNT = 3600;
+const CHUNK_INDEX_DIGIT_COUNT = 4;
+
+function getKeyPrefix(sessionId: string): string {
+  return `history:${sessionId}:`;
+}
+
+function listChunks(keyValueStore: KeyValueStore, sessionId: string): Promise<KeyValueEntry[]> {
+  return keyValueStore.listEntries(getKeyPrefix(sessionId), '', 10 ** CHUNK_INDEX_DIGIT_COUNT);
+}
+
+/** Writes for every chunk that holds a value at or after `firstChangedIndex`. */
+export function createHistoryPuts(
+  sessionId: string,
+  levels: readonly number[],
+  firstChangedIndex: number,
+): KeyValueWrite[] {
+  const writes: KeyValueWrite[] = [];
+  const chunkCount = Math.ceil(levels.length / CHUNK_VALUE_COUNT);
+  for (let chunkIndex = Math.floor(firstChangedIndex / CHUNK_VALUE_COUNT); chunkIndex < chunkCount; chunkIndex++) {
+    writes.push({
+      key: getKeyPrefix(sessionId) + String(chunkIndex).padStart(CHUNK_INDEX_DIGIT_COUNT, '0'),
+      value: encodeLevels(levels.slice(chunkIndex * CHUNK_VALUE_COUNT, (chunkIndex + 1) * CHUNK_VALUE_COUNT)),
+    });
+  }
+  return writes;
+}
+
+export async function createHistoryDeletes(keyValueStore: KeyValueStore, sessionId: string): Promise<KeyValueWrite[]> {
+  return (await listChunks(keyValueStore, sessionId)).map(({ key }) => ({ key, value: null }));
+}
+
+/** Rejects if a chunk is damaged. */
+export async function readHistory(keyValueStore: KeyValueStore, sessionId: string): Promise<number[]> {
+  const chunks = await listChunks(keyValueStore, sessionId);
+  return decodeLevels(chunks.map(({ value }) => encodedLevelsSchema.parse(value)).join(''));
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { DAY_MS, MINUTE_MS } from './units';
+
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+export const utcOffsetMinutesSchema = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
+
+/** An instant, with the UTC offset that the phone had at that instant. */
+export interface ZonedTime {
+  epochMs: number;
+  /** Positive east of Greenwich. */
+  utcOffsetMinutes: number;
+}
+
+/** An inclusive range of `getLocalDayIndex` values. */
+export interface DayRange {
+  firstDayIndex: number;
+  lastDayIndex: number;
+}
+
+/** Pairs `epochMs` with the offset of the phone's current time zone. */
+export function getDeviceTime(epochMs: number): ZonedTime {
+  // Subtraction instead of negation, which would give -0 in UTC.
+  return { epochMs, utcOffsetMinutes: 0 - new Date(epochMs).getTimezoneOffset() };
+}
+
+/** The epoch time whose UTC fields equal the wall-clock reading of `time`. */
+export function getWallClockMs(time: ZonedTime): number {
+  return time.epochMs + time.utcOffsetMinutes * MINUTE_MS;
+}
+
+/** The local calendar date, as days since 1970-01-01. */
+export function getLocalDayIndex(time: ZonedTime): number {
+  return Math.floor(getWallClockMs(time) / DAY_MS);
+}
+
+export function isInDayRange(time: ZonedTime, range: DayRange): boolean {
+  const dayIndex = getLocalDayIndex(time);
+  return dayIndex >= range.firstDayIndex && dayIndex <= range.lastDayIndex;
+}
