@@ -1,0 +1,59 @@
+import { File, FileMode } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
+import type { FileReader, FileTree, FileWriter } from '../../ports/files';
+import { splitPath } from './paths';
+
+/** A tree of `file://` URIs. `getUri` resolves a path of the tree, of which `''` is the root. */
+export function createLocalFileTree(getUri: (path: string) => string): FileTree {
+  /**
+   * `Directory.list` would block while it creates a native object per entry, and on Android it returns an empty list
+   * after an I/O error. `Directory.exists` is also false after an error, so only the parent's listing proves absence.
+   */
+  async function listEntryNames(directory: string): Promise<string[]> {
+    try {
+      return await readDirectoryAsync(getUri(directory));
+    } catch (error) {
+      const { directory: parent, name } = splitPath(directory);
+      if (directory === '' || (await listEntryNames(parent)).includes(name)) throw error;
+      return [];
+    }
+  }
+
+  return {
+    async listFileNames(directory) {
+      const names = await listEntryNames(directory);
+      // The listing has no types. A name with an extension counts as a file, which saves one native call per file.
+      return names.filter((name) => name.includes('.') || new File(getUri(directory), name).exists);
+    },
+    openReader: async (path) => openLocalReader(new File(getUri(path))),
+    openWriter: async (path) => openLocalWriter(new File(getUri(path))),
+    async deleteFile(path) {
+      const file = new File(getUri(path));
+      if (file.exists) file.delete();
+    },
+  };
+}
+
+export function openLocalReader(file: File): FileReader {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    sizeBytes: file.size,
+    async readBytes(startOffset, endOffset) {
+      handle.offset = startOffset;
+      return handle.readBytes(endOffset - startOffset);
+    },
+    close: async () => handle.close(),
+  };
+}
+
+function openLocalWriter(file: File): FileWriter {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    async writeBytes(bytes, offset) {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    },
+    close: async () => handle.close(),
+  };
+}

@@ -1,0 +1,3 @@
+export function logError(context: string, error: unknown): void {
+  console.error(context, error);
+}

@@ -1,0 +1,26 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import Share from 'react-native-share';
+import { SHARE_DIRECTORY, type ShareSheet } from '../ports/media';
+import { getStoreUri, prepareOutputFile } from './files/fileStore';
+
+export const shareSheet: ShareSheet = {
+  async shareFiles(files, onProgress) {
+    // On Android react-native-share serves only the cache directory, and its `filenames` option breaks file URLs.
+    const copiesByName = new Map<string, File>();
+    for (const { path, fileName } of files) {
+      if (copiesByName.has(fileName)) throw new Error(`fileName must be unique, received ${fileName} twice`);
+      const copy = prepareOutputFile(`${SHARE_DIRECTORY}/${fileName}`);
+      await new File(getStoreUri(path)).copy(copy, { overwrite: true });
+      copiesByName.set(fileName, copy);
+      onProgress(copiesByName.size);
+    }
+
+    const copies = [...copiesByName.values()];
+    const [firstCopy] = copies;
+    if (!firstCopy) throw new Error('files must not be empty');
+    // On Android react-native-share sends `urls` with an intent that many apps do not accept, even for one file.
+    if (copies.length === 1) await shareAsync(firstCopy.uri);
+    else await Share.open({ urls: copies.map(({ uri }) => uri), failOnCancel: false });
+  },
+};

@@ -1,0 +1,76 @@
+import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import { Platform } from 'react-native';
+import { THUMBNAIL_SIZE_PX, type Thumbnailer } from '../ports/media';
+import { getStoreUri, storeTemporaryFile } from './files/fileStore';
+
+const JPEG_QUALITY = 0.7;
+/** expo-video emits no event when it fails to create the player item on iOS. */
+const SOURCE_LOAD_TIMEOUT_MS = 10_000;
+
+// Native images and players are released at once, because the garbage collector would let a night's worth pile up.
+export const thumbnailer: Thumbnailer = {
+  async createVideoThumbnail(videoPath, timeSec, outputPath) {
+    await writeThumbnail(await extractFrame(videoPath, timeSec), outputPath);
+  },
+  async createPhotoThumbnail(photoPath, outputPath) {
+    await writeThumbnail(await renderImage(ImageManipulator.manipulate(getStoreUri(photoPath))), outputPath);
+  },
+};
+
+async function extractFrame(videoPath: string, timeSec: number): Promise<VideoThumbnail> {
+  // Never play, pause or mute this player: expo-video would set the iOS audio category and stop the microphone.
+  const player = createVideoPlayer(getStoreUri(videoPath));
+  try {
+    // iOS returns no frames before `sourceLoad`. Android reads the file without the player.
+    if (Platform.OS === 'ios') await waitForSourceLoad(player);
+    const [frame] = await player.generateThumbnailsAsync([timeSec], {
+      maxWidth: THUMBNAIL_SIZE_PX,
+      maxHeight: THUMBNAIL_SIZE_PX,
+    });
+    if (!frame) throw new Error(`${videoPath} has no frame at ${timeSec} s`);
+    return frame;
+  } finally {
+    player.release();
+  }
+}
+
+/** `sourceLoad` also fires for an unreadable file, whose frame extraction then rejects. */
+function waitForSourceLoad(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      subscription.remove();
+      reject(new Error(`The video did not load within ${SOURCE_LOAD_TIMEOUT_MS} ms`));
+    }, SOURCE_LOAD_TIMEOUT_MS);
+    const subscription = player.addListener('sourceLoad', ({ videoSource }) => {
+      // A new player can report its initial empty source first.
+      if (!videoSource) return;
+      subscription.remove();
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Releases `context`. */
+async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/** Releases `image`. */
+async function writeThumbnail(image: ImageRef | VideoThumbnail, outputPath: string): Promise<void> {
+  let thumbnail: ImageRef | undefined;
+  try {
+    const size = image.width >= image.height ? { width: THUMBNAIL_SIZE_PX } : { height: THUMBNAIL_SIZE_PX };
+    thumbnail = await renderImage(ImageManipulator.manipulate(image).resize(size));
+    const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    await storeTemporaryFile(uri, outputPath);
+  } finally {
+    thumbnail?.release();
+    image.release();
+  }
+}

@@ -1,0 +1,64 @@
+import { CameraView } from 'expo-camera';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { type CameraConfiguration, VIDEO_BITS_PER_SEC } from '../../ports/camera';
+
+export interface CameraSurfaceState {
+  /** A new value replaces the native view. */
+  viewKey: number;
+  /** The latest configuration. It outlasts `isOpen`. */
+  configuration: CameraConfiguration | null;
+  isOpen: boolean;
+  isTorchOn: boolean;
+}
+
+interface CameraSurfaceProps extends CameraSurfaceState {
+  ref: Ref<CameraView>;
+  onReady: (viewKey: number) => void;
+  onError: (viewKey: number, message: string) => void;
+}
+
+export function CameraSurface({
+  ref,
+  viewKey,
+  configuration,
+  isOpen,
+  isTorchOn,
+  onReady,
+  onError,
+}: CameraSurfaceProps): ReactElement {
+  // On Android a destroyed expo-camera view unbinds every camera, so it must go one commit before its successor comes.
+  const isPreviousViewUnmounted = useDeferredValue(viewKey) === viewKey;
+  // On iOS an inactive view releases the camera but goes on tracking the phone's orientation.
+  const hasView = isPreviousViewUnmounted && (isOpen || Platform.OS === 'ios');
+
+  return (
+    // React Native moves the children of a collapsible view, and on iOS expo-camera stops for good when it is moved.
+    <View collapsable={false} style={styles.container}>
+      {hasView && configuration && (
+        <CameraView
+          key={viewKey}
+          ref={ref}
+          style={StyleSheet.absoluteFill}
+          active={isOpen}
+          facing={configuration.facing === 'front' ? 'front' : 'back'}
+          mode={configuration.mode === 'photo' ? 'picture' : 'video'}
+          videoQuality={configuration.quality}
+          videoBitrate={VIDEO_BITS_PER_SEC[configuration.quality]}
+          // Stabilization delays frames against the separately recorded audio.
+          videoStabilizationMode="off"
+          enableTorch={isTorchOn}
+          animateShutter={false}
+          mute
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => onReady(viewKey)}
+          onMountError={({ message }) => onError(viewKey, message)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, backgroundColor: 'black' },
+});
