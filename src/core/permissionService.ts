@@ -18,8 +18,9 @@ export interface PermissionService {
 
 export function createPermissionService({
   permissions,
+  appVisibility,
   logError,
-}: Pick<Adapters, 'permissions' | 'logError'>): PermissionService {
+}: Pick<Adapters, 'permissions' | 'appVisibility' | 'logError'>): PermissionService {
   const store = createStore<PermissionStatuses>(() => ({
     camera: 'requestable',
     microphone: 'requestable',
@@ -41,12 +42,19 @@ export function createPermissionService({
     return status;
   }
 
+  async function refreshStatuses(): Promise<void> {
+    await Promise.all(PERMISSION_NAMES.map(refreshStatus));
+  }
+
+  // The user may have changed a permission in system settings.
+  appVisibility.subscribe((visibility) => {
+    if (visibility === 'foreground') void refreshStatuses();
+  });
+
   return {
     store,
     requestPermission,
-    async refreshStatuses() {
-      await Promise.all(PERMISSION_NAMES.map(refreshStatus));
-    },
+    refreshStatuses,
     async requestOrOpenSettings(name) {
       if (store.getState()[name] === 'denied') await permissions.openSystemSettings();
       else await requestPermission(name);

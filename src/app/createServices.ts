@@ -1,0 +1,67 @@
+import { createCameraController, type CameraController } from '../core/capture/camera/cameraController';
+import { createCaptureService, type CaptureService } from '../core/capture/captureService';
+import { createAudioInput, type AudioInput } from '../core/capture/microphone/audioInput';
+import { createCaptureSaver } from '../core/capture/saving/captureSaver';
+import { createPendingCaptures } from '../core/capture/saving/pendingCapture';
+import { createScreenDimmer, type ScreenDimmer } from '../core/capture/screenDimmer';
+import { createVideoCount } from '../core/capture/videoCount';
+import { EDITION_LIMITS, type EditionLimits } from '../core/edition';
+import { createLauncher, type Launcher } from '../core/launcher';
+import { createLibraryIndex, type LibraryIndex } from '../core/library/libraryIndex';
+import { createRecordingService, type RecordingService } from '../core/library/recordingService';
+import { createSharingService, type SharingService } from '../core/library/sharing';
+import { createTagService, type TagService } from '../core/library/tagService';
+import { createNotices, type Notices } from '../core/notices';
+import { createPermissionService, type PermissionService } from '../core/permissionService';
+import { createSessionService, type SessionService } from '../core/sessions/sessionService';
+import { createSettingsService, type SettingsService } from '../core/settings/settingsService';
+import type { Adapters } from '../ports/adapters';
+import type { Observable } from '../ports/observable';
+
+export interface Services {
+  adapters: Adapters;
+  editionLimits: EditionLimits;
+  launcher: Launcher;
+  notices: Notices;
+  settings: SettingsService;
+  permissionService: PermissionService;
+  library: LibraryIndex;
+  recordings: RecordingService;
+  tags: TagService;
+  sharing: SharingService;
+  sessions: SessionService;
+  videoCount: Observable<number>;
+  audioInput: AudioInput;
+  cameraController: CameraController;
+  screenDimmer: ScreenDimmer;
+  capture: CaptureService;
+}
+
+/** Builds the core on `adapters`. Each factory's parameter type names the dependencies that it uses. */
+export function createServices(adapters: Adapters): Services {
+  const state = {
+    editionLimits: EDITION_LIMITS[adapters.buildConfig.edition],
+    notices: createNotices(),
+    settings: createSettingsService(adapters),
+    permissionService: createPermissionService(adapters),
+    library: createLibraryIndex(adapters),
+    sessions: createSessionService(adapters),
+    pendingCaptures: createPendingCaptures(adapters),
+  };
+  const operations = {
+    recordings: createRecordingService({ ...adapters, ...state }),
+    tags: createTagService({ ...adapters, ...state }),
+    sharing: createSharingService({ ...adapters, ...state }),
+    captureSaver: createCaptureSaver({ ...adapters, ...state }),
+    videoCount: createVideoCount(state.library, state.pendingCaptures),
+  };
+  const devices = {
+    audioInput: createAudioInput(adapters),
+    cameraController: createCameraController(adapters),
+    screenDimmer: createScreenDimmer(adapters),
+  };
+  const launcher = createLauncher({ ...adapters, ...state, ...operations });
+  const dependencies = { ...adapters, ...state, ...operations, ...devices, waitForLaunch: launcher.waitForLaunch };
+
+  return { adapters, ...state, ...operations, ...devices, launcher, capture: createCaptureService(dependencies) };
+}

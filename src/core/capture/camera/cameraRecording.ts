@@ -1,0 +1,38 @@
+import type { Adapters } from '../../../ports/adapters';
+import { applyTimeout, startInterval } from '../../time/timers';
+
+const STOP_REPEAT_INTERVAL_MS = 500;
+const STOP_TIMEOUT_MS = 10_000;
+
+/** One call of `Camera.recordVideo`. */
+export interface CameraRecording {
+  readonly startCallMs: number;
+  readonly startEpochMs: number;
+  /** Resolves when the recording has ended or failed. */
+  readonly ended: Promise<void>;
+  hasEnded(): boolean;
+  /** Resolves with the file's path. Rejects if the camera failed or did not stop in time. */
+  stopRecording(): Promise<string>;
+}
+
+export function startCameraRecording({ camera, clock }: Pick<Adapters, 'camera' | 'clock'>): CameraRecording {
+  const result = camera.recordVideo();
+  let hasEnded = false;
+
+  function markEnded(): void {
+    hasEnded = true;
+  }
+
+  return {
+    startCallMs: clock.getMonotonicMs(),
+    startEpochMs: clock.getEpochMs(),
+    ended: result.then(markEnded, markEnded),
+    hasEnded: () => hasEnded,
+    stopRecording() {
+      if (hasEnded) return result;
+      camera.stopRecording();
+      const cancelRepeat = startInterval(clock, STOP_REPEAT_INTERVAL_MS, () => camera.stopRecording());
+      return applyTimeout(clock, 'camera.stopRecording', STOP_TIMEOUT_MS, result).finally(cancelRepeat);
+    },
+  };
+}

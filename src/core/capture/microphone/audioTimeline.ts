@@ -1,0 +1,29 @@
+import { SAMPLE_RATE_HZ } from '../../../ports/microphone';
+
+/** Long enough to contain a buffer that arrived promptly, short enough to forget an earlier dropped buffer. */
+const ESTIMATE_BUFFER_COUNT = 20;
+
+/** Relates the monotonic clock to the audio that one recorder run has delivered. */
+export interface AudioTimeline {
+  readonly startCallMs: number;
+  addBuffer(sampleCount: number, arrivalMs: number): void;
+  getDurationMs(): number;
+  /** The monotonic time of audio position 0. Delivery only ever adds delay, so the least estimate is the best. */
+  getOriginMs(): number;
+}
+
+export function createAudioTimeline(startCallMs: number): AudioTimeline {
+  const originEstimatesMs: number[] = [];
+  let durationMs = 0;
+
+  return {
+    startCallMs,
+    addBuffer(sampleCount, arrivalMs) {
+      durationMs += (sampleCount * 1000) / SAMPLE_RATE_HZ;
+      originEstimatesMs.push(arrivalMs - durationMs);
+      if (originEstimatesMs.length > ESTIMATE_BUFFER_COUNT) originEstimatesMs.shift();
+    },
+    getDurationMs: () => durationMs,
+    getOriginMs: () => (originEstimatesMs.length > 0 ? Math.min(...originEstimatesMs) : startCallMs),
+  };
+}

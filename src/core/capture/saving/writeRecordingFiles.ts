@@ -1,0 +1,160 @@
+import type { Adapters } from '../../../ports/adapters';
+import type { FileStore } from '../../../ports/files';
+import type { Recording } from '../../library/recording';
+import { cutAudio } from '../../media/cutAudio';
+import { muxClip } from '../../media/muxClip';
+import { probeMedia, type MediaInfo } from '../../media/probeMedia';
+import { UnreadableMediaError } from '../../media/UnreadableMediaError';
+import { getExtension, getIdFromPath, getRecordingPath, listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
+import { createEnvelope } from './levelTrace';
+import { getOutputPath, isCameraInputPath, type PendingCapture } from './pendingCapture';
+import { getStartLatencySec, getTriggerPositionSec } from './timing';
+
+/** A sound-triggered photo keeps the pre-roll and this much sound after the trigger. */
+export const PHOTO_SOUND_SEC = 2;
+
+type Dependencies = Pick<Adapters, 'files' | 'clock'>;
+
+/** The playable files of a capture. */
+export interface CaptureInputs {
+  cameraPath: string;
+  cameraSizeBytes: number;
+  /** `null` for a photo. `startOffsetSec` counts from the trigger. */
+  video: { durationSec: number; startLatencySec: number; startOffsetSec: number } | null;
+  audio: { path: string; triggerSec: number } | null;
+}
+
+async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInfo | null> {
+  try {
+    return await probeMedia(files, path);
+  } catch (error) {
+    if (error instanceof UnreadableMediaError) return null;
+    throw error;
+  }
+}
+
+/** Resolves with `null` if the camera left no playable file. Rejects on an I/O error. */
+export async function findCaptureInputs(files: FileStore, capture: PendingCapture): Promise<CaptureInputs | null> {
+  const paths = await listFilePaths(files, PENDING_DIRECTORY);
+  const cameraPath = paths.find((path) => isCameraInputPath(path) && getIdFromPath(path) === capture.id);
+  if (cameraPath === undefined) return null;
+
+  const inputs: CaptureInputs = {
+    cameraPath,
+    cameraSizeBytes: await files.getSizeBytes(cameraPath),
+    video: null,
+    audio: null,
+  };
+  if (inputs.cameraSizeBytes === 0) return null;
+  if (capture.draft.kind === 'video') {
+    const info = await probeIfPlayable(files, cameraPath);
+    if (!info?.video) return null;
+    const startLatencySec = capture.video ? getStartLatencySec(capture.video, info.durationSec) : 0;
+    const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
+    inputs.video = { durationSec: info.durationSec, startLatencySec, startOffsetSec };
+  }
+  if (capture.audio && paths.includes(capture.audio.path)) {
+    const info = await probeIfPlayable(files, capture.audio.path);
+    inputs.audio = info && {
+      path: capture.audio.path,
+      triggerSec: getTriggerPositionSec(capture.audio, info.durationSec),
+    };
+  }
+  return inputs;
+}
+
+function createVideoRow(capture: PendingCapture, startOffsetSec: number, durationSec: number): Recording {
+  return {
+    ...capture.draft,
+    durationSec,
+    preRollSec: Math.min(durationSec, Math.max(0, -startOffsetSec)),
+    envelope: createEnvelope(capture.levelTrace, -startOffsetSec, durationSec),
+  };
+}
+
+/** Moves the camera's file into the library unchanged. It needs no free space. */
+export async function moveCameraFile(
+  { files }: Dependencies,
+  capture: PendingCapture,
+  inputs: CaptureInputs,
+): Promise<Recording> {
+  const { cameraPath, cameraSizeBytes, video } = inputs;
+  const fileUri = getRecordingPath(capture.id, getExtension(cameraPath));
+  await files.moveFile(cameraPath, fileUri);
+  const row = video ? createVideoRow(capture, video.startOffsetSec, video.durationSec) : capture.draft;
+  return { ...row, fileUri, sizeBytes: cameraSizeBytes, isSilent: video !== null || row.trigger === 'sound' };
+}
+
+async function writePhoto(
+  dependencies: Dependencies,
+  capture: PendingCapture,
+  inputs: CaptureInputs,
+): Promise<Recording> {
+  if (inputs.audio === null) return moveCameraFile(dependencies, capture, inputs);
+  const { path: audioPath, triggerSec } = inputs.audio;
+  const preRollSec = Math.min(capture.draft.preRollSec, triggerSec);
+  const outputPath = getOutputPath(capture.id);
+  const audioUri = getRecordingPath(capture.id, 'm4a');
+
+  await cutAudio(dependencies, {
+    audioPath,
+    startSec: triggerSec - preRollSec,
+    endSec: triggerSec + PHOTO_SOUND_SEC,
+    outputPath,
+  });
+  const { durationSec, sizeBytes } = await probeMedia(dependencies.files, outputPath);
+  await dependencies.files.moveFile(outputPath, audioUri);
+  const row = await moveCameraFile(dependencies, capture, inputs);
+  return {
+    ...row,
+    audioUri,
+    preRollSec,
+    audioDurationSec: durationSec,
+    sizeBytes: row.sizeBytes + sizeBytes,
+    envelope: createEnvelope(capture.levelTrace, preRollSec, durationSec),
+    isSilent: false,
+  };
+}
+
+async function writeVideo(
+  dependencies: Dependencies,
+  capture: PendingCapture,
+  inputs: CaptureInputs,
+): Promise<Recording> {
+  const { draft } = capture;
+  const triggerSec = inputs.audio?.triggerSec ?? 0;
+  const videoStartSec = triggerSec + (inputs.video?.startOffsetSec ?? 0);
+  const outputPath = getOutputPath(capture.id);
+  const fileUri = getRecordingPath(capture.id, 'mp4');
+
+  const { clipStartSec } = await muxClip(dependencies, {
+    videoPath: inputs.cameraPath,
+    audioPath: inputs.audio?.path ?? null,
+    videoStartSec,
+    clipStartSec: draft.trigger === 'sound' ? triggerSec - draft.preRollSec : Math.max(triggerSec, videoStartSec),
+    outputPath,
+  });
+  const { durationSec, sizeBytes, hasAudio } = await probeMedia(dependencies.files, outputPath);
+  await dependencies.files.moveFile(outputPath, fileUri);
+  return {
+    ...createVideoRow(capture, clipStartSec - triggerSec, durationSec),
+    fileUri,
+    sizeBytes,
+    isSilent: !hasAudio,
+  };
+}
+
+/** Writes the capture's files, with its sound if that is readable, into the library's directory. Returns their row. */
+export async function writeRecordingFiles(
+  dependencies: Dependencies,
+  capture: PendingCapture,
+  inputs: CaptureInputs,
+): Promise<Recording> {
+  const writeFiles = inputs.video ? writeVideo : writePhoto;
+  try {
+    return await writeFiles(dependencies, capture, inputs);
+  } catch (error) {
+    if (!(error instanceof UnreadableMediaError && error.path === inputs.audio?.path)) throw error;
+    return writeFiles(dependencies, capture, { ...inputs, audio: null });
+  }
+}

@@ -1,0 +1,91 @@
+import { createStore } from 'zustand/vanilla';
+import type { Adapters } from '../ports/adapters';
+import type { Observable } from '../ports/observable';
+import { recoverCaptures, type RecoveryDependencies } from './capture/saving/recoverCaptures';
+import { reconcileLibrary } from './library/reconcileLibrary';
+import type { RecordingService } from './library/recordingService';
+import type { SharingService } from './library/sharing';
+import type { PermissionService } from './permissionService';
+import type { SessionService } from './sessions/sessionService';
+import type { SettingsService } from './settings/settingsService';
+import { ensureFormatVersion, NewerFormatError } from './storage/formatVersion';
+
+/** Bounds the work that a launch spends on thumbnails which may fail every time. */
+const MAX_THUMBNAIL_REPAIR_COUNT = 50;
+
+/**
+ * Screens show from `loadingLibrary` on, so the camera never waits for the library. `unreadable` and `newerFormat` are
+ * failures that delete nothing.
+ */
+export type LaunchStatus = 'loadingSettings' | 'loadingLibrary' | 'ready' | 'unreadable' | 'newerFormat';
+
+export interface Launcher {
+  store: Observable<LaunchStatus>;
+  /** Loads the stored state and repairs what an earlier run left. Never rejects. Call it again after a failure. */
+  launchApp(): Promise<void>;
+  /** Resolves when the status is `ready`. */
+  waitForLaunch: () => Promise<void>;
+}
+
+type Dependencies = RecoveryDependencies &
+  Pick<Adapters, 'keyValueStore'> & {
+    settings: SettingsService;
+    permissionService: PermissionService;
+    sessions: SessionService;
+    recordings: RecordingService;
+    sharing: SharingService;
+  };
+
+export function createLauncher(dependencies: Dependencies): Launcher {
+  const { keyValueStore, settings, permissionService, library, sessions, pendingCaptures, notices, logError } =
+    dependencies;
+  const store = createStore<LaunchStatus>(() => 'loadingSettings');
+  const launch = new Promise<void>((resolve) => store.subscribe((status) => status === 'ready' && resolve()));
+
+  function reportDamage({ damagedRowCount }: { damagedRowCount: number }): void {
+    notices.addNotice('rowDamaged', damagedRowCount);
+  }
+
+  async function loadRows(): Promise<void> {
+    await Promise.all([ensureFormatVersion(keyValueStore), permissionService.refreshStatuses()]);
+    reportDamage(await settings.loadSettings());
+    store.setState('loadingLibrary');
+    reportDamage(await sessions.loadSessions());
+    reportDamage(await library.loadRows());
+    await pendingCaptures.loadCaptures();
+  }
+
+  async function repairFiles(): Promise<void> {
+    const pendingIds = await recoverCaptures(dependencies);
+    const { restoredCount, missingCount } = await reconcileLibrary(dependencies, pendingIds);
+    notices.addNotice('recordingRecovered', restoredCount);
+    notices.addNotice('fileMissing', missingCount);
+    await dependencies.sharing.deleteSharedCopies();
+  }
+
+  function repairThumbnails(): void {
+    const recordings = library.store.getState().recordings.filter(({ thumbUri }) => thumbUri === null);
+    for (const recording of recordings.slice(0, MAX_THUMBNAIL_REPAIR_COUNT)) {
+      void dependencies.recordings.createThumbnail(recording);
+    }
+  }
+
+  return {
+    store,
+    waitForLaunch: () => launch,
+    async launchApp() {
+      store.setState('loadingSettings');
+      try {
+        await loadRows();
+      } catch (error) {
+        logError('Loading the index', error);
+        store.setState(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable');
+        return;
+      }
+      // A failed repair leaves the library usable, and the next launch repeats it.
+      await repairFiles().catch((error: unknown) => logError('Repairing files', error));
+      store.setState('ready');
+      repairThumbnails();
+    },
+  };
+}
