@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #0c0d10;
+        -webkit-font-smoothing: antialiased;
+        text-rendering: geometricPrecision;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty::before {
+        content: 'Preparing the preview…';
+        margin: auto;
+        color: #a0a4ae;
+      }
+      /* Overrides the system font stack that react-native-web sets on every text element. */
+      * {
+        font-family: Inter, sans-serif !important;
+        scrollbar-width: none;
+      }
+      /* A phone shows the focus of a text field by its caret alone. */
+      input,
+      textarea {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,69 @@
+import { encodeLevels, resampleLevels } from '../../src/core/audio/levelEncoding';
+import { createBlankRecording, MAX_ENVELOPE_VALUE_COUNT, type Recording } from '../../src/core/library/recording';
+import { DEFAULT_SETTINGS } from '../../src/core/settings/settings';
+import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
+import { SECOND_MS } from '../../src/core/time/units';
+import type { Coordinates } from '../../src/ports/location';
+import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
+import type { ClipTemplate, Subject } from './clipTemplates';
+
+const { threshold, preRollSec } = DEFAULT_SETTINGS;
+const COUNCIL_TAG_MIN_LEVEL = 84;
+
+export interface ClipRequest {
+  id: string;
+  subject: Subject;
+  nightIndex: number;
+  /** Within the incident. */
+  clipIndex: number;
+  /** When the file starts. */
+  startMs: number;
+  /** Added to the template's levels. */
+  levelOffset: number;
+  /** `null` gives a manual recording. */
+  sessionId: string | null;
+  coordinates: Coordinates | null;
+}
+
+export interface SampleClip {
+  recording: Recording;
+  template: ClipTemplate;
+  levels: number[];
+}
+
+/** The user has tagged the start of each incident, written notes every third night, and not watched last night. */
+function createReview({ subject, nightIndex, clipIndex }: ClipRequest, peakLevel: number): Partial<Recording> {
+  const hasNote = clipIndex === 0 && nightIndex % 3 === 0;
+  return {
+    isWatched: nightIndex > 0,
+    note: hasNote ? subject.notes[(nightIndex / 3) % subject.notes.length] : '',
+    tagIds: clipIndex > 2 ? [] : [subject.tagId, ...(peakLevel >= COUNCIL_TAG_MIN_LEVEL ? ['council'] : [])],
+  };
+}
+
+export function createSampleClip(request: ClipRequest): SampleClip {
+  const { id, subject, clipIndex, startMs, levelOffset, sessionId, coordinates } = request;
+  const template = subject.templates[clipIndex % subject.templates.length]!;
+  const levels = template.levels.map((level) => level + levelOffset);
+  const durationSec = (levels.length * BUFFER_DURATION_MS) / SECOND_MS;
+  const preRollMs = sessionId === null ? 0 : preRollSec * SECOND_MS;
+  const peakLevel = Math.max(...levels);
+
+  const recording: Recording = {
+    ...createBlankRecording(id, template.kind, startMs + preRollMs),
+    ...(template.kind === 'video'
+      ? { fileUri: getRecordingPath(id, 'mp4'), durationSec }
+      : { fileUri: getRecordingPath(id, 'jpg'), audioUri: getRecordingPath(id, 'm4a'), audioDurationSec: durationSec }),
+    ...(sessionId === null
+      ? { trigger: 'manual' }
+      : { trigger: 'sound', triggerLevel: levels[preRollMs / BUFFER_DURATION_MS]!, preRollSec, sessionId }),
+    ...(coordinates && { ...coordinates, accuracyM: 12 }),
+    ...createReview(request, peakLevel),
+    thumbUri: getThumbnailPath(id),
+    orientation: template.orientation,
+    thresholdAtCapture: threshold,
+    peakLevel,
+    envelope: encodeLevels(resampleLevels(levels, Math.min(levels.length, MAX_ENVELOPE_VALUE_COUNT))),
+  };
+  return { recording, template, levels };
+}

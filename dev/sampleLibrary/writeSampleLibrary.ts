@@ -1,0 +1,46 @@
+import { subDays } from 'date-fns/subDays';
+import { createLibraryIndex } from '../../src/core/library/libraryIndex';
+import type { Recording } from '../../src/core/library/recording';
+import { createSessionService } from '../../src/core/sessions/sessionService';
+import type { TableDependencies } from '../../src/core/storage/table';
+import type { BlobStore, BlobWrite } from '../standIns/blobStore';
+import { SAMPLE_TAGS } from './clipTemplates';
+import { encodeTemplate } from './encodeTemplate';
+import { NIGHT_PLANS, type SampleLibrarySize } from './nightPlans';
+import { simulateNight } from './simulateNight';
+
+const MORNING_HOUR = 7;
+
+function getLatestMorning(): Date {
+  const morning = new Date();
+  morning.setHours(MORNING_HOUR, 0, 0, 0);
+  return morning.getTime() <= Date.now() ? morning : subDays(morning, 1);
+}
+
+/** Writes the same nights on every run, the newest of them ending on the latest morning. */
+export async function writeSampleLibrary(
+  dependencies: TableDependencies,
+  blobs: BlobStore,
+  size: SampleLibrarySize,
+): Promise<void> {
+  const morning = getLatestMorning();
+  const nights = NIGHT_PLANS[size].map((plan, index) => simulateNight(plan, index, subDays(morning, index).getTime()));
+  const clips = nights.flatMap((night) => night.clips);
+  const templates = new Set(clips.map((clip) => clip.template));
+  const mediaByTemplate = new Map([...templates].map((template) => [template, encodeTemplate(template)]));
+
+  const addedRecordings: Recording[] = [];
+  const writes: BlobWrite[] = [];
+  for (const { recording, template } of clips) {
+    const { file, audio, thumbnail } = await mediaByTemplate.get(template)!;
+    addedRecordings.push({ ...recording, sizeBytes: file.size + (audio?.size ?? 0) });
+    writes.push([recording.fileUri, file], [recording.thumbUri!, thumbnail]);
+    if (recording.audioUri !== null) writes.push([recording.audioUri, audio]);
+  }
+
+  const createdAt = subDays(morning, nights.length).toISOString();
+  const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, createdAt }));
+  await blobs.writeBlobs(writes);
+  await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));
+  await createSessionService(dependencies).addSessions(nights);
+}

@@ -1,0 +1,133 @@
+import type { ComponentType, ReactElement } from 'react';
+import { CAMERA_DIRECTORY, type Camera, type CameraConfiguration } from '../../src/ports/camera';
+import type { PreviewStore } from '../previewState';
+import { sleepMs } from '../sleep';
+import type { BlobStore } from './blobStore';
+import { addVideoTrack, createMp4Output, finalizeMp4 } from './mp4Encoder';
+import { drawPicture, encodeJpeg, loadScene, setFrameSize, type Picture, type SceneName } from './pictures';
+
+/** Low enough for a software encoder on a busy machine. */
+const FRAME_INTERVAL_MS = 100;
+const FLASH_FRAME_COUNT = 3;
+const ZOOM_PERIOD_MS = 20_000;
+
+export interface CameraControls {
+  isCameraRecording: () => boolean;
+  /** Turns the next few frames white. */
+  flashScene: () => void;
+  /** Rejects if the browser cannot open the computer's camera. */
+  setComputerCamera: (isEnabled: boolean) => Promise<void>;
+}
+
+interface CameraStandIn extends CameraControls {
+  camera: Camera;
+  CameraPreview: ComponentType;
+}
+
+function selectScene({ facing, orientation }: CameraConfiguration): SceneName {
+  if (orientation === 'portrait') return facing === 'rear' ? 'dogs' : 'livingRoom';
+  return facing === 'rear' ? 'garden' : 'stream';
+}
+
+export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): CameraStandIn {
+  const canvas = document.createElement('canvas');
+  canvas.style.cssText = 'display: block; width: 100%; height: 100%; object-fit: cover';
+  const context = canvas.getContext('2d', { alpha: false })!;
+  const webcamVideo = Object.assign(document.createElement('video'), { muted: true });
+  let webcamStream: MediaStream | null = null;
+  let frameTimer: number | undefined;
+  let isTorchOn = false;
+  let isRecording = false;
+  let remainingFlashFrameCount = 0;
+
+  function fillFrame(color: string): void {
+    context.fillStyle = color;
+    context.fillRect(0, 0, canvas.width, canvas.height);
+  }
+
+  function drawFrame(scene: Picture): void {
+    if (webcamStream) {
+      const { videoWidth: width, videoHeight: height } = webcamVideo;
+      drawPicture(canvas, { source: webcamVideo, width, height, focusX: 0.5, focusY: 0.5 });
+    } else {
+      drawPicture(canvas, scene, 1.02 - 0.02 * Math.cos((2 * Math.PI * performance.now()) / ZOOM_PERIOD_MS));
+    }
+    if (isTorchOn) fillFrame('rgb(255 250 235 / 0.35)');
+    if (remainingFlashFrameCount > 0) {
+      remainingFlashFrameCount--;
+      fillFrame('white');
+    }
+  }
+
+  async function encodeUntilStopped(): Promise<Blob> {
+    const output = createMp4Output();
+    const track = addVideoTrack(output, canvas);
+    await output.start();
+    const startMs = performance.now();
+    do {
+      const timestampSec = (performance.now() - startMs) / 1000;
+      await Promise.all([track.add(timestampSec, FRAME_INTERVAL_MS / 1000), sleepMs(FRAME_INTERVAL_MS)]);
+    } while (isRecording);
+    return finalizeMp4(output);
+  }
+
+  async function writeCameraFile(blob: Blob, extension: string): Promise<string> {
+    const path = `${CAMERA_DIRECTORY}/${crypto.randomUUID()}.${extension}`;
+    await blobs.writeBlobs([[path, blob]]);
+    return path;
+  }
+
+  const camera: Camera = {
+    async open(configuration) {
+      if (store.getState().isCameraUnavailable) throw new Error('Simulated fault: isCameraUnavailable');
+      setFrameSize(canvas, configuration.orientation);
+      canvas.style.visibility = '';
+      const scene = loadScene(selectScene(configuration));
+      window.clearInterval(frameTimer);
+      frameTimer = window.setInterval(() => void scene.then(drawFrame), FRAME_INTERVAL_MS);
+      drawFrame(await scene);
+    },
+    close() {
+      window.clearInterval(frameTimer);
+      canvas.style.visibility = 'hidden';
+      isTorchOn = false;
+      isRecording = false;
+    },
+    async recordVideo() {
+      if (isRecording) throw new Error('recordVideo was called during a recording');
+      isRecording = true;
+      return writeCameraFile(await encodeUntilStopped(), 'mp4');
+    },
+    stopRecording() {
+      isRecording = false;
+    },
+    takePhoto: async () => writeCameraFile(await encodeJpeg(canvas), 'jpg'),
+    setTorch(isOn) {
+      isTorchOn = isOn;
+    },
+  };
+
+  function attachCanvas(container: HTMLDivElement | null): void {
+    container?.append(canvas);
+  }
+
+  function CameraPreview(): ReactElement {
+    return <div ref={attachCanvas} style={{ position: 'absolute', inset: 0, background: 'black' }} />;
+  }
+
+  return {
+    camera,
+    CameraPreview,
+    isCameraRecording: () => isRecording,
+    flashScene() {
+      fillFrame('white');
+      remainingFlashFrameCount = FLASH_FRAME_COUNT;
+    },
+    async setComputerCamera(isEnabled) {
+      webcamStream?.getTracks().forEach((track) => track.stop());
+      webcamStream = isEnabled ? await navigator.mediaDevices.getUserMedia({ video: { height: 720 } }) : null;
+      webcamVideo.srcObject = webcamStream;
+      if (webcamStream) await webcamVideo.play();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import type { FileStore } from '../../src/ports/files';
+import type { PreviewStore } from '../previewState';
+import type { BlobStore } from './blobStore';
+import { assertWritable, waitForDisk } from './storageFaults';
+
+/** Behind the URI of a missing file. Views fail to decode it, as they fail to open a missing file on a phone. */
+const EMPTY_BLOB = new Blob();
+
+export function createFileStore(blobs: BlobStore, store: PreviewStore): FileStore {
+  const urisByBlob = new WeakMap<Blob, string>();
+
+  return {
+    async listFileNames(directory) {
+      await waitForDisk(store);
+      const prefix = directory === '' ? '' : `${directory}/`;
+      return blobs
+        .listPaths()
+        .filter((path) => path.startsWith(prefix) && !path.includes('/', prefix.length))
+        .map((path) => path.slice(prefix.length));
+    },
+    async openReader(path) {
+      await waitForDisk(store);
+      const blob = blobs.getBlob(path);
+      return {
+        sizeBytes: blob.size,
+        readBytes: async (startOffset, endOffset) =>
+          new Uint8Array(await blob.slice(startOffset, endOffset).arrayBuffer()),
+        close: async () => {},
+      };
+    },
+    async openWriter(path) {
+      await waitForDisk(store);
+      assertWritable(store);
+      let blob = new Blob();
+      await blobs.writeBlobs([[path, blob]]);
+      return {
+        async writeBytes(bytes, offset) {
+          assertWritable(store);
+          const padding = new Uint8Array(Math.max(0, offset - blob.size));
+          blob = new Blob([blob.slice(0, offset), padding, bytes.slice(), blob.slice(offset + bytes.length)]);
+        },
+        close: () => blobs.writeBlobs([[path, blob]]),
+      };
+    },
+    async deleteFile(path) {
+      await waitForDisk(store);
+      await blobs.writeBlobs([[path, null]]);
+    },
+    getSizeBytes: async (path) => blobs.getBlob(path).size,
+    getModifiedAtMs: async (path) => blobs.getModifiedAtMs(path),
+    async moveFile(sourcePath, destinationPath) {
+      await waitForDisk(store);
+      if (blobs.hasBlob(destinationPath)) throw new Error(`Destination exists: ${destinationPath}`);
+      await blobs.writeBlobs([
+        [destinationPath, blobs.getBlob(sourcePath)],
+        [sourcePath, null],
+      ]);
+    },
+    getUri(path) {
+      const blob = blobs.hasBlob(path) ? blobs.getBlob(path) : EMPTY_BLOB;
+      const uri = urisByBlob.get(blob) ?? URL.createObjectURL(blob);
+      urisByBlob.set(blob, uri);
+      return uri;
+    },
+    getFreeSpaceBytes: async () => store.getState().freeSpaceBytes,
+  };
+}

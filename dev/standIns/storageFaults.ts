@@ -1,0 +1,17 @@
+import type { PreviewStore } from '../previewState';
+import { sleepMs } from '../sleep';
+
+const SLOW_OPERATION_MS = 250;
+
+export function assertWritable(store: PreviewStore): void {
+  if (store.getState().storageFault === 'failingWrites') throw new Error('Simulated fault: failingWrites');
+}
+
+export function assertIndexReadable(store: PreviewStore): void {
+  if (store.getState().storageFault === 'unreadableIndex') throw new Error('Simulated fault: unreadableIndex');
+}
+
+export async function waitForDisk(store: PreviewStore): Promise<void> {
+  if (store.getState().storageFault === 'slowFiles') await sleepMs(SLOW_OPERATION_MS);
+  while (store.getState().storageFault === 'stalledFiles') await sleepMs(SLOW_OPERATION_MS);
+}
