@@ -1,0 +1,60 @@
+import { encodeLevels } from '../../src/core/audio/levelEncoding';
+import { createBlankRecording, type Recording } from '../../src/core/library/recording';
+import { TAG_COLORS, type Tag } from '../../src/core/library/tag';
+import type { Session } from '../../src/core/sessions/session';
+import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
+import { DAY_MS, HOUR_MS } from '../../src/core/time/units';
+import { getDeviceTime } from '../../src/core/time/zonedTime';
+import { DEFAULT_START_MS } from './fakeClock';
+
+let serialNumber = 0;
+
+/** A sound-triggered video from an hour before the fake clock's start. Paths follow `id` and `kind`. */
+export function createRecording(overrides: Partial<Recording> = {}): Recording {
+  const { id = `recording-${++serialNumber}`, kind = 'video', createdAt } = overrides;
+  const isVideo = kind === 'video';
+  return {
+    ...createBlankRecording(id, kind, createdAt ? Date.parse(createdAt) : DEFAULT_START_MS - HOUR_MS),
+    fileUri: getRecordingPath(id, isVideo ? 'mp4' : 'jpg'),
+    thumbUri: getThumbnailPath(id),
+    sizeBytes: 1_000_000,
+    trigger: 'sound',
+    triggerLevel: 72,
+    thresholdAtCapture: 60,
+    peakLevel: 80,
+    ...(isVideo && { durationSec: 12, preRollSec: 2, envelope: encodeLevels([20, 72, 80, 40, 20, 20]) }),
+    ...overrides,
+  };
+}
+
+export function createTag(overrides: Partial<Tag> = {}): Tag {
+  return {
+    id: `tag-${++serialNumber}`,
+    name: `Tag ${serialNumber}`,
+    color: TAG_COLORS.green,
+    createdAt: new Date(DEFAULT_START_MS - DAY_MS).toISOString(),
+    ...overrides,
+  };
+}
+
+/** Eight quiet hours that began a day before the fake clock's start and that the user ended. */
+export function createSession(overrides: Partial<Session> = {}): Session {
+  const { startMs = DEFAULT_START_MS - DAY_MS } = overrides;
+  return {
+    id: `session-${++serialNumber}`,
+    startMs,
+    endMs: startMs + 8 * HOUR_MS,
+    stopReason: 'user',
+    isStopAcknowledged: false,
+    utcOffsetMinutes: getDeviceTime(startMs).utcOffsetMinutes,
+    utcOffsetChanges: [],
+    trigger: { mode: 'level', threshold: 60 },
+    gaps: [],
+    incidents: [],
+    aboveTriggerMs: 0,
+    loudestMoment: { epochMs: startMs, level: 35 },
+    peakMeterLevel: 35,
+    failedCaptureCount: 0,
+    ...overrides,
+  };
+}

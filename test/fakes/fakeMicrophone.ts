@@ -1,0 +1,151 @@
+import { startInterval } from '../../src/core/time/timers';
+import type { CancelTimer } from '../../src/ports/clock';
+import {
+  BUFFER_DURATION_MS,
+  BUFFER_SAMPLE_COUNT,
+  type AudioInterruption,
+  type Microphone,
+} from '../../src/ports/microphone';
+import { assertContract, UNFINALIZED_MEDIA, type FakeHardware } from './fakeHardware';
+import type { FakeRoom } from './fakeRoom';
+import { createFaultQueue, simulateNativeCall } from './faultQueue';
+import { createNoiseBuffer } from './signals';
+import { createSyntheticAudio } from './syntheticMedia';
+
+const FINAL_BUFFER_SAMPLE_COUNT = 48;
+
+export type Stall = 'noBuffers' | 'zeros';
+
+interface Run {
+  outputPath: string | null;
+  /** The level of each buffer in the file. */
+  fileLevels: number[];
+  /** Buffers that the callback has yet to receive. */
+  queuedBuffers: Float32Array[];
+  stall: Stall | null;
+  cancelInterval?: CancelTimer;
+}
+
+export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
+  const { platform, clock, files } = hardware;
+  const { takeFault, injectFault, clearFaults } = createFaultQueue<'start' | 'stop'>();
+  const latencies = { startMs: 100, stopMs: 100, getDeliveryMs: () => 0 };
+  const bufferListeners = new Set<(samples: Float32Array) => void>();
+  const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
+  const dropCounts = { file: 0, callback: 0 };
+  let nextStall: { kind: Stall; runCount: number } | null = null;
+  let run: Run | null = null;
+  let pendingCall: Promise<void> | null = null;
+  let isInputLost = false;
+
+  function deliverBuffer({ queuedBuffers }: Run) {
+    const samples = queuedBuffers.shift();
+    if (samples) bufferListeners.forEach((listener) => listener(samples));
+  }
+
+  function captureBuffer(source: Run) {
+    if (source.stall === 'noBuffers') return;
+    const level = source.stall === 'zeros' ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
+    if (dropCounts.file-- <= 0) source.fileLevels.push(level);
+    if (dropCounts.callback-- > 0) return;
+    source.queuedBuffers.push(source.stall ? new Float32Array(BUFFER_SAMPLE_COUNT) : createNoiseBuffer(level));
+    const delayMs = latencies.getDeliveryMs();
+    if (delayMs > 0) clock.startTimer(delayMs, () => deliverBuffer(source));
+    else deliverBuffer(source);
+  }
+
+  /** A call with a fault may be overlapped, because the caller can only time out and go on. */
+  async function callRecorder(method: 'start' | 'stop', latencyMs: number) {
+    const fault = takeFault(method) ?? (method === 'start' && isInputLost ? 'reject' : undefined);
+    const call = simulateNativeCall(clock, latencyMs, fault);
+    pendingCall = fault ? null : call;
+    await call;
+    if (pendingCall === call) pendingCall = null;
+  }
+
+  function emitInterruption(interruption: AudioInterruption) {
+    interruptionListeners.forEach((listener) => listener(interruption));
+  }
+
+  const microphone: Microphone = {
+    async start(outputPath) {
+      assertContract(hardware, pendingCall === null, 'start overlaps another microphone call');
+      assertContract(hardware, run === null, 'start was called on a started microphone');
+      assertContract(hardware, outputPath?.endsWith('.m4a') ?? true, `outputPath must end in .m4a: ${outputPath}`);
+      const stall = nextStall && nextStall.runCount-- > 0 ? nextStall.kind : null;
+      const starting: Run = { outputPath, fileLevels: [], queuedBuffers: [], stall };
+      run = starting;
+      try {
+        await callRecorder('start', latencies.startMs);
+      } catch (error) {
+        if (run === starting) run = null;
+        throw error;
+      }
+      if (run !== starting) return;
+      if (outputPath !== null) files.writeFile(outputPath, UNFINALIZED_MEDIA);
+      starting.cancelInterval = startInterval(clock, BUFFER_DURATION_MS, () => captureBuffer(starting));
+    },
+    async stop() {
+      assertContract(hardware, pendingCall === null, 'stop overlaps another microphone call');
+      const stopping = run;
+      if (!stopping) return;
+      run = null;
+      clock.startTimer(latencies.stopMs, () => stopping.cancelInterval?.());
+      await callRecorder('stop', latencies.stopMs);
+      if (!stopping.cancelInterval) return;
+      if (!stopping.stall) stopping.queuedBuffers.push(createNoiseBuffer(0).subarray(0, FINAL_BUFFER_SAMPLE_COUNT));
+      while (stopping.queuedBuffers.length > 0) deliverBuffer(stopping);
+      if (stopping.outputPath === null) return;
+      const bytes = await createSyntheticAudio(stopping.fileLevels);
+      if (files.contents.has(stopping.outputPath)) files.writeFile(stopping.outputPath, bytes);
+    },
+    subscribeToBuffers(listener) {
+      bufferListeners.add(listener);
+      return () => bufferListeners.delete(listener);
+    },
+    subscribeToInterruptions(listener) {
+      interruptionListeners.add(listener);
+      return () => interruptionListeners.delete(listener);
+    },
+  };
+
+  return {
+    port: microphone,
+    latencies,
+    injectFault,
+    clearFaults() {
+      clearFaults();
+      nextStall = null;
+    },
+    isOn: () => run !== null,
+    /** True while buffers with a signal are being captured. */
+    isListening: () => run?.cancelInterval !== undefined && run.stall === null,
+    getOutputPath: () => run?.outputPath ?? null,
+    /** Stalls the current run and the `restartCount` runs after it. */
+    stallInput(kind: Stall, restartCount = 0) {
+      if (run) run.stall = kind;
+      nextStall = { kind, runCount: restartCount };
+    },
+    dropBuffers(destination: 'file' | 'callback', bufferCount: number) {
+      dropCounts[destination] = bufferCount;
+    },
+    /** A phone call. iOS takes the input away until it ends; Android only reports the loss of audio focus. */
+    beginInterruption() {
+      isInputLost = platform === 'ios';
+      if (run && isInputLost) run.stall = 'noBuffers';
+      emitInterruption(isInputLost ? 'inputLost' : 'focusLost');
+    },
+    endInterruption({ isReported = true } = {}) {
+      isInputLost = false;
+      if (isReported) emitInterruption('ended');
+    },
+    /** Ends the run as a process kill does, which leaves its file unreadable. */
+    abandonRun() {
+      run?.cancelInterval?.();
+      run?.queuedBuffers.splice(0);
+      run = pendingCall = null;
+    },
+  };
+}
+
+export type FakeMicrophone = ReturnType<typeof createFakeMicrophone>;
