@@ -1,0 +1,16 @@
+import type { Mail, Mailer } from '../server/mailer';
+
+export interface MemoryMailer extends Mailer {
+  /** Oldest first. */
+  readonly messages: readonly Mail[];
+}
+
+export function createMemoryMailer(): MemoryMailer {
+  const messages: Mail[] = [];
+  return {
+    messages,
+    async send(mail) {
+      messages.push(mail);
+    },
+  };
+}
