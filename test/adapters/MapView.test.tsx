@@ -1,0 +1,111 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { MapView } from '../../src/adapters/views/MapView';
+import type { MapBounds } from '../../src/ports/views';
+import { describeOn, isIos } from './platform';
+
+// Each library's components render as host elements, which expose their props and accept their native events.
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'NativeMap', Marker: 'NativeMarker' }));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'NativeMap',
+  Camera: 'NativeCamera',
+  Marker: 'NativeMarker',
+}));
+
+const FIJI_BOUNDS = { west: 178, south: -19, east: 184, north: -15 };
+
+function renderMap() {
+  const events: (string | MapBounds)[] = [];
+  render(
+    <MapView
+      initialBounds={FIJI_BOUNDS}
+      markers={[{ id: 'a1', lat: -17, lon: 179, accessibilityLabel: '3 recordings', content: <Text>3</Text> }]}
+      colorScheme="dark"
+      onMarkerPress={(id) => events.push(id)}
+      onBoundsChange={(bounds) => events.push(bounds)}
+      onLoadError={() => events.push('loadError')}
+    />,
+  );
+  return events;
+}
+
+function getNativeProps(type: string) {
+  return screen.UNSAFE_root.find((node) => node.type === type).props;
+}
+
+function emitVisibleArea(west: number, east: number) {
+  const { onRegionChangeComplete, onRegionDidChange } = getNativeProps('NativeMap');
+  if (isIos) {
+    onRegionChangeComplete({
+      latitude: -17,
+      latitudeDelta: 4,
+      longitude: (west + east) / 2,
+      longitudeDelta: east - west,
+    });
+  } else {
+    onRegionDidChange({ nativeEvent: { bounds: [west, -19, east, -15] } });
+  }
+}
+
+test('reports a pressed marker by its id', () => {
+  const events = renderMap();
+
+  fireEvent.press(screen.getByRole('button', { name: '3 recordings' }));
+
+  expect(events).toEqual(['a1']);
+});
+
+test.each([
+  [-2, 1, { west: -2, east: 1 }],
+  [-182, -176, { west: 178, east: 184 }],
+  [-300, 100, { west: -180, east: 180 }],
+])('reports longitudes from %d to %d as %j', (west, east, expectedLongitudes) => {
+  const events = renderMap();
+
+  emitVisibleArea(west, east);
+
+  expect(events).toEqual([{ south: -19, north: -15, ...expectedLongitudes }]);
+});
+
+describeOn('ios', () => {
+  test('centres an area across the antimeridian on a valid longitude', () => {
+    renderMap();
+
+    expect(getNativeProps('NativeMap').initialRegion).toEqual({
+      latitude: -17,
+      longitude: -179,
+      latitudeDelta: 4,
+      longitudeDelta: 6,
+    });
+  });
+
+  test("puts a marker's bottom edge on its coordinates", () => {
+    renderMap();
+
+    fireEvent(screen.getByRole('button'), 'layout', { nativeEvent: { layout: { height: 60 } } });
+
+    expect(getNativeProps('NativeMarker').centerOffset).toEqual({ x: 0, y: -30 });
+  });
+});
+
+describeOn('android', () => {
+  test('starts on initialBounds', () => {
+    renderMap();
+
+    expect(getNativeProps('NativeCamera').initialViewState).toEqual({ bounds: [178, -19, 184, -15] });
+  });
+
+  test('credits the map data', () => {
+    renderMap();
+
+    expect(screen.getByRole('link', { name: /OpenFreeMap.*OpenMapTiles.*OpenStreetMap/ })).toBeVisible();
+  });
+
+  test('reports a map that fails to load', () => {
+    const events = renderMap();
+
+    getNativeProps('NativeMap').onDidFailLoadingMap();
+
+    expect(events).toEqual(['loadError']);
+  });
+});

@@ -1,0 +1,67 @@
+// Models expo-image-manipulator 57. An image file holds its size as JSON.
+import { fakeFileSystem } from './expoFileSystem';
+import { CACHE_DIRECTORY_URI } from './systemDirectories';
+
+export const SaveFormat = { JPEG: 'jpeg' };
+
+/** Native objects that have not been released. */
+export const liveSharedObjects = new Set<SharedObject>();
+
+export class SharedObject {
+  constructor() {
+    liveSharedObjects.add(this);
+  }
+
+  release() {
+    liveSharedObjects.delete(this);
+  }
+
+  assertLive() {
+    if (!liveSharedObjects.has(this)) throw new Error('Cannot use shared object that was already released');
+  }
+}
+
+export class ImageRef extends SharedObject {
+  constructor(
+    readonly width: number,
+    readonly height: number,
+  ) {
+    super();
+  }
+
+  static load(uri: string) {
+    const { width, height } = JSON.parse(fakeFileSystem.readText(uri));
+    return new ImageRef(width, height);
+  }
+
+  async saveAsync() {
+    this.assertLive();
+    const uri = `${CACHE_DIRECTORY_URI}/ImageManipulator/image.jpg`;
+    fakeFileSystem.writeText(uri, JSON.stringify({ width: this.width, height: this.height }));
+    return { uri };
+  }
+}
+
+class Context extends SharedObject {
+  private size: { width?: number; height?: number } = {};
+
+  constructor(private readonly source: string | ImageRef) {
+    super();
+  }
+
+  resize(size: { width?: number; height?: number }) {
+    this.size = size;
+    return this;
+  }
+
+  async renderAsync() {
+    this.assertLive();
+    if (typeof this.source === 'string') return ImageRef.load(this.source);
+    this.source.assertLive();
+    const { width, height } = this.source;
+    const scale = this.size.width ? this.size.width / width : (this.size.height ?? height) / height;
+    return new ImageRef(Math.round(width * scale), Math.round(height * scale));
+  }
+}
+
+export const ImageManipulator = { manipulate: (source: string | ImageRef) => new Context(source) };

@@ -1,0 +1,106 @@
+// Models VideoPlayer.swift and VideoPlayer.kt of expo-video 57. A video file holds its frame size as JSON.
+import { useState } from 'react';
+import { isIos } from '../platform';
+import { ImageRef, SharedObject } from './expoImageManipulator';
+import { iosAudioSession } from './iosAudioSession';
+
+type Status = 'idle' | 'loading' | 'readyToPlay' | 'error';
+
+export const fakeVideo = {
+  latestPlayer: null as VideoPlayer | null,
+  /** The status that a player has reached by the time its creator can listen. */
+  initialStatus: 'readyToPlay' as Status,
+  emitsSourceLoad: true,
+  reset() {
+    Object.assign(this, { latestPlayer: null, initialStatus: 'readyToPlay', emitsSourceLoad: true });
+  },
+};
+
+class VideoPlayer extends SharedObject {
+  status = fakeVideo.initialStatus;
+  playing = false;
+  currentTime = 0;
+  timeUpdateEventInterval = 0;
+  private isMuted = false;
+  private isSourceLoaded = false;
+  private readonly subscriptions = new Set<{ name: string; listener: (event?: object) => void }>();
+
+  constructor(private readonly uri: string) {
+    super();
+    if (fakeVideo.emitsSourceLoad) void this.loadSource();
+  }
+
+  get muted() {
+    return this.isMuted;
+  }
+
+  set muted(isMuted: boolean) {
+    this.isMuted = isMuted;
+    iosAudioSession.category = 'playback';
+  }
+
+  play() {
+    this.setPlaying(true);
+  }
+
+  pause() {
+    this.setPlaying(false);
+  }
+
+  addListener(name: string, listener: (event?: object) => void) {
+    const subscription = { name, listener };
+    this.subscriptions.add(subscription);
+    return { remove: () => this.subscriptions.delete(subscription) };
+  }
+
+  async generateThumbnailsAsync() {
+    this.assertLive();
+    return isIos && !this.isSourceLoaded ? [] : [ImageRef.load(this.uri)];
+  }
+
+  emit(eventName: string, event?: object) {
+    this.subscriptions.forEach(({ name, listener }) => name === eventName && listener(event));
+  }
+
+  setStatus(status: Status) {
+    this.status = status;
+    this.emit('statusChange', { status });
+  }
+
+  setPlaying(isPlaying: boolean) {
+    iosAudioSession.category = 'playback';
+    if (this.playing === isPlaying) return;
+    this.playing = isPlaying;
+    this.emit('playingChange', { isPlaying });
+  }
+
+  /** Android sends the event while paused too. */
+  reportTime(currentTime: number) {
+    if (this.timeUpdateEventInterval > 0) this.emit('timeUpdate', { currentTime });
+  }
+
+  private async loadSource() {
+    await Promise.resolve();
+    this.emit('sourceLoad', { videoSource: null });
+    await new Promise((resolve) => setTimeout(resolve));
+    this.isSourceLoaded = true;
+    this.emit('sourceLoad', { videoSource: { uri: this.uri } });
+  }
+}
+
+export function createVideoPlayer(uri: string) {
+  fakeVideo.latestPlayer = new VideoPlayer(uri);
+  return fakeVideo.latestPlayer;
+}
+
+export function useVideoPlayer(uri: string, setUpPlayer: (player: VideoPlayer) => void) {
+  return useState(() => {
+    const player = createVideoPlayer(uri);
+    setUpPlayer(player);
+    return player;
+  })[0];
+}
+
+export function VideoView() {
+  return null;
+}

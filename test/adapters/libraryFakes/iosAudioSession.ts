@@ -1,0 +1,2 @@
+/** The one AVAudioSession that react-native-audio-api and expo-video share. Only `playAndRecord` has an input. */
+export const iosAudioSession = { category: 'playback' };
