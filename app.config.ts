@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidColors, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 import { z } from 'zod';
 import { version } from './package.json';
 
@@ -35,7 +36,7 @@ export default function createConfig(): ExpoConfig {
   const settings = readBuildSettings();
   const appIdentifier = APP_IDENTIFIERS[settings.APP_EDITION];
 
-  return {
+  return withAndroidAccentColor({
     name: 'Sound Trigger',
     slug: 'sound-trigger',
     version,
@@ -128,18 +129,25 @@ export default function createConfig(): ExpoConfig {
           android: { imageWidth: 184 },
         },
       ],
-      [
-        '@react-native-community/datetimepicker',
-        {
-          android: {
-            datePicker: { colorAccent: ACCENT_TEXT_COLORS },
-            timePicker: {
-              numbersSelectorColor: ACCENT_TEXT_COLORS,
-              headerBackground: { light: ACCENT_TEXT_COLORS.light, dark: BACKGROUND_COLORS.dark },
-            },
-          },
-        },
-      ],
     ],
-  };
+  });
+}
+
+/** Android's date and time dialogs and text handles take this colour. Expo has no setting for it. */
+function withAndroidAccentColor(config: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  config = withAndroidColors(config, (mod) => {
+    mod.modResults = Colors.assignColorValue(mod.modResults, { name, value: ACCENT_TEXT_COLORS.light });
+    return mod;
+  });
+  config = withAndroidColorsNight(config, (mod) => {
+    mod.modResults = Colors.assignColorValue(mod.modResults, { name, value: ACCENT_TEXT_COLORS.dark });
+    return mod;
+  });
+  return withAndroidStyles(config, (mod) => {
+    const item = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+    mod.modResults = Styles.assignStylesValue(mod.modResults, item);
+    return mod;
+  });
 }

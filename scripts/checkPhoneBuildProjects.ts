@@ -1,0 +1,121 @@
+import { AndroidConfig } from 'expo/config-plugins';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import type { Edition } from '../src/ports/adapters';
+import {
+  EXCLUDED_LIBRARIES,
+  PHONE_PLATFORMS,
+  type PhonePlatform,
+  PROJECT_DIRECTORY,
+  runTool,
+} from './checkPhoneBuildTools';
+
+// docs/releasing.md gives the reason for each permission.
+const EXPECTED_IOS_PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_COARSE_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'react-native.config.js'];
+const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
+
+type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
+type LinkedLibraries = Record<string, { platforms: { android?: { sourceDir: string } } }>;
+
+/** Generates the edition's Xcode and Gradle projects in `outputDirectory` and returns their problems. */
+export async function checkNativeProjects(edition: Edition, outputDirectory: string): Promise<string[]> {
+  // `expo prebuild` writes beside app.config.ts and edits package.json, so it runs on a copy.
+  for (const input of PREBUILD_INPUTS) {
+    cpSync(path.join(PROJECT_DIRECTORY, input), path.join(outputDirectory, input), { recursive: true });
+  }
+  symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(outputDirectory, 'node_modules'));
+  runTool('expo', ['prebuild', '--no-install'], outputDirectory, { APP_EDITION: edition });
+
+  const infoPlist = readFileSync(path.join(outputDirectory, 'ios/SoundTrigger/Info.plist'), 'utf8');
+  const appManifest = await readManifest(path.join(outputDirectory, 'android/app'));
+  const libraryManifests = await Promise.all(listAndroidLibraryDirectories().map(readManifest));
+  const androidPermissions = mergeAndroidPermissions(appManifest, libraryManifests);
+
+  const problems = [
+    ...comparePermissions('Info.plist', listIosPermissions(infoPlist), EXPECTED_IOS_PERMISSIONS),
+    ...comparePermissions('AndroidManifest.xml', androidPermissions, EXPECTED_ANDROID_PERMISSIONS),
+  ];
+  if (AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest).$['android:allowBackup'] !== 'false') {
+    problems.push('AndroidManifest.xml allows backups');
+  }
+  return problems.map((problem) => `${edition}: ${problem}`);
+}
+
+export function checkLinkedLibraries(): string[] {
+  return PHONE_PLATFORMS.flatMap((platform) => {
+    const linkedLibraries = getLinkedLibraries(platform);
+    return EXCLUDED_LIBRARIES[platform]
+      .filter((library) => library in linkedLibraries)
+      .map((library) => `${library} is linked on ${platform}`);
+  });
+}
+
+/** A background mode counts as a permission. */
+export function listIosPermissions(infoPlist: string): string[] {
+  return infoPlist.match(/(?<=<key>)(\w+UsageDescription|UIBackgroundModes)(?=<\/key>)/g) ?? [];
+}
+
+/** As Gradle merges them: every manifest's permissions, except those that the app marks `tools:node="remove"`. */
+export function mergeAndroidPermissions(appManifest: AndroidManifest, libraryManifests: AndroidManifest[]): string[] {
+  const permissions = new Set<string>();
+  for (const { manifest } of [...libraryManifests, appManifest]) {
+    for (const element of [...(manifest['uses-permission-sdk-23'] ?? []), ...(manifest['uses-permission'] ?? [])]) {
+      if (element.$['tools:node'] === 'remove') permissions.delete(element.$['android:name']);
+      else permissions.add(element.$['android:name']);
+    }
+  }
+  return [...permissions];
+}
+
+export function comparePermissions(fileName: string, actual: string[], expected: string[]): string[] {
+  return [
+    ...actual.filter((name) => !expected.includes(name)).map((name) => `${fileName} declares the unused ${name}`),
+    ...expected.filter((name) => !actual.includes(name)).map((name) => `${fileName} lacks ${name}`),
+  ];
+}
+
+function readManifest(gradleProjectDirectory: string): Promise<AndroidManifest> {
+  return AndroidConfig.Manifest.readAndroidManifestAsync(path.join(gradleProjectDirectory, MANIFEST_PATH));
+}
+
+/** The Gradle projects of linked npm packages that have a manifest. Maven dependencies are not available offline. */
+function listAndroidLibraryDirectories(): string[] {
+  const { modules } = runAutolinking<{ modules: { projects?: { sourceDir: string }[] }[] }>('resolve', 'android');
+  const expoProjects = modules.flatMap(({ projects }) => projects ?? []);
+  const otherProjects = Object.values(getLinkedLibraries('android')).flatMap(
+    ({ platforms }) => platforms.android ?? [],
+  );
+  return [...expoProjects, ...otherProjects]
+    .map(({ sourceDir }) => sourceDir)
+    .filter((directory) => existsSync(path.join(directory, MANIFEST_PATH)));
+}
+
+function getLinkedLibraries(platform: PhonePlatform): LinkedLibraries {
+  return runAutolinking<{ dependencies: LinkedLibraries }>('react-native-config', platform).dependencies;
+}
+
+function runAutolinking<T>(command: string, platform: PhonePlatform): T {
+  return JSON.parse(
+    runTool('expo-modules-autolinking', [command, '--platform', platform, '--json'], PROJECT_DIRECTORY),
+  );
+}
