@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { AudioManager, AudioRecorder, FileDirectory, FileFormat, FilePreset } from 'react-native-audio-api';
 import { type AudioInterruption, BUFFER_SAMPLE_COUNT, type Microphone, SAMPLE_RATE_HZ } from '../ports/microphone';
@@ -13,6 +14,8 @@ type RecorderResult = { status: 'success' } | { status: 'error'; message: string
 
 export function createMicrophone(): Microphone {
   const recorder = new AudioRecorder();
+  // A call can outlive its caller's timeout. Configuring the recorder during a native start would block the JS thread.
+  const mutex = new Mutex();
   const bufferListeners = new Set<(samples: Float32Array) => void>();
   const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
   // `recorder.isRecording()` cannot replace this: it is false for an interrupted recorder that still needs `stop`.
@@ -66,29 +69,28 @@ export function createMicrophone(): Microphone {
     return recorder.start({ fileNameOverride: name.slice(0, -FILE_EXTENSION.length) });
   }
 
+  async function startMicrophone(outputPath: string | null): Promise<void> {
+    if (status !== 'stopped') throw new Error('The microphone is already started');
+    if (outputPath !== null && !outputPath.endsWith(FILE_EXTENSION)) {
+      throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
+    }
+    prepareAudioSession(outputPath);
+    assertSuccess(await startRecorder(outputPath));
+    status = outputPath === null ? 'metering' : 'writing';
+  }
+
+  async function stopMicrophone(): Promise<void> {
+    if (status === 'stopped') return;
+    status = 'stopped';
+    const result = await recorder.stop();
+    // A recorder that lost its input device on Android refuses `stop` and leaves its file open. This closes the file.
+    if (result.status === 'error') recorder.disableFileOutput();
+    assertSuccess(result);
+  }
+
   return {
-    async start(outputPath) {
-      if (status !== 'stopped') throw new Error('The microphone is already started');
-      if (outputPath !== null && !outputPath.endsWith(FILE_EXTENSION)) {
-        throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
-      }
-      status = outputPath === null ? 'metering' : 'writing';
-      try {
-        prepareAudioSession(outputPath);
-        assertSuccess(await startRecorder(outputPath));
-      } catch (error) {
-        status = 'stopped';
-        throw error;
-      }
-    },
-    async stop() {
-      if (status === 'stopped') return;
-      status = 'stopped';
-      const result = await recorder.stop();
-      // A recorder that lost its input device on Android refuses `stop` and leaves its file open. This closes the file.
-      if (result.status === 'error') recorder.disableFileOutput();
-      assertSuccess(result);
-    },
+    start: (outputPath) => mutex.runExclusive(() => startMicrophone(outputPath)),
+    stop: () => mutex.runExclusive(stopMicrophone),
     subscribeToBuffers: (listener) => addListener(bufferListeners, listener),
     subscribeToInterruptions: (listener) => addListener(interruptionListeners, listener),
   };

@@ -88,6 +88,12 @@ test('a second start rejects without closing the file', async () => {
   expect(fakeAudio.closedFiles).toEqual([]);
 });
 
+test('a stop that overlaps a slow start turns the microphone off', async () => {
+  await Promise.all([microphone.start(null), microphone.stop()]);
+
+  expect(fakeAudio.recorder?.state).toBe('idle');
+});
+
 test('stop does nothing when stopped', async () => {
   await expect(microphone.stop()).resolves.toBeUndefined();
 });
