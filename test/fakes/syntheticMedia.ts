@@ -75,7 +75,10 @@ export async function createSyntheticVideo({
 }
 
 /** An AAC M4A file with one 100 ms packet for each level (0 to 100), which is the packet's payload. */
-export async function createSyntheticAudio(levels: readonly number[]): Promise<Uint8Array> {
+export async function createSyntheticAudio(
+  levels: readonly number[],
+  { packetSizeBytes = Float64Array.BYTES_PER_ELEMENT } = {},
+): Promise<Uint8Array> {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new BufferTarget() });
   const source = new EncodedAudioPacketSource('aac');
   output.addAudioTrack(source);
@@ -84,7 +87,7 @@ export async function createSyntheticAudio(levels: readonly number[]): Promise<U
   for (const [index, level] of levels.entries()) {
     const timestampSec = index * AUDIO_PACKET_DURATION_SEC;
     await source.add(
-      new EncodedPacket(encodeLevel(level), 'key', timestampSec, AUDIO_PACKET_DURATION_SEC),
+      new EncodedPacket(encodeLevel(level, packetSizeBytes), 'key', timestampSec, AUDIO_PACKET_DURATION_SEC),
       AUDIO_METADATA,
     );
   }
@@ -103,12 +106,14 @@ export async function readSyntheticAudioLevels(bytes: Uint8Array): Promise<numbe
   return levels;
 }
 
-function encodeLevel(level: number): Uint8Array {
-  return new Uint8Array(Float64Array.of(level).buffer);
+function encodeLevel(level: number, sizeBytes: number): Uint8Array {
+  const payload = new Uint8Array(sizeBytes);
+  new DataView(payload.buffer).setFloat64(0, level);
+  return payload;
 }
 
 function decodeLevel(payload: Uint8Array): number {
-  return new Float64Array(Uint8Array.from(payload).buffer)[0]!;
+  return new DataView(payload.buffer, payload.byteOffset).getFloat64(0);
 }
 
 async function finalizeOutput(output: Output<MovOutputFormat | Mp4OutputFormat, BufferTarget>): Promise<Uint8Array> {

@@ -1,3 +1,4 @@
+import { deleteFileOnFailure } from './deleteFileOnFailure';
 import { readAudioSegment, type AudioRange } from './readAudioSegment';
 import { writeMp4, type MuxDependencies } from './writeMp4';
 
@@ -22,7 +23,8 @@ export async function cutAudio(
     throw new RangeError(`outputPath must differ from audioPath, received ${outputPath}`);
   }
 
-  await readAudioSegment(dependencies.files, { audioPath, startSec: Math.max(startSec, 0), endSec }, (segment) =>
-    writeMp4(dependencies, [segment], outputPath),
+  const range = { audioPath, startSec: Math.max(startSec, 0), endSec };
+  await deleteFileOnFailure(dependencies.files, outputPath, () =>
+    readAudioSegment(dependencies.files, range, (segment) => writeMp4(dependencies, [segment], outputPath)),
   );
 }

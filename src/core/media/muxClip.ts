@@ -1,4 +1,5 @@
 import { createVideoSegment } from './createVideoSegment';
+import { deleteFileOnFailure } from './deleteFileOnFailure';
 import { readAudioSegment } from './readAudioSegment';
 import { readMediaFile } from './readMediaFile';
 import { UnreadableMediaError } from './UnreadableMediaError';
@@ -25,10 +26,15 @@ export interface MuxRequest {
  */
 export async function muxClip(dependencies: MuxDependencies, request: MuxRequest): Promise<{ clipStartSec: number }> {
   validateRequest(request);
+  return deleteFileOnFailure(dependencies.files, request.outputPath, () => writeClip(dependencies, request));
+}
+
+function writeClip(dependencies: MuxDependencies, request: MuxRequest): Promise<{ clipStartSec: number }> {
   const { videoPath, audioPath, videoStartSec, outputPath } = request;
 
   return readMediaFile(dependencies.files, videoPath, async ({ video }) => {
     if (!video) throw new UnreadableMediaError(videoPath, 'the file has no playable video track');
+    await dependencies.clock.yieldToEventLoop();
 
     const earliestStartSec = audioPath === null ? videoStartSec : Math.min(videoStartSec, 0);
     const clampedStartSec = Math.max(request.clipStartSec, earliestStartSec);

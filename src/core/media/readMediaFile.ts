@@ -1,4 +1,4 @@
-import { CustomSource, Input, MP4, QTFF } from 'mediabunny';
+import { ADTS, CustomSource, Input, MP4, QTFF } from 'mediabunny';
 
 import type { FileReader, FileTree } from '../../ports/files';
 import { readAudioTrack, readVideoTrack, type AudioTrack, type VideoTrack } from './readTracks';
@@ -11,10 +11,10 @@ export interface MediaFile {
 }
 
 /** Packets are read in file order, so a larger cache would only hold bytes that are never read again. */
-const READ_CACHE_SIZE_BYTES = 1024 * 1024;
+const READ_CACHE_SIZE_BYTES = 512 * 1024;
 
 /**
- * Parses the index of the MOV, MP4 or M4A file at `path`, and keeps the file open until `callback` settles.
+ * Parses the index of the MOV, MP4, M4A or AAC file at `path`, and keeps the file open until `callback` settles.
  * Rejects with `UnreadableMediaError` if the bytes cannot be parsed. An I/O error passes through unchanged.
  */
 export async function readMediaFile<Result>(
@@ -30,7 +30,7 @@ export async function readMediaFile<Result>(
     const [video, audio] = await Promise.all([readVideoTrack(input), readAudioTrack(input)]).catch((cause: unknown) => {
       // mediabunny has no error class for a damaged file, so a parse error is any error that no read caused.
       if (readErrors.length > 0) throw readErrors[0];
-      throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4 or M4A file', { cause });
+      throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4, M4A or AAC file', { cause });
     });
     return await callback({ sizeBytes: reader.sizeBytes, video, audio });
   } finally {
@@ -54,13 +54,14 @@ function createInput(reader: FileReader, onReadError: (error: unknown) => void):
   }
 
   return new Input({
-    formats: [MP4, QTFF],
+    formats: [MP4, QTFF, ADTS],
     source: new CustomSource({
       getSize: () => reader.sizeBytes,
       read: readRange,
       maxCacheSize: READ_CACHE_SIZE_BYTES,
       prefetchProfile: 'fileSystem',
-      handleUnhandledError: onReadError,
+      // A failed read-ahead needs no handling: mediabunny repeats the read when it needs the bytes.
+      handleUnhandledError: () => {},
     }),
   });
 }

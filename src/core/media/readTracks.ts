@@ -70,19 +70,5 @@ export async function readAudioTrack(input: Input): Promise<AudioTrack | null> {
 async function readTrackPackets(track: InputTrack): Promise<TrackPackets | null> {
   const packetSink = new EncodedPacketSink(track);
   const firstKeyPacket = await packetSink.getFirstKeyPacket();
-  if (!firstKeyPacket) return null;
-
-  // mediabunny reports no duration when the last indexed packet lies beyond the end of a truncated file.
-  const endSec = (await track.computeDurationOrNull()) ?? (await scanEndSec(packetSink));
-  return { packetSink, firstKeyPacket, endSec };
-}
-
-async function scanEndSec(packetSink: EncodedPacketSink): Promise<number> {
-  let endSec = 0;
-  let packet = await packetSink.getFirstPacket({ metadataOnly: true });
-  while (packet) {
-    endSec = Math.max(endSec, packet.timestamp + packet.duration);
-    packet = await packetSink.getNextPacket(packet, { metadataOnly: true });
-  }
-  return endSec;
+  return firstKeyPacket && { packetSink, firstKeyPacket, endSec: await track.computeDuration() };
 }

@@ -26,23 +26,32 @@ interface Cursor {
   packet: EncodedPacket;
 }
 
-const WRITE_CHUNK_SIZE_BYTES = 512 * 1024;
+const WRITE_CHUNK_SIZE_BYTES = 256 * 1024;
 
 /** File I/O is synchronous on the phone, so without a yield a mux would block input and rendering until it ends. */
 const YIELD_INTERVAL_MS = 16;
 
-/** Streams the interleaved tracks to `outputPath`. On failure the partial file is deleted. */
+/** Streams `segments` to `outputPath`, interleaved by time. */
 export async function writeMp4(
   { files, clock }: MuxDependencies,
   segments: readonly TrackSegment[],
   outputPath: string,
 ): Promise<void> {
+  const writer = await files.openWriter(outputPath);
+  const output = createOutput(writer);
   try {
-    const writer = await files.openWriter(outputPath);
-    await writeSegments(clock, segments, createOutput(writer)).finally(() => writer.close());
+    for (const segment of segments) segment.addTrack(output);
+    await output.start();
+    // mediabunny parses and writes an index in one synchronous step, so no packet is copied in the same turn as either.
+    await clock.yieldToEventLoop();
+    await interleavePackets(clock, segments);
+    await clock.yieldToEventLoop();
+    await output.finalize();
   } catch (error) {
-    await files.deleteFile(outputPath);
+    await output.cancel();
     throw error;
+  } finally {
+    await writer.close();
   }
 }
 
@@ -55,18 +64,6 @@ function createOutput(writer: FileWriter): Output {
     format: new Mp4OutputFormat({ fastStart: false }),
     target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_SIZE_BYTES }),
   });
-}
-
-async function writeSegments(clock: MuxClock, segments: readonly TrackSegment[], output: Output): Promise<void> {
-  try {
-    for (const segment of segments) segment.addTrack(output);
-    await output.start();
-    await interleavePackets(clock, segments);
-    await output.finalize();
-  } catch (error) {
-    await output.cancel();
-    throw error;
-  }
 }
 
 async function interleavePackets(clock: MuxClock, segments: readonly TrackSegment[]): Promise<void> {

@@ -1,0 +1,56 @@
+import { createSyntheticVideo } from '../../../test/fakes/syntheticMedia';
+import { createMuxDependencies, readMediaFixture } from '../../../test/fixtures/media/mediaFixtures';
+import { probeMedia } from './probeMedia';
+import { UnreadableMediaError } from './UnreadableMediaError';
+
+const LANDSCAPE_VIDEO = readMediaFixture('landscape.mp4');
+
+function probeBytes(bytes: Uint8Array) {
+  return probeMedia(createMuxDependencies({ file: bytes }).files, 'file');
+}
+
+test.each([
+  ['portrait.mov', 3, true, { displayWidthPx: 36, displayHeightPx: 64 }],
+  ['landscape.mp4', 3, false, { displayWidthPx: 64, displayHeightPx: 36 }],
+  ['aac.m4a', 6, true, null],
+  ['opus.mp4', 6, true, null],
+])('describes %s', async (fileName, durationSec, hasAudio, video) => {
+  const bytes = readMediaFixture(fileName);
+
+  expect(await probeBytes(bytes)).toEqual({
+    durationSec: expect.closeTo(durationSec, 1),
+    sizeBytes: bytes.length,
+    hasAudio,
+    video,
+  });
+});
+
+test('does not count a frame that truncation removed', async () => {
+  expect((await probeBytes(LANDSCAPE_VIDEO.slice(0, -1))).durationSec).toBeCloseTo(2.9);
+});
+
+test.each([
+  ['is empty', new Uint8Array()],
+  ['is not media', new TextEncoder().encode('This is a text file.')],
+  ['has no index', readMediaFixture('portrait.mov').slice(0, 2000)],
+  ['has an index and no data', LANDSCAPE_VIDEO.slice(0, Buffer.from(LANDSCAPE_VIDEO).indexOf('mdat'))],
+])('reports a file that %s as unreadable', async (_description, bytes) => {
+  await expect(probeBytes(bytes)).rejects.toThrow(UnreadableMediaError);
+});
+
+test('reports a finished recording with no frame as unreadable', async () => {
+  const bytes = await createSyntheticVideo({ durationSec: 0, container: 'mp4', isPortrait: false });
+
+  await expect(probeBytes(bytes)).rejects.toThrow(UnreadableMediaError);
+});
+
+test('does not report a missing file as unreadable', async () => {
+  await expect(probeMedia(createMuxDependencies({}).files, 'file')).rejects.not.toBeInstanceOf(UnreadableMediaError);
+});
+
+test('does not report a short read as unreadable', async () => {
+  const reader = { sizeBytes: 1000, readBytes: async () => new Uint8Array(10), close: async () => {} };
+  const files = { ...createMuxDependencies({}).files, openReader: async () => reader };
+
+  await expect(probeMedia(files, 'file')).rejects.toThrow(new Error('Read of range [0, 1000) returned only 10 bytes'));
+});
