@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { ZodError } from 'zod';
 
-import { contactRequestSchema, MAX_MESSAGE_LENGTH } from '../src/core/contact/contactRequest';
+import { contactRequestSchema, getContactSubject, MAX_MESSAGE_LENGTH } from '../src/core/contact/contactRequest';
 import type { Mailer } from './mailer';
 
 export interface ServerOptions {
@@ -39,7 +39,7 @@ export async function createServer({ mailer, logger, trustedProxies }: ServerOpt
 
     const { message, appVersion, replyTo } = result.data;
     try {
-      await mailer.send({ subject: `Sound Trigger ${appVersion} feedback`, body: message, replyTo });
+      await mailer.send({ subject: getContactSubject(appVersion), body: message, replyTo });
     } catch (cause) {
       // Fastify logs the cause and leaves it out of the response.
       return reply.code(502).send(new Error('The mail server did not accept the message', { cause }));

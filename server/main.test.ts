@@ -3,7 +3,7 @@ import { on, once } from 'node:events';
 import { createInterface, type Interface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-import { startSmtpServer } from './test/smtpServer';
+import { startSmtpServer } from '../test/fakes/smtpServer';
 
 const ENVIRONMENT = { PORT: '0', CONTACT_FROM: 'app@example.com', CONTACT_TO: 'developer@example.com' };
 

@@ -1,8 +1,8 @@
 import type { ParsedMail } from 'mailparser';
 
+import { SMTP_PASSWORD, startSmtpServer } from '../test/fakes/smtpServer';
 import { createServer } from './createServer';
 import { createSmtpMailer } from './smtpMailer';
-import { SMTP_PASSWORD, startSmtpServer } from './test/smtpServer';
 
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>>;
 

@@ -28,3 +28,8 @@ export const contactRequestSchema = z.object({
     .pipe(z.email().max(MAX_ADDRESS_LENGTH).optional())
     .optional(),
 }) satisfies z.ZodType<ContactRequest>;
+
+/** The subject of a mail from the server and of a draft in the phone's mail app. */
+export function getContactSubject(appVersion: string): string {
+  return `Sound Trigger ${appVersion} feedback`;
+}
