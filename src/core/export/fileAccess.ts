@@ -1,0 +1,36 @@
+import type { FileReader, FileTree } from '../../ports/files';
+import { deleteFileOnFailure } from '../media/deleteFileOnFailure';
+
+/** Keeps the file open while `readContent` runs. */
+export async function readFile<Result>(
+  files: FileTree,
+  path: string,
+  readContent: (reader: FileReader) => Promise<Result>,
+): Promise<Result> {
+  const reader = await files.openReader(path);
+  try {
+    return await readContent(reader);
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Replaces the file with the bytes that `writeContent` appends. A failure deletes the partial file. */
+export function writeFile(
+  files: FileTree,
+  path: string,
+  writeContent: (appendBytes: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
+): Promise<void> {
+  return deleteFileOnFailure(files, path, async () => {
+    const writer = await files.openWriter(path);
+    let sizeBytes = 0;
+    try {
+      await writeContent(async (bytes) => {
+        await writer.writeBytes(bytes, sizeBytes);
+        sizeBytes += bytes.length;
+      });
+    } finally {
+      await writer.close();
+    }
+  });
+}

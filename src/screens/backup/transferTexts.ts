@@ -1,0 +1,105 @@
+import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
+import type { TransferDirection } from '../../core/export/backup/backupService';
+import { EXPORT_DIRECTORY_NAME, MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/exportDirectory';
+import type { Omission, OmissionReason, TransferFailure } from '../../core/export/backup/outcome';
+import { formatBytes, formatCount, formatInteger } from '../../core/format/quantities';
+
+const MAX_LISTED_SUBJECT_COUNT = 3;
+
+export interface Message {
+  title: string;
+  description: string;
+}
+
+export const RESUME_HINTS: Record<TransferDirection, string> = {
+  export: 'Export to the same folder again to carry on where it stopped.',
+  import: 'What has arrived stays in your library. Import again to get the rest.',
+};
+
+const DIRECTION_NOUNS: Record<TransferDirection, string> = { export: 'Export', import: 'Import' };
+
+const DAMAGE_TEXTS = {
+  encoding: 'is not UTF-8 text',
+  syntax: 'is cut short or garbled',
+  structure: 'does not describe a Sound Trigger library',
+};
+
+const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string }> = {
+  liteLimit: { label: 'Over the Lite limit', noun: 'video' },
+  fileMissing: { label: 'File is missing', noun: 'recording' },
+  fileTruncated: { label: 'File is cut short', noun: 'recording' },
+  fileChanged: { label: 'File was changed', noun: 'recording' },
+  fileUnreadable: { label: 'File can’t be read', noun: 'recording' },
+  pathOutside: { label: 'Points outside the folder', noun: 'recording' },
+  pathMismatched: { label: 'Points to another file', noun: 'recording' },
+  entryInvalid: { label: 'Details are damaged', noun: 'item' },
+  idDuplicated: { label: 'Listed twice', noun: 'item' },
+  historyUnreadable: { label: 'Session chart can’t be read', noun: 'chart' },
+};
+
+export function describeFailure(failure: TransferFailure, direction: TransferDirection): Message {
+  const limitText = formatBytes(MAX_MANIFEST_SIZE_BYTES);
+  switch (failure.type) {
+    case 'cancelled':
+      return { title: `${DIRECTION_NOUNS[direction]} stopped`, description: RESUME_HINTS[direction] };
+    case 'manifestMissing':
+      return {
+        title: 'No export in that folder',
+        description: `Choose the folder named “${EXPORT_DIRECTORY_NAME}”. If that export was stopped early, finish it first.`,
+      };
+    case 'manifestDamaged':
+      return {
+        title: 'The export is damaged',
+        description: `Its list of contents, ${failure.fileName}, ${DAMAGE_TEXTS[failure.cause]}. Copy the folder again, or make a new export. Your library has not changed.`,
+      };
+    case 'manifestNewer':
+      return {
+        title: 'Update the app first',
+        description: `The export in that folder was made by a newer version of Sound Trigger (format ${failure.version}). Nothing has changed.`,
+      };
+    case 'manifestTooLarge':
+      return {
+        title: 'The export is too large',
+        description: `Its list of contents, ${failure.fileName}, is ${formatBytes(failure.sizeBytes)}, which is over the limit of ${limitText}. Nothing has changed.`,
+      };
+    case 'libraryTooLarge':
+      return {
+        title: 'Too much for one export',
+        description: `The list of contents would be over the limit of ${limitText}. Choose an empty folder, or delete old sessions.`,
+      };
+    case 'noSpace':
+      return {
+        title: 'Not enough space',
+        description: `This import needs ${formatBytes(failure.requiredBytes)}, and the phone has ${formatBytes(failure.freeBytes)} free. Free up ${formatBytes(failure.requiredBytes - failure.freeBytes)} and try again. Your library has not changed.`,
+      };
+    case 'ioError':
+      return {
+        title: `${DIRECTION_NOUNS[direction]} didn’t finish`,
+        description: `The storage may be full, or the folder no longer available. ${RESUME_HINTS[direction]}`,
+      };
+  }
+}
+
+function listSubjects(omissions: readonly Omission[]): string {
+  const subjects = omissions.slice(0, MAX_LISTED_SUBJECT_COUNT).map(({ subject }) => subject);
+  const remainingCount = omissions.length - subjects.length;
+  return [...subjects, ...(remainingCount > 0 ? [`and ${formatInteger(remainingCount)} more`] : [])].join('\n');
+}
+
+/** One line for each reason that occurs. */
+export function describeOmissions(
+  omissions: readonly Omission[],
+): { label: string; value: string; description: string }[] {
+  return [...new Set(omissions.map(({ reason }) => reason))].map((reason) => {
+    const matches = omissions.filter((omission) => omission.reason === reason);
+    const { label, noun } = OMISSION_TEXTS[reason];
+    return {
+      label,
+      value: formatCount(matches.length, noun),
+      description:
+        reason === 'liteLimit'
+          ? `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos and takes the newest first. The rest stay in the export.`
+          : listSubjects(matches),
+    };
+  });
+}
