@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
@@ -40,6 +41,7 @@ export function createLauncher(dependencies: Dependencies): Launcher {
   const { keyValueStore, settings, permissionService, library, sessions, pendingCaptures, notices, logError } =
     dependencies;
   const store = createStore<LaunchStatus>(() => 'loadingSettings');
+  const mutex = new Mutex();
   const launch = new Promise<void>((resolve) => store.subscribe((status) => status === 'ready' && resolve()));
 
   function reportDamage({ damagedRowCount }: { damagedRowCount: number }): void {
@@ -70,22 +72,22 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     }
   }
 
-  return {
-    store,
-    waitForLaunch: () => launch,
-    async launchApp() {
-      store.setState('loadingSettings');
-      try {
-        await loadRows();
-      } catch (error) {
-        logError('Loading the index', error);
-        store.setState(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable');
-        return;
-      }
-      // A failed repair leaves the library usable, and the next launch repeats it.
-      await repairFiles().catch((error: unknown) => logError('Repairing files', error));
-      store.setState('ready');
-      repairThumbnails();
-    },
-  };
+  async function launchApp(): Promise<void> {
+    // A second repair would delete the temporary files of a running capture.
+    if (store.getState() === 'ready') return;
+    store.setState('loadingSettings');
+    try {
+      await loadRows();
+    } catch (error) {
+      logError('Loading the index', error);
+      store.setState(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable');
+      return;
+    }
+    // A failed repair leaves the library usable, and the next launch repeats it.
+    await repairFiles().catch((error: unknown) => logError('Repairing files', error));
+    store.setState('ready');
+    repairThumbnails();
+  }
+
+  return { store, waitForLaunch: () => launch, launchApp: () => mutex.runExclusive(launchApp) };
 }

@@ -67,7 +67,7 @@ export function createFakeCamera(hardware: FakeHardware) {
     capture.isPlayable = true;
   }
 
-  /** Returns the video's duration. */
+  /** Updates the file's modification time too. Returns the video's duration. */
   function markLastFrame(capture: CameraCapture) {
     capture.endMs ??= clock.getMonotonicMs();
     if (files.contents.has(capture.path) && !capture.isPlayable) files.writeFile(capture.path, UNFINALIZED_MEDIA);
@@ -90,6 +90,7 @@ export function createFakeCamera(hardware: FakeHardware) {
     const durationMs = markLastFrame(finishing.capture);
     await simulateNativeCall(clock, latencies.finalizationMs, fault === 'reject' ? undefined : fault);
     if (video !== finishing) return;
+    markLastFrame(finishing.capture);
     await writeVideo(finishing.capture, durationMs);
     if (platform === 'ios' && appVisibility.getState() === 'background') await waitForForeground();
     if (video === finishing) video = null;
@@ -108,7 +109,7 @@ export function createFakeCamera(hardware: FakeHardware) {
   }
 
   appVisibility.subscribe((visibility) => {
-    if (visibility === 'background') void finishVideo();
+    if (visibility === 'background' && video) void finishVideo(takeFault('stopRecording'));
   });
 
   const camera: Camera = {

@@ -38,9 +38,13 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   let pendingCall: Promise<void> | null = null;
   let isInputLost = false;
 
+  function emitBuffer(samples: Float32Array) {
+    bufferListeners.forEach((listener) => listener(samples));
+  }
+
   function deliverBuffer({ queuedBuffers }: Run) {
     const samples = queuedBuffers.shift();
-    if (samples) bufferListeners.forEach((listener) => listener(samples));
+    if (samples) emitBuffer(samples);
   }
 
   function captureBuffer(source: Run) {
@@ -113,6 +117,8 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     port: microphone,
     latencies,
     injectFault,
+    /** Calls the listeners synchronously, whatever the microphone's state. */
+    emitBuffer,
     clearFaults() {
       clearFaults();
       nextStall = null;

@@ -61,6 +61,7 @@ export function connectCaptureDevices(
     previewTrigger: null,
   }));
   let unsubscribeFromGravity: Unsubscribe | undefined;
+  let configuration = getCameraConfiguration();
 
   function getVisibleScreen(): CaptureView['screen'] {
     return appVisibility.getState() === 'foreground' ? view.getState().screen : null;
@@ -84,17 +85,15 @@ export function connectCaptureDevices(
 
   function synchronizeDevices(): void {
     const currentSettings = settings.store.getState();
-    const isArmed = captureStore.getState().sessionId !== null;
+    const { sessionId, listeningStartMs, capture } = captureStore.getState();
+    const isArmed = sessionId !== null;
+    const isListening = isArmed && listeningStartMs !== null;
     const isCameraOn = getVisibleScreen() === 'capture' && permissionService.store.getState().camera === 'granted';
-    const configuration = getCameraConfiguration();
+    // A capture that is still waiting for the camera must get the configuration that its row states.
+    if (capture === null) configuration = getCameraConfiguration();
 
     screenDimmer.setMode(isArmed ? (currentSettings.dimScreen ? 'automatic' : 'manual') : 'off');
-    cameraController.setPreRollEnabled(
-      isArmed &&
-        currentSettings.preRollVideo &&
-        configuration.mode === 'video' &&
-        captureStore.getState().phase !== 'startDelay',
-    );
+    cameraController.setPreRollEnabled(isListening && currentSettings.preRollVideo && configuration.mode === 'video');
     cameraController.setConfiguration(isCameraOn ? configuration : null);
     audioInput.setTriggerConfig(view.getState().previewTrigger ?? getTriggerConfig(currentSettings));
     audioInput.setMode(getRecorderMode());

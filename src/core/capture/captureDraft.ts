@@ -3,10 +3,10 @@ import type { CameraConfiguration } from '../../ports/camera';
 import type { LocationFix } from '../../ports/location';
 import { createBlankRecording, type Recording } from '../library/recording';
 import type { Settings } from '../settings/settings';
-import { TRIGGER_SPAN_MS, type AudioInput } from './microphone/audioInput';
+import { TRIGGER_BUFFER_COUNT, type AudioInput } from './microphone/audioInput';
 import { startLevelTracer } from './saving/levelTrace';
 import type { PendingCapture } from './saving/pendingCapture';
-import { createAudioTiming, type VideoTiming } from './saving/timing';
+import type { AudioTiming, VideoTiming } from './saving/timing';
 
 export interface CaptureRequest {
   trigger: 'sound' | 'manual';
@@ -14,6 +14,7 @@ export interface CaptureRequest {
   configuration: CameraConfiguration;
   sessionId: string | null;
   shouldSaveLocation: boolean;
+  hasMicrophonePermission: boolean;
 }
 
 /** What is known about a running capture. It holds the claim on the temporary audio file. */
@@ -23,16 +24,19 @@ export interface CaptureDraft {
   setVideoStart(startCallMs: number, assumedStartLatencySec: number): void;
   setVideoStop(stopCallMs: number): void;
   setLocation(fix: LocationFix): void;
-  /** Ends the level trace and closes the audio file. Later calls only wait for that. */
+  markCameraFileCollected(): void;
+  /** Ends the level trace and closes the audio file. */
   closeAudio(): Promise<void>;
+  /** True if the microphone lost its signal between the trigger and `closeAudio`. */
+  hasAudioStalled(): boolean;
   getPendingCapture(): PendingCapture;
 }
 
 export type DraftDependencies = Pick<Adapters, 'clock' | 'createId'> & { audioInput: AudioInput };
 
 /** The highest level among the buffers that have just fired the trigger. */
-export function getTriggerLevel(audioInput: AudioInput, triggerMs: number): number {
-  const readings = audioInput.getRecentReadings().filter(({ timeMs }) => timeMs > triggerMs - TRIGGER_SPAN_MS);
+function getTriggerLevel(audioInput: AudioInput): number {
+  const readings = audioInput.getRecentReadings().slice(-TRIGGER_BUFFER_COUNT);
   return Math.round(Math.max(0, ...readings.map(({ level }) => level)));
 }
 
@@ -46,7 +50,7 @@ function createRow({ clock, createId, audioInput }: DraftDependencies, request: 
     orientation: configuration.orientation,
     thresholdAtCapture: settings.triggerMode === 'level' ? settings.threshold : null,
     sensitivityAtCapture: settings.triggerMode === 'adaptive' ? settings.sensitivity : null,
-    triggerLevel: trigger === 'sound' ? getTriggerLevel(audioInput, clock.getMonotonicMs()) : null,
+    triggerLevel: trigger === 'sound' ? getTriggerLevel(audioInput) : null,
     preRollSec: trigger === 'sound' ? settings.preRollSec : 0,
   };
 }
@@ -57,33 +61,53 @@ export function startCaptureDraft(dependencies: DraftDependencies, request: Capt
   let row = createRow(dependencies, request);
   const hasSound = row.kind === 'video' || row.trigger === 'sound';
   const audioRun = hasSound ? audioInput.claimRun() : null;
-  const tracer = audioRun && startLevelTracer(audioInput, triggerMs, row.preRollSec);
-  let audio = createAudioTiming(audioRun, triggerMs);
+  const tracer = audioRun && startLevelTracer(audioInput, audioRun, triggerMs, row.preRollSec);
+  const initialStallCount = audioInput.store.getState().stallCount;
+  let hasAudioStalled = false;
+  let audioEndOffsetSec: number | null = null;
   let video: VideoTiming | null = null;
+  let isCameraFileCollected = false;
+
+  function getOffsetSec(monotonicMs: number): number {
+    return (monotonicMs - triggerMs) / 1000;
+  }
+
+  function getAudioTiming(): AudioTiming | null {
+    if (!audioRun?.path) return null;
+    const startCallOffsetSec = getOffsetSec(audioRun.timeline.startCallMs);
+    return { path: audioRun.path, startCallOffsetSec, endOffsetSec: audioEndOffsetSec };
+  }
 
   return {
     triggerMs,
     setVideoStart(startCallMs, assumedStartLatencySec) {
-      video = { startCallOffsetSec: (startCallMs - triggerMs) / 1000, stopCallOffsetSec: null, assumedStartLatencySec };
+      video = { startCallOffsetSec: getOffsetSec(startCallMs), stopCallOffsetSec: null, assumedStartLatencySec };
     },
     setVideoStop(stopCallMs) {
-      video &&= { ...video, stopCallOffsetSec: (stopCallMs - triggerMs) / 1000 };
+      video &&= { ...video, stopCallOffsetSec: getOffsetSec(stopCallMs) };
     },
     setLocation(fix) {
       row = { ...row, ...fix };
     },
+    markCameraFileCollected() {
+      isCameraFileCollected = true;
+    },
     async closeAudio() {
       if (!audioRun) return;
+      hasAudioStalled = audioInput.store.getState().stallCount > initialStallCount;
       tracer?.stopTracing();
       await audioInput.closeRun(audioRun);
-      audio &&= { ...audio, deliveredDurationSec: audioRun.timeline.getDurationMs() / 1000 };
+      audioEndOffsetSec = getOffsetSec(audioRun.timeline.getEndMs());
     },
+    hasAudioStalled: () => hasAudioStalled,
     getPendingCapture: () => ({
       id: row.id,
       draft: { ...row, peakLevel: tracer?.getPeakLevel() ?? null },
       video,
-      audio,
+      audio: getAudioTiming(),
       levelTrace: tracer?.getTrace() ?? null,
+      isCameraFileCollected,
+      recoveryCount: 0,
     }),
   };
 }

@@ -10,7 +10,7 @@ import { FLASH_SIGNAL_MS } from './camera/flashSignal';
 import type { CaptureRequest } from './captureDraft';
 import { getMaxLengthSec } from './limits/freeSpace';
 import type { Limits } from './limits/monitorLimits';
-import { TRIGGER_SPAN_MS, type AudioInput } from './microphone/audioInput';
+import type { AudioInput } from './microphone/audioInput';
 import type { ActiveCapture, CaptureOutcome, StopKind } from './runCapture';
 import { PHOTO_SOUND_SEC } from './saving/writeRecordingFiles';
 
@@ -35,7 +35,10 @@ export type CaptureEvent =
   | { type: 'start'; settings: Settings; limits: Limits; session: SessionLog | null }
   /** A manual capture while armed. */
   | { type: 'record' }
-  | { type: 'sound' }
+  /** Follows `start` and `record`, once the recorder has no start or stop in progress. */
+  | { type: 'microphoneSettled' }
+  /** `startMs` is the monotonic time of the first sample that fired the trigger. */
+  | { type: 'sound'; startMs: number }
   /** Ends the clip, or the countdown before a manual one. A session continues. */
   | { type: 'stopClip'; kind: StopKind }
   /** Saves any clip and returns to Idle. */
@@ -43,7 +46,7 @@ export type CaptureEvent =
 
 export interface MachineDependencies {
   clock: Clock;
-  audioInput: Pick<AudioInput, 'waitUntilSettled' | 'playBeep'>;
+  audioInput: Pick<AudioInput, 'playBeep'>;
   notices: Notices;
   isAtVideoLimit: () => boolean;
   startCapture: (context: CaptureContext) => ActiveCapture;
@@ -84,8 +87,9 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
   function getStopReasonAfter(outcome: CaptureOutcome, context: CaptureContext): StopReason | null {
     if (outcome === 'saveFailed') return 'saveFailed';
     if (context.session === null) return 'completed';
-    if (isAtVideoLimit() && context.settings.autoRearm) return 'liteLimit';
-    if (outcome === 'saved') return context.settings.autoRearm ? null : 'completed';
+    if (outcome === 'saved' && !context.settings.autoRearm) return 'completed';
+    if (isAtVideoLimit()) return 'liteLimit';
+    if (outcome === 'saved') return null;
     return context.cameraFailureCount + 1 >= MAX_CONSECUTIVE_CAMERA_FAULT_COUNT ? 'cameraFailed' : null;
   }
 
@@ -104,7 +108,6 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
   return setup({
     types: { context: {} as CaptureContext, events: {} as CaptureEvent },
     actors: {
-      waitForMicrophone: fromPromise(() => audioInput.waitUntilSettled()),
       waitForOutcome: fromPromise<CaptureOutcome, ActiveCapture>(({ input }) => input.outcome),
       monitorLimits: fromCallback<CaptureEvent, Limits>(({ input, sendBack }) =>
         dependencies.monitorLimits(input, (reason) => sendBack({ type: 'end', reason })),
@@ -117,8 +120,8 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
     guards: {
       isArmed: ({ context }) => context.session !== null,
       isManual: ({ context }) => context.trigger === 'manual',
-      hasStartDelay: ({ context }) => context.session !== null && context.settings.startDelayMinutes > 0,
-      isSoundAfterArming: ({ context }) => clock.getMonotonicMs() - TRIGGER_SPAN_MS >= context.phaseStartMs,
+      hasStartDelay: ({ context }) => context.trigger === 'sound' && context.settings.startDelayMinutes > 0,
+      isSoundAfterArming: ({ context, event }) => event.type === 'sound' && event.startMs >= context.phaseStartMs,
       isUntilQuiet: ({ context }) => context.settings.lengthMode === 'untilQuiet',
     },
     delays: {
@@ -153,9 +156,9 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
         states: {
           // Restarting the recorder would cut off the first beep and the start of a manual clip's sound.
           preparing: {
-            invoke: {
-              src: 'waitForMicrophone',
-              onDone: [{ guard: 'hasStartDelay', target: 'startDelay' }, { target: 'countdown' }],
+            on: {
+              microphoneSettled: [{ guard: 'hasStartDelay', target: 'startDelay' }, { target: 'countdown' }],
+              stopClip: [{ guard: 'isArmed', target: 'armed' }, { target: '#idle' }],
             },
           },
           startDelay: { entry: 'markPhaseStart', after: { startDelay: 'armed' } },
@@ -194,11 +197,12 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
             ],
             on: {
               sound: { guard: 'isSoundAfterArming', target: 'capturing' },
-              record: { target: 'countdown', actions: assign({ trigger: 'manual' }) },
+              record: { target: 'preparing', actions: assign({ trigger: 'manual' }) },
             },
           },
           capturing: {
             entry: [
+              // First, so that the camera call precedes every write and render.
               assign({ capture: ({ context }) => dependencies.startCapture(context) }),
               'markPhaseStart',
               // After a process kill, the stored session then has the incident of a recovered clip.
@@ -265,7 +269,7 @@ export function createCaptureMachine(dependencies: MachineDependencies) {
           cooldown: {
             entry: 'markPhaseStart',
             after: { cooldown: 'armed' },
-            on: { record: { target: 'countdown', actions: assign({ trigger: 'manual' }) } },
+            on: { record: { target: 'preparing', actions: assign({ trigger: 'manual' }) } },
           },
         },
       },

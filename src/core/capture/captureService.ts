@@ -6,7 +6,7 @@ import type { SessionService } from '../sessions/sessionService';
 import { getTriggerConfig } from '../settings/settings';
 import { startCaptureActor, type CaptureState } from './captureActor';
 import { connectCaptureDevices, type CaptureView, type DeviceDependencies } from './captureDevices';
-import type { CaptureContext } from './captureMachine';
+import type { CaptureContext, CaptureEvent } from './captureMachine';
 import { connectCaptureEvents, type EventDependencies } from './connectCaptureEvents';
 import { checkStart, type StartBlocker, type StartIntent, type StartWarning } from './limits/checkStart';
 import { monitorLimits, type LimitDependencies } from './limits/monitorLimits';
@@ -73,21 +73,17 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
     return capture.preRollSec + (clock.getMonotonicMs() - phaseStartMs) / 1000;
   }
 
-  function handleCameraEnd(): void {
-    if (actor.store.getState().phase !== 'recording') return;
-    dependencies.notices.addNotice('captureCutShort');
-    actor.sendEvent({ type: 'stopClip', kind: 'interruption' });
-  }
-
   function startCapture(context: CaptureContext): ActiveCapture {
+    const { location, microphone } = permissionService.store.getState();
     const request = {
       trigger: context.trigger,
       settings: context.settings,
       configuration: devices.getCameraConfiguration(),
       sessionId: context.session?.sessionId ?? null,
-      shouldSaveLocation: context.settings.saveLocation && permissionService.store.getState().location === 'granted',
+      shouldSaveLocation: context.settings.saveLocation && location === 'granted',
+      hasMicrophonePermission: microphone === 'granted',
     };
-    return runCapture(dependencies, request, handleCameraEnd);
+    return runCapture(dependencies, request, () => actor.sendEvent({ type: 'stopClip', kind: 'interruption' }));
   }
 
   function canStart(intent: StartIntent): boolean {
@@ -95,6 +91,12 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
     const isVisible = appVisibility.getState() === 'foreground' && devices.view.getState().screen === 'capture';
     const hasPermissions = camera === 'granted' && (intent === 'record' || microphone === 'granted');
     return isVisible && hasPermissions && actor.store.getState().phase === 'idle';
+  }
+
+  /** `event` can restart the recorder, so the wait begins after it. */
+  function beginPreparation(event: CaptureEvent): void {
+    actor.sendEvent(event);
+    void audioInput.waitUntilSettled().then(() => actor.sendEvent({ type: 'microphoneSettled' }));
   }
 
   function disarmTrigger(): void {
@@ -106,7 +108,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
     disarmTrigger,
     async requestStart(intent, confirmWarning) {
       if (actor.store.getState().phase !== 'idle') {
-        if (intent === 'record') actor.sendEvent({ type: 'record' });
+        if (intent === 'record') beginPreparation({ type: 'record' });
         return null;
       }
       await dependencies.waitForLaunch();
@@ -122,7 +124,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
       dependencies.cameraController.retryCamera();
       if (intent === 'arm') void sessions.acknowledgeStops();
       sessionLog = intent === 'arm' ? startSessionLog(dependencies, getTriggerConfig(currentSettings)) : null;
-      actor.sendEvent({ type: 'start', settings: currentSettings, limits: check.limits, session: sessionLog });
+      beginPreparation({ type: 'start', settings: currentSettings, limits: check.limits, session: sessionLog });
       return null;
     },
     stopClip() {

@@ -1,21 +1,19 @@
 import type { Adapters } from '../../ports/adapters';
-import type { Notices } from '../notices';
 import type { PermissionService } from '../permissionService';
 import type { StopReason } from '../sessions/session';
 import type { CameraController } from './camera/cameraController';
 import type { CaptureActor } from './captureActor';
-import type { AudioInput } from './microphone/audioInput';
+import { TRIGGER_SPAN_MS, type AudioInput } from './microphone/audioInput';
 
 export type EventDependencies = Pick<Adapters, 'microphone' | 'appVisibility'> & {
   audioInput: AudioInput;
   cameraController: CameraController;
   permissionService: PermissionService;
-  notices: Notices;
 };
 
 /** Turns sounds, interruptions and device failures into events of the capture machine. */
 export function connectCaptureEvents(dependencies: EventDependencies, actor: CaptureActor): void {
-  const { microphone, appVisibility, audioInput, cameraController, permissionService, notices } = dependencies;
+  const { microphone, appVisibility, audioInput, cameraController, permissionService } = dependencies;
 
   function isArmed(): boolean {
     return actor.store.getState().sessionId !== null;
@@ -29,16 +27,13 @@ export function connectCaptureEvents(dependencies: EventDependencies, actor: Cap
     actor.sendEvent({ type: 'end', reason });
   }
 
-  audioInput.subscribeToReadings(({ isTriggered }) => {
-    if (isTriggered) actor.sendEvent({ type: 'sound' });
+  audioInput.subscribeToReadings(({ isTriggered, capturedMs }) => {
+    if (isTriggered) actor.sendEvent({ type: 'sound', startMs: capturedMs - TRIGGER_SPAN_MS });
   });
 
   audioInput.store.subscribe(({ hasFailed, stallCount }, previous) => {
-    const hasStopped = stallCount > previous.stallCount || (hasFailed && !previous.hasFailed);
-    if (!hasStopped) return;
-    if (isRecording()) notices.addNotice('soundLost');
     // A manual recording continues without sound. A session saves its clip, so that the next one has sound again.
-    if (!isArmed()) return;
+    if (stallCount === previous.stallCount || !isArmed()) return;
     if (hasFailed) endCapture('microphoneFailed');
     else if (isRecording()) actor.sendEvent({ type: 'stopClip', kind: 'normal' });
   });

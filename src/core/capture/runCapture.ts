@@ -8,11 +8,14 @@ import type { CameraController, CameraLease } from './camera/cameraController';
 import { startFlashSignal } from './camera/flashSignal';
 import { startCaptureDraft, type CaptureRequest, type DraftDependencies } from './captureDraft';
 import { findLocation } from './findLocation';
+import { applyForegroundTimeout } from './foregroundTimeout';
 import type { CaptureSaver } from './saving/captureSaver';
 import type { PendingCaptures } from './saving/pendingCapture';
 
 /** Android rejects a recording that is stopped before its first frame. */
 const MIN_VIDEO_DURATION_MS = 1000;
+/** A save may take this long plus the clip's own duration. It exceeds the device timeouts that can precede the mux. */
+const BASE_SAVE_TIMEOUT_MS = 90_000;
 
 /** `cameraFailed`: there is nothing to save. `saveFailed`: storage failed, and the next launch tries again. */
 export type CaptureOutcome = 'saved' | 'cameraFailed' | 'saveFailed';
@@ -29,7 +32,7 @@ export interface ActiveCapture {
 }
 
 export type CaptureDependencies = DraftDependencies &
-  Pick<Adapters, 'camera' | 'location' | 'logError'> & {
+  Pick<Adapters, 'camera' | 'location' | 'appVisibility' | 'logError'> & {
     cameraController: CameraController;
     captureSaver: CaptureSaver;
     pendingCaptures: PendingCaptures;
@@ -52,13 +55,24 @@ export function runCapture(
   const stopRequest = new Promise<StopKind>((resolve) => (requestStop = resolve));
   let locationSearch: Promise<LocationFix | null> = Promise.resolve(null);
   let endFlashSignal: (() => void) | undefined;
+  let audioClosing: Promise<void> | undefined;
+  let hasCameraEndedEarly = false;
   let hasCameraTimedOut = false;
+
+  function storeDraft(): Promise<void> {
+    return pendingCaptures.putCapture(draft.getPendingCapture());
+  }
+
+  function closeAudio(): Promise<void> {
+    audioClosing ??= draft.closeAudio().then(storeDraft);
+    return audioClosing;
+  }
 
   function handleCameraStart(): void {
     if (request.settings.flashSignal && request.configuration.facing === 'rear') {
       endFlashSignal = startFlashSignal(dependencies);
     }
-    void pendingCaptures.putCapture(draft.getPendingCapture());
+    void storeDraft();
     if (request.shouldSaveLocation) locationSearch = findLocation(dependencies);
     void locationSearch.then((fix) => fix && draft.setLocation(fix));
   }
@@ -70,9 +84,11 @@ export function runCapture(
 
     const stopKind = await Promise.race([stopRequest, recording.ended]);
     const remainingMs = recording.startCallMs + MIN_VIDEO_DURATION_MS - clock.getMonotonicMs();
-    if (stopKind === 'normal' && remainingMs > 0)
+    if (stopKind === 'normal' && remainingMs > 0) {
       await Promise.race([waitForDelay(clock, remainingMs), recording.ended]);
+    }
     if (recording.hasEnded()) {
+      hasCameraEndedEarly = true;
       lease.reportFault();
       onCameraEnd();
     } else if (stopKind === 'normal') {
@@ -81,7 +97,7 @@ export function runCapture(
     const result = recording.stopRecording();
     endFlashSignal?.();
     // Only a closed audio file is readable, and iOS may not settle the camera until the app returns.
-    void draft.closeAudio();
+    void closeAudio();
     return result;
   }
 
@@ -90,6 +106,7 @@ export function runCapture(
     handleCameraStart();
     const path = await result;
     await stopRequest;
+    await closeAudio();
     return path;
   }
 
@@ -102,6 +119,7 @@ export function runCapture(
       return null;
     });
     await captureSaver.collectCameraFile(draft.getPendingCapture(), cameraPath);
+    draft.markCameraFileCollected();
   }
 
   async function addLateLocation(recording: Recording): Promise<void> {
@@ -109,30 +127,44 @@ export function runCapture(
     if (fix && recording.lat === null) await recordings.updateRecording(recording.id, fix);
   }
 
+  function handleSave(recording: Recording): void {
+    const isSoundMissing = recording.isSilent && request.hasMicrophonePermission;
+    if (isSoundMissing || draft.hasAudioStalled()) notices.addNotice('soundLost');
+    if (hasCameraEndedEarly) notices.addNotice('captureCutShort');
+    void recordings.createThumbnail(recording);
+    addLateLocation(recording).catch((error: unknown) => logError(`Saving the location of ${recording.id}`, error));
+  }
+
   async function captureAndSave(): Promise<CaptureOutcome> {
     try {
       await cameraController.leaseCamera(captureCameraFile);
     } finally {
       endFlashSignal?.();
-      await draft.closeAudio();
-      await pendingCaptures.putCapture(draft.getPendingCapture());
+      await closeAudio();
     }
     const capture = draft.getPendingCapture();
     const recording = await captureSaver.saveCapture(capture, 'mux');
-    if (!recording) {
-      // A camera that timed out may still finish its file, so the next launch decides about it.
-      if (!hasCameraTimedOut) await captureSaver.discardCapture(capture);
-      return 'cameraFailed';
+    if (recording) {
+      handleSave(recording);
+      return 'saved';
     }
-    if (recording.isSilent && capture.audio) notices.addNotice('soundLost');
-    void recordings.createThumbnail(recording);
-    addLateLocation(recording).catch((error: unknown) => logError(`Saving the location of ${recording.id}`, error));
-    return 'saved';
+    // A camera that timed out may still finish its file, so the next launch decides about it.
+    if (hasCameraTimedOut) await storeDraft();
+    else await captureSaver.discardCapture(capture);
+    return 'cameraFailed';
   }
 
-  const outcome = captureAndSave().catch((error: unknown): CaptureOutcome => {
-    logError('Saving a capture', error);
-    return 'saveFailed';
-  });
+  async function waitForOutcome(completion: Promise<CaptureOutcome>): Promise<CaptureOutcome> {
+    try {
+      await Promise.race([stopRequest, completion]);
+      const timeoutMs = BASE_SAVE_TIMEOUT_MS + clock.getMonotonicMs() - draft.triggerMs;
+      return await applyForegroundTimeout(dependencies, 'The save', timeoutMs, completion);
+    } catch (error) {
+      logError('Saving a capture', error);
+      return 'saveFailed';
+    }
+  }
+
+  const outcome = waitForOutcome(captureAndSave());
   return { row: draft.getPendingCapture().draft, outcome, requestStop };
 }

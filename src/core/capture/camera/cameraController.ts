@@ -4,10 +4,10 @@ import type { Adapters } from '../../../ports/adapters';
 import type { CameraConfiguration } from '../../../ports/camera';
 import type { Observable } from '../../../ports/observable';
 import { deleteFiles } from '../../storage/paths';
-import { applyTimeout } from '../../time/timers';
 import { MINUTE_MS } from '../../time/units';
+import { applyForegroundTimeout } from '../foregroundTimeout';
 import { createCameraConnection, type CameraConnectionDependencies, type CameraStatus } from './cameraConnection';
-import { listCameraFilesSince } from './cameraFiles';
+import { listCameraFilesAfter } from './cameraFiles';
 import { startCameraRecording, type CameraRecording } from './cameraRecording';
 
 export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
@@ -36,7 +36,7 @@ export interface CameraController {
 }
 
 export function createCameraController(
-  dependencies: CameraConnectionDependencies & Pick<Adapters, 'files'>,
+  dependencies: CameraConnectionDependencies & Pick<Adapters, 'files' | 'appVisibility'>,
 ): CameraController {
   const { camera, clock, files, logError } = dependencies;
   const connection = createCameraConnection(dependencies);
@@ -77,7 +77,7 @@ export function createCameraController(
       startSegmentIfNeeded();
     }
     try {
-      await deleteFiles(files, path ? [path] : await listCameraFilesSince(files, recording.startEpochMs));
+      await deleteFiles(files, path ? [path] : await listCameraFilesAfter(files, recording.startEpochMs));
     } catch (error) {
       logError('Deleting a segment', error);
     }
@@ -107,7 +107,7 @@ export function createCameraController(
       segmentFaultCount = 0;
       return recording;
     },
-    takePhoto: () => applyTimeout(clock, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
+    takePhoto: () => applyForegroundTimeout(dependencies, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
     reportFault: () => connection.closeCamera('closed'),
   };
 
@@ -128,7 +128,7 @@ export function createCameraController(
       // `acquire` locks a free mutex synchronously. Awaiting it would let a render run before the camera call.
       if (!isFree) await acquisition;
       try {
-        if (!isReady()) await updateCamera();
+        if (!isReady() || segment?.hasEnded()) await updateCamera();
         return isReady() ? await task(lease) : null;
       } finally {
         (await acquisition)();

@@ -2,18 +2,15 @@ import { CAMERA_DIRECTORY } from '../../../ports/camera';
 import type { FileStore } from '../../../ports/files';
 import { listFilePaths } from '../../storage/paths';
 
-/** Some Android versions round modification times down to whole seconds. */
-const TIMESTAMP_RESOLUTION_MS = 1000;
-
 /**
- * The files in the camera's directory that were written at or after `epochMs`, oldest first. A rejected or killed
+ * The files in the camera's directory that were last written after `epochMs`, oldest first. A rejected or killed
  * recording reports no path, so its file can only be found this way.
  */
-export async function listCameraFilesSince(files: FileStore, epochMs: number): Promise<string[]> {
+export async function listCameraFilesAfter(files: FileStore, epochMs: number): Promise<string[]> {
   const paths = await listFilePaths(files, CAMERA_DIRECTORY);
   const entries = await Promise.all(paths.map(async (path) => ({ path, timeMs: await files.getModifiedAtMs(path) })));
   return entries
-    .filter(({ timeMs }) => timeMs > epochMs - TIMESTAMP_RESOLUTION_MS)
+    .filter(({ timeMs }) => timeMs > epochMs)
     .sort((a, b) => a.timeMs - b.timeMs)
     .map(({ path }) => path);
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from '../../../ports/adapters';
-import { applyTimeout, startInterval } from '../../time/timers';
+import { startInterval } from '../../time/timers';
+import { applyForegroundTimeout, type TimeoutDependencies } from '../foregroundTimeout';
 
 const STOP_REPEAT_INTERVAL_MS = 500;
 const STOP_TIMEOUT_MS = 10_000;
@@ -15,7 +16,8 @@ export interface CameraRecording {
   stopRecording(): Promise<string>;
 }
 
-export function startCameraRecording({ camera, clock }: Pick<Adapters, 'camera' | 'clock'>): CameraRecording {
+export function startCameraRecording(dependencies: TimeoutDependencies & Pick<Adapters, 'camera'>): CameraRecording {
+  const { camera, clock } = dependencies;
   const result = camera.recordVideo();
   let hasEnded = false;
 
@@ -32,7 +34,9 @@ export function startCameraRecording({ camera, clock }: Pick<Adapters, 'camera' 
       if (hasEnded) return result;
       camera.stopRecording();
       const cancelRepeat = startInterval(clock, STOP_REPEAT_INTERVAL_MS, () => camera.stopRecording());
-      return applyTimeout(clock, 'camera.stopRecording', STOP_TIMEOUT_MS, result).finally(cancelRepeat);
+      return applyForegroundTimeout(dependencies, 'camera.stopRecording', STOP_TIMEOUT_MS, result).finally(
+        cancelRepeat,
+      );
     },
   };
 }

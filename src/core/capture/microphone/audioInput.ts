@@ -10,18 +10,25 @@ import { MINUTE_MS } from '../../time/units';
 import { createRecorder, type RecorderDependencies, type RecorderMode, type RecorderRun } from './recorder';
 import { startWatchdog, type Watchdog } from './watchdog';
 
-/** A firing rests on this much audio. */
-export const TRIGGER_SPAN_MS = 2 * BUFFER_DURATION_MS;
+/** A firing rests on this many buffers. */
+export const TRIGGER_BUFFER_COUNT = 2;
+export const TRIGGER_SPAN_MS = TRIGGER_BUFFER_COUNT * BUFFER_DURATION_MS;
 /** Covers the longest pre-roll and the distance to the key frame before it. */
 const RECENT_READING_COUNT = 150;
-const MAX_FILE_DURATION_MS = 30 * MINUTE_MS;
+/** From this duration on, an unclaimed file is replaced after `QUIET_BEFORE_ROTATION_MS` without a loud buffer. */
+const ROTATION_DURATION_MS = 30 * MINUTE_MS;
 const QUIET_BEFORE_ROTATION_MS = 10_000;
+/** From this duration on, one quiet buffer is enough. A ticking clock would otherwise prevent rotation all night. */
+const MAX_FILE_DURATION_MS = 35 * MINUTE_MS;
 /** Covers output and input latency and the room's echo. */
 const BEEP_DECAY_MS = 600;
+const NO_SIGNAL_READING: TriggerReading = { level: 0, meterLevel: 0, isTriggered: false };
 
 export interface AudioReading extends TriggerReading {
   /** Monotonic time of arrival. */
   timeMs: number;
+  /** Estimated monotonic time of the buffer's last sample. For a while after a dropped buffer it is too early. */
+  capturedMs: number;
   /** False for a buffer of only zeros, which no working microphone delivers. */
   hasSignal: boolean;
 }
@@ -29,7 +36,7 @@ export interface AudioReading extends TriggerReading {
 export interface AudioInputState {
   /** True after the watchdog gave up. The microphone is then off until `retryMicrophone` or a change of mode. */
   hasFailed: boolean;
-  /** How often the watchdog has restarted the microphone. */
+  /** How often the watchdog has found the microphone without a signal. */
   stallCount: number;
 }
 
@@ -65,47 +72,53 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
   let beepEndMs = -Infinity;
   let lastLoudMs = -Infinity;
 
-  function handleStall(): void {
-    void recorder.restartRun(recorder.getRun());
-    store.setState(({ stallCount }) => ({ stallCount: stallCount + 1 }));
-  }
-
-  function applyMode(hasFailed: boolean): void {
-    const effectiveMode = hasFailed ? 'off' : mode;
+  function applyMode(effectiveMode: RecorderMode): void {
     watchdog?.stopWatching();
-    watchdog = null;
+    watchdog = effectiveMode === 'off' ? null : startWatchdog(clock, recorder, handleStall);
     recorder.setMode(effectiveMode);
-    if (effectiveMode === 'off') {
-      recentReadings = [];
-      trigger = createTrigger(triggerConfig, SAMPLE_RATE_HZ);
-    } else {
-      watchdog = startWatchdog(clock, recorder, { onStall: handleStall, onFailure: () => applyMode(true) });
-    }
-    store.setState({ hasFailed });
+    if (effectiveMode !== 'off') return;
+    recentReadings = [];
+    trigger = createTrigger(triggerConfig, SAMPLE_RATE_HZ);
   }
 
-  function createReading(run: RecorderRun, samples: Float32Array, timeMs: number): AudioReading {
-    const { level, meterLevel, isTriggered } = trigger.processBuffer(samples);
+  function handleStall(hasFailed: boolean): void {
+    if (hasFailed) applyMode('off');
+    else void recorder.restartRun(recorder.getRun());
+    store.setState(({ stallCount }) => ({ hasFailed, stallCount: stallCount + 1 }));
+  }
+
+  function applyRequestedMode(): void {
+    applyMode(mode);
+    store.setState({ hasFailed: false });
+  }
+
+  function createReading({ timeline }: RecorderRun, samples: Float32Array): AudioReading {
+    const timeMs = clock.getMonotonicMs();
+    const capturedMs = timeline.getEndMs();
+    const hasSignal = samples.some((sample) => sample !== 0);
+    // The adaptive trigger would learn zeros as the background, and then fire on the room's own noise.
+    const { level, meterLevel, isTriggered } = hasSignal ? trigger.processBuffer(samples) : NO_SIGNAL_READING;
     // The sound of a firing must lie in this run's file.
-    const canTrigger = run.timeline.getDurationMs() >= TRIGGER_SPAN_MS && timeMs > beepEndMs;
-    const hasSignal = level > 0 || samples.some((sample) => sample !== 0);
-    return { level, meterLevel, isTriggered: isTriggered && canTrigger, timeMs, hasSignal };
+    const canTrigger = timeline.getDurationMs() >= TRIGGER_SPAN_MS && capturedMs > beepEndMs;
+    return { level, meterLevel, isTriggered: isTriggered && canTrigger, timeMs, capturedMs, hasSignal };
   }
 
   function rotateFileIfDue(run: RecorderRun, { meterLevel, timeMs }: AudioReading): void {
     if (meterLevel >= getMeterThreshold(triggerConfig)) lastLoudMs = timeMs;
-    const isDue = run.path !== null && !run.isClaimed && run.timeline.getDurationMs() >= MAX_FILE_DURATION_MS;
-    if (isDue && timeMs - lastLoudMs >= QUIET_BEFORE_ROTATION_MS) void recorder.restartRun(run);
+    const durationMs = run.timeline.getDurationMs();
+    if (run.path === null || run.isClaimed || durationMs < ROTATION_DURATION_MS) return;
+    const requiredQuietMs = durationMs < MAX_FILE_DURATION_MS ? QUIET_BEFORE_ROTATION_MS : 0;
+    if (timeMs - lastLoudMs > requiredQuietMs) void recorder.restartRun(run);
   }
 
   microphone.subscribeToBuffers((samples) => {
     const run = recorder.getRun();
-    if (!run) return;
-    const timeMs = clock.getMonotonicMs();
-    run.timeline.addBuffer(samples.length, timeMs);
-    if (run.isStopping) return;
+    // A buffer that arrives before the start has resolved belongs to the previous run.
+    if (!run || run.status === 'starting') return;
+    run.timeline.addBuffer(samples.length, clock.getMonotonicMs());
+    if (run.status === 'closing') return;
 
-    const reading = createReading(run, samples, timeMs);
+    const reading = createReading(run, samples);
     if (reading.hasSignal) watchdog?.reportSignal();
     recentReadings.push(reading);
     if (recentReadings.length > RECENT_READING_COUNT) recentReadings.shift();
@@ -122,7 +135,7 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     setMode(nextMode) {
       if (nextMode === mode) return;
       mode = nextMode;
-      applyMode(false);
+      applyRequestedMode();
     },
     setTriggerConfig(config) {
       if (shallow(config, triggerConfig)) return;
@@ -130,7 +143,7 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
       trigger = createTrigger(config, SAMPLE_RATE_HZ);
     },
     retryMicrophone() {
-      if (store.getState().hasFailed) applyMode(false);
+      if (store.getState().hasFailed) applyRequestedMode();
     },
     subscribeToReadings(listener) {
       listeners.add(listener);
@@ -138,7 +151,7 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     },
     claimRun() {
       const run = recorder.getRun();
-      if (!run || run.path === null || run.isStopping) return null;
+      if (!run || run.path === null || run.status === 'closing') return null;
       run.isClaimed = true;
       return run;
     },

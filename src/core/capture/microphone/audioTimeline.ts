@@ -8,11 +8,12 @@ export interface AudioTimeline {
   readonly startCallMs: number;
   addBuffer(sampleCount: number, arrivalMs: number): void;
   getDurationMs(): number;
-  /** The monotonic time of audio position 0. Delivery only ever adds delay, so the least estimate is the best. */
-  getOriginMs(): number;
+  /** The monotonic time at which the microphone captured the last delivered sample. */
+  getEndMs(): number;
 }
 
 export function createAudioTimeline(startCallMs: number): AudioTimeline {
+  /** Estimates of the time of the first sample. Delivery only ever adds delay, so the least is the best. */
   const originEstimatesMs: number[] = [];
   let durationMs = 0;
 
@@ -24,6 +25,6 @@ export function createAudioTimeline(startCallMs: number): AudioTimeline {
       if (originEstimatesMs.length > ESTIMATE_BUFFER_COUNT) originEstimatesMs.shift();
     },
     getDurationMs: () => durationMs,
-    getOriginMs: () => (originEstimatesMs.length > 0 ? Math.min(...originEstimatesMs) : startCallMs),
+    getEndMs: () => (originEstimatesMs.length > 0 ? Math.min(...originEstimatesMs) + durationMs : startCallMs),
   };
 }

@@ -15,7 +15,8 @@ export interface RecorderRun {
   readonly timeline: AudioTimeline;
   /** A claimed file belongs to a capture. Any other file is deleted when its run stops. */
   isClaimed: boolean;
-  isStopping: boolean;
+  /** A run whose start failed stays `starting`. `closing` lasts beyond the end of the run. */
+  status: 'starting' | 'running' | 'closing';
 }
 
 /** Serializes the microphone's calls and gives each a timeout. No method rejects; the watchdog notices a failure. */
@@ -35,29 +36,28 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
   let mode: RecorderMode = 'off';
   let currentRun: RecorderRun | null = null;
 
-  async function stopMicrophone(): Promise<void> {
-    await applyTimeout(clock, 'microphone.stop', RECORDER_TIMEOUT_MS, microphone.stop()).catch((error: unknown) =>
-      logError('Stopping the microphone', error),
-    );
-  }
-
   async function startRun(): Promise<void> {
-    const path = mode === 'record' ? `${PENDING_DIRECTORY}/${createId()}.m4a` : null;
-    const timeline = createAudioTimeline(clock.getMonotonicMs());
-    currentRun = { path, timeline, isClaimed: false, isStopping: false };
-    const start = microphone.start(path).then(async () => {
-      // Gives a manual recording an origin before the first buffer arrives.
-      timeline.addBuffer(0, clock.getMonotonicMs());
-      // A start that outlived its timeout must not leave the microphone on.
-      if (currentRun === null) await stopMicrophone();
-    });
-    await applyTimeout(clock, 'microphone.start', RECORDER_TIMEOUT_MS, start).catch((error: unknown) =>
-      logError('Starting the microphone', error),
-    );
+    const run: RecorderRun = {
+      path: mode === 'record' ? `${PENDING_DIRECTORY}/${createId()}.m4a` : null,
+      timeline: createAudioTimeline(clock.getMonotonicMs()),
+      isClaimed: false,
+      status: 'starting',
+    };
+    currentRun = run;
+    try {
+      await applyTimeout(clock, 'microphone.start', RECORDER_TIMEOUT_MS, microphone.start(run.path));
+      if (run.status === 'starting') run.status = 'running';
+    } catch (error) {
+      logError('Starting the microphone', error);
+    }
   }
 
   async function stopRun({ path, isClaimed }: RecorderRun): Promise<void> {
-    await stopMicrophone();
+    try {
+      await applyTimeout(clock, 'microphone.stop', RECORDER_TIMEOUT_MS, microphone.stop());
+    } catch (error) {
+      logError('Stopping the microphone', error);
+    }
     currentRun = null;
     if (path !== null && !isClaimed) {
       files.deleteFile(path).catch((error: unknown) => logError(`Deleting ${path}`, error));
@@ -65,9 +65,9 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
   }
 
   function restartRun(run: RecorderRun | null): Promise<void> {
-    if (run) run.isStopping = true;
+    if (run) run.status = 'closing';
     return mutex.runExclusive(async () => {
-      if (currentRun?.isStopping) await stopRun(currentRun);
+      if (currentRun?.status === 'closing') await stopRun(currentRun);
       if (currentRun === null && mode !== 'off') await startRun();
     });
   }
@@ -76,7 +76,7 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
     restartRun,
     getRun: () => currentRun,
     isBusy: () => mutex.isLocked(),
-    waitUntilSettled: () => mutex.runExclusive(() => {}),
+    waitUntilSettled: () => mutex.waitForUnlock(),
     setMode(nextMode) {
       if (nextMode === mode) return;
       mode = nextMode;

@@ -14,13 +14,8 @@ export interface Watchdog {
   stopWatching(): void;
 }
 
-interface WatchdogListeners {
-  onStall: () => void;
-  /** Called instead of `onStall` when restarts have not helped. */
-  onFailure: () => void;
-}
-
-export function startWatchdog(clock: Clock, recorder: Recorder, { onStall, onFailure }: WatchdogListeners): Watchdog {
+/** Calls `onStall` when the signal has stopped. `hasFailed` is true once restarts have not helped. */
+export function startWatchdog(clock: Clock, recorder: Recorder, onStall: (hasFailed: boolean) => void): Watchdog {
   let lastSignalMs = clock.getMonotonicMs();
   let lastStallMs = -Infinity;
   let stallCount = 0;
@@ -31,8 +26,7 @@ export function startWatchdog(clock: Clock, recorder: Recorder, { onStall, onFai
     if (recorder.isBusy() || nowMs - Math.max(lastSignalMs, runStartMs) < SIGNAL_TIMEOUT_MS) return;
     stallCount = nowMs - lastStallMs > RECOVERY_DURATION_MS ? 1 : stallCount + 1;
     lastStallMs = nowMs;
-    if (stallCount > MAX_CONSECUTIVE_RESTART_COUNT) onFailure();
-    else onStall();
+    onStall(stallCount > MAX_CONSECUTIVE_RESTART_COUNT);
   }
 
   return {

@@ -9,7 +9,7 @@ import {
   PENDING_DIRECTORY,
   RECORDINGS_DIRECTORY,
 } from '../../storage/paths';
-import { listCameraFilesSince } from '../camera/cameraFiles';
+import { listCameraFilesAfter } from '../camera/cameraFiles';
 import {
   getCameraInputPath,
   getOutputPath,
@@ -19,6 +19,9 @@ import {
 } from './pendingCapture';
 import { DEFAULT_START_LATENCY_SEC } from './timing';
 import { findCaptureInputs, moveCameraFile, writeRecordingFiles } from './writeRecordingFiles';
+
+/** Some Android versions round modification times down to whole seconds. */
+const TIMESTAMP_RESOLUTION_MS = 1000;
 
 /** `mux` adds the sound. `cameraFile` is the last resort: the camera's own silent file becomes the recording. */
 export type SaveMethod = 'mux' | 'cameraFile';
@@ -58,8 +61,8 @@ export function createCaptureSaver(dependencies: Dependencies): CaptureSaver {
   }
 
   async function findCameraFile(capture: PendingCapture): Promise<string | undefined> {
-    if (await hasCameraInput(capture)) return undefined;
-    const paths = await listCameraFilesSince(files, Date.parse(capture.draft.createdAt));
+    if (capture.isCameraFileCollected || (await hasCameraInput(capture))) return undefined;
+    const paths = await listCameraFilesAfter(files, Date.parse(capture.draft.createdAt) - TIMESTAMP_RESOLUTION_MS);
     return paths.find((path) => getKindFromPath(path) === capture.draft.kind);
   }
 

@@ -3,6 +3,7 @@ import { BUFFER_DURATION_MS } from '../../../ports/microphone';
 import { decodeLevels, encodedLevelsSchema, encodeLevels, resampleLevels } from '../../audio/levelEncoding';
 import { MAX_ENVELOPE_VALUE_COUNT } from '../../library/recording';
 import type { AudioInput, AudioReading } from '../microphone/audioInput';
+import type { RecorderRun } from '../microphone/recorder';
 
 /** Ten times the envelope's resolution, so that cutting the trace later costs no accuracy. */
 const MAX_TRACE_VALUE_COUNT = 10 * MAX_ENVELOPE_VALUE_COUNT;
@@ -23,27 +24,55 @@ export interface LevelTracer {
   stopTracing(): void;
 }
 
-/** Collects the readings before `triggerMs` and all that follow. */
-export function startLevelTracer(audioInput: AudioInput, triggerMs: number, preRollSec: number): LevelTracer {
+/**
+ * One level for each buffer duration up to `endMs`, with 0 for a dropped buffer. A buffer that arrived late was
+ * still captured before the next one, so the positions are assigned from the end.
+ */
+function spaceLevelsEvenly(meterLevels: readonly number[], arrivalTimesMs: readonly number[], endMs: number): number[] {
+  const reversedLevels: number[] = [];
+  for (let index = meterLevels.length - 1; index >= 0; index--) {
+    const laterBufferCount = Math.floor((endMs - arrivalTimesMs[index]!) / BUFFER_DURATION_MS);
+    while (reversedLevels.length < laterBufferCount) reversedLevels.push(0);
+    reversedLevels.push(meterLevels[index]!);
+  }
+  return reversedLevels.reverse();
+}
+
+/** Collects the recent readings of `run` and all that follow. */
+export function startLevelTracer(
+  audioInput: AudioInput,
+  run: RecorderRun,
+  triggerMs: number,
+  preRollSec: number,
+): LevelTracer {
   const meterLevels: number[] = [];
+  const arrivalTimesMs: number[] = [];
+  let endMs = triggerMs;
   let peakLevel: number | null = null;
 
-  function addReading({ level, meterLevel, timeMs }: AudioReading): void {
+  function addReading({ level, meterLevel, timeMs, capturedMs }: AudioReading): void {
+    if (timeMs <= run.timeline.startCallMs || run.status === 'closing') return;
     meterLevels.push(meterLevel);
+    arrivalTimesMs.push(timeMs);
+    endMs = capturedMs;
     if (timeMs > triggerMs - preRollSec * 1000) peakLevel = Math.max(peakLevel ?? 0, Math.round(level));
   }
 
   audioInput.getRecentReadings().forEach(addReading);
-  const startOffsetSec = (-meterLevels.length * BUFFER_DURATION_MS) / 1000;
 
   return {
     getPeakLevel: () => peakLevel,
     stopTracing: audioInput.subscribeToReadings(addReading),
     getTrace() {
-      const valueCount = Math.min(meterLevels.length, MAX_TRACE_VALUE_COUNT);
-      if (valueCount === 0) return null;
-      const intervalSec = (meterLevels.length * BUFFER_DURATION_MS) / 1000 / valueCount;
-      return { startOffsetSec, intervalSec, levels: encodeLevels(resampleLevels(meterLevels, valueCount)) };
+      if (meterLevels.length === 0) return null;
+      const levels = spaceLevelsEvenly(meterLevels, arrivalTimesMs, endMs);
+      const durationSec = (levels.length * BUFFER_DURATION_MS) / 1000;
+      const valueCount = Math.min(levels.length, MAX_TRACE_VALUE_COUNT);
+      return {
+        startOffsetSec: (endMs - triggerMs) / 1000 - durationSec,
+        intervalSec: durationSec / valueCount,
+        levels: encodeLevels(resampleLevels(levels, valueCount)),
+      };
     },
   };
 }

@@ -15,6 +15,10 @@ const pendingCaptureSchema = z.object({
   video: videoTimingSchema.nullable(),
   audio: audioTimingSchema.nullable(),
   levelTrace: levelTraceSchema.nullable(),
+  /** Once true, no file in the camera's directory belongs to this capture. */
+  isCameraFileCollected: z.boolean(),
+  /** How many launches have begun to save it. */
+  recoveryCount: z.int(),
 });
 
 export type PendingCapture = z.infer<typeof pendingCaptureSchema>;

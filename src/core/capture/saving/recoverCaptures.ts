@@ -2,11 +2,14 @@ import type { Adapters } from '../../../ports/adapters';
 import { CAMERA_DIRECTORY } from '../../../ports/camera';
 import type { LibraryIndex } from '../../library/libraryIndex';
 import { getKindFromPath } from '../../library/reconcileLibrary';
-import { createBlankRecording } from '../../library/recording';
+import { createBlankRecording, type Recording } from '../../library/recording';
 import type { Notices } from '../../notices';
 import { deleteFiles, getIdFromPath, listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
 import type { CaptureSaver } from './captureSaver';
 import { getCameraInputPath, isCameraInputPath, type PendingCapture, type PendingCaptures } from './pendingCapture';
+
+/** A mux that crashes the app must not do so at every launch. One more try allows for a user who closed the app. */
+const MAX_MUX_RECOVERY_COUNT = 2;
 
 export type RecoveryDependencies = Pick<Adapters, 'files' | 'createId' | 'logError'> & {
   library: LibraryIndex;
@@ -14,6 +17,24 @@ export type RecoveryDependencies = Pick<Adapters, 'files' | 'createId' | 'logErr
   captureSaver: CaptureSaver;
   notices: Notices;
 };
+
+/** Saves with sound if that works, and otherwise without. */
+async function retrySave(dependencies: RecoveryDependencies, capture: PendingCapture): Promise<Recording | null> {
+  const { captureSaver, pendingCaptures, logError } = dependencies;
+  if (capture.recoveryCount < MAX_MUX_RECOVERY_COUNT) {
+    await pendingCaptures.putCapture({
+      ...capture,
+      isCameraFileCollected: true,
+      recoveryCount: capture.recoveryCount + 1,
+    });
+    try {
+      return await captureSaver.saveCapture(capture, 'mux');
+    } catch (error) {
+      logError(`Retrying capture ${capture.id}`, error);
+    }
+  }
+  return captureSaver.saveCapture(capture, 'cameraFile');
+}
 
 /** Resolves with `false` if an I/O error leaves the capture pending. */
 async function recoverCapture(dependencies: RecoveryDependencies, capture: PendingCapture): Promise<boolean> {
@@ -25,10 +46,7 @@ async function recoverCapture(dependencies: RecoveryDependencies, capture: Pendi
   try {
     await captureSaver.rollBackSave(capture);
     await captureSaver.collectCameraFile(capture, null);
-    const recording = await captureSaver.saveCapture(capture, 'mux').catch((error: unknown) => {
-      logError(`Retrying capture ${capture.id}`, error);
-      return captureSaver.saveCapture(capture, 'cameraFile');
-    });
+    const recording = await retrySave(dependencies, capture);
     if (!recording) await captureSaver.discardCapture(capture);
     notices.addNotice(recording ? 'recordingRecovered' : 'captureLost');
     return true;
@@ -71,7 +89,15 @@ async function findUnlistedCaptures(
     const kind = getKindFromPath(path);
     if (!kind || listedCaptures.some((capture) => capture.id === id)) continue;
     const draft = createBlankRecording(id, kind, await files.getModifiedAtMs(path));
-    captures.push({ id, draft, video: null, audio: null, levelTrace: null });
+    captures.push({
+      id,
+      draft,
+      video: null,
+      audio: null,
+      levelTrace: null,
+      isCameraFileCollected: true,
+      recoveryCount: 0,
+    });
   }
   return captures;
 }

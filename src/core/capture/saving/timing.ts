@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { RecorderRun } from '../microphone/recorder';
 
 /** The assumed time from the camera call to the first frame, until a clip has measured it. */
 export const DEFAULT_START_LATENCY_SEC = 0.3;
@@ -7,7 +6,7 @@ export const DEFAULT_START_LATENCY_SEC = 0.3;
 const MIN_START_LATENCY_SEC = -0.2;
 const MAX_START_LATENCY_SEC = 3;
 
-/** Offsets count from the trigger. */
+// Every offset counts from the trigger.
 export const videoTimingSchema = z.object({
   /** Negative if the capture continued a pre-roll segment. */
   startCallOffsetSec: z.number(),
@@ -18,26 +17,14 @@ export const videoTimingSchema = z.object({
 
 export const audioTimingSchema = z.object({
   path: z.string(),
-  /** The trigger's position in the buffers that the callback delivered. */
-  triggerSec: z.number(),
-  /** Time from the recorder's start call to the trigger. The file cannot hold more audio before the trigger. */
-  maxTriggerSec: z.number(),
-  /** Total duration of the delivered buffers. `null` until the file is closed. */
-  deliveredDurationSec: z.number().nullable(),
+  /** Negative. The file holds no audio from before it. */
+  startCallOffsetSec: z.number(),
+  /** When the last sample was captured. `null` until the file is closed. */
+  endOffsetSec: z.number().nullable(),
 });
 
 export type VideoTiming = z.infer<typeof videoTimingSchema>;
 export type AudioTiming = z.infer<typeof audioTimingSchema>;
-
-export function createAudioTiming(run: RecorderRun | null, triggerMs: number): AudioTiming | null {
-  if (!run?.path) return null;
-  return {
-    path: run.path,
-    triggerSec: (triggerMs - run.timeline.getOriginMs()) / 1000,
-    maxTriggerSec: (triggerMs - run.timeline.startCallMs) / 1000,
-    deliveredDurationSec: null,
-  };
-}
 
 /** The camera does not signal its first frame, but a video ends at the stop call, so its duration gives the start. */
 export function getStartLatencySec(timing: VideoTiming, videoDurationSec: number): number {
@@ -47,8 +34,12 @@ export function getStartLatencySec(timing: VideoTiming, videoDurationSec: number
   return isPlausible ? latencySec : timing.assumedStartLatencySec;
 }
 
-/** The file and the callback drop buffers independently, so the difference of their durations corrects the position. */
+/**
+ * The trigger's position in the audio file, measured back from the file's end. Buffers that were dropped in the up to
+ * 30 minutes before the trigger, and the drift of the audio clock, then have no effect.
+ */
 export function getTriggerPositionSec(timing: AudioTiming, fileDurationSec: number): number {
-  const correctionSec = fileDurationSec - (timing.deliveredDurationSec ?? fileDurationSec);
-  return Math.max(0, Math.min(timing.triggerSec + correctionSec, timing.maxTriggerSec));
+  const maxPositionSec = -timing.startCallOffsetSec;
+  if (timing.endOffsetSec === null) return maxPositionSec;
+  return Math.max(0, Math.min(fileDurationSec - timing.endOffsetSec, maxPositionSec));
 }

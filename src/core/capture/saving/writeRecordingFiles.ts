@@ -33,7 +33,7 @@ async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInf
   }
 }
 
-/** Resolves with `null` if the camera left no playable file. Rejects on an I/O error. */
+/** Resolves with `null` if the camera left nothing playable of the capture. Rejects on an I/O error. */
 export async function findCaptureInputs(files: FileStore, capture: PendingCapture): Promise<CaptureInputs | null> {
   const paths = await listFilePaths(files, PENDING_DIRECTORY);
   const cameraPath = paths.find((path) => isCameraInputPath(path) && getIdFromPath(path) === capture.id);
@@ -51,6 +51,8 @@ export async function findCaptureInputs(files: FileStore, capture: PendingCaptur
     if (!info?.video) return null;
     const startLatencySec = capture.video ? getStartLatencySec(capture.video, info.durationSec) : 0;
     const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
+    // After a process kill, the playable part of a pre-roll segment can end before the clip would begin.
+    if (startOffsetSec + info.durationSec <= -capture.draft.preRollSec) return null;
     inputs.video = { durationSec: info.durationSec, startLatencySec, startOffsetSec };
   }
   if (capture.audio && paths.includes(capture.audio.path)) {
