@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A labelled command. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonProps extends Action {
+  variant?: 'primary' | 'secondary' | 'danger' | 'plain';
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  isDisabled,
+  isBusy,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = {
+    primary: colors.onAccent,
+    secondary: colors.text,
+    danger: MEDIA_COLORS.white,
+    plain: colors.accentText,
+  }[variant];
+
+  return (
+    <Touchable
+      label={label}
+      onPress={isBusy ? undefined : onPress}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[styles.button, styles[variant], style]}
+    >
+      {isBusy ? <ActivityIndicator color={color} /> : Icon && <Icon size={20} color={color} />}
+      <Text weight="semibold" isCentered style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: 52,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.capsule,
+  },
+  primary: { backgroundColor: colors.accent },
+  secondary: { backgroundColor: colors.fill },
+  danger: { backgroundColor: MEDIA_COLORS.recording },
+  plain: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
+}));

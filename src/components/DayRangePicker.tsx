@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDeviceTime, getLocalDayIndex, type DayRange } from '../core/time/zonedTime';
+import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
+import { SPACING } from '../theme/tokens';
+import { Chip, ChipGroup } from './Chip';
+import { DateTimeRow } from './DateTimeRow';
+import { Section } from './Section';
+
+const PRESETS = [
+  { label: 'Today', dayCount: 1 },
+  { label: '7 days', dayCount: 7 },
+  { label: '14 days', dayCount: 14 },
+  { label: '30 days', dayCount: 30 },
+];
+
+/** The `dayCount` days that end today. */
+export function getRecentDayRange(todayIndex: number, dayCount: number): DayRange {
+  return { firstDayIndex: todayIndex - dayCount + 1, lastDayIndex: todayIndex };
+}
+
+interface DayRowProps {
+  label: string;
+  dayIndex: number;
+  onChange: (dayIndex: number) => void;
+}
+
+function DayRow({ label, dayIndex, onChange }: DayRowProps): ReactElement {
+  const localNoon = new Date(1970, 0, 1 + dayIndex, 12);
+  return (
+    <DateTimeRow
+      mode="date"
+      label={label}
+      value={localNoon}
+      valueLabel={useDateFormatter().formatFullDate(dayIndex)}
+      onChange={(date) => onChange(getLocalDayIndex(getDeviceTime(date.getTime())))}
+    />
+  );
+}
+
+/** Moving one end past the other takes the other along. */
+export function DayRangePicker({
+  range,
+  onChange,
+}: {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+}): ReactElement {
+  const todayIndex = useTodayIndex();
+  const { firstDayIndex, lastDayIndex } = range;
+  return (
+    <View style={styles.picker}>
+      <ChipGroup>
+        {PRESETS.map(({ label, dayCount }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={lastDayIndex === todayIndex && lastDayIndex - firstDayIndex + 1 === dayCount}
+            onPress={() => onChange(getRecentDayRange(todayIndex, dayCount))}
+          />
+        ))}
+      </ChipGroup>
+      <Section>
+        <DayRow
+          label="From"
+          dayIndex={firstDayIndex}
+          onChange={(index) => onChange({ firstDayIndex: index, lastDayIndex: Math.max(index, lastDayIndex) })}
+        />
+        <DayRow
+          label="To"
+          dayIndex={lastDayIndex}
+          onChange={(index) => onChange({ firstDayIndex: Math.min(index, firstDayIndex), lastDayIndex: index })}
+        />
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { gap: SPACING.sm } });

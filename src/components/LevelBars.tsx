@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useTheme } from '../theme/ThemeProvider';
+
+const BAR_WIDTH_FRACTION = 0.6;
+const MAX_BAR_WIDTH = 10;
+
+export interface LevelBar {
+  /** From 0 to 100. */
+  heightPercent: number;
+  isHighlighted: boolean;
+}
+
+export interface LevelBarsProps {
+  /** Evenly spaced over the width. `null` leaves a position empty. */
+  bars: readonly (LevelBar | null)[];
+  height: number;
+  alignment: 'center' | 'bottom';
+  /** Draws the dashed trigger line at this height. */
+  thresholdPercent?: number;
+  color?: string;
+  highlightColor?: string;
+}
+
+/** Rounded bars, drawn as two paths so that a chart costs two native views however many bars it has. */
+export function LevelBars({
+  bars,
+  height,
+  alignment,
+  thresholdPercent,
+  color,
+  highlightColor,
+}: LevelBarsProps): ReactElement {
+  const { colors } = useTheme();
+  const [{ width }, handleLayout] = useLayoutSize();
+  const pitch = width / Math.max(1, bars.length);
+  const barWidth = Math.min(pitch * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+
+  function createPath(isHighlighted: boolean): string {
+    const segments = bars.map((bar, index) => {
+      if (bar?.isHighlighted !== isHighlighted) return '';
+      // Round caps add half the stroke width at each end.
+      const length = Math.max(0.1, (height * bar.heightPercent) / 100 - barWidth);
+      const top = alignment === 'center' ? (height - length) / 2 : height - length - barWidth / 2;
+      return `M${((index + 0.5) * pitch).toFixed(1)} ${top.toFixed(1)}v${length.toFixed(1)}`;
+    });
+    return segments.join('');
+  }
+
+  const thresholdY = Math.min(height - 1, Math.max(1, height * (1 - (thresholdPercent ?? 0) / 100)));
+  return (
+    <View aria-hidden onLayout={handleLayout} style={[styles.container, { height }]}>
+      <Svg width={width} height={height} style={styles.drawing}>
+        <Path d={createPath(false)} stroke={color ?? colors.chartBar} strokeWidth={barWidth} strokeLinecap="round" />
+        <Path
+          d={createPath(true)}
+          stroke={highlightColor ?? colors.accent}
+          strokeWidth={barWidth}
+          strokeLinecap="round"
+        />
+        {thresholdPercent !== undefined && (
+          <Line
+            x1={0}
+            x2={width}
+            y1={thresholdY}
+            y2={thresholdY}
+            stroke={colors.accent}
+            strokeWidth={1.5}
+            strokeDasharray="4 4"
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', pointerEvents: 'none' },
+  // Out of the flow, so that the drawing's old width never keeps the container from shrinking.
+  drawing: { position: 'absolute' },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/ThemeProvider';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+export interface OptionsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({ options, value, onChange }: OptionsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text variant="callout" weight="semibold" color={isSelected ? 'text' : 'textSecondary'} isCentered>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const SEGMENT_INSET = 3;
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.fill },
+  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: SEGMENT_INSET },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control - SEGMENT_INSET },
+  selectedSegment: { backgroundColor: colors.raisedFill },
+}));

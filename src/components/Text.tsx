@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { TEXT_VARIANTS, type ColorName } from '../theme/tokens';
+
+const FONT_WEIGHTS = { medium: '500', semibold: '600', bold: '700' } as const;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  isCentered?: boolean;
+  /** Gives all digits one width, for a number that changes. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors, maxFontScale } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? 1 : maxFontScale}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], flexShrink: 1 },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        isCentered && { textAlign: 'center' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

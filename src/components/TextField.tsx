@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
+import { RADIUS, SPACING, TEXT_VARIANTS } from '../theme/tokens';
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
+  label: string;
+  /** Leaves the label to screen readers, where the placeholder names the field. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+  onBlur?: () => void;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, colorScheme, maxFontScale } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const message = error ?? hint;
+  useAnnouncement(error ?? null);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text variant="caption" weight="semibold" color="textSecondary" style={styles.caption}>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={maxFontScale}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid, style]}
+        {...inputProps}
+      />
+      {message !== undefined && (
+        <Text
+          variant="caption"
+          weight={error ? 'semibold' : undefined}
+          color={error ? 'danger' : 'textSecondary'}
+          style={styles.caption}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.sm },
+  caption: { paddingHorizontal: SPACING.lg },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: SPACING.lg - 1,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: RADIUS.card,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

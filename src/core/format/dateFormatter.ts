@@ -1,0 +1,73 @@
+import type { RegionalSettings } from '../../ports/device';
+import { DAY_MS } from '../time/units';
+import { getWallClockMs, type DayRange, type ZonedTime } from '../time/zonedTime';
+
+/** Formats in the phone's locale, but in the UTC offset of the time itself. Examples are for `en-GB`. */
+export interface DateFormatter {
+  /** `5:42 am` or `05:42`. */
+  formatTime(time: ZonedTime): string;
+  formatTimeWithSeconds(time: ZonedTime): string;
+  /** `5 am` or `05:00`. */
+  formatHour(time: ZonedTime): string;
+  /** A single time if both fall in one minute. */
+  formatTimeRange(start: ZonedTime, end: ZonedTime): string;
+  /** `Friday`. */
+  formatWeekday(dayIndex: number): string;
+  /** `Fri, 8 Jan 2027`. */
+  formatFullDate(dayIndex: number): string;
+  /** `Fri 8 Jan`, with the year if it differs from today's. */
+  formatDate(dayIndex: number, todayIndex: number): string;
+  /** `Today`, `Yesterday`, or as `formatDate`. */
+  formatRelativeDate(dayIndex: number, todayIndex: number): string;
+  /** `2 Jan – 8 Jan`. */
+  formatDayRange(range: DayRange): string;
+}
+
+function joinRange(startText: string, endText: string): string {
+  return startText === endText ? startText : `${startText} – ${endText}`;
+}
+
+function getYear(dayIndex: number): number {
+  return new Date(dayIndex * DAY_MS).getUTCFullYear();
+}
+
+export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSettings): DateFormatter {
+  function createTimeFormat(options: Intl.DateTimeFormatOptions): (time: ZonedTime) => string {
+    const format = new Intl.DateTimeFormat(languageTag, {
+      timeZone: 'UTC',
+      hour: uses24HourClock ? '2-digit' : 'numeric',
+      hourCycle: uses24HourClock ? 'h23' : 'h12',
+      ...options,
+    });
+    return (time) => format.format(getWallClockMs(time));
+  }
+
+  function createDayFormat(options: Intl.DateTimeFormatOptions): (dayIndex: number) => string {
+    const format = new Intl.DateTimeFormat(languageTag, { timeZone: 'UTC', ...options });
+    return (dayIndex) => format.format(dayIndex * DAY_MS);
+  }
+
+  const formatTime = createTimeFormat({ minute: '2-digit' });
+  const formatDayAndMonth = createDayFormat({ day: 'numeric', month: 'short' });
+  const formatShortDate = createDayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+  const formatFullDate = createDayFormat({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
+
+  function formatDate(dayIndex: number, todayIndex: number): string {
+    return getYear(dayIndex) === getYear(todayIndex) ? formatShortDate(dayIndex) : formatFullDate(dayIndex);
+  }
+
+  return {
+    formatTime,
+    formatDate,
+    formatFullDate,
+    formatTimeWithSeconds: createTimeFormat({ minute: '2-digit', second: '2-digit' }),
+    formatHour: uses24HourClock ? formatTime : createTimeFormat({}),
+    formatWeekday: createDayFormat({ weekday: 'long' }),
+    formatTimeRange: (start, end) => joinRange(formatTime(start), formatTime(end)),
+    formatDayRange: (range) => joinRange(formatDayAndMonth(range.firstDayIndex), formatDayAndMonth(range.lastDayIndex)),
+    formatRelativeDate(dayIndex, todayIndex) {
+      if (dayIndex === todayIndex) return 'Today';
+      return dayIndex === todayIndex - 1 ? 'Yesterday' : formatDate(dayIndex, todayIndex);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { Sensitivity, TriggerConfig } from '../audio/trigger';
+import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
+import { LITE_MAX_VIDEO_COUNT } from '../edition';
+import { getSessionTime, type Session, type StopReason } from '../sessions/session';
+import { getLocalDayIndex, getWallClockMs } from '../time/zonedTime';
+import type { DateFormatter } from './dateFormatter';
+
+export const SENSITIVITY_LABELS: Record<Sensitivity, string> = { low: 'Low', medium: 'Medium', high: 'High' };
+
+export const STOP_REASON_TEXTS: Record<StopReason, string> = {
+  user: 'The trigger was disarmed.',
+  stopTime: 'The stop time was reached.',
+  completed: 'One recording was made, and re-arming was off.',
+  call: 'A call or another app took the microphone.',
+  background: 'The phone was locked or switched to another app.',
+  storage: 'The phone ran out of space.',
+  battery: `The battery fell to ${CRITICAL_BATTERY_PERCENT}%.`,
+  liteLimit: `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos.`,
+  saveFailed: 'The phone’s storage refused a recording.',
+  microphoneFailed: 'The microphone stopped working, or another app was using it.',
+  cameraFailed: 'The camera stopped working.',
+  processKilled: 'The app was closed, or the phone turned off.',
+};
+
+export function describeTrigger(config: TriggerConfig): string {
+  return config.mode === 'level'
+    ? `Fixed level ${config.threshold}`
+    : `Automatic, ${SENSITIVITY_LABELS[config.sensitivity].toLowerCase()}`;
+}
+
+/** `Thursday night`. A session that starts in the small hours belongs to the night before. */
+export function getSessionTitle(session: Session, formatter: DateFormatter): string {
+  const start = getSessionTime(session, session.startMs);
+  const dayIndex = getLocalDayIndex(start);
+  const hour = new Date(getWallClockMs(start)).getUTCHours();
+  if (hour < 5) return `${formatter.formatWeekday(dayIndex - 1)} night`;
+  const weekday = formatter.formatWeekday(dayIndex);
+  if (hour < 12) return `${weekday} morning`;
+  if (hour < 17) return `${weekday} afternoon`;
+  return hour < 21 ? `${weekday} evening` : `${weekday} night`;
+}

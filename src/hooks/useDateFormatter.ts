@@ -1,0 +1,30 @@
+import { useStore } from 'zustand';
+import { createDateFormatter, type DateFormatter } from '../core/format/dateFormatter';
+import { getDeviceTime, getLocalDayIndex, type ZonedTime } from '../core/time/zonedTime';
+import type { RegionalSettings } from '../ports/device';
+import { useServices } from './useServices';
+
+/** Creating an `Intl.DateTimeFormat` takes milliseconds on Hermes, so all components share one formatter. */
+const formatters = new WeakMap<RegionalSettings, DateFormatter>();
+
+function getFormatter(regionalSettings: RegionalSettings): DateFormatter {
+  const formatter = formatters.get(regionalSettings) ?? createDateFormatter(regionalSettings);
+  formatters.set(regionalSettings, formatter);
+  return formatter;
+}
+
+export function useDateFormatter(): DateFormatter {
+  return useStore(useServices().adapters.regionalSettings, getFormatter);
+}
+
+/** Today's day index. It is read again when the app returns to the foreground. */
+export function useTodayIndex(): number {
+  const { appVisibility, clock } = useServices().adapters;
+  return useStore(appVisibility, () => getLocalDayIndex(getDeviceTime(clock.getEpochMs())));
+}
+
+/** `Today, 5:42 am`. */
+export function useDateTimeText(time: ZonedTime): string {
+  const formatter = useDateFormatter();
+  return `${formatter.formatRelativeDate(getLocalDayIndex(time), useTodayIndex())}, ${formatter.formatTime(time)}`;
+}

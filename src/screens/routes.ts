@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParameters = {
+  Intro: undefined;
+  Capture: undefined;
+  Calibrate: undefined;
+  Library: undefined;
+  /** Previous and next move through `orderedIds`, which contains `recordingId`. */
+  Detail: { recordingId: string; orderedIds: readonly string[] };
+  Map: { recordingIds: readonly string[] };
+  SessionReport: { sessionId: string };
+  /** Without parameters the user picks a date range. */
+  Diary: { sessionId: string } | { recordingIds: readonly string[] } | undefined;
+  Settings: undefined;
+  Tags: undefined;
+  Backup: undefined;
+  Privacy: undefined;
+  Contact: undefined;
+  Upgrade: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<RouteParameters, Name>;
+export type AppNavigation = NativeStackNavigationProp<RouteParameters>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -1,0 +1,53 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { COLORS, type Colors, type ColorScheme } from './tokens';
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: Colors;
+  /** The largest multiple of its size that text takes from the system's text size. */
+  maxFontScale: number;
+}
+
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+const ThemeContext = createContext<Theme>({
+  colorScheme: 'dark',
+  colors: COLORS.dark,
+  maxFontScale: DEFAULT_MAX_FONT_SCALE,
+});
+
+interface ThemeProviderProps {
+  colorScheme: ColorScheme;
+  maxFontScale?: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({
+  colorScheme,
+  maxFontScale = DEFAULT_MAX_FONT_SCALE,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const theme = useMemo(
+    () => ({ colorScheme, colors: COLORS[colorScheme], maxFontScale }),
+    [colorScheme, maxFontScale],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Builds one style sheet per colour scheme, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(COLORS.light)),
+    dark: StyleSheet.create(createStyles(COLORS.dark)),
+  };
+  return function useStyles(): Styles {
+    return stylesByScheme[useTheme().colorScheme];
+  };
+}
