@@ -12,7 +12,7 @@ export interface ServerOptions {
   trustedProxies?: string[];
 }
 
-const MAX_REQUESTS_PER_MINUTE = 10;
+const CONTACT_RATE_LIMIT = { max: 10, timeWindow: '1 minute' };
 const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 
 /** The longest JSON form of one character is an escaped surrogate pair, such as `\ud83d\udc15`. */
@@ -29,11 +29,11 @@ export async function createServer({ mailer, logger, trustedProxies }: ServerOpt
     // A client sends one request. Fastify's close() would wait 72 s for a kept-alive connection that was busy.
     maxRequestsPerSocket: 1,
   });
-  await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+  await server.register(rateLimit, { global: false });
 
-  server.get('/health', { config: { rateLimit: false }, logLevel: 'warn' }, () => ({ status: 'ok' }));
+  server.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
 
-  server.post('/contact', async (request, reply) => {
+  server.post('/contact', { config: { rateLimit: CONTACT_RATE_LIMIT } }, async (request, reply) => {
     const result = contactRequestSchema.safeParse(request.body);
     if (!result.success) return reply.code(400).send(new Error(formatIssues(result.error)));
 
