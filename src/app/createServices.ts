@@ -5,7 +5,10 @@ import { createCaptureSaver } from '../core/capture/saving/captureSaver';
 import { createPendingCaptures } from '../core/capture/saving/pendingCapture';
 import { createScreenDimmer, type ScreenDimmer } from '../core/capture/screenDimmer';
 import { createVideoCount } from '../core/capture/videoCount';
+import { createContactService, type ContactService } from '../core/contact/contactService';
 import { EDITION_LIMITS, type EditionLimits } from '../core/edition';
+import { createBackupService, type BackupService } from '../core/export/backup/backupService';
+import { createDiaryService, type DiaryService } from '../core/export/diary/diaryService';
 import { createLauncher, type Launcher } from '../core/launcher';
 import { createLibraryIndex, type LibraryIndex } from '../core/library/libraryIndex';
 import { createRecordingService, type RecordingService } from '../core/library/recordingService';
@@ -35,6 +38,9 @@ export interface Services {
   cameraController: CameraController;
   screenDimmer: ScreenDimmer;
   capture: CaptureService;
+  diary: DiaryService;
+  backup: BackupService;
+  contact: ContactService;
 }
 
 /** Builds the core on `adapters`. Each factory's parameter type names the dependencies that it uses. */
@@ -63,5 +69,15 @@ export function createServices(adapters: Adapters): Services {
   const launcher = createLauncher({ ...adapters, ...state, ...operations });
   const dependencies = { ...adapters, ...state, ...operations, ...devices, waitForLaunch: launcher.waitForLaunch };
 
-  return { adapters, ...state, ...operations, ...devices, launcher, capture: createCaptureService(dependencies) };
+  return {
+    adapters,
+    ...state,
+    ...operations,
+    ...devices,
+    launcher,
+    capture: createCaptureService(dependencies),
+    diary: createDiaryService(dependencies),
+    backup: createBackupService(dependencies),
+    contact: createContactService(adapters),
+  };
 }

@@ -17,6 +17,8 @@ interface ButtonProps extends Action {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** The header's height is fixed, so its text keeps its size, as the system's own does. */
+  isInHeader?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function Button({
   icon: Icon,
   isDisabled,
   isBusy,
+  isInHeader,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -47,7 +50,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isBusy ? <ActivityIndicator color={color} /> : Icon && <Icon size={20} color={color} />}
-      <Text weight="semibold" isCentered style={{ color }}>
+      <Text weight="semibold" isCentered allowFontScaling={!isInHeader} style={{ color }}>
         {label}
       </Text>
     </Touchable>

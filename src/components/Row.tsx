@@ -30,7 +30,9 @@ function RowContent({ label, description, value, icon: Icon, leading, isDestruct
       )}
       <View style={styles.texts}>
         <View style={styles.labelAndValue}>
-          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          <Text color={isDestructive ? 'danger' : 'text'} weight={leading && description ? 'semibold' : undefined}>
+            {label}
+          </Text>
           {value !== undefined && <Text color="textSecondary">{value}</Text>}
         </View>
         {description !== undefined && (

@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import { createDateFormatter, type DateFormatter } from '../core/format/dateFormatter';
-import { getDeviceTime, getLocalDayIndex, type ZonedTime } from '../core/time/zonedTime';
+import { getRecordingTitle } from '../core/format/recordingText';
+import type { Recording } from '../core/library/recording';
+import { getDeviceTime, getLocalDayIndex } from '../core/time/zonedTime';
 import type { RegionalSettings } from '../ports/device';
 import { useServices } from './useServices';
 
@@ -23,8 +25,6 @@ export function useTodayIndex(): number {
   return useStore(appVisibility, () => getLocalDayIndex(getDeviceTime(clock.getEpochMs())));
 }
 
-/** `Today, 5:42 am`. */
-export function useDateTimeText(time: ZonedTime): string {
-  const formatter = useDateFormatter();
-  return `${formatter.formatRelativeDate(getLocalDayIndex(time), useTodayIndex())}, ${formatter.formatTime(time)}`;
+export function useRecordingTitle(recording: Recording): string {
+  return getRecordingTitle(recording, useDateFormatter(), useTodayIndex());
 }

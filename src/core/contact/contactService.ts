@@ -2,8 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../ports/adapters';
 import type { ContactResult } from '../../ports/contact';
 import type { Observable } from '../../ports/observable';
-import { contactRequestSchema } from './contactRequest';
-import { getContactSubject } from './contactSubject';
+import { contactRequestSchema, getContactSubject } from './contactRequest';
 
 export interface ContactDraft {
   message: string;

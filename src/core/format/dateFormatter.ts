@@ -1,5 +1,5 @@
 import type { RegionalSettings } from '../../ports/device';
-import { DAY_MS } from '../time/units';
+import { DAY_MS, MINUTE_MS } from '../time/units';
 import { getWallClockMs, type DayRange, type ZonedTime } from '../time/zonedTime';
 
 /** Formats in the phone's locale, but in the UTC offset of the time itself. Examples are for `en-GB`. */
@@ -7,6 +7,7 @@ export interface DateFormatter {
   /** `5:42 am` or `05:42`. */
   formatTime(time: ZonedTime): string;
   formatTimeWithSeconds(time: ZonedTime): string;
+  formatMinuteOfDay(minuteOfDay: number): string;
   /** `5 am` or `05:00`. */
   formatHour(time: ZonedTime): string;
   /** A single time if both fall in one minute. */
@@ -61,6 +62,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
     formatDate,
     formatFullDate,
     formatTimeWithSeconds: createTimeFormat({ minute: '2-digit', second: '2-digit' }),
+    formatMinuteOfDay: (minuteOfDay) => formatTime({ epochMs: minuteOfDay * MINUTE_MS, utcOffsetMinutes: 0 }),
     formatHour: uses24HourClock ? formatTime : createTimeFormat({}),
     formatWeekday: createDayFormat({ weekday: 'long' }),
     formatTimeRange: (start, end) => joinRange(formatTime(start), formatTime(end)),

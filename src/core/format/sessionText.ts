@@ -1,7 +1,7 @@
 import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
-import { getSessionTime, type Session, type StopReason } from '../sessions/session';
+import { getSessionTime, type Period, type Session, type StopReason } from '../sessions/session';
 import { getLocalDayIndex, getWallClockMs } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
 
@@ -38,4 +38,9 @@ export function getSessionTitle(session: Session, formatter: DateFormatter): str
   if (hour < 12) return `${weekday} morning`;
   if (hour < 17) return `${weekday} afternoon`;
   return hour < 21 ? `${weekday} evening` : `${weekday} night`;
+}
+
+/** `2:10 am – 2:31 am`, in the session's own local time. */
+export function formatSessionPeriod(session: Session, period: Period, formatter: DateFormatter): string {
+  return formatter.formatTimeRange(getSessionTime(session, period.startMs), getSessionTime(session, period.endMs));
 }

@@ -1,0 +1,69 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { FeedbackProvider } from '../components/feedback/FeedbackProvider';
+import { ServicesContext, useServices } from '../hooks/useServices';
+import type { Adapters } from '../ports/adapters';
+import { ErrorScreen } from '../screens/error/ErrorScreen';
+import { ThemeProvider } from '../theme/ThemeProvider';
+import { COLORS } from '../theme/tokens';
+import { createServices } from './createServices';
+import { Navigator } from './Navigator';
+
+interface AppProps {
+  adapters: Adapters;
+  /** Called when the first screen, or an error screen, can show. */
+  onReady?: () => void;
+}
+
+function AppContent(): ReactElement | null {
+  const { adapters, launcher } = useServices();
+  const status = useStore(launcher.store);
+
+  if (status === 'loadingSettings') return null;
+  if (status === 'unreadable' || status === 'newerFormat') {
+    return <ErrorScreen kind={status} onRetry={() => void launcher.launchApp()} />;
+  }
+  return (
+    <ErrorBoundary
+      onError={(error) => adapters.logError('Rendering', error)}
+      fallbackRender={({ resetErrorBoundary }) => <ErrorScreen kind="unexpected" onRetry={resetErrorBoundary} />}
+    >
+      <FeedbackProvider>
+        <Navigator />
+      </FeedbackProvider>
+    </ErrorBoundary>
+  );
+}
+
+export function App({ adapters, onReady }: AppProps): ReactElement {
+  const [services] = useState(() => createServices(adapters));
+  const hasSettings = useStore(services.launcher.store, (status) => status !== 'loadingSettings');
+  const appearance = useStore(services.settings.store, (settings) => settings.appearance);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+
+  useEffect(() => void services.launcher.launchApp(), [services]);
+  useEffect(() => adapters.display.setAppearance(appearance), [adapters, appearance]);
+  useEffect(() => {
+    if (hasSettings) onReady?.();
+  }, [hasSettings, onReady]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS[colorScheme].background }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <ThemeProvider colorScheme={colorScheme}>
+              <AppContent />
+            </ThemeProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { formatTimer } from '../core/format/quantities';
+import { describeOrigin } from '../core/format/recordingText';
+import type { Recording } from '../core/library/recording';
+import { useRecordingTitle } from '../hooks/useDateFormatter';
+import { useAppNavigation } from '../screens/routes';
+import { useTheme } from '../theme/ThemeProvider';
+import { RADIUS } from '../theme/tokens';
+import { Row } from './Row';
+import { Separator } from './Section';
+import { Thumbnail } from './Thumbnail';
+
+function RecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
+  const lengthText = recording.kind === 'photo' ? 'Photo' : formatTimer(recording.durationSec ?? 0);
+  return (
+    <Row
+      leading={<Thumbnail recording={recording} />}
+      label={useRecordingTitle(recording)}
+      description={`${lengthText} · ${describeOrigin(recording)}`}
+      onPress={onPress}
+    />
+  );
+}
+
+interface RecordingListProps {
+  recordings: readonly Recording[];
+  /** Called before a recording opens. */
+  onOpen?: () => void;
+}
+
+/** A compact list for a card or a sheet, whose rows open Detail. It is as tall as its rows, up to the space it has. */
+export function RecordingList({ recordings, onOpen }: RecordingListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+
+  function openRecording(recordingId: string): void {
+    onOpen?.();
+    navigation.push('Detail', { recordingId, orderedIds: recordings.map(({ id }) => id) });
+  }
+
+  return (
+    <FlatList
+      data={recordings}
+      windowSize={5}
+      renderItem={({ item }) => <RecordingRow recording={item} onPress={() => openRecording(item.id)} />}
+      ItemSeparatorComponent={Separator}
+      style={[styles.list, { backgroundColor: colors.surface }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexGrow: 0, borderRadius: RADIUS.card } });

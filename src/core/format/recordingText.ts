@@ -1,0 +1,16 @@
+import { getRecordingTime, type Recording } from '../library/recording';
+import { getLocalDayIndex } from '../time/zonedTime';
+import type { DateFormatter } from './dateFormatter';
+
+/** `Sound · level 78`, `Manual` or `Recovered`. */
+export function describeOrigin({ trigger, triggerLevel }: Recording): string {
+  if (trigger !== 'sound') return trigger === 'manual' ? 'Manual' : 'Recovered';
+  // The automatic trigger also hears sounds below the level scale.
+  return triggerLevel ? `Sound · level ${triggerLevel}` : 'Faint sound';
+}
+
+/** `Today, 5:42 am`. */
+export function getRecordingTitle(recording: Recording, formatter: DateFormatter, todayIndex: number): string {
+  const time = getRecordingTime(recording);
+  return `${formatter.formatRelativeDate(getLocalDayIndex(time), todayIndex)}, ${formatter.formatTime(time)}`;
+}

@@ -1,0 +1,33 @@
+import type { Coordinates } from '../../ports/location';
+import type { MapBounds } from '../../ports/views';
+import type { Recording } from '../library/recording';
+import { createProjection, type ViewPoint, type ViewSize } from './projection';
+
+/** Recordings closer than this on screen share a pin, which bounds the number of pins by the size of the view. */
+const PIN_SPACING = 64;
+
+export type LocatedRecording = Recording & Coordinates;
+
+export interface Pin extends Coordinates, ViewPoint {
+  /** The id of its first recording, whose position it has. */
+  id: string;
+  recordings: LocatedRecording[];
+}
+
+export function hasLocation(recording: Recording): recording is LocatedRecording {
+  return recording.lat !== null && recording.lon !== null;
+}
+
+/** The pins in and just around a view of `size` that shows `bounds`. */
+export function createPins(recordings: readonly LocatedRecording[], bounds: MapBounds, size: ViewSize): Pin[] {
+  const projectLocation = createProjection(bounds, size);
+  const pins: Pin[] = [];
+  for (const recording of recordings) {
+    const { x, y } = projectLocation(recording);
+    if (x < -PIN_SPACING || x > size.width + PIN_SPACING || y < -PIN_SPACING || y > size.height + PIN_SPACING) continue;
+    const nearbyPin = pins.find((pin) => Math.abs(pin.x - x) < PIN_SPACING && Math.abs(pin.y - y) < PIN_SPACING);
+    if (nearbyPin) nearbyPin.recordings.push(recording);
+    else pins.push({ id: recording.id, lat: recording.lat, lon: recording.lon, x, y, recordings: [recording] });
+  }
+  return pins;
+}

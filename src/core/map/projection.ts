@@ -1,0 +1,67 @@
+import type { Coordinates } from '../../ports/location';
+import type { MapBounds } from '../../ports/views';
+
+/** Web Mercator ends here. */
+const MAX_LATITUDE = 85;
+/** About 400 m, so that a single spot shows its neighbourhood. */
+const MIN_SPAN_DEGREES = 0.005;
+/** The pins take this share of the view; the rest keeps them clear of its edges. */
+const PIN_AREA_FRACTION = 0.6;
+
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export interface ViewPoint {
+  x: number;
+  y: number;
+}
+
+/** Web Mercator's vertical coordinate, in the same unit as degrees of longitude. */
+function convertLatitudeToY(lat: number): number {
+  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  return (Math.asinh(Math.tan(radians)) * 180) / Math.PI;
+}
+
+function convertYToLatitude(y: number): number {
+  return (Math.atan(Math.sinh((y * Math.PI) / 180)) * 180) / Math.PI;
+}
+
+function getRange(values: readonly number[]): { center: number; span: number } {
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
+  return { center: (min + max) / 2, span: max - min };
+}
+
+/** The bounds, in the proportions of `size`, that show every member of `locations` (at least one). */
+export function fitBounds(locations: readonly Coordinates[], size: ViewSize): MapBounds {
+  const directRange = getRange(locations.map(({ lon }) => lon));
+  const antimeridianRange = getRange(locations.map(({ lon }) => (lon < 0 ? lon + 360 : lon)));
+  const xRange = directRange.span > 180 && antimeridianRange.span < directRange.span ? antimeridianRange : directRange;
+  const yRange = getRange(locations.map(({ lat }) => convertLatitudeToY(lat)));
+  const aspectRatio = size.width / size.height;
+  const xSpan = Math.min(360, Math.max(xRange.span, yRange.span * aspectRatio, MIN_SPAN_DEGREES) / PIN_AREA_FRACTION);
+  const west = xRange.center - xSpan / 2;
+  const wrappedWest = west < -180 ? west + 360 : west;
+  return {
+    west: wrappedWest,
+    east: wrappedWest + xSpan,
+    south: convertYToLatitude(yRange.center - xSpan / aspectRatio / 2),
+    north: convertYToLatitude(yRange.center + xSpan / aspectRatio / 2),
+  };
+}
+
+/** Returns a function that gives a location's position in a view of `size` that shows `bounds`. */
+export function createProjection(bounds: MapBounds, size: ViewSize): (location: Coordinates) => ViewPoint {
+  const centerLon = (bounds.west + bounds.east) / 2;
+  const topY = convertLatitudeToY(bounds.north);
+  const ySpan = topY - convertLatitudeToY(bounds.south);
+  return ({ lat, lon }) => {
+    const degreesFromCenter = ((lon - centerLon + 900) % 360) - 180;
+    return {
+      x: (0.5 + degreesFromCenter / (bounds.east - bounds.west)) * size.width,
+      y: ((topY - convertLatitudeToY(lat)) / ySpan) * size.height,
+    };
+  };
+}

@@ -1,0 +1,122 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Download from 'lucide-react-native/icons/download';
+import Images from 'lucide-react-native/icons/images';
+import MapIcon from 'lucide-react-native/icons/map';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { BarAction } from '../components/ActionBar';
+import { useFeedback } from '../components/feedback/feedback';
+import { canShareRecordings } from '../core/edition';
+import { formatBytes, formatCount } from '../core/format/quantities';
+import { getRecordingTitle } from '../core/format/recordingText';
+import { sumSizeBytes, type Recording } from '../core/library/recording';
+import { MAX_SHARE_RECORDING_COUNT } from '../core/library/sharing';
+import { useAppNavigation } from '../screens/routes';
+import { useDateFormatter, useTodayIndex } from './useDateFormatter';
+import { useServices } from './useServices';
+
+const MAX_NAMED_FAILURE_COUNT = 8;
+
+export type RecordingActions = Record<'share' | 'saveToPhotos' | 'showOnMap' | 'delete', BarAction>;
+
+/** The toolbar actions that Library and Detail share. `onDelete` receives the recordings that could not be deleted. */
+export function useRecordingActions(
+  selection: readonly Recording[],
+  onDelete?: (failed: Recording[]) => void,
+): RecordingActions {
+  const { adapters, editionLimits, recordings, sharing } = useServices();
+  const navigation = useAppNavigation();
+  const feedback = useFeedback();
+  const formatter = useDateFormatter();
+  const todayIndex = useTodayIndex();
+  const count = selection.length;
+
+  async function showFailures(failed: readonly Recording[], verb: 'saved' | 'deleted'): Promise<void> {
+    const lines = failed
+      .slice(0, MAX_NAMED_FAILURE_COUNT)
+      .map((recording) => getRecordingTitle(recording, formatter, todayIndex));
+    if (failed.length > lines.length) lines.push(`and ${failed.length - lines.length} more`);
+    const title = `${formatCount(failed.length, 'recording')} could not be ${verb}`;
+    await feedback.showDialog({ icon: CircleAlert, title, message: lines.join('\n') });
+  }
+
+  async function shareSelection(): Promise<void> {
+    const result = await feedback.runWithProgress('Preparing to share', count, (onProgress) =>
+      sharing.shareRecordings(selection, onProgress),
+    );
+    if (result === 'tooMany') {
+      const message = `Share up to ${MAX_SHARE_RECORDING_COUNT} at a time. To move everything, use Export in Settings.`;
+      await feedback.showDialog({ icon: Share, title: 'Too many to share at once', message });
+    } else if (result === 'noSpace') {
+      const message = `Sharing needs ${formatBytes(sumSizeBytes(selection))} free for a temporary copy.`;
+      await feedback.showDialog({ icon: Share, title: 'Not enough space to share', message });
+    }
+  }
+
+  async function saveSelection(): Promise<void> {
+    const result = await feedback.runWithProgress('Saving to Photos', count, (onProgress) =>
+      sharing.saveToPhotos(selection, onProgress),
+    );
+    if (result === 'permissionDenied') {
+      const isConfirmed = await feedback.showDialog({
+        icon: Images,
+        title: 'Photos access is off',
+        message: 'Allow Sound Trigger to add to your photo library, then save again.',
+        confirmLabel: 'Open Settings',
+      });
+      if (isConfirmed) await adapters.permissions.openSystemSettings();
+    } else if (result.failed.length > 0) {
+      await showFailures(result.failed, 'saved');
+    } else {
+      feedback.showSuccess('Saved to Photos');
+    }
+  }
+
+  async function deleteSelection(): Promise<void> {
+    const isConfirmed = await feedback.showDialog({
+      icon: Trash,
+      title: count === 1 ? 'Delete this recording?' : `Delete ${formatCount(count, 'recording')}?`,
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { failed } = await feedback.runWithProgress('Deleting', count, (onProgress) =>
+      recordings.deleteRecordings(selection, onProgress),
+    );
+    onDelete?.(failed);
+    if (failed.length > 0) await showFailures(failed, 'deleted');
+    else adapters.haptics.playFeedback('deletion');
+  }
+
+  const isDisabled = count === 0;
+  return {
+    share: {
+      icon: Share,
+      label: 'Share',
+      isDisabled: isDisabled || !canShareRecordings(editionLimits, count),
+      onPress: () => feedback.reportFailure(shareSelection(), 'Sharing did not work. Try again.'),
+    },
+    saveToPhotos: {
+      icon: Download,
+      label: 'Save to Photos',
+      shortLabel: 'Save',
+      isDisabled,
+      onPress: () => feedback.reportFailure(saveSelection(), 'Saving to Photos did not work. Try again.'),
+    },
+    showOnMap: {
+      icon: MapIcon,
+      label: 'Show on map',
+      shortLabel: 'Map',
+      isDisabled,
+      onPress: () => navigation.push('Map', { recordingIds: selection.map(({ id }) => id) }),
+    },
+    delete: {
+      icon: Trash,
+      label: 'Delete',
+      isDestructive: true,
+      isDisabled,
+      onPress: () => feedback.reportFailure(deleteSelection(), 'Deleting did not finish. Try again.'),
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Slider } from '../../components/Slider';
+import { Text } from '../../components/Text';
+import { getSuggestedThreshold } from '../../core/audio/calibration';
+import { getMeterThreshold, sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
+import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
+import { getTriggerConfig, THRESHOLD_RANGE, type TriggerSettings } from '../../core/settings/settings';
+import { useSettings } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+import type { ScreenProps } from '../routes';
+import { CalibrationChart } from './CalibrationChart';
+import { LiveLevel } from './LiveLevel';
+import { useCalibration } from './useCalibration';
+
+/** Below this window height the number and the chart shrink, so that the control stays in view. */
+const MIN_FULL_SIZE_HEIGHT = 760;
+
+const MODE_OPTIONS = [
+  { value: 'level', label: 'Fixed level' },
+  { value: 'adaptive', label: 'Automatic' },
+] as const;
+const SENSITIVITY_OPTIONS = sensitivitySchema.options.map((value) => ({ value, label: SENSITIVITY_LABELS[value] }));
+const SENSITIVITY_DESCRIPTIONS: Record<Sensitivity, string> = {
+  low: 'Only clear sounds, with the fewest false alarms.',
+  medium: 'Right for most rooms and gardens.',
+  high: 'Faint sounds too, with more false alarms.',
+};
+
+export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): ReactElement {
+  const [{ triggerMode, threshold, sensitivity }, updateSettings] = useSettings();
+  const [draft, setDraft] = useState<TriggerSettings>({ triggerMode, threshold, sensitivity });
+  const store = useCalibration(draft);
+  const hasMicrophone = useHasMicrophone();
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_SIZE_HEIGHT;
+  const isLandscape = width > height;
+  const isFixed = draft.triggerMode === 'level';
+  const liveLevel = hasMicrophone ? (
+    <LiveLevel store={store} triggerMode={draft.triggerMode} isCompact={isCompact} />
+  ) : (
+    <MicrophoneProblem hasAction />
+  );
+
+  function editDraft(changes: Partial<TriggerSettings>): void {
+    setDraft({ ...draft, ...changes });
+  }
+
+  function saveDraft(): void {
+    updateSettings(draft);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      footer={
+        <View style={styles.buttons}>
+          {isFixed && (
+            <Button
+              variant="secondary"
+              icon={WandSparkles}
+              label="Suggest"
+              isDisabled={!hasMicrophone}
+              onPress={() => editDraft({ threshold: getSuggestedThreshold(store.getState()) ?? draft.threshold })}
+              style={styles.button}
+            />
+          )}
+          <Button label="Save" onPress={saveDraft} style={styles.button} />
+        </View>
+      }
+    >
+      <SegmentedControl
+        options={MODE_OPTIONS}
+        value={draft.triggerMode}
+        onChange={(value) => editDraft({ triggerMode: value })}
+      />
+      {!isLandscape && liveLevel}
+      <View style={[styles.cards, isLandscape && styles.cardRow]}>
+        <View style={isLandscape && styles.cardColumn}>
+          <CalibrationChart
+            store={store}
+            threshold={getMeterThreshold(getTriggerConfig(draft))}
+            height={isCompact ? 64 : 140}
+          />
+        </View>
+        <View style={[styles.cards, isLandscape && styles.cardColumn]}>
+          {isLandscape && liveLevel}
+          {isFixed ? (
+            <Slider
+              label="Trigger level"
+              value={draft.threshold}
+              valueText={String(draft.threshold)}
+              range={THRESHOLD_RANGE}
+              onChange={(value) => editDraft({ threshold: value })}
+            />
+          ) : (
+            <Card style={styles.sensitivityCard}>
+              <Text>Sensitivity</Text>
+              <SegmentedControl
+                options={SENSITIVITY_OPTIONS}
+                value={draft.sensitivity}
+                onChange={(value) => editDraft({ sensitivity: value })}
+              />
+              <Text variant="caption" color="textSecondary">
+                {SENSITIVITY_DESCRIPTIONS[draft.sensitivity]}
+              </Text>
+            </Card>
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  button: { flexGrow: 1, minWidth: '46%', paddingHorizontal: SPACING.md },
+  cards: { gap: SPACING.md },
+  cardRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  cardColumn: { flex: 1 },
+  sensitivityCard: { gap: SPACING.sm },
+});

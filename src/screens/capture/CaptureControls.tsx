@@ -1,0 +1,82 @@
+import Moon from 'lucide-react-native/icons/moon';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../components/IconButton';
+import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
+import { getCaptureMode } from '../../core/capture/captureDevices';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
+import { COLORS } from '../../theme/tokens';
+import { CameraProblem } from './CameraProblem';
+import { CaptureLayout } from './CaptureLayout';
+import { CaptureNotice } from './CaptureNotice';
+import { getControlStates } from './controlStates';
+import { LevelMeter } from './LevelMeter';
+import { MainButtons } from './MainButtons';
+import { ModeToggle } from './ModeToggle';
+import { RecordingMeter } from './RecordingMeter';
+import { StatusChip } from './StatusChip';
+import { SessionSummary, SettingsSummary } from './SummaryLine';
+import { useCaptureActions } from './useCaptureActions';
+
+/** Below this window height the camera's message leaves out its icon, so that its button stays in view. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
+export function CaptureControls(): ReactElement {
+  const { capture, cameraController, screenDimmer, permissionService, settings, editionLimits } = useServices();
+  const { openScreen } = useCaptureActions();
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
+  const state = useStore(capture.store);
+  const permissions = useStore(permissionService.store);
+  const mode = useStore(settings.store, (currentSettings) => getCaptureMode(currentSettings, editionLimits));
+  const hasCameraFailed = useStore(cameraController.store, (status) => status === 'failed');
+  const hasCamera = permissions.camera === 'granted' && !hasCameraFailed;
+  const hasMicrophone = useHasMicrophone();
+  const controls = getControlStates(state, mode, { hasCamera, hasMicrophone });
+
+  function renderMeter(): ReactElement {
+    if (!hasMicrophone) return <MicrophoneProblem hasAction={controls.isIdle} />;
+    if (controls.isRecordingVideo) return <RecordingMeter state={state} />;
+    return <LevelMeter onCalibrate={controls.isIdle ? () => openScreen('Calibrate') : undefined} />;
+  }
+
+  return (
+    <>
+      {controls.isRecordingVideo && <View style={styles.recordingFrame} />}
+      <CaptureLayout
+        isLandscape={isLandscape}
+        leadingButton={
+          controls.isIdle ? (
+            <IconButton isOverMedia icon={SettingsIcon} label="Settings" onPress={() => openScreen('Settings')} />
+          ) : (
+            controls.isArmed && (
+              <IconButton isOverMedia icon={Moon} label="Dim the screen" onPress={screenDimmer.dimScreen} />
+            )
+          )
+        }
+        flipButton={
+          controls.canFlip && (
+            <IconButton isOverMedia icon={SwitchCamera} label="Flip camera" onPress={capture.flipCamera} />
+          )
+        }
+        status={<StatusChip />}
+        cameraProblem={!hasCamera && <CameraProblem hasIcon={height >= MIN_HEIGHT_FOR_ICON} />}
+        notice={<CaptureNotice isIdle={controls.isIdle} canArm={controls.canArm} />}
+        meter={hasCamera && renderMeter()}
+        modeToggle={controls.isIdle && hasCamera && <ModeToggle mode={mode} />}
+        mainButtons={<MainButtons controls={controls} isLandscape={isLandscape} />}
+        summary={
+          state.sessionId === null ? <SettingsSummary mode={mode} /> : <SessionSummary sessionId={state.sessionId} />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recordingFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: COLORS.dark.danger },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { MEDIA_COLORS } from '../../theme/tokens';
+import { CaptureControls } from './CaptureControls';
+import { DimmedScreen } from './DimmedScreen';
+import { Scrim } from './Scrim';
+
+/** Larger text would push the controls over the whole picture. */
+const MAX_FONT_SCALE = 1.4;
+
+export function CaptureScreen(): ReactElement {
+  const { adapters, capture, screenDimmer } = useServices();
+  const { CameraPreview } = adapters.views;
+  const sessionId = useStore(capture.store, (state) => state.sessionId);
+  const isDimmed = useStore(screenDimmer.isDimmed);
+
+  /** Sees every touch without taking it. */
+  function postponeDimming(): boolean {
+    screenDimmer.wakeScreen();
+    return false;
+  }
+
+  return (
+    <ThemeProvider colorScheme="dark" maxFontScale={MAX_FONT_SCALE}>
+      <View style={styles.screen}>
+        {/* It must never remount: on iOS the native view remembers how a flat phone was last held. */}
+        <View style={StyleSheet.absoluteFill}>
+          <CameraPreview />
+        </View>
+        <View aria-hidden={isDimmed} onStartShouldSetResponderCapture={postponeDimming} style={StyleSheet.absoluteFill}>
+          <Scrim />
+          <CaptureControls />
+        </View>
+        {isDimmed && sessionId !== null && <DimmedScreen sessionId={sessionId} />}
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden', backgroundColor: MEDIA_COLORS.black } });

@@ -1,0 +1,85 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '../../components/Text';
+import { Waveform } from '../../components/Waveform';
+import { getMeterThreshold } from '../../core/audio/trigger';
+import { formatCount } from '../../core/format/quantities';
+import { getTriggerConfig } from '../../core/settings/settings';
+import { getDeviceTime } from '../../core/time/zonedTime';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useServices } from '../../hooks/useServices';
+import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
+import { useCaptureStatus } from './StatusChip';
+import { useSessionRecordings } from '../../hooks/useSessionRecordings';
+
+const BAR_COUNT = 30;
+
+function RecentLevels(): ReactElement {
+  const { audioInput, settings } = useServices();
+  const threshold = useStore(settings.store, (state) => getMeterThreshold(getTriggerConfig(state)));
+  useSyncExternalStore(audioInput.subscribeToReadings, () => audioInput.getRecentReadings().at(-1));
+  const readings = audioInput.getRecentReadings();
+  const levels = Array.from({ length: BAR_COUNT }, (_, index) => readings.at(index - BAR_COUNT)?.meterLevel ?? 0);
+  return (
+    <Waveform
+      levels={levels}
+      threshold={threshold}
+      height={28}
+      color={MEDIA_COLORS.dimmedBar}
+      highlightColor={MEDIA_COLORS.dimmedAccent}
+    />
+  );
+}
+
+function TimeAndStatus({ recordingCount }: { recordingCount: number }): ReactElement {
+  const { clock } = useServices().adapters;
+  const { name, icon: Icon } = useCaptureStatus();
+  return (
+    <>
+      <Text variant="display" isTabular style={styles.time}>
+        {useDateFormatter().formatTime(getDeviceTime(clock.getEpochMs()))}
+      </Text>
+      <View style={styles.status}>
+        <Icon size={15} color={MEDIA_COLORS.dimmedAccent} />
+        <Text variant="callout" style={styles.statusText}>
+          {name} · {formatCount(recordingCount, 'recording')}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+/** Covers every control, so that the first tap only wakes the screen. */
+export function DimmedScreen({ sessionId }: { sessionId: string }): ReactElement {
+  const { screenDimmer } = useServices();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Wake the screen"
+      onPress={screenDimmer.wakeScreen}
+      style={[styles.screen, useContentInsets()]}
+    >
+      <View style={styles.content}>
+        <TimeAndStatus recordingCount={useSessionRecordings(sessionId).length} />
+        <View style={styles.levels}>
+          <RecentLevels />
+        </View>
+      </View>
+      <Text variant="caption" style={styles.hint}>
+        Tap to wake
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { ...StyleSheet.absoluteFill, alignItems: 'center', backgroundColor: MEDIA_COLORS.black },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  time: { fontSize: 60, color: MEDIA_COLORS.dimmedAccent },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  statusText: { color: MEDIA_COLORS.dimmedAccent },
+  levels: { width: 170, marginTop: SPACING.xl },
+  hint: { marginBottom: SPACING.lg, color: MEDIA_COLORS.dimmedText },
+});

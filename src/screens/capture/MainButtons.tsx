@@ -1,0 +1,99 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '../../components/Text';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../hooks/useServices';
+import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import type { ControlStates } from './controlStates';
+import { useCaptureActions } from './useCaptureActions';
+
+const SHUTTER_LABELS = { record: 'Record', photo: 'Take photo', stop: 'Stop' };
+
+/** Library, Arm and Record, which keep their positions in every state. */
+export function MainButtons({
+  controls,
+  isLandscape,
+}: {
+  controls: ControlStates;
+  isLandscape: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { capture, library } = useServices();
+  const { startCapture, openScreen } = useCaptureActions();
+  const latestRecording = useStore(library.store, (state) => state.recordings[0]);
+  const { isArmed, shutter } = controls;
+
+  return (
+    <View style={isLandscape ? styles.column : styles.row}>
+      <Touchable label="Library" disabled={!controls.canOpenLibrary} onPress={() => openScreen('Library')}>
+        <Thumbnail recording={latestRecording} style={styles.libraryButton}>
+          {!latestRecording && <Images size={22} color={colors.text} />}
+        </Thumbnail>
+      </Touchable>
+      <Touchable
+        label={isArmed ? 'Disarm' : 'Arm'}
+        disabled={!isArmed && !controls.canArm}
+        onPress={isArmed ? capture.disarmTrigger : () => startCapture('arm')}
+        style={[styles.armButton, isArmed && styles.disarmButton]}
+      >
+        {!isArmed && <AudioLines size={22} color={colors.onAccent} />}
+        <Text variant="heading" weight="bold" color={isArmed ? 'accentText' : 'onAccent'}>
+          {isArmed ? 'Disarm' : 'Arm'}
+        </Text>
+      </Touchable>
+      <Touchable
+        label={SHUTTER_LABELS[shutter]}
+        disabled={!controls.canPressShutter}
+        onPress={shutter === 'stop' ? capture.stopClip : () => startCapture('record')}
+        style={styles.shutterRing}
+      >
+        <View style={styles[shutter]} />
+      </Touchable>
+    </View>
+  );
+}
+
+const SIDE_BUTTON_SIZE = 54;
+const SHUTTER_DISC = { width: 42, height: 42, borderRadius: RADIUS.capsule };
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
+  column: { flexDirection: 'column-reverse', alignItems: 'center', gap: 28 },
+  libraryButton: {
+    width: SIDE_BUTTON_SIZE,
+    height: SIDE_BUTTON_SIZE,
+    borderWidth: 2,
+    borderColor: MEDIA_COLORS.white,
+    backgroundColor: MEDIA_COLORS.capsule,
+  },
+  armButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    width: 152,
+    minHeight: 60,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.accent,
+  },
+  disarmButton: { borderWidth: 2, borderColor: colors.accent, backgroundColor: MEDIA_COLORS.capsule },
+  shutterRing: {
+    width: SIDE_BUTTON_SIZE,
+    height: SIDE_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: MEDIA_COLORS.white,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: MEDIA_COLORS.capsule,
+  },
+  record: { ...SHUTTER_DISC, backgroundColor: colors.danger },
+  photo: { ...SHUTTER_DISC, backgroundColor: MEDIA_COLORS.white },
+  stop: { width: 22, height: 22, borderRadius: 6, backgroundColor: colors.danger },
+}));

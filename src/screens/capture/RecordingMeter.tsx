@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '../../components/Text';
+import { Waveform } from '../../components/Waveform';
+import { getMeterThreshold } from '../../core/audio/trigger';
+import type { CaptureState } from '../../core/capture/captureActor';
+import { formatDuration } from '../../core/format/quantities';
+import { getTriggerConfig, type Settings } from '../../core/settings/settings';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../theme/ThemeProvider';
+import { LEVEL_BAR_HEIGHT } from './LevelBar';
+import { meterStyles } from './meterStyles';
+import { useElapsedSec } from './useElapsedSec';
+
+const BAR_COUNT = 48;
+/** The waveform of a clip without a fixed length scrolls after this long. */
+const SCROLLING_WINDOW_SEC = 24;
+
+interface LiveWaveformProps {
+  startMs: number;
+  windowSec: number;
+  threshold: number;
+}
+
+/** The peak of each bar since `startMs`, filling from the left. */
+function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): ReactElement {
+  const { audioInput } = useServices();
+  const [visiblePeaks, setVisiblePeaks] = useState<readonly number[]>([]);
+
+  useEffect(() => {
+    const peaks: number[] = [];
+    function addReading({ timeMs, meterLevel }: { timeMs: number; meterLevel: number }): void {
+      const barIndex = Math.floor(((timeMs - startMs) / 1000 / windowSec) * BAR_COUNT);
+      if (barIndex >= 0) peaks[barIndex] = Math.max(peaks[barIndex] ?? 0, meterLevel);
+    }
+    audioInput.getRecentReadings().forEach(addReading);
+    return audioInput.subscribeToReadings((reading) => {
+      addReading(reading);
+      setVisiblePeaks(peaks.slice(-BAR_COUNT));
+    });
+  }, [audioInput, startMs, windowSec]);
+
+  const levels = Array.from({ length: BAR_COUNT }, (_, index) => visiblePeaks[index] ?? 0);
+  return (
+    <Waveform levels={levels} threshold={threshold} height={LEVEL_BAR_HEIGHT} color={useTheme().colors.textSecondary} />
+  );
+}
+
+function describeEnd({ lengthMode, lengthSec }: Settings, elapsedSec: number): string {
+  if (lengthMode === 'fixed') return `${formatDuration(Math.max(0, lengthSec - elapsedSec))} left`;
+  return lengthMode === 'untilQuiet' ? 'Until quiet' : 'Until stopped';
+}
+
+export function RecordingMeter({ state: { capture, phaseStartMs } }: { state: CaptureState }): ReactElement {
+  const settings = useStore(useServices().settings.store);
+  const elapsedSec = useElapsedSec(phaseStartMs);
+  const preRollSec = capture?.preRollSec ?? 0;
+  const levelText = settings.triggerMode === 'level' ? ` at ${capture?.triggerLevel}` : '';
+
+  return (
+    <View style={meterStyles.card}>
+      <View style={meterStyles.header}>
+        <Text variant="callout">
+          {capture?.trigger === 'sound' ? `Started by a sound${levelText}` : 'Started by you'}
+        </Text>
+        <Text variant="callout" color="textSecondary" isTabular>
+          {describeEnd(settings, elapsedSec)}
+        </Text>
+      </View>
+      <LiveWaveform
+        startMs={phaseStartMs - preRollSec * 1000}
+        windowSec={settings.lengthMode === 'fixed' ? preRollSec + settings.lengthSec : SCROLLING_WINDOW_SEC}
+        threshold={getMeterThreshold(getTriggerConfig(settings))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+
+/** The card that `LevelMeter` and `RecordingMeter` take turns in. */
+export const meterStyles = StyleSheet.create({
+  card: {
+    gap: SPACING.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    backgroundColor: MEDIA_COLORS.capsule,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

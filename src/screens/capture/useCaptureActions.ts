@@ -1,0 +1,82 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Lock from 'lucide-react-native/icons/lock';
+import { useFeedback, type DialogOptions } from '../../components/feedback/feedback';
+import { CRITICAL_BATTERY_PERCENT } from '../../core/capture/limits/battery';
+import type { StartBlocker, StartIntent, StartWarning } from '../../core/capture/limits/checkStart';
+import { MIN_FREE_SPACE_BYTES } from '../../core/capture/limits/freeSpace';
+import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
+import { formatBytes } from '../../core/format/quantities';
+import { useServices } from '../../hooks/useServices';
+import { useAppNavigation } from '../routes';
+
+const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
+  liteLimit: {
+    icon: Lock,
+    title: 'Storage limit reached',
+    message: `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos. Delete one to make room, or get the full edition.`,
+    confirmLabel: 'Upgrade',
+    cancelLabel: 'Not now',
+  },
+  storage: {
+    icon: HardDrive,
+    title: 'No room to record',
+    message: `Your phone has less than ${formatBytes(MIN_FREE_SPACE_BYTES)} free. Delete some recordings or other files first.`,
+  },
+  battery: {
+    icon: BatteryLow,
+    title: 'Plug in a charger first',
+    message: `The trigger can’t stay armed with ${CRITICAL_BATTERY_PERCENT}% battery or less.`,
+  },
+  stopTimeBeforeStart: {
+    icon: AlarmClock,
+    title: 'It would stop before it starts',
+    message: 'The stop time comes before the start delay ends. Change one of them in Settings.',
+  },
+};
+
+function createWarningDialog(warning: StartWarning): DialogOptions {
+  const confirmLabel = 'Arm anyway';
+  if (warning.kind === 'lowSpace') {
+    const message = `Only ${formatBytes(warning.freeSpaceBytes)} is free. Recording stops when the space runs out.`;
+    return { icon: HardDrive, title: 'Space is running low', message, confirmLabel };
+  }
+  const message = `The battery is at ${Math.round(warning.levelPercent)}%. At ${CRITICAL_BATTERY_PERCENT}% the app saves and stops listening.`;
+  return { icon: BatteryLow, title: 'Plug in a charger', message, confirmLabel };
+}
+
+const LEAVE_DIALOG: DialogOptions = {
+  icon: AudioLines,
+  title: 'Disarm the trigger?',
+  message: 'The app listens only on this screen. A recording in progress is saved first.',
+  confirmLabel: 'Disarm and leave',
+  cancelLabel: 'Keep listening',
+};
+
+export interface CaptureActions {
+  startCapture: (intent: StartIntent) => void;
+  /** Asks first if leaving would disarm the trigger. */
+  openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade') => void;
+}
+
+export function useCaptureActions(): CaptureActions {
+  const { capture } = useServices();
+  const navigation = useAppNavigation();
+  const feedback = useFeedback();
+
+  async function startCapture(intent: StartIntent): Promise<void> {
+    const blocker = await capture.requestStart(intent, (warning) => feedback.showDialog(createWarningDialog(warning)));
+    if (blocker && (await feedback.showDialog(BLOCKER_DIALOGS[blocker]))) navigation.navigate('Upgrade');
+  }
+
+  async function confirmLeaving(): Promise<boolean> {
+    return capture.store.getState().sessionId === null || feedback.showDialog(LEAVE_DIALOG);
+  }
+
+  return {
+    startCapture: (intent) => feedback.reportFailure(startCapture(intent), 'That did not start. Try again.'),
+    openScreen: (name) => void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.navigate(name)),
+  };
+}

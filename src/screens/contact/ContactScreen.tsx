@@ -1,0 +1,97 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useFeedback } from '../../components/feedback/feedback';
+import { MessageView } from '../../components/MessageView';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { MAX_MESSAGE_LENGTH } from '../../core/contact/contactRequest';
+import type { ContactState } from '../../core/contact/contactService';
+import { formatInteger } from '../../core/format/quantities';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../routes';
+
+const FAILURE_TEXTS: Partial<Record<ContactState['status'], string>> = {
+  unreachable: 'Check your connection and try again, or use your mail app.',
+  rateLimited: 'That was a lot of messages in one minute. Wait a little, or use your mail app.',
+  rejected: 'Our server could not pass it on. Try again later, or use your mail app.',
+  noServer: 'This version of the app sends through your mail app only.',
+};
+
+function describeMessageProblem(message: string): string {
+  return message.trim() === ''
+    ? 'Write a message first.'
+    : `Use at most ${formatInteger(MAX_MESSAGE_LENGTH)} characters. This has ${formatInteger(Array.from(message.trim()).length)}.`;
+}
+
+export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElement {
+  const { adapters, contact } = useServices();
+  const feedback = useFeedback();
+  const { message, replyTo, status, invalidFields } = useStore(contact.store);
+  const isSending = status === 'sending';
+  const failureText = FAILURE_TEXTS[status];
+
+  // The confirmation shows once. The next visit starts with an empty form.
+  useEffect(() => (status === 'sent' ? () => contact.editDraft({}) : undefined), [contact, status]);
+
+  async function openMailApp(): Promise<void> {
+    if (await contact.openDraftInMailApp()) return;
+    const { contactAddress } = adapters.buildConfig;
+    const advice =
+      contactAddress === null ? 'Set one up, then try again.' : `You can write to ${contactAddress} from anywhere.`;
+    await feedback.showDialog({ icon: Mail, title: 'No mail app found', message: advice });
+  }
+
+  if (status === 'sent') {
+    return (
+      <Screen>
+        <MessageView icon={MailCheck} title="Message sent" description="Thank you for writing.">
+          <Button variant="secondary" label="Back to Settings" onPress={() => navigation.goBack()} />
+        </MessageView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <TextField
+        label="Message"
+        placeholder="A question, a problem or an idea"
+        multiline
+        readOnly={isSending}
+        value={message}
+        onChangeText={(text) => contact.editDraft({ message: text })}
+        hint={`Only the app’s version (${adapters.buildConfig.appVersion}) is sent with it.`}
+        error={invalidFields.includes('message') ? describeMessageProblem(message) : undefined}
+        style={styles.message}
+      />
+      <TextField
+        label="Your email (optional)"
+        placeholder="So that we can reply"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        readOnly={isSending}
+        value={replyTo}
+        onChangeText={(text) => contact.editDraft({ replyTo: text })}
+        error={invalidFields.includes('replyTo') ? 'Check this address, or leave it empty.' : undefined}
+      />
+      {failureText !== undefined && <Banner title="Not sent, but your message is kept" description={failureText} />}
+      <Button label={isSending ? 'Sending' : 'Send'} isBusy={isSending} onPress={() => void contact.sendDraft()} />
+      {failureText !== undefined && (
+        <Button
+          variant="secondary"
+          icon={Mail}
+          label="Use my mail app"
+          onPress={() => feedback.reportFailure(openMailApp(), 'Your mail app could not be opened.')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ message: { minHeight: 160, maxHeight: 260 } });

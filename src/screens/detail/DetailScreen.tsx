@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ActionBar } from '../../components/ActionBar';
+import { IconButton } from '../../components/IconButton';
+import type { Recording } from '../../core/library/recording';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useRecordingTitle } from '../../hooks/useDateFormatter';
+import { useRecordingActions } from '../../hooks/useRecordingActions';
+import { useRecordings } from '../../hooks/useRecordings';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/tokens';
+import { useAppNavigation, type ScreenProps } from '../routes';
+import { MediaViewer } from './MediaViewer';
+import { NoteField } from './NoteField';
+import { Pager } from './Pager';
+import { RecordingFacts } from './RecordingFacts';
+import { TagChips } from './TagChips';
+
+interface RecordingDetailProps {
+  recording: Recording;
+  /** The list that previous and next move through. */
+  siblings: readonly Recording[];
+  onShow: (recordingId: string) => void;
+}
+
+function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { adapters, recordings } = useServices();
+  const { paddingHorizontal } = useContentInsets();
+  const title = useRecordingTitle(recording);
+  const actions = useRecordingActions([recording]);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const [isMuted, setIsMuted] = useState(false);
+  const { id, isWatched } = recording;
+  useAndroidBack(isFullScreen ? () => setIsFullScreen(false) : null);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerTitle: title,
+      headerShown: !isFullScreen,
+      gestureEnabled: !isFullScreen,
+      headerRight: () => <IconButton icon={Maximize2} label="Full screen" onPress={() => setIsFullScreen(true)} />,
+    });
+  }, [navigation, title, isFullScreen]);
+
+  useEffect(() => {
+    if (isWatched) return;
+    recordings
+      .updateRecording(id, { isWatched: true })
+      .catch((error: unknown) => adapters.logError(`Marking ${id} as watched`, error));
+  }, [adapters, recordings, id, isWatched]);
+
+  return (
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={SPACING.xxl}
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={!isFullScreen}
+      >
+        <View key={id}>
+          <MediaViewer
+            recording={recording}
+            isMuted={isMuted}
+            isFullScreen={isFullScreen}
+            onToggleMute={() => setIsMuted(!isMuted)}
+            onExitFullScreen={() => setIsFullScreen(false)}
+            overlay={
+              siblings.length > 1 && (
+                <Pager
+                  index={siblings.indexOf(recording)}
+                  count={siblings.length}
+                  isFullScreen={isFullScreen}
+                  onChange={(index) => onShow(siblings[index]!.id)}
+                />
+              )
+            }
+          />
+          {!isFullScreen && (
+            <View style={[styles.details, { paddingHorizontal }]}>
+              <TagChips recording={recording} />
+              <NoteField recording={recording} />
+              <RecordingFacts recording={recording} onShowMap={actions.showOnMap.onPress} />
+            </View>
+          )}
+        </View>
+      </KeyboardAwareScrollView>
+      {!isFullScreen && (
+        <ActionBar actions={[actions.share, actions.saveToPhotos, actions.showOnMap, actions.delete]} />
+      )}
+    </View>
+  );
+}
+
+export function DetailScreen({ navigation, route: { params } }: ScreenProps<'Detail'>): ReactElement | null {
+  const { library } = useServices();
+  const isFocused = useIsFocused();
+  const siblings = useRecordings(params.orderedIds);
+  // After a deletion the next recording takes over, or the previous one at the end of the list.
+  const shownId = params.orderedIds
+    .slice(params.orderedIds.indexOf(params.recordingId))
+    .find((id) => library.getRecording(id));
+  const recording = siblings.find(({ id }) => id === shownId) ?? siblings.at(-1);
+  const shouldClose = isFocused && !recording;
+
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [navigation, shouldClose]);
+
+  if (!recording) return null;
+  return (
+    <RecordingDetail
+      recording={recording}
+      siblings={siblings}
+      onShow={(recordingId) => navigation.setParams({ recordingId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  details: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+});

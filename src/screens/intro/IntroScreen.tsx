@@ -1,0 +1,135 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import type { PermissionName } from '../../ports/permissions';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
+import {
+  LibraryIllustration,
+  RecordingIllustration,
+  TriggerIllustration,
+  type IllustrationProps,
+} from './illustrations';
+
+const ILLUSTRATION_HEIGHT_RANGE = { min: 130, max: 300 };
+/** The height that the texts and the footer need in portrait. */
+const TEXT_AND_FOOTER_HEIGHT = 460;
+const LANDSCAPE_ILLUSTRATION_HEIGHT = 180;
+
+interface IntroPage {
+  Illustration: ComponentType<IllustrationProps>;
+  title: string;
+  description: string;
+  permission: PermissionName;
+  permissionHint: string;
+}
+
+const PAGES: readonly IntroPage[] = [
+  {
+    Illustration: TriggerIllustration,
+    title: 'It listens, so you don’t have to wait',
+    description:
+      'Set a level and arm the trigger. Anything louder starts a recording. What it hears stays on this phone.',
+    permission: 'microphone',
+    permissionHint: 'Next, your phone asks for the microphone.',
+  },
+  {
+    Illustration: RecordingIllustration,
+    title: 'Every clip has the sound that started it',
+    description:
+      'Recordings reach back to just before the bark or the knock. Plug in, leave the app open, and it watches all night.',
+    permission: 'camera',
+    permissionHint: 'Next, your phone asks for the camera.',
+  },
+  {
+    Illustration: LibraryIllustration,
+    title: 'Wake up to the whole story',
+    description: 'See the night on one chart. Tag your clips, find them on a map, and share a noise diary.',
+    permission: 'location',
+    permissionHint: 'Next, your phone asks for location. It’s optional.',
+  },
+];
+
+export function IntroScreen(): ReactElement {
+  const styles = useStyles();
+  const { adapters, permissionService } = useServices();
+  const [, updateSettings] = useSettings();
+  const [pageIndex, setPageIndex] = useState(0);
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const { Illustration, title, description, permission, permissionHint } = PAGES[pageIndex]!;
+  const isLastPage = pageIndex === PAGES.length - 1;
+  const { min, max } = ILLUSTRATION_HEIGHT_RANGE;
+  const portraitHeight = Math.max(min, Math.min(max, height - TEXT_AND_FOOTER_HEIGHT));
+  useAnnouncement(title);
+  useAndroidBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : null);
+
+  /** Moves on whatever the answer is. */
+  async function completePage(): Promise<void> {
+    await permissionService
+      .requestPermission(permission)
+      .catch((error: unknown) => adapters.logError(`Requesting the ${permission} permission`, error));
+    if (isLastPage) updateSettings({ introSeen: true });
+    else setPageIndex(pageIndex + 1);
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <Screen
+        footer={
+          <>
+            <View accessible aria-label={`Page ${pageIndex + 1} of ${PAGES.length}`} style={styles.dots}>
+              {PAGES.map((page, index) => (
+                <View key={page.permission} style={[styles.dot, index === pageIndex && styles.currentDot]} />
+              ))}
+            </View>
+            <Button label={isLastPage ? 'Done' : 'Continue'} onPress={() => void completePage()} />
+            <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
+              {permissionHint}
+            </Text>
+          </>
+        }
+      >
+        <Animated.View
+          key={pageIndex}
+          entering={FadeIn.duration(TRANSITION_MS)}
+          style={[styles.page, isLandscape && styles.landscapePage]}
+        >
+          <View aria-hidden style={isLandscape ? styles.column : [styles.illustration, { minHeight: portraitHeight }]}>
+            <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT : portraitHeight} />
+          </View>
+          <View style={[styles.texts, isLandscape && styles.column]}>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <Text color="textSecondary">{description}</Text>
+          </View>
+        </Animated.View>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1 },
+  page: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.lg, paddingHorizontal: SPACING.sm },
+  landscapePage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
+  column: { flex: 1 },
+  illustration: { justifyContent: 'center' },
+  texts: { gap: SPACING.md },
+  title: { maxWidth: 300 },
+  dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.capsule, backgroundColor: colors.chartBar },
+  currentDot: { width: 24, backgroundColor: colors.accent },
+  hint: { marginTop: SPACING.xs },
+}));

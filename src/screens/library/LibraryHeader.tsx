@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useAppNavigation } from '../routes';
+
+const TAB_OPTIONS = [
+  { value: 'recordings', label: 'Recordings' },
+  { value: 'sessions', label: 'Sessions' },
+] as const;
+
+export type LibraryTab = (typeof TAB_OPTIONS)[number]['value'];
+
+export function LibraryHeader({
+  tab,
+  onTabChange,
+}: {
+  tab: LibraryTab;
+  onTabChange: (tab: LibraryTab) => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const quotaText = useVideoQuotaText();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleLine}>
+        <Text variant="title" role="heading">
+          Library
+        </Text>
+        {quotaText !== null && <Chip label={quotaText} onPress={() => navigation.navigate('Upgrade')} />}
+      </View>
+      <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={onTabChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+});

@@ -1,0 +1,74 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import TagIcon from 'lucide-react-native/icons/tag';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { canShareRecordings } from '../../core/edition';
+import type { Recording } from '../../core/library/recording';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useRecordingActions } from '../../hooks/useRecordingActions';
+import { useServices } from '../../hooks/useServices';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/tokens';
+import { useAppNavigation } from '../routes';
+import { TagPickerSheet } from './TagPickerSheet';
+
+interface SelectionBarProps {
+  selection: readonly Recording[];
+  onDelete: (failed: Recording[]) => void;
+}
+
+export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { editionLimits } = useServices();
+  const { paddingHorizontal } = useContentInsets();
+  const actions = useRecordingActions(selection, onDelete);
+  const [isTagging, setIsTagging] = useState(false);
+  const isDisabled = selection.length === 0;
+
+  return (
+    <View>
+      {!canShareRecordings(editionLimits, selection.length) && (
+        <View style={[styles.limitNotice, { paddingHorizontal }]}>
+          <Text variant="caption">Lite shares one at a time.</Text>
+          <Button
+            variant="plain"
+            label="Upgrade"
+            onPress={() => navigation.navigate('Upgrade')}
+            style={styles.upgradeButton}
+          />
+        </View>
+      )}
+      <ActionBar
+        actions={[
+          { icon: TagIcon, label: 'Tag', isDisabled, onPress: () => setIsTagging(true) },
+          actions.share,
+          actions.saveToPhotos,
+          actions.showOnMap,
+          {
+            icon: FileText,
+            label: 'Noise diary',
+            shortLabel: 'Diary',
+            isDisabled,
+            onPress: () => navigation.navigate('Diary', { recordingIds: selection.map(({ id }) => id) }),
+          },
+          actions.delete,
+        ]}
+      />
+      {isTagging && <TagPickerSheet recordings={selection} onClose={() => setIsTagging(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  limitNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    backgroundColor: colors.fill,
+  },
+  upgradeButton: { marginRight: -SPACING.md },
+}));

@@ -1,0 +1,71 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { DateTimeRow } from '../../components/DateTimeRow';
+import { SwitchRow } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { DIM_DELAY_SEC } from '../../core/capture/screenDimmer';
+import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useSettings } from '../../hooks/useSettings';
+import { NumberPicker } from './NumberPicker';
+import { SheetRow } from './SheetRow';
+
+const DEFAULT_STOP_MINUTE_OF_DAY = 7 * 60;
+
+function formatDelay(minutes: number): string {
+  return minutes === 0 ? 'Off' : `${minutes} min`;
+}
+
+/** The picker needs a date. This one has no daylight-saving change in any zone. */
+function createPickerDate(minuteOfDay: number): Date {
+  return new Date(2024, 0, 10, 0, minuteOfDay);
+}
+
+export function OvernightSection(): ReactElement {
+  const formatter = useDateFormatter();
+  const [{ startDelayMinutes, stopMinuteOfDay, dimScreen }, updateSettings] = useSettings();
+  const stopTimeText = stopMinuteOfDay === null ? 'Off' : formatter.formatMinuteOfDay(stopMinuteOfDay);
+
+  return (
+    <Section title="Overnight" footnote="Plug in and leave the app open. It can’t listen while the phone is locked.">
+      <SheetRow icon={BedDouble} label="Start delay" valueText={formatDelay(startDelayMinutes)}>
+        <NumberPicker
+          label="Delay"
+          footnote="Time to leave the room or fall asleep after you tap Arm. It replaces the countdown, so nothing beeps."
+          range={START_DELAY_MINUTES_RANGE}
+          presets={[0, 5, 15, 30, 60]}
+          formatValue={formatDelay}
+          value={startDelayMinutes}
+          onChange={(value) => updateSettings({ startDelayMinutes: value })}
+        />
+      </SheetRow>
+      <SheetRow icon={AlarmClock} label="Stop time" valueText={stopTimeText}>
+        <Section footnote="The trigger disarms by itself, so your morning is not recorded.">
+          <SwitchRow
+            label="Stop at a set time"
+            isOn={stopMinuteOfDay !== null}
+            onChange={(isOn) => updateSettings({ stopMinuteOfDay: isOn ? DEFAULT_STOP_MINUTE_OF_DAY : null })}
+          />
+          {stopMinuteOfDay !== null && (
+            <DateTimeRow
+              mode="time"
+              label="Time"
+              value={createPickerDate(stopMinuteOfDay)}
+              valueLabel={stopTimeText}
+              onChange={(date) => updateSettings({ stopMinuteOfDay: date.getHours() * 60 + date.getMinutes() })}
+            />
+          )}
+        </Section>
+      </SheetRow>
+      <SwitchRow
+        icon={Moon}
+        label="Dim the screen"
+        description={`After ${DIM_DELAY_SEC} s armed without a touch.`}
+        isOn={dimScreen}
+        onChange={(value) => updateSettings({ dimScreen: value })}
+      />
+    </Section>
+  );
+}
