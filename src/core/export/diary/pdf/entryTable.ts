@@ -86,14 +86,16 @@ function createPictureHtml(entry: DiaryEntry, { pictures }: DocumentContext): st
 }
 
 function createRow(reference: string, figuresHtml: string, pictureHtml: string, details: Block): Block {
-  const contentHeightPt = Math.max(SIZES_PT.line + details.heightPt, SIZES_PT.pictureHeight);
+  // Without a minimum height for the details, the picture would stretch the line of figures above them.
+  const minDetailsHeightPt = pictureHtml === '' ? 0 : SIZES_PT.pictureHeight - SIZES_PT.line;
   return {
     html: [
       `<tbody><tr class="figures"><td rowspan="2" class="reference">${reference}</td>${figuresHtml}`,
       `<td rowspan="2" class="picture">${pictureHtml}</td></tr>`,
-      `<tr><td colspan="${FIGURE_COLUMNS.length}" class="details">${details.html}</td></tr></tbody>`,
+      `<tr><td colspan="${FIGURE_COLUMNS.length}" class="details">`,
+      `<div style="min-height:${minDetailsHeightPt}pt">${details.html}</div></td></tr></tbody>`,
     ].join(''),
-    heightPt: contentHeightPt + 2 * SIZES_PT.rowPadding + SIZES_PT.rule,
+    heightPt: SIZES_PT.line + Math.max(details.heightPt, minDetailsHeightPt) + 2 * SIZES_PT.rowPadding + SIZES_PT.rule,
   };
 }
 

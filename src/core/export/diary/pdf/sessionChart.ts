@@ -11,8 +11,8 @@ export const MAX_CHART_BAR_COUNT = 160;
 const BAR_WIDTH_FRACTION = 0.65;
 const MIN_BAR_HEIGHT_PT = 0.5;
 const PLOT_TOP_PT = 4;
-const BASELINE_PT = SIZES_PT.chart - 14;
-const LABEL_BASELINE_PT = SIZES_PT.chart - 3;
+const BASELINE_PT = SIZES_PT.chart - 16;
+const LABEL_BASELINE_PT = SIZES_PT.chart - 5;
 const TICK_INTERVAL_COUNT = 4;
 /** Shorter sessions would repeat a minute along the axis. */
 const MIN_DURATION_WITHOUT_SECONDS_MS = 10 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { DateFormatter } from '../../../format/dateFormatter';
 import { formatCount, formatDuration, formatUtcOffset } from '../../../format/quantities';
-import { describeTrigger, STOP_REASON_TEXTS } from '../../../format/sessionText';
+import { describeTrigger, formatSessionPeriod, STOP_REASON_TEXTS } from '../../../format/sessionText';
 import {
   getDurationMs,
   getListenedMs,
@@ -39,19 +39,25 @@ function describeFigures(diarySession: DiarySession): string {
 
 function describeGap(session: Session, gap: Period, formatter: DateFormatter): string {
   const start = getSessionTime(session, gap.startMs);
-  const rangeText = formatter.formatTimeRange(start, getSessionTime(session, gap.endMs));
+  const rangeText = formatSessionPeriod(session, gap, formatter);
   const offsetText = session.utcOffsetChanges.length > 0 ? `, began in ${formatUtcOffset(start.utcOffsetMinutes)}` : '';
   return `${rangeText} (${formatDuration(getDurationMs(gap) / SECOND_MS)}${offsetText})`;
 }
 
+function describeGaps(session: Session, formatter: DateFormatter): string {
+  if (getDurationMs(session) === 0) return 'Never began listening.';
+  if (session.gaps.length === 0) return 'No gaps in listening.';
+  return `Not listening: ${session.gaps.map((gap) => describeGap(session, gap, formatter)).join('; ')}.`;
+}
+
 function describeCoverage(session: Session, hasHistory: boolean, formatter: DateFormatter): string {
-  const gapTexts = session.gaps.map((gap) => describeGap(session, gap, formatter));
-  const sentences = [gapTexts.length > 0 ? `Not listening: ${gapTexts.join('; ')}.` : 'No gaps in listening.'];
-  if (isUnplannedStop(session.stopReason)) sentences.push(`Stopped early. ${STOP_REASON_TEXTS[session.stopReason]}`);
-  if (!hasHistory) sentences.push('The chart could not be read.');
-  else if (session.trigger.mode === 'adaptive')
-    sentences.push('Bars show how far sounds stood out from the background.');
-  return sentences.join(' ');
+  const sentences = [
+    describeGaps(session, formatter),
+    isUnplannedStop(session.stopReason) && `Stopped early. ${STOP_REASON_TEXTS[session.stopReason]}`,
+    !hasHistory && 'The chart could not be read.',
+    hasHistory && session.trigger.mode === 'adaptive' && 'Bars show how far sounds stood out from the background.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 function createSessionBlocks(diarySession: DiarySession, context: DocumentContext): Block[] {

@@ -53,7 +53,6 @@ td { vertical-align: top; }
 tbody { break-inside: avoid; }
 .figures td { padding-top: ${SIZES_PT.rowPadding}pt; font-weight: bold; white-space: nowrap; }
 .details, .reference, td.picture { padding-bottom: ${SIZES_PT.rowPadding}pt; border-bottom: ${rule}; }
-.details { height: ${SIZES_PT.pictureHeight - SIZES_PT.line + SIZES_PT.rowPadding + SIZES_PT.rule}pt; }
 .picture { text-align: right; }
 .picture img { display: block; width: ${SIZES_PT.pictureWidth}pt; height: ${SIZES_PT.pictureHeight}pt; margin-left: auto; border-radius: 3pt; object-fit: cover; }
 .files { display: flex; height: ${SIZES_PT.fileLine}pt; color: ${COLORS.secondary}; font-size: 7pt; white-space: nowrap; }

@@ -1,0 +1,176 @@
+import { MAX_MANIFEST_SIZE_BYTES } from '../../src/core/export/backup/exportDirectory';
+import {
+  createExport,
+  editManifestText,
+  EXPORT_ROOT,
+  getStoredState,
+  listRecordingIds,
+  MANIFEST_PATH,
+  runTransfer,
+  truncateFile,
+  type PickedDirectory,
+} from './backupHarness';
+import { launchTestApp, type TestApp } from './testApp';
+
+const VIDEO_PATH = 'recordings/video.mp4';
+const EXPORTED_VIDEO_PATH = `${EXPORT_ROOT}/${VIDEO_PATH}`;
+
+let directory: PickedDirectory;
+let target: TestApp;
+let initialState: ReturnType<typeof getStoredState>;
+
+beforeEach(async () => {
+  ({ directory } = await createExport());
+  target = await launchTestApp((phone) => phone.storeRecording({ id: 'own', durationSec: 5 }));
+  initialState = getStoredState(target);
+});
+
+async function expectRefusal(expectedFailure: object) {
+  expect(await runTransfer(target, 'import', directory)).toMatchObject(expectedFailure);
+  expect(getStoredState(target)).toEqual(initialState);
+}
+
+async function expectOnlyVideoOmitted(reason: string, subject: string) {
+  expect(await runTransfer(target, 'import', directory)).toMatchObject({ omissions: [{ reason, subject }] });
+  expect(listRecordingIds(target)).toEqual(['manual', 'own', 'photo']);
+  expect(target.phone.files.listPaths().filter((path) => path.includes('video'))).toEqual([]);
+  expect(getStoredState(target)).toMatchObject(initialState);
+}
+
+describe('refuses a manifest that', () => {
+  test('is missing', async () => {
+    await directory.deleteFile(MANIFEST_PATH);
+
+    await expectRefusal({ type: 'manifestMissing' });
+  });
+
+  test.each([
+    ['is cut short', (text: string) => text.slice(0, 500), 'syntax'],
+    ['is empty', () => '', 'syntax'],
+    ['is null', () => 'null', 'structure'],
+    ['belongs to another app', () => '{"name":"other","version":9}', 'structure'],
+    ['lacks a list', (text: string) => text.replace('"sessions"', '"other"'), 'structure'],
+  ])('%s', async (_, editText, cause) => {
+    editManifestText(directory, editText);
+
+    await expectRefusal({ type: 'manifestDamaged', fileName: 'sound-trigger-1.json', cause });
+  });
+
+  test('was saved as Latin-1', async () => {
+    directory.writeFile(
+      MANIFEST_PATH,
+      Buffer.from(Buffer.from(directory.contents.get(MANIFEST_PATH)!).toString(), 'latin1'),
+    );
+
+    await expectRefusal({ type: 'manifestDamaged', cause: 'encoding' });
+  });
+
+  test('is from a newer version, whatever its structure', async () => {
+    editManifestText(directory, () => '{"format":"sound-trigger-library","version":2}');
+
+    await expectRefusal({ type: 'manifestNewer', version: 2 });
+  });
+
+  test('is over the size limit', async () => {
+    directory.writeFile(MANIFEST_PATH, new Uint8Array(MAX_MANIFEST_SIZE_BYTES + 1));
+
+    await expectRefusal({ type: 'manifestTooLarge', sizeBytes: MAX_MANIFEST_SIZE_BYTES + 1 });
+  });
+});
+
+describe('leaves out only the recording whose', () => {
+  test('file is missing', async () => {
+    await directory.deleteFile(EXPORTED_VIDEO_PATH);
+
+    await expectOnlyVideoOmitted('fileMissing', VIDEO_PATH);
+  });
+
+  test('file is truncated', async () => {
+    truncateFile(directory, EXPORTED_VIDEO_PATH);
+
+    await expectOnlyVideoOmitted('fileTruncated', VIDEO_PATH);
+  });
+
+  test('file is larger than the manifest says', async () => {
+    directory.writeFile(EXPORTED_VIDEO_PATH, new Uint8Array(1_000_000));
+
+    await expectOnlyVideoOmitted('fileChanged', VIDEO_PATH);
+  });
+
+  test.each([
+    ['file cannot be read', () => Promise.reject(new Error('I/O error')), 'fileUnreadable'],
+    ['file ends before its reported size', async () => Uint8Array.of(1), 'fileTruncated'],
+  ])('%s', async (_, readBytes, reason) => {
+    const { openReader } = directory;
+    directory.openReader = async (path) => ({
+      ...(await openReader(path)),
+      ...(path === EXPORTED_VIDEO_PATH && { readBytes }),
+    });
+
+    await expectOnlyVideoOmitted(reason, VIDEO_PATH);
+  });
+
+  test.each(['../video.mp4', 'recordings/../../video.mp4', '..\\video.mp4', '/video.mp4', 'file:///video.mp4'])(
+    'path %s points outside the directory',
+    async (path) => {
+      editManifestText(directory, (text) => text.replaceAll(`"${VIDEO_PATH}"`, JSON.stringify(path)));
+
+      await expectOnlyVideoOmitted('pathOutside', path);
+    },
+  );
+
+  test.each([
+    [VIDEO_PATH, 'recordings/own.mp4'],
+    [VIDEO_PATH, 'recordings/video.html'],
+    ['thumbs/video.jpg', 'thumbs/own.jpg'],
+  ])('path %s was changed to %s', async (originalPath, path) => {
+    editManifestText(directory, (text) => text.replaceAll(originalPath, path));
+    await directory.moveFile(`${EXPORT_ROOT}/${originalPath}`, `${EXPORT_ROOT}/${path}`);
+
+    await expectOnlyVideoOmitted('pathMismatched', path);
+  });
+
+  test('row has an invalid field', async () => {
+    editManifestText(directory, (text) => text.replace('"lat":51.7', '"lat":517'));
+
+    await expectOnlyVideoOmitted('entryInvalid', 'recordings[2].recording.lat');
+  });
+
+  test('file size is not listed', async () => {
+    editManifestText(directory, (text) => text.replace(`"${VIDEO_PATH}":`, '"other":'));
+
+    await expectOnlyVideoOmitted('entryInvalid', 'recordings[2].sizeBytesByPath');
+  });
+});
+
+test.each([
+  ['a byte order mark', (text: string) => `\ufeff${text}`],
+  ['CRLF line ends', (text: string) => text.replaceAll('\n', '\r\n')],
+  ['indentation', (text: string) => JSON.stringify(JSON.parse(text), null, 2)],
+])('reads a manifest that was saved again with %s', async (_, editText) => {
+  editManifestText(directory, editText);
+
+  expect(await runTransfer(target, 'import', directory)).toMatchObject({ recordingCount: 3, omissions: [] });
+});
+
+test('imports a recording that is listed twice once', async () => {
+  editManifestText(directory, (text) => text.replace(/^.*"id":"manual".*\n/m, '$&$&'));
+
+  const outcome = await runTransfer(target, 'import', directory);
+
+  expect(outcome).toMatchObject({ omissions: [{ reason: 'idDuplicated', subject: 'manual' }] });
+  expect(listRecordingIds(target)).toEqual(['manual', 'own', 'photo', 'video']);
+});
+
+test('makes a missing thumbnail again', async () => {
+  await directory.deleteFile(`${EXPORT_ROOT}/thumbs/video.jpg`);
+
+  expect(await runTransfer(target, 'import', directory)).toMatchObject({ omissions: [] });
+  expect(target.services.library.getRecording('video')?.thumbUri).toBe('thumbs/video.jpg');
+});
+
+test('reads the previous manifest if the newest is damaged, and says so', async () => {
+  directory.writeFile(`${EXPORT_ROOT}/sound-trigger-2.json`, new TextEncoder().encode('{"format":'));
+
+  expect(await runTransfer(target, 'import', directory)).toMatchObject({ recordingCount: 3, isManifestOutdated: true });
+});

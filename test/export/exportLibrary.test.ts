@@ -1,0 +1,182 @@
+import { COPY_CHUNK_SIZE_BYTES } from '../../src/core/export/backup/recordingFiles';
+import {
+  createExport,
+  createPickedDirectory,
+  editManifestText,
+  EXPORT_ROOT,
+  getStoredState,
+  importIntoEmptyApp,
+  listRecordingIds,
+  MANIFEST_PATH,
+  runTransfer,
+  storeSmallLibrary,
+  truncateFile,
+  type PickedDirectory,
+} from './backupHarness';
+import { launchTestApp } from './testApp';
+
+function recordWrittenPaths(directory: PickedDirectory) {
+  const paths = new Set<string>();
+  directory.beforeWrite = (path) => void paths.add(path);
+  return paths;
+}
+
+describe('a first export', () => {
+  test('reports what it wrote', async () => {
+    const { outcome } = await createExport();
+
+    expect(outcome).toMatchObject({ type: 'exported', recordingCount: 3, sessionCount: 1, omissions: [] });
+  });
+
+  test('writes the manifest last', async () => {
+    const directory = createPickedDirectory();
+    const writtenPaths = recordWrittenPaths(directory);
+
+    await runTransfer(await launchTestApp(storeSmallLibrary), 'export', directory);
+
+    expect([...writtenPaths].at(-1)).toBe(MANIFEST_PATH);
+  });
+
+  test('leaves the user’s own files unchanged', async () => {
+    const directory = createPickedDirectory();
+    directory.writeFile('recordings/video.mp4', Uint8Array.of(7));
+
+    await runTransfer(await launchTestApp(storeSmallLibrary), 'export', directory);
+
+    expect(directory.contents.get('recordings/video.mp4')).toEqual(Uint8Array.of(7));
+  });
+
+  test('copies a large file without reading more than one chunk at a time', async () => {
+    const source = await launchTestApp(storeSmallLibrary);
+    const { files } = source.phone;
+    const media = Buffer.alloc(2.5 * COPY_CHUNK_SIZE_BYTES, 'pattern');
+    files.writeFile('recordings/video.mp4', media);
+    const { openReader } = files;
+    files.openReader = async (path) => {
+      const reader = await openReader(path);
+      return {
+        ...reader,
+        readBytes: (start, end) => reader.readBytes(start, Math.min(end, start + COPY_CHUNK_SIZE_BYTES)),
+      };
+    };
+    const directory = createPickedDirectory();
+
+    await runTransfer(source, 'export', directory);
+
+    expect(media.equals(directory.contents.get(`${EXPORT_ROOT}/recordings/video.mp4`)!)).toBe(true);
+  });
+
+  test('names a recording whose file is missing and exports the others', async () => {
+    const source = await launchTestApp(storeSmallLibrary);
+    await source.phone.files.deleteFile('recordings/video.mp4');
+
+    const outcome = await runTransfer(source, 'export', createPickedDirectory());
+
+    expect(outcome).toMatchObject({
+      recordingCount: 2,
+      omissions: [{ reason: 'fileMissing', subject: 'recordings/video.mp4' }],
+    });
+  });
+
+  test('keeps a session whose history is damaged', async () => {
+    const source = await launchTestApp(storeSmallLibrary);
+    source.phone.keyValueStore.values.set('history:night:0000', 'not hexadecimal');
+
+    const outcome = await runTransfer(source, 'export', createPickedDirectory());
+
+    expect(outcome).toMatchObject({ sessionCount: 1, omissions: [{ reason: 'historyUnreadable', subject: 'night' }] });
+  });
+
+  test('fails and leaves no partial file in a full directory', async () => {
+    const directory = createPickedDirectory();
+    directory.disk.freeSpaceBytes = 0;
+
+    const outcome = await runTransfer(await launchTestApp(storeSmallLibrary), 'export', directory);
+
+    expect(outcome).toEqual({ type: 'ioError' });
+    expect(directory.listPaths()).toEqual([]);
+  });
+
+  test('writes no manifest after a cancel', async () => {
+    const source = await launchTestApp(storeSmallLibrary);
+    const directory = createPickedDirectory();
+    directory.beforeWrite = source.services.backup.cancelTransfer;
+
+    expect(await runTransfer(source, 'export', directory)).toEqual({ type: 'cancelled' });
+    expect(directory.listPaths()).toEqual([]);
+  });
+});
+
+describe('an export into a directory that holds one', () => {
+  test('replaces only the manifest if no recording is new', async () => {
+    const { source, directory } = await createExport();
+    const writtenPaths = recordWrittenPaths(directory);
+
+    await runTransfer(source, 'export', directory);
+
+    expect([...writtenPaths]).toEqual([`${EXPORT_ROOT}/sound-trigger-2.json`, MANIFEST_PATH]);
+    expect(directory.contents.has(MANIFEST_PATH)).toBe(false);
+  });
+
+  test('carries later edits', async () => {
+    const { source, directory } = await createExport();
+    await source.services.recordings.updateRecording('video', { note: 'Edited' });
+
+    await runTransfer(source, 'export', directory);
+
+    const { target } = await importIntoEmptyApp(directory);
+    expect(getStoredState(target)).toEqual(getStoredState(source));
+  });
+
+  test('keeps a recording, its tag and its session after the phone has deleted them', async () => {
+    const { source, directory } = await createExport();
+    const expectedState = getStoredState(source);
+    const { recordings, library, tags, sessions } = source.services;
+    await recordings.deleteRecordings([library.getRecording('video')!], () => {});
+    await tags.deleteTag('dog');
+    await sessions.deleteSession('night');
+
+    expect(await runTransfer(source, 'export', directory)).toMatchObject({ recordingCount: 2, retainedCount: 1 });
+
+    expect(getStoredState((await importIntoEmptyApp(directory)).target)).toEqual(expectedState);
+  });
+
+  test('repairs a truncated file in the export', async () => {
+    const { source, directory } = await createExport();
+    truncateFile(directory, `${EXPORT_ROOT}/recordings/video.mp4`);
+
+    await runTransfer(source, 'export', directory);
+
+    expect(getStoredState((await importIntoEmptyApp(directory)).target)).toEqual(getStoredState(source));
+  });
+
+  test('does not replace an intact file with the phone’s truncated one', async () => {
+    const { source, directory } = await createExport();
+    const expectedState = getStoredState(source);
+    truncateFile(source.phone.files, 'recordings/video.mp4');
+
+    await runTransfer(source, 'export', directory);
+
+    expect(getStoredState((await importIntoEmptyApp(directory)).target)).toEqual(expectedState);
+  });
+
+  test.each([
+    ['is cut short', (text: string) => text.slice(0, -9)],
+    ['has an invalid entry', (text: string) => text.replace('"kind":"photo"', '"kind":7')],
+  ])('keeps a previous manifest that %s', async (_, editText) => {
+    const { source, directory } = await createExport();
+    editManifestText(directory, editText);
+
+    expect(await runTransfer(source, 'export', directory)).toMatchObject({ type: 'exported' });
+    expect(directory.contents.has(MANIFEST_PATH)).toBe(true);
+  });
+
+  test('does not touch an export of a newer version', async () => {
+    const { source, directory } = await createExport();
+    editManifestText(directory, (text) => text.replace('"version":1', '"version":2'));
+    const writtenPaths = recordWrittenPaths(directory);
+
+    expect(await runTransfer(source, 'export', directory)).toEqual({ type: 'manifestNewer', version: 2 });
+    expect([...writtenPaths]).toEqual([]);
+  });
+});

@@ -1,0 +1,162 @@
+import type { TestPhone } from '../harness/testPhone';
+import {
+  createExport,
+  createPickedDirectory,
+  EXPORT_ROOT,
+  getStoredState,
+  importIntoEmptyApp,
+  listRecordingIds,
+  runTransfer,
+  storeSmallLibrary,
+} from './backupHarness';
+import { createSampleNights } from './sampleNights';
+import { storeNights } from './storeNights';
+import { launchTestApp } from './testApp';
+
+describe('an import', () => {
+  test('into an empty app gives equal rows and identical media bytes', async () => {
+    const { source, directory } = await createExport();
+
+    const { target, outcome } = await importIntoEmptyApp(directory);
+
+    expect(outcome).toMatchObject({ recordingCount: 3, sessionCount: 1, tagCount: 2, omissions: [] });
+    expect(getStoredState(target)).toEqual(getStoredState(source));
+  });
+
+  test('shows its rows without a relaunch', async () => {
+    const { source, directory } = await createExport();
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(target.services.library.store.getState()).toEqual(source.services.library.store.getState());
+    expect(target.services.sessions.store.getState()).toEqual(source.services.sessions.store.getState());
+  });
+
+  test('brings a Lite library into the full edition', async () => {
+    const lite = await launchTestApp(storeSmallLibrary, { edition: 'lite' });
+    const directory = createPickedDirectory();
+    await runTransfer(lite, 'export', directory);
+
+    const { target } = await importIntoEmptyApp(directory, { edition: 'full' });
+
+    expect(getStoredState(target)).toEqual(getStoredState(lite));
+  });
+
+  test('changes nothing the second time', async () => {
+    const { directory } = await createExport();
+    const { target } = await importIntoEmptyApp(directory);
+    const expectedState = getStoredState(target);
+
+    const outcome = await runTransfer(target, 'import', directory);
+
+    expect(outcome).toMatchObject({ recordingCount: 0, sessionCount: 0, tagCount: 0, existingCount: 3 });
+    expect(getStoredState(target)).toEqual(expectedState);
+  });
+
+  test('keeps the library’s own edit of a recording', async () => {
+    const { source, directory } = await createExport();
+    await source.services.recordings.updateRecording('video', { note: 'Edited' });
+
+    await runTransfer(source, 'import', directory);
+
+    expect(source.services.library.getRecording('video')?.note).toBe('Edited');
+  });
+
+  test('accepts the export directory itself as well as its parent', async () => {
+    const { source, directory: parent } = await createExport();
+    const directory = createPickedDirectory();
+    for (const [path, bytes] of parent.contents) directory.writeFile(path.replace(`${EXPORT_ROOT}/`, ''), bytes);
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(getStoredState(target)).toEqual(getStoredState(source));
+  });
+
+  test('keeps multi-byte notes in a manifest of many chunks', async () => {
+    const nights = createSampleNights(1, 80);
+    for (const recording of nights.recordings) recording.note = '🐕'.repeat(1000);
+    const { source, directory } = await createExport((phone) => storeNights(phone, nights));
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(getStoredState(target)).toEqual(getStoredState(source));
+  });
+
+  test('of 2,000 recordings takes fewer than 100 transactions', async () => {
+    const { directory } = await createExport((phone) => storeNights(phone, createSampleNights(25, 80)));
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(listRecordingIds(target)).toHaveLength(2000);
+    expect(target.phone.keyValueStore.statistics.transactionCount).toBeLessThan(100);
+  });
+
+  test('changes nothing without enough free space', async () => {
+    const { directory } = await createExport();
+    const target = await launchTestApp();
+    target.phone.files.disk.freeSpaceBytes = 100_000_100;
+    const expectedState = getStoredState(target);
+
+    expect(await runTransfer(target, 'import', directory)).toMatchObject({ type: 'noSpace', freeBytes: 100_000_100 });
+    expect(getStoredState(target)).toEqual(expectedState);
+  });
+});
+
+describe('imported tags', () => {
+  test('merge with a tag whose name differs only in case', async () => {
+    const { directory } = await createExport();
+    const target = await launchTestApp((phone) => phone.storeTag({ id: 'own', name: 'DOG' }));
+
+    expect(await runTransfer(target, 'import', directory)).toMatchObject({ tagCount: 1 });
+    expect(target.services.library.getRecording('video')?.tagIds).toEqual(['own']);
+  });
+
+  test('get a new id if a tag with another name has theirs', async () => {
+    const { directory } = await createExport();
+    const target = await launchTestApp((phone) => phone.storeTag({ id: 'dog', name: 'Traffic' }));
+
+    await runTransfer(target, 'import', directory);
+
+    const { tags } = target.services.library.store.getState();
+    expect(tags.map(({ name }) => name)).toEqual(['Café', 'Dog', 'Traffic']);
+    expect(target.services.library.getRecording('video')?.tagIds).toEqual([tags[1]!.id]);
+  });
+});
+
+describe('an import into Lite', () => {
+  async function storeSevenVideos(phone: TestPhone) {
+    for (const day of [1, 2, 3, 4, 5, 6, 7]) {
+      await phone.storeRecording({ id: `day-${day}`, createdAt: `2027-01-0${day}T12:00:00.000Z` });
+    }
+  }
+
+  test('takes the newest videos that fit and reports the others', async () => {
+    const { directory } = await createExport(storeSevenVideos);
+    const target = await launchTestApp((phone) => phone.storeRecording({ id: 'own' }), { edition: 'lite' });
+
+    const outcome = await runTransfer(target, 'import', directory);
+
+    expect(listRecordingIds(target)).toEqual(['day-4', 'day-5', 'day-6', 'day-7', 'own']);
+    expect(outcome).toMatchObject({ omissions: Array(3).fill({ reason: 'liteLimit' }) });
+  });
+
+  test('does not count a missing video toward the limit', async () => {
+    const { directory } = await createExport(storeSevenVideos);
+    await directory.deleteFile(`${EXPORT_ROOT}/recordings/day-7.mp4`);
+
+    const { target } = await importIntoEmptyApp(directory, { edition: 'lite' });
+
+    expect(listRecordingIds(target)).toEqual(['day-2', 'day-3', 'day-4', 'day-5', 'day-6']);
+  });
+
+  test('does not count a photo toward the limit', async () => {
+    const { directory } = await createExport(async (phone) => {
+      await storeSevenVideos(phone);
+      await phone.storeRecording({ id: 'photo', kind: 'photo' });
+    });
+
+    const { target } = await importIntoEmptyApp(directory, { edition: 'lite' });
+
+    expect(listRecordingIds(target)).toEqual(['day-3', 'day-4', 'day-5', 'day-6', 'day-7', 'photo']);
+  });
+});
