@@ -37,6 +37,7 @@ module.exports = {
     },
     {
       ...createReactNativeProject('app', 'ios', ['<rootDir>/{src,test}/**/*.test.tsx']),
+      setupFilesAfterEnv: ['<rootDir>/test/setUpReactNative.ts', '<rootDir>/test/setUpApp.ts'],
       testPathIgnorePatterns: ['<rootDir>/(src|test)/adapters/'],
     },
     createReactNativeProject('adapters-ios', 'ios', ADAPTER_TEST_MATCH),
