@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import type { MediaPlayerProps } from '../../src/ports/views';
 
 const TIME_UPDATE_INTERVAL_MS = 100;
@@ -13,6 +13,8 @@ export function MediaPlayer({
   onEnd,
   onError,
 }: MediaPlayerProps): ReactElement {
+  // A blob URI, unlike a phone's file URI, changes when the file is deleted.
+  const [initialUri] = useState(uri);
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportTime = useEffectEvent(onTimeChange);
   const reportPause = useEffectEvent(onPause);
@@ -40,7 +42,7 @@ export function MediaPlayer({
   return (
     <video
       ref={videoRef}
-      src={uri}
+      src={initialUri}
       muted={isMuted}
       playsInline
       preload="auto"

@@ -8,6 +8,7 @@ import { drawPicture, encodeJpeg, loadScene, setFrameSize, type Picture, type Sc
 
 /** Low enough for a software encoder on a busy machine. */
 const FRAME_INTERVAL_MS = 100;
+const LAST_FRAME_DURATION_SEC = 0.01;
 const FLASH_FRAME_COUNT = 3;
 const ZOOM_PERIOD_MS = 20_000;
 
@@ -24,9 +25,29 @@ interface CameraStandIn extends CameraControls {
   CameraPreview: ComponentType;
 }
 
+interface RecordingPeriod {
+  startMs: number;
+  stopMs: number | null;
+}
+
 function selectScene({ facing, orientation }: CameraConfiguration): SceneName {
   if (orientation === 'portrait') return facing === 'rear' ? 'dogs' : 'livingRoom';
   return facing === 'rear' ? 'garden' : 'stream';
+}
+
+/** Encodes `canvas` until `period.stopMs` is set. */
+async function recordCanvas(canvas: HTMLCanvasElement, period: RecordingPeriod): Promise<Blob> {
+  const output = createMp4Output();
+  const track = addVideoTrack(output, canvas);
+  await output.start();
+  let frameMs = period.startMs;
+  do {
+    await Promise.all([track.add((frameMs - period.startMs) / 1000), sleepMs(FRAME_INTERVAL_MS)]);
+    frameMs = performance.now();
+  } while (period.stopMs === null);
+  // The app derives the video's start from its end, so the file ends at the stop call even if frames were late.
+  await track.add((period.stopMs - period.startMs) / 1000, LAST_FRAME_DURATION_SEC);
+  return finalizeMp4(output);
 }
 
 export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): CameraStandIn {
@@ -37,7 +58,7 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
   let webcamStream: MediaStream | null = null;
   let frameTimer: number | undefined;
   let isTorchOn = false;
-  let isRecording = false;
+  let activeRecording: RecordingPeriod | null = null;
   let remainingFlashFrameCount = 0;
 
   function fillFrame(color: string): void {
@@ -59,16 +80,9 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     }
   }
 
-  async function encodeUntilStopped(): Promise<Blob> {
-    const output = createMp4Output();
-    const track = addVideoTrack(output, canvas);
-    await output.start();
-    const startMs = performance.now();
-    do {
-      const timestampSec = (performance.now() - startMs) / 1000;
-      await Promise.all([track.add(timestampSec, FRAME_INTERVAL_MS / 1000), sleepMs(FRAME_INTERVAL_MS)]);
-    } while (isRecording);
-    return finalizeMp4(output);
+  function stopRecording(): void {
+    if (activeRecording) activeRecording.stopMs = performance.now();
+    activeRecording = null;
   }
 
   async function writeCameraFile(blob: Blob, extension: string): Promise<string> {
@@ -91,16 +105,14 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
       window.clearInterval(frameTimer);
       canvas.style.visibility = 'hidden';
       isTorchOn = false;
-      isRecording = false;
+      stopRecording();
     },
     async recordVideo() {
-      if (isRecording) throw new Error('recordVideo was called during a recording');
-      isRecording = true;
-      return writeCameraFile(await encodeUntilStopped(), 'mp4');
+      if (activeRecording) throw new Error('recordVideo was called during a recording');
+      activeRecording = { startMs: performance.now(), stopMs: null };
+      return writeCameraFile(await recordCanvas(canvas, activeRecording), 'mp4');
     },
-    stopRecording() {
-      isRecording = false;
-    },
+    stopRecording,
     takePhoto: async () => writeCameraFile(await encodeJpeg(canvas), 'jpg'),
     setTorch(isOn) {
       isTorchOn = isOn;
@@ -118,7 +130,7 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
   return {
     camera,
     CameraPreview,
-    isCameraRecording: () => isRecording,
+    isCameraRecording: () => activeRecording !== null,
     flashScene() {
       fillFrame('white');
       remainingFlashFrameCount = FLASH_FRAME_COUNT;

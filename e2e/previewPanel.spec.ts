@@ -1,0 +1,28 @@
+import { pressButton } from './support/appActions';
+import { expect, test } from './support/test';
+
+test.use({ viewport: { width: 1280, height: 900 } });
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, '4 videos');
+});
+
+test('starts a recording with a sound from the panel', async ({ page }) => {
+  const app = page.frameLocator('iframe').locator('body');
+  await pressButton(app, 'Arm');
+  await expect(app.getByText(/^Armed/)).toBeVisible();
+
+  await pressButton(page, 'Loud');
+
+  await expect(app.getByText(/^Recording \d/)).toBeVisible();
+});
+
+test('keeps the frame in landscape when the turned phone is laid flat', async ({ page }) => {
+  await expect(page.frameLocator('iframe').getByText('4/5 videos')).toBeVisible();
+
+  await page.getByLabel('Position').selectOption('Turned left');
+  await page.getByLabel('Position').selectOption('Lying flat');
+
+  await expect(page.locator('iframe')).toHaveCSS('width', '844px');
+});
