@@ -4,7 +4,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useTheme } from '../theme/ThemeProvider';
 
-const BAR_WIDTH_FRACTION = 0.6;
+const BAR_WIDTH_FRACTION = 0.55;
 const MAX_BAR_WIDTH = 10;
 
 export interface LevelBar {

@@ -40,7 +40,8 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
       hourCycle: uses24HourClock ? 'h23' : 'h12',
       ...options,
     });
-    return (time) => format.format(getWallClockMs(time));
+    // A no-break space keeps "am" on the line of its time.
+    return (time) => format.format(getWallClockMs(time)).replace(/\s/g, '\u00a0');
   }
 
   function createDayFormat(options: Intl.DateTimeFormatOptions): (dayIndex: number) => string {

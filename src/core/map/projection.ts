@@ -5,8 +5,10 @@ import type { MapBounds } from '../../ports/views';
 const MAX_LATITUDE = 85;
 /** About 400 m, so that a single spot shows its neighbourhood. */
 const MIN_SPAN_DEGREES = 0.005;
-/** The pins take this share of the view; the rest keeps them clear of its edges. */
-const PIN_AREA_FRACTION = 0.6;
+/** Points that stay free at each edge. A pin stands above its location, and a notice can lie above that. */
+const MARGINS = { top: 128, bottom: 40, side: 88 };
+/** The least share of a small view that remains for the locations. */
+const MIN_AREA_FRACTION = 0.2;
 
 export interface ViewSize {
   width: number;
@@ -40,15 +42,19 @@ export function fitBounds(locations: readonly Coordinates[], size: ViewSize): Ma
   const antimeridianRange = getRange(locations.map(({ lon }) => (lon < 0 ? lon + 360 : lon)));
   const xRange = directRange.span > 180 && antimeridianRange.span < directRange.span ? antimeridianRange : directRange;
   const yRange = getRange(locations.map(({ lat }) => convertLatitudeToY(lat)));
-  const aspectRatio = size.width / size.height;
-  const xSpan = Math.min(360, Math.max(xRange.span, yRange.span * aspectRatio, MIN_SPAN_DEGREES) / PIN_AREA_FRACTION);
+  const areaWidth = Math.max(size.width - 2 * MARGINS.side, size.width * MIN_AREA_FRACTION);
+  const areaHeight = Math.max(size.height - MARGINS.top - MARGINS.bottom, size.height * MIN_AREA_FRACTION);
+  const degreesPerPoint = Math.max(xRange.span / areaWidth, yRange.span / areaHeight, MIN_SPAN_DEGREES / areaWidth);
+  const xSpan = Math.min(360, size.width * degreesPerPoint);
+  const ySpan = size.height * degreesPerPoint;
+  const centerY = yRange.center + ((MARGINS.top - MARGINS.bottom) / 2) * degreesPerPoint;
   const west = xRange.center - xSpan / 2;
   const wrappedWest = west < -180 ? west + 360 : west;
   return {
     west: wrappedWest,
     east: wrappedWest + xSpan,
-    south: convertYToLatitude(yRange.center - xSpan / aspectRatio / 2),
-    north: convertYToLatitude(yRange.center + xSpan / aspectRatio / 2),
+    south: convertYToLatitude(centerY - ySpan / 2),
+    north: convertYToLatitude(centerY + ySpan / 2),
   };
 }
 

@@ -28,9 +28,9 @@ const MODE_OPTIONS = [
 ] as const;
 const SENSITIVITY_OPTIONS = sensitivitySchema.options.map((value) => ({ value, label: SENSITIVITY_LABELS[value] }));
 const SENSITIVITY_DESCRIPTIONS: Record<Sensitivity, string> = {
-  low: 'Only clear sounds, with the fewest false alarms.',
-  medium: 'Right for most rooms and gardens.',
-  high: 'Faint sounds too, with more false alarms.',
+  low: 'Clear sounds only. Fewest false alarms.',
+  medium: 'A sensitivity for most places.',
+  high: 'Faint sounds too. More false alarms.',
 };
 
 export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): ReactElement {
@@ -86,10 +86,10 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
           <CalibrationChart
             store={store}
             threshold={getMeterThreshold(getTriggerConfig(draft))}
-            height={isCompact ? 64 : 140}
+            isCompact={isCompact}
           />
         </View>
-        <View style={[styles.cards, isLandscape && styles.cardColumn]}>
+        <View style={isLandscape && styles.cardColumn}>
           {isLandscape && liveLevel}
           {isFixed ? (
             <Slider
@@ -101,7 +101,7 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
             />
           ) : (
             <Card style={styles.sensitivityCard}>
-              <Text>Sensitivity</Text>
+              {!isCompact && <Text>Sensitivity</Text>}
               <SegmentedControl
                 options={SENSITIVITY_OPTIONS}
                 value={draft.sensitivity}
@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, minWidth: '46%', paddingHorizontal: SPACING.md },
   cards: { gap: SPACING.md },
   cardRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  cardColumn: { flex: 1 },
-  sensitivityCard: { gap: SPACING.sm },
+  cardColumn: { flex: 1, gap: SPACING.xs },
+  sensitivityCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

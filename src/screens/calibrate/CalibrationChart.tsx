@@ -20,10 +20,10 @@ const MARK_SIZE = 8;
 interface CalibrationChartProps {
   store: Observable<Calibration>;
   threshold: number;
-  height: number;
+  isCompact: boolean;
 }
 
-export function CalibrationChart({ store, threshold, height }: CalibrationChartProps): ReactElement {
+export function CalibrationChart({ store, threshold, isCompact }: CalibrationChartProps): ReactElement {
   const styles = useStyles();
   const calibration = useStore(store);
   const slots = Array.from({ length: CALIBRATION_READING_COUNT }, (_, index) =>
@@ -35,7 +35,7 @@ export function CalibrationChart({ store, threshold, height }: CalibrationChartP
   }));
 
   return (
-    <Card>
+    <Card style={isCompact && styles.compactCard}>
       <View aria-hidden style={styles.chart}>
         <View style={styles.marks}>
           {slots.map(
@@ -51,16 +51,18 @@ export function CalibrationChart({ store, threshold, height }: CalibrationChartP
         </View>
         <View>
           <View style={[styles.peakLine, { bottom: `${calibration.peakMeterLevel}%` }]} />
-          <LevelBars bars={bars} height={height} alignment="bottom" thresholdPercent={threshold} />
+          <LevelBars bars={bars} height={isCompact ? 56 : 140} alignment="bottom" thresholdPercent={threshold} />
         </View>
-        <View style={styles.axis}>
-          <Text variant="caption" color="textSecondary">
-            {CALIBRATION_WINDOW_SEC} s ago
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            Now
-          </Text>
-        </View>
+        {!isCompact && (
+          <View style={styles.axis}>
+            <Text variant="caption" color="textSecondary">
+              {CALIBRATION_WINDOW_SEC} s ago
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              Now
+            </Text>
+          </View>
+        )}
       </View>
       <Statistics
         isCentered
@@ -75,6 +77,7 @@ export function CalibrationChart({ store, threshold, height }: CalibrationChartP
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  compactCard: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   chart: { gap: SPACING.xs, paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: colors.separator },
   marks: { height: MARK_SIZE },
   mark: {

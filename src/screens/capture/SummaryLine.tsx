@@ -49,7 +49,7 @@ function Summary({ parts }: { parts: readonly (string | false | null | undefined
   const formatter = useDateFormatter();
   const stopText = stopMinuteOfDay !== null && `Stops at ${formatter.formatMinuteOfDay(stopMinuteOfDay)}`;
   return (
-    <Text variant="caption" isCentered isTabular>
+    <Text variant="caption" isCentered>
       {[...parts, stopText].filter(Boolean).join(' · ')}
     </Text>
   );
@@ -81,7 +81,7 @@ export function SessionSummary({ sessionId }: { sessionId: string }): ReactEleme
   return (
     <Summary
       parts={[
-        latestRecording ? formatCount(recordings.length, 'recording') : 'Nothing recorded yet',
+        latestRecording ? formatCount(recordings.length, 'recording') : 'Nothing saved yet',
         latestRecording && `Last at ${formatter.formatTime(getRecordingTime(latestRecording))}`,
         useVideoQuotaText(),
       ]}

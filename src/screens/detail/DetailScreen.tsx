@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,8 @@ import type { Recording } from '../../core/library/recording';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useRecordingTitle } from '../../hooks/useDateFormatter';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
@@ -30,11 +31,13 @@ interface RecordingDetailProps {
 function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps): ReactElement {
   const navigation = useAppNavigation();
   const { adapters, recordings } = useServices();
-  const { paddingHorizontal } = useContentInsets();
+  const { paddingHorizontal } = useContentInsets(Infinity);
+  const isLandscape = useIsLandscape();
   const title = useRecordingTitle(recording);
   const actions = useRecordingActions([recording]);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isMuted, setIsMuted] = useState(false);
+  const hasColumns = isLandscape && !isFullScreen;
   const { id, isWatched } = recording;
   useAndroidBack(isFullScreen ? () => setIsFullScreen(false) : null);
 
@@ -61,10 +64,11 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
         keyboardShouldPersistTaps="handled"
         scrollEnabled={!isFullScreen}
       >
-        <View key={id}>
+        <View key={id} style={hasColumns && [styles.columns, { paddingHorizontal }]}>
           <MediaViewer
             recording={recording}
             isMuted={isMuted}
+            isInColumn={hasColumns}
             isFullScreen={isFullScreen}
             onToggleMute={() => setIsMuted(!isMuted)}
             onExitFullScreen={() => setIsFullScreen(false)}
@@ -80,7 +84,7 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
             }
           />
           {!isFullScreen && (
-            <View style={[styles.details, { paddingHorizontal }]}>
+            <View style={[styles.details, hasColumns ? styles.detailsColumn : { paddingHorizontal }]}>
               <TagChips recording={recording} />
               <NoteField recording={recording} />
               <RecordingFacts recording={recording} onShowMap={actions.showOnMap.onPress} />
@@ -97,18 +101,13 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
 
 export function DetailScreen({ navigation, route: { params } }: ScreenProps<'Detail'>): ReactElement | null {
   const { library } = useServices();
-  const isFocused = useIsFocused();
   const siblings = useRecordings(params.orderedIds);
   // After a deletion the next recording takes over, or the previous one at the end of the list.
   const shownId = params.orderedIds
     .slice(params.orderedIds.indexOf(params.recordingId))
     .find((id) => library.getRecording(id));
   const recording = siblings.find(({ id }) => id === shownId) ?? siblings.at(-1);
-  const shouldClose = isFocused && !recording;
-
-  useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [navigation, shouldClose]);
+  useGoBackWhen(!recording);
 
   if (!recording) return null;
   return (
@@ -122,5 +121,7 @@ export function DetailScreen({ navigation, route: { params } }: ScreenProps<'Det
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  columns: { flexDirection: 'row', gap: SPACING.xl },
+  detailsColumn: { flex: 1, paddingTop: 0 },
   details: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -10,7 +10,7 @@ import type { Recording } from '../../core/library/recording';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useServices } from '../../hooks/useServices';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
-import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
+import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 import { PlaybackControls } from './PlaybackControls';
 import { usePlayback } from './usePlayback';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -22,6 +22,8 @@ interface MediaViewerProps {
   recording: Recording;
   isMuted: boolean;
   isFullScreen: boolean;
+  /** True beside the details, in landscape. */
+  isInColumn: boolean;
   /** Drawn over the picture. */
   overlay: ReactNode;
   onToggleMute: () => void;
@@ -33,6 +35,7 @@ export function MediaViewer({
   recording,
   isMuted,
   isFullScreen,
+  isInColumn,
   overlay,
   onToggleMute,
   onExitFullScreen,
@@ -53,8 +56,8 @@ export function MediaViewer({
   const height = isFullScreen ? window.height : Math.min(naturalHeight, window.height * MAX_HEIGHT_FRACTION);
 
   return (
-    <View>
-      <View style={[styles.picture, { height }]}>
+    <View style={isInColumn && styles.column}>
+      <View style={[styles.picture, { height }, isInColumn && styles.roundedPicture]}>
         {playablePath !== null && !playback.hasFailed && (
           <View style={[StyleSheet.absoluteFill, !isVideo && styles.soundOnly]}>
             <views.MediaPlayer uri={files.getUri(playablePath)} isMuted={isMuted} {...playerProps} />
@@ -98,7 +101,7 @@ export function MediaViewer({
           <View
             style={[
               styles.controls,
-              { paddingHorizontal },
+              !isInColumn && { paddingHorizontal },
               isFullScreen && [styles.floatingControls, { paddingBottom }],
             ]}
           >
@@ -123,6 +126,8 @@ export function MediaViewer({
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden', backgroundColor: MEDIA_COLORS.black },
+  column: { flex: 1 },
+  roundedPicture: { borderRadius: RADIUS.card },
   soundOnly: { opacity: 0 },
   failure: { flex: 1, paddingHorizontal: 48 },
   exitButton: { position: 'absolute' },

@@ -44,18 +44,17 @@ const PAGES: readonly IntroPage[] = [
   },
   {
     Illustration: RecordingIllustration,
-    title: 'Every clip has the sound that started it',
-    description:
-      'Recordings reach back to just before the bark or the knock. Plug in, leave the app open, and it watches all night.',
+    title: 'The clip starts before the sound',
+    description: 'So the first bark or knock is always in it. Plug in, leave the app open, and it listens all night.',
     permission: 'camera',
     permissionHint: 'Next, your phone asks for the camera.',
   },
   {
     Illustration: LibraryIllustration,
     title: 'Wake up to the whole story',
-    description: 'See the night on one chart. Tag your clips, find them on a map, and share a noise diary.',
+    description: 'See the night on one chart. Tag your clips, find them on a map, and turn them into a noise diary.',
     permission: 'location',
-    permissionHint: 'Next, your phone asks for location. It’s optional.',
+    permissionHint: 'Next, your phone asks for location (optional).',
   },
 ];
 
@@ -127,7 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1 },
   illustration: { justifyContent: 'center' },
   texts: { gap: SPACING.md },
-  title: { maxWidth: 300 },
+  title: { maxWidth: 280 },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.capsule, backgroundColor: colors.chartBar },
   currentDot: { width: 24, backgroundColor: colors.accent },

@@ -15,8 +15,8 @@ const STARS = [
   [92, 22],
   [138, 40],
   [196, 20],
-  [218, 70],
-  [296, 84],
+  [206, 58],
+  [304, 92],
   [300, 20],
 ] as const;
 
@@ -30,8 +30,8 @@ export function NightScene({ subject }: { subject: keyof typeof SUBJECT_ICONS })
         {STARS.map(([x, y]) => (
           <Circle key={x} cx={x} cy={y} r={1.4} fill={SCENE_COLORS.moon} opacity={0.7} />
         ))}
-        <Circle cx={258} cy={54} r={32} fill={SCENE_COLORS.moon} opacity={0.08} />
-        <Circle cx={258} cy={54} r={18} fill={SCENE_COLORS.moon} />
+        <Circle cx={258} cy={72} r={32} fill={SCENE_COLORS.moon} opacity={0.08} />
+        <Circle cx={258} cy={72} r={18} fill={SCENE_COLORS.moon} />
         <Path d="M0 128Q60 92 140 126T320 116V200H0Z" fill={SCENE_COLORS.farHill} />
         <Path
           d="M0 172Q150 128 320 168V200H0ZM22 168L42 96L62 162ZM50 162L66 116L82 158Z"

@@ -86,7 +86,7 @@ export function LibraryIllustration({ height }: IllustrationProps): ReactElement
   const { colors } = useTheme();
   return (
     <View style={styles.stack}>
-      {LIBRARY_ROWS.slice(0, Math.round(height / LIBRARY_ROW_HEIGHT)).map(({ subject, label, color, levels }) => (
+      {LIBRARY_ROWS.slice(0, Math.ceil(height / LIBRARY_ROW_HEIGHT)).map(({ subject, label, color, levels }) => (
         <Card key={label} style={[styles.card, styles.line]}>
           <View style={[styles.picture, styles.thumbnail]}>
             <NightScene subject={subject} />

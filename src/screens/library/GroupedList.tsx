@@ -4,10 +4,11 @@ import { ListHeading } from '../../components/ListHeading';
 import { TagDot } from '../../components/TagDot';
 import type { GroupHeading, RecordingGroup, SortOrder } from '../../core/library/groupRecordings';
 import type { Recording } from '../../core/library/recording';
-import { useContentInsets } from '../../hooks/useContentInsets';
+
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
 import { DIRECTION_OPTIONS } from './SortSheet';
+import { useListInsets } from './useListInsets';
 
 type ListItem = RecordingGroup | Recording;
 
@@ -96,7 +97,7 @@ export function GroupedList({
       maintainVisibleContentPosition={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentInsets()}
+      contentContainerStyle={useListInsets()}
       style={{ flex: 1 }}
     />
   );

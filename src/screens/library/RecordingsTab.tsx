@@ -7,7 +7,6 @@ import { EMPTY_FILTER, filterRecordings } from '../../core/library/filterRecordi
 import { groupRecordings } from '../../core/library/groupRecordings';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/tokens';
 import { useAppNavigation } from '../routes';
 import { EmptyTab } from './EmptyTab';
 import { FilterBar } from './FilterBar';
@@ -84,7 +83,7 @@ export function RecordingsTab({ header }: { header: ReactElement }): ReactElemen
         onLongPress={toggleRecording}
         emptyView={<NoResults filter={appliedFilter} onClear={() => setFilter(EMPTY_FILTER)} />}
         header={
-          <View style={styles.listHeader}>
+          <View>
             {!isSearching && header}
             <FilterBar filter={filter} onChange={setFilter} />
           </View>
@@ -98,4 +97,4 @@ export function RecordingsTab({ header }: { header: ReactElement }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ tab: { flex: 1 }, listHeader: { paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({ tab: { flex: 1 } });

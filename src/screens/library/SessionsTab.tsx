@@ -3,19 +3,18 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { useContentInsets } from '../../hooks/useContentInsets';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/tokens';
 import { useAppNavigation } from '../routes';
 import { EmptyTab } from './EmptyTab';
 import { PLAIN_HEADER_OPTIONS } from './headerOptions';
 import { SessionRow } from './SessionRow';
+import { useListInsets } from './useListInsets';
 
 const SESSION_ROW_HEIGHT = 102;
 
 export function SessionsTab({ header }: { header: ReactElement }): ReactElement {
   const navigation = useAppNavigation();
-  const insets = useContentInsets();
+  const insets = useListInsets();
   const { isLoaded, sessions } = useStore(useServices().sessions.store);
 
   useLayoutEffect(() => {
@@ -46,7 +45,7 @@ export function SessionsTab({ header }: { header: ReactElement }): ReactElement 
       keyExtractor={(session) => session.id}
       renderItem={({ item }) => <SessionRow session={item} />}
       ListHeaderComponent={header}
-      contentContainerStyle={{ ...insets, paddingTop: SPACING.xs }}
+      contentContainerStyle={insets}
       style={{ flex: 1 }}
     />
   );

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { formatCount, formatInteger } from '../../core/format/quantities';
 import type { Recording } from '../../core/library/recording';
 import { hasLocation } from '../../core/map/pins';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRecordings } from '../../hooks/useRecordings';
@@ -34,6 +35,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const isUnlocatedCard = firstCardRecording !== undefined && !hasLocation(firstCardRecording);
   const unlocatedLabel = `No location (${formatInteger(unlocatedRecordings.length)})`;
   const hasUnlocatedRow = unlocatedRecordings.length > 0 && !isUnlocatedCard;
+
+  useGoBackWhen(recordings.length === 0);
 
   function showCard(shownRecordings: readonly Recording[]): void {
     setCardRecordingIds(shownRecordings.map(({ id }) => id));

@@ -42,7 +42,7 @@ export function OfflineMap({ size, pins, selectedPinId, onPinPress }: OfflineMap
           key={pin.id}
           label={getPinLabel(pin)}
           onPress={() => onPinPress(pin.id)}
-          style={{ position: 'absolute', left: pin.x - PIN_SIZE.width / 2, top: pin.y - PIN_SIZE.height / 2 }}
+          style={{ position: 'absolute', left: pin.x - PIN_SIZE.width / 2, top: pin.y - PIN_SIZE.height }}
         >
           <PinView pin={pin} isSelected={pin.id === selectedPinId} />
         </Touchable>

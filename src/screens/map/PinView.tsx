@@ -21,8 +21,8 @@ export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }):
   const count = pin.recordings.length;
   return (
     <View style={styles.pin}>
-      <View style={[styles.pointer, { backgroundColor: color }]} />
       <View style={[styles.frame, { backgroundColor: color }]}>
+        <View style={[styles.pointer, { backgroundColor: color }]} />
         <Thumbnail recording={pin.recordings[0]} style={styles.thumbnail} />
       </View>
       {count > 1 && (
@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
   thumbnail: { width: 50, height: 50, borderRadius: 13 },
   pointer: {
     position: 'absolute',
-    bottom: 2,
+    bottom: -5,
+    alignSelf: 'center',
     width: 12,
     height: 12,
     borderRadius: 2,

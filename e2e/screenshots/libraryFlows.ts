@@ -1,0 +1,189 @@
+import { FORTNIGHT_SETUP, type Flow } from './driver';
+
+const VIDEO_ROW = /^Video, /;
+
+export const LIBRARY_FLOWS: Flow[] = [
+  {
+    name: 'library',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Library');
+      await waitForText('Unwatched');
+      await takeScreenshot('library');
+      await pressControl('Select');
+      for (const index of [0, 1]) await page.getByRole('checkbox', { name: VIDEO_ROW }).nth(index).click();
+      await takeScreenshot('library-selection');
+      await pressControl('Select all');
+      await pressControl('Tag');
+      await takeScreenshot('library-tag-sheet');
+      await pressControl('Done');
+      await pressControl('Show on map');
+      await pressControl(/^Pin, /);
+      await takeScreenshot('map');
+    },
+  },
+  {
+    name: 'library-filters',
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, fillField, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl('Sort');
+      await pressControl('Tag');
+      await takeScreenshot('library-sort-sheet');
+      await pressControl('Loudness');
+      await pressControl('Done');
+      await takeScreenshot('library-by-loudness');
+      await pressControl('Dates');
+      await takeScreenshot('library-date-sheet');
+      await pressControl('Show all dates');
+      await pressControl('Search');
+      await fillField('Search notes and tags', 'dog');
+      await takeScreenshot('library-search');
+      await fillField('Search notes and tags', 'trombone');
+      await takeScreenshot('library-no-results');
+      await pressControl('Unwatched');
+      await takeScreenshot('library-no-matches');
+    },
+  },
+  {
+    name: 'library-lite',
+    setup: { sampleLibrary: 'lite' },
+    async runSteps({ page, pressControl, waitForText, setState, takeScreenshot }) {
+      await pressControl('Library');
+      await takeScreenshot('library-lite');
+      await pressControl('Select');
+      await pressControl('Select all');
+      await pressControl('Save to Photos');
+      await waitForText('Saved to Photos');
+      await takeScreenshot('library-lite-selection');
+      await page.evaluate(() => window.preview.setPermission('photos', 'denied'));
+      await pressControl('Save to Photos');
+      await takeScreenshot('library-photos-denied-dialog');
+      await pressControl('Cancel');
+      await pressControl('Delete');
+      await takeScreenshot('library-delete-dialog');
+      await setState({ storageFault: 'stalledFiles' });
+      await pressControl('Delete');
+      await takeScreenshot('library-progress');
+      await setState({ storageFault: 'failingWrites' });
+      await waitForText('could not be deleted');
+      await takeScreenshot('library-delete-failed-dialog');
+    },
+  },
+  {
+    name: 'library-empty',
+    isMain: true,
+    setup: {},
+    async runSteps({ pressControl, takeScreenshot }) {
+      await pressControl('Library');
+      await takeScreenshot('library-empty');
+      await pressControl('Sessions');
+      await takeScreenshot('sessions-empty');
+      await pressControl('Noise diary');
+      await takeScreenshot('diary-empty');
+    },
+  },
+  {
+    name: 'detail',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl(/^Video, .*has a note/);
+      await waitForText('0:03');
+      await takeScreenshot('detail');
+      await pressControl('Full screen');
+      await takeScreenshot('detail-full-screen');
+    },
+  },
+  {
+    name: 'detail-photo',
+    setup: { state: { edition: 'full', currentFix: null }, settings: { mode: 'photo', autoRearm: false } },
+    async runSteps({ pressControl, waitForText, makeSound, takeScreenshot }) {
+      await pressControl('Arm');
+      await waitForText('Armed · 0:02');
+      await makeSound(74);
+      await waitForText('Idle');
+      await pressControl('Library');
+      await pressControl(/^Photo, /);
+      await takeScreenshot('detail-photo');
+      await pressControl('Show on map');
+      await pressControl(/^No location/);
+      await takeScreenshot('map-no-location');
+    },
+  },
+  {
+    name: 'damaged-files',
+    setup: { sampleLibrary: 'lite', state: { isOnline: false } },
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+      await waitForText('4/5 videos');
+      await page.evaluate(async () => {
+        for (const directory of ['recordings', 'thumbs']) {
+          for (const name of await window.preview.files.listFileNames(directory))
+            await window.preview.corruptFile(`${directory}/${name}`);
+        }
+      });
+      await pressControl('Library');
+      await takeScreenshot('library-missing-thumbnails');
+      await pressControl(VIDEO_ROW);
+      await waitForText('can’t be played');
+      await takeScreenshot('detail-unplayable');
+    },
+  },
+  {
+    name: 'map-offline',
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, setState, takeScreenshot }) {
+      await setState({ isOnline: false });
+      for (const name of ['Library', 'Select', 'Select all', 'Show on map']) await pressControl(name);
+      await takeScreenshot('map-offline');
+      await pressControl(/^Pin, /);
+      await takeScreenshot('map-offline-card');
+    },
+  },
+  {
+    name: 'sessions',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl('Sessions');
+      await takeScreenshot('sessions');
+      await pressControl(/ night, /);
+      await takeScreenshot('session-report');
+      await pressControl(/ recordings · peak/);
+      await takeScreenshot('session-incident-sheet');
+      await pressControl('Done');
+      await pressControl('Share noise diary');
+      await takeScreenshot('diary-session');
+    },
+  },
+  {
+    name: 'session-states',
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ page, pressControl, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl('Sessions');
+      await pressControl(/No incidents$/);
+      await takeScreenshot('session-quiet');
+      await pressControl('Delete session');
+      await takeScreenshot('session-delete-dialog');
+      await pressControl('Cancel');
+      await pressControl(/back$/);
+      await pressControl(/stopped early$/);
+      await takeScreenshot('session-stopped-early');
+      await pressControl(/back$/);
+      await page
+        .getByRole('button', { name: / night, / })
+        .nth(1)
+        .click();
+      await takeScreenshot('session-with-gap');
+      await page.getByRole('button', { name: 'Delete session' }).scrollIntoViewIfNeeded();
+      await takeScreenshot('session-details');
+      await pressControl(/back$/);
+      await pressControl('Noise diary');
+      await takeScreenshot('diary-date-range');
+    },
+  },
+];

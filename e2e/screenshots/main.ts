@@ -1,0 +1,82 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { chromium, type Browser } from '@playwright/test';
+import { createLaunchOptions } from '../support/chromium';
+import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
+import { buildPreview, servePreview } from '../support/previewServer';
+import { CAPTURE_FLOWS } from './captureFlows';
+import { createDriver, type Flow } from './driver';
+import { LIBRARY_FLOWS } from './libraryFlows';
+import { SETTINGS_FLOWS } from './settingsFlows';
+
+const FLOWS = [...CAPTURE_FLOWS, ...LIBRARY_FLOWS, ...SETTINGS_FLOWS];
+
+const DEVICES = [
+  { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, posture: 'portrait' },
+  {
+    name: 'landscape',
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+    posture: 'landscapeLeft',
+  },
+  { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20 }, posture: 'portrait' },
+] as const;
+
+interface Target {
+  browser: Browser;
+  baseURL: string;
+  outputDirectory: string;
+}
+
+async function runFlow(
+  { browser, baseURL, outputDirectory }: Target,
+  flow: Flow,
+  device: (typeof DEVICES)[number],
+): Promise<void> {
+  const page = await browser.newPage({
+    ...PHONE_CONTEXT_OPTIONS,
+    baseURL,
+    viewport: device.viewport,
+    deviceScaleFactor: 2,
+  });
+  page.on('pageerror', (error) => console.error(error));
+  try {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+    await openApp(page, { ...flow.setup, state: { posture: device.posture, ...flow.setup.state } });
+    await flow.runSteps(createDriver(page, outputDirectory, device.name));
+    console.log(`${flow.name} (${device.name})`);
+  } catch (error) {
+    console.error(`${flow.name} (${device.name}) failed:`, error);
+    process.exitCode = 1;
+  } finally {
+    await page.close();
+  }
+}
+
+async function writeScreenshots(outputDirectory: string, flows: readonly Flow[]): Promise<void> {
+  const buildDirectory = mkdtempSync(path.join(tmpdir(), 'sound-trigger-preview-'));
+  buildPreview(buildDirectory);
+  const server = await servePreview(buildDirectory);
+  const browser = await chromium.launch(createLaunchOptions());
+  for (const flow of flows) {
+    for (const device of flow.isMain ? DEVICES : DEVICES.slice(0, 1)) {
+      await runFlow({ browser, baseURL: server.url, outputDirectory }, flow, device);
+    }
+  }
+  await browser.close();
+  await server.close();
+  rmSync(buildDirectory, { recursive: true });
+}
+
+const [outputDirectory, ...flowNames] = process.argv.slice(2);
+const selectedFlows = FLOWS.filter(({ name }) => flowNames.length === 0 || flowNames.includes(name));
+if (outputDirectory === undefined || selectedFlows.length < flowNames.length) {
+  console.error(
+    `Usage: npm run screenshots -- <outputDirectory> [flow...]\nFlows: ${FLOWS.map(({ name }) => name).join(', ')}`,
+  );
+  process.exitCode = 2;
+} else {
+  void writeScreenshots(outputDirectory, selectedFlows);
+}
