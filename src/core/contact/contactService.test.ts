@@ -1,0 +1,46 @@
+import { createTestPhone } from '../../../test/harness/testPhone';
+import { createContactService, type ContactDraft } from './contactService';
+
+function createContactWithDraft(draft: Partial<ContactDraft>) {
+  const phone = createTestPhone();
+  const contact = createContactService(phone.adapters);
+  contact.editDraft(draft);
+  return { phone, contact };
+}
+
+test('sends a trimmed message and leaves out a blank reply address', async () => {
+  const { phone, contact } = createContactWithDraft({ message: ' Hello\n', replyTo: ' ' });
+
+  await contact.sendDraft();
+
+  expect(phone.contactClient.requests).toEqual([{ message: 'Hello', appVersion: '1.0.0' }]);
+});
+
+test('a second call during a request sends nothing', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+
+  await Promise.all([contact.sendDraft(), contact.sendDraft()]);
+
+  expect(phone.contactClient.requests).toHaveLength(1);
+});
+
+test('editing a field clears only its own error', async () => {
+  const { contact } = createContactWithDraft({ replyTo: 'ada@' });
+  await contact.sendDraft();
+
+  contact.editDraft({ message: 'Hello' });
+
+  expect(contact.store.getState().invalidFields).toEqual(['replyTo']);
+});
+
+test('the draft stays until the server accepts it', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+
+  phone.contactClient.result = 'unreachable';
+  await contact.sendDraft();
+  expect(contact.store.getState()).toMatchObject({ status: 'unreachable', message: 'Hello' });
+
+  phone.contactClient.result = 'sent';
+  await contact.sendDraft();
+  expect(contact.store.getState()).toMatchObject({ status: 'sent', message: '' });
+});
