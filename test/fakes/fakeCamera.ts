@@ -13,8 +13,8 @@ export interface CameraCapture {
   firstFrameMs: number;
   /** `null` while it records. */
   endMs: number | null;
-  /** True once a playable file has been written. */
-  isPlayable: boolean;
+  /** Where the playable part of its file ends. `null` if there is none. */
+  playableEndMs: number | null;
 }
 
 interface RunningVideo {
@@ -48,7 +48,7 @@ export function createFakeCamera(hardware: FakeHardware) {
       callMs: clock.getMonotonicMs(),
       firstFrameMs: clock.getMonotonicMs() + latencyMs,
       endMs: null,
-      isPlayable: false,
+      playableEndMs: null,
     };
     captures.push(capture);
     return capture;
@@ -64,13 +64,14 @@ export function createFakeCamera(hardware: FakeHardware) {
     });
     if (!files.contents.has(capture.path)) return;
     files.writeFile(capture.path, bytes);
-    capture.isPlayable = true;
+    capture.playableEndMs = capture.firstFrameMs + durationMs;
   }
 
   /** Updates the file's modification time too. Returns the video's duration. */
   function markLastFrame(capture: CameraCapture) {
     capture.endMs ??= clock.getMonotonicMs();
-    if (files.contents.has(capture.path) && !capture.isPlayable) files.writeFile(capture.path, UNFINALIZED_MEDIA);
+    if (files.contents.has(capture.path) && capture.playableEndMs === null)
+      files.writeFile(capture.path, UNFINALIZED_MEDIA);
     return capture.endMs - capture.firstFrameMs;
   }
 
@@ -100,7 +101,7 @@ export function createFakeCamera(hardware: FakeHardware) {
 
   /** An abandoned video is playable to its last fragment on iOS, and not at all on Android. */
   function close() {
-    if (video && !video.capture.isPlayable) {
+    if (video && video.capture.playableEndMs === null) {
       const durationMs = markLastFrame(video.capture);
       if (platform === 'ios') void writeVideo(video.capture, durationMs - (durationMs % IOS_FRAGMENT_DURATION_MS));
     }
@@ -152,7 +153,7 @@ export function createFakeCamera(hardware: FakeHardware) {
         if (photo === capture) photo = null;
       }
       files.writeFile(capture.path, createSyntheticPhoto(captures.length));
-      capture.isPlayable = true;
+      capture.playableEndMs = capture.endMs;
       return capture.path;
     },
     setTorch(isOn) {

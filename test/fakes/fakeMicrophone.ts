@@ -7,7 +7,7 @@ import {
   type Microphone,
 } from '../../src/ports/microphone';
 import { assertContract, UNFINALIZED_MEDIA, type FakeHardware } from './fakeHardware';
-import type { FakeRoom } from './fakeRoom';
+import { NOISE_FLOOR_LEVEL, type FakeRoom } from './fakeRoom';
 import { createFaultQueue, simulateNativeCall } from './faultQueue';
 import { createNoiseBuffer } from './signals';
 import { createSyntheticAudio } from './syntheticMedia';
@@ -26,6 +26,9 @@ interface Run {
   cancelInterval?: CancelTimer;
 }
 
+/** Reused, because creating a buffer for every 100 ms of a night would dominate the time of a long test. */
+const noiseFloorBuffers = Array.from({ length: 61 }, () => createNoiseBuffer(NOISE_FLOOR_LEVEL));
+
 export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   const { platform, clock, files } = hardware;
   const { takeFault, injectFault, clearFaults } = createFaultQueue<'start' | 'stop'>();
@@ -37,6 +40,12 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   let run: Run | null = null;
   let pendingCall: Promise<void> | null = null;
   let isInputLost = false;
+  let bufferCount = 0;
+
+  function getSamples(level: number) {
+    if (level !== NOISE_FLOOR_LEVEL) return createNoiseBuffer(level);
+    return noiseFloorBuffers[bufferCount++ % noiseFloorBuffers.length]!;
+  }
 
   function emitBuffer(samples: Float32Array) {
     bufferListeners.forEach((listener) => listener(samples));
@@ -52,7 +61,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     const level = source.stall === 'zeros' ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
     if (dropCounts.callback-- > 0) return;
-    source.queuedBuffers.push(source.stall ? new Float32Array(BUFFER_SAMPLE_COUNT) : createNoiseBuffer(level));
+    source.queuedBuffers.push(source.stall ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level));
     const delayMs = latencies.getDeliveryMs();
     if (delayMs > 0) clock.startTimer(delayMs, () => deliverBuffer(source));
     else deliverBuffer(source);

@@ -4,6 +4,7 @@ import type { Adapters } from '../../../ports/adapters';
 import { BEEP_DURATION_MS, BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../../ports/microphone';
 import type { Observable, Unsubscribe } from '../../../ports/observable';
 import { createTrigger } from '../../audio/createTrigger';
+import { computeLevel } from '../../audio/level';
 import { getMeterThreshold, type TriggerConfig, type TriggerReading } from '../../audio/trigger';
 import { DEFAULT_SETTINGS, getTriggerConfig } from '../../settings/settings';
 import { MINUTE_MS } from '../../time/units';
@@ -22,7 +23,6 @@ const QUIET_BEFORE_ROTATION_MS = 10_000;
 const MAX_FILE_DURATION_MS = 35 * MINUTE_MS;
 /** Covers output and input latency and the room's echo. */
 const BEEP_DECAY_MS = 600;
-const NO_SIGNAL_READING: TriggerReading = { level: 0, meterLevel: 0, isTriggered: false };
 
 export interface AudioReading extends TriggerReading {
   /** Monotonic time of arrival. */
@@ -92,14 +92,20 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     store.setState({ hasFailed: false });
   }
 
+  function measureLevelOnly(samples: Float32Array): TriggerReading {
+    const level = computeLevel(samples);
+    return { level, meterLevel: triggerConfig.mode === 'level' ? level : 0, isTriggered: false };
+  }
+
   function createReading({ timeline }: RecorderRun, samples: Float32Array): AudioReading {
     const timeMs = clock.getMonotonicMs();
     const capturedMs = timeline.getEndMs();
     const hasSignal = samples.some((sample) => sample !== 0);
-    // The adaptive trigger would learn zeros as the background, and then fire on the room's own noise.
-    const { level, meterLevel, isTriggered } = hasSignal ? trigger.processBuffer(samples) : NO_SIGNAL_READING;
+    // The adaptive trigger would learn zeros as the background, and would keep firing for a while after a beep.
+    const isRoomSound = hasSignal && capturedMs > beepEndMs;
+    const { level, meterLevel, isTriggered } = isRoomSound ? trigger.processBuffer(samples) : measureLevelOnly(samples);
     // The sound of a firing must lie in this run's file.
-    const canTrigger = timeline.getDurationMs() >= TRIGGER_SPAN_MS && capturedMs > beepEndMs;
+    const canTrigger = timeline.getDurationMs() >= TRIGGER_SPAN_MS;
     return { level, meterLevel, isTriggered: isTriggered && canTrigger, timeMs, capturedMs, hasSignal };
   }
 

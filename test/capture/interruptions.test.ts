@@ -1,0 +1,137 @@
+import { MINUTE_MS } from '../../src/core/time/units';
+import { COOLDOWN_MS, launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
+import { SETTLE_MS } from '../harness/testPhone';
+
+describe.each(['ios', 'android'] as const)('on %s', (platform) => {
+  test('backgrounding ends the session, and returning does not re-arm', async () => {
+    const app = await launchArmedApp({ platform });
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(SETTLE_MS);
+    app.phone.setVisibility('foreground');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getPhase()).toBe('idle');
+    expect(app.getStopReason()).toBe('background');
+  });
+
+  test('backgrounding during a recording turns the microphone off', async () => {
+    const app = await launchRecordingApp({ platform });
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.phone.microphone.isOn()).toBe(false);
+  });
+
+  test('a clip survives backgrounding and a kill there, with its sound, levels and location', async () => {
+    const { phone } = await launchRecordingApp({ platform });
+    await phone.makeSound(95);
+    phone.setVisibility('background');
+    await phone.advanceBy(SETTLE_MS);
+
+    const app = await relaunchApp(phone);
+
+    expect(app.getRecordings()).toMatchObject([{ isSilent: false, peakLevel: 95, lat: expect.any(Number) }]);
+  });
+
+  test('a call saves a manual recording and leaves a notice', async () => {
+    const app = await launchIdleApp({ platform });
+    await app.requestStart('record');
+    await app.phone.advanceBy(2000);
+
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
+    expect(app.getNoticeKinds()).toEqual(['call']);
+  });
+});
+
+describe('on iOS', () => {
+  test('a call saves the clip and ends the session', async () => {
+    const app = await launchRecordingApp();
+
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
+    expect(app.getStopReason()).toBe('call');
+  });
+
+  test('the meter resumes when a call ends', async () => {
+    const { phone } = await launchIdleApp();
+    phone.microphone.beginInterruption();
+    await phone.advanceBy(MINUTE_MS);
+
+    phone.microphone.endInterruption();
+    await phone.advanceBy(SETTLE_MS);
+
+    expect(phone.microphone.isListening()).toBe(true);
+  });
+
+  test('arming works after a call whose end was never reported', async () => {
+    const app = await launchArmedApp();
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(MINUTE_MS);
+    app.phone.microphone.endInterruption({ isReported: false });
+
+    await app.armTrigger();
+    await app.captureSound();
+
+    expect(app.getRecordings()).toHaveLength(1);
+  });
+
+  test('a camera that finishes its file only after a long stay in the background does not time out', async () => {
+    const app = await launchRecordingApp();
+    app.phone.camera.injectFault('stopRecording', { delayMs: MINUTE_MS + 500 });
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(MINUTE_MS);
+    app.phone.setVisibility('foreground');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toMatchObject([{ isSilent: false, durationSec: expect.closeTo(4) }]);
+  });
+});
+
+describe('on Android', () => {
+  const platform = 'android';
+
+  test('a loss of audio focus saves the clip, and the session listens on', async () => {
+    const app = await launchRecordingApp({ platform, settings: { lengthSec: 60 } });
+
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(SETTLE_MS + COOLDOWN_MS);
+
+    expect(app.getRecordings()).toHaveLength(1);
+    expect(app.getPhase()).toBe('armed');
+  });
+
+  test.each([400, 2000])('a clip of %i ms is saved in the background, where no timer fires', async (elapsedMs) => {
+    const app = await launchRecordingApp({ platform }, elapsedMs);
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
+  });
+
+  test('the flash signal ends in the background, where its timer does not fire', async () => {
+    const app = await launchRecordingApp({ platform, settings: { flashSignal: true } }, 400);
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(0);
+
+    expect(app.phone.camera.isTorchOn()).toBe(false);
+  });
+
+  test('backgrounding before the first frame reports the lost capture', async () => {
+    const app = await launchRecordingApp({ platform }, 0);
+
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getNoticeKinds()).toEqual(['captureLost']);
+  });
+});

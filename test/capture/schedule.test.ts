@@ -1,0 +1,54 @@
+import { MINUTE_MS } from '../../src/core/time/units';
+import { launchArmedApp, launchIdleApp, launchRecordingApp } from '../harness/captureDriver';
+
+// The tests run in Europe/London. In 2027 its clocks change at 01:00 UTC on 28 March and on 31 October.
+
+test('a sound during the start delay is neither recorded nor logged', async () => {
+  const app = await launchArmedApp({ settings: { startDelayMinutes: 1 } });
+
+  await app.phone.makeSound();
+  await app.phone.advanceBy(MINUTE_MS);
+  await app.disarmTrigger();
+
+  expect(app.getRecordings()).toEqual([]);
+  expect(app.getSessions()).toMatchObject([{ incidents: [] }]);
+});
+
+test.each([
+  ['midnight', '2027-01-08T23:59:00Z', 2],
+  ['the start of daylight saving', '2027-03-28T00:59:00Z', 2 * 60 + 2],
+  ['the end of daylight saving', '2027-10-31T00:59:00Z', 60 + 2],
+])('a start delay and a stop time work across %s', async (_name, startTime, stopMinuteOfDay) => {
+  const startEpochMs = Date.parse(startTime);
+  const app = await launchArmedApp({ startEpochMs, settings: { startDelayMinutes: 2, stopMinuteOfDay } });
+
+  await app.phone.advanceBy(3 * MINUTE_MS);
+
+  const { startMs, endMs, stopReason } = app.getSessions()[0]!;
+  expect((startMs - startEpochMs) / MINUTE_MS).toBeCloseTo(2, 1);
+  expect((endMs - startEpochMs) / MINUTE_MS).toBeCloseTo(3, 1);
+  expect(stopReason).toBe('stopTime');
+});
+
+test('the stop time saves a running clip', async () => {
+  const app = await launchRecordingApp({ settings: { lengthMode: 'continuous', stopMinuteOfDay: 22 * 60 + 1 } });
+
+  await app.phone.advanceBy(MINUTE_MS);
+
+  expect(app.getRecordings()).toHaveLength(1);
+});
+
+test('the stop time follows a change of the wall clock', async () => {
+  const app = await launchArmedApp({ settings: { stopMinuteOfDay: 23 * 60 } });
+
+  app.phone.clock.setEpochMs(Date.parse('2027-01-08T23:00:00Z'));
+  await app.phone.advanceBy(1000);
+
+  expect(app.getStopReason()).toBe('stopTime');
+});
+
+test('a stop time inside the start delay blocks arming', async () => {
+  const app = await launchIdleApp({ settings: { startDelayMinutes: 30, stopMinuteOfDay: 22 * 60 + 10 } });
+
+  expect(await app.requestStart('arm')).toBe('stopTimeBeforeStart');
+});

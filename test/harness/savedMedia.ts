@@ -1,0 +1,31 @@
+import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import type { Recording } from '../../src/core/library/recording';
+import type { TestPhone } from './testPhone';
+
+async function readPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
+  const input = new Input({ formats: [MP4, QTFF], source: new BufferSource(files.contents.get(path)!) });
+  const track = (await input.getTracks()).find(({ type }) => type === trackType);
+  const packets = [];
+  if (track) for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  return packets;
+}
+
+/** The time in the saved file, to 10 ms, of each audio packet that holds exactly `level`. */
+export async function findSoundTimesSec(phone: TestPhone, { kind, fileUri, audioUri }: Recording, level: number) {
+  const path = kind === 'video' ? fileUri : audioUri;
+  if (path === null) return [];
+  return (await readPackets(phone, path, 'audio'))
+    .filter(({ data }) => new DataView(data.buffer, data.byteOffset).getFloat64(0) === level)
+    .map(({ timestamp }) => Math.round(timestamp * 100) / 100)
+    .filter((timeSec) => timeSec >= 0);
+}
+
+export async function listFrameDurationsSec(phone: TestPhone, { fileUri }: Recording) {
+  return (await readPackets(phone, fileUri, 'video')).map(({ duration }) => duration);
+}
+
+/** The files that no row in `recordings` refers to. */
+export function listOrphanPaths({ files }: TestPhone, recordings: readonly Recording[]) {
+  const referencedPaths = new Set(recordings.flatMap((row) => [row.fileUri, row.thumbUri, row.audioUri]));
+  return files.listPaths().filter((path) => !referencedPaths.has(path));
+}
