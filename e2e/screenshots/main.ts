@@ -1,10 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { chromium, type Browser } from '@playwright/test';
-import { createLaunchOptions } from '../support/chromium';
+import type { Browser } from '@playwright/test';
 import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
-import { buildPreview, servePreview } from '../support/previewServer';
+import { runInPreview } from '../support/runInPreview';
 import { CAPTURE_FLOWS } from './captureFlows';
 import { createDriver, type Flow } from './driver';
 import { LIBRARY_FLOWS } from './libraryFlows';
@@ -55,19 +51,14 @@ async function runFlow(
   }
 }
 
-async function writeScreenshots(outputDirectory: string, flows: readonly Flow[]): Promise<void> {
-  const buildDirectory = mkdtempSync(path.join(tmpdir(), 'sound-trigger-preview-'));
-  buildPreview(buildDirectory);
-  const server = await servePreview(buildDirectory);
-  const browser = await chromium.launch(createLaunchOptions());
-  for (const flow of flows) {
-    for (const device of flow.isMain ? DEVICES : DEVICES.slice(0, 1)) {
-      await runFlow({ browser, baseURL: server.url, outputDirectory }, flow, device);
+function writeScreenshots(outputDirectory: string, flows: readonly Flow[]): Promise<void> {
+  return runInPreview(async (browser, baseURL) => {
+    for (const flow of flows) {
+      for (const device of flow.isMain ? DEVICES : DEVICES.slice(0, 1)) {
+        await runFlow({ browser, baseURL, outputDirectory }, flow, device);
+      }
     }
-  }
-  await browser.close();
-  await server.close();
-  rmSync(buildDirectory, { recursive: true });
+  });
 }
 
 const [outputDirectory, ...flowNames] = process.argv.slice(2);

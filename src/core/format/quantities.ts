@@ -1,6 +1,3 @@
-const BYTES_PER_MEGABYTE = 1_000_000;
-const BYTES_PER_GIGABYTE = 1_000_000_000;
-
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -38,9 +35,10 @@ export function formatDuration(durationSec: number): string {
 
 /** `240 KB`, `16 MB`, `1.2 GB`. */
 export function formatBytes(sizeBytes: number): string {
-  if (sizeBytes >= BYTES_PER_GIGABYTE) return `${(sizeBytes / BYTES_PER_GIGABYTE).toFixed(1)} GB`;
-  if (sizeBytes >= BYTES_PER_MEGABYTE) return `${Math.round(sizeBytes / BYTES_PER_MEGABYTE)} MB`;
-  return `${Math.ceil(sizeBytes / 1000)} KB`;
+  const kilobytes = Math.ceil(sizeBytes / 1e3);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = Math.round(sizeBytes / 1e6);
+  return megabytes < 1000 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
 }
 
 /** `UTC+01:00`. */

@@ -5,6 +5,9 @@ import type { TableDependencies } from '../storage/table';
 import { recordingTable, type Recording } from './recording';
 import { tagTable, type Tag } from './tag';
 
+/** Small enough that sorting one batch does not hold up the level meter. */
+const SORT_BATCH_ROW_COUNT = 2000;
+
 export interface LibraryState {
   isLoaded: boolean;
   /** Newest first. */
@@ -86,9 +89,15 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
         const recordings = await recordingTable.loadRows(dependencies);
         recordingsById.clear();
         tagsById.clear();
+        let sortedRecordings: readonly Recording[] = [];
+        for (let index = 0; index < recordings.rows.length; index += SORT_BATCH_ROW_COUNT) {
+          const addedRecordings = recordings.rows.slice(index, index + SORT_BATCH_ROW_COUNT);
+          sortedRecordings = applyRecordingChange(sortedRecordings, { addedRecordings });
+          await dependencies.clock.yieldToEventLoop();
+        }
         store.setState({
           isLoaded: true,
-          recordings: applyRecordingChange([], { addedRecordings: recordings.rows }),
+          recordings: sortedRecordings,
           tags: applyTagChange([], { savedTags: tags.rows }),
         });
         return { damagedRowCount: tags.damagedRowCount + recordings.damagedRowCount };

@@ -15,7 +15,7 @@ import { createBlankRecording, type Recording } from './recording';
 
 const KIND_BY_EXTENSION: Partial<Record<string, Recording['kind']>> = { mp4: 'video', mov: 'video', jpg: 'photo' };
 
-type Dependencies = Pick<Adapters, 'files' | 'logError'> & { library: LibraryIndex };
+type Dependencies = Pick<Adapters, 'clock' | 'files' | 'logError'> & { library: LibraryIndex };
 
 /** Returns `undefined` for a file that is neither a video nor a photo. */
 export function getKindFromPath(path: string): Recording['kind'] | undefined {
@@ -74,7 +74,7 @@ export async function reconcileLibrary(
   dependencies: Dependencies,
   pendingIds: ReadonlySet<string>,
 ): Promise<{ restoredCount: number; missingCount: number }> {
-  const { files, library } = dependencies;
+  const { clock, files, library } = dependencies;
   const mediaPaths = await listFilePaths(files, RECORDINGS_DIRECTORY);
   const thumbnailPaths = await listFilePaths(files, THUMBNAILS_DIRECTORY);
   const existingPaths = new Set(mediaPaths.concat(thumbnailPaths));
@@ -92,6 +92,7 @@ export async function reconcileLibrary(
     return { updatedRecordings, removedRecordingIds };
   });
 
+  await clock.yieldToEventLoop();
   const orphanMediaPaths = mediaPaths.filter(isOrphan);
   const restoredById = new Map<string, Recording>();
   for (const path of orphanMediaPaths) {

@@ -5,6 +5,7 @@ import { TextField } from '../../components/TextField';
 import { formatInteger } from '../../core/format/quantities';
 import { MAX_NOTE_LENGTH, type Recording } from '../../core/library/recording';
 import { useServices } from '../../hooks/useServices';
+import { useAppNavigation } from '../routes';
 
 /** The character count appears from this length on. */
 const COUNTER_MIN_LENGTH = 1800;
@@ -16,9 +17,10 @@ const FAILURE_DIALOG: DialogOptions = {
   confirmLabel: 'Try again',
 };
 
-/** Saves on blur, when the app goes to the background, and when it unmounts. */
+/** Saves when the field or the screen loses focus, when the app goes to the background, and when it unmounts. */
 export function NoteField({ recording }: { recording: Recording }): ReactElement {
   const { adapters, recordings } = useServices();
+  const navigation = useAppNavigation();
   const feedback = useFeedback();
   const [unsavedNote, setUnsavedNote] = useState<string | null>(null);
   const note = unsavedNote ?? recording.note;
@@ -42,6 +44,8 @@ export function NoteField({ recording }: { recording: Recording }): ReactElement
       saveLatestNote();
     };
   }, [adapters]);
+
+  useEffect(() => navigation.addListener('blur', () => saveLatestNote()), [navigation]);
 
   return (
     <TextField
