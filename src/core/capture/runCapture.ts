@@ -148,8 +148,8 @@ export function runCapture(
       handleSave(recording);
       return 'saved';
     }
-    // A camera that timed out may still finish its file, so the next launch decides about it.
-    if (hasCameraTimedOut) await storeDraft();
+    // A camera that timed out may still finish its video, so the next launch decides about it.
+    if (hasCameraTimedOut && capture.draft.kind === 'video') await storeDraft();
     else await captureSaver.discardCapture(capture);
     return 'cameraFailed';
   }
