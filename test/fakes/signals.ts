@@ -1,22 +1,9 @@
-import { BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
+import { convertLevelToRms, createRandom } from '../../dev/signalMath';
+import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../src/ports/microphone';
 
 const NOISE_POOL_SIZE = 64;
 /** Outweighs float32 rounding, so that a buffer created at a threshold never measures just below it. */
 const ROUNDING_MARGIN = 1 + 1e-8;
-
-/** Returns a Park-Miller generator of numbers in (0, 1). */
-function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-}
-
-/** The inverse of the level formula, without its clamp. */
-function convertLevelToRms(level: number): number {
-  return 10 ** ((level * 0.6 - 60) / 20);
-}
 
 const getRandom = createRandom(20_250_101);
 
@@ -35,4 +22,19 @@ export function createNoiseBuffer(level: number): Float32Array {
   const samples = new Float32Array(noise.length);
   for (let index = 0; index < noise.length; index++) samples[index] = noise[index]! * gain;
   return samples;
+}
+
+/** Returns 100 ms of a sine at `level`. Consecutive buffers join without a click if `frequencyHz` is a multiple of 10. */
+export function createToneBuffer(level: number, frequencyHz: number, sampleRateHz = SAMPLE_RATE_HZ): Float32Array {
+  const amplitude = convertLevelToRms(level) * Math.SQRT2;
+  const radiansPerSample = (2 * Math.PI * frequencyHz) / sampleRateHz;
+  // Jest's sandbox makes each read of a global slow.
+  const { sin } = Math;
+  return new Float32Array((sampleRateHz * BUFFER_DURATION_MS) / 1000).map(
+    (_, index) => amplitude * sin(radiansPerSample * index),
+  );
+}
+
+export function mixBuffers(first: Float32Array, second: Float32Array): Float32Array {
+  return first.map((sample, index) => sample + second[index]!);
 }

@@ -1,62 +1,68 @@
+import { LEARNING_BUFFER_COUNT } from './background';
+import { createBandAnalyzer } from './bandAnalyzer';
+import { convertSecToBufferCount } from './bufferCount';
 import { clampLevel, computeLevel } from './level';
+import { createLoudnessDetector } from './loudnessDetector';
+import { createSpectrumDetector } from './spectrumDetector';
 import { ADAPTIVE_METER_THRESHOLD, type Sensitivity, type Trigger } from './trigger';
 
-const BAND_CENTERS_HZ = [80, 150, 280, 510, 940, 1730, 3200, 5900];
-const ANALYSIS_RATE_HZ = 16_000;
-const HOP_SEC = 0.025;
-const HISTORY_HOP_COUNT = 160;
-const WARM_UP_HOP_COUNT = 40;
-const MARGINS_DB: Record<Sensitivity, number> = { low: 12, medium: 8, high: 6 };
+const THRESHOLDS: Record<Sensitivity, { spectrumExcess: number; loudRiseDb: number }> = {
+  low: { spectrumExcess: 0.8, loudRiseDb: 14 },
+  medium: { spectrumExcess: 0.28, loudRiseDb: 8 },
+  high: { spectrumExcess: 0.16, loudRiseDb: 7 },
+};
+/** -110 dBFS: above the rounding noise of 16-bit audio in one band, and below the noise of any microphone. */
+const MIN_POWER = 1e-11;
+/** A sound out of digital silence has no background to be compared with, so it fires from this level (-36 dBFS). */
+const THRESHOLD_AFTER_SILENCE = 40;
 
-/** Returns a function that takes one hop and returns the dB by which it exceeds the band's threshold. */
-function createBand(centerRatio: number, marginDb: number): (hop: Float32Array) => number {
-  const angle = 2 * Math.PI * centerRatio;
-  const alpha = Math.sin(angle) / 3.2;
-  const [b0, a1, a2] = [alpha / (1 + alpha), (-2 * Math.cos(angle)) / (1 + alpha), (1 - alpha) / (1 + alpha)];
-  const energies: number[] = [];
-  const historyDb: number[] = [];
-  let state1 = 0;
-  let state2 = 0;
-  return (hop) => {
-    let energy = 1e-9;
-    for (let index = 0; index < hop.length; index++) {
-      const state = hop[index]! - a1 * state1 - a2 * state2;
-      const output = b0 * (state - state2);
-      energy += output * output;
-      state2 = state1;
-      state1 = state;
-    }
-    if (energies.push(energy) > 3) energies.shift();
-    const energyDb = 10 * Math.log10(energies.reduce((sum, value) => sum + value) / energies.length);
-    const sortedDb = new Float32Array(historyDb).sort();
-    if (historyDb.push(energyDb) > HISTORY_HOP_COUNT) historyDb.shift();
-    if (sortedDb.length < WARM_UP_HOP_COUNT) return -marginDb;
-    const upperDb = sortedDb[Math.floor(sortedDb.length * 0.9)]!;
-    const medianDb = sortedDb[Math.floor(sortedDb.length * 0.5)]!;
-    return energyDb - upperDb - Math.max(marginDb, 2 * (upperDb - medianDb));
-  };
+function convertPowerToDb(power: number): number {
+  return 10 * Math.log10(power + MIN_POWER);
 }
 
-/** Fires when a frequency band stands out from its last 4 s for two hops. */
+/** Follows the background and fires on what stands out from it. docs/triggers.md explains the rules. */
 export function createAdaptiveTrigger(sensitivity: Sensitivity, sampleRateHz: number): Trigger {
-  const factor = Math.max(1, Math.floor(sampleRateHz / ANALYSIS_RATE_HZ));
-  const rateHz = sampleRateHz / factor;
-  const hop = new Float32Array(Math.floor(rateHz * HOP_SEC));
-  const bands = BAND_CENTERS_HZ.filter((centerHz) => centerHz < rateHz / 2).map((centerHz) =>
-    createBand(centerHz / rateHz, MARGINS_DB[sensitivity]),
-  );
-  let previousExcessDb = -Infinity;
+  const analyzer = createBandAnalyzer(sampleRateHz);
+  const spectrumDetector = createSpectrumDetector(analyzer.bandCount, THRESHOLDS[sensitivity].spectrumExcess);
+  const loudnessDetector = createLoudnessDetector(THRESHOLDS[sensitivity].loudRiseDb);
+  let consecutiveSilentBufferCount = 0;
+  let remainingLearningBufferCount = LEARNING_BUFFER_COUNT;
+  let isAfterSilence = false;
+  let meterLevel = 0;
+
+  /** Digital silence is never learned, or the room's own noise would stand out from it. */
+  function processSilence(): number {
+    consecutiveSilentBufferCount++;
+    if (consecutiveSilentBufferCount >= LEARNING_BUFFER_COUNT) {
+      remainingLearningBufferCount = LEARNING_BUFFER_COUNT;
+      isAfterSilence = true;
+    }
+    return 0;
+  }
+
+  function processSignal(bandPowers: readonly number[], totalPower: number, level: number): number {
+    consecutiveSilentBufferCount = 0;
+    const loudnessMeterLevel = loudnessDetector.processLevel(convertPowerToDb(totalPower));
+    const shouldLearn = !loudnessDetector.isInSustainedSound();
+    const spectrumMeterLevel = spectrumDetector.processLevels(bandPowers.map(convertPowerToDb), shouldLearn);
+    if (remainingLearningBufferCount === 0) return Math.max(loudnessMeterLevel, spectrumMeterLevel);
+
+    remainingLearningBufferCount--;
+    return isAfterSilence ? ADAPTIVE_METER_THRESHOLD + level - THRESHOLD_AFTER_SILENCE : 0;
+  }
+
   return {
     processBuffer(samples) {
-      let excessDb = -Infinity;
-      for (let start = 0; start + hop.length * factor <= samples.length; start += hop.length * factor) {
-        for (let index = 0; index < hop.length; index++) hop[index] = samples[start + index * factor]!;
-        const hopExcessDb = Math.max(...bands.map((measureExcess) => measureExcess(hop)));
-        excessDb = Math.max(excessDb, Math.min(hopExcessDb, previousExcessDb));
-        previousExcessDb = hopExcessDb;
+      const level = computeLevel(samples);
+      const bandPowers = analyzer.measureBandPowers(samples);
+      // A buffer that is too short for a frame repeats the previous result.
+      if (bandPowers) {
+        const totalPower = bandPowers.reduce((sum, power) => sum + power, 0);
+        meterLevel = clampLevel(
+          totalPower > MIN_POWER ? processSignal(bandPowers, totalPower, level) : processSilence(),
+        );
       }
-      const meterLevel = clampLevel(ADAPTIVE_METER_THRESHOLD + excessDb * (excessDb < 0 ? 5 : 1));
-      return { level: computeLevel(samples), meterLevel, isTriggered: excessDb >= 0 };
+      return { level, meterLevel, isTriggered: meterLevel >= ADAPTIVE_METER_THRESHOLD };
     },
   };
 }

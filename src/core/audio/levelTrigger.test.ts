@@ -1,0 +1,27 @@
+import { createNoiseBuffer } from '../../../test/fakes/signals';
+import { createLevelTrigger } from './levelTrigger';
+
+function replayLevels(levels: number[], threshold: number) {
+  const trigger = createLevelTrigger(threshold);
+  return levels.map((level) => trigger.processBuffer(createNoiseBuffer(level)).isTriggered);
+}
+
+test('fires on the second consecutive buffer at the threshold', () => {
+  expect(replayLevels([20, 60, 60], 60)).toEqual([false, false, true]);
+});
+
+test('ignores loud buffers that are not consecutive', () => {
+  expect(replayLevels([75, 20, 75, 20], 60)).not.toContain(true);
+});
+
+test('does not fire just below the threshold', () => {
+  expect(replayLevels([59.9, 59.9], 60)).not.toContain(true);
+});
+
+test('stays triggered until the level falls', () => {
+  expect(replayLevels([75, 75, 75, 75, 20], 60)).toEqual([false, true, true, true, false]);
+});
+
+test('shows the level on the meter', () => {
+  expect(createLevelTrigger(60).processBuffer(createNoiseBuffer(42)).meterLevel).toBeCloseTo(42);
+});
