@@ -35,6 +35,13 @@ export function createPickedDirectory() {
 
 export type PickedDirectory = ReturnType<typeof createPickedDirectory>;
 
+/** What the picker gives if the user opens `EXPORT_ROOT` inside `parent`. */
+export function copyExportRoot(parent: PickedDirectory) {
+  const directory = createPickedDirectory();
+  for (const [path, bytes] of parent.contents) directory.writeFile(path.replace(`${EXPORT_ROOT}/`, ''), bytes);
+  return directory;
+}
+
 /** Two tags, a session, two videos and a photo with sound. */
 export async function storeSmallLibrary(phone: TestPhone) {
   await phone.storeTag({ id: 'dog', name: 'Dog' });

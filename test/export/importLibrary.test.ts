@@ -1,5 +1,6 @@
 import type { TestPhone } from '../harness/testPhone';
 import {
+  copyExportRoot,
   createExport,
   createPickedDirectory,
   EXPORT_ROOT,
@@ -63,11 +64,9 @@ describe('an import', () => {
   });
 
   test('accepts the export directory itself as well as its parent', async () => {
-    const { source, directory: parent } = await createExport();
-    const directory = createPickedDirectory();
-    for (const [path, bytes] of parent.contents) directory.writeFile(path.replace(`${EXPORT_ROOT}/`, ''), bytes);
+    const { source, directory } = await createExport();
 
-    const { target } = await importIntoEmptyApp(directory);
+    const { target } = await importIntoEmptyApp(copyExportRoot(directory));
 
     expect(getStoredState(target)).toEqual(getStoredState(source));
   });

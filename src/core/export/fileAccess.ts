@@ -15,6 +15,10 @@ export async function readFile<Result>(
   }
 }
 
+export function readSizeBytes(files: FileTree, path: string): Promise<number> {
+  return readFile(files, path, async (reader) => reader.sizeBytes);
+}
+
 /** Replaces the file with the bytes that `writeContent` appends. A failure deletes the partial file. */
 export function writeFile(
   files: FileTree,
@@ -33,4 +37,8 @@ export function writeFile(
       await writer.close();
     }
   });
+}
+
+export function writeTextFile(files: FileTree, path: string, text: string): Promise<void> {
+  return writeFile(files, path, (appendBytes) => appendBytes(new TextEncoder().encode(text)));
 }

@@ -76,7 +76,7 @@ export function TransferChoices(): ReactElement {
       <Card>
         <CardHeading icon={FolderDown} title="Import" subtitle={describeRoom(remainingVideoCount)} />
         <Text variant="callout">
-          Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. What you already have stays as it is.
+          Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. Nothing you already have is changed.
         </Text>
         <Button
           label="Import library"

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,7 +13,9 @@ import { Statistics, type Statistic } from '../../components/Statistics';
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
 import type { ExportSummary, ImportSummary } from '../../core/export/backup/outcome';
 import { formatBytes, formatCount, formatInteger } from '../../core/format/quantities';
+import { getRecordingTitle } from '../../core/format/recordingText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../routes';
@@ -25,7 +28,7 @@ function describeExport({ retainedCount, omissions }: ExportSummary): Message {
     retainedCount > 0 ? ` It also keeps ${formatCount(retainedCount, 'recording')} from an earlier export.` : '';
   return {
     title: omissions.length > 0 ? 'Exported, with some left out' : 'Library exported',
-    description: `The export is the folder “${EXPORT_DIRECTORY_NAME}”.${retainedText}`,
+    description: `Look for “${EXPORT_DIRECTORY_NAME}” in the place you chose.${retainedText}`,
   };
 }
 
@@ -57,6 +60,8 @@ export function TransferSummaryView({ summary }: { summary: Summary }): ReactEle
   const { backup } = useServices();
   const navigation = useAppNavigation();
   const isLandscape = useIsLandscape();
+  const formatter = useDateFormatter();
+  const todayIndex = useTodayIndex();
   const { omissions } = summary;
   const message = summary.type === 'exported' ? describeExport(summary) : describeImport(summary);
   const icon = omissions.length > 0 ? TriangleAlert : CircleCheck;
@@ -64,10 +69,14 @@ export function TransferSummaryView({ summary }: { summary: Summary }): ReactEle
 
   return (
     <Screen footer={<Button label="Done" onPress={backup.dismissOutcome} />}>
-      <MessageView icon={isLandscape ? undefined : icon} {...message} />
-      <Card>
-        <Statistics statistics={createStatistics(summary)} isCentered />
-      </Card>
+      <View style={styles.result}>
+        <View>
+          <MessageView icon={isLandscape ? undefined : icon} {...message} />
+        </View>
+        <Card>
+          <Statistics statistics={createStatistics(summary)} isCentered />
+        </Card>
+      </View>
       {summary.type === 'imported' && summary.isManifestOutdated && (
         <Banner
           title="An earlier export was used"
@@ -76,9 +85,11 @@ export function TransferSummaryView({ summary }: { summary: Summary }): ReactEle
       )}
       {omissions.length > 0 && (
         <Section title="Left out">
-          {describeOmissions(omissions).map((line) => (
-            <Row key={line.label} {...line} />
-          ))}
+          {describeOmissions(omissions, (recording) => getRecordingTitle(recording, formatter, todayIndex)).map(
+            (line) => (
+              <Row key={line.label} {...line} />
+            ),
+          )}
           {omissions.some(({ reason }) => reason === 'liteLimit') && (
             <Row label="See the full edition" onPress={() => navigation.navigate('Upgrade')} />
           )}
@@ -87,3 +98,5 @@ export function TransferSummaryView({ summary }: { summary: Summary }): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ result: { flexGrow: 1, justifyContent: 'center' } });

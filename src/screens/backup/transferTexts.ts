@@ -3,8 +3,11 @@ import type { TransferDirection } from '../../core/export/backup/backupService';
 import { EXPORT_DIRECTORY_NAME, MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/exportDirectory';
 import type { Omission, OmissionReason, TransferFailure } from '../../core/export/backup/outcome';
 import { formatBytes, formatCount, formatInteger } from '../../core/format/quantities';
+import type { Recording } from '../../core/library/recording';
 
 const MAX_LISTED_SUBJECT_COUNT = 3;
+/** A subject can be any text from a damaged manifest. */
+const MAX_SUBJECT_LENGTH = 100;
 
 export interface Message {
   title: string;
@@ -70,7 +73,7 @@ export function describeFailure(failure: TransferFailure, direction: TransferDir
     case 'noSpace':
       return {
         title: 'Not enough space',
-        description: `This import needs ${formatBytes(failure.requiredBytes)}, and the phone has ${formatBytes(failure.freeBytes)} free. Free up ${formatBytes(failure.requiredBytes - failure.freeBytes)} and try again. Your library has not changed.`,
+        description: `This import needs ${formatBytes(failure.requiredBytes)}, including some room to spare, and the phone has ${formatBytes(failure.freeBytes)}. Free up ${formatBytes(failure.requiredBytes - failure.freeBytes)} and try again. Your library has not changed.`,
       };
     case 'ioError':
       return {
@@ -80,8 +83,12 @@ export function describeFailure(failure: TransferFailure, direction: TransferDir
   }
 }
 
-function listSubjects(omissions: readonly Omission[]): string {
-  const subjects = omissions.slice(0, MAX_LISTED_SUBJECT_COUNT).map(({ subject }) => subject);
+function listSubjects(omissions: readonly Omission[], getTitle: (recording: Recording) => string): string {
+  const subjects = omissions
+    .slice(0, MAX_LISTED_SUBJECT_COUNT)
+    .map(({ subject, recording }) =>
+      recording ? `${getTitle(recording)} (${subject})` : subject.slice(0, MAX_SUBJECT_LENGTH),
+    );
   const remainingCount = omissions.length - subjects.length;
   return [...subjects, ...(remainingCount > 0 ? [`and ${formatInteger(remainingCount)} more`] : [])].join('\n');
 }
@@ -89,6 +96,7 @@ function listSubjects(omissions: readonly Omission[]): string {
 /** One line for each reason that occurs. */
 export function describeOmissions(
   omissions: readonly Omission[],
+  getTitle: (recording: Recording) => string,
 ): { label: string; value: string; description: string }[] {
   return [...new Set(omissions.map(({ reason }) => reason))].map((reason) => {
     const matches = omissions.filter((omission) => omission.reason === reason);
@@ -99,7 +107,7 @@ export function describeOmissions(
       description:
         reason === 'liteLimit'
           ? `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos and takes the newest first. The rest stay in the export.`
-          : listSubjects(matches),
+          : listSubjects(matches, getTitle),
     };
   });
 }

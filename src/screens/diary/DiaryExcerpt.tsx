@@ -19,7 +19,7 @@ function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   const details = [
     formatDuration(getEntryDurationSec(entry)),
     recordings.length > 0 ? formatCount(recordings.length, 'recording') : 'no recording',
-    ...(peakLevel === null ? [] : [`peak ${Math.round(peakLevel)}`]),
+    ...(peakLevel === null ? [] : [`peak\u00a0${Math.round(peakLevel)}`]),
   ];
   return (
     <Row

@@ -60,7 +60,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
       await waitForLaunch();
       // The first listing blocks on Android, so the progress view renders before it.
       await clock.yieldToEventLoop();
-      const transfer = createTransfer(clock, isCancelled, (progress) => store.setState({ progress }));
+      const transfer = createTransfer(dependencies, isCancelled, (progress) => store.setState({ progress }));
       return await OPERATIONS[direction](dependencies, directory, transfer);
     } catch (error) {
       if (error instanceof TransferError) return error.failure;

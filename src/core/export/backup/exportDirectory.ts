@@ -1,5 +1,5 @@
 import type { FileReader, FileTree } from '../../../ports/files';
-import { readFile, writeFile } from '../fileAccess';
+import { readFile, readSizeBytes, writeFile, writeTextFile } from '../fileAccess';
 import { parseManifest, serializeManifest, type Manifest, type ParsedManifest } from './manifest';
 import { TransferError } from './outcome';
 import type { Transfer } from './transfer';
@@ -13,6 +13,11 @@ export const MAX_MANIFEST_SIZE_BYTES = 64_000_000;
  * and an interrupted write leaves the previous one valid.
  */
 const MANIFEST_NAME_PATTERN = /^sound-trigger-([1-9]\d{0,8})\.json$/;
+/** Written first, so it identifies an export that was stopped before its manifest. */
+const MARKER_FILE_NAME = 'About this Sound Trigger export.txt';
+const MARKER_TEXT =
+  'To bring these recordings into Sound Trigger, open Settings > Export and import, tap Import library and choose ' +
+  'this folder. Keep its files together, and do not rename them.\n';
 /** Expo's `TextDecoder` is written in JavaScript, so a larger chunk would block rendering. */
 const READ_CHUNK_SIZE_BYTES = 32 * 1024;
 const WRITE_CHUNK_LENGTH = 256 * 1024;
@@ -49,12 +54,17 @@ async function listGenerations(files: FileTree): Promise<number[]> {
   return digits.map(Number).sort((a, b) => b - a);
 }
 
-/** `pickedDirectory` itself if it holds a manifest, and otherwise its subdirectory `EXPORT_DIRECTORY_NAME`. */
+/** `pickedDirectory` itself if it is an export, and otherwise its subdirectory `EXPORT_DIRECTORY_NAME`. */
 export async function openExportDirectory(pickedDirectory: FileTree): Promise<ExportDirectory> {
-  const generations = await listGenerations(pickedDirectory);
-  if (generations.length > 0) return { files: pickedDirectory, generations };
-  const files = createSubtree(pickedDirectory, EXPORT_DIRECTORY_NAME);
+  const fileNames = await pickedDirectory.listFileNames('');
+  const isExport = fileNames.some((name) => name === MARKER_FILE_NAME || MANIFEST_NAME_PATTERN.test(name));
+  const files = isExport ? pickedDirectory : createSubtree(pickedDirectory, EXPORT_DIRECTORY_NAME);
   return { files, generations: await listGenerations(files) };
+}
+
+export async function ensureMarkerFile({ files }: ExportDirectory): Promise<void> {
+  const fileNames = await files.listFileNames('');
+  if (!fileNames.includes(MARKER_FILE_NAME)) await writeTextFile(files, MARKER_FILE_NAME, MARKER_TEXT);
 }
 
 async function readText(reader: FileReader, fileName: string, transfer: Transfer): Promise<string> {
@@ -137,7 +147,7 @@ export async function writeManifest(
     await flushText();
   });
 
-  const storedSizeBytes = await readFile(files, fileName, async (reader) => reader.sizeBytes);
+  const storedSizeBytes = await readSizeBytes(files, fileName);
   if (storedSizeBytes !== sizeBytes) {
     throw new Error(`${fileName} must have ${sizeBytes} bytes after writing, found ${storedSizeBytes}`);
   }

@@ -4,7 +4,7 @@ import { encodeLevels } from '../../audio/levelEncoding';
 import type { LibraryIndex } from '../../library/libraryIndex';
 import { sumSizeBytes, type Recording } from '../../library/recording';
 import type { SessionService } from '../../sessions/sessionService';
-import { openExportDirectory, readIntactManifest, writeManifest } from './exportDirectory';
+import { ensureMarkerFile, openExportDirectory, readIntactManifest, writeManifest } from './exportDirectory';
 import type { Manifest, RecordingEntry, SessionEntry } from './manifest';
 import { mergeTags } from './mergeTags';
 import type { ExportSummary } from './outcome';
@@ -14,6 +14,7 @@ import {
   createFileMeasurer,
   startCopyingPhase,
   type FileCopy,
+  type MeasureFile,
 } from './recordingFiles';
 import type { Transfer } from './transfer';
 
@@ -29,7 +30,7 @@ async function createRecordingEntries(
   recordings: readonly Recording[],
   transfer: Transfer,
 ): Promise<RecordingEntry[]> {
-  const measureFile = await createFileMeasurer(files);
+  const measureFile = await createFileMeasurer(files, transfer);
   const entries: RecordingEntry[] = [];
   for (const recording of recordings) {
     const entry = await checkRecordingFiles(measureFile, recording, {}, transfer);
@@ -39,9 +40,35 @@ async function createRecordingEntries(
 }
 
 /**
- * Copies the files that `destination` lacks, and resolves with the entries that it then holds. Media never changes, so
- * a file that matches the previous manifest is kept even if the phone's own copy has been damaged since.
+ * Decides which files of `entry` the export lacks. Media never changes, so a file that matches the previous manifest is
+ * kept even if the phone's own copy has been damaged since. A listed file that cannot be opened may be intact too, so
+ * it adds an omission and gives `null` instead of being overwritten.
  */
+async function planCopies(
+  { recording, sizeBytesByPath }: RecordingEntry,
+  previousEntry: RecordingEntry | undefined,
+  measureExportedFile: MeasureFile,
+  transfer: Transfer,
+): Promise<{ exportedEntry: RecordingEntry; copies: FileCopy[] } | null> {
+  const exportedEntry = { recording, sizeBytesByPath: { ...sizeBytesByPath } };
+  const copies: FileCopy[] = [];
+  for (const [path, sizeBytes] of Object.entries(sizeBytesByPath)) {
+    const previousSizeBytes = previousEntry?.sizeBytesByPath[path];
+    const measurement = await measureExportedFile(path);
+    if (measurement === (previousSizeBytes ?? sizeBytes)) {
+      exportedEntry.sizeBytesByPath[path] = measurement;
+      transfer.progress.completedBytes += sizeBytes;
+    } else if (measurement === 'fileUnreadable' && previousSizeBytes !== undefined) {
+      transfer.omissions.push({ reason: measurement, subject: path, recording });
+      return null;
+    } else {
+      copies.push({ sourcePath: path, destinationPath: path, sizeBytes });
+    }
+  }
+  return { exportedEntry, copies };
+}
+
+/** Resolves with the entries whose files `destination` holds afterwards. */
 async function copyEntries(
   source: FileTree,
   destination: FileTree,
@@ -49,24 +76,15 @@ async function copyEntries(
   previous: Manifest,
   transfer: Transfer,
 ): Promise<RecordingEntry[]> {
-  const measureDestinationFile = await createFileMeasurer(destination);
+  const measureExportedFile = await createFileMeasurer(destination, transfer);
   const previousEntriesById = new Map(previous.recordings.map((entry) => [entry.recording.id, entry]));
   const exportedEntries: RecordingEntry[] = [];
   startCopyingPhase(transfer, entries);
-
-  for (const { recording, sizeBytesByPath } of entries) {
-    const exportedEntry = { recording, sizeBytesByPath: { ...sizeBytesByPath } };
-    const copies: FileCopy[] = [];
-    for (const [path, sizeBytes] of Object.entries(sizeBytesByPath)) {
-      const intactSizeBytes = previousEntriesById.get(recording.id)?.sizeBytesByPath[path] ?? sizeBytes;
-      if ((await measureDestinationFile(path)) === intactSizeBytes) {
-        exportedEntry.sizeBytesByPath[path] = intactSizeBytes;
-        transfer.progress.completedBytes += sizeBytes;
-      } else {
-        copies.push({ sourcePath: path, destinationPath: path, sizeBytes });
-      }
-    }
-    if (await copyRecordingFiles(source, destination, copies, transfer)) exportedEntries.push(exportedEntry);
+  for (const entry of entries) {
+    const plan = await planCopies(entry, previousEntriesById.get(entry.recording.id), measureExportedFile, transfer);
+    if (!plan) continue;
+    const isCopied = await copyRecordingFiles(source, destination, entry.recording, plan.copies, transfer);
+    if (isCopied) exportedEntries.push(plan.exportedEntry);
   }
   return exportedEntries;
 }
@@ -122,6 +140,7 @@ export async function exportLibrary(
   const storedManifest = await readIntactManifest(directory, transfer);
   const previous = storedManifest ?? EMPTY_MANIFEST;
 
+  await ensureMarkerFile(directory);
   const entries = await createRecordingEntries(files, recordings, transfer);
   const exportedEntries = await copyEntries(files, directory.files, entries, previous, transfer);
 

@@ -33,7 +33,7 @@ async function selectImportableEntries(
   entries: readonly RecordingEntry[],
   transfer: Transfer,
 ): Promise<RecordingEntry[]> {
-  const measureFile = await createFileMeasurer(source);
+  const measureFile = await createFileMeasurer(source, transfer);
   const newestFirst = [...entries].sort((a, b) => (a.recording.createdAt > b.recording.createdAt ? -1 : 1));
   const importableEntries: RecordingEntry[] = [];
   let remainingVideoCount = getRemainingVideoCount(editionLimits, videoCount.getState());

@@ -81,7 +81,8 @@ async function importBatch(
   const addedRecordings: Recording[] = [];
   try {
     for (const entry of batch) {
-      if (await copyRecordingFiles(source, files, listCopies(entry), transfer)) addedRecordings.push(entry.recording);
+      const isCopied = await copyRecordingFiles(source, files, entry.recording, listCopies(entry), transfer);
+      if (isCopied) addedRecordings.push(entry.recording);
       else await deleteCopiesWithoutRow(dependencies, [entry]);
     }
     await transfer.yieldIfDue();

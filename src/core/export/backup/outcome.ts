@@ -1,3 +1,5 @@
+import type { Recording } from '../../library/recording';
+
 export type FileProblem = 'fileMissing' | 'fileTruncated' | 'fileChanged' | 'fileUnreadable';
 export type EntryProblem = 'entryInvalid' | 'idDuplicated' | 'pathOutside' | 'pathMismatched';
 export type OmissionReason = FileProblem | EntryProblem | 'liteLimit' | 'historyUnreadable';
@@ -7,6 +9,8 @@ export interface Omission {
   reason: OmissionReason;
   /** A path, an id, or a position in the manifest such as `recordings[3].recording.note`. */
   subject: string;
+  /** Set for a `FileProblem`. */
+  recording?: Recording;
 }
 
 /** What stopped a whole transfer. */

@@ -1,7 +1,7 @@
 import type { FileTree } from '../../../ports/files';
 import type { Recording } from '../../library/recording';
 import { listFilePaths, RECORDINGS_DIRECTORY, THUMBNAILS_DIRECTORY } from '../../storage/paths';
-import { readFile, writeFile } from '../fileAccess';
+import { readSizeBytes, writeFile } from '../fileAccess';
 import { sumBy } from '../sumBy';
 import { getEntrySizeBytes, getRecordingPaths, type RecordingEntry } from './manifest';
 import type { FileProblem } from './outcome';
@@ -29,12 +29,17 @@ class SourceFileError extends Error {
 }
 
 /** Lists each media directory of `files` once, because a listing is slow on Android. */
-export async function createFileMeasurer(files: FileTree): Promise<MeasureFile> {
+export async function createFileMeasurer(files: FileTree, transfer: Transfer): Promise<MeasureFile> {
   const mediaPaths = await listFilePaths(files, RECORDINGS_DIRECTORY);
   const existingPaths = new Set(mediaPaths.concat(await listFilePaths(files, THUMBNAILS_DIRECTORY)));
   return async (path) => {
     if (!existingPaths.has(path)) return 'fileMissing';
-    return readFile(files, path, async (reader) => reader.sizeBytes).catch(() => 'fileUnreadable' as const);
+    try {
+      return await readSizeBytes(files, path);
+    } catch (error) {
+      transfer.logError(`Opening ${path}`, error);
+      return 'fileUnreadable';
+    }
   };
 }
 
@@ -64,7 +69,7 @@ export async function checkRecordingFiles(
     } else if (path === recording.thumbUri) {
       entry.recording = { ...recording, thumbUri: null };
     } else {
-      transfer.omissions.push({ reason: result, subject: path });
+      transfer.omissions.push({ reason: result, subject: path, recording });
       return null;
     }
   }
@@ -79,7 +84,8 @@ export function startCopyingPhase(transfer: Transfer, entries: readonly Recordin
 async function copyFile(source: FileTree, destination: FileTree, copy: FileCopy, transfer: Transfer): Promise<void> {
   const { sourcePath, destinationPath, sizeBytes } = copy;
 
-  function throwUnreadable(): never {
+  function throwUnreadable(error: unknown): never {
+    transfer.logError(`Reading ${sourcePath}`, error);
     throw new SourceFileError('fileUnreadable', sourcePath);
   }
 
@@ -107,6 +113,7 @@ async function copyFile(source: FileTree, destination: FileTree, copy: FileCopy,
 export async function copyRecordingFiles(
   source: FileTree,
   destination: FileTree,
+  recording: Recording,
   copies: readonly FileCopy[],
   transfer: Transfer,
 ): Promise<boolean> {
@@ -116,7 +123,7 @@ export async function copyRecordingFiles(
       await copyFile(source, destination, copy, transfer);
     } catch (error) {
       if (!(error instanceof SourceFileError)) throw error;
-      transfer.omissions.push({ reason: error.problem, subject: copy.sourcePath });
+      transfer.omissions.push({ reason: error.problem, subject: copy.sourcePath, recording });
       return false;
     }
   }

@@ -1,4 +1,4 @@
-import type { Clock } from '../../../ports/clock';
+import type { Adapters } from '../../../ports/adapters';
 import { TransferError, type Omission } from './outcome';
 
 const YIELD_INTERVAL_MS = 50;
@@ -23,6 +23,7 @@ export const INITIAL_PROGRESS: TransferProgress = {
 export interface Transfer {
   progress: TransferProgress;
   omissions: Omission[];
+  logError: Adapters['logError'];
   /**
    * Call it between steps. At intervals it publishes `progress` and yields to the event loop, which synchronous file
    * I/O never does. Rejects with a `TransferError` once the transfer is cancelled.
@@ -31,7 +32,7 @@ export interface Transfer {
 }
 
 export function createTransfer(
-  clock: Clock,
+  { clock, logError }: Pick<Adapters, 'clock' | 'logError'>,
   isCancelled: () => boolean,
   onProgress: (progress: TransferProgress) => void,
 ): Transfer {
@@ -39,6 +40,7 @@ export function createTransfer(
   const transfer: Transfer = {
     progress: { ...INITIAL_PROGRESS },
     omissions: [],
+    logError,
     async yieldIfDue() {
       if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
         onProgress({ ...transfer.progress });

@@ -5,7 +5,7 @@ import type { SharingService } from '../../library/sharing';
 import { applyTimeout } from '../../time/timers';
 import { MINUTE_MS } from '../../time/units';
 import { getDeviceTime } from '../../time/zonedTime';
-import { writeFile } from '../fileAccess';
+import { writeTextFile } from '../fileAccess';
 import type { Diary } from './diary';
 import { createDiaryCsv, formatIsoDate } from './diaryCsv';
 import { createDiaryHtml } from './pdf/diaryHtml';
@@ -53,7 +53,7 @@ export function createDiaryService(dependencies: Dependencies): DiaryService {
 
   async function writeCsv(diary: Diary, includesCoordinates: boolean, path: string): Promise<void> {
     const csv = createDiaryCsv(diary, { includesCoordinates, languageTag: regionalSettings.getState().languageTag });
-    await writeFile(files, path, (appendBytes) => appendBytes(new TextEncoder().encode(csv)));
+    await writeTextFile(files, path, csv);
   }
 
   async function writePdf(

@@ -11,11 +11,14 @@ const COLORS = {
   accent: '#c77700',
 };
 
-/** The fixed body width makes WebKit, which otherwise prints 7% larger than Chromium, shrink to the same scale. */
+/**
+ * The fixed body width makes WebKit print at the same scale as Chromium. The paper size is left to the renderer's
+ * options, because a `size` in `@page` makes WebKit print 8% smaller.
+ */
 export function createStyleSheet(layout: PageLayout): string {
   const rule = `${SIZES_PT.rule}pt solid ${COLORS.rule}`;
   return `
-@page { size: ${layout.widthPt}pt ${layout.heightPt}pt; margin: ${layout.marginPt}pt; }
+@page { margin: ${layout.marginPt}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { width: ${getContentWidthPt(layout)}pt; color: ${COLORS.text}; font: ${SIZES_PT.font}pt/${SIZES_PT.line}pt Helvetica, Arial, sans-serif; }
