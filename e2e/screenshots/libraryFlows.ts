@@ -66,7 +66,8 @@ export const LIBRARY_FLOWS: Flow[] = [
       await setState({ storageFault: 'stalledFiles' });
       await pressControl('Delete');
       await takeScreenshot('library-progress');
-      await setState({ storageFault: 'failingWrites' });
+      await page.evaluate(() => void Object.assign(window.preview.files, { deleteFile: undefined }));
+      await setState({ storageFault: 'none' });
       await waitForText('could not be deleted');
       await takeScreenshot('library-delete-failed-dialog');
     },

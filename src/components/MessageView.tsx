@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -25,10 +26,12 @@ export function MessageView({
 }: MessageViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // In landscape the picture would push the next step out of view.
+  const hasPicture = !useIsLandscape();
   return (
     <View style={styles.container}>
-      {illustration}
-      {Icon && (
+      {hasPicture && illustration}
+      {hasPicture && Icon && (
         <View style={styles.iconTile}>
           <Icon size={32} strokeWidth={1.75} color={colors.accentText} />
         </View>

@@ -21,7 +21,9 @@ export function MicrophoneProblem({ hasAction }: { hasAction: boolean }): ReactE
       icon={MicOff}
       title={isGranted ? 'The microphone is not responding' : 'Microphone access is off'}
       description={
-        isGranted ? 'A call or another app may be using it.' : 'The trigger can’t be armed, and videos have no sound.'
+        isGranted
+          ? 'A call or another app may be using it.'
+          : 'You can’t arm the trigger, and videos are recorded without sound.'
       }
       actions={hasAction ? [action] : []}
     />

@@ -10,8 +10,7 @@ export interface ContactDraft {
 }
 
 export interface ContactState extends ContactDraft {
-  /** `noServer`: the build has no server URL. */
-  status: 'editing' | 'sending' | 'noServer' | ContactResult;
+  status: 'editing' | 'sending' | ContactResult;
   invalidFields: readonly PropertyKey[];
 }
 
@@ -19,6 +18,7 @@ export interface ContactState extends ContactDraft {
 export interface ContactService {
   store: Observable<ContactState>;
   editDraft(changes: Partial<ContactDraft>): void;
+  /** Does nothing in a build without a server URL. */
   sendDraft(): Promise<void>;
   /** Resolves with `false` if the phone has no mail app. */
   openDraftInMailApp(): Promise<boolean>;
@@ -43,14 +43,14 @@ export function createContactService({
       })),
     async sendDraft() {
       const { message, replyTo, status } = store.getState();
-      if (status === 'sending') return;
+      if (status === 'sending' || !contactClient) return;
       const request = contactRequestSchema.safeParse({ message, replyTo, appVersion });
       if (!request.success) {
         store.setState({ invalidFields: request.error.issues.flatMap((issue) => issue.path) });
         return;
       }
       store.setState({ status: 'sending' });
-      const result = contactClient ? await contactClient.sendMessage(request.data) : 'noServer';
+      const result = await contactClient.sendMessage(request.data);
       store.setState({ status: result, ...(result === 'sent' && EMPTY_DRAFT) });
     },
     openDraftInMailApp: () =>

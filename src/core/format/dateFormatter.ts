@@ -2,6 +2,8 @@ import type { RegionalSettings } from '../../ports/device';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { getWallClockMs, type DayRange, type ZonedTime } from '../time/zonedTime';
 
+const MAX_DAYS_WITHOUT_YEAR = 182;
+
 /** Formats in the phone's locale, but in the UTC offset of the time itself. Examples are for `en-GB`. */
 export interface DateFormatter {
   /** `5:42 am` or `05:42`. */
@@ -16,7 +18,7 @@ export interface DateFormatter {
   formatWeekday(dayIndex: number): string;
   /** `Fri, 8 Jan 2027`. */
   formatFullDate(dayIndex: number): string;
-  /** `Fri 8 Jan`, with the year if it differs from today's. */
+  /** `Fri 8 Jan`, with the year if it is more than half a year away. */
   formatDate(dayIndex: number, todayIndex: number): string;
   /** `Today`, `Yesterday`, or as `formatDate`. */
   formatRelativeDate(dayIndex: number, todayIndex: number): string;
@@ -26,10 +28,6 @@ export interface DateFormatter {
 
 function joinRange(startText: string, endText: string): string {
   return startText === endText ? startText : `${startText} – ${endText}`;
-}
-
-function getYear(dayIndex: number): number {
-  return new Date(dayIndex * DAY_MS).getUTCFullYear();
 }
 
 export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSettings): DateFormatter {
@@ -55,7 +53,9 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
   const formatFullDate = createDayFormat({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
 
   function formatDate(dayIndex: number, todayIndex: number): string {
-    return getYear(dayIndex) === getYear(todayIndex) ? formatShortDate(dayIndex) : formatFullDate(dayIndex);
+    return Math.abs(todayIndex - dayIndex) <= MAX_DAYS_WITHOUT_YEAR
+      ? formatShortDate(dayIndex)
+      : formatFullDate(dayIndex);
   }
 
   return {

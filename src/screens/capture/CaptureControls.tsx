@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
@@ -14,6 +14,7 @@ import { CameraProblem } from './CameraProblem';
 import { CaptureLayout } from './CaptureLayout';
 import { CaptureNotice } from './CaptureNotice';
 import { getControlStates } from './controlStates';
+import { CountdownDigit } from './CountdownDigit';
 import { LevelMeter } from './LevelMeter';
 import { MainButtons } from './MainButtons';
 import { ModeToggle } from './ModeToggle';
@@ -22,14 +23,10 @@ import { StatusChip } from './StatusChip';
 import { SessionSummary, SettingsSummary } from './SummaryLine';
 import { useCaptureActions } from './useCaptureActions';
 
-/** Below this window height the camera's message leaves out its icon, so that its button stays in view. */
-const MIN_HEIGHT_FOR_ICON = 700;
-
 export function CaptureControls(): ReactElement {
   const { capture, cameraController, screenDimmer, permissionService, settings, editionLimits } = useServices();
   const { openScreen } = useCaptureActions();
   const isLandscape = useIsLandscape();
-  const { height } = useWindowDimensions();
   const state = useStore(capture.store);
   const permissions = useStore(permissionService.store);
   const mode = useStore(settings.store, (currentSettings) => getCaptureMode(currentSettings, editionLimits));
@@ -64,7 +61,13 @@ export function CaptureControls(): ReactElement {
           )
         }
         status={<StatusChip />}
-        cameraProblem={!hasCamera && <CameraProblem hasIcon={height >= MIN_HEIGHT_FOR_ICON} />}
+        center={
+          hasCamera ? (
+            state.phase === 'countdown' && <CountdownDigit remainingSec={state.countdownRemainingSec} />
+          ) : (
+            <CameraProblem />
+          )
+        }
         notice={<CaptureNotice isIdle={controls.isIdle} canArm={controls.canArm} />}
         meter={hasCamera && renderMeter()}
         modeToggle={controls.isIdle && hasCamera && <ModeToggle mode={mode} />}

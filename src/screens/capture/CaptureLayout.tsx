@@ -9,7 +9,7 @@ interface CaptureLayoutProps {
   leadingButton: ReactNode;
   flipButton: ReactNode;
   status: ReactNode;
-  cameraProblem: ReactNode;
+  center: ReactNode;
   notice: ReactNode;
   meter: ReactNode;
   modeToggle: ReactNode;
@@ -28,7 +28,7 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
   };
   const messages = (
     <ScrollView alwaysBounceVertical={false} style={styles.messages} contentContainerStyle={styles.messagesContent}>
-      {slots.cameraProblem}
+      {slots.center}
       {slots.notice}
     </ScrollView>
   );

@@ -15,12 +15,7 @@ import { meterStyles } from './meterStyles';
 /** A sound within this distance of the threshold is called close. */
 const CLOSE_MARGIN_LEVEL = 10;
 
-/** The only component of the meter that renders on a new level. */
-function LevelReadout({ config }: { config: TriggerConfig }): ReactElement {
-  const { audioInput } = useServices();
-  const meterLevel = useSyncExternalStore(audioInput.subscribeToReadings, () =>
-    Math.round(audioInput.getRecentReadings().at(-1)?.meterLevel ?? 0),
-  );
+function LevelReadout({ config, meterLevel }: { config: TriggerConfig; meterLevel: number }): ReactElement {
   const margin = getMeterThreshold(config) - meterLevel;
   const proximity = margin <= 0 ? 'loud' : margin <= CLOSE_MARGIN_LEVEL ? 'close' : null;
 
@@ -46,15 +41,21 @@ function LevelReadout({ config }: { config: TriggerConfig }): ReactElement {
   );
 }
 
-/** `onCalibrate` is left out while the trigger cannot change. */
+/** The only part of Capture that renders on a new level. `onCalibrate` is left out while the trigger cannot change. */
 export function LevelMeter({ onCalibrate }: { onCalibrate?: () => void }): ReactElement {
   const { colors } = useTheme();
-  const config = getTriggerConfig(useStore(useServices().settings.store));
+  const { audioInput, settings } = useServices();
+  const config = getTriggerConfig(useStore(settings.store));
+  const meterLevel = useSyncExternalStore(audioInput.subscribeToReadings, () =>
+    Math.round(audioInput.getRecentReadings().at(-1)?.meterLevel ?? 0),
+  );
+  // A hint is read on focus. A value would be announced again on every change.
+  const levelHint = `Now at ${meterLevel}`;
   const triggerText = config.mode === 'level' ? `Trigger at ${config.threshold}` : describeTrigger(config);
   const content = (
     <>
       <View style={meterStyles.header}>
-        <LevelReadout config={config} />
+        <LevelReadout config={config} meterLevel={meterLevel} />
         <View style={meterStyles.link}>
           <Text variant="callout" weight="semibold" color="accentText">
             {config.mode === 'level' ? triggerText : 'Automatic'}
@@ -67,11 +68,16 @@ export function LevelMeter({ onCalibrate }: { onCalibrate?: () => void }): React
   );
 
   return onCalibrate ? (
-    <Touchable label={`Calibrate, ${triggerText}`} onPress={onCalibrate} style={meterStyles.card}>
+    <Touchable
+      label={`Calibrate, ${triggerText}`}
+      accessibilityHint={levelHint}
+      onPress={onCalibrate}
+      style={meterStyles.card}
+    >
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={`Level meter, ${triggerText}`} style={meterStyles.card}>
+    <View accessible accessibilityHint={levelHint} aria-label={`Level meter, ${triggerText}`} style={meterStyles.card}>
       {content}
     </View>
   );

@@ -28,6 +28,7 @@ export function MainButtons({
   const { startCapture, openScreen } = useCaptureActions();
   const latestRecording = useStore(library.store, (state) => state.recordings[0]);
   const { isArmed, shutter } = controls;
+  const armTextColor = controls.canArm ? 'onAccent' : 'text';
 
   return (
     <View style={isLandscape ? styles.column : styles.row}>
@@ -36,17 +37,19 @@ export function MainButtons({
           {!latestRecording && <Images size={22} color={colors.text} />}
         </Thumbnail>
       </Touchable>
-      <Touchable
-        label={isArmed ? 'Disarm' : 'Arm'}
-        disabled={!isArmed && !controls.canArm}
-        onPress={isArmed ? capture.disarmTrigger : () => startCapture('arm')}
-        style={[styles.armButton, isArmed && styles.disarmButton]}
-      >
-        {!isArmed && <AudioLines size={22} color={colors.onAccent} />}
-        <Text variant="heading" weight="bold" color={isArmed ? 'accentText' : 'onAccent'}>
-          {isArmed ? 'Disarm' : 'Arm'}
-        </Text>
-      </Touchable>
+      <View style={styles.armBackground}>
+        <Touchable
+          label={isArmed ? 'Disarm' : 'Arm'}
+          disabled={!isArmed && !controls.canArm}
+          onPress={isArmed ? capture.disarmTrigger : () => startCapture('arm')}
+          style={[styles.armButton, controls.canArm && styles.readyButton, isArmed && styles.disarmButton]}
+        >
+          {!isArmed && <AudioLines size={22} color={colors[armTextColor]} />}
+          <Text variant="heading" weight="bold" color={isArmed ? 'accentText' : armTextColor}>
+            {isArmed ? 'Disarm' : 'Arm'}
+          </Text>
+        </Touchable>
+      </View>
       <Touchable
         label={SHUTTER_LABELS[shutter]}
         disabled={!controls.canPressShutter}
@@ -80,9 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
     width: 152,
     minHeight: 60,
     borderRadius: RADIUS.capsule,
-    backgroundColor: colors.accent,
   },
-  disarmButton: { borderWidth: 2, borderColor: colors.accent, backgroundColor: MEDIA_COLORS.capsule },
+  armBackground: { borderRadius: RADIUS.capsule, backgroundColor: MEDIA_COLORS.capsule },
+  readyButton: { backgroundColor: colors.accent },
+  disarmButton: { borderWidth: 2, borderColor: colors.accent },
   shutterRing: {
     width: SIDE_BUTTON_SIZE,
     height: SIDE_BUTTON_SIZE,

@@ -62,7 +62,7 @@ export interface CaptureActions {
 }
 
 export function useCaptureActions(): CaptureActions {
-  const { capture } = useServices();
+  const { capture, screenDimmer } = useServices();
   const navigation = useAppNavigation();
   const feedback = useFeedback();
 
@@ -72,7 +72,16 @@ export function useCaptureActions(): CaptureActions {
   }
 
   async function confirmLeaving(): Promise<boolean> {
-    return capture.store.getState().sessionId === null || feedback.showDialog(LEAVE_DIALOG);
+    if (capture.store.getState().sessionId === null) return true;
+    // An unanswered question must not stay lit all night, or cover the notice that the session has ended.
+    const cancelDialog = (): void => feedback.store.getState().dialog?.closeDialog(false);
+    const subscriptions = [
+      screenDimmer.isDimmed.subscribe(cancelDialog),
+      capture.store.subscribe(({ sessionId }) => sessionId === null && cancelDialog()),
+    ];
+    const isConfirmed = await feedback.showDialog(LEAVE_DIALOG);
+    for (const unsubscribe of subscriptions) unsubscribe();
+    return isConfirmed;
   }
 
   return {

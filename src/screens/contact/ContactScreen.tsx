@@ -19,7 +19,6 @@ const FAILURE_TEXTS: Partial<Record<ContactState['status'], string>> = {
   unreachable: 'Check your connection and try again, or use your mail app.',
   rateLimited: 'That was a lot of messages in one minute. Wait a little, or use your mail app.',
   rejected: 'Our server could not pass it on. Try again later, or use your mail app.',
-  noServer: 'This version of the app sends through your mail app only.',
 };
 
 function describeMessageProblem(message: string): string {
@@ -32,6 +31,7 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
   const { adapters, contact } = useServices();
   const feedback = useFeedback();
   const { message, replyTo, status, invalidFields } = useStore(contact.store);
+  const hasServer = adapters.contactClient !== null;
   const isSending = status === 'sending';
   const failureText = FAILURE_TEXTS[status];
 
@@ -68,23 +68,27 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
         error={invalidFields.includes('message') ? describeMessageProblem(message) : undefined}
         style={styles.message}
       />
-      <TextField
-        label="Your email (optional)"
-        placeholder="So that we can reply"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        readOnly={isSending}
-        value={replyTo}
-        onChangeText={(text) => contact.editDraft({ replyTo: text })}
-        error={invalidFields.includes('replyTo') ? 'Check this address, or leave it empty.' : undefined}
-      />
+      {hasServer && (
+        <TextField
+          label="Your email (optional)"
+          placeholder="So that we can reply"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          readOnly={isSending}
+          value={replyTo}
+          onChangeText={(text) => contact.editDraft({ replyTo: text })}
+          error={invalidFields.includes('replyTo') ? 'Check this address, or leave it empty.' : undefined}
+        />
+      )}
       {failureText !== undefined && <Banner title="Not sent, but your message is kept" description={failureText} />}
-      <Button label={isSending ? 'Sending' : 'Send'} isBusy={isSending} onPress={() => void contact.sendDraft()} />
-      {failureText !== undefined && (
+      {hasServer && (
+        <Button label={isSending ? 'Sending' : 'Send'} isBusy={isSending} onPress={() => void contact.sendDraft()} />
+      )}
+      {(!hasServer || failureText !== undefined) && (
         <Button
-          variant="secondary"
+          variant={hasServer ? 'secondary' : 'primary'}
           icon={Mail}
           label="Use my mail app"
           onPress={() => feedback.reportFailure(openMailApp(), 'Your mail app could not be opened.')}

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   roundedPicture: { borderRadius: RADIUS.card },
   soundOnly: { opacity: 0 },
-  failure: { flex: 1, paddingHorizontal: 48 },
+  failure: { flex: 1, paddingHorizontal: 56 },
   exitButton: { position: 'absolute' },
   controls: { paddingTop: SPACING.md },
   floatingControls: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: MEDIA_COLORS.capsule },

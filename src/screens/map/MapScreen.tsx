@@ -50,7 +50,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
             <MessageView
               icon={MapPinOff}
               title="Nothing to show on the map"
-              description="Recordings get a pin when Save location is on in Settings and the phone knows where it is."
+              description="A pin needs Save location switched on in Settings, and a location signal."
             />
           </ScrollView>
         ) : (
