@@ -29,7 +29,7 @@ export interface Launcher {
 }
 
 type Dependencies = RecoveryDependencies &
-  Pick<Adapters, 'keyValueStore'> & {
+  Pick<Adapters, 'keyValueStore' | 'clock'> & {
     settings: SettingsService;
     permissionService: PermissionService;
     sessions: SessionService;
