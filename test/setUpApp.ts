@@ -11,6 +11,9 @@ beforeEach(() => {
   }
 });
 
+// The mocks of React Native record each call, which keeps every rendered tree in memory.
+afterEach(() => jest.clearAllMocks());
+
 afterEach(() => {
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(`The test wrote errors or warnings to the console:\n${messages.join('\n')}`);

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Dimensions, Modal } from 'react-native';
 import { App } from '../../src/app/App';
 import { recordingTable } from '../../src/core/library/recording';
 import { createSettingsService } from '../../src/core/settings/settingsService';
@@ -33,6 +33,14 @@ export function getHeaderTitle(): string {
   return getTopScreen().find((view) => String(view.type) === 'RNSScreenStackHeaderConfig').props.title;
 }
 
+/** The one button, checkbox or radio button with this label. An open sheet covers those behind it. */
+export function getControl(label: Name) {
+  const [sheet] = screen.UNSAFE_queryAllByType(Modal);
+  const control = (sheet ? within(sheet) : screen).getByLabelText(label);
+  expect(['button', 'checkbox', 'radio']).toContain(control.props.role);
+  return control;
+}
+
 /** Launches `App` on `phone` and returns the user's actions. Only the launch and `advanceBy` advance the clock. */
 export async function renderApp(phone = createAppPhone()) {
   /** Runs `action`, such as a change of the phone, and renders its consequences. */
@@ -45,6 +53,7 @@ export async function renderApp(phone = createAppPhone()) {
         await phone.advanceBy(0);
       });
     } while (findUnmeasuredViews().length > 0);
+    expect(phone.contractViolations).toEqual([]);
   }
 
   async function pressElement(element: Element) {
@@ -56,8 +65,7 @@ export async function renderApp(phone = createAppPhone()) {
     phone,
     perform,
     pressElement,
-    /** Presses the one enabled button, checkbox or radio button with this label. */
-    press: (name: Name) => pressElement(screen.getByRole(/^(button|checkbox|radio)$/, { name })),
+    press: (label: Name) => pressElement(getControl(label)),
     enterText: (label: Name, text: string) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     toggleSwitch(name: Name) {
       const element = screen.getByRole('switch', { name });

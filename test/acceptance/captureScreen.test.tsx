@@ -1,0 +1,263 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { MINUTE_MS } from '../../src/core/time/units';
+import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
+import { COOLDOWN_MS } from '../harness/captureDriver';
+import { createAppPhone, getHeaderTitle, PORTRAIT_WINDOW, renderApp, type AppPhone } from '../harness/renderApp';
+import { SETTLE_MS } from '../harness/testPhone';
+import {
+  backgroundAndResume,
+  captureManually,
+  captureSound,
+  getButton,
+  listRowTimes,
+  openArmedCapture,
+  openCapture,
+  openScreen,
+  ROW_LABEL_PATTERN,
+  type Scenario,
+} from './steps';
+
+describe('rendering', () => {
+  /** A render gives each native view below the component a new props object. */
+  async function listRerenderedViewTypes(action: () => Promise<void>) {
+    const views = screen.UNSAFE_root.findAll((view) => typeof view.type === 'string');
+    const previousProps = views.map((view) => view.props);
+    await action();
+    return [...new Set(views.filter((view, index) => view.props !== previousProps[index]).map((view) => view.type))];
+  }
+
+  test.each([
+    ['idle', openCapture],
+    ['armed', openArmedCapture],
+  ])('a level update re-renders nothing but text while %s', async (_, openApp) => {
+    const app = await openApp();
+
+    const viewTypes = await listRerenderedViewTypes(() => app.makeSound(42, BUFFER_DURATION_MS));
+
+    expect(screen.getByText('Level 42')).toBeOnTheScreen();
+    expect(viewTypes).toEqual(['Text']);
+  });
+
+  test('the same check detects a render of the controls', async () => {
+    const app = await openCapture();
+
+    expect(await listRerenderedViewTypes(() => app.press('Photo'))).toContain('View');
+  });
+
+  test('the dimmed screen still draws each level', async () => {
+    const app = await openArmedCapture();
+    await app.press('Dim the screen');
+
+    expect(await listRerenderedViewTypes(() => app.makeSound(42, BUFFER_DURATION_MS))).toContain('RNSVGPath');
+  });
+
+  test('the camera preview stays mounted through rotation and under other screens', async () => {
+    const app = await openCapture();
+
+    await app.perform(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 844, height: 390 } }));
+    await app.press('Library');
+    await app.goBack();
+
+    expect(app.phone.views.getPreviewMountCount()).toBe(1);
+  });
+});
+
+describe('controls', () => {
+  test('the meter says when a sound comes close to the trigger', async () => {
+    const app = await openArmedCapture();
+
+    await app.makeSound(55);
+
+    expect(screen.getByText('Level 55 · close')).toBeOnTheScreen();
+  });
+
+  test('Flip camera applies to the next recording and leaves the default alone', async () => {
+    const app = await openScreen({}, 'Flip camera');
+    await app.advanceBy(SETTLE_MS);
+
+    await captureManually(app);
+
+    expect(await app.loadStoredRecordings()).toMatchObject([{ camera: 'front' }]);
+    expect(await app.loadStoredSettings()).toMatchObject({ camera: 'rear' });
+  });
+
+  test('Disarm during a recording stops and saves it', async () => {
+    const app = await openArmedCapture({ settings: { lengthSec: 60 } });
+    await app.makeSound(80, 2000);
+
+    await app.press('Disarm');
+    await app.advanceBy(SETTLE_MS);
+
+    expect(screen.getByText('Idle')).toBeOnTheScreen();
+    expect(await app.loadStoredRecordings()).toHaveLength(1);
+  });
+
+  test('no control vibrates the phone while it is armed', async () => {
+    const app = await openArmedCapture();
+
+    for (const label of [
+      'Flip camera',
+      'Record',
+      'Stop',
+      'Dim the screen',
+      'Wake the screen',
+      'Library',
+      'Keep listening',
+    ]) {
+      await app.press(label);
+      await app.advanceBy(2000);
+    }
+    await captureSound(app);
+    await app.press('Disarm');
+
+    expect(app.phone.device.outputs.getState().hapticCount).toBe(0);
+  });
+});
+
+describe('a device that does not start', () => {
+  test.each([
+    ['camera', (phone: AppPhone) => phone.camera.injectFault('open', 'reject', Infinity)],
+    ['microphone', (phone: AppPhone) => phone.microphone.injectFault('start', 'reject', Infinity)],
+  ] as const)('the %s is named, and "Try again" recovers it', async (deviceName, injectFault) => {
+    const phone = createAppPhone();
+    injectFault(phone);
+    const app = await renderApp(phone);
+    await app.advanceBy(2 * MINUTE_MS);
+    expect(screen.getByText(`The ${deviceName} is not responding`)).toBeOnTheScreen();
+
+    phone[deviceName].clearFaults();
+    await app.press('Try again');
+    await app.advanceBy(SETTLE_MS);
+
+    expect(getButton('Arm')).toBeEnabled();
+  });
+});
+
+describe('leaving while armed', () => {
+  test('the trigger keeps working while the question is open and after "Keep listening"', async () => {
+    const app = await openArmedCapture();
+    await app.press('Library');
+    expect(screen.getByText('Disarm the trigger?')).toBeOnTheScreen();
+
+    await captureSound(app);
+    await app.press('Keep listening');
+    await app.advanceBy(COOLDOWN_MS);
+
+    expect(screen.getByText(/^Armed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 recording/)).toBeOnTheScreen();
+  });
+
+  test('the question gives way to the notice if the session ends meanwhile', async () => {
+    const app = await openArmedCapture();
+    await app.press('Library');
+
+    await backgroundAndResume(app);
+
+    expect(screen.getByText(/^Stopped listening/)).toBeOnTheScreen();
+  });
+
+  test('"Disarm and leave" saves the running clip, which then plays', async () => {
+    const app = await openArmedCapture({ settings: { lengthSec: 60 } });
+    await app.makeSound(80, 2000);
+
+    await app.press('Library');
+    await app.press('Disarm and leave');
+    await app.advanceBy(SETTLE_MS);
+
+    expect(listRowTimes()).toEqual(['22:00']);
+    await app.press(ROW_LABEL_PATTERN);
+    expect(app.phone.views.getPlayer().isPlaying).toBe(true);
+  });
+});
+
+describe('Calibrate', () => {
+  function openCalibrate(scenario: Scenario = {}) {
+    return openScreen(scenario, /^Calibrate/);
+  }
+
+  test('holds the peak after the live level has fallen', async () => {
+    const app = await openCalibrate();
+
+    await app.makeSound(74);
+    expect(screen.getByLabelText('Level 74')).toBeOnTheScreen();
+    await app.advanceBy(1000);
+
+    expect(screen.getByLabelText('Level 20')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Peak: 74')).toBeOnTheScreen();
+  });
+
+  test('caps the suggestion at 100', async () => {
+    const app = await openCalibrate();
+    await app.makeSound(95, 5000);
+
+    await app.press('Suggest');
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ min: 0, max: 100, now: 100 });
+  });
+
+  test.each([
+    ['increment', 61],
+    ['decrement', 59],
+  ] as const)('a screen reader can %s the threshold by 1', async (actionName, expectedThreshold) => {
+    const app = await openCalibrate();
+
+    await app.adjustSlider('Trigger level', actionName);
+    await app.press('Save');
+
+    expect(getHeaderTitle()).toBe('Capture');
+    expect(await app.loadStoredSettings()).toMatchObject({ threshold: expectedThreshold });
+  });
+
+  test('going back without Save leaves the saved trigger in force', async () => {
+    const app = await openCalibrate();
+    await app.advanceBy(1000);
+    await app.press('Suggest');
+
+    await app.goBack();
+    await app.press('Arm');
+    await app.makeSound(45, 3000);
+
+    expect(screen.getByText('Trigger at 60')).toBeOnTheScreen();
+    expect(app.phone.camera.captures).toEqual([]);
+  });
+
+  test.each(['Fixed level', 'Automatic'])('"%s" marks each sound that would have recorded', async (modeLabel) => {
+    const app = await openCalibrate();
+    await app.press(modeLabel);
+    await app.advanceBy(6000);
+
+    for (const delayMs of [0, 2000]) app.phone.room.startSound(80, 300, delayMs);
+    await app.advanceBy(4000);
+
+    expect(screen.getByLabelText('Would record: 2×')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('would-record-mark', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test('recommends Automatic when the background is below the scale', async () => {
+    const app = await openCalibrate();
+
+    app.phone.room.setBackgroundLevel(-10);
+    await app.advanceBy(5000);
+
+    expect(screen.getByText(/Automatic works better/)).toBeOnTheScreen();
+  });
+
+  test('a saved Automatic trigger records a sound that is below the fixed level', async () => {
+    const app = await openScreen({}, /^Calibrate/, 'Automatic', 'High', 'Save', 'Arm');
+    await app.advanceBy(6000);
+
+    await captureSound(app, 50);
+
+    expect(await app.loadStoredRecordings()).toMatchObject([
+      { sensitivityAtCapture: 'high', thresholdAtCapture: null },
+    ]);
+  });
+
+  test('cannot suggest without the microphone, and says why', async () => {
+    await openScreen({ permissions: { microphone: 'denied' } }, 'Settings', /^Trigger level/);
+
+    expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+    expect(getButton('Suggest')).toBeDisabled();
+  });
+});

@@ -1,0 +1,187 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { recordingTable } from '../../src/core/library/recording';
+import { MINUTE_MS } from '../../src/core/time/units';
+import { createRecording } from '../fakes/factories';
+import { DEFAULT_START_MS } from '../fakes/fakeClock';
+import { createAppPhone, getHeaderTitle, renderApp } from '../harness/renderApp';
+import {
+  BARKING_TAG,
+  GARDEN_TAG,
+  getRow,
+  listDotColors,
+  listRowTimes,
+  openLibrary,
+  ROW_LABEL_PATTERN,
+  type Scenario,
+} from './steps';
+
+const SEARCH_LABEL = 'Search notes and tags';
+const LIBRARY: Scenario = {
+  tags: [GARDEN_TAG, BARKING_TAG],
+  recordings: {
+    '21:03': { durationSec: 32, peakLevel: 70, tagIds: ['garden'], note: 'A fox at the café', isWatched: true },
+    '21:02': { durationSec: 90, peakLevel: 65 },
+    '21:01': { durationSec: 10, peakLevel: 95, tagIds: ['barking'], createdAt: '2026-12-20T21:01:00.000Z' },
+  },
+};
+
+describe('rows', () => {
+  test('a video shows its time, length, tag dots and note', async () => {
+    await openLibrary(LIBRARY);
+
+    expect(within(getRow('21:03')).getByText('0:32', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(listDotColors('21:03')).toEqual([GARDEN_TAG.color]);
+    expect(getRow('21:03')).toHaveAccessibleName('Video, 32 s, Today, 21:03, Sound · level 72, Garden, has a note');
+  });
+
+  test('the empty state leads back to Capture', async () => {
+    const app = await openLibrary();
+
+    await app.press('Open camera');
+
+    expect(getHeaderTitle()).toBe('Capture');
+  });
+});
+
+describe('sort', () => {
+  test.each([
+    ['Date', ['21:03', '21:02', '21:01'], 'Oldest first', ['21:01', '21:02', '21:03']],
+    ['Length', ['21:02', '21:03', '21:01'], 'Shortest first', ['21:01', '21:03', '21:02']],
+    ['Tag', ['21:01', '21:03', '21:02'], 'Z to A', ['21:03', '21:01', '21:02']],
+    ['Loudness', ['21:01', '21:03', '21:02'], 'Quietest first', ['21:02', '21:03', '21:01']],
+  ])('by %s works in both directions', async (sortLabel, expectedTimes, directionLabel, expectedReverseTimes) => {
+    const app = await openLibrary(LIBRARY);
+    await app.press('Sort');
+
+    await app.press(sortLabel);
+    expect(listRowTimes()).toEqual(expectedTimes);
+    await app.press(directionLabel);
+    expect(listRowTimes()).toEqual(expectedReverseTimes);
+  });
+
+  test('starts with the stored order', async () => {
+    await openLibrary({ ...LIBRARY, settings: { sortBy: 'length', sortDir: 'asc' } });
+
+    expect(listRowTimes()).toEqual(['21:01', '21:03', '21:02']);
+  });
+});
+
+describe('search', () => {
+  async function searchLibrary(text: string) {
+    const app = await openLibrary(LIBRARY);
+    await app.press('Search');
+    await app.enterText(SEARCH_LABEL, text);
+    return app;
+  }
+
+  test.each([
+    ['notes', 'CAFE', ['21:03']],
+    ['tag names', 'bark', ['21:01']],
+  ])('looks in %s', async (_, text, expectedTimes) => {
+    await searchLibrary(text);
+
+    expect(listRowTimes()).toEqual(expectedTimes);
+  });
+
+  test('without results repeats the query until it is closed', async () => {
+    const app = await searchLibrary('owl');
+    expect(screen.getByText('No results for “owl”')).toBeOnTheScreen();
+
+    await app.press('Close search');
+
+    expect(listRowTimes()).toHaveLength(3);
+  });
+});
+
+describe('filters', () => {
+  test.each([
+    ['Unwatched', ['21:02', '21:01']],
+    ['Garden', ['21:03']],
+    ['Dates', ['21:03', '21:02']],
+  ])('"%s" narrows the list', async (label, expectedTimes) => {
+    const app = await openLibrary(LIBRARY);
+
+    await app.press(label);
+
+    expect(listRowTimes()).toEqual(expectedTimes);
+  });
+
+  test('a picked last day before the first day moves the whole range', async () => {
+    const app = await openLibrary(LIBRARY);
+    await app.press('Dates');
+
+    await app.perform(() => fireEvent(screen.getByLabelText('To'), 'change', new Date(2026, 11, 20)));
+
+    expect(listRowTimes()).toEqual(['21:01']);
+  });
+
+  test('a recording leaves "Unwatched" once it has been opened', async () => {
+    const app = await openLibrary(LIBRARY);
+    await app.press('Unwatched');
+
+    await app.pressElement(getRow('21:02'));
+    await app.goBack();
+
+    expect(listRowTimes()).toEqual(['21:01']);
+  });
+
+  test.each([
+    [['Unwatched'], 'All caught up'],
+    [['Garden'], 'Nothing has this tag yet'],
+    [['Dates', 'Done'], 'Nothing on these dates'],
+    [['Unwatched', 'Garden'], 'Nothing matches'],
+  ])('%j without results says "%s" and offers all recordings', async (labels, expectedTitle) => {
+    const recordings = { '21:01': { isWatched: true, createdAt: '2026-12-20T21:01:00.000Z' } };
+    const app = await openLibrary({ tags: [GARDEN_TAG], recordings });
+
+    for (const label of labels) await app.press(label);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    await app.press('Show all recordings');
+    expect(listRowTimes()).toEqual(['21:01']);
+  });
+});
+
+describe('a large library', () => {
+  /** One recording a minute, each at its own location. */
+  async function selectLargeLibrary(recordingCount: number) {
+    const phone = createAppPhone();
+    await phone.storeTag(GARDEN_TAG);
+    const recordings = Array.from({ length: recordingCount }, (_, index) =>
+      createRecording({
+        createdAt: new Date(DEFAULT_START_MS - index * MINUTE_MS).toISOString(),
+        lat: 50 + (index % 100) / 100,
+        lon: index / recordingCount,
+      }),
+    );
+    for (const path of recordings.flatMap(({ fileUri, thumbUri }) => [fileUri, thumbUri!])) {
+      phone.files.writeFile(path, new Uint8Array());
+    }
+    await phone.keyValueStore.writeBatch(recordings.map(recordingTable.createPut));
+    const app = await renderApp(phone);
+    for (const label of ['Library', 'Select', 'Select all']) await app.press(label);
+    return app;
+  }
+
+  test('mounted rows and pins stay bounded with 10,000 recordings', async () => {
+    const app = await selectLargeLibrary(10_000);
+
+    expect(getHeaderTitle()).toBe('10,000 selected');
+    expect(screen.getAllByLabelText(ROW_LABEL_PATTERN).length).toBeLessThan(40);
+    await app.press('Show on map');
+    expect(screen.getAllByLabelText(/^Pin/).length).toBeLessThan(100);
+    await app.pressElement(screen.getAllByLabelText(/^Pin, \d{3} recordings/)[0]!);
+    expect(screen.getAllByLabelText(/Sound · level/).length).toBeLessThan(80);
+  });
+
+  test('tagging 1,000 recordings is one transaction', async () => {
+    const app = await selectLargeLibrary(1000);
+    await app.press('Tag');
+    const { statistics } = app.phone.keyValueStore;
+    Object.assign(statistics, { transactionCount: 0, writtenRowCount: 0 });
+
+    await app.press('Garden');
+
+    expect(statistics).toEqual({ transactionCount: 1, writtenRowCount: 1000 });
+  });
+});
