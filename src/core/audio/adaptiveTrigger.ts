@@ -1,6 +1,5 @@
 import { LEARNING_BUFFER_COUNT } from './background';
 import { createBandAnalyzer } from './bandAnalyzer';
-import { convertSecToBufferCount } from './bufferCount';
 import { clampLevel, computeLevel } from './level';
 import { createLoudnessDetector } from './loudnessDetector';
 import { createSpectrumDetector } from './spectrumDetector';
