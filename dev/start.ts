@@ -19,7 +19,7 @@ console.log(`
   Metro for a phone   http://${lanHost}:${metroPort}  (enter it in the development build)
   Contact server      http://localhost:${contactPort}
 
-  Ctrl-C stops all three.
+  The first load builds the app, which can take a minute or two. Ctrl-C stops all three.
 `);
 
 const { result } = concurrently(

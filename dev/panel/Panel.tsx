@@ -89,6 +89,17 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
         <ComputerDeviceField label="Use this computer’s camera" setEnabled={controls.setComputerCamera} />
       </fieldset>
       <fieldset>
+        <legend>Erase the app and start with</legend>
+        <div className="buttons">
+          <button onClick={() => loadSampleLibrary('lite', 'lite')}>4 videos</button>
+          <button onClick={() => loadSampleLibrary('fortnight', 'full')}>A fortnight</button>
+          <button onClick={() => loadSampleLibrary('large', 'full')}>10,000</button>
+        </div>
+        <div className="buttons">
+          <button onClick={() => controls.reset({ state: { edition: state.edition } })}>A fresh install</button>
+        </div>
+      </fieldset>
+      <fieldset>
         <legend>Phone</legend>
         {renderSelect('Position', 'posture', POSTURES)}
         <SelectField label="Edition" value={state.edition} options={EDITIONS} onChange={changeEdition} />
@@ -115,17 +126,6 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
         {renderCheckbox('App in the background', 'isInBackground')}
         {renderCheckbox('Dead microphone', 'isMicrophoneDead')}
         {renderSelect('Storage fault', 'storageFault', STORAGE_FAULTS)}
-      </fieldset>
-      <fieldset>
-        <legend>Erase the app and start with</legend>
-        <div className="buttons">
-          <button onClick={() => loadSampleLibrary('lite', 'lite')}>4 videos</button>
-          <button onClick={() => loadSampleLibrary('fortnight', 'full')}>A fortnight</button>
-          <button onClick={() => loadSampleLibrary('large', 'full')}>10,000</button>
-        </div>
-        <div className="buttons">
-          <button onClick={() => controls.reset({ state: { edition: state.edition } })}>A fresh install</button>
-        </div>
       </fieldset>
     </>
   );

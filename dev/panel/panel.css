@@ -31,7 +31,7 @@
 .panel {
   display: grid;
   flex: none;
-  gap: 8px;
+  gap: 6px;
   width: 290px;
   max-height: calc(100vh - 20px);
   overflow-y: auto;
@@ -41,7 +41,7 @@
 .panel fieldset {
   min-width: 0;
   margin: 0;
-  padding: 10px 14px 8px;
+  padding: 6px 14px;
   border: 0;
   border-radius: 14px;
   background: #191b20;
@@ -59,7 +59,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 30px;
+  min-height: 27px;
 }
 
 .panel input {
@@ -80,7 +80,7 @@
 
 .panel select {
   width: 136px;
-  padding: 4px 6px;
+  padding: 2px 6px;
 }
 
 .panel .buttons {
@@ -91,7 +91,7 @@
 
 .panel button {
   flex: 1;
-  height: 32px;
+  height: 30px;
   font-weight: 600;
   cursor: pointer;
 }
