@@ -12,7 +12,6 @@ import { expect, test } from './support/test';
 
 const FORTNIGHT_SESSION_COUNT = 14;
 const SESSION_ROW_NAME = / (\d+|No) incidents?/;
-const POINTS_PER_INCH = 72;
 
 async function openSessionList(page: Page) {
   await openApp(page, { state: { edition: 'full' }, sampleLibrary: 'fortnight' });
@@ -151,31 +150,28 @@ test.describe('the printed document', () => {
     return nights;
   }
 
-  /** Shows the diary of `nights` in `page`, and resolves with its page layout. */
   async function openDocument(page: Page, nights: SampleNights, regionCode = 'GB') {
     const app = await launchTestApp((phone) => storeNights(phone, nights), { regionalSettings: { regionCode } });
     await createDiaryFile(app, 'pdf');
-    const { html, pageLayout } = app.phone.pdfRenderer.documents[0]!;
-    await page.setContent(html);
-    return pageLayout;
+    await page.setContent(app.phone.pdfRenderer.documents[0]!.html);
   }
 
-  async function countPrintedPages(page: Page, { widthPt, heightPt }: { widthPt: number; heightPt: number }) {
-    const pdf = await page.pdf({ width: `${widthPt / POINTS_PER_INCH}in`, height: `${heightPt / POINTS_PER_INCH}in` });
+  async function countPrintedPages(page: Page) {
+    const pdf = await page.pdf({ preferCSSPageSize: true });
     return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
   }
 
   for (const regionCode of ['GB', 'US']) {
     test(`of 3 incidents takes one page in region ${regionCode}`, async ({ page }) => {
-      const layout = await openDocument(page, createSampleNights(1, 3), regionCode);
+      await openDocument(page, createSampleNights(1, 3), regionCode);
 
-      expect(await countPrintedPages(page, layout)).toBe(1);
+      expect(await countPrintedPages(page)).toBe(1);
     });
 
     test(`of 500 incidents breaks only between its own pages in region ${regionCode}`, async ({ page }) => {
-      const layout = await openDocument(page, createLargeSample(), regionCode);
+      await openDocument(page, createLargeSample(), regionCode);
 
-      expect(await countPrintedPages(page, layout)).toBe(await page.locator('.page').count());
+      expect(await countPrintedPages(page)).toBe(await page.locator('.page').count());
     });
   }
 

@@ -7,7 +7,6 @@ import { Screen } from '../../components/Screen';
 import type { TransferDirection } from '../../core/export/backup/backupService';
 import type { TransferFailure } from '../../core/export/backup/outcome';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { describeFailure } from './transferTexts';
 
@@ -18,14 +17,13 @@ interface TransferFailureViewProps {
 
 export function TransferFailureView({ failure, direction }: TransferFailureViewProps): ReactElement {
   const { backup } = useServices();
-  const isLandscape = useIsLandscape();
   const message = describeFailure(failure, direction);
   const icon = failure.type === 'cancelled' ? CirclePause : TriangleAlert;
   useAnnouncement(message.title);
 
   return (
     <Screen>
-      <MessageView icon={isLandscape ? undefined : icon} {...message}>
+      <MessageView icon={icon} {...message}>
         <Button label="Choose folder" onPress={() => void backup.runTransfer(direction)} />
         <Button label="Not now" variant="plain" onPress={backup.dismissOutcome} />
       </MessageView>

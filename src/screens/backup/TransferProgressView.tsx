@@ -11,7 +11,6 @@ import type { TransferDirection } from '../../core/export/backup/backupService';
 import type { TransferProgress } from '../../core/export/backup/transfer';
 import { formatCount, formatInteger } from '../../core/format/quantities';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 
@@ -36,7 +35,6 @@ function describeProgress({ phase, completedCount, totalCount }: TransferProgres
 
 export function TransferProgressView({ status, direction, progress }: TransferProgressViewProps): ReactElement {
   const { backup } = useServices();
-  const isLandscape = useIsLandscape();
   const { title, icon } = HEADINGS[direction];
   const isCancelling = status === 'cancelling';
   useAnnouncement(title);
@@ -52,7 +50,7 @@ export function TransferProgressView({ status, direction, progress }: TransferPr
         />
       }
     >
-      <MessageView icon={isLandscape ? undefined : icon} title={title} description="Keep the app open until it’s done.">
+      <MessageView icon={icon} title={title} description="Keep the app open until it’s done.">
         <View style={styles.progress}>
           <ProgressBar label={title} fraction={progress.completedBytes / Math.max(1, progress.totalBytes)} />
           <Text variant="callout" weight="medium" isCentered isTabular>

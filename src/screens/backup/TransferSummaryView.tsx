@@ -16,7 +16,6 @@ import { formatBytes, formatCount, formatInteger } from '../../core/format/quant
 import { getRecordingTitle } from '../../core/format/recordingText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../routes';
 import { describeOmissions, type Message } from './transferTexts';
@@ -32,10 +31,14 @@ function describeExport({ retainedCount, omissions }: ExportSummary): Message {
   };
 }
 
-function describeImport({ recordingCount, sessionCount, tagCount, existingCount, omissions }: ImportSummary): Message {
-  const isUnchanged = recordingCount + sessionCount + tagCount === 0;
+function isEmptyImport(summary: Summary): boolean {
+  return summary.type === 'imported' && summary.recordingCount + summary.sessionCount + summary.tagCount === 0;
+}
+
+function describeImport(summary: ImportSummary): Message {
+  const { existingCount, omissions } = summary;
   const existingText = existingCount > 0 ? ` You already had ${formatCount(existingCount, 'recording')}.` : '';
-  if (isUnchanged) {
+  if (isEmptyImport(summary)) {
     return omissions.length > 0
       ? { title: 'Nothing was imported', description: `Your library has not changed.${existingText}` }
       : { title: 'Nothing new to import', description: 'Everything in this export is already in your library.' };
@@ -59,7 +62,6 @@ function createStatistics(summary: Summary): Statistic[] {
 export function TransferSummaryView({ summary }: { summary: Summary }): ReactElement {
   const { backup } = useServices();
   const navigation = useAppNavigation();
-  const isLandscape = useIsLandscape();
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
   const { omissions } = summary;
@@ -71,11 +73,13 @@ export function TransferSummaryView({ summary }: { summary: Summary }): ReactEle
     <Screen footer={<Button label="Done" onPress={backup.dismissOutcome} />}>
       <View style={styles.result}>
         <View>
-          <MessageView icon={isLandscape ? undefined : icon} {...message} />
+          <MessageView icon={icon} {...message} />
         </View>
-        <Card>
-          <Statistics statistics={createStatistics(summary)} isCentered />
-        </Card>
+        {!isEmptyImport(summary) && (
+          <Card>
+            <Statistics statistics={createStatistics(summary)} isCentered />
+          </Card>
+        )}
       </View>
       {summary.type === 'imported' && summary.isManifestOutdated && (
         <Banner

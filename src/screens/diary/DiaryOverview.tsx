@@ -43,7 +43,7 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
     <Card>
       <View>
         <Text variant="title" role="heading">
-          {formatCount(diary.incidents.length, 'incident')}
+          {diary.incidents.length > 0 ? formatCount(diary.incidents.length, 'incident') : 'No incidents'}
         </Text>
         <Text variant="callout" color="textSecondary">
           {formatter.formatDayRange(diary.dayRange)} · {formatCount(diary.sessions.length, 'session')}
@@ -51,7 +51,7 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
       </View>
       <Statistics
         statistics={[
-          { label: 'Total duration', value: formatDuration(incidentDurationSec) },
+          { label: 'Duration', value: formatDuration(incidentDurationSec) },
           { label: 'Listening', value: formatDuration(listenedSec) },
           { label: 'Recordings', value: formatInteger(diary.recordingCount) },
         ]}

@@ -14,7 +14,6 @@ import { countEntries, MAX_PDF_ENTRY_COUNT, type DiaryOptions } from '../../core
 import { formatInteger } from '../../core/format/quantities';
 import type { DayRange } from '../../core/time/zonedTime';
 import { useTodayIndex } from '../../hooks/useDateFormatter';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import type { RouteParameters, ScreenProps } from '../routes';
 import { DiaryExcerpt } from './DiaryExcerpt';
@@ -52,7 +51,6 @@ function ShareFooter({ diary, options }: { diary: Diary; options: DiaryOptions }
 
 export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diary'>): ReactElement {
   const services = useServices();
-  const isLandscape = useIsLandscape();
   const { isLoaded, recordings, tags } = useStore(services.library.store);
   const { sessions } = useStore(services.sessions.store);
   const [range, setRange] = useState(getRecentDayRange(useTodayIndex(), DEFAULT_DAY_COUNT));
@@ -105,7 +103,7 @@ export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diar
     <Screen>
       {rangePicker}
       <MessageView
-        icon={isLandscape ? undefined : CalendarSearch}
+        icon={CalendarSearch}
         title="Nothing on these dates"
         description="They have no sessions or recordings."
       >

@@ -1,4 +1,3 @@
-import escapeHtml from 'escape-html';
 import type { DateFormatter } from '../../../format/dateFormatter';
 import { formatCount, formatDuration, formatUtcOffset } from '../../../format/quantities';
 import { describeTrigger, formatSessionPeriod, STOP_REASON_TEXTS } from '../../../format/sessionText';

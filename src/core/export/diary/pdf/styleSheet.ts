@@ -12,13 +12,15 @@ const COLORS = {
 };
 
 /**
- * The fixed body width makes WebKit print at the same scale as Chromium. The paper size is left to the renderer's
- * options, because a `size` in `@page` makes WebKit print 8% smaller.
+ * Two rules make WebKit print at the same scale as Chromium. The body has a fixed width. And `@supports` hides the
+ * `@page` rule, which Android needs, from WebKit, which already has the renderer's margins and would print 8% smaller.
  */
 export function createStyleSheet(layout: PageLayout): string {
   const rule = `${SIZES_PT.rule}pt solid ${COLORS.rule}`;
   return `
-@page { margin: ${layout.marginPt}pt; }
+@supports not (-webkit-nbsp-mode: space) {
+  @page { size: ${layout.widthPt}pt ${layout.heightPt}pt; margin: ${layout.marginPt}pt; }
+}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { width: ${getContentWidthPt(layout)}pt; color: ${COLORS.text}; font: ${SIZES_PT.font}pt/${SIZES_PT.line}pt Helvetica, Arial, sans-serif; }
