@@ -107,7 +107,7 @@ export const SETTINGS_FLOWS: Flow[] = [
       await pressControl('Not now');
       await setState({ storageFault: 'slowFiles' });
       await pressControl('Export library');
-      await waitForText(/^[1-9] of/);
+      await waitForText('Exporting your library');
       await takeScreenshot('backup-progress');
       await setState({ storageFault: 'none' });
       await waitForText('Library exported');

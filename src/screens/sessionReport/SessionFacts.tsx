@@ -32,7 +32,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
           ))}
         </Section>
       )}
-      <Section title="Details" footnote={`${chartText}Levels are relative to this phone’s microphone, not decibels.`}>
+      <Section title="Details" footnote={`${chartText}Levels are relative to this phone, not decibels.`}>
         <Row label="Trigger" value={describeTrigger(trigger)} />
         {loudestText !== null && <Row label="Loudest moment" value={loudestText} />}
         {session.failedCaptureCount > 0 && <Row label="Failed recordings" value={String(session.failedCaptureCount)} />}

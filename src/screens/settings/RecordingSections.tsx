@@ -30,7 +30,10 @@ const CAMERA_OPTIONS = [
 export function RecordingSection(): ReactElement {
   const [settings, updateSettings] = useSettings();
   return (
-    <Section title="Recording" footnote="Each recording includes the sound that started it.">
+    <Section
+      title="Recording"
+      footnote="Each recording includes the sound that started it. Without video before the sound, its first seconds show a still picture."
+    >
       <LengthRow />
       <ChoiceRow
         icon={History}
@@ -43,7 +46,7 @@ export function RecordingSection(): ReactElement {
       <SwitchRow
         icon={Film}
         label="Video before the sound"
-        description="Films those seconds too. Uses more battery."
+        description="Uses more battery."
         isOn={settings.preRollVideo}
         onChange={(preRollVideo) => updateSettings({ preRollVideo })}
       />
