@@ -56,7 +56,7 @@ export function TextField({
         <Text
           variant="caption"
           weight={error ? 'semibold' : undefined}
-          color={error ? 'danger' : 'textSecondary'}
+          color={error ? 'dangerText' : 'textSecondary'}
           style={styles.caption}
         >
           {message}

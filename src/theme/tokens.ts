@@ -16,6 +16,8 @@ const DARK_COLORS = {
   onAccent: '#1a1200',
   accentText: '#ffb829',
   danger: '#ff5147',
+  /** For text on `background`, where the light `danger` falls short of 4.5:1. */
+  dangerText: '#ff5147',
 };
 
 export type ColorName = keyof typeof DARK_COLORS;
@@ -36,6 +38,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     onAccent: '#1a1200',
     accentText: '#925a00',
     danger: '#d92d20',
+    dangerText: '#c4261a',
   },
 };
 

@@ -35,7 +35,7 @@ export function OvernightSection(): ReactElement {
           label="Delay"
           footnote="Time to leave the room or fall asleep after you tap Arm. It replaces the countdown, so nothing beeps."
           range={START_DELAY_MINUTES_RANGE}
-          presets={[0, 5, 15, 30, 60]}
+          presets={[0, 10, 30, 60]}
           formatValue={formatDelay}
           value={startDelayMinutes}
           onChange={(value) => updateSettings({ startDelayMinutes: value })}
