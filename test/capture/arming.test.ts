@@ -204,6 +204,17 @@ describe('disarming', () => {
     expect(listTemporaryPaths(app.phone)).toEqual([]);
   });
 
+  test('after an app error saves the clip and keeps that reason when the screen is removed', async () => {
+    const app = await launchRecordingApp();
+
+    app.capture.reportAppError();
+    app.capture.setFocusedScreen(null);
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getStopReason()).toBe('appError');
+    expect(app.getRecordings()).toHaveLength(1);
+  });
+
   test('follows from leaving Capture, and saves the clip', async () => {
     const app = await launchRecordingApp();
 

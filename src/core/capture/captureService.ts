@@ -27,6 +27,8 @@ export interface CaptureService {
   stopClip: () => void;
   /** Saves any clip and returns to Idle. */
   disarmTrigger: () => void;
+  /** Like `disarmTrigger`, after a rendering error. Call it before the screen's removal disarms as the user would. */
+  reportAppError: () => void;
   flipCamera: () => void;
   /** Leaving Capture disarms. */
   setFocusedScreen(screen: CaptureView['screen']): void;
@@ -106,6 +108,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   return {
     store: actor.store,
     disarmTrigger,
+    reportAppError: () => actor.sendEvent({ type: 'end', reason: 'appError' }),
     async requestStart(intent, confirmWarning) {
       if (actor.store.getState().phase !== 'idle') {
         if (intent === 'record') beginPreparation({ type: 'record' });

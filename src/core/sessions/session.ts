@@ -19,6 +19,7 @@ const UNPLANNED_STOP_REASONS = [
   'saveFailed',
   'microphoneFailed',
   'cameraFailed',
+  'appError',
   'processKilled',
 ] as const;
 
