@@ -11,6 +11,10 @@ const path = join(directory, 'input.wav');
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
+function matchTimesSec(timesSec: number[]) {
+  return timesSec.map((timeSec) => expect.closeTo(timeSec, 6));
+}
+
 function repeatLevel(level: number, bufferCount: number): number[] {
   return new Array(bufferCount).fill(level);
 }
@@ -43,31 +47,31 @@ test.each([
 ] as const)('reports the end of each triggered buffer of %j', async (format) => {
   await writeWav([58, 58, 62, 62, 62, 58], format);
 
-  expect(await replayFile(path, LEVEL_60)).toEqual([0.4, 0.5]);
+  expect(await replayFile(path, LEVEL_60)).toEqual(matchTimesSec([0.4, 0.5]));
 });
 
 test('reports the end of the file for a short last buffer', async () => {
   await writeWav([70, 70], { maxFrameCount: 2400 });
 
-  expect(await replayFile(path, LEVEL_60)).toEqual([0.15]);
+  expect(await replayFile(path, LEVEL_60)).toEqual(matchTimesSec([0.15]));
 });
 
 test('suggests a threshold from the first 5 s only', async () => {
   await writeWav([...repeatLevel(30, 50), 39, 39, 41, 41, 90, 90]);
 
-  expect(await replayFile(path, { mode: 'suggestedLevel' })).toEqual([5.4, 5.5, 5.6]);
+  expect(await replayFile(path, { mode: 'suggestedLevel' })).toEqual(matchTimesSec([5.4, 5.5, 5.6]));
 });
 
 test('suggests a threshold from the whole of a file shorter than 5 s', async () => {
   await writeWav([...repeatLevel(30, 8), 70, 70]);
 
-  expect(await replayFile(path, { mode: 'suggestedLevel' })).toEqual([1]);
+  expect(await replayFile(path, { mode: 'suggestedLevel' })).toEqual(matchTimesSec([1]));
 });
 
 test.each([16_000, 48_000])('fires the adaptive trigger at the same times at %d Hz', async (sampleRate) => {
   await writeWav([...repeatLevel(20, 20), 70, 70], { sampleRate });
 
-  expect(await replayFile(path, { mode: 'adaptive', sensitivity: 'medium' })).toEqual([2.1, 2.2]);
+  expect(await replayFile(path, { mode: 'adaptive', sensitivity: 'medium' })).toEqual(matchTimesSec([2.1, 2.2]));
 });
 
 test('rejects a file that is not a WAV file', async () => {

@@ -6,6 +6,7 @@ import type { TriggerConfig } from '../src/core/audio/trigger';
 import { BUFFER_DURATION_MS } from '../src/ports/microphone';
 import type { ReplayTriggerConfig } from './replayOptions';
 
+const BUFFER_DURATION_SEC = BUFFER_DURATION_MS / 1000;
 const CALIBRATION_DURATION_MS = 5000;
 
 function mixToMono(chunk: AudioSample): Float32Array {
@@ -21,7 +22,7 @@ function mixToMono(chunk: AudioSample): Float32Array {
 
 /** Yields mono buffers as the microphone does: 100 ms each, except for a short last one. */
 async function* readBuffers(track: InputAudioTrack): AsyncGenerator<Float32Array> {
-  const bufferLength = Math.ceil(((await track.getSampleRate()) * BUFFER_DURATION_MS) / 1000);
+  const bufferLength = Math.ceil((await track.getSampleRate()) * BUFFER_DURATION_SEC);
   let buffer = new Float32Array(bufferLength);
   let sampleCount = 0;
   for await (const chunk of new AudioSampleSink(track).samples()) {
@@ -52,10 +53,11 @@ async function findTriggerTimesSec(track: InputAudioTrack, config: TriggerConfig
   const sampleRateHz = await track.getSampleRate();
   const trigger = createTrigger(config, sampleRateHz);
   const triggerTimesSec: number[] = [];
-  let sampleCount = 0;
+  let elapsedBufferCount = 0;
   for await (const buffer of readBuffers(track)) {
-    sampleCount += buffer.length;
-    if (trigger.processBuffer(buffer).isTriggered) triggerTimesSec.push(sampleCount / sampleRateHz);
+    // A short last buffer counts as a fraction.
+    elapsedBufferCount += buffer.length / (sampleRateHz * BUFFER_DURATION_SEC);
+    if (trigger.processBuffer(buffer).isTriggered) triggerTimesSec.push(elapsedBufferCount * BUFFER_DURATION_SEC);
   }
   return triggerTimesSec;
 }
