@@ -71,7 +71,7 @@ export function MapView({
 }
 
 const styles = StyleSheet.create({
-  // At the top, because cards and the navigation bar cover the bottom of the map.
+  // At the top, because the navigation bar can cover the bottom of the map.
   attribution: {
     position: 'absolute',
     top: 0,

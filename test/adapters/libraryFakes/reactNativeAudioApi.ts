@@ -30,6 +30,8 @@ function createInitialState() {
     observesInterruptions: false,
     /** Every `start` resolves with this error. */
     startErrorMessage: null as string | null,
+    /** Hook: the recorder has started, so `emitBuffer` reaches it. */
+    handleStart: () => {},
     /** Hook: stores the bytes of a closed file. */
     writeFile: (() => {}) as (file: RecordedFile) => void | Promise<void>,
   };
@@ -117,6 +119,7 @@ export class AudioRecorder {
       this.openFile = { uri, channelCount, buffers: [] };
     }
     this.state = 'recording';
+    fakeAudio.handleStart();
     return SUCCESS;
   }
 
