@@ -17,8 +17,10 @@ interface ExportMetadata {
 
 /** Exports both bundles to `outputDirectory` and returns their problems. */
 export function checkBundles(outputDirectory: string): string[] {
-  // The Hermes compiler has no build for Linux on Arm, and bytecode does not change which modules a bundle holds.
-  runTool('expo', ['export', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory], PROJECT_DIRECTORY);
+  // Neither bytecode nor minification changes which modules a bundle holds.
+  const args = ['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', outputDirectory];
+  // Without LOG_EVENTS, Expo CLI writes its log into the project directory.
+  runTool('expo', args, PROJECT_DIRECTORY, { LOG_EVENTS: `${outputDirectory}.log` });
 
   const { fileMetadata } = readJson<ExportMetadata>(path.join(outputDirectory, 'metadata.json'));
   return PHONE_PLATFORMS.flatMap((platform) => {
