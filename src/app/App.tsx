@@ -21,8 +21,13 @@ interface AppProps {
 }
 
 function AppContent(): ReactElement | null {
-  const { adapters, launcher } = useServices();
+  const { adapters, capture, launcher } = useServices();
   const status = useStore(launcher.store);
+
+  function handleError(error: unknown): void {
+    adapters.logError('Rendering', error);
+    capture.reportAppError();
+  }
 
   if (status === 'loadingSettings') return null;
   if (status === 'unreadable' || status === 'newerFormat') {
@@ -30,7 +35,7 @@ function AppContent(): ReactElement | null {
   }
   return (
     <ErrorBoundary
-      onError={(error) => adapters.logError('Rendering', error)}
+      onError={handleError}
       fallbackRender={({ resetErrorBoundary }) => <ErrorScreen kind="unexpected" onRetry={resetErrorBoundary} />}
     >
       <FeedbackProvider>

@@ -19,6 +19,7 @@ export const STOP_REASON_TEXTS: Record<StopReason, string> = {
   saveFailed: 'The phone’s storage refused a recording.',
   microphoneFailed: 'The microphone stopped working, or another app was using it.',
   cameraFailed: 'The camera stopped working.',
+  appError: 'Something went wrong in the app.',
   processKilled: 'The app was closed, or the phone turned off.',
 };
 

@@ -5,6 +5,7 @@ import { LevelBars } from '../../components/LevelBars';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { subscribeToMeterLevel } from './subscribeToMeterLevel';
 
 const SEGMENT_COUNT = 50;
 const LEVELS_PER_SEGMENT = 100 / SEGMENT_COUNT;
@@ -18,27 +19,21 @@ const PEAK_HOLD_READING_COUNT = 20;
 export const LevelBar = memo(function LevelBar({ threshold }: { threshold: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { audioInput } = useServices();
+  const { adapters, audioInput } = useServices();
   const [{ width }, handleLayout] = useLayoutSize();
   const level = useSharedValue(0);
   const peakLevel = useSharedValue(0);
   const pitch = width / SEGMENT_COUNT;
 
-  useEffect(
-    () =>
-      audioInput.subscribeToReadings(({ meterLevel }) => {
-        const recentLevels = audioInput
-          .getRecentReadings()
-          .slice(-PEAK_HOLD_READING_COUNT)
-          .map((reading) => reading.meterLevel);
-        const isRising = meterLevel > (recentLevels[recentLevels.length - 2] ?? 0);
-        level.set(
-          withTiming(meterLevel, { duration: isRising ? ATTACK_MS : RELEASE_MS, easing: Easing.out(Easing.quad) }),
-        );
-        peakLevel.set(Math.max(...recentLevels));
-      }),
-    [audioInput, level, peakLevel],
-  );
+  useEffect(() => {
+    let recentLevels: number[] = [];
+    return subscribeToMeterLevel(audioInput, adapters.clock, (meterLevel) => {
+      const duration = meterLevel > (recentLevels.at(-1) ?? 0) ? ATTACK_MS : RELEASE_MS;
+      recentLevels = [...recentLevels, meterLevel].slice(-PEAK_HOLD_READING_COUNT);
+      level.set(withTiming(meterLevel, { duration, easing: Easing.out(Easing.quad) }));
+      peakLevel.set(Math.max(...recentLevels));
+    });
+  }, [audioInput, adapters, level, peakLevel]);
 
   const fillStyle = useAnimatedStyle(() => ({ width: Math.round(level.get() / LEVELS_PER_SEGMENT) * pitch }));
   const peakStyle = useAnimatedStyle(() => {
