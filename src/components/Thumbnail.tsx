@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,21 +10,22 @@ import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS } from '../theme/tokens';
 
 interface ThumbnailProps {
-  /** Without one, only `children` show on the empty tile. */
   recording: Recording | undefined;
+  /** Shown if there is no recording. */
+  emptyIcon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A recording's picture. An icon lies beneath it, for a thumbnail that is missing or still loading. */
-export function Thumbnail({ recording, style, children }: ThumbnailProps): ReactElement {
+export function Thumbnail({ recording, emptyIcon, style, children }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { files } = useServices().adapters;
-  const Icon = recording?.kind === 'photo' ? ImageIcon : Video;
+  const Icon = recording ? { photo: ImageIcon, video: Video }[recording.kind] : emptyIcon;
   return (
     <View aria-hidden style={[styles.tile, style]}>
-      {recording && <Icon size={22} color={colors.textSecondary} />}
+      {Icon && <Icon size={22} color={colors.textSecondary} />}
       {recording?.thumbUri && (
         <Image
           source={{ uri: files.getUri(recording.thumbUri) }}

@@ -43,6 +43,16 @@ describe('an import', () => {
     expect(getStoredState(target)).toEqual(getStoredState(lite));
   });
 
+  test('does not announce that an imported session has stopped', async () => {
+    const lite = await launchTestApp(async (phone) => void (await phone.storeSession({ stopReason: 'liteLimit' })));
+    const directory = createPickedDirectory();
+    await runTransfer(lite, 'export', directory);
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(target.services.sessions.store.getState().sessions).toMatchObject([{ isStopAcknowledged: true }]);
+  });
+
   test('changes nothing the second time', async () => {
     const { directory } = await createExport();
     const { target } = await importIntoEmptyApp(directory);

@@ -10,8 +10,6 @@ export interface DateFormatter {
   formatTime(time: ZonedTime): string;
   formatTimeWithSeconds(time: ZonedTime): string;
   formatMinuteOfDay(minuteOfDay: number): string;
-  /** `5 am` or `05:00`. */
-  formatHour(time: ZonedTime): string;
   /** A single time if both fall in one minute. */
   formatTimeRange(start: ZonedTime, end: ZonedTime): string;
   /** `Friday`. */
@@ -64,7 +62,6 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
     formatFullDate,
     formatTimeWithSeconds: createTimeFormat({ minute: '2-digit', second: '2-digit' }),
     formatMinuteOfDay: (minuteOfDay) => formatTime({ epochMs: minuteOfDay * MINUTE_MS, utcOffsetMinutes: 0 }),
-    formatHour: uses24HourClock ? formatTime : createTimeFormat({}),
     formatWeekday: createDayFormat({ weekday: 'long' }),
     formatTimeRange: (start, end) => joinRange(formatTime(start), formatTime(end)),
     formatDayRange: (range) => joinRange(formatDayAndMonth(range.firstDayIndex), formatDayAndMonth(range.lastDayIndex)),

@@ -1,9 +1,14 @@
 import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
-import { getSessionTime, type Period, type Session, type StopReason } from '../sessions/session';
+import { getDurationMs, getSessionTime, type Period, type Session, type StopReason } from '../sessions/session';
+import { MINUTE_MS } from '../time/units';
 import { getLocalDayIndex, getWallClockMs } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
+import { formatCount, formatDuration } from './quantities';
+
+/** A shorter session would repeat a minute along its chart's axis. */
+const MIN_DURATION_WITHOUT_SECONDS_MS = 5 * MINUTE_MS;
 
 export const SENSITIVITY_LABELS: Record<Sensitivity, string> = { low: 'Low', medium: 'Medium', high: 'High' };
 
@@ -44,4 +49,28 @@ export function getSessionTitle(session: Session, formatter: DateFormatter): str
 /** `2:10 am – 2:31 am`, in the session's own local time. */
 export function formatSessionPeriod(session: Session, period: Period, formatter: DateFormatter): string {
   return formatter.formatTimeRange(getSessionTime(session, period.startMs), getSessionTime(session, period.endMs));
+}
+
+/** The time at `fraction` (0 to 1) of the session. */
+export function formatAxisTime(session: Session, fraction: number, formatter: DateFormatter): string {
+  const durationMs = getDurationMs(session);
+  const time = getSessionTime(session, session.startMs + fraction * durationMs);
+  return durationMs < MIN_DURATION_WITHOUT_SECONDS_MS
+    ? formatter.formatTimeWithSeconds(time)
+    : formatter.formatTime(time);
+}
+
+/** `21 min · 6 recordings · peak 91`. A single recording goes without saying. */
+export function describeIncident(durationSec: number, recordingCount: number, peakLevel: number | null): string {
+  const parts = [
+    formatDuration(durationSec),
+    recordingCount === 0 && 'no recording',
+    recordingCount > 1 && formatCount(recordingCount, 'recording'),
+    peakLevel !== null && (peakLevel > 0 ? `peak ${Math.round(peakLevel)}` : 'faint'),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function describeIncidentCount({ incidents }: Session): string {
+  return incidents.length === 0 ? 'No incidents' : formatCount(incidents.length, 'incident');
 }

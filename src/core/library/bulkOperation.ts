@@ -1,7 +1,6 @@
 import type { Adapters } from '../../ports/adapters';
+import { createYielder } from '../time/createYielder';
 import type { Recording } from './recording';
-
-const YIELD_INTERVAL_MS = 30;
 
 export type ProgressListener = (completedCount: number) => void;
 
@@ -18,7 +17,7 @@ export async function runBulkOperation(
   onProgress: ProgressListener,
 ): Promise<BulkResult> {
   const result: BulkResult = { succeeded: [], failed: [] };
-  let lastYieldMs = clock.getMonotonicMs();
+  const yielder = createYielder(clock);
   for (const recording of recordings) {
     try {
       await operation(recording);
@@ -27,10 +26,9 @@ export async function runBulkOperation(
       logError(`Bulk operation on ${recording.fileUri}`, error);
       result.failed.push(recording);
     }
-    if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
+    if (yielder.isDue()) {
       onProgress(result.succeeded.length + result.failed.length);
-      await clock.yieldToEventLoop();
-      lastYieldMs = clock.getMonotonicMs();
+      await yielder.yieldToEventLoop();
     }
   }
   return result;

@@ -1,13 +1,11 @@
 import { Mp4OutputFormat, Output, StreamTarget, type EncodedPacket, type StreamTargetChunk } from 'mediabunny';
 
-import type { Clock } from '../../ports/clock';
 import type { FileTree, FileWriter } from '../../ports/files';
-
-type MuxClock = Pick<Clock, 'getMonotonicMs' | 'yieldToEventLoop'>;
+import { createYielder, type YieldClock } from '../time/createYielder';
 
 export interface MuxDependencies {
   files: FileTree;
-  clock: MuxClock;
+  clock: YieldClock;
 }
 
 /** The part of one input track that goes into the output, as a sequence of input packets in decode order. */
@@ -27,9 +25,6 @@ interface Cursor {
 }
 
 const WRITE_CHUNK_SIZE_BYTES = 256 * 1024;
-
-/** File I/O is synchronous on the phone, so without a yield a mux would block input and rendering until it ends. */
-const YIELD_INTERVAL_MS = 16;
 
 /** Streams `segments` to `outputPath`, interleaved by time. */
 export async function writeMp4(
@@ -66,9 +61,9 @@ function createOutput(writer: FileWriter): Output {
   });
 }
 
-async function interleavePackets(clock: MuxClock, segments: readonly TrackSegment[]): Promise<void> {
+async function interleavePackets(clock: YieldClock, segments: readonly TrackSegment[]): Promise<void> {
   let cursors: Cursor[] = segments.map((segment) => ({ segment, packet: segment.firstPacket }));
-  let lastYieldMs = clock.getMonotonicMs();
+  const yielder = createYielder(clock);
 
   while (cursors.length > 0) {
     const cursor = cursors.reduce((left, right) => (getOutputTimeSec(right) < getOutputTimeSec(left) ? right : left));
@@ -78,10 +73,7 @@ async function interleavePackets(clock: MuxClock, segments: readonly TrackSegmen
     if (nextPacket) cursor.packet = nextPacket;
     else cursors = cursors.filter((other) => other !== cursor);
 
-    if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
-      await clock.yieldToEventLoop();
-      lastYieldMs = clock.getMonotonicMs();
-    }
+    if (yielder.isDue()) await yielder.yieldToEventLoop();
   }
 }
 

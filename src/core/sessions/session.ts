@@ -43,7 +43,7 @@ export const sessionSchema = z.object({
   endMs: epochMsSchema,
   /** `null` while the session runs. */
   stopReason: stopReasonSchema.nullable(),
-  /** True once the user has dismissed the notice about an unplanned stop. */
+  /** True once the user has dismissed the notice that the session has ended. */
   isStopAcknowledged: z.boolean(),
   utcOffsetMinutes: utcOffsetMinutesSchema,
   /** Daylight-saving changes during the session, in time order. */

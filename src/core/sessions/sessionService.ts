@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
+import { MINUTE_MS } from '../time/units';
 import { createHistoryDeletes, createHistoryPuts, readHistory } from './levelHistory';
-import { isUnplannedStop, sessionTable, type Session } from './session';
+import { getDurationMs, isUnplannedStop, sessionTable, type Session } from './session';
 
 export interface SessionsState {
   isLoaded: boolean;
@@ -27,14 +28,19 @@ export interface SessionService {
   saveSession(entry: SessionWithHistory, firstChangedIndex: number): Promise<void>;
   /** Adds ended sessions in one transaction. */
   addSessions(entries: readonly SessionWithHistory[]): Promise<void>;
-  /** Marks every unplanned stop as seen. Never rejects; after a failed write the notice returns at the next launch. */
+  /** Marks every stop as seen. Never rejects; after a failed write the notice returns at the next launch. */
   acknowledgeStops(): Promise<void>;
   /** Deletes the row and the history. The session's recordings stay. */
   deleteSession(sessionId: string): Promise<void>;
 }
 
+/** A shorter session that ended as planned was a trial, whose report needs no notice. */
+const MIN_ANNOUNCED_DURATION_MS = 5 * MINUTE_MS;
+
+/** True while Capture should say that the session has ended. */
 export function hasUnacknowledgedStop(session: Session): boolean {
-  return isUnplannedStop(session.stopReason) && !session.isStopAcknowledged;
+  if (session.isStopAcknowledged) return false;
+  return isUnplannedStop(session.stopReason) || getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
 }
 
 export function createSessionService(dependencies: TableDependencies): SessionService {

@@ -1,9 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import type { Action } from '../../components/Button';
-import { getSessionTime, type Session, type StopReason } from '../../core/sessions/session';
+import { formatDuration } from '../../core/format/quantities';
+import { describeIncidentCount, formatSessionPeriod } from '../../core/format/sessionText';
+import {
+  getListenedMs,
+  getSessionTime,
+  isUnplannedStop,
+  type Session,
+  type StopReason,
+} from '../../core/sessions/session';
 import { hasUnacknowledgedStop } from '../../core/sessions/sessionService';
 import { getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
@@ -44,14 +53,39 @@ function SessionStopBanner({ session, reason, canArm }: SessionStopBannerProps):
   );
 }
 
+/** The morning after a session that ended as planned. */
+function ReportBanner({ session }: { session: Session }): ReactElement {
+  const { sessions } = useServices();
+  const navigation = useAppNavigation();
+
+  function openReport(): void {
+    void sessions.acknowledgeStops();
+    navigation.navigate('SessionReport', { sessionId: session.id });
+  }
+
+  return (
+    <Banner
+      icon={Sunrise}
+      title={`Listened for ${formatDuration(getListenedMs(session) / 1000)}`}
+      description={`${formatSessionPeriod(session, session, useDateFormatter())} · ${describeIncidentCount(session)}`}
+      actions={[{ label: 'See the report', onPress: openReport }]}
+      onDismiss={() => void sessions.acknowledgeStops()}
+    />
+  );
+}
+
 /** The most important event that the user has not seen. Dismissing it shows the next. */
 export function CaptureNotice({ isIdle, canArm }: { isIdle: boolean; canArm: boolean }): ReactElement | null {
   const { notices, sessions } = useServices();
   const stoppedSession = useStore(sessions.store, (state) => state.sessions.find(hasUnacknowledgedStop));
   const [notice] = useStore(notices.store);
 
-  if (isIdle && stoppedSession?.stopReason) {
-    return <SessionStopBanner session={stoppedSession} reason={stoppedSession.stopReason} canArm={canArm} />;
+  if (isIdle && stoppedSession) {
+    return isUnplannedStop(stoppedSession.stopReason) ? (
+      <SessionStopBanner session={stoppedSession} reason={stoppedSession.stopReason} canArm={canArm} />
+    ) : (
+      <ReportBanner session={stoppedSession} />
+    );
   }
   if (!notice) return null;
   return (

@@ -33,9 +33,7 @@ export function MainButtons({
   return (
     <View style={isLandscape ? styles.column : styles.row}>
       <Touchable label="Library" disabled={!controls.canOpenLibrary} onPress={() => openScreen('Library')}>
-        <Thumbnail recording={latestRecording} style={styles.libraryButton}>
-          {!latestRecording && <Images size={22} color={colors.text} />}
-        </Thumbnail>
+        <Thumbnail recording={latestRecording} emptyIcon={Images} style={styles.libraryButton} />
       </Touchable>
       <View style={styles.armBackground}>
         <Touchable

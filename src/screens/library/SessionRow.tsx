@@ -5,8 +5,7 @@ import { Card } from '../../components/Card';
 import { LevelBars, type LevelBar } from '../../components/LevelBars';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatCount } from '../../core/format/quantities';
-import { formatSessionPeriod, getSessionTitle } from '../../core/format/sessionText';
+import { describeIncidentCount, formatSessionPeriod, getSessionTitle } from '../../core/format/sessionText';
 import { getDurationMs, getSessionTime, isUnplannedStop, type Session } from '../../core/sessions/session';
 import { doPeriodsOverlap } from '../../core/sessions/sessionReport';
 import { getLocalDayIndex } from '../../core/time/zonedTime';
@@ -43,8 +42,7 @@ export function SessionRow({ session }: { session: Session }): ReactElement {
     useTodayIndex(),
   );
   const timeText = `${dateText} · ${formatSessionPeriod(session, session, formatter)}`;
-  const incidentText =
-    session.incidents.length === 0 ? 'No incidents' : formatCount(session.incidents.length, 'incident');
+  const incidentText = describeIncidentCount(session);
   const hasStoppedEarly = isUnplannedStop(session.stopReason);
 
   return (

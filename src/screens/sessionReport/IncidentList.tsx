@@ -5,24 +5,12 @@ import { ListHeading } from '../../components/ListHeading';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Thumbnail } from '../../components/Thumbnail';
-import { formatCount, formatDuration } from '../../core/format/quantities';
-import { formatSessionPeriod } from '../../core/format/sessionText';
+import { formatCount } from '../../core/format/quantities';
+import { describeIncident, formatSessionPeriod } from '../../core/format/sessionText';
 import { getDurationMs, type Session } from '../../core/sessions/session';
 import type { IncidentReport } from '../../core/sessions/sessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-
-function describeIncident(incident: IncidentReport): string {
-  const recordingCount = incident.recordings.length;
-  const parts = [
-    formatDuration(getDurationMs(incident) / 1000),
-    recordingCount === 0 && 'no recording',
-    recordingCount > 1 && formatCount(recordingCount, 'recording'),
-    incident.peakLevel > 0 ? `peak ${incident.peakLevel}` : 'faint',
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
 
 interface IncidentListProps {
   session: Session;
@@ -32,7 +20,6 @@ interface IncidentListProps {
 }
 
 export function IncidentList({ session, incidents, recordingCount, onPress }: IncidentListProps): ReactElement {
-  const { colors } = useTheme();
   const formatter = useDateFormatter();
   return (
     <View style={styles.list}>
@@ -43,13 +30,13 @@ export function IncidentList({ session, incidents, recordingCount, onPress }: In
           return (
             <Row
               key={incident.startMs}
-              leading={
-                <Thumbnail recording={firstRecording}>
-                  {!firstRecording && <AudioLines size={20} color={colors.textSecondary} />}
-                </Thumbnail>
-              }
+              leading={<Thumbnail recording={firstRecording} emptyIcon={AudioLines} />}
               label={formatSessionPeriod(session, incident, formatter)}
-              description={describeIncident(incident)}
+              description={describeIncident(
+                getDurationMs(incident) / 1000,
+                incident.recordings.length,
+                incident.peakLevel,
+              )}
               onPress={firstRecording && (() => onPress(incident))}
             />
           );

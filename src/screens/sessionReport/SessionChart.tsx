@@ -3,9 +3,9 @@ import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { LevelBars } from '../../components/LevelBars';
 import { Text } from '../../components/Text';
 import { getMeterThreshold } from '../../core/audio/trigger';
-import { getDurationMs, getSessionTime, type Session } from '../../core/sessions/session';
+import { formatAxisTime } from '../../core/format/sessionText';
+import { getDurationMs, type Session } from '../../core/sessions/session';
 import { createChartBars } from '../../core/sessions/sessionReport';
-import { MINUTE_MS } from '../../core/time/units';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
@@ -14,8 +14,6 @@ import { SPACING } from '../../theme/tokens';
 
 const CHART_HEIGHT = 124;
 const BAR_PITCH = 4;
-/** A shorter session has seconds on its axis. */
-const MIN_DURATION_WITHOUT_SECONDS_MS = 3 * MINUTE_MS;
 
 function useHistory(sessionId: string): number[] | 'loading' | 'failed' {
   const { adapters, sessions } = useServices();
@@ -56,13 +54,6 @@ export function SessionChart({ session, summary, onPress }: SessionChartProps): 
     touchFractionRef.current = nativeEvent.locationX / width;
   }
 
-  function formatAxisTime(fraction: number): string {
-    const time = getSessionTime(session, session.startMs + fraction * durationMs);
-    return durationMs < MIN_DURATION_WITHOUT_SECONDS_MS
-      ? formatter.formatTimeWithSeconds(time)
-      : formatter.formatTime(time);
-  }
-
   if (history === 'failed') {
     return (
       <Text variant="callout" color="textSecondary">
@@ -100,7 +91,7 @@ export function SessionChart({ session, summary, onPress }: SessionChartProps): 
       <View style={styles.axis}>
         {[0, 0.5, 1].map((fraction) => (
           <Text key={fraction} variant="caption" color="textSecondary" isTabular>
-            {formatAxisTime(fraction)}
+            {formatAxisTime(session, fraction, formatter)}
           </Text>
         ))}
       </View>

@@ -58,6 +58,8 @@ export function createBackupService(dependencies: Dependencies): BackupService {
       if (!directory || isAbandoned) return null;
       store.setState({ status: 'running', direction, progress: INITIAL_PROGRESS }, true);
       await waitForLaunch();
+      // The app that imports these sessions must not announce their stops again.
+      if (direction === 'export') await dependencies.sessions.acknowledgeStops();
       // The first listing blocks on Android, so the progress view renders before it.
       await clock.yieldToEventLoop();
       const transfer = createTransfer(dependencies, isCancelled, (progress) => store.setState({ progress }));

@@ -1,7 +1,6 @@
 import type { Adapters } from '../../../ports/adapters';
+import { createYielder } from '../../time/createYielder';
 import { TransferError, type Omission } from './outcome';
-
-const YIELD_INTERVAL_MS = 50;
 
 export interface TransferProgress {
   phase: 'checking' | 'copying' | 'finishing';
@@ -36,16 +35,15 @@ export function createTransfer(
   isCancelled: () => boolean,
   onProgress: (progress: TransferProgress) => void,
 ): Transfer {
-  let lastYieldMs = clock.getMonotonicMs();
+  const yielder = createYielder(clock);
   const transfer: Transfer = {
     progress: { ...INITIAL_PROGRESS },
     omissions: [],
     logError,
     async yieldIfDue() {
-      if (clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS) {
+      if (yielder.isDue()) {
         onProgress({ ...transfer.progress });
-        await clock.yieldToEventLoop();
-        lastYieldMs = clock.getMonotonicMs();
+        await yielder.yieldToEventLoop();
       }
       if (isCancelled()) throw new TransferError({ type: 'cancelled' });
     },

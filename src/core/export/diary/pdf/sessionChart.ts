@@ -2,9 +2,9 @@ import escapeHtml from 'escape-html';
 import { MAX_LEVEL } from '../../../audio/level';
 import { getMeterThreshold } from '../../../audio/trigger';
 import type { DateFormatter } from '../../../format/dateFormatter';
-import { getDurationMs, getSessionTime, type Session } from '../../../sessions/session';
+import { formatAxisTime } from '../../../format/sessionText';
+import type { Session } from '../../../sessions/session';
 import type { ChartBar } from '../../../sessions/sessionReport';
-import { MINUTE_MS } from '../../../time/units';
 import { SIZES_PT } from './pageLayout';
 
 export const MAX_CHART_BAR_COUNT = 160;
@@ -14,8 +14,6 @@ const PLOT_TOP_PT = 4;
 const BASELINE_PT = SIZES_PT.chart - 16;
 const LABEL_BASELINE_PT = SIZES_PT.chart - 5;
 const TICK_INTERVAL_COUNT = 4;
-/** Shorter sessions would repeat a minute along the axis. */
-const MIN_DURATION_WITHOUT_SECONDS_MS = 10 * MINUTE_MS;
 
 function getLevelY(level: number): string {
   const heightPt = Math.max(MIN_BAR_HEIGHT_PT, ((BASELINE_PT - PLOT_TOP_PT) * level) / MAX_LEVEL);
@@ -23,12 +21,9 @@ function getLevelY(level: number): string {
 }
 
 function createAxisSvg(session: Session, formatter: DateFormatter, widthPt: number): string {
-  const durationMs = getDurationMs(session);
   const ticks = Array.from({ length: TICK_INTERVAL_COUNT + 1 }, (_, index) => {
     const fraction = index / TICK_INTERVAL_COUNT;
-    const time = getSessionTime(session, session.startMs + fraction * durationMs);
-    const label =
-      durationMs < MIN_DURATION_WITHOUT_SECONDS_MS ? formatter.formatTimeWithSeconds(time) : formatter.formatTime(time);
+    const label = formatAxisTime(session, fraction, formatter);
     const anchor = { 0: 'start', [TICK_INTERVAL_COUNT]: 'end' }[index] ?? 'middle';
     const x = fraction * widthPt;
     return `<path class="axis" d="M${x} ${BASELINE_PT}v3"/><text x="${x}" y="${LABEL_BASELINE_PT}" text-anchor="${anchor}">${escapeHtml(label)}</text>`;

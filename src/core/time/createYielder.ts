@@ -1,0 +1,23 @@
+import type { Clock } from '../../ports/clock';
+
+const YIELD_INTERVAL_MS = 16;
+
+export type YieldClock = Pick<Clock, 'getMonotonicMs' | 'yieldToEventLoop'>;
+
+/** File I/O is synchronous on the phone, so long work blocks input and rendering unless it yields. */
+export interface Yielder {
+  /** True once a frame's time has passed since the last yield. */
+  isDue(): boolean;
+  yieldToEventLoop(): Promise<void>;
+}
+
+export function createYielder(clock: YieldClock): Yielder {
+  let lastYieldMs = clock.getMonotonicMs();
+  return {
+    isDue: () => clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS,
+    async yieldToEventLoop() {
+      await clock.yieldToEventLoop();
+      lastYieldMs = clock.getMonotonicMs();
+    },
+  };
+}
