@@ -22,27 +22,38 @@ export function createMicrophone(): Microphone {
   let status: 'stopped' | 'metering' | 'writing' = 'stopped';
   let wasInterruptedWhileWriting = false;
 
-  recorder.onError(({ message }) => logError('AudioRecorder failed', new Error(message)));
-  recorder.onAudioReady(
-    { sampleRate: SAMPLE_RATE_HZ, bufferLength: BUFFER_SAMPLE_COUNT, channelCount: 1 },
-    ({ buffer, numFrames }) => {
-      const samples = buffer.getChannelData(0).subarray(0, numFrames);
-      bufferListeners.forEach((listener) => listener(samples));
-    },
-  );
   AudioManager.addSystemEventListener('interruption', ({ type }) => {
     wasInterruptedWhileWriting = type === 'began' && status === 'writing';
     const loss = Platform.OS === 'ios' ? 'inputLost' : 'focusLost';
     interruptionListeners.forEach((listener) => listener(type === 'began' ? loss : 'ended'));
   });
 
-  function prepareAudioSession(outputPath: string | null): void {
-    // The default iOS category, which expo-video also sets, has no input.
+  /** react-native-audio-api discards the exception of a callback, so this logs it. */
+  function deliverBuffer(samples: Float32Array): void {
+    try {
+      bufferListeners.forEach((listener) => listener(samples));
+    } catch (error) {
+      logError('Processing an audio buffer failed', error);
+    }
+  }
+
+  /** Needed before every start: react-native-audio-api unregisters both callbacks when the recorder stops. */
+  function registerRecorderCallbacks(): void {
+    const options = { sampleRate: SAMPLE_RATE_HZ, bufferLength: BUFFER_SAMPLE_COUNT, channelCount: 1 };
+    assertSuccess(recorder.onAudioReady(options, ({ buffer }) => deliverBuffer(buffer.getChannelData(0))));
+    recorder.onError(({ message }) => logError('AudioRecorder failed', new Error(message)));
+  }
+
+  async function prepareAudioSession(outputPath: string | null): Promise<void> {
+    // The default iOS category has no input.
     AudioManager.setAudioSessionOptions({
       iosCategory: 'playAndRecord',
       iosMode: 'videoRecording',
-      iosOptions: ['defaultToSpeaker'],
+      // These options also route playback: expo-video keeps them, so iOS rejects its change to the playback category.
+      iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
     });
+    // The options wait in the native module's queue, which `recorder.start` bypasses. This call resolves after them.
+    await AudioManager.setAudioSessionActivity(true);
     // On Android this call requests audio focus. It must be repeated because the video player takes the focus, but the
     // restart after a clip must not take it back from the alarm or call that ended that clip.
     if (outputPath === null) wasInterruptedWhileWriting = false;
@@ -74,7 +85,8 @@ export function createMicrophone(): Microphone {
     if (outputPath !== null && !outputPath.endsWith(FILE_EXTENSION)) {
       throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
     }
-    prepareAudioSession(outputPath);
+    await prepareAudioSession(outputPath);
+    registerRecorderCallbacks();
     assertSuccess(await startRecorder(outputPath));
     status = outputPath === null ? 'metering' : 'writing';
   }

@@ -36,7 +36,7 @@ class VideoPlayer extends SharedObject {
 
   set muted(isMuted: boolean) {
     this.isMuted = isMuted;
-    iosAudioSession.category = 'playback';
+    iosAudioSession.setCategory('playback', iosAudioSession.options);
   }
 
   play() {
@@ -68,7 +68,7 @@ class VideoPlayer extends SharedObject {
   }
 
   setPlaying(isPlaying: boolean) {
-    iosAudioSession.category = 'playback';
+    iosAudioSession.setCategory('playback', iosAudioSession.options);
     if (this.playing === isPlaying) return;
     this.playing = isPlaying;
     this.emit('playingChange', { isPlaying });

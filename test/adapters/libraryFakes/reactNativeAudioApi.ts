@@ -1,4 +1,4 @@
-// Models IOSAudioRecorder.mm, AndroidAudioRecorder.cpp and AudioContext.cpp of react-native-audio-api 0.13.
+// Models IOSAudioRecorder.mm, AndroidAudioRecorder.cpp, EventCaller.hpp and AudioContext.cpp of react-native-audio-api 0.13.
 import type { AudioRecorderFileOptions, SessionOptions } from 'react-native-audio-api';
 import { isIos } from '../platform';
 import { iosAudioSession } from './iosAudioSession';
@@ -14,7 +14,8 @@ export interface RecordedFile {
   buffers: Float32Array[];
 }
 
-type BufferCallback = (event: { buffer: { getChannelData: () => Float32Array }; numFrames: number }) => void;
+type BufferCallback = (event: { buffer: { getChannelData: () => Float32Array } }) => void;
+type ErrorCallback = (event: { message: string }) => void;
 type InterruptionListener = (event: { type: 'began' | 'ended' }) => void;
 
 const SUCCESS = { status: 'success' };
@@ -28,6 +29,8 @@ function createInitialState() {
     interruptionListeners: [] as InterruptionListener[],
     /** On Android this means that the app holds audio focus. */
     observesInterruptions: false,
+    /** Set, but still waiting in the native module's queue. `AudioRecorder.start` does not wait for that queue. */
+    queuedSessionOptions: null as SessionOptions | null,
     /** Every `start` resolves with this error. */
     startErrorMessage: null as string | null,
     /** Hook: the recorder has started, so `emitBuffer` reaches it. */
@@ -41,7 +44,7 @@ export const fakeAudio = {
   ...createInitialState(),
   reset() {
     Object.assign(this, createInitialState());
-    iosAudioSession.category = 'playback';
+    iosAudioSession.setCategory('playback', []);
   },
   /** Makes the microphone pick up `samples`. */
   emitBuffer(samples: Float32Array) {
@@ -65,8 +68,14 @@ export const fakeAudio = {
 };
 
 export const AudioManager = {
-  setAudioSessionOptions({ iosCategory = 'playback' }: SessionOptions) {
-    iosAudioSession.category = iosCategory;
+  setAudioSessionOptions(options: SessionOptions) {
+    fakeAudio.queuedSessionOptions = options;
+  },
+  async setAudioSessionActivity() {
+    await Promise.resolve();
+    const options = fakeAudio.queuedSessionOptions;
+    if (options) iosAudioSession.setCategory(options.iosCategory ?? 'playback', options.iosOptions ?? []);
+    fakeAudio.queuedSessionOptions = null;
   },
   observeAudioInterruptions(isEnabled: boolean) {
     fakeAudio.observesInterruptions = isEnabled;
@@ -81,6 +90,7 @@ export class AudioRecorder {
   private fileOptions: AudioRecorderFileOptions | null = null;
   private openFile: RecordedFile | null = null;
   private callback: BufferCallback | null = null;
+  private errorCallback: ErrorCallback | null = null;
   private bufferLength = 0;
   private undeliveredSamples: number[] = [];
 
@@ -88,7 +98,9 @@ export class AudioRecorder {
     fakeAudio.recorder = this;
   }
 
-  onError() {}
+  onError(callback: ErrorCallback) {
+    this.errorCallback = callback;
+  }
 
   onAudioReady({ bufferLength }: { bufferLength: number }, callback: BufferCallback) {
     this.bufferLength = bufferLength;
@@ -126,9 +138,16 @@ export class AudioRecorder {
   async stop() {
     if (this.state === 'idle') return createError('Recorder is not in recording state.');
     this.state = 'idle';
+    // The destructor of the native callback unregisters both handlers, before the event of its last samples arrives.
+    this.callback = null;
+    this.errorCallback = null;
+    this.undeliveredSamples = [];
     await this.closeFile();
-    if (this.undeliveredSamples.length > 0) this.deliverBuffer();
     return SUCCESS;
+  }
+
+  reportError(message: string) {
+    this.errorCallback?.({ message });
   }
 
   receiveSamples(samples: Float32Array) {
@@ -141,7 +160,11 @@ export class AudioRecorder {
 
   private deliverBuffer() {
     const samples = Float32Array.from(this.undeliveredSamples.splice(0, this.bufferLength));
-    this.callback?.({ buffer: { getChannelData: () => samples }, numFrames: samples.length });
+    try {
+      this.callback?.({ buffer: { getChannelData: () => samples } });
+    } catch {
+      // AudioEventHandlerRegistry.cpp discards a handler's exception.
+    }
   }
 
   private async closeFile() {
