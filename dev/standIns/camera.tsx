@@ -13,7 +13,6 @@ const FLASH_FRAME_COUNT = 3;
 const ZOOM_PERIOD_MS = 20_000;
 
 export interface CameraControls {
-  isCameraRecording: () => boolean;
   /** Turns the next few frames white. */
   flashScene: () => void;
   /** Rejects if the browser cannot open the computer's camera. */
@@ -130,7 +129,6 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
   return {
     camera,
     CameraPreview,
-    isCameraRecording: () => activeRecording !== null,
     flashScene() {
       fillFrame('white');
       remainingFlashFrameCount = FLASH_FRAME_COUNT;

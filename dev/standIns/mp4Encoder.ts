@@ -1,7 +1,7 @@
 import { AudioBufferSource, BufferTarget, CanvasSource, Mp4OutputFormat, Output, Quality } from 'mediabunny';
 import { SAMPLE_RATE_HZ } from '../../src/ports/microphone';
 
-export type Mp4Output = Output<Mp4OutputFormat, BufferTarget>;
+type Mp4Output = Output<Mp4OutputFormat, BufferTarget>;
 
 export function createMp4Output(): Mp4Output {
   return new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });

@@ -11,7 +11,7 @@ const INSTALL_PATHS = [
   '/snap/bin/chromium',
 ];
 
-export function findChromium(): string {
+function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   if (configuredPath) {
     if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH is set to ${configuredPath}, which does not exist`);
