@@ -94,7 +94,9 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       {...content}
       trailing={
         <Switch
-          aria-label={content.label}
+          // Switch does not convert `aria-label`.
+          accessibilityLabel={content.label}
+          style={styles.switch}
           value={isOn}
           onValueChange={onChange}
           trackColor={trackColor}
@@ -144,5 +146,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 2 },
   labelAndValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+  switch: { alignSelf: 'center' },
   check: { width: 20 },
 });

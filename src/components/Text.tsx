@@ -20,16 +20,20 @@ export function Text({
   weight,
   isCentered,
   isTabular,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, maxFontScale } = useTheme();
+  const { colors, maxFontScale, systemFontScale } = useTheme();
+  const maxScale = variant === 'display' ? 1 : (maxFontSizeMultiplier ?? maxFontScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1 : maxFontScale}
+      maxFontSizeMultiplier={maxScale}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], flexShrink: 1 },
+        // Android applies the limit to the font size but not to the line height.
+        systemFontScale > maxScale && { lineHeight: undefined },
         weight && { fontWeight: FONT_WEIGHTS[weight] },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },

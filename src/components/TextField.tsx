@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, TEXT_VARIANTS } from '../theme/tokens';
@@ -40,7 +40,10 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        // Android paints this colour opaquely behind selected text.
+        selectionColor={Platform.OS === 'android' ? colors.chartBar : colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={maxFontScale}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}

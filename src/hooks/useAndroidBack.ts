@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set, Android's back gesture calls it instead of leaving the screen. */
+/** While `onBack` is set, Android's back gesture calls it instead of leaving the screen. The last one set wins. */
 export function useAndroidBack(onBack: (() => void) | null): void {
+  const isEnabled = Platform.OS === 'android' && onBack !== null;
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
   useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isEnabled]);
 }

@@ -16,6 +16,7 @@ import { useDateFormatter, useTodayIndex } from './useDateFormatter';
 import { useServices } from './useServices';
 
 const MAX_NAMED_FAILURE_COUNT = 8;
+const MAX_UNCONFIRMED_SAVE_COUNT = 20;
 
 export type RecordingActions = Record<'share' | 'saveToPhotos' | 'showOnMap' | 'delete', BarAction>;
 
@@ -54,6 +55,11 @@ export function useRecordingActions(
   }
 
   async function saveSelection(): Promise<void> {
+    if (count > MAX_UNCONFIRMED_SAVE_COUNT) {
+      const title = `Save ${formatCount(count, 'recording')} to Photos?`;
+      const message = `The copies take up ${formatBytes(sumSizeBytes(selection))}.`;
+      if (!(await feedback.showDialog({ icon: Images, title, message, confirmLabel: 'Save' }))) return;
+    }
     const result = await feedback.runWithProgress('Saving to Photos', count, (onProgress) =>
       sharing.saveToPhotos(selection, onProgress),
     );

@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COLORS, type Colors, type ColorScheme } from './tokens';
 
 export interface Theme {
@@ -7,6 +7,7 @@ export interface Theme {
   colors: Colors;
   /** The largest multiple of its size that text takes from the system's text size. */
   maxFontScale: number;
+  systemFontScale: number;
 }
 
 const DEFAULT_MAX_FONT_SCALE = 2;
@@ -15,6 +16,7 @@ const ThemeContext = createContext<Theme>({
   colorScheme: 'dark',
   colors: COLORS.dark,
   maxFontScale: DEFAULT_MAX_FONT_SCALE,
+  systemFontScale: 1,
 });
 
 interface ThemeProviderProps {
@@ -28,9 +30,10 @@ export function ThemeProvider({
   maxFontScale = DEFAULT_MAX_FONT_SCALE,
   children,
 }: ThemeProviderProps): ReactElement {
+  const systemFontScale = useWindowDimensions().fontScale;
   const theme = useMemo(
-    () => ({ colorScheme, colors: COLORS[colorScheme], maxFontScale }),
-    [colorScheme, maxFontScale],
+    () => ({ colorScheme, colors: COLORS[colorScheme], maxFontScale, systemFontScale }),
+    [colorScheme, maxFontScale, systemFontScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -63,6 +63,9 @@ export const TOUCH_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 620;
 export const TRANSITION_MS = 200;
 
+/** An equal share of a row. With `flex: 1`, Yoga would keep a view's portrait height as its basis after a rotation. */
+export const EQUAL_COLUMN = { width: 0, flexGrow: 1 };
+
 export const TEXT_VARIANTS = {
   display: { fontSize: 84, lineHeight: 92, fontWeight: '200' },
   title: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },

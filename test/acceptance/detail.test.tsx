@@ -155,11 +155,23 @@ describe('playback', () => {
 
   test('a touch on the scrubber seeks', async () => {
     const app = await openDetail({ durationSec: 40 });
-    const nativeEvent = { locationX: PORTRAIT_WINDOW.width / 4 };
+    const nativeEvent = { locationX: PORTRAIT_WINDOW.width / 4, pageX: 50 + PORTRAIT_WINDOW.width / 4 };
 
     await app.perform(() => fireEvent(screen.getByRole('adjustable'), 'responderGrant', { nativeEvent }));
 
     expect(app.phone.views.seekTimesSec).toEqual([10]);
+  });
+
+  test('a drag past the scrubber’s end stays at the end, although Android then measures within another view', async () => {
+    const app = await openDetail({ durationSec: 40 });
+    const scrubber = screen.getByRole('adjustable');
+
+    await app.perform(() => fireEvent(scrubber, 'responderGrant', { nativeEvent: { locationX: 0, pageX: 50 } }));
+    await app.perform(() =>
+      fireEvent(scrubber, 'responderMove', { nativeEvent: { locationX: 5, pageX: 55 + PORTRAIT_WINDOW.width } }),
+    );
+
+    expect(app.phone.views.seekTimesSec).toEqual([0, 40]);
   });
 
   test('a screen reader can adjust the scrubber', async () => {

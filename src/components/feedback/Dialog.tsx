@@ -28,7 +28,13 @@ export function Dialog({ title, message, icon: Icon, isDestructive, onCancel, ch
   return (
     <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.backdrop}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
-        <View role="alertdialog" aria-label={title} onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          collapsable={false}
+          aria-label={title}
+          onAccessibilityEscape={onCancel}
+          style={styles.dialog}
+        >
           <View style={styles.texts}>
             {Icon && <Icon size={32} strokeWidth={1.75} color={isDestructive ? colors.danger : colors.accentText} />}
             <Text variant="heading" role="heading" isCentered>

@@ -32,7 +32,7 @@ export interface Feedback {
   showSuccess(message: string): void;
   /** If `operation` rejects, logs the error and shows `message`. */
   reportFailure(operation: Promise<unknown>, message: string): void;
-  /** Blocks the screen with a progress bar until `operation` settles. */
+  /** Blocks the screen with a progress bar until `operation` reaches `totalCount` or settles. */
   runWithProgress<T>(
     title: string,
     totalCount: number,
@@ -72,7 +72,9 @@ export function createFeedback({ clock, logError }: Pick<Adapters, 'clock' | 'lo
     async runWithProgress(title, totalCount, operation) {
       store.setState({ progress: { title, totalCount, completedCount: 0 } });
       try {
-        return await operation((completedCount) => store.setState({ progress: { title, totalCount, completedCount } }));
+        return await operation((completedCount) =>
+          store.setState({ progress: completedCount < totalCount ? { title, totalCount, completedCount } : null }),
+        );
       } finally {
         store.setState({ progress: null });
       }

@@ -1,6 +1,7 @@
 import type { Observable } from '../../ports/observable';
 import type { TriggerConfig } from '../audio/trigger';
 import { getRemainingVideoCount } from '../edition';
+import type { SharingService } from '../library/sharing';
 import { startSessionLog, type SessionLog } from '../sessions/sessionLog';
 import type { SessionService } from '../sessions/sessionService';
 import { getTriggerConfig } from '../settings/settings';
@@ -41,6 +42,7 @@ type Dependencies = CaptureDependencies &
   EventDependencies &
   LimitDependencies & {
     sessions: SessionService;
+    sharing: SharingService;
     videoCount: Observable<number>;
     /** Launch deletes temporary files, so no capture may start before it ends. */
     waitForLaunch: () => Promise<void>;
@@ -117,6 +119,8 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
       await dependencies.waitForLaunch();
       if (isAtVideoLimit()) return 'liteLimit';
       const currentSettings = settings.store.getState();
+      // Copies of shared recordings would take up the night's space.
+      if (intent === 'arm') await dependencies.sharing.deleteSharedCopies();
       const check = await checkStart(dependencies, intent, currentSettings);
       if (check.blocker !== null) return check.blocker;
       for (const warning of check.warnings) {

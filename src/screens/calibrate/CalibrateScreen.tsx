@@ -13,7 +13,7 @@ import { getMeterThreshold, sensitivitySchema, type Sensitivity } from '../../co
 import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
 import { getTriggerConfig, THRESHOLD_RANGE, type TriggerSettings } from '../../core/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
-import { SPACING } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../routes';
 import { CalibrationChart } from './CalibrationChart';
 import { LiveLevel } from './LiveLevel';
@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, minWidth: '46%', paddingHorizontal: SPACING.md },
   cards: { gap: SPACING.md },
   cardRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  cardColumn: { flex: 1, gap: SPACING.xs },
+  cardColumn: { ...EQUAL_COLUMN, gap: SPACING.xs },
   sensitivityCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

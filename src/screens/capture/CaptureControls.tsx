@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
 import { getCaptureMode } from '../../core/capture/captureDevices';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { COLORS } from '../../theme/tokens';
@@ -25,15 +26,22 @@ import { useCaptureActions } from './useCaptureActions';
 
 export function CaptureControls(): ReactElement {
   const { capture, cameraController, screenDimmer, permissionService, settings, editionLimits } = useServices();
-  const { openScreen } = useCaptureActions();
+  const { openScreen, confirmLeaving } = useCaptureActions();
   const isLandscape = useIsLandscape();
   const state = useStore(capture.store);
+  const isDimmed = useStore(screenDimmer.isDimmed);
   const permissions = useStore(permissionService.store);
   const mode = useStore(settings.store, (currentSettings) => getCaptureMode(currentSettings, editionLimits));
   const hasCameraFailed = useStore(cameraController.store, (status) => status === 'failed');
   const hasCamera = permissions.camera === 'granted' && !hasCameraFailed;
   const hasMicrophone = useHasMicrophone();
   const controls = getControlStates(state, mode, { hasCamera, hasMicrophone });
+
+  function handleBack(): void {
+    screenDimmer.wakeScreen();
+    if (!isDimmed) void confirmLeaving().then((isConfirmed) => isConfirmed && capture.disarmTrigger());
+  }
+  useAndroidBack(controls.isArmed ? handleBack : null);
 
   function renderMeter(): ReactElement {
     if (!hasMicrophone) return <MicrophoneProblem hasAction={controls.isIdle} />;
@@ -69,7 +77,7 @@ export function CaptureControls(): ReactElement {
           )
         }
         notice={<CaptureNotice isIdle={controls.isIdle} canArm={controls.canArm} />}
-        meter={hasCamera && renderMeter()}
+        meter={hasCamera && !isDimmed && renderMeter()}
         modeToggle={controls.isIdle && hasCamera && <ModeToggle mode={mode} />}
         mainButtons={<MainButtons controls={controls} isLandscape={isLandscape} />}
         summary={

@@ -33,9 +33,10 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
     </ScrollView>
   );
 
+  // The keys make a rotation mount new views, because Yoga keeps the old flex basis of a mounted one.
   if (isLandscape) {
     return (
-      <View style={[styles.landscape, padding]}>
+      <View key="landscape" style={[styles.landscape, padding]}>
         <View style={styles.cornerColumn}>
           <View style={styles.cornerButton}>{slots.leadingButton}</View>
           {slots.flipButton}
@@ -54,7 +55,7 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
     );
   }
   return (
-    <View style={[styles.portrait, padding]}>
+    <View key="portrait" style={[styles.portrait, padding]}>
       <View style={styles.topBar}>
         <View style={styles.cornerButton}>{slots.leadingButton}</View>
         {slots.status}

@@ -65,6 +65,8 @@ export function useCaptureStatus(): CaptureStatus {
 
 export function StatusChip(): ReactElement {
   const { name, suffix = '', icon, tone } = useCaptureStatus();
-  useAnnouncement(name);
+  // A session is announced once, because the screen reader's voice could fire the trigger after every cooldown.
+  const isArmed = useStore(useServices().capture.store, (state) => state.sessionId !== null);
+  useAnnouncement(isArmed ? 'Armed' : name);
   return <Capsule label={name + suffix} icon={icon} tone={tone} />;
 }

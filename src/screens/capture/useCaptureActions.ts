@@ -57,6 +57,8 @@ const LEAVE_DIALOG: DialogOptions = {
 
 export interface CaptureActions {
   startCapture: (intent: StartIntent) => void;
+  /** Resolves with `false` if the trigger is armed and the user wants to keep it so. */
+  confirmLeaving: () => Promise<boolean>;
   /** Asks first if leaving would disarm the trigger. */
   openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade') => void;
 }
@@ -85,6 +87,7 @@ export function useCaptureActions(): CaptureActions {
   }
 
   return {
+    confirmLeaving,
     startCapture: (intent) => feedback.reportFailure(startCapture(intent), 'That did not start. Try again.'),
     openScreen: (name) => void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.navigate(name)),
   };

@@ -13,7 +13,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
 import { useAppNavigation, type ScreenProps } from '../routes';
 import { MediaViewer } from './MediaViewer';
 import { NoteField } from './NoteField';
@@ -36,7 +36,7 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
   const title = useRecordingTitle(recording);
   const actions = useRecordingActions([recording]);
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const [isMuted, setIsMuted] = useState(false);
+  const inlineLayout = isLandscape ? 'column' : 'fullWidth';
   const hasColumns = isLandscape && !isFullScreen;
   const { id, isWatched } = recording;
   useAndroidBack(isFullScreen ? () => setIsFullScreen(false) : null);
@@ -64,13 +64,10 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
         keyboardShouldPersistTaps="handled"
         scrollEnabled={!isFullScreen}
       >
-        <View key={id} style={hasColumns && [styles.columns, { paddingHorizontal }]}>
+        <View style={hasColumns && [styles.columns, { paddingHorizontal }]}>
           <MediaViewer
             recording={recording}
-            isMuted={isMuted}
-            isInColumn={hasColumns}
-            isFullScreen={isFullScreen}
-            onToggleMute={() => setIsMuted(!isMuted)}
+            layout={isFullScreen ? 'fullScreen' : inlineLayout}
             onExitFullScreen={() => setIsFullScreen(false)}
             overlay={
               siblings.length > 1 && (
@@ -84,7 +81,7 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
             }
           />
           {!isFullScreen && (
-            <View style={[styles.details, hasColumns ? styles.detailsColumn : { paddingHorizontal }]}>
+            <View key={id} style={[styles.details, hasColumns ? styles.detailsColumn : { paddingHorizontal }]}>
               <TagChips recording={recording} />
               <NoteField recording={recording} />
               <RecordingFacts recording={recording} onShowMap={actions.showOnMap.onPress} />
@@ -122,6 +119,6 @@ export function DetailScreen({ navigation, route: { params } }: ScreenProps<'Det
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   columns: { flexDirection: 'row', gap: SPACING.xl },
-  detailsColumn: { flex: 1, paddingTop: 0 },
+  detailsColumn: { ...EQUAL_COLUMN, paddingTop: 0 },
   details: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { getAdjustableProps } from '../../components/adjustableProps';
 import { IconButton } from '../../components/IconButton';
@@ -28,12 +28,21 @@ interface PlaybackControlsProps {
 function Scrubber({ recording, playback }: Pick<PlaybackControlsProps, 'recording' | 'playback'>): ReactElement {
   const styles = useStyles();
   const [{ width }, handleLayout] = useLayoutSize();
+  const leftEdgeRef = useRef(0);
   const { timeSec, durationSec, seekTo } = playback;
   const getOffset = (positionSec: number): number =>
     durationSec > 0 ? Math.min(1, positionSec / durationSec) * width : 0;
 
   function seekToTouch({ nativeEvent }: GestureResponderEvent): void {
-    seekTo((nativeEvent.locationX / width) * durationSec);
+    seekTo(((nativeEvent.pageX - leftEdgeRef.current) / width) * durationSec);
+  }
+
+  /** Returns true, which keeps Android's scroll view from taking over the drag. */
+  function startDrag(event: GestureResponderEvent): boolean {
+    // During a move, Android reports `locationX` within whichever view is under the finger.
+    leftEdgeRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    seekToTouch(event);
+    return true;
   }
 
   return (
@@ -48,7 +57,7 @@ function Scrubber({ recording, playback }: Pick<PlaybackControlsProps, 'recordin
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={seekToTouch}
+      onResponderGrant={startDrag}
       onResponderMove={seekToTouch}
       style={styles.scrubber}
     >

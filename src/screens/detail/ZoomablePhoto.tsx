@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 
@@ -24,9 +24,10 @@ export function ZoomablePhoto({ uri, isPanEnabled, onError }: ZoomablePhotoProps
           accessible
           accessibilityLabel="Photo"
           source={{ uri }}
-          contentFit="contain"
           cachePolicy="none"
-          allowDownscaling={false}
+          // Zooming needs the full resolution. With `fill`, Android reduces only a bitmap that is too large to draw.
+          contentFit={aspectRatio === null ? 'contain' : 'fill'}
+          allowDownscaling={Platform.OS === 'android'}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={onError}
           style={aspectRatio === null ? size : fitContainer(aspectRatio, size)}

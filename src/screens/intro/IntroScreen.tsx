@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { PermissionName } from '../../ports/permissions';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
+import { EQUAL_COLUMN, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import {
   LibraryIllustration,
   RecordingIllustration,
@@ -123,7 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
   page: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.lg, paddingHorizontal: SPACING.sm },
   landscapePage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
-  column: { flex: 1 },
+  column: EQUAL_COLUMN,
   illustration: { justifyContent: 'center' },
   texts: { gap: SPACING.md },
   title: { maxWidth: 280 },

@@ -1,7 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, type ReactElement } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ListHeading } from '../../components/ListHeading';
 import { TagDot } from '../../components/TagDot';
+import type { RecordingFilter } from '../../core/library/filterRecordings';
 import type { GroupHeading, RecordingGroup, SortOrder } from '../../core/library/groupRecordings';
 import type { Recording } from '../../core/library/recording';
 
@@ -50,6 +51,7 @@ function GroupHeadingRow({
 interface GroupedListProps {
   groups: readonly RecordingGroup[];
   order: SortOrder;
+  filter: RecordingFilter;
   /** `null` outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   header: ReactElement;
@@ -62,6 +64,7 @@ interface GroupedListProps {
 export function GroupedList({
   groups,
   order,
+  filter,
   selectedIds,
   header,
   emptyView,
@@ -71,8 +74,13 @@ export function GroupedList({
   const items = useMemo(() => groups.flatMap((group): ListItem[] => [group, ...group.recordings]), [groups]);
   const rowInputs = useMemo(() => ({ order, selectedIds, onPress }), [order, selectedIds, onPress]);
 
+  const listRef = useRef<LegendListRef>(null);
+
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [order, filter]);
+
   return (
     <LegendList
+      ref={listRef}
       recycleItems
       data={items}
       extraData={rowInputs}

@@ -78,6 +78,7 @@ export function RecordingsTab({ header }: { header: ReactElement }): ReactElemen
       <GroupedList
         groups={groups}
         order={order}
+        filter={appliedFilter}
         selectedIds={selectedIds}
         onPress={selectedIds ? toggleRecording : openRecording}
         onLongPress={toggleRecording}
