@@ -2,7 +2,12 @@ import { directoryPicker } from '../../src/adapters/files/directoryPicker';
 import { deleteLocalDocumentCopies } from '../../src/adapters/files/documentTree';
 import { fileStore } from '../../src/adapters/files/fileStore';
 import type { FileTree } from '../../src/ports/files';
-import { DOWNLOADS_TREE_URI, EXTERNAL_STORAGE_TREE_URI, fakeFileSystem } from './libraryFakes/expoFileSystem';
+import {
+  DOWNLOADS_TREE_URI,
+  EXTERNAL_STORAGE_TREE_URI,
+  fakeFileSystem,
+  USB_ROOT_TREE_URI,
+} from './libraryFakes/expoFileSystem';
 import { describeOn, isIos } from './platform';
 
 jest.mock('expo-file-system', () => jest.requireActual('./libraryFakes/expoFileSystem'));
@@ -10,7 +15,7 @@ jest.mock('expo-file-system/legacy', () => jest.requireActual('./libraryFakes/ex
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const IOS_DIRECTORY_URI = 'file:///File%20Provider%20Storage/My%20Backup';
-const PICKED_URIS = isIos ? [IOS_DIRECTORY_URI] : [EXTERNAL_STORAGE_TREE_URI, DOWNLOADS_TREE_URI];
+const PICKED_URIS = isIos ? [IOS_DIRECTORY_URI] : [EXTERNAL_STORAGE_TREE_URI, USB_ROOT_TREE_URI, DOWNLOADS_TREE_URI];
 
 beforeEach(() => {
   fakeFileSystem.reset();

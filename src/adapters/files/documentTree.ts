@@ -44,9 +44,9 @@ export function createDocumentTree(root: Directory): FileTree {
     const listing = findListing(directory) ?? createDirectory(directory);
     const document = createIn(listing.directory, name);
     // The provider ignores case, and resolves a clash by renaming the new document.
-    if (hasNameInUri(document) && document.name !== name) {
+    if (hasNameInUri(document) && parseDocumentName(document) !== name) {
       document.delete();
-      throw new Error(`Cannot create ${path}: the document provider renamed it to ${document.name}`);
+      throw new Error(`Cannot create ${path}: the document provider renamed it to ${parseDocumentName(document)}`);
     }
     listing.documentsByName.set(name, document);
     return document;
@@ -96,10 +96,19 @@ function hasNameInUri(document: Document): boolean {
   return document.uri.startsWith(EXTERNAL_STORAGE_URI_PREFIX);
 }
 
+/**
+ * The URI ends in the encoded document ID `<volume>:<path>`. In the root of a volume, such as a USB drive,
+ * expo-file-system's `name` includes that prefix.
+ */
+function parseDocumentName({ uri }: Document): string {
+  const documentId = decodeURIComponent(splitPath(uri.replace(/\/$/, '')).name);
+  return splitPath(documentId.slice(documentId.indexOf(':') + 1)).name;
+}
+
 function listDocuments(directory: Directory): Map<string, Document> {
   const documents = directory.list();
   // expo-file-system derives `name` from the URI. Only `info` has display names, at several queries per document.
-  const names = hasNameInUri(directory) ? documents.map(({ name }) => name) : (directory.info().files ?? []);
+  const names = hasNameInUri(directory) ? documents.map(parseDocumentName) : (directory.info().files ?? []);
   if (names.length !== documents.length) throw new Error(`Directory changed while it was listed: ${directory.uri}`);
   return new Map(documents.map((document, index) => [names[index]!, document]));
 }

@@ -2,9 +2,10 @@
 import { isIos } from '../platform';
 import { CACHE_DIRECTORY_URI, DOCUMENT_DIRECTORY_URI } from './systemDirectories';
 
-/** Its document URIs end in the document's path. */
-export const EXTERNAL_STORAGE_TREE_URI =
-  'content://com.android.externalstorage.documents/tree/primary%3ABackup/document/primary%3ABackup';
+/** Its document URIs end in `<volume>:<path>`. */
+const EXTERNAL_STORAGE_PROVIDER_URI = 'content://com.android.externalstorage.documents';
+export const EXTERNAL_STORAGE_TREE_URI = `${EXTERNAL_STORAGE_PROVIDER_URI}/tree/primary%3ABackup/document/primary%3ABackup`;
+export const USB_ROOT_TREE_URI = `${EXTERNAL_STORAGE_PROVIDER_URI}/tree/1A2B-3C4D%3A/document/1A2B-3C4D%3A`;
 /** Its document URIs end in a number. */
 export const DOWNLOADS_TREE_URI = 'content://com.android.providers.downloads.documents/tree/msd%3A1/document/msd%3A1';
 
@@ -17,7 +18,13 @@ interface Entry {
 }
 
 function createInitialState() {
-  const rootUris = [DOCUMENT_DIRECTORY_URI, CACHE_DIRECTORY_URI, EXTERNAL_STORAGE_TREE_URI, DOWNLOADS_TREE_URI];
+  const rootUris = [
+    DOCUMENT_DIRECTORY_URI,
+    CACHE_DIRECTORY_URI,
+    EXTERNAL_STORAGE_TREE_URI,
+    USB_ROOT_TREE_URI,
+    DOWNLOADS_TREE_URI,
+  ];
   return {
     entries: new Map<string, Entry>(rootUris.map((uri) => [uri, { name: '', parentUri: null, bytes: null }])),
     /** Directories on which every operation meets an I/O or permission error. */
@@ -190,8 +197,8 @@ export class Directory extends Path {
   private createDocument(requestedName: string, bytes: Uint8Array | null) {
     const hasClash = listChildren(this.uri).some(([, { name }]) => name.toLowerCase() === requestedName.toLowerCase());
     const name = hasClash ? requestedName.replace(/(\.\w+)?$/, ' (1)$1') : requestedName;
-    const uri = this.uri.startsWith(EXTERNAL_STORAGE_TREE_URI)
-      ? this.uri + encodeURIComponent(`/${name}`)
+    const uri = this.uri.startsWith(EXTERNAL_STORAGE_PROVIDER_URI)
+      ? this.uri + encodeURIComponent(this.uri === USB_ROOT_TREE_URI ? name : `/${name}`)
       : DOWNLOADS_TREE_URI + fakeFileSystem.nextDocumentId++;
     fakeFileSystem.entries.set(uri, { name, parentUri: this.uri, bytes });
     return uri;
