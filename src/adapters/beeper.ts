@@ -14,16 +14,17 @@ const SUSPEND_DELAY_SEC = 1.5;
 
 export function createBeeper(): Beeper {
   let sharedContext: AudioContext | null = null;
+  // react-native-audio-api unregisters `onEnded` when its node is garbage collected.
   let latestTone: OscillatorNode | null = null;
 
   async function playTone(): Promise<void> {
     const context = (sharedContext ??= new AudioContext());
     await context.resume();
-    const tone = scheduleTone(context);
-    latestTone = tone;
-    // Unlike a timer, this event also arrives in the background on Android.
-    tone.onEnded = () => {
-      if (tone !== latestTone) return;
+    if (latestTone) latestTone.onEnded = null;
+    latestTone = scheduleTone(context);
+    // Unlike a timer, this event also arrives in the background on Android. The native registry keeps the handler after
+    // the event, so one that referenced its own node would leak that node.
+    latestTone.onEnded = () => {
       context.suspend().catch((error: unknown) => logError('Suspending the audio context failed', error));
     };
   }

@@ -42,3 +42,9 @@ test('suspends the audio output after the countdown', async () => {
 
   expect(context.state).toBe('suspended');
 });
+
+test('keeps only the handler of the latest beep registered', async () => {
+  const context = await playCountdown(5);
+
+  expect(context.endedHandlers.size).toBe(1);
+});

@@ -179,9 +179,13 @@ export class AudioRecorder {
 class OscillatorNode {
   frequency = { value: 440 };
   stopSec = Infinity;
-  onEnded: (() => void) | null = null;
 
   constructor(private readonly context: AudioContext) {}
+
+  set onEnded(handler: (() => void) | null) {
+    if (handler) this.context.endedHandlers.set(this, handler);
+    else this.context.endedHandlers.delete(this);
+  }
 
   connect() {}
 
@@ -201,6 +205,8 @@ export class AudioContext {
   /** On iOS each start restarts the engine that the recorder uses too. */
   engineStartCount = 0;
   playingOscillators = new Set<OscillatorNode>();
+  /** AudioEventHandlerRegistry.cpp keeps a handler after its event. */
+  endedHandlers = new Map<OscillatorNode, () => void>();
   gainChanges: { value: number; timeSec: number }[] = [];
 
   constructor() {
@@ -230,7 +236,7 @@ export class AudioContext {
     for (const oscillator of this.playingOscillators) {
       if (oscillator.stopSec > this.currentTime) continue;
       this.playingOscillators.delete(oscillator);
-      oscillator.onEnded?.();
+      this.endedHandlers.get(oscillator)?.();
     }
   }
 }
