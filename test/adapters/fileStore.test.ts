@@ -74,3 +74,11 @@ test.each(['getSizeBytes', 'getModifiedAtMs'] as const)('%s rejects for a missin
 test('getFreeSpaceBytes reports the space that the app can use', async () => {
   expect(await fileStore.getFreeSpaceBytes()).toBe(fakeFileSystem.freeSpaceBytes);
 });
+
+test('getFreeSpaceBytes reports a change since its first call', async () => {
+  await fileStore.getFreeSpaceBytes();
+
+  fakeFileSystem.freeSpaceBytes = 1000;
+
+  expect(await fileStore.getFreeSpaceBytes()).toBe(1000);
+});

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import type { FileStore } from '../../ports/files';
 import { createLocalFileTree } from './localFileTree';
 import { parseStorePath } from './paths';
@@ -39,8 +40,9 @@ export const fileStore: FileStore = {
   async moveFile(sourcePath, destinationPath) {
     await new File(getStoreUri(sourcePath)).move(prepareOutputFile(destinationPath));
   },
-  // On Android `Paths.availableDiskSpace` includes blocks that are reserved for the system.
-  getFreeSpaceBytes: () => getFreeDiskStorageAsync(),
+  // On iOS `getFreeDiskStorageAsync` reads one long-lived `URL`, which caches its first result. On Android
+  // `Paths.availableDiskSpace` includes blocks that are reserved for the system.
+  getFreeSpaceBytes: async () => (Platform.OS === 'ios' ? Paths.availableDiskSpace : getFreeDiskStorageAsync()),
 };
 
 /** The properties of a missing `File` return a default instead of throwing. */

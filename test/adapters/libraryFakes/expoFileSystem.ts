@@ -3,11 +3,13 @@ import { isIos } from '../platform';
 import { CACHE_DIRECTORY_URI, DOCUMENT_DIRECTORY_URI } from './systemDirectories';
 
 /** Its document URIs end in `<volume>:<path>`. */
-const EXTERNAL_STORAGE_PROVIDER_URI = 'content://com.android.externalstorage.documents';
-export const EXTERNAL_STORAGE_TREE_URI = `${EXTERNAL_STORAGE_PROVIDER_URI}/tree/primary%3ABackup/document/primary%3ABackup`;
-export const USB_ROOT_TREE_URI = `${EXTERNAL_STORAGE_PROVIDER_URI}/tree/1A2B-3C4D%3A/document/1A2B-3C4D%3A`;
+const EXTERNAL_STORAGE_URI = 'content://com.android.externalstorage.documents';
+export const EXTERNAL_STORAGE_TREE_URI = `${EXTERNAL_STORAGE_URI}/tree/primary%3ABackup/document/primary%3ABackup`;
+export const USB_ROOT_TREE_URI = `${EXTERNAL_STORAGE_URI}/tree/1A2B-3C4D%3A/document/1A2B-3C4D%3A`;
 /** Its document URIs end in a number. */
 export const DOWNLOADS_TREE_URI = 'content://com.android.providers.downloads.documents/tree/msd%3A1/document/msd%3A1';
+
+const ANDROID_RESERVED_BYTES = 128_000_000;
 
 interface Entry {
   name: string;
@@ -33,12 +35,13 @@ function createInitialState() {
     pickerResult: null as string | Error | null,
     listingCount: 0,
     nextDocumentId: 2,
+    freeSpaceBytes: 5_000_000_000,
+    cachedFreeSpaceBytes: null as number | null,
   };
 }
 
 export const fakeFileSystem = {
   ...createInitialState(),
-  freeSpaceBytes: 5_000_000_000,
   reset() {
     Object.assign(this, createInitialState());
   },
@@ -197,7 +200,7 @@ export class Directory extends Path {
   private createDocument(requestedName: string, bytes: Uint8Array | null) {
     const hasClash = listChildren(this.uri).some(([, { name }]) => name.toLowerCase() === requestedName.toLowerCase());
     const name = hasClash ? requestedName.replace(/(\.\w+)?$/, ' (1)$1') : requestedName;
-    const uri = this.uri.startsWith(EXTERNAL_STORAGE_PROVIDER_URI)
+    const uri = this.uri.startsWith(EXTERNAL_STORAGE_URI)
       ? this.uri + encodeURIComponent(this.uri === USB_ROOT_TREE_URI ? name : `/${name}`)
       : DOWNLOADS_TREE_URI + fakeFileSystem.nextDocumentId++;
     fakeFileSystem.entries.set(uri, { name, parentUri: this.uri, bytes });
@@ -209,6 +212,9 @@ export const Paths = {
   document: new Directory(DOCUMENT_DIRECTORY_URI),
   cache: new Directory(CACHE_DIRECTORY_URI),
   join: joinUri,
+  get availableDiskSpace() {
+    return fakeFileSystem.freeSpaceBytes + (isIos ? 0 : ANDROID_RESERVED_BYTES);
+  },
 };
 
 export async function readDirectoryAsync(uri: string) {
@@ -217,7 +223,10 @@ export async function readDirectoryAsync(uri: string) {
 }
 
 export async function getFreeDiskStorageAsync() {
-  return fakeFileSystem.freeSpaceBytes;
+  if (!isIos) return fakeFileSystem.freeSpaceBytes;
+  // Foundation clears a URL's cached resource values only on the main thread, where this function does not run.
+  fakeFileSystem.cachedFreeSpaceBytes ??= fakeFileSystem.freeSpaceBytes;
+  return fakeFileSystem.cachedFreeSpaceBytes;
 }
 
 function joinUri(...segments: PathSegment[]) {
