@@ -1,5 +1,12 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { LocationFix, LocationProvider } from '../ports/location';
+
+/**
+ * Below `High`, Android leaves out GPS and so gives no fix where there is no network. On iOS `High` means 10 m, for
+ * which a phone indoors waits about 10 s, longer than a capture waits for its fix.
+ */
+const ACCURACY = Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
 
 export const location: LocationProvider = {
   async getLastKnownFix(maxAgeMs) {
@@ -10,8 +17,7 @@ export const location: LocationProvider = {
   async getCurrentFix() {
     await assertServicesEnabled();
     return convertPositionToFix(
-      // A lower accuracy leaves out GPS on Android, and so gives no fix where there is no network.
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }),
+      await Location.getCurrentPositionAsync({ accuracy: ACCURACY, mayShowUserSettingsDialog: false }),
     );
   },
 };

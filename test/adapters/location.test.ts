@@ -20,6 +20,12 @@ test('getCurrentFix returns a fix without a dialog', async () => {
   expect(fakeLocation.hasShownSettingsDialog).toBe(false);
 });
 
+test('getCurrentFix does not wait for a fix better than 12 m', async () => {
+  await location.getCurrentFix();
+
+  expect(fakeLocation.requestDurationMs).toBe(0);
+});
+
 test.each(['getLastKnownFix', 'getCurrentFix'] as const)('%s rejects with location services off', async (method) => {
   fakeLocation.areServicesEnabled = false;
 
