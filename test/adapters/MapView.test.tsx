@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import { MapView } from '../../src/adapters/views/MapView';
 import type { MapBounds } from '../../src/ports/views';
 import { describeOn, isIos } from './platform';
@@ -14,7 +14,8 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 
 const FIJI_BOUNDS = { west: 178, south: -19, east: 184, north: -15 };
 
-function renderMap() {
+async function renderMap({ isScreenReaderEnabled = false } = {}) {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(isScreenReaderEnabled);
   const events: (string | MapBounds)[] = [];
   render(
     <MapView
@@ -26,6 +27,7 @@ function renderMap() {
       onLoadError={() => events.push('loadError')}
     />,
   );
+  await act(() => Promise.resolve());
   return events;
 }
 
@@ -47,8 +49,8 @@ function emitVisibleArea(west: number, east: number) {
   }
 }
 
-test('reports a pressed marker by its id', () => {
-  const events = renderMap();
+test('reports a pressed marker by its id', async () => {
+  const events = await renderMap();
 
   fireEvent.press(screen.getByRole('button', { name: '3 recordings' }));
 
@@ -59,8 +61,8 @@ test.each([
   [-2, 1, { west: -2, east: 1 }],
   [-182, -176, { west: 178, east: 184 }],
   [-300, 100, { west: -180, east: 180 }],
-])('reports longitudes from %d to %d as %j', (west, east, expectedLongitudes) => {
-  const events = renderMap();
+])('reports longitudes from %d to %d as %j', async (west, east, expectedLongitudes) => {
+  const events = await renderMap();
 
   emitVisibleArea(west, east);
 
@@ -68,8 +70,8 @@ test.each([
 });
 
 describeOn('ios', () => {
-  test('centres an area across the antimeridian on a valid longitude', () => {
-    renderMap();
+  test('centres an area across the antimeridian on a valid longitude', async () => {
+    await renderMap();
 
     expect(getNativeProps('NativeMap').initialRegion).toEqual({
       latitude: -17,
@@ -79,8 +81,20 @@ describeOn('ios', () => {
     });
   });
 
-  test("puts a marker's bottom edge on its coordinates", () => {
-    renderMap();
+  test('names a marker by its title for VoiceOver', async () => {
+    await renderMap({ isScreenReaderEnabled: true });
+
+    expect(getNativeProps('NativeMarker').title).toBe('3 recordings');
+  });
+
+  test('a marker has no title, and so no callout, without VoiceOver', async () => {
+    await renderMap();
+
+    expect(getNativeProps('NativeMarker').title).toBeUndefined();
+  });
+
+  test("puts a marker's bottom edge on its coordinates", async () => {
+    await renderMap();
 
     fireEvent(screen.getByRole('button'), 'layout', { nativeEvent: { layout: { height: 60 } } });
 
@@ -89,20 +103,28 @@ describeOn('ios', () => {
 });
 
 describeOn('android', () => {
-  test('starts on initialBounds', () => {
-    renderMap();
+  test('starts on initialBounds', async () => {
+    await renderMap();
 
     expect(getNativeProps('NativeCamera').initialViewState).toEqual({ bounds: [178, -19, 184, -15] });
   });
 
-  test('credits the map data', () => {
-    renderMap();
+  test('ignores a region change without bounds', async () => {
+    const events = await renderMap();
+
+    getNativeProps('NativeMap').onRegionDidChange({ nativeEvent: {} });
+
+    expect(events).toEqual([]);
+  });
+
+  test('credits the map data', async () => {
+    await renderMap();
 
     expect(screen.getByRole('link', { name: /OpenFreeMap.*OpenMapTiles.*OpenStreetMap/ })).toBeVisible();
   });
 
-  test('reports a map that fails to load', () => {
-    const events = renderMap();
+  test('reports a map that fails to load', async () => {
+    const events = await renderMap();
 
     getNativeProps('NativeMap').onDidFailLoadingMap();
 

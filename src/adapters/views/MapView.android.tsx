@@ -39,6 +39,8 @@ export function MapView({
         touchRotate={false}
         touchPitch={false}
         onRegionDidChange={({ nativeEvent }) => {
+          // Despite its type, MapLibre's event has no `bounds` if the native map could not compute them.
+          if (!Array.isArray(nativeEvent.bounds)) return;
           const [west, south, east, north] = nativeEvent.bounds;
           onBoundsChange(normalizeBounds({ west, south, east, north }));
         }}

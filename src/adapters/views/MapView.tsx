@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import AppleMapView, { Marker, type Region } from 'react-native-maps';
 import type { MapBounds, MapMarker, MapViewProps } from '../../ports/views';
+import { logError } from '../logError';
 import { normalizeBounds, wrapLongitude } from './mapBounds';
 
 /** The iOS map, on Apple Maps. Android uses MapView.android.tsx. */
@@ -12,6 +13,13 @@ export function MapView({
   onMarkerPress,
   onBoundsChange,
 }: MapViewProps): ReactElement {
+  const [isVoiceOverOn, setIsVoiceOverOn] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isScreenReaderEnabled().then(setIsVoiceOverOn, (error: unknown) =>
+      logError('Reading the VoiceOver status failed', error),
+    );
+  }, []);
+
   return (
     <AppleMapView
       style={StyleSheet.absoluteFill}
@@ -22,22 +30,40 @@ export function MapView({
       onRegionChangeComplete={(region) => onBoundsChange(convertRegionToBounds(region))}
     >
       {markers.map((marker) => (
-        <BottomAnchoredMarker key={marker.id} marker={marker} onPress={() => onMarkerPress(marker.id)} />
+        <BottomAnchoredMarker
+          key={marker.id}
+          marker={marker}
+          hasTitle={isVoiceOverOn}
+          onPress={() => onMarkerPress(marker.id)}
+        />
       ))}
     </AppleMapView>
   );
 }
 
+interface BottomAnchoredMarkerProps {
+  marker: MapMarker;
+  /**
+   * react-native-maps makes the native marker one accessibility element, which hides its child's label and takes no
+   * `accessibilityLabel`. Only a title names it, but a title also opens a callout.
+   */
+  hasTitle: boolean;
+  onPress: () => void;
+}
+
 /** Apple Maps centres a marker and ignores `anchor`, so the marker is shifted by half its measured height. */
-function BottomAnchoredMarker({ marker, onPress }: { marker: MapMarker; onPress: () => void }): ReactElement {
+function BottomAnchoredMarker({ marker, hasTitle, onPress }: BottomAnchoredMarkerProps): ReactElement {
   const [heightPt, setHeightPt] = useState(0);
   return (
     <Marker
       coordinate={{ latitude: marker.lat, longitude: wrapLongitude(marker.lon) }}
       centerOffset={{ x: 0, y: -heightPt / 2 }}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       onPress={onPress}
     >
       <View
+        // The native marker takes its size and its touch area from its first native child.
+        collapsable={false}
         accessible
         accessibilityRole="button"
         accessibilityLabel={marker.accessibilityLabel}
