@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,13 +11,22 @@ import type { Adapters } from '../ports/adapters';
 import { ErrorScreen } from '../screens/error/ErrorScreen';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { COLORS } from '../theme/tokens';
-import { createServices } from './createServices';
+import { createServices, type Services } from './createServices';
 import { Navigator } from './Navigator';
 
 interface AppProps {
   adapters: Adapters;
   /** Called when the first screen, or an error screen, can show. */
   onReady?: () => void;
+}
+
+/** Android remounts `App` when it recreates the activity, and two cores must never share the devices and files. */
+const servicesByAdapters = new WeakMap<Adapters, Services>();
+
+function getServices(adapters: Adapters): Services {
+  const services = servicesByAdapters.get(adapters) ?? createServices(adapters);
+  servicesByAdapters.set(adapters, services);
+  return services;
 }
 
 function AppContent(): ReactElement | null {
@@ -46,7 +55,7 @@ function AppContent(): ReactElement | null {
 }
 
 export function App({ adapters, onReady }: AppProps): ReactElement {
-  const [services] = useState(() => createServices(adapters));
+  const services = getServices(adapters);
   const hasSettings = useStore(services.launcher.store, (status) => status !== 'loadingSettings');
   const appearance = useStore(services.settings.store, (settings) => settings.appearance);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

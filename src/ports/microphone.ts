@@ -21,8 +21,9 @@ export interface Microphone {
   /** Resolves when the file is closed; it is unreadable before that. Does nothing when stopped. */
   stop(): Promise<void>;
   /**
-   * Delivers contiguous mono PCM in [-1, 1], `BUFFER_SAMPLE_COUNT` samples at a time except for one short buffer at
-   * stop. The file and this callback drop buffers independently. `samples` is valid only during the call.
+   * Delivers contiguous mono PCM in [-1, 1], `BUFFER_SAMPLE_COUNT` samples at a time. What has not been delivered by
+   * `stop` reaches only the file. The file and this callback drop buffers independently. `samples` is valid only during
+   * the call.
    */
   subscribeToBuffers(listener: (samples: Float32Array) => void): Unsubscribe;
   subscribeToInterruptions(listener: (interruption: AudioInterruption) => void): Unsubscribe;

@@ -12,8 +12,6 @@ import { createFaultQueue, simulateNativeCall } from './faultQueue';
 import { createNoiseBuffer } from './signals';
 import { createSyntheticAudio } from './syntheticMedia';
 
-const FINAL_BUFFER_SAMPLE_COUNT = 48;
-
 export type Stall = 'noBuffers' | 'zeros';
 
 interface Run {
@@ -23,6 +21,7 @@ interface Run {
   /** Buffers that the callback has yet to receive. */
   queuedBuffers: Float32Array[];
   stall: Stall | null;
+  lastBufferMs?: number;
   cancelInterval?: CancelTimer;
 }
 
@@ -59,6 +58,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   function captureBuffer(source: Run) {
     if (source.stall === 'noBuffers') return;
     const level = source.stall === 'zeros' ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
+    source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
     if (dropCounts.callback-- > 0) return;
     source.queuedBuffers.push(source.stall ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level));
@@ -103,13 +103,14 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
       const stopping = run;
       if (!stopping) return;
       run = null;
-      clock.startTimer(latencies.stopMs, () => stopping.cancelInterval?.());
+      stopping.cancelInterval?.();
+      stopping.queuedBuffers.length = 0;
+      const tailMs =
+        stopping.stall === 'noBuffers' ? 0 : clock.getMonotonicMs() - (stopping.lastBufferMs ?? clock.getMonotonicMs());
       await callRecorder('stop', latencies.stopMs);
       if (!stopping.cancelInterval) return;
-      if (!stopping.stall) stopping.queuedBuffers.push(createNoiseBuffer(0).subarray(0, FINAL_BUFFER_SAMPLE_COUNT));
-      while (stopping.queuedBuffers.length > 0) deliverBuffer(stopping);
       if (stopping.outputPath === null) return;
-      const bytes = await createSyntheticAudio(stopping.fileLevels);
+      const bytes = await createSyntheticAudio(stopping.fileLevels, { tailSec: tailMs / 1000 });
       if (files.contents.has(stopping.outputPath)) files.writeFile(stopping.outputPath, bytes);
     },
     subscribeToBuffers(listener) {

@@ -74,10 +74,10 @@ export async function createSyntheticVideo({
   return finalizeOutput(output);
 }
 
-/** An AAC M4A file with one 100 ms packet for each level (0 to 100), which is the packet's payload. */
+/** An AAC M4A file with one packet for each level, which is its payload. `tailSec` lengthens the last. */
 export async function createSyntheticAudio(
   levels: readonly number[],
-  { packetSizeBytes = Float64Array.BYTES_PER_ELEMENT } = {},
+  { packetSizeBytes = Float64Array.BYTES_PER_ELEMENT, packetDurationSec = AUDIO_PACKET_DURATION_SEC, tailSec = 0 } = {},
 ): Promise<Uint8Array> {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new BufferTarget() });
   const source = new EncodedAudioPacketSource('aac');
@@ -85,9 +85,10 @@ export async function createSyntheticAudio(
   await output.start();
 
   for (const [index, level] of levels.entries()) {
-    const timestampSec = index * AUDIO_PACKET_DURATION_SEC;
+    const timestampSec = index * packetDurationSec;
+    const durationSec = packetDurationSec + (index === levels.length - 1 ? tailSec : 0);
     await source.add(
-      new EncodedPacket(encodeLevel(level, packetSizeBytes), 'key', timestampSec, AUDIO_PACKET_DURATION_SEC),
+      new EncodedPacket(encodeLevel(level, packetSizeBytes), 'key', timestampSec, durationSec),
       AUDIO_METADATA,
     );
   }

@@ -96,8 +96,9 @@ export function startCaptureDraft(dependencies: DraftDependencies, request: Capt
       if (!audioRun) return;
       hasAudioStalled = audioInput.store.getState().stallCount > initialStallCount;
       tracer?.stopTracing();
+      const endMs = audioRun.timeline.getFileEndMs(clock.getMonotonicMs());
       await audioInput.closeRun(audioRun);
-      audioEndOffsetSec = getOffsetSec(audioRun.timeline.getEndMs());
+      audioEndOffsetSec = getOffsetSec(endMs);
     },
     hasAudioStalled: () => hasAudioStalled,
     getPendingCapture: () => ({

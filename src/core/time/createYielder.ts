@@ -1,12 +1,12 @@
 import type { Clock } from '../../ports/clock';
 
-const YIELD_INTERVAL_MS = 16;
+/** Two frames, because on iOS a yield can cost one. */
+const YIELD_INTERVAL_MS = 32;
 
 export type YieldClock = Pick<Clock, 'getMonotonicMs' | 'yieldToEventLoop'>;
 
 /** File I/O is synchronous on the phone, so long work blocks input and rendering unless it yields. */
 export interface Yielder {
-  /** True once a frame's time has passed since the last yield. */
   isDue(): boolean;
   yieldToEventLoop(): Promise<void>;
 }

@@ -26,11 +26,12 @@ function ConnectedMap({
   const { MapView } = useServices().adapters.views;
   const { colorScheme } = useTheme();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const [visibleBounds, setVisibleBounds] = useState<MapBounds | null>(null);
+  // The bounds keep the size that they were reported for, because a map may not report again after a resize.
+  const [viewport, setViewport] = useState<{ bounds: MapBounds; size: ViewSize } | null>(null);
   const hasTiles = isOnline && !hasLoadFailed;
   const fittedBounds = useMemo(() => fitBounds(recordings, size), [recordings, size]);
-  const bounds = (hasTiles && visibleBounds) || fittedBounds;
-  const pins = useMemo(() => createPins(recordings, bounds, size), [recordings, bounds, size]);
+  const { bounds, size: boundsSize } = (hasTiles && viewport) || { bounds: fittedBounds, size };
+  const pins = useMemo(() => createPins(recordings, bounds, boundsSize), [recordings, bounds, boundsSize]);
 
   function handlePinPress(pinId: string): void {
     const pin = pins.find(({ id }) => id === pinId);
@@ -51,7 +52,7 @@ function ConnectedMap({
         content: <PinView pin={pin} isSelected={pin.id === selectedPinId} />,
       }))}
       onMarkerPress={handlePinPress}
-      onBoundsChange={setVisibleBounds}
+      onBoundsChange={(visibleBounds) => setViewport({ bounds: visibleBounds, size })}
       onLoadError={() => setHasLoadFailed(true)}
     />
   );

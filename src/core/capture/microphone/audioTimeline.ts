@@ -2,6 +2,8 @@ import { SAMPLE_RATE_HZ } from '../../../ports/microphone';
 
 /** Long enough to contain a buffer that arrived promptly, short enough to forget an earlier dropped buffer. */
 const ESTIMATE_BUFFER_COUNT = 20;
+/** A longer time without a buffer means that input has stalled. */
+const MAX_DELIVERY_DELAY_MS = 500;
 
 /** Relates the monotonic clock to the audio that one recorder run has delivered. */
 export interface AudioTimeline {
@@ -10,12 +12,18 @@ export interface AudioTimeline {
   getDurationMs(): number;
   /** The monotonic time at which the microphone captured the last delivered sample. */
   getEndMs(): number;
+  /** The same for the file, which runs on past the last delivered buffer until the stop call or a stall. */
+  getFileEndMs(stopCallMs: number): number;
 }
 
 export function createAudioTimeline(startCallMs: number): AudioTimeline {
   /** Estimates of the time of the first sample. Delivery only ever adds delay, so the least is the best. */
   const originEstimatesMs: number[] = [];
   let durationMs = 0;
+
+  function getEndMs(): number {
+    return originEstimatesMs.length > 0 ? Math.min(...originEstimatesMs) + durationMs : startCallMs;
+  }
 
   return {
     startCallMs,
@@ -25,6 +33,7 @@ export function createAudioTimeline(startCallMs: number): AudioTimeline {
       if (originEstimatesMs.length > ESTIMATE_BUFFER_COUNT) originEstimatesMs.shift();
     },
     getDurationMs: () => durationMs,
-    getEndMs: () => (originEstimatesMs.length > 0 ? Math.min(...originEstimatesMs) + durationMs : startCallMs),
+    getEndMs,
+    getFileEndMs: (stopCallMs) => (stopCallMs - getEndMs() <= MAX_DELIVERY_DELAY_MS ? stopCallMs : getEndMs()),
   };
 }
