@@ -1,6 +1,6 @@
 import type { PreviewState } from '../../dev/previewState';
 import { reloadApp } from '../support/openApp';
-import type { Flow } from './driver';
+import { FORTNIGHT_SETUP, type Flow } from './driver';
 
 function denyPermission(name: 'camera' | 'microphone'): Partial<PreviewState> {
   return {
@@ -66,6 +66,20 @@ export const CAPTURE_FLOWS: Flow[] = [
       await waitForText('Idle');
       await pressControl('Arm');
       await takeScreenshot('capture-start-delay');
+    },
+  },
+  {
+    name: 'morning',
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ page, waitForText, takeScreenshot }) {
+      await page.evaluate(async (key) => {
+        const { keyValueStore } = window.preview;
+        const session = JSON.parse((await keyValueStore.getValue(key))!) as object;
+        await keyValueStore.writeBatch([{ key, value: JSON.stringify({ ...session, isStopAcknowledged: false }) }]);
+      }, 'session:night-0');
+      await reloadApp(page);
+      await waitForText('See the report');
+      await takeScreenshot('capture-morning');
     },
   },
   {
