@@ -15,7 +15,6 @@ import {
   openCapture,
   openScreen,
   ROW_LABEL_PATTERN,
-  type Scenario,
 } from './steps';
 
 describe('rendering', () => {
@@ -173,8 +172,8 @@ describe('leaving while armed', () => {
 });
 
 describe('Calibrate', () => {
-  function openCalibrate(scenario: Scenario = {}) {
-    return openScreen(scenario, /^Calibrate/);
+  function openCalibrate() {
+    return openScreen({}, /^Calibrate/);
   }
 
   test('holds the peak after the live level has fallen', async () => {

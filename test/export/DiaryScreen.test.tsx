@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_PDF_ENTRY_COUNT } from '../../src/core/export/diary/diaryService';
 import { createAppPhone, renderApp } from '../harness/renderApp';
-import { createSampleNights } from './sampleNights';
+import { createSampleNights, type SampleNights } from './sampleNights';
 import { storeNights } from './storeNights';
 
-async function renderWithNights(nights = createSampleNights(1, 3)) {
+async function renderWithNights(nights: SampleNights) {
   const phone = createAppPhone({ startEpochMs: nights.sessions[0]!.session.endMs });
   await storeNights(phone, nights);
   return renderApp(phone);
 }
 
-async function openDiary(nights?: ReturnType<typeof createSampleNights>) {
+async function openDiary(nights = createSampleNights(1, 3)) {
   const app = await renderWithNights(nights);
   await app.press('Settings');
   await app.press('Noise diary');

@@ -175,5 +175,3 @@ export function createFakeCamera(hardware: FakeHardware) {
     endRecording: (fault?: Fault) => void finishVideo(fault),
   };
 }
-
-export type FakeCamera = ReturnType<typeof createFakeCamera>;

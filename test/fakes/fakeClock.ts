@@ -54,5 +54,3 @@ export function createFakeClock(startEpochMs = DEFAULT_START_MS) {
     },
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

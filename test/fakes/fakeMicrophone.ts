@@ -163,5 +163,3 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     },
   };
 }
-
-export type FakeMicrophone = ReturnType<typeof createFakeMicrophone>;

@@ -18,8 +18,8 @@ export interface SyntheticVideoOptions {
   durationSec: number;
   container: 'mov' | 'mp4';
   isPortrait: boolean;
+  /** An integer. Each second starts with a key frame. */
   frameRate?: number;
-  keyFrameIntervalSec?: number;
 }
 
 const AUDIO_PACKET_DURATION_SEC = 0.1;
@@ -54,7 +54,6 @@ export async function createSyntheticVideo({
   container,
   isPortrait,
   frameRate = 5,
-  keyFrameIntervalSec = 1,
 }: SyntheticVideoOptions): Promise<Uint8Array> {
   const format =
     container === 'mov' ? new MovOutputFormat({ fastStart: false }) : new Mp4OutputFormat({ fastStart: false });
@@ -64,9 +63,8 @@ export async function createSyntheticVideo({
   await output.start();
 
   const frameCount = Math.ceil((durationSec - ROUNDING_TOLERANCE_SEC) * frameRate);
-  const framesPerKeyFrame = Math.max(1, Math.round(keyFrameIntervalSec * frameRate));
   for (let index = 0; index < frameCount; index++) {
-    const type = index % framesPerKeyFrame === 0 ? 'key' : 'delta';
+    const type = index % frameRate === 0 ? 'key' : 'delta';
     const timestampSec = index / frameRate;
     const frameDurationSec = Math.min(1 / frameRate, durationSec - timestampSec);
     await source.add(new EncodedPacket(FRAME_PAYLOADS[type], type, timestampSec, frameDurationSec), VIDEO_METADATA);

@@ -23,7 +23,6 @@ export interface CaptureState extends Pick<
   /** Set from Arm until the session ends. */
   sessionId: string | null;
   capture: ActiveCapture['row'] | null;
-  stopEpochMs: number | null;
 }
 
 export interface CaptureActor {
@@ -41,12 +40,11 @@ function getPhase({ value }: CaptureSnapshot): CapturePhase {
 }
 
 function selectState(snapshot: CaptureSnapshot): CaptureState {
-  const { session, capture, limits, trigger, countdownRemainingSec, phaseStartMs, listeningStartMs } = snapshot.context;
+  const { session, capture, trigger, countdownRemainingSec, phaseStartMs, listeningStartMs } = snapshot.context;
   return {
     phase: getPhase(snapshot),
     sessionId: session?.sessionId ?? null,
     capture: capture?.row ?? null,
-    stopEpochMs: limits?.stopEpochMs ?? null,
     trigger,
     countdownRemainingSec,
     phaseStartMs,

@@ -2,7 +2,7 @@
 export class UnreadableMediaError extends Error {
   readonly path: string;
 
-  constructor(path: string, reason = 'the file is not playable media', options?: ErrorOptions) {
+  constructor(path: string, reason: string, options?: ErrorOptions) {
     super(`Unreadable media at ${path}: ${reason}`, options);
     this.name = 'UnreadableMediaError';
     this.path = path;

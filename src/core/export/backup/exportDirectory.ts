@@ -35,7 +35,7 @@ export interface StoredManifest extends ParsedManifest {
   isOutdated: boolean;
 }
 
-export function getManifestName(generation: number): string {
+function getManifestName(generation: number): string {
   return `sound-trigger-${generation}.json`;
 }
 

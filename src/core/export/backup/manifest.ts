@@ -9,7 +9,7 @@ import { sumBy } from '../sumBy';
 import { TransferError, type Omission } from './outcome';
 import type { Transfer } from './transfer';
 
-export const MANIFEST_VERSION = 1;
+const MANIFEST_VERSION = 1;
 const MANIFEST_FORMAT = 'sound-trigger-library';
 /** An absolute path, a URI or drive letter, or a `..` segment. */
 const OUTSIDE_PATH_PATTERN = /^[/\\]|^\w+:|(^|[/\\])\.\.([/\\]|$)/;

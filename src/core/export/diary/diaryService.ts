@@ -43,7 +43,7 @@ export function countEntries({ sessions, incidents, otherEntries }: Diary): numb
 }
 
 /** `Noise-diary_2027-01-01_to_2027-01-14.pdf`. */
-export function getDiaryFileName({ dayRange }: Diary, format: DiaryFormat): string {
+function getDiaryFileName({ dayRange }: Diary, format: DiaryFormat): string {
   const dates = new Set([dayRange.firstDayIndex, dayRange.lastDayIndex].map(formatIsoDate));
   return `Noise-diary_${[...dates].join('_to_')}.${format}`;
 }
