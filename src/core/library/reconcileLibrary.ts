@@ -11,16 +11,9 @@ import {
   THUMBNAILS_DIRECTORY,
 } from '../storage/paths';
 import type { LibraryIndex } from './libraryIndex';
-import { createBlankRecording, type Recording } from './recording';
-
-const KIND_BY_EXTENSION: Partial<Record<string, Recording['kind']>> = { mp4: 'video', mov: 'video', jpg: 'photo' };
+import { createBlankRecording, getKindFromPath, type Recording } from './recording';
 
 type Dependencies = Pick<Adapters, 'clock' | 'files' | 'logError'> & { library: LibraryIndex };
-
-/** Returns `undefined` for a file that is neither a video nor a photo. */
-export function getKindFromPath(path: string): Recording['kind'] | undefined {
-  return KIND_BY_EXTENSION[getExtension(path)];
-}
 
 /** An unplayable file gets a row too, so that the user decides whether to delete it. */
 async function createRowForFile(

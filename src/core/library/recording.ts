@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { encodedLevelsSchema } from '../audio/levelEncoding';
 import { ADAPTIVE_METER_THRESHOLD, sensitivitySchema } from '../audio/trigger';
-import { idSchema } from '../storage/paths';
+import { getExtension, idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
 import { getDeviceTime, utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 
@@ -87,6 +87,13 @@ export function createBlankRecording(id: string, kind: Recording['kind'], epochM
     note: '',
     tagIds: [],
   };
+}
+
+const KIND_BY_EXTENSION: Partial<Record<string, Recording['kind']>> = { mp4: 'video', mov: 'video', jpg: 'photo' };
+
+/** Returns `undefined` for a file that is neither a video nor a photo. */
+export function getKindFromPath(path: string): Recording['kind'] | undefined {
+  return KIND_BY_EXTENSION[getExtension(path)];
 }
 
 export function getRecordingTime(recording: Recording): ZonedTime {

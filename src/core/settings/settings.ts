@@ -56,3 +56,8 @@ export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 export function getTriggerConfig({ triggerMode, threshold, sensitivity }: TriggerSettings): TriggerConfig {
   return triggerMode === 'level' ? { mode: 'level', threshold } : { mode: 'adaptive', sensitivity };
 }
+
+/** The longest time from the trigger to the end of a video. `Infinity` for continuous recording. */
+export function getMaxLengthSec({ lengthMode, lengthSec }: Pick<Settings, 'lengthMode' | 'lengthSec'>): number {
+  return { fixed: lengthSec, untilQuiet: LENGTH_SEC_RANGE.max, continuous: Infinity }[lengthMode];
+}

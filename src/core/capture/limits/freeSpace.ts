@@ -1,5 +1,5 @@
 import { VIDEO_BITS_PER_SEC, type VideoQuality } from '../../../ports/camera';
-import { LENGTH_SEC_RANGE, type Settings } from '../../settings/settings';
+import { getMaxLengthSec, type Settings } from '../../settings/settings';
 
 export const MIN_FREE_SPACE_BYTES = 100_000_000;
 export const LOW_FREE_SPACE_BYTES = 200_000_000;
@@ -7,11 +7,6 @@ const AUDIO_BITS_PER_SEC = 128_000;
 
 function getBytesPerSec(quality: VideoQuality): number {
   return (VIDEO_BITS_PER_SEC[quality] + AUDIO_BITS_PER_SEC) / 8;
-}
-
-/** The longest time from the trigger to the end of a video. `Infinity` for continuous recording. */
-export function getMaxLengthSec({ lengthMode, lengthSec }: Pick<Settings, 'lengthMode' | 'lengthSec'>): number {
-  return { fixed: lengthSec, untilQuiet: LENGTH_SEC_RANGE.max, continuous: Infinity }[lengthMode];
 }
 
 /** Muxing writes a second copy of the clip, so that much must stay free beyond the minimum. */

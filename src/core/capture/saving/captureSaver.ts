@@ -1,7 +1,6 @@
 import type { Adapters } from '../../../ports/adapters';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { getKindFromPath } from '../../library/reconcileLibrary';
-import type { Recording } from '../../library/recording';
+import { getKindFromPath, type Recording } from '../../library/recording';
 import {
   deleteFiles,
   getIdFromPath,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { encodedLevelsSchema } from '../../audio/levelEncoding';
-import { getKindFromPath } from '../../library/reconcileLibrary';
-import { recordingSchema, type Recording } from '../../library/recording';
+import { getKindFromPath, recordingSchema, type Recording } from '../../library/recording';
 import { tagSchema, type Tag } from '../../library/tag';
 import { getDurationMs, sessionSchema } from '../../sessions/session';
 import { getExtension, getRecordingPath, getThumbnailPath } from '../../storage/paths';
