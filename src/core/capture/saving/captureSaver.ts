@@ -9,6 +9,7 @@ import {
   RECORDINGS_DIRECTORY,
 } from '../../storage/paths';
 import { listCameraFilesAfter } from '../camera/cameraFiles';
+import { findCaptureInputs } from './captureInputs';
 import {
   getCameraInputPath,
   getOutputPath,
@@ -17,7 +18,7 @@ import {
   type PendingCaptures,
 } from './pendingCapture';
 import { DEFAULT_START_LATENCY_SEC } from './timing';
-import { findCaptureInputs, moveCameraFile, writeRecordingFiles } from './writeRecordingFiles';
+import { moveCameraFile, writeRecordingFiles } from './writeRecordingFiles';
 
 /** Some Android versions round modification times down to whole seconds. */
 const TIMESTAMP_RESOLUTION_MS = 1000;
