@@ -1,4 +1,5 @@
 import { AudioSampleSink, FilePathSource, Input, WAVE, type AudioSample, type InputAudioTrack } from 'mediabunny';
+import { CALIBRATION_READING_COUNT } from '../src/core/audio/calibration';
 import { createTrigger } from '../src/core/audio/createTrigger';
 import { computeLevel } from '../src/core/audio/level';
 import { suggestThreshold } from '../src/core/audio/suggestThreshold';
@@ -7,7 +8,6 @@ import { BUFFER_DURATION_MS } from '../src/ports/microphone';
 import type { ReplayTriggerConfig } from './replayOptions';
 
 const BUFFER_DURATION_SEC = BUFFER_DURATION_MS / 1000;
-const CALIBRATION_DURATION_MS = 5000;
 
 function mixToMono(chunk: AudioSample): Float32Array {
   const { numberOfChannels, numberOfFrames } = chunk;
@@ -43,7 +43,7 @@ async function calibrateLevelTrigger(track: InputAudioTrack): Promise<TriggerCon
   const levels: number[] = [];
   for await (const buffer of readBuffers(track)) {
     levels.push(computeLevel(buffer));
-    if (levels.length * BUFFER_DURATION_MS >= CALIBRATION_DURATION_MS) break;
+    if (levels.length === CALIBRATION_READING_COUNT) break;
   }
   if (levels.length === 0) throw new Error('--threshold suggest requires audio, but the file has no samples');
   return { mode: 'level', threshold: suggestThreshold(levels) };

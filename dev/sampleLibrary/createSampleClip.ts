@@ -1,5 +1,4 @@
-import { encodeLevels, resampleLevels } from '../../src/core/audio/levelEncoding';
-import { createBlankRecording, MAX_ENVELOPE_VALUE_COUNT, type Recording } from '../../src/core/library/recording';
+import { createBlankRecording, encodeEnvelope, type Recording } from '../../src/core/library/recording';
 import { DEFAULT_SETTINGS } from '../../src/core/settings/settings';
 import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
 import { SECOND_MS } from '../../src/core/time/units';
@@ -63,7 +62,7 @@ export function createSampleClip(request: ClipRequest): SampleClip {
     orientation: template.orientation,
     thresholdAtCapture: threshold,
     peakLevel,
-    envelope: encodeLevels(resampleLevels(levels, Math.min(levels.length, MAX_ENVELOPE_VALUE_COUNT))),
+    envelope: encodeEnvelope(levels),
   };
   return { recording, template, levels };
 }

@@ -1,3 +1,4 @@
+import { getFileName } from '../../src/core/storage/paths';
 import type { Adapters } from '../../src/ports/adapters';
 import type { PreviewStore } from '../previewState';
 import { sleepMs } from '../sleep';
@@ -34,7 +35,7 @@ export function createDownloadAdapters(
         }
       },
     },
-    photoLibrary: { saveFile: (path) => downloadFile(path, path.slice(path.lastIndexOf('/') + 1)) },
+    photoLibrary: { saveFile: (path) => downloadFile(path, getFileName(path)) },
     pdfRenderer: {
       renderPdf: (html, _pageLayout, outputPath) =>
         blobs.writeBlobs([[outputPath, new Blob([html], { type: HTML_TYPE })]]),

@@ -1,9 +1,11 @@
 import { BUFFER_DURATION_MS } from '../../ports/microphone';
+import { sumBy } from '../sumBy';
+import { SECOND_MS } from '../time/units';
 import { suggestThreshold } from './suggestThreshold';
 import type { TriggerReading } from './trigger';
 
 export const CALIBRATION_WINDOW_SEC = 5;
-export const CALIBRATION_READING_COUNT = (CALIBRATION_WINDOW_SEC * 1000) / BUFFER_DURATION_MS;
+export const CALIBRATION_READING_COUNT = (CALIBRATION_WINDOW_SEC * SECOND_MS) / BUFFER_DURATION_MS;
 /** Firings less than one second apart count as one sound. */
 const SOUND_SEPARATION_READING_COUNT = 10;
 /** A background that spreads wider than this crosses the suggested level by itself. */
@@ -40,7 +42,7 @@ export function addCalibrationReading(calibration: Calibration, reading: Trigger
 
 /** The rolling average, or `null` before the first reading. */
 export function getBackgroundLevel({ readings }: Calibration): number | null {
-  return readings.length === 0 ? null : readings.reduce((sum, { level }) => sum + level, 0) / readings.length;
+  return readings.length === 0 ? null : sumBy(readings, ({ level }) => level) / readings.length;
 }
 
 /** `null` before the first reading. */

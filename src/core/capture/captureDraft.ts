@@ -3,6 +3,7 @@ import type { CameraConfiguration } from '../../ports/camera';
 import type { LocationFix } from '../../ports/location';
 import { createBlankRecording, type Recording } from '../library/recording';
 import type { Settings } from '../settings/settings';
+import { SECOND_MS } from '../time/units';
 import { TRIGGER_BUFFER_COUNT, type AudioInput } from './microphone/audioInput';
 import { startLevelTracer } from './saving/levelTrace';
 import type { PendingCapture } from './saving/pendingCapture';
@@ -69,7 +70,7 @@ export function startCaptureDraft(dependencies: DraftDependencies, request: Capt
   let isCameraFileCollected = false;
 
   function getOffsetSec(monotonicMs: number): number {
-    return (monotonicMs - triggerMs) / 1000;
+    return (monotonicMs - triggerMs) / SECOND_MS;
   }
 
   function getAudioTiming(): AudioTiming | null {

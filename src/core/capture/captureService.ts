@@ -5,6 +5,7 @@ import type { SharingService } from '../library/sharing';
 import { startSessionLog, type SessionLog } from '../sessions/sessionLog';
 import type { SessionService } from '../sessions/sessionService';
 import { getTriggerConfig } from '../settings/settings';
+import { SECOND_MS } from '../time/units';
 import { startCaptureActor, type CaptureState } from './captureActor';
 import { connectCaptureDevices, type CaptureView, type DeviceDependencies } from './captureDevices';
 import type { CaptureContext, CaptureEvent } from './captureMachine';
@@ -74,7 +75,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   function getClipDurationSec(): number {
     const { phase, phaseStartMs, capture } = actor.store.getState();
     if (phase !== 'recording' || capture?.kind !== 'video') return 0;
-    return capture.preRollSec + (clock.getMonotonicMs() - phaseStartMs) / 1000;
+    return capture.preRollSec + (clock.getMonotonicMs() - phaseStartMs) / SECOND_MS;
   }
 
   function startCapture(context: CaptureContext): ActiveCapture {

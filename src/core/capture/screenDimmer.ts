@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../ports/adapters';
 import type { CancelTimer } from '../../ports/clock';
 import type { Observable } from '../../ports/observable';
+import { SECOND_MS } from '../time/units';
 
 export const DIM_DELAY_SEC = 30;
 
@@ -39,7 +40,7 @@ export function createScreenDimmer({
   function wakeScreen(): void {
     cancelTimer?.();
     setDimmed(false);
-    if (mode === 'automatic') cancelTimer = clock.startTimer(DIM_DELAY_SEC * 1000, dimScreen);
+    if (mode === 'automatic') cancelTimer = clock.startTimer(DIM_DELAY_SEC * SECOND_MS, dimScreen);
   }
 
   return {

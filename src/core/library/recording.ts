@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { encodedLevelsSchema } from '../audio/levelEncoding';
+import { encodedLevelsSchema, encodeLevels, resampleLevels } from '../audio/levelEncoding';
 import { ADAPTIVE_METER_THRESHOLD, sensitivitySchema } from '../audio/trigger';
 import { getExtension, idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
+import { sumBy } from '../sumBy';
 import { getDeviceTime, utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 
 export const MAX_NOTE_LENGTH = 2000;
@@ -100,6 +101,11 @@ export function getRecordingTime(recording: Recording): ZonedTime {
   return { epochMs: Date.parse(recording.createdAt), utcOffsetMinutes: recording.utcOffsetMinutes };
 }
 
+/** The `envelope` of a file whose evenly spaced meter levels are `levels`. */
+export function encodeEnvelope(levels: readonly number[]): string {
+  return encodeLevels(resampleLevels(levels, Math.min(levels.length, MAX_ENVELOPE_VALUE_COUNT)));
+}
+
 /** The envelope value from which a sound counted as loud enough to fire. */
 export function getEnvelopeThreshold(recording: Recording): number {
   return recording.thresholdAtCapture ?? ADAPTIVE_METER_THRESHOLD;
@@ -110,5 +116,5 @@ export function countVideos(recordings: readonly Recording[]): number {
 }
 
 export function sumSizeBytes(recordings: readonly Recording[]): number {
-  return recordings.reduce((sum, recording) => sum + recording.sizeBytes, 0);
+  return sumBy(recordings, ({ sizeBytes }) => sizeBytes);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { triggerConfigSchema } from '../audio/trigger';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
+import { sumBy } from '../sumBy';
 import { MINUTE_MS } from '../time/units';
 import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 
@@ -78,7 +79,7 @@ export function getDurationMs(period: Period): number {
 }
 
 export function getGapDurationMs(session: Session): number {
-  return session.gaps.reduce((sum, gap) => sum + getDurationMs(gap), 0);
+  return sumBy(session.gaps, getDurationMs);
 }
 
 export function getListenedMs(session: Session): number {

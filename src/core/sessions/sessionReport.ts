@@ -1,6 +1,7 @@
 import { resampleLevels } from '../audio/levelEncoding';
 import { getMeterThreshold } from '../audio/trigger';
 import type { Recording } from '../library/recording';
+import { SECOND_MS } from '../time/units';
 import { HISTORY_INTERVAL_MS } from './levelHistory';
 import { getDurationMs, INCIDENT_SEPARATION_MS, type Incident, type Period, type Session } from './session';
 
@@ -29,7 +30,7 @@ export function doPeriodsOverlap(a: Period, b: Period): boolean {
 export function getRecordingPeriod(recording: Recording): Period {
   const startMs = Date.parse(recording.createdAt);
   const durationSec = recording.durationSec ?? recording.audioDurationSec ?? 0;
-  return { startMs, endMs: startMs + Math.max(0, durationSec - recording.preRollSec) * 1000 };
+  return { startMs, endMs: startMs + Math.max(0, durationSec - recording.preRollSec) * SECOND_MS };
 }
 
 /** The members of `periods` (disjoint, in time order) that overlap `period`, by binary search. */

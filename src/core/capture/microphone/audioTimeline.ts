@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '../../../ports/microphone';
+import { SECOND_MS } from '../../time/units';
 
 /** Long enough to contain a buffer that arrived promptly, short enough to forget an earlier dropped buffer. */
 const ESTIMATE_BUFFER_COUNT = 20;
@@ -28,7 +29,7 @@ export function createAudioTimeline(startCallMs: number): AudioTimeline {
   return {
     startCallMs,
     addBuffer(sampleCount, arrivalMs) {
-      durationMs += (sampleCount * 1000) / SAMPLE_RATE_HZ;
+      durationMs += (sampleCount * SECOND_MS) / SAMPLE_RATE_HZ;
       originEstimatesMs.push(arrivalMs - durationMs);
       if (originEstimatesMs.length > ESTIMATE_BUFFER_COUNT) originEstimatesMs.shift();
     },

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { BUFFER_DURATION_MS } from '../../../ports/microphone';
 import { decodeLevels, encodedLevelsSchema, encodeLevels, resampleLevels } from '../../audio/levelEncoding';
-import { MAX_ENVELOPE_VALUE_COUNT } from '../../library/recording';
+import { encodeEnvelope, MAX_ENVELOPE_VALUE_COUNT } from '../../library/recording';
+import { SECOND_MS } from '../../time/units';
 import type { AudioInput, AudioReading } from '../microphone/audioInput';
 import type { RecorderRun } from '../microphone/recorder';
 
@@ -55,7 +56,7 @@ export function startLevelTracer(
     meterLevels.push(meterLevel);
     arrivalTimesMs.push(timeMs);
     endMs = capturedMs;
-    if (timeMs > triggerMs - preRollSec * 1000) peakLevel = Math.max(peakLevel ?? 0, Math.round(level));
+    if (timeMs > triggerMs - preRollSec * SECOND_MS) peakLevel = Math.max(peakLevel ?? 0, Math.round(level));
   }
 
   audioInput.getRecentReadings().forEach(addReading);
@@ -66,10 +67,10 @@ export function startLevelTracer(
     getTrace() {
       if (meterLevels.length === 0) return null;
       const levels = spaceLevelsEvenly(meterLevels, arrivalTimesMs, endMs);
-      const durationSec = (levels.length * BUFFER_DURATION_MS) / 1000;
+      const durationSec = (levels.length * BUFFER_DURATION_MS) / SECOND_MS;
       const valueCount = Math.min(levels.length, MAX_TRACE_VALUE_COUNT);
       return {
-        startOffsetSec: (endMs - triggerMs) / 1000 - durationSec,
+        startOffsetSec: (endMs - triggerMs) / SECOND_MS - durationSec,
         intervalSec: durationSec / valueCount,
         levels: encodeLevels(resampleLevels(levels, valueCount)),
       };
@@ -86,5 +87,5 @@ export function createEnvelope(trace: LevelTrace | null, preRollSec: number, dur
     { length: Math.round(durationSec / trace.intervalSec) },
     (_, index) => traceLevels[startIndex + index] ?? 0,
   );
-  return encodeLevels(resampleLevels(levels, Math.min(levels.length, MAX_ENVELOPE_VALUE_COUNT)));
+  return encodeEnvelope(levels);
 }

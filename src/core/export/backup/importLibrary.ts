@@ -5,7 +5,7 @@ import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import { getRemainingVideoCount, type EditionLimits } from '../../edition';
 import type { SessionService, SessionWithHistory } from '../../sessions/sessionService';
-import { sumBy } from '../sumBy';
+import { sumBy } from '../../sumBy';
 import { openExportDirectory, readManifest } from './exportDirectory';
 import {
   importRecordings,

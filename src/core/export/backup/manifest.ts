@@ -4,7 +4,7 @@ import { getKindFromPath, recordingSchema, type Recording } from '../../library/
 import { tagSchema, type Tag } from '../../library/tag';
 import { getDurationMs, sessionSchema } from '../../sessions/session';
 import { getExtension, getRecordingPath, getThumbnailPath } from '../../storage/paths';
-import { sumBy } from '../sumBy';
+import { sumBy } from '../../sumBy';
 import { TransferError, type Omission } from './outcome';
 import type { Transfer } from './transfer';
 

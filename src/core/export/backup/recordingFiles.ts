@@ -1,8 +1,8 @@
 import type { FileTree } from '../../../ports/files';
 import type { Recording } from '../../library/recording';
 import { listFilePaths, RECORDINGS_DIRECTORY, THUMBNAILS_DIRECTORY } from '../../storage/paths';
+import { sumBy } from '../../sumBy';
 import { readSizeBytes, writeFile } from '../fileAccess';
-import { sumBy } from '../sumBy';
 import { getEntrySizeBytes, getRecordingPaths, type RecordingEntry } from './manifest';
 import type { FileProblem } from './outcome';
 import { INITIAL_PROGRESS, type Transfer } from './transfer';

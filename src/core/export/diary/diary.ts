@@ -4,9 +4,9 @@ import { getSharedFiles } from '../../library/sharing';
 import { selectTags, type Tag } from '../../library/tag';
 import { getListenedMs, getSessionTime, type Session } from '../../sessions/session';
 import { createSessionReport, getRecordingPeriod, groupRecordingsBySession } from '../../sessions/sessionReport';
+import { sumBy } from '../../sumBy';
 import { SECOND_MS } from '../../time/units';
 import { getLocalDayIndex, type DayRange, type ZonedTime } from '../../time/zonedTime';
-import { sumBy } from '../sumBy';
 import { getSessionDayRange, selectScope, type DiaryScope, type DiarySource } from './diaryScope';
 
 /** One incident, or one recording that belongs to none. */

@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
 import { formatDuration, formatUtcOffset } from '../../../format/quantities';
 import type { Recording } from '../../../library/recording';
+import { sumBy } from '../../../sumBy';
 import { getLocalDayIndex } from '../../../time/zonedTime';
 import { splitByWeight } from '../../splitByWeight';
-import { sumBy } from '../../sumBy';
 import {
   findCoordinates,
   findCoverRecording,

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
+import { sumBy } from '../../../sumBy';
 import { splitByWeight } from '../../splitByWeight';
-import { sumBy } from '../../sumBy';
 import { SIZES_PT } from './pageLayout';
 import { wrapText } from './wrapText';
 
