@@ -12,14 +12,8 @@ const BEEP_ECHO_MS = 200;
 
 /** Fakes that keep what they were given. Each one's `result`, `isAvailable` or `directory` sets its answer. */
 export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom) {
-  function readFile(path: string) {
-    const bytes = files.contents.get(path);
-    if (!bytes) throw new Error(`File does not exist: ${path}`);
-    return bytes;
-  }
-
   async function writeThumbnail(sourcePath: string, outputPath: string) {
-    readFile(sourcePath);
+    files.readFile(sourcePath);
     files.writeFile(outputPath, createSyntheticPhoto());
   }
 
@@ -29,7 +23,7 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
     async shareFiles(sharedFiles: readonly SharedFile[], onProgress: (copiedCount: number) => void) {
       const fileNames = sharedFiles.map(({ fileName }) => fileName);
       if (new Set(fileNames).size < fileNames.length) throw new Error(`fileName must be distinct: ${fileNames}`);
-      const copies = sharedFiles.map((file) => ({ ...file, bytes: readFile(file.path) }));
+      const copies = sharedFiles.map((file) => ({ ...file, bytes: files.readFile(file.path) }));
       for (const [index, { fileName, bytes }] of copies.entries()) {
         files.writeFile(`${SHARE_DIRECTORY}/${fileName}`, bytes);
         onProgress(index + 1);
@@ -40,7 +34,7 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
   const photoLibrary = {
     savedPaths: [] as string[],
     async saveFile(path: string) {
-      readFile(path);
+      files.readFile(path);
       photoLibrary.savedPaths.push(path);
     },
   };

@@ -5,7 +5,7 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
   const contents = new Map<string, Uint8Array>();
   const disk = { freeSpaceBytes: 16_000_000_000 };
 
-  function getContent(path: string) {
+  function readFile(path: string) {
     const content = contents.get(path);
     if (!content) throw new Error(`File does not exist: ${path}`);
     return content;
@@ -31,7 +31,7 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
       return names;
     },
     async openReader(path) {
-      const content = getContent(path);
+      const content = readFile(path);
       return {
         sizeBytes: content.length,
         readBytes: async (startOffset, endOffset) => content.slice(startOffset, endOffset),
@@ -43,7 +43,7 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
       return {
         async writeBytes(bytes, offset) {
           if (disk.freeSpaceBytes < bytes.length) throw new Error(`No space left on device: ${path}`);
-          const content = getContent(path);
+          const content = readFile(path);
           const nextContent = new Uint8Array(Math.max(content.length, offset + bytes.length));
           nextContent.set(content);
           nextContent.set(bytes, offset);
@@ -53,21 +53,21 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
       };
     },
     deleteFile,
-    getSizeBytes: async (path) => getContent(path).length,
+    getSizeBytes: async (path) => readFile(path).length,
     async getModifiedAtMs(path) {
-      getContent(path);
+      readFile(path);
       return modifiedAtMsByPath.get(path) ?? 0;
     },
     async moveFile(sourcePath, destinationPath) {
       if (contents.has(destinationPath)) throw new Error(`Destination exists: ${destinationPath}`);
-      writeFile(destinationPath, getContent(sourcePath), modifiedAtMsByPath.get(sourcePath));
+      writeFile(destinationPath, readFile(sourcePath), modifiedAtMsByPath.get(sourcePath));
       await deleteFile(sourcePath);
     },
     getUri: (path) => `file:///documents/${path}`,
     getFreeSpaceBytes: async () => disk.freeSpaceBytes,
   };
 
-  return { ...files, contents, disk, writeFile, listPaths: () => [...contents.keys()].sort() };
+  return { ...files, contents, disk, readFile, writeFile, listPaths: () => [...contents.keys()].sort() };
 }
 
 export type MemoryFileStore = ReturnType<typeof createMemoryFileStore>;

@@ -4,7 +4,6 @@ import {
   BufferTarget,
   EncodedAudioPacketSource,
   EncodedPacket,
-  EncodedPacketSink,
   EncodedVideoPacketSource,
   Input,
   MovOutputFormat,
@@ -13,6 +12,7 @@ import {
   Output,
   QTFF,
 } from 'mediabunny';
+import { readPackets } from './readPackets';
 
 export interface SyntheticVideoOptions {
   durationSec: number;
@@ -96,13 +96,9 @@ export async function createSyntheticAudio(
 /** The level of each 100 ms packet that a player would play, in whole or in part. Empty if there is no audio track. */
 export async function readSyntheticAudioLevels(bytes: Uint8Array): Promise<number[]> {
   const track = await new Input({ formats: [MP4, QTFF], source: new BufferSource(bytes) }).getPrimaryAudioTrack();
-  if (!track) return [];
-
-  const levels: number[] = [];
-  for await (const packet of new EncodedPacketSink(track).packets()) {
-    if (packet.timestamp + packet.duration > ROUNDING_TOLERANCE_SEC) levels.push(decodeLevel(packet.data));
-  }
-  return levels;
+  return (await readPackets(track))
+    .filter(({ timestamp, duration }) => timestamp + duration > ROUNDING_TOLERANCE_SEC)
+    .map(({ data }) => decodeLevel(data));
 }
 
 function encodeLevel(level: number, sizeBytes: number): Uint8Array {
@@ -111,7 +107,7 @@ function encodeLevel(level: number, sizeBytes: number): Uint8Array {
   return payload;
 }
 
-function decodeLevel(payload: Uint8Array): number {
+export function decodeLevel(payload: Uint8Array): number {
   return new DataView(payload.buffer, payload.byteOffset).getFloat64(0);
 }
 

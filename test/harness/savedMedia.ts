@@ -1,27 +1,26 @@
-import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { BufferSource, Input, MP4, QTFF } from 'mediabunny';
 import type { Recording } from '../../src/core/library/recording';
+import { readPackets } from '../fakes/readPackets';
+import { decodeLevel } from '../fakes/syntheticMedia';
 import type { TestPhone } from './testPhone';
 
-async function readPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
+async function readSavedPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
   const input = new Input({ formats: [MP4, QTFF], source: new BufferSource(files.contents.get(path)!) });
-  const track = (await input.getTracks()).find(({ type }) => type === trackType);
-  const packets = [];
-  if (track) for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
-  return packets;
+  return readPackets((await input.getTracks()).find(({ type }) => type === trackType) ?? null);
 }
 
 /** The time in the saved file, to 10 ms, of each audio packet that holds exactly `level`. */
 export async function findSoundTimesSec(phone: TestPhone, { kind, fileUri, audioUri }: Recording, level: number) {
   const path = kind === 'video' ? fileUri : audioUri;
   if (path === null) return [];
-  return (await readPackets(phone, path, 'audio'))
-    .filter(({ data }) => new DataView(data.buffer, data.byteOffset).getFloat64(0) === level)
+  return (await readSavedPackets(phone, path, 'audio'))
+    .filter(({ data }) => decodeLevel(data) === level)
     .map(({ timestamp }) => Math.round(timestamp * 100) / 100)
     .filter((timeSec) => timeSec >= 0);
 }
 
 export async function listFrameDurationsSec(phone: TestPhone, { fileUri }: Recording) {
-  return (await readPackets(phone, fileUri, 'video')).map(({ duration }) => duration);
+  return (await readSavedPackets(phone, fileUri, 'video')).map(({ duration }) => duration);
 }
 
 /** The files that no row in `recordings` refers to. */
