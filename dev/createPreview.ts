@@ -104,7 +104,7 @@ export async function createPreview(
       store.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status }, isInBackground: false }));
     },
     corruptFile: (path) => blobs.writeBlobs([[path, new Blob(['corrupt'])]]),
-    reset: (nextSetup) => location.replace(createSetupUrl(nextSetup)),
+    resetApp: (nextSetup) => location.replace(createSetupUrl(nextSetup)),
   };
 
   return { adapters, controls };

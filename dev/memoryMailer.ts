@@ -9,7 +9,7 @@ export function createMemoryMailer(): MemoryMailer {
   const messages: Mail[] = [];
   return {
     messages,
-    async send(mail) {
+    async sendMail(mail) {
       messages.push(mail);
     },
   };

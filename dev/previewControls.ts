@@ -21,14 +21,14 @@ export interface PreviewControls extends CameraControls, MicrophoneControls {
   deviceOutputs: SimulatedDevice['outputs'];
   files: FileStore;
   keyValueStore: KeyValueStore;
-  /** What the directory picker returns. It survives `reset`. */
+  /** What the directory picker returns. It survives `resetApp`. */
   pickedDirectory: FileStore;
   /** Leaves the app, changes a permission in system settings, and returns. */
   setPermission(name: PermissionName, status: PermissionStatus): void;
   /** Replaces the content of a `FileStore` path with bytes that no decoder accepts. */
   corruptFile(path: string): Promise<void>;
   /** Erases the app's storage and reloads the page. */
-  reset(setup: PreviewSetup): void;
+  resetApp(setup: PreviewSetup): void;
 }
 
 declare global {

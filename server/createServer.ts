@@ -39,7 +39,7 @@ export async function createServer({ mailer, logger, trustedProxies }: ServerOpt
 
     const { message, appVersion, replyTo } = result.data;
     try {
-      await mailer.send({ subject: getContactSubject(appVersion), body: message, replyTo });
+      await mailer.sendMail({ subject: getContactSubject(appVersion), body: message, replyTo });
     } catch (cause) {
       // Fastify logs the cause and leaves it out of the response.
       return reply.code(502).send(new Error('The mail server did not accept the message', { cause }));

@@ -8,5 +8,5 @@ export interface Mail {
 /** Sends mail to the developer. The sender and the recipient are the implementation's own settings. */
 export interface Mailer {
   /** Resolves once the mail is accepted. A rejection is logged, so it must hold no mail text and no credential. */
-  send(mail: Mail): Promise<void>;
+  sendMail(mail: Mail): Promise<void>;
 }

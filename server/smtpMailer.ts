@@ -15,7 +15,7 @@ export function createSmtpMailer({ url, from, to }: SmtpSettings, timeoutMs = SE
   const transport = createTransport(url);
 
   return {
-    async send({ subject, body, replyTo }) {
+    async sendMail({ subject, body, replyTo }) {
       const signal = AbortSignal.timeout(timeoutMs);
       try {
         await transport.sendMail({ from, to, replyTo, subject, text: body, signal });

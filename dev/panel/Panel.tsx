@@ -71,7 +71,7 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
   }
 
   function loadSampleLibrary(sampleLibrary: SampleLibrarySize, edition: Edition): void {
-    controls.reset(skipIntro({ sampleLibrary, state: { edition } }));
+    controls.resetApp(skipIntro({ sampleLibrary, state: { edition } }));
   }
 
   return (
@@ -96,7 +96,7 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
           <button onClick={() => loadSampleLibrary('large', 'full')}>10,000</button>
         </div>
         <div className="buttons">
-          <button onClick={() => controls.reset({ state: { edition: state.edition } })}>A fresh install</button>
+          <button onClick={() => controls.resetApp({ state: { edition: state.edition } })}>A fresh install</button>
         </div>
       </fieldset>
       <fieldset>

@@ -8,7 +8,7 @@ const PALETTES = {
 };
 
 /** Widens `bounds` along one axis to the shape of the view, as a real map does. */
-function fitBounds({ west, south, east, north }: MapBounds, { width, height }: LayoutRectangle): MapBounds {
+function widenBounds({ west, south, east, north }: MapBounds, { width, height }: LayoutRectangle): MapBounds {
   const lat = (south + north) / 2;
   const lon = (west + east) / 2;
   const spanRatio = width / height / Math.cos((lat * Math.PI) / 180);
@@ -56,9 +56,9 @@ export function MapView({
   function handleLayout(layout: LayoutRectangle): void {
     // The navigator hides a covered screen, which then measures zero.
     if (layout.height === 0) return;
-    const fittedBounds = fitBounds(initialBounds, layout);
-    setBounds(fittedBounds);
-    onBoundsChange(fittedBounds);
+    const visibleBounds = widenBounds(initialBounds, layout);
+    setBounds(visibleBounds);
+    onBoundsChange(visibleBounds);
   }
 
   return (

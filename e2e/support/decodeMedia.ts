@@ -4,7 +4,7 @@ import { convertDbToLevel } from '../../src/core/audio/level';
 export const LEVEL_WINDOW_MS = 10;
 
 /** Decodes the sound of the file in `player`, a `<video>`, and returns the level of each `LEVEL_WINDOW_MS`. */
-async function decodeLevels(player: Locator): Promise<number[]> {
+async function measureWindowLevels(player: Locator): Promise<number[]> {
   const levelsDb = await player.evaluate(async (video: HTMLVideoElement, windowMs) => {
     const bytes = await (await fetch(video.src)).arrayBuffer();
     const audio = await new OfflineAudioContext({ length: 1, sampleRate: 48_000 }).decodeAudioData(bytes);
@@ -22,7 +22,7 @@ export async function measureSound(
   player: Locator,
   minLevel: number,
 ): Promise<{ startSec: number; durationMs: number }> {
-  const levels = await decodeLevels(player);
+  const levels = await measureWindowLevels(player);
   const startIndex = levels.findIndex((level) => level >= minLevel);
   if (startIndex < 0) throw new Error(`Expected a level of ${minLevel}, but the peak is ${Math.max(...levels)}`);
   return {

@@ -107,7 +107,7 @@ test('a failed directory listing removes no row and does not fail the launch', a
 });
 
 describe('while the library loads', () => {
-  async function launchSlowly() {
+  async function launchWithSlowLibrary() {
     const phone = await createPhoneWithLibrary();
     phone.interceptStorage((_methodName, prefix) =>
       prefix === 'recording:' ? waitForDelay(phone.clock, 5000) : undefined,
@@ -116,14 +116,14 @@ describe('while the library loads', () => {
   }
 
   test('the camera and the meter already run', async () => {
-    const app = await launchSlowly();
+    const app = await launchWithSlowLibrary();
 
     expect(app.launcher.store.getState()).toBe('loadingLibrary');
     expect([app.cameraController.store.getState(), app.phone.microphone.isListening()]).toEqual(['ready', true]);
   });
 
   test('arming waits, so that the cleanup does not delete its audio file', async () => {
-    const app = await launchSlowly();
+    const app = await launchWithSlowLibrary();
 
     void app.requestStart('arm');
     await app.phone.advanceBy(8000);

@@ -25,7 +25,7 @@ beforeEach(async () => {
   initialState = getStoredState(target);
 });
 
-async function expectRefusal(expectedFailure: object) {
+async function expectImportFailure(expectedFailure: object) {
   expect(await runTransfer(target, 'import', directory)).toMatchObject(expectedFailure);
   expect(getStoredState(target)).toEqual(initialState);
 }
@@ -41,7 +41,7 @@ describe('refuses a manifest that', () => {
   test('is missing', async () => {
     await directory.deleteFile(MANIFEST_PATH);
 
-    await expectRefusal({ type: 'manifestMissing' });
+    await expectImportFailure({ type: 'manifestMissing' });
   });
 
   test.each([
@@ -53,7 +53,7 @@ describe('refuses a manifest that', () => {
   ])('%s', async (_, editText, cause) => {
     editManifestText(directory, editText);
 
-    await expectRefusal({ type: 'manifestDamaged', fileName: 'sound-trigger-1.json', cause });
+    await expectImportFailure({ type: 'manifestDamaged', fileName: 'sound-trigger-1.json', cause });
   });
 
   test('was saved as Latin-1', async () => {
@@ -62,19 +62,19 @@ describe('refuses a manifest that', () => {
       Buffer.from(Buffer.from(directory.contents.get(MANIFEST_PATH)!).toString(), 'latin1'),
     );
 
-    await expectRefusal({ type: 'manifestDamaged', cause: 'encoding' });
+    await expectImportFailure({ type: 'manifestDamaged', cause: 'encoding' });
   });
 
   test('is from a newer version, whatever its structure', async () => {
     editManifestText(directory, () => '{"format":"sound-trigger-library","version":2}');
 
-    await expectRefusal({ type: 'manifestNewer', version: 2 });
+    await expectImportFailure({ type: 'manifestNewer', version: 2 });
   });
 
   test('is over the size limit', async () => {
     directory.writeFile(MANIFEST_PATH, new Uint8Array(MAX_MANIFEST_SIZE_BYTES + 1));
 
-    await expectRefusal({ type: 'manifestTooLarge', sizeBytes: MAX_MANIFEST_SIZE_BYTES + 1 });
+    await expectImportFailure({ type: 'manifestTooLarge', sizeBytes: MAX_MANIFEST_SIZE_BYTES + 1 });
   });
 });
 

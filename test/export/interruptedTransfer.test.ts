@@ -36,7 +36,7 @@ describe('an import that is interrupted at any storage call', () => {
     expect(listRecordingIds(target)).toEqual(['manual', 'own', 'photo', 'video']);
   }
 
-  function throwIf(condition: boolean) {
+  function throwIoErrorIf(condition: boolean) {
     if (condition) throw new Error('Simulated I/O error');
   }
 
@@ -66,7 +66,7 @@ describe('an import that is interrupted at any storage call', () => {
 
   test('by errors that also defeat its rollback completes when repeated', async () => {
     for (const faultIndex of callIndexes) {
-      const target = await startImport((index) => throwIf(index >= faultIndex));
+      const target = await startImport((index) => throwIoErrorIf(index >= faultIndex));
 
       await expectRepeatToComplete(target, faultIndex);
     }
@@ -74,7 +74,7 @@ describe('an import that is interrupted at any storage call', () => {
 
   test('by such errors also completes when repeated after a launch', async () => {
     for (const faultIndex of callIndexes) {
-      const { phone } = await startImport((index) => throwIf(index >= faultIndex));
+      const { phone } = await startImport((index) => throwIoErrorIf(index >= faultIndex));
       phone.killProcess();
 
       await expectRepeatToComplete({ phone, services: await phone.launchApp() }, faultIndex);
@@ -83,7 +83,7 @@ describe('an import that is interrupted at any storage call', () => {
 
   test('by one error reports it and leaves exactly the files of its rows', async () => {
     for (const faultIndex of callIndexes) {
-      const { phone, services } = await startImport((index) => throwIf(index === faultIndex));
+      const { phone, services } = await startImport((index) => throwIoErrorIf(index === faultIndex));
 
       const { recordings } = services.library.store.getState();
       const expectedPaths = recordings.flatMap((row) => [row.fileUri, row.audioUri, row.thumbUri]).filter(Boolean);

@@ -86,21 +86,21 @@ export function createFakeCamera(hardware: FakeHardware) {
 
   /** With `reject` the file is complete, but its path is not reported. */
   async function finishVideo(fault?: Fault) {
-    const finishing = video;
-    if (!finishing || finishing.capture.endMs !== null) return;
-    const durationMs = markLastFrame(finishing.capture);
+    const finishingVideo = video;
+    if (!finishingVideo || finishingVideo.capture.endMs !== null) return;
+    const durationMs = markLastFrame(finishingVideo.capture);
     await simulateNativeCall(clock, latencies.finalizationMs, fault === 'reject' ? undefined : fault);
-    if (video !== finishing) return;
-    markLastFrame(finishing.capture);
-    await writeVideo(finishing.capture, durationMs);
+    if (video !== finishingVideo) return;
+    markLastFrame(finishingVideo.capture);
+    await writeVideo(finishingVideo.capture, durationMs);
     if (platform === 'ios' && appVisibility.getState() === 'background') await waitForForeground();
-    if (video === finishing) video = null;
-    if (fault === 'reject' || durationMs <= 0) finishing.reject(new Error('The recording failed'));
-    else finishing.resolve(finishing.capture.path);
+    if (video === finishingVideo) video = null;
+    if (fault === 'reject' || durationMs <= 0) finishingVideo.reject(new Error('The recording failed'));
+    else finishingVideo.resolve(finishingVideo.capture.path);
   }
 
   /** An abandoned video is playable to its last fragment on iOS, and not at all on Android. */
-  function close() {
+  function closeCamera() {
     if (video && video.capture.playableEndMs === null) {
       const durationMs = markLastFrame(video.capture);
       if (platform === 'ios') void writeVideo(video.capture, durationMs - (durationMs % IOS_FRAGMENT_DURATION_MS));
@@ -114,20 +114,20 @@ export function createFakeCamera(hardware: FakeHardware) {
   });
 
   const camera: Camera = {
-    close,
+    close: closeCamera,
     async open(configuration) {
       assertContract(hardware, connection?.isReady !== false, 'open was called before the previous open settled');
       assertContract(hardware, video === null, 'open was called during a recording');
-      const opening = { configuration, isReady: false };
-      connection = opening;
+      const newConnection = { configuration, isReady: false };
+      connection = newConnection;
       try {
         await simulateNativeCall(clock, latencies.openMs, takeFault('open'));
       } catch (error) {
-        if (connection === opening) connection = null;
+        if (connection === newConnection) connection = null;
         throw error;
       }
-      if (connection !== opening) throw new Error('The camera was closed before it was ready');
-      opening.isReady = true;
+      if (connection !== newConnection) throw new Error('The camera was closed before it was ready');
+      newConnection.isReady = true;
     },
     recordVideo: () =>
       new Promise((resolve, reject) => {

@@ -86,32 +86,34 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
       assertContract(hardware, run === null, 'start was called on a started microphone');
       assertContract(hardware, outputPath?.endsWith('.m4a') ?? true, `outputPath must end in .m4a: ${outputPath}`);
       const stall = nextStall && nextStall.runCount-- > 0 ? nextStall.kind : null;
-      const starting: Run = { outputPath, fileLevels: [], queuedBuffers: [], stall };
-      run = starting;
+      const newRun: Run = { outputPath, fileLevels: [], queuedBuffers: [], stall };
+      run = newRun;
       try {
         await callRecorder('start', latencies.startMs);
       } catch (error) {
-        if (run === starting) run = null;
+        if (run === newRun) run = null;
         throw error;
       }
-      if (run !== starting) return;
+      if (run !== newRun) return;
       if (outputPath !== null) files.writeFile(outputPath, UNFINALIZED_MEDIA);
-      starting.cancelInterval = startInterval(clock, BUFFER_DURATION_MS, () => captureBuffer(starting));
+      newRun.cancelInterval = startInterval(clock, BUFFER_DURATION_MS, () => captureBuffer(newRun));
     },
     async stop() {
       assertContract(hardware, pendingCall === null, 'stop overlaps another microphone call');
-      const stopping = run;
-      if (!stopping) return;
+      const stoppedRun = run;
+      if (!stoppedRun) return;
       run = null;
-      stopping.cancelInterval?.();
-      stopping.queuedBuffers.length = 0;
+      stoppedRun.cancelInterval?.();
+      stoppedRun.queuedBuffers.length = 0;
       const tailMs =
-        stopping.stall === 'noBuffers' ? 0 : clock.getMonotonicMs() - (stopping.lastBufferMs ?? clock.getMonotonicMs());
+        stoppedRun.stall === 'noBuffers'
+          ? 0
+          : clock.getMonotonicMs() - (stoppedRun.lastBufferMs ?? clock.getMonotonicMs());
       await callRecorder('stop', latencies.stopMs);
-      if (!stopping.cancelInterval) return;
-      if (stopping.outputPath === null) return;
-      const bytes = await createSyntheticAudio(stopping.fileLevels, { tailSec: tailMs / 1000 });
-      if (files.contents.has(stopping.outputPath)) files.writeFile(stopping.outputPath, bytes);
+      if (!stoppedRun.cancelInterval) return;
+      if (stoppedRun.outputPath === null) return;
+      const bytes = await createSyntheticAudio(stoppedRun.fileLevels, { tailSec: tailMs / 1000 });
+      if (files.contents.has(stoppedRun.outputPath)) files.writeFile(stoppedRun.outputPath, bytes);
     },
     subscribeToBuffers(listener) {
       bufferListeners.add(listener);

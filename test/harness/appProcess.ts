@@ -3,7 +3,7 @@ import type { Clock } from '../../src/ports/clock';
 import type { Observable, Unsubscribe } from '../../src/ports/observable';
 import type { Platform } from '../fakes/fakeHardware';
 
-/** Runs before each call of the file store or key-value store. It may throw, delay the call or kill the process. */
+/** Runs before each call of the file store or key-value store. It may throw, delay the call or killProcess the process. */
 export type StorageInterceptor = (methodName: string, firstArgument: unknown) => void | Promise<void>;
 
 type Methods = Record<string, (...parameters: unknown[]) => unknown>;
@@ -21,7 +21,10 @@ function wrapMethods<Port extends object>(
   return wrapper as Port;
 }
 
-/** One process's view of `device`. After `kill` it gets no event or timer, and its calls do nothing and never settle. */
+/**
+ * One process's view of `device`. After `killProcess` it gets no event or timer, and its calls do nothing and never
+ * settle.
+ */
 export function createAppProcess(device: Adapters, platform: Platform, interceptStorage: StorageInterceptor) {
   const subscriptions = new Set<Unsubscribe>();
   const overdueTimers = new Set<() => void>();
@@ -101,7 +104,7 @@ export function createAppProcess(device: Adapters, platform: Platform, intercept
 
   return {
     adapters,
-    kill() {
+    killProcess() {
       isAlive = false;
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },

@@ -132,7 +132,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     },
     /** The system releases the devices. Storage survives. */
     killProcess() {
-      appProcess.kill();
+      appProcess.killProcess();
       camera.port.close();
       microphone.abandonRun();
       device.outputs.setState({ lockedOrientation: null, isKeptAwake: false, isDimmed: false });

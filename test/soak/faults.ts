@@ -19,7 +19,7 @@ export interface SoakFault {
   stopReason?: StopReason;
   /** The least time for which it lasts. */
   durationMs?: number;
-  inject(app: CaptureDriver, random: Random): void;
+  injectFault(app: CaptureDriver, random: Random): void;
 }
 
 /** Runs `callback` before one of the next storage calls. A capture makes about 30. */
@@ -35,12 +35,12 @@ export const DEVICE_FAULTS: SoakFault[] = [
     name: 'user disarms',
     stopReason: 'user',
     toleratedDamage: ['missedSound'],
-    inject: (app) => app.capture.disarmTrigger(),
+    injectFault: (app) => app.capture.disarmTrigger(),
   },
-  { name: 'user flips the camera', inject: (app) => app.capture.flipCamera() },
+  { name: 'user flips the camera', injectFault: (app) => app.capture.flipCamera() },
   {
     name: 'phone rotates',
-    inject: ({ phone }, random) =>
+    injectFault: ({ phone }, random) =>
       phone.device.inputs.setState({
         posture: random.pickItem(['portrait', 'landscapeLeft', 'landscapeRight', 'flat']),
       }),
@@ -49,87 +49,88 @@ export const DEVICE_FAULTS: SoakFault[] = [
     name: 'call',
     stopReason: 'call',
     toleratedDamage: ['missedSound'],
-    inject: ({ phone }) => phone.microphone.beginInterruption(),
+    injectFault: ({ phone }) => phone.microphone.beginInterruption(),
   },
   {
     name: 'backgrounding',
     stopReason: 'background',
     toleratedDamage: ['missedSound', 'lostVideo'],
     durationMs: 20_000,
-    inject: ({ phone }) => phone.setVisibility('background'),
+    injectFault: ({ phone }) => phone.setVisibility('background'),
   },
   {
     name: 'storage runs low',
     stopReason: 'storage',
     toleratedDamage: ['missedSound'],
-    inject: ({ phone }) => (phone.files.disk.freeSpaceBytes = 90_000_000),
+    injectFault: ({ phone }) => (phone.files.disk.freeSpaceBytes = 90_000_000),
   },
   {
     name: 'battery runs low',
     stopReason: 'battery',
     toleratedDamage: ['missedSound'],
     durationMs: 20_000,
-    inject: ({ phone }) => phone.device.inputs.setState({ batteryStatus: { levelPercent: 5, isPluggedIn: false } }),
+    injectFault: ({ phone }) =>
+      phone.device.inputs.setState({ batteryStatus: { levelPercent: 5, isPluggedIn: false } }),
   },
   {
     name: 'I/O error',
     stopReason: 'saveFailed',
     toleratedDamage: ['deferredCleanup'],
-    inject: ({ phone }, random) =>
+    injectFault: ({ phone }, random) =>
       interceptRandomStep(phone, random, () => {
         throw new Error('Injected I/O error');
       }),
   },
-  { name: 'no location fix', inject: ({ phone }) => phone.device.inputs.setState({ currentFix: null }) },
+  { name: 'no location fix', injectFault: ({ phone }) => phone.device.inputs.setState({ currentFix: null }) },
   {
     name: 'jitter in buffer delivery',
-    inject: ({ phone }, random) => (phone.microphone.latencies.getDeliveryMs = () => random.getInteger(0, 300)),
+    injectFault: ({ phone }, random) => (phone.microphone.latencies.getDeliveryMs = () => random.getInteger(0, 300)),
   },
   {
     name: 'callback drops buffers',
     toleratedDamage: ['missedSound'],
-    inject: ({ phone }, random) => phone.microphone.dropBuffers('callback', random.getInteger(1, 10)),
+    injectFault: ({ phone }, random) => phone.microphone.dropBuffers('callback', random.getInteger(1, 10)),
   },
-  { name: 'file drops buffers', inject: ({ phone }) => phone.microphone.dropBuffers('file', 2) },
+  { name: 'file drops buffers', injectFault: ({ phone }) => phone.microphone.dropBuffers('file', 2) },
   {
     name: 'microphone stalls',
     toleratedDamage: ['missedSound'],
-    inject: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros'])),
+    injectFault: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros'])),
   },
   {
     name: 'microphone dies',
     stopReason: 'microphoneFailed',
     toleratedDamage: ['missedSound'],
     durationMs: 20_000,
-    inject: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros']), Infinity),
+    injectFault: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros']), Infinity),
   },
   {
     name: 'microphone fails to start',
-    inject: ({ phone }, random) => phone.microphone.injectFault('start', random.pickItem(['reject', 'hang'])),
+    injectFault: ({ phone }, random) => phone.microphone.injectFault('start', random.pickItem(['reject', 'hang'])),
   },
   {
     name: 'microphone fails to stop',
     toleratedDamage: ['lostSound'],
-    inject: ({ phone }, random) => phone.microphone.injectFault('stop', random.pickItem(['reject', 'hang'])),
+    injectFault: ({ phone }, random) => phone.microphone.injectFault('stop', random.pickItem(['reject', 'hang'])),
   },
   {
     name: 'camera starts late',
-    inject: ({ phone }, random) => (phone.camera.latencies.firstFrameMs = random.getInteger(500, 2000)),
+    injectFault: ({ phone }, random) => (phone.camera.latencies.firstFrameMs = random.getInteger(500, 2000)),
   },
   {
     name: 'camera stops late or reports no path',
-    inject: ({ phone }, random) =>
+    injectFault: ({ phone }, random) =>
       phone.camera.injectFault('stopRecording', random.pickItem(['reject', { delayMs: 3000 }])),
   },
   {
     name: 'system ends the recording',
     toleratedDamage: ['lostVideo', 'lostSound'],
-    inject: ({ phone }, random) => phone.camera.endRecording(random.pickItem([undefined, 'reject'])),
+    injectFault: ({ phone }, random) => phone.camera.endRecording(random.pickItem([undefined, 'reject'])),
   },
   {
     name: 'capture is rejected',
     toleratedDamage: ['lostVideo'],
-    inject({ phone }) {
+    injectFault({ phone }) {
       phone.camera.injectFault('recordVideo', 'reject');
       phone.camera.injectFault('takePhoto', 'reject');
     },
@@ -137,7 +138,7 @@ export const DEVICE_FAULTS: SoakFault[] = [
   {
     name: 'capture never settles',
     toleratedDamage: ['lostVideo', 'lostSound', 'deferredCleanup'],
-    inject({ phone }) {
+    injectFault({ phone }) {
       phone.camera.injectFault('stopRecording', 'hang');
       phone.camera.injectFault('takePhoto', 'hang');
     },
@@ -147,7 +148,7 @@ export const DEVICE_FAULTS: SoakFault[] = [
     stopReason: 'cameraFailed',
     toleratedDamage: ['missedSound', 'lostVideo'],
     durationMs: 35_000,
-    inject(app, random) {
+    injectFault(app, random) {
       app.phone.camera.injectFault('open', random.pickItem(['reject', 'hang']), Infinity);
       app.capture.flipCamera();
     },
@@ -160,11 +161,11 @@ const KILL_EFFECTS = {
 } satisfies Partial<SoakFault>;
 
 export const KILL_FAULTS: SoakFault[] = [
-  { name: 'process kill', ...KILL_EFFECTS, inject: ({ phone }) => phone.killProcess() },
+  { name: 'process kill', ...KILL_EFFECTS, injectFault: ({ phone }) => phone.killProcess() },
   {
     name: 'process kill at a storage call',
     ...KILL_EFFECTS,
-    inject: ({ phone }, random) => interceptRandomStep(phone, random, () => phone.killProcess()),
+    injectFault: ({ phone }, random) => interceptRandomStep(phone, random, () => phone.killProcess()),
   },
 ];
 

@@ -112,7 +112,7 @@ export async function startNight(platform: Platform, random: Random) {
     description = `${platform} episode ${episodes.length} (${hasPreRollVideo ? 'segment' : mode}, ${triggerMode}, ${faultLabel})`;
 
     await phone.advanceBy(quietMs + faultOffsetMs);
-    fault?.inject(app, random);
+    fault?.injectFault(app, random);
     await phone.advanceBy(fault?.durationMs ?? CLIP_LENGTH_MS + SETTLE_MS - faultOffsetMs);
     resetFaults();
     const wasKilled = phone.adapters !== app.adapters;

@@ -57,7 +57,7 @@ async function recoverCapture(dependencies: RecoveryDependencies, capture: Pendi
 }
 
 /** Resolves with the captures that remain pending. */
-async function recoverEach(
+async function recoverCapturesInOrder(
   dependencies: RecoveryDependencies,
   captures: readonly PendingCapture[],
 ): Promise<PendingCapture[]> {
@@ -107,10 +107,10 @@ async function findUnlistedCaptures(
  */
 export async function recoverCaptures(dependencies: RecoveryDependencies): Promise<Set<string>> {
   const { files, pendingCaptures } = dependencies;
-  const remainingCaptures = await recoverEach(dependencies, pendingCaptures.store.getState());
+  const remainingCaptures = await recoverCapturesInOrder(dependencies, pendingCaptures.store.getState());
   if (remainingCaptures.length === 0) await emptyCameraDirectory(dependencies);
   remainingCaptures.push(
-    ...(await recoverEach(dependencies, await findUnlistedCaptures(dependencies, remainingCaptures))),
+    ...(await recoverCapturesInOrder(dependencies, await findUnlistedCaptures(dependencies, remainingCaptures))),
   );
 
   const unusedPaths = (await listFilePaths(files, PENDING_DIRECTORY)).filter(

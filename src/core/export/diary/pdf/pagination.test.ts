@@ -3,25 +3,25 @@ import { createTextBlocks, paginateParts } from './pagination';
 
 const PAGE_HEIGHT_PT = 700;
 
-function paginateRows(openingHeightPt: number, rowHeightsPt: number[]) {
+function paginateRows(firstBlockHeightPt: number, rowHeightsPt: number[]) {
   const blocks = rowHeightsPt.map((heightPt, index) => ({ html: `[${index}]`, heightPt }));
   const part = { title: 'Title', tableHeaderHtml: '[header]', blocks };
-  return paginateParts({ html: '[opening]', heightPt: openingHeightPt }, [part], PAGE_HEIGHT_PT);
+  return paginateParts({ html: '[first]', heightPt: firstBlockHeightPt }, [part], PAGE_HEIGHT_PT);
 }
 
 test('repeats the heading and the table header on each page', () => {
   expect(paginateRows(100, [300, 300, 300])).toEqual([
-    '[opening]<h2>Title</h2><table>[header][0]</table>',
+    '[first]<h2>Title</h2><table>[header][0]</table>',
     '<h2>Title <span>(continued)</span></h2><table>[header][1][2]</table>',
   ]);
 });
 
 test('moves a heading to the page of its first row', () => {
-  expect(paginateRows(600, [60])).toEqual(['[opening]', '<h2>Title</h2><table>[header][0]</table>']);
+  expect(paginateRows(600, [60])).toEqual(['[first]', '<h2>Title</h2><table>[header][0]</table>']);
 });
 
 test('leaves out a part without rows', () => {
-  expect(paginateRows(100, [])).toEqual(['[opening]']);
+  expect(paginateRows(100, [])).toEqual(['[first]']);
 });
 
 test('divides a text that is taller than a page', () => {

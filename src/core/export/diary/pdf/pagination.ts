@@ -48,9 +48,9 @@ function createPartHtml({ title, tableHeaderHtml }: Part, blocks: readonly Block
  * Returns the HTML of each page. The print engines cannot do this: WebKit on iOS neither repeats `thead` nor honours
  * `break-inside` on a row, and expo-print runs no script on Android that could measure the content.
  */
-export function paginateParts(opening: Block, parts: readonly Part[], pageHeightPt: number): string[] {
+export function paginateParts(firstBlock: Block, parts: readonly Part[], pageHeightPt: number): string[] {
   const pages: string[] = [];
-  let page = { ...opening };
+  let page = { ...firstBlock };
 
   for (const part of parts) {
     const headingHeightPt = SIZES_PT.partHeading + (part.tableHeaderHtml === null ? 0 : SIZES_PT.tableHeader);
