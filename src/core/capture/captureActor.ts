@@ -14,7 +14,7 @@ import type { ActiveCapture } from './runCapture';
 export type CapturePhase =
   'idle' | 'preparing' | 'startDelay' | 'countdown' | 'armed' | 'recording' | 'saving' | 'cooldown';
 
-/** The machine's state as plain values. It holds no level, so it changes only with the phase. */
+/** The machine's state as plain values. It holds no level, so a meter reading never changes it. */
 export interface CaptureState extends Pick<
   CaptureContext,
   'trigger' | 'countdownRemainingSec' | 'phaseStartMs' | 'listeningStartMs'

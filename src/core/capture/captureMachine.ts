@@ -23,8 +23,9 @@ export interface CaptureContext {
   trigger: CaptureRequest['trigger'];
   capture: ActiveCapture | null;
   countdownRemainingSec: number;
-  /** Monotonic times. */
+  /** Monotonic time at which the start delay, listening, the capture or the cooldown last began. */
   phaseStartMs: number;
+  /** Monotonic time at which the session was first armed. */
   listeningStartMs: number | null;
   cameraFailureCount: number;
 }

@@ -2,7 +2,7 @@ import { getRecordingTime, type Recording } from '../library/recording';
 import { getLocalDayIndex } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
 
-/** `Sound · level 78`, `Manual` or `Recovered`. */
+/** `Sound · level 78`, `Faint sound`, `Manual` or `Recovered`. */
 export function describeOrigin({ trigger, triggerLevel }: Recording): string {
   if (trigger !== 'sound') return trigger === 'manual' ? 'Manual' : 'Recovered';
   // The automatic trigger also hears sounds below the level scale.

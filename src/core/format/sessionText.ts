@@ -60,7 +60,7 @@ export function formatAxisTime(session: Session, fraction: number, formatter: Da
     : formatter.formatTime(time);
 }
 
-/** `21 min · 6 recordings · peak 91`. A single recording goes without saying. */
+/** `21 min · 6 recordings · peak 91`. A `recordingCount` of 1 is omitted. */
 export function describeIncident(durationSec: number, recordingCount: number, peakLevel: number | null): string {
   const parts = [
     formatDuration(durationSec),

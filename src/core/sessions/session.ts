@@ -44,7 +44,7 @@ export const sessionSchema = z.object({
   endMs: epochMsSchema,
   /** `null` while the session runs. */
   stopReason: stopReasonSchema.nullable(),
-  /** True once the user has dismissed the notice that the session has ended. */
+  /** True once the notice of the session's end was dismissed, or superseded by arming or an export. */
   isStopAcknowledged: z.boolean(),
   utcOffsetMinutes: utcOffsetMinutesSchema,
   /** Daylight-saving changes during the session, in time order. */

@@ -1,8 +1,8 @@
 import type { BatteryStatus } from '../../../ports/device';
 
-/** Below this, arming advises a charger. */
+/** At or below this level, arming advises a charger. */
 export const LOW_BATTERY_PERCENT = 30;
-/** At this level the app saves and disarms. */
+/** At or below this level, the app saves and disarms. */
 export const CRITICAL_BATTERY_PERCENT = 5;
 
 export function isDischargedTo(status: BatteryStatus | null, levelPercent: number): boolean {

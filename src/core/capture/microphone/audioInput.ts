@@ -101,7 +101,7 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     const timeMs = clock.getMonotonicMs();
     const capturedMs = timeline.getEndMs();
     const hasSignal = samples.some((sample) => sample !== 0);
-    // The adaptive trigger would learn zeros as the background, and would keep firing for a while after a beep.
+    // A stall's zeros would restart the adaptive trigger's learning, and a beep would keep it firing for a while.
     const isRoomSound = hasSignal && capturedMs > beepEndMs;
     const { level, meterLevel, isTriggered } = isRoomSound ? trigger.processBuffer(samples) : measureLevelOnly(samples);
     // The sound of a firing must lie in this run's file.

@@ -27,7 +27,7 @@ export interface DiaryOptions {
 }
 
 export interface DiaryService {
-  /** Writes a temporary file for the share sheet. The next share or launch deletes it. */
+  /** Writes a temporary file for the share sheet. The next share, arming or launch deletes it. */
   createFile(diary: Diary, options: DiaryOptions, onProgress: FractionListener): Promise<SharedFile>;
 }
 
