@@ -31,7 +31,10 @@ function readStoredLibrary(page: Page) {
     for (const directory of ['recordings', 'thumbs']) {
       for (const name of await files.listFileNames(directory)) {
         const reader = await files.openReader(`${directory}/${name}`);
-        const digest = await crypto.subtle.digest('SHA-256', await reader.readBytes(0, reader.sizeBytes));
+        const digest = await crypto.subtle.digest(
+          'SHA-256',
+          new Uint8Array(await reader.readBytes(0, reader.sizeBytes)),
+        );
         content[`${directory}/${name}`] = new Uint8Array(digest).join();
       }
     }

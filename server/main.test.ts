@@ -11,7 +11,9 @@ let serverProcess: ChildProcessWithoutNullStreams;
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>> | undefined;
 
 function spawnServer(environment: Record<string, string>) {
-  serverProcess = spawn(process.execPath, ['--import', 'tsx', `${__dirname}/main.ts`], { env: environment });
+  serverProcess = spawn(process.execPath, ['--import', 'tsx', `${__dirname}/main.ts`], {
+    env: { NODE_ENV: 'production', ...environment },
+  });
   return { log: createInterface(serverProcess.stdout), exitCode: once(serverProcess, 'exit').then(([code]) => code) };
 }
 

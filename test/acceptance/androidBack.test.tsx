@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import type { RenderedApp } from '../harness/renderApp';
 import { listRowTimes, openArmedCapture, openScreen, THREE_VIDEOS } from './steps';
 
-let handlers = [];
+let handlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
 
 beforeEach(() => {
   handlers = [];
@@ -17,7 +17,7 @@ beforeEach(() => {
 beforeAll(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
 function pressBack(app: RenderedApp) {
-  return app.perform(() => handlers.some((handler) => handler()));
+  return app.perform(() => handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp: 0 })));
 }
 
 test('back asks before it disarms', async () => {

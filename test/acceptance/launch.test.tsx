@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { FunctionComponent } from 'react';
 import { failStorage } from '../harness/captureDriver';
 import { createAppPhone, renderApp } from '../harness/renderApp';
 import { SETTLE_MS, type TestPhoneOptions } from '../harness/testPhone';
@@ -146,7 +147,7 @@ describe('error boundary', () => {
   /** The camera preview throws on the render that arming causes. */
   async function crashWhileArming() {
     const phone = createAppPhone();
-    const cameraPreview = jest.spyOn(phone.views.components as { CameraPreview: () => null }, 'CameraPreview');
+    const cameraPreview = jest.spyOn(phone.views.components as { CameraPreview: FunctionComponent }, 'CameraPreview');
     const app = await renderApp(phone);
     // React writes each error that a boundary catches to the console.
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});

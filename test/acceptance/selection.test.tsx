@@ -43,6 +43,14 @@ describe('selecting', () => {
     expect(await app.loadStoredRecordings()).toMatchObject([{ id: 'a' }, { id: 'b' }]);
   });
 
+  test('a long press gives haptic feedback', async () => {
+    const app = await openLibrary({ recordings });
+
+    await selectRows(app, '21:02');
+
+    expect(app.phone.device.outputs.getState().hapticCount).toBe(1);
+  });
+
   test('after Cancel a press opens the recording again', async () => {
     const app = await selectTwoRows();
 

@@ -17,7 +17,7 @@ const createToneInRoom = (riseDb: number, frequencyHz: number) =>
 
 function loopSignal(durationSec: number, signal: Signal): Signal {
   const buffers = Array.from({ length: durationSec * 10 }, (_, index) => signal(index / 10));
-  return (timeSec) => buffers[Math.round(timeSec * 10) % buffers.length];
+  return (timeSec) => buffers[Math.round(timeSec * 10) % buffers.length]!;
 }
 
 function playSignal(trigger: Trigger, durationSec: number, signal: Signal) {
@@ -106,7 +106,7 @@ describe('backgrounds', () => {
 
 describe('lasting sounds', () => {
   const createMusic = loopSignal(6, (timeSec) =>
-    createToneInRoom(15 + 6 * Math.sin(timeSec), [220, 330, 440, 550][Math.floor(timeSec * 2) % 4]),
+    createToneInRoom(15 + 6 * Math.sin(timeSec), [220, 330, 440, 550][Math.floor(timeSec * 2) % 4]!),
   );
   const createBarking = loopSignal(6, (timeSec) => (timeSec % 1.5 < 0.35 ? createToneInRoom(15, 600) : createRoom()));
 
@@ -219,8 +219,8 @@ describe('meter', () => {
     );
 
     expect(quiet).toBeGreaterThan(ADAPTIVE_METER_THRESHOLD);
-    expect(medium).toBeGreaterThan(quiet + 5);
-    expect(loud).toBeGreaterThan(medium + 5);
+    expect(medium).toBeGreaterThan(quiet! + 5);
+    expect(loud).toBeGreaterThan(medium! + 5);
     expect(loud).toBeLessThan(100);
   });
 });

@@ -17,7 +17,7 @@ async function muxWithFailure(inputs: Record<string, Uint8Array>, failureIndex: 
   const openPaths = new Set<string>();
   let operationCount = 0;
 
-  async function injectFailure<Result>(operation: () => Result) {
+  async function injectFailure<Result>(operation: () => Result | Promise<Result>) {
     if (operationCount++ === failureIndex) throw IO_ERROR;
     return operation();
   }
@@ -70,6 +70,7 @@ describe('whichever file operation fails', () => {
   });
 
   test('a mux that recovers, as from a failed read-ahead, writes the whole clip', async () => {
+    expect.hasAssertions();
     for (const { files } of outcomes.filter(({ error }) => !error)) {
       expect(await readSyntheticAudioLevels(files.contents.get('clip')!)).toEqual(LEVELS);
     }

@@ -27,5 +27,6 @@ test('leaves out a part without rows', () => {
 test('divides a text that is taller than a page', () => {
   const heightsPt = createTextBlocks('a\n'.repeat(1000), 'note', 400).map(({ heightPt }) => heightPt);
 
+  expect(heightsPt.length).toBeGreaterThan(1);
   expect(Math.max(...heightsPt)).toBeLessThanOrEqual(SIZES_PT.maxBlock);
 });

@@ -14,5 +14,9 @@ test('counts an empty line', () => {
 });
 
 test('loses no character of any text', () => {
-  fc.assert(fc.property(fc.fullUnicodeString({ maxLength: 200 }), (text) => wrapText(text, 5).join('') === text));
+  const property = fc.property(fc.fullUnicodeString({ maxLength: 200 }), (text) => {
+    expect(wrapText(text, 5).join('')).toBe(text);
+  });
+
+  fc.assert(property, { seed: 1 });
 });
