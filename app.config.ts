@@ -82,6 +82,8 @@ export default function createConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // Without the scene life cycle, which Expo SDK 57 leaves off, an Xcode 27 build crashes at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-camera',
         {

@@ -54,6 +54,10 @@ test.each(['lite', 'full'])('the %s edition has its own identifiers', (edition) 
   });
 });
 
+test('the iOS build adopts the scene life cycle', () => {
+  expect(createConfigWith({}).plugins).toContainEqual(['expo-build-properties', { ios: { enableSceneSupport: true } }]);
+});
+
 test.each([
   ['APP_EDITION', 'pro'],
   ['CONTACT_SERVER_URL', 'localhost:3000'],
