@@ -38,16 +38,20 @@ function installRealAdapters({ adapters, clock, files, room }: AppPhone) {
   };
 
   fakeAudio.reset();
+  let lastBufferMs = 0;
   fakeAudio.writeFile = async ({ uri, buffers }) => {
+    // The file runs on past the last delivered buffer until the stop call.
+    const tailSec = (clock.getMonotonicMs() - lastBufferMs) / 1000;
     const levels = buffers.map((samples) => Math.round(computeLevel(samples)));
-    files.writeFile(convertUriToPath(uri), await createSyntheticAudio(levels));
+    files.writeFile(convertUriToPath(uri), await createSyntheticAudio(levels, { tailSec }));
   };
   let cancelBuffers = () => {};
   fakeAudio.handleStart = () => {
     cancelBuffers();
-    cancelBuffers = startInterval(clock, BUFFER_DURATION_MS, () =>
-      fakeAudio.emitBuffer(createNoiseBuffer(room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2))),
-    );
+    cancelBuffers = startInterval(clock, BUFFER_DURATION_MS, () => {
+      lastBufferMs = clock.getMonotonicMs();
+      fakeAudio.emitBuffer(createNoiseBuffer(room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2)));
+    });
   };
 
   const { camera, CameraPreview } = createCamera(clock);
