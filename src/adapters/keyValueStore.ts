@@ -18,7 +18,7 @@ export function createKeyValueStore(): KeyValueStore {
   const mutex = new Mutex();
   let connection: SQLiteDatabase | null = null;
 
-  function withDatabase<T>(runQueries: (database: SQLiteDatabase) => Promise<T>): Promise<T> {
+  function runOnDatabase<T>(runQueries: (database: SQLiteDatabase) => Promise<T>): Promise<T> {
     return mutex.runExclusive(async () => {
       connection ??= await openDatabase();
       return runQueries(connection);
@@ -27,16 +27,16 @@ export function createKeyValueStore(): KeyValueStore {
 
   return {
     getValue: (key) =>
-      withDatabase(async (database) => {
+      runOnDatabase(async (database) => {
         const row = await database.getFirstAsync<{ value: string }>('SELECT value FROM entries WHERE key = ?', [key]);
         return row?.value ?? null;
       }),
     listEntries: (prefix, afterKey, limit) =>
-      withDatabase((database) =>
+      runOnDatabase((database) =>
         database.getAllAsync<KeyValueEntry>(LIST_SQL, { $prefix: prefix, $afterKey: afterKey, $limit: limit }),
       ),
     writeBatch: (writes) =>
-      withDatabase((database) =>
+      runOnDatabase((database) =>
         database.withTransactionAsync(async () => {
           for (const { key, value } of writes) {
             if (value === null) await database.runAsync('DELETE FROM entries WHERE key = ?', [key]);

@@ -1,12 +1,17 @@
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { AudioManager, AudioRecorder, FileDirectory, FileFormat, FilePreset } from 'react-native-audio-api';
-import { type AudioInterruption, BUFFER_SAMPLE_COUNT, type Microphone, SAMPLE_RATE_HZ } from '../ports/microphone';
+import {
+  type AudioInterruption,
+  AUDIO_BITS_PER_SEC,
+  BUFFER_SAMPLE_COUNT,
+  type Microphone,
+  SAMPLE_RATE_HZ,
+} from '../ports/microphone';
 import type { Unsubscribe } from '../ports/observable';
 import { parseStorePath, splitPath } from './files/paths';
 import { logError } from './logError';
 
-const AUDIO_BITS_PER_SEC = 128_000;
 const FILE_EXTENSION = '.m4a';
 
 /** react-native-audio-api reports a failure as a result instead of throwing. */

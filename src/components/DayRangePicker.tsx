@@ -14,9 +14,8 @@ const PRESETS = [
   { label: '30 days', dayCount: 30 },
 ];
 
-/** The `dayCount` days that end today. */
-export function getRecentDayRange(todayIndex: number, dayCount: number): DayRange {
-  return { firstDayIndex: todayIndex - dayCount + 1, lastDayIndex: todayIndex };
+export function getRecentDayRange(lastDayIndex: number, dayCount: number): DayRange {
+  return { firstDayIndex: lastDayIndex - dayCount + 1, lastDayIndex };
 }
 
 interface DayRowProps {

@@ -11,7 +11,7 @@ import { Row } from './Row';
 import { Separator } from './Section';
 import { Thumbnail } from './Thumbnail';
 
-function RecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
+function CompactRecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
   const lengthText = recording.kind === 'photo' ? 'Photo' : formatTimer(recording.durationSec ?? 0);
   return (
     <Row
@@ -43,7 +43,7 @@ export function RecordingList({ recordings, onOpen }: RecordingListProps): React
     <FlatList
       data={recordings}
       windowSize={5}
-      renderItem={({ item }) => <RecordingRow recording={item} onPress={() => openRecording(item.id)} />}
+      renderItem={({ item }) => <CompactRecordingRow recording={item} onPress={() => openRecording(item.id)} />}
       ItemSeparatorComponent={Separator}
       style={[styles.list, { backgroundColor: colors.surface }]}
     />

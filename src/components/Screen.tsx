@@ -6,7 +6,7 @@ import { useContentInsets } from '../hooks/useContentInsets';
 import { SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { Text } from './Text';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   /** Shown above the content, and in the header once it has scrolled away. */
   largeTitle?: string;
   subtitle?: string;
@@ -16,7 +16,7 @@ interface ScreenProps {
 }
 
 /** A scrolling screen under a header. It clears the safe area and the keyboard. */
-export function Screen({ largeTitle, subtitle, footer, children }: ScreenProps): ReactElement {
+export function Screen({ largeTitle, subtitle, footer, children }: ScreenLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useContentInsets();
   const [isTitleHidden, setIsTitleHidden] = useState(false);

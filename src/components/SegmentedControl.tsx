@@ -5,6 +5,9 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** At this size the longest label still fits its segment on a 320 pt phone. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -33,7 +36,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: OptionsPro
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="callout" weight="semibold" color={isSelected ? 'text' : 'textSecondary'} isCentered>
+              <Text
+                variant="callout"
+                weight="semibold"
+                color={isSelected ? 'text' : 'textSecondary'}
+                isCentered
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -33,6 +33,6 @@ export function Statistics({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, columnGap: SPACING.md },
   statistic: { flexGrow: 1 },
 });

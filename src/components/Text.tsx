@@ -5,6 +5,9 @@ import { TEXT_VARIANTS, type ColorName } from '../theme/tokens';
 
 const FONT_WEIGHTS = { medium: '500', semibold: '600', bold: '700' } as const;
 
+/** Large text grows less, as the system's own does, so that a word still fits on a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = { display: 1, title: 1.5 };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
@@ -25,7 +28,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors, maxFontScale, systemFontScale } = useTheme();
-  const maxScale = variant === 'display' ? 1 : (maxFontSizeMultiplier ?? maxFontScale);
+  const maxScale = MAX_FONT_SCALES[variant] ?? maxFontSizeMultiplier ?? maxFontScale;
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from './observable';
 
 export const SAMPLE_RATE_HZ = 48_000;
+export const AUDIO_BITS_PER_SEC = 128_000;
 export const BUFFER_DURATION_MS = 100;
 export const BUFFER_SAMPLE_COUNT = (SAMPLE_RATE_HZ * BUFFER_DURATION_MS) / 1000;
 

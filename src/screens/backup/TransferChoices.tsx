@@ -43,7 +43,7 @@ function CardHeading({ icon: Icon, title, subtitle }: CardHeadingProps): ReactEl
   );
 }
 
-function describeRoom(remainingVideoCount: number): string {
+function describeRemainingCapacity(remainingVideoCount: number): string {
   if (remainingVideoCount === Infinity) return 'From Lite or another phone';
   if (remainingVideoCount === 0) return 'Lite has no room for more videos';
   return `Lite has room for ${formatCount(remainingVideoCount, 'more video')}`;
@@ -55,7 +55,7 @@ export function TransferChoices(): ReactElement {
   const { isLoaded, recordings } = useStore(library.store);
   const sessionCount = useStore(sessions.store, (state) => state.sessions.length);
   const remainingVideoCount = getRemainingVideoCount(editionLimits, useStore(videoCount));
-  if (!isLoaded) return <LoadingView label="Loading your library…" />;
+  if (!isLoaded) return <LoadingView label="Opening your library" />;
 
   const isEmpty = recordings.length + sessionCount === 0;
   const contentText = `${formatCount(recordings.length, 'recording')} · ${formatBytes(sumSizeBytes(recordings))}`;
@@ -74,7 +74,7 @@ export function TransferChoices(): ReactElement {
         />
       </Card>
       <Card>
-        <CardHeading icon={FolderDown} title="Import" subtitle={describeRoom(remainingVideoCount)} />
+        <CardHeading icon={FolderDown} title="Import" subtitle={describeRemainingCapacity(remainingVideoCount)} />
         <Text variant="callout">
           Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. Nothing you already have is changed.
         </Text>

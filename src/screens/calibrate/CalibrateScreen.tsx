@@ -12,6 +12,7 @@ import { getSuggestedThreshold } from '../../core/audio/calibration';
 import { getMeterThreshold, sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
 import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
 import { getTriggerConfig, THRESHOLD_RANGE, type TriggerSettings } from '../../core/settings/settings';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSettings } from '../../hooks/useSettings';
 import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../routes';
@@ -29,7 +30,7 @@ const MODE_OPTIONS = [
 const SENSITIVITY_OPTIONS = sensitivitySchema.options.map((value) => ({ value, label: SENSITIVITY_LABELS[value] }));
 const SENSITIVITY_DESCRIPTIONS: Record<Sensitivity, string> = {
   low: 'Clear sounds only. Fewest false alarms.',
-  medium: 'A sensitivity for most places.',
+  medium: 'Right for most rooms and gardens.',
   high: 'Faint sounds too. More false alarms.',
 };
 
@@ -38,9 +39,8 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
   const [draft, setDraft] = useState<TriggerSettings>({ triggerMode, threshold, sensitivity });
   const store = useCalibration(draft);
   const hasMicrophone = useHasMicrophone();
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < MIN_FULL_SIZE_HEIGHT;
-  const isLandscape = width > height;
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isLandscape = useIsLandscape();
   const isFixed = draft.triggerMode === 'level';
   const liveLevel = hasMicrophone ? (
     <LiveLevel store={store} triggerMode={draft.triggerMode} isCompact={isCompact} />

@@ -77,7 +77,7 @@ export function DimmedScreen({ sessionId }: { sessionId: string }): ReactElement
 const styles = StyleSheet.create({
   screen: { ...StyleSheet.absoluteFill, alignItems: 'center', backgroundColor: MEDIA_COLORS.black },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  time: { fontSize: 60, color: MEDIA_COLORS.dimmedAccent },
+  time: { fontSize: 56, color: MEDIA_COLORS.dimmedAccent },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   statusText: { color: MEDIA_COLORS.dimmedAccent },
   levels: { width: 170, marginTop: SPACING.xl },

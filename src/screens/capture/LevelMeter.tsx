@@ -9,7 +9,7 @@ import { describeTrigger } from '../../core/format/sessionText';
 import { getTriggerConfig } from '../../core/settings/settings';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LevelBar } from './LevelBar';
+import { MeterBar } from './MeterBar';
 import { meterStyles } from './meterStyles';
 import { subscribeToMeterLevel } from './subscribeToMeterLevel';
 
@@ -66,7 +66,7 @@ export function LevelMeter({ onCalibrate }: { onCalibrate?: () => void }): React
           {onCalibrate && <ChevronRight size={16} color={colors.accentText} />}
         </View>
       </View>
-      <LevelBar threshold={getMeterThreshold(config)} />
+      <MeterBar threshold={getMeterThreshold(config)} />
     </>
   );
 

@@ -9,7 +9,7 @@ import { formatDuration } from '../../core/format/quantities';
 import { getTriggerConfig, type Settings } from '../../core/settings/settings';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LEVEL_BAR_HEIGHT } from './LevelBar';
+import { METER_BAR_HEIGHT } from './MeterBar';
 import { meterStyles } from './meterStyles';
 import { useElapsedSec } from './useElapsedSec';
 
@@ -43,7 +43,7 @@ function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): Rea
 
   const levels = Array.from({ length: BAR_COUNT }, (_, index) => visiblePeaks[index] ?? 0);
   return (
-    <Waveform levels={levels} threshold={threshold} height={LEVEL_BAR_HEIGHT} color={useTheme().colors.textSecondary} />
+    <Waveform levels={levels} threshold={threshold} height={METER_BAR_HEIGHT} color={useTheme().colors.textSecondary} />
   );
 }
 

@@ -31,7 +31,7 @@ function useFreeSpaceBytes(): number | null {
   return freeSpaceBytes;
 }
 
-function describeRoom(remainingSec: number): string {
+function describeRemainingCapacity(remainingSec: number): string {
   if (remainingSec < 1) return 'No room left';
   const unitSec = remainingSec >= 3600 ? 3600 : remainingSec >= 60 ? 60 : 1;
   return `Room for ${formatDuration(Math.floor(remainingSec / unitSec) * unitSec)}`;
@@ -59,14 +59,16 @@ function Summary({ parts }: { parts: readonly (string | false | null | undefined
 export function SettingsSummary({ mode }: { mode: CaptureMode }): ReactElement {
   const settings = useStore(useServices().settings.store);
   const freeSpaceBytes = useFreeSpaceBytes();
-  const roomText =
-    freeSpaceBytes !== null && mode === 'video' && describeRoom(getRemainingRecordingSec(freeSpaceBytes, settings));
+  const capacityText =
+    freeSpaceBytes !== null &&
+    mode === 'video' &&
+    describeRemainingCapacity(getRemainingRecordingSec(freeSpaceBytes, settings));
   return (
     <Summary
       parts={[
         describeCaptures(settings, mode),
         settings.autoRearm ? 'Re-arms' : 'Once',
-        useVideoQuotaText() ?? roomText,
+        useVideoQuotaText() ?? capacityText,
         settings.startDelayMinutes > 0 && `Starts after ${settings.startDelayMinutes} min`,
       ]}
     />

@@ -13,7 +13,7 @@ const SAVE_FAILED_TEXT: NoticeText = {
   description: 'Check your free space. The app tries again the next time it starts.',
 };
 
-/** `stopTimeText` is such as `today at 2:47 am`. */
+/** `stopTimeText` is such as `at 2:47 am`. */
 export function getSessionStopText(reason: StopReason, stopTimeText: string): NoticeText {
   const stopText = `Stopped listening ${stopTimeText}`;
   if (reason === 'saveFailed')

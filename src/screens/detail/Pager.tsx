@@ -19,7 +19,7 @@ interface PagerProps {
 export function Pager({ index, count, isFullScreen, onChange }: PagerProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.pager, { left: left + SPACING.sm, right: right + SPACING.sm }]}>
+    <View style={[styles.pager, isFullScreen && { left, right }]}>
       <IconButton
         isOverMedia
         icon={ChevronLeft}
@@ -45,9 +45,8 @@ export function Pager({ index, count, isFullScreen, onChange }: PagerProps): Rea
 
 const styles = StyleSheet.create({
   pager: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
+    ...StyleSheet.absoluteFill,
+    marginHorizontal: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -59,7 +59,7 @@ export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diar
     () => createDiary(getScope(params, range), { sessions, recordings }, tags),
     [params, range, sessions, recordings, tags],
   );
-  if (!isLoaded) return <LoadingView label="Loading your library…" />;
+  if (!isLoaded) return <LoadingView label="Opening your library" />;
 
   const rangePicker = !params && <DayRangePicker range={range} onChange={setRange} />;
   if (diary) {

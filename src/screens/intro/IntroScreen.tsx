@@ -45,7 +45,7 @@ const PAGES: readonly IntroPage[] = [
   {
     Illustration: RecordingIllustration,
     title: 'The clip starts before the sound',
-    description: 'So the first bark or knock is always in it. Plug in, leave the app open, and it listens all night.',
+    description: 'So the first bark or knock is always in it. Plug in and leave the app open.',
     permission: 'camera',
     permissionHint: 'Next, your phone asks for the camera.',
   },

@@ -14,6 +14,7 @@ import { SPACING } from '../../theme/tokens';
 
 const CHART_HEIGHT = 124;
 const BAR_PITCH = 4;
+const AXIS_MAX_FONT_SCALE = 1.3;
 
 function useHistory(sessionId: string): number[] | 'loading' | 'failed' {
   const { adapters, sessions } = useServices();
@@ -90,7 +91,13 @@ export function SessionChart({ session, summary, onPress }: SessionChartProps): 
       </Pressable>
       <View style={styles.axis}>
         {[0, 0.5, 1].map((fraction) => (
-          <Text key={fraction} variant="caption" color="textSecondary" isTabular>
+          <Text
+            key={fraction}
+            maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            isTabular
+          >
             {formatAxisTime(session, fraction, formatter)}
           </Text>
         ))}

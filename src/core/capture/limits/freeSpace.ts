@@ -1,9 +1,9 @@
 import { VIDEO_BITS_PER_SEC, type VideoQuality } from '../../../ports/camera';
+import { AUDIO_BITS_PER_SEC } from '../../../ports/microphone';
 import { getMaxLengthSec, type Settings } from '../../settings/settings';
 
 export const MIN_FREE_SPACE_BYTES = 100_000_000;
 export const LOW_FREE_SPACE_BYTES = 200_000_000;
-const AUDIO_BITS_PER_SEC = 128_000;
 
 function getBytesPerSec(quality: VideoQuality): number {
   return (VIDEO_BITS_PER_SEC[quality] + AUDIO_BITS_PER_SEC) / 8;

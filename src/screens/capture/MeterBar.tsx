@@ -10,13 +10,13 @@ import { subscribeToMeterLevel } from './subscribeToMeterLevel';
 const SEGMENT_COUNT = 50;
 const LEVELS_PER_SEGMENT = 100 / SEGMENT_COUNT;
 const SEGMENT_HEIGHT = 16;
-export const LEVEL_BAR_HEIGHT = 30;
+export const METER_BAR_HEIGHT = 30;
 const ATTACK_MS = 50;
 const RELEASE_MS = 350;
 const PEAK_HOLD_READING_COUNT = 20;
 
 /** The segmented meter. Levels reach it through shared values, so it renders only when the threshold changes. */
-export const LevelBar = memo(function LevelBar({ threshold }: { threshold: number }): ReactElement {
+export const MeterBar = memo(function MeterBar({ threshold }: { threshold: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { adapters, audioInput } = useServices();
@@ -62,7 +62,7 @@ export const LevelBar = memo(function LevelBar({ threshold }: { threshold: numbe
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { height: LEVEL_BAR_HEIGHT, justifyContent: 'center' },
+  bar: { height: METER_BAR_HEIGHT, justifyContent: 'center' },
   layer: { position: 'absolute', left: 0, overflow: 'hidden' },
   thresholdLine: {
     position: 'absolute',
