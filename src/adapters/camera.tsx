@@ -60,7 +60,7 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
     settleOpen(new Error(message));
   }
 
-  function open(configuration: CameraConfiguration): Promise<void> {
+  function openCamera(configuration: CameraConfiguration): Promise<void> {
     const previous = surface.getState();
     // After a capture that never settled, a view ignores or rejects every further capture.
     const isViewUsable = viewStatus === 'ready' && pendingCapture === null;
@@ -104,7 +104,7 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
   }
 
   const camera: Camera = {
-    open,
+    open: openCamera,
     close() {
       surface.setState({ isOpen: false, isTorchOn: false });
       settleOpen(new Error('The camera was closed before it was ready'));

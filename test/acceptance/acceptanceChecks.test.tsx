@@ -174,7 +174,7 @@ test('acceptance check 11: group map shows both pins, and one leads to its Detai
 test('acceptance check 12: flat phone records in the landscape orientation it last had', async () => {
   const app = await openCapture();
   for (const posture of ['landscapeLeft', 'flat'] as const) {
-    await app.perform(() => app.phone.device.inputs.setState({ posture }));
+    await app.performAction(() => app.phone.device.inputs.setState({ posture }));
     await app.advanceBy(SETTLE_MS);
   }
 

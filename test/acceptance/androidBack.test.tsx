@@ -17,7 +17,7 @@ beforeEach(() => {
 beforeAll(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
 function pressBack(app: RenderedApp) {
-  return app.perform(() => handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp: 0 })));
+  return app.performAction(() => handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp: 0 })));
 }
 
 test('back asks before it disarms', async () => {

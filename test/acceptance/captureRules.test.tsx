@@ -23,7 +23,7 @@ describe('level formula', () => {
     const app = await openCapture();
     const squareWave = new Float32Array(BUFFER_SAMPLE_COUNT).map((_, index) => (-1) ** index * 10 ** (levelDb / 20));
 
-    await app.perform(() => app.phone.microphone.emitBuffer(squareWave));
+    await app.performAction(() => app.phone.microphone.emitBuffer(squareWave));
 
     expect(screen.getByText(new RegExp(`^Level ${expectedLevel}\\b`))).toBeOnTheScreen();
   });
@@ -257,7 +257,7 @@ describe('interruptions', () => {
     const app = await openArmedCapture({ platform, settings: { lengthSec: 60 } });
     await app.makeSound(80, 2000);
 
-    await app.perform(app.phone.microphone.beginInterruption);
+    await app.performAction(app.phone.microphone.beginInterruption);
     await app.advanceBy(SETTLE_MS + COOLDOWN_MS);
 
     expect(await app.loadStoredRecordings()).toMatchObject([{ isSilent: false }]);

@@ -55,7 +55,7 @@ describe('rendering', () => {
   test('the camera preview stays mounted through rotation and under other screens', async () => {
     const app = await openCapture();
 
-    await app.perform(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 844, height: 390 } }));
+    await app.performAction(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 844, height: 390 } }));
     await app.press('Library');
     await app.goBack();
 

@@ -24,7 +24,7 @@ async function openDetail(overrides: Partial<Recording> = {}, scenario: Scenario
 }
 
 function blurNote(app: RenderedApp) {
-  return app.perform(() => fireEvent(screen.getByLabelText('Note'), 'blur'));
+  return app.performAction(() => fireEvent(screen.getByLabelText('Note'), 'blur'));
 }
 
 describe('facts and tags', () => {
@@ -67,7 +67,7 @@ describe('note', () => {
     ['moving to the next recording without a blur', (app) => app.press('Next recording')],
     ['moving to the previous recording without a blur', (app) => app.press('Previous recording')],
     ['opening the map without a blur', (app) => app.press('Show on map')],
-    ['backgrounding without a blur', (app) => app.perform(() => app.phone.setVisibility('background'))],
+    ['backgrounding without a blur', (app) => app.performAction(() => app.phone.setVisibility('background'))],
   ])('is saved to its own recording on %s', async (_, leaveNote) => {
     const app = await openDetail({}, { recordings: THREE_VIDEOS });
     await app.enterText('Note', 'Fox again');
@@ -157,7 +157,7 @@ describe('playback', () => {
     const app = await openDetail({ durationSec: 40 });
     const nativeEvent = { locationX: PORTRAIT_WINDOW.width / 4, pageX: 50 + PORTRAIT_WINDOW.width / 4 };
 
-    await app.perform(() => fireEvent(screen.getByRole('adjustable'), 'responderGrant', { nativeEvent }));
+    await app.performAction(() => fireEvent(screen.getByRole('adjustable'), 'responderGrant', { nativeEvent }));
 
     expect(app.phone.views.seekTimesSec).toEqual([10]);
   });
@@ -166,8 +166,8 @@ describe('playback', () => {
     const app = await openDetail({ durationSec: 40 });
     const scrubber = screen.getByRole('adjustable');
 
-    await app.perform(() => fireEvent(scrubber, 'responderGrant', { nativeEvent: { locationX: 0, pageX: 50 } }));
-    await app.perform(() =>
+    await app.performAction(() => fireEvent(scrubber, 'responderGrant', { nativeEvent: { locationX: 0, pageX: 50 } }));
+    await app.performAction(() =>
       fireEvent(scrubber, 'responderMove', { nativeEvent: { locationX: 5, pageX: 55 + PORTRAIT_WINDOW.width } }),
     );
 
@@ -184,7 +184,7 @@ describe('playback', () => {
 
   test('Play starts from the beginning after the end', async () => {
     const app = await openDetail();
-    await app.perform(app.phone.views.getPlayer().onEnd);
+    await app.performAction(app.phone.views.getPlayer().onEnd);
 
     await app.press('Play');
 
@@ -194,7 +194,7 @@ describe('playback', () => {
 
   test('full screen hides the details and keeps the position', async () => {
     const app = await openDetail({ durationSec: 40 });
-    await app.perform(() => app.phone.views.getPlayer().onTimeChange(7));
+    await app.performAction(() => app.phone.views.getPlayer().onTimeChange(7));
 
     await app.press('Full screen');
     expect(screen.queryByLabelText('Note')).toBeNull();
@@ -207,7 +207,7 @@ describe('playback', () => {
   test('an unplayable video says so and can still be shared', async () => {
     const app = await openDetail();
 
-    await app.perform(app.phone.views.getPlayer().onError);
+    await app.performAction(app.phone.views.getPlayer().onError);
 
     expect(screen.getByText('This video can’t be played')).toBeOnTheScreen();
     expect(getButton('Share')).toBeEnabled();

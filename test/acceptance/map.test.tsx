@@ -15,7 +15,7 @@ function listPinLabels() {
 }
 
 function setOnline(app: RenderedApp, isOnline: boolean) {
-  return app.perform(() => app.phone.device.adapters.isOnline.setState(isOnline));
+  return app.performAction(() => app.phone.device.adapters.isOnline.setState(isOnline));
 }
 
 test('recordings at one spot share a pin, whose card lists them all', async () => {
@@ -56,7 +56,7 @@ test('the map closes when its only recording is deleted', async () => {
 describe('offline', () => {
   test.each<[string, (app: RenderedApp) => Promise<void>]>([
     ['without a connection', (app) => setOnline(app, false)],
-    ['when tiles do not load', (app) => app.perform(app.phone.views.getMap().onLoadError)],
+    ['when tiles do not load', (app) => app.performAction(app.phone.views.getMap().onLoadError)],
   ])('%s the pins still work, under "Map unavailable offline"', async (_, loseTiles) => {
     const app = await openMap();
 

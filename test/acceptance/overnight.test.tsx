@@ -72,7 +72,7 @@ describe('dimming', () => {
     const app = await openArmedCapture();
     await app.advanceBy(20_000);
 
-    await app.perform(() => fireEvent(screen.getByText(/^Armed/), 'startShouldSetResponderCapture'));
+    await app.performAction(() => fireEvent(screen.getByText(/^Armed/), 'startShouldSetResponderCapture'));
     await app.advanceBy(20_000);
 
     expect(isDimmed(app)).toBe(false);
@@ -93,8 +93,8 @@ describe('a session that ends without the user', () => {
     call: [
       /A call or another app took the microphone/,
       async (app) => {
-        await app.perform(app.phone.microphone.beginInterruption);
-        await app.perform(app.phone.microphone.endInterruption);
+        await app.performAction(app.phone.microphone.beginInterruption);
+        await app.performAction(app.phone.microphone.endInterruption);
       },
     ],
     background: [/locked or switched to another app/, backgroundAndResume],
@@ -197,7 +197,7 @@ describe('session report', () => {
 
   async function touchChart(app: RenderedApp, widthFraction: number) {
     const surface = screen.getByLabelText(/^Level chart/).find((view) => view.props.onPressIn !== undefined);
-    await app.perform(() => {
+    await app.performAction(() => {
       fireEvent(surface, 'pressIn', { nativeEvent: { locationX: widthFraction * PORTRAIT_WINDOW.width } });
       fireEvent.press(surface);
     });

@@ -63,7 +63,7 @@ export async function captureManually(app: RenderedApp) {
 
 export async function backgroundAndResume(app: RenderedApp) {
   for (const visibility of ['background', 'foreground'] as const) {
-    await app.perform(() => app.phone.setVisibility(visibility));
+    await app.performAction(() => app.phone.setVisibility(visibility));
     await app.advanceBy(SETTLE_MS);
   }
 }
@@ -99,7 +99,7 @@ export function listDotColors(timeOfDay: string) {
 
 /** Long-presses the first row and presses the others. */
 export async function selectRows(app: RenderedApp, firstTimeOfDay: string, ...otherTimesOfDay: string[]) {
-  await app.perform(() => fireEvent(getRow(firstTimeOfDay), 'longPress'));
+  await app.performAction(() => fireEvent(getRow(firstTimeOfDay), 'longPress'));
   for (const timeOfDay of otherTimesOfDay) await app.pressElement(getRow(timeOfDay));
 }
 

@@ -104,7 +104,7 @@ test.each([
   await hearSound();
   await app.advanceBy(1000);
 
-  await app.perform(interruptRecording);
+  await app.performAction(interruptRecording);
   await app.advanceBy(1000);
 
   expect(await findSoundInEachClip()).toEqual([SOUND_TIMES_SEC]);

@@ -51,7 +51,7 @@ test('the share sheet stays closed if the user has left the screen', async () =>
   await app.press('Share PDF');
 
   await app.goBack();
-  await app.perform(finishRendering);
+  await app.performAction(finishRendering);
 
   expect(pdfRenderer.documents).toHaveLength(1);
   expect(app.phone.shareSheet.shares).toEqual([]);

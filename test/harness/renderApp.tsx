@@ -44,7 +44,7 @@ export function getControl(label: Name) {
 /** Launches `App` on `phone` and returns the user's actions. Only the launch and `advanceBy` advance the clock. */
 export async function renderApp(phone = createAppPhone()) {
   /** Runs `action`, such as a change of the phone, and renders its consequences. */
-  async function perform(action: () => unknown) {
+  async function performAction(action: () => unknown) {
     await act(async () => void (await action()));
     do {
       await act(async () => {
@@ -58,28 +58,29 @@ export async function renderApp(phone = createAppPhone()) {
 
   async function pressElement(element: Element) {
     expect(element).toBeEnabled();
-    await perform(() => fireEvent.press(element));
+    await performAction(() => fireEvent.press(element));
   }
 
   const app = {
     phone,
-    perform,
+    performAction,
     pressElement,
     press: (label: Name) => pressElement(getControl(label)),
-    enterText: (label: Name, text: string) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
+    enterText: (label: Name, text: string) =>
+      performAction(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     toggleSwitch(name: Name) {
       const element = screen.getByRole('switch', { name });
-      return perform(() => fireEvent(element, 'valueChange', !element.props.value));
+      return performAction(() => fireEvent(element, 'valueChange', !element.props.value));
     },
     /** A screen reader's swipe up or down on a slider. */
     adjustSlider: (name: Name, actionName: 'increment' | 'decrement') =>
-      perform(() =>
+      performAction(() =>
         fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } }),
       ),
     /** The native header's back button. */
-    goBack: () => perform(() => getTopScreen().props.onDismissed({ nativeEvent: { dismissCount: 1 } })),
-    advanceBy: (durationMs: number) => perform(() => phone.advanceBy(durationMs)),
-    makeSound: (level?: number, durationMs?: number) => perform(() => phone.makeSound(level, durationMs)),
+    goBack: () => performAction(() => getTopScreen().props.onDismissed({ nativeEvent: { dismissCount: 1 } })),
+    advanceBy: (durationMs: number) => performAction(() => phone.advanceBy(durationMs)),
+    makeSound: (level?: number, durationMs?: number) => performAction(() => phone.makeSound(level, durationMs)),
     /** Kills the process and launches the app again. */
     async restartApp() {
       phone.killProcess();

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ListHeading } from '../../components/ListHeading';
 import { TagDot } from '../../components/TagDot';
 import type { RecordingFilter } from '../../core/library/filterRecordings';
@@ -10,6 +11,11 @@ import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
 import { DIRECTION_OPTIONS } from './SortSheet';
 import { useListInsets } from './useListInsets';
+
+/** In a browser, LegendList would pass these on to the DOM, which logs an error. */
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
+});
 
 type ListItem = RecordingGroup | Recording;
 
@@ -103,8 +109,7 @@ export function GroupedList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       maintainVisibleContentPosition={false}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       contentContainerStyle={useListInsets()}
       style={{ flex: 1 }}
     />
