@@ -1,12 +1,10 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { Recording } from '../core/library/recording';
 import { useServices } from './useServices';
 
 /** The recordings of a session, newest first. */
 export function useSessionRecordings(sessionId: string): Recording[] {
-  return useStore(
-    useServices().library.store,
-    useShallow((state) => state.recordings.filter((recording) => recording.sessionId === sessionId)),
-  );
+  const recordings = useStore(useServices().library.store, (state) => state.recordings);
+  return useMemo(() => recordings.filter((recording) => recording.sessionId === sessionId), [recordings, sessionId]);
 }

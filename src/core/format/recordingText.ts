@@ -1,5 +1,5 @@
 import { getRecordingTime, type Recording } from '../library/recording';
-import { getLocalDayIndex } from '../time/zonedTime';
+import { getLocalDayIndex, type ZonedTime } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
 
 /** `Sound · level 78`, `Faint sound`, `Manual` or `Recovered`. */
@@ -9,8 +9,11 @@ export function describeOrigin({ trigger, triggerLevel }: Recording): string {
   return triggerLevel ? `Sound · level ${triggerLevel}` : 'Faint sound';
 }
 
-/** `Today, 5:42 am`. */
 export function getRecordingTitle(recording: Recording, formatter: DateFormatter, todayIndex: number): string {
-  const time = getRecordingTime(recording);
+  return formatDayAndTime(getRecordingTime(recording), formatter, todayIndex);
+}
+
+/** `Today, 5:42 am`. */
+export function formatDayAndTime(time: ZonedTime, formatter: DateFormatter, todayIndex: number): string {
   return `${formatter.formatRelativeDate(getLocalDayIndex(time), todayIndex)}, ${formatter.formatTime(time)}`;
 }

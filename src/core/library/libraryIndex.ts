@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
-import { recordingTable, type Recording } from './recording';
+import { compareNewestFirst, recordingTable, type Recording } from './recording';
 import { tagTable, type Tag } from './tag';
 
 /** Small enough that sorting one batch does not hold up the level meter. */
@@ -36,11 +36,6 @@ export interface LibraryIndex {
    * of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
    */
   commitChange(createChange: (state: LibraryState) => LibraryChange): Promise<void>;
-}
-
-function compareNewestFirst(a: Recording, b: Recording): number {
-  if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
-  return a.createdAt > b.createdAt ? -1 : 1;
 }
 
 /** Merges instead of sorting again, because Hermes takes as long to sort an ordered array as a shuffled one. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Coordinates } from '../../ports/location';
 import { encodedLevelsSchema, encodeLevels, resampleLevels } from '../audio/levelEncoding';
 import { ADAPTIVE_METER_THRESHOLD, sensitivitySchema } from '../audio/trigger';
 import { getExtension, idSchema } from '../storage/paths';
@@ -55,6 +56,8 @@ export const recordingSchema = z.object({
 
 export type Recording = z.infer<typeof recordingSchema>;
 
+export type LocatedRecording = Recording & Coordinates;
+
 export const recordingTable = defineTable('recording', recordingSchema);
 
 /** A row with no details and no file yet. */
@@ -109,6 +112,15 @@ export function encodeEnvelope(levels: readonly number[]): string {
 /** The envelope value from which a sound counted as loud enough to fire. */
 export function getEnvelopeThreshold(recording: Recording): number {
   return recording.thresholdAtCapture ?? ADAPTIVE_METER_THRESHOLD;
+}
+
+export function hasLocation(recording: Recording): recording is LocatedRecording {
+  return recording.lat !== null && recording.lon !== null;
+}
+
+export function compareNewestFirst(a: Recording, b: Recording): number {
+  if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
+  return a.createdAt > b.createdAt ? -1 : 1;
 }
 
 export function countVideos(recordings: readonly Recording[]): number {

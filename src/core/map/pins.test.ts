@@ -1,6 +1,7 @@
 import { createRecording } from '../../../test/fakes/factories';
 import { listIds } from '../../../test/harness/testLibrary';
-import { createPins, hasLocation } from './pins';
+import { hasLocation } from '../library/recording';
+import { createPins } from './pins';
 
 const RECORDINGS = [
   createRecording({ id: 'a', lat: 0, lon: 0 }),

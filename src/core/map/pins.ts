@@ -1,21 +1,15 @@
 import type { Coordinates } from '../../ports/location';
 import type { MapBounds } from '../../ports/views';
-import type { Recording } from '../library/recording';
+import type { LocatedRecording } from '../library/recording';
 import { createProjection, type ViewPoint, type ViewSize } from './projection';
 
 /** Recordings closer than this on screen share a pin, which bounds the number of pins by the size of the view. */
 const PIN_SPACING = 64;
 
-export type LocatedRecording = Recording & Coordinates;
-
 export interface Pin extends Coordinates, ViewPoint {
   /** The id of its first recording, whose position it has. */
   id: string;
   recordings: LocatedRecording[];
-}
-
-export function hasLocation(recording: Recording): recording is LocatedRecording {
-  return recording.lat !== null && recording.lon !== null;
 }
 
 /** The pins in and just around a view of `size` that shows `bounds`. */

@@ -5,20 +5,19 @@ import { Section } from '../../components/Section';
 import { Thumbnail } from '../../components/Thumbnail';
 import { findCoverRecording, getEntryDurationSec, type DiaryEntry } from '../../core/export/diary/diary';
 import { formatInteger } from '../../core/format/quantities';
+import { formatDayAndTime } from '../../core/format/recordingText';
 import { describeIncident } from '../../core/format/sessionText';
-import { getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 
 const MAX_ROW_COUNT = 5;
 
 function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   const { start, recordings, peakLevel } = entry;
-  const formatter = useDateFormatter();
-  const dateText = formatter.formatRelativeDate(getLocalDayIndex(start), useTodayIndex());
+  const startText = formatDayAndTime(start, useDateFormatter(), useTodayIndex());
   return (
     <Row
       leading={<Thumbnail recording={findCoverRecording(entry) ?? recordings[0]} emptyIcon={AudioLines} />}
-      label={`${dateText}, ${formatter.formatTime(start)}`}
+      label={startText}
       description={describeIncident(getEntryDurationSec(entry), recordings.length, peakLevel)}
     />
   );

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { createPins, type LocatedRecording, type Pin } from '../../core/map/pins';
+import type { LocatedRecording } from '../../core/library/recording';
+import { createPins, type Pin } from '../../core/map/pins';
 import { fitBounds, type ViewSize } from '../../core/map/projection';
 import { useServices } from '../../hooks/useServices';
 import type { MapBounds } from '../../ports/views';

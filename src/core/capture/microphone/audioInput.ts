@@ -120,9 +120,8 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
   microphone.subscribeToBuffers((samples) => {
     const run = recorder.getRun();
     // A buffer that arrives before the start has resolved belongs to the previous run.
-    if (!run || run.status === 'starting') return;
+    if (run?.status !== 'running') return;
     run.timeline.addBuffer(samples.length, clock.getMonotonicMs());
-    if (run.status === 'closing') return;
 
     const reading = createReading(run, samples);
     if (reading.hasSignal) watchdog?.reportSignal();

@@ -4,6 +4,7 @@ import type { Observable } from '../../../ports/observable';
 import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import { getRemainingVideoCount, type EditionLimits } from '../../edition';
+import { compareNewestFirst } from '../../library/recording';
 import type { SessionService, SessionWithHistory } from '../../sessions/sessionService';
 import { sumBy } from '../../sumBy';
 import { openExportDirectory, readManifest } from './exportDirectory';
@@ -34,7 +35,7 @@ async function selectImportableEntries(
   transfer: Transfer,
 ): Promise<RecordingEntry[]> {
   const measureFile = await createFileMeasurer(source, transfer);
-  const newestFirst = [...entries].sort((a, b) => (a.recording.createdAt > b.recording.createdAt ? -1 : 1));
+  const newestFirst = [...entries].sort((a, b) => compareNewestFirst(a.recording, b.recording));
   const importableEntries: RecordingEntry[] = [];
   let remainingVideoCount = getRemainingVideoCount(editionLimits, videoCount.getState());
 

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../../ports/location';
-import type { Recording } from '../../library/recording';
+import { hasLocation, type Recording } from '../../library/recording';
 import { getSharedFiles } from '../../library/sharing';
 import { selectTags, type Tag } from '../../library/tag';
 import { getListenedMs, getSessionTime, type Session } from '../../sessions/session';
@@ -142,8 +142,6 @@ export function listFileNames(recordings: readonly Recording[]): string[] {
 
 /** The first position that any of `recordings` has. */
 export function findCoordinates(recordings: readonly Recording[]): Coordinates | null {
-  for (const { lat, lon } of recordings) {
-    if (lat !== null && lon !== null) return { lat, lon };
-  }
-  return null;
+  const recording = recordings.find(hasLocation);
+  return recording ? { lat: recording.lat, lon: recording.lon } : null;
 }
