@@ -10,22 +10,23 @@ const TOOLING = {
 };
 const DEVICE_LIBRARIES = {
   regex:
-    '^(expo(?!-(image|status-bar)$)|react-native-(audio-api|maps|share)|@maplibre/|@dr\\.pogodin/|@react-native-community/datetimepicker)',
+    '^(expo(?!-(image|status-bar)$)|react-native-(audio-api|maps|share|zip-archive)|@maplibre/|@dr\\.pogodin/|@react-native-community/datetimepicker)',
   message: 'Only src/adapters imports device libraries.',
 };
-const ADAPTERS = { regex: '^(\\.\\./)+adapters/', message: 'Adapters reach the app as a prop of App.' };
-const USER_INTERFACE = {
-  regex: '^(\\.\\./)+(app|screens|components|hooks|theme)/',
-  message: 'Imports point from screens to core to ports.',
-};
-const CORE = { regex: '^(\\.\\./)+core/', message: 'Ports and adapters do not depend on core.' };
 const REACT = { regex: '^(react|expo)', message: 'src/core has no React and no device library.' };
 
-function restrictImports(directory, patterns) {
+/** Each directory of src/ imports only those after it. Adapters stand beside the list and import only ports. */
+const LAYERS = ['app', 'screens', 'components', 'hooks', 'navigation', 'theme', 'core', 'ports'];
+
+function restrictImports(directory, forbiddenDirectories, forbiddenLibraries) {
+  const layerPattern = {
+    regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})/`,
+    message: `Imports point one way: ${LAYERS.join(', ')}. Adapters reach the app as a prop of App.`,
+  };
   return {
-    files: [`${directory}/**`],
+    files: [`src/${directory}/**`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, layerPattern, ...forbiddenLibraries] }] },
   };
 }
 
@@ -54,8 +55,12 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
     },
   },
-  restrictImports('src', [TOOLING, DEVICE_LIBRARIES, ADAPTERS]),
-  restrictImports('src/core', [TOOLING, DEVICE_LIBRARIES, ADAPTERS, USER_INTERFACE, REACT]),
-  restrictImports('src/ports', [TOOLING, DEVICE_LIBRARIES, ADAPTERS, USER_INTERFACE, CORE]),
-  restrictImports('src/adapters', [TOOLING, USER_INTERFACE, CORE]),
+  ...LAYERS.map((layer, index) =>
+    restrictImports(
+      layer,
+      ['adapters', ...LAYERS.slice(0, index)],
+      layer === 'core' ? [DEVICE_LIBRARIES, REACT] : [DEVICE_LIBRARIES],
+    ),
+  ),
+  restrictImports('adapters', LAYERS.slice(0, -1), []),
 ]);

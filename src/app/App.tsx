@@ -11,7 +11,7 @@ import type { Adapters } from '../ports/adapters';
 import { ErrorScreen } from '../screens/error/ErrorScreen';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { COLORS } from '../theme/tokens';
-import { createServices, type Services } from './createServices';
+import { createServices, type Services } from '../core/createServices';
 import { Navigator } from './Navigator';
 
 interface AppProps {

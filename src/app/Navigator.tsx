@@ -20,7 +20,7 @@ import { IntroScreen } from '../screens/intro/IntroScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
-import type { RouteParameters } from '../screens/routes';
+import type { RouteParameters } from '../navigation/routes';
 import { SessionReportScreen } from '../screens/sessionReport/SessionReportScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TagsScreen } from '../screens/tags/TagsScreen';

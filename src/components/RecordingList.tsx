@@ -4,7 +4,7 @@ import { formatTimer } from '../core/format/quantities';
 import { describeOrigin } from '../core/format/recordingText';
 import type { Recording } from '../core/library/recording';
 import { useRecordingTitle } from '../hooks/useDateFormatter';
-import { useAppNavigation } from '../screens/routes';
+import { useAppNavigation } from '../navigation/routes';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADIUS } from '../theme/tokens';
 import { Row } from './Row';

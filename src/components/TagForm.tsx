@@ -15,7 +15,7 @@ import { useServices } from '../hooks/useServices';
 import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
-import { useFeedback } from './feedback/feedback';
+import { useFeedback } from '../hooks/useFeedback';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 

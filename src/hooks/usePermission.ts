@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
-import type { Action } from '../components/Button';
-import { useFeedback } from '../components/feedback/feedback';
+import { useFeedback } from './useFeedback';
 import type { PermissionName } from '../ports/permissions';
 import { useServices } from './useServices';
 
 export interface Permission {
   isGranted: boolean;
   /** Asks for the permission, or opens system settings once the system no longer asks. */
-  grantAction: Action;
+  grantAction: { label: string; onPress: () => void };
 }
 
 export function usePermission(name: PermissionName): Permission {

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { Services } from '../app/createServices';
+import type { Services } from '../core/createServices';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useFeedback } from '../components/feedback/feedback';
+import { useFeedback } from './useFeedback';
 import type { Settings } from '../core/settings/settings';
 import { useServices } from './useServices';
 

@@ -1,4 +1,4 @@
-import { useFeedback } from '../components/feedback/feedback';
+import { useFeedback } from './useFeedback';
 import type { Recording } from '../core/library/recording';
 import type { Tag } from '../core/library/tag';
 import { useServices } from './useServices';

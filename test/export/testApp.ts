@@ -1,4 +1,4 @@
-import type { Services } from '../../src/app/createServices';
+import type { Services } from '../../src/core/createServices';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../harness/testPhone';
 
 export interface TestApp {

@@ -1,4 +1,4 @@
-import { createServices } from '../../src/app/createServices';
+import { createServices } from '../../src/core/createServices';
 import { createLibraryIndex } from '../../src/core/library/libraryIndex';
 import type { Recording } from '../../src/core/library/recording';
 import type { Tag } from '../../src/core/library/tag';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createSimulatedDevice, type DeviceInputs } from '../../dev/standIns/simulatedDevice';
-import { createServices } from '../../src/app/createServices';
+import { createServices } from '../../src/core/createServices';
 import type { Settings } from '../../src/core/settings/settings';
 import { createSettingsService } from '../../src/core/settings/settingsService';
 import type { Adapters, BuildConfig, Edition } from '../../src/ports/adapters';

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
 import { Dialog } from './Dialog';
-import { createFeedback, FeedbackContext } from './feedback';
+import { createFeedback, FeedbackContext } from '../../hooks/useFeedback';
 import { Toast } from './Toast';
 
 /** Supplies `useFeedback`, and draws its dialog, progress and toast over `children`. */

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import { Text } from '../Text';
-import { useFeedback } from './feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 
 export function Toast(): ReactElement | null {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { TransferChoices } from './TransferChoices';
 import { TransferFailureView } from './TransferFailureView';
 import { TransferProgressView } from './TransferProgressView';

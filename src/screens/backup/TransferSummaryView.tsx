@@ -17,7 +17,7 @@ import { getRecordingTitle } from '../../core/format/recordingText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { describeOmissions, type Message } from './transferTexts';
 
 type Summary = ExportSummary | ImportSummary;

@@ -15,7 +15,7 @@ import { getTriggerConfig, THRESHOLD_RANGE, type TriggerSettings } from '../../c
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSettings } from '../../hooks/useSettings';
 import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { CalibrationChart } from './CalibrationChart';
 import { LiveLevel } from './LiveLevel';
 import { useCalibration } from './useCalibration';

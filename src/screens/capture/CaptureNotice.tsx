@@ -17,7 +17,7 @@ import { hasUnacknowledgedStop } from '../../core/sessions/sessionService';
 import { getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { getNoticeText, getSessionStopText } from './noticeTexts';
 import { useCaptureActions } from './useCaptureActions';
 

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { CaptureMode } from '../../ports/camera';
 import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 const MODE_OPTIONS = [
   { value: 'video', label: 'Video' },

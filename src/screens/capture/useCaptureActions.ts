@@ -3,14 +3,14 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Lock from 'lucide-react-native/icons/lock';
-import { useFeedback, type DialogOptions } from '../../components/feedback/feedback';
+import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { CRITICAL_BATTERY_PERCENT } from '../../core/capture/limits/battery';
 import type { StartBlocker, StartIntent, StartWarning } from '../../core/capture/limits/checkStart';
 import { MIN_FREE_SPACE_BYTES } from '../../core/capture/limits/freeSpace';
 import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import { formatBytes } from '../../core/format/quantities';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
   liteLimit: {

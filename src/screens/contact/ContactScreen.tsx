@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -13,7 +13,7 @@ import { MAX_MESSAGE_LENGTH } from '../../core/contact/contactRequest';
 import type { ContactState } from '../../core/contact/contactService';
 import { formatInteger } from '../../core/format/quantities';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../navigation/routes';
 
 const FAILURE_TEXTS: Partial<Record<ContactState['status'], string>> = {
   unreachable: 'Check your connection and try again, or use your mail app.',

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useFeedback, type DialogOptions } from '../../components/feedback/feedback';
+import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { TextField } from '../../components/TextField';
 import { formatInteger } from '../../core/format/quantities';
 import { MAX_NOTE_LENGTH, type Recording } from '../../core/library/recording';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 /** The character count appears from this length on. */
 const COUNTER_MIN_LENGTH = 1800;

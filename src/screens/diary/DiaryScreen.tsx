@@ -15,7 +15,7 @@ import { formatInteger } from '../../core/format/quantities';
 import type { DayRange } from '../../core/time/zonedTime';
 import { useTodayIndex } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
-import type { RouteParameters, ScreenProps } from '../routes';
+import type { RouteParameters, ScreenProps } from '../../navigation/routes';
 import { DiaryExcerpt } from './DiaryExcerpt';
 import { DiaryOptionsForm } from './DiaryOptionsForm';
 import { DiaryOverview } from './DiaryOverview';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { Diary } from '../../core/export/diary/diary';
 import type { DiaryOptions } from '../../core/export/diary/diaryService';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 export interface DiarySharing {
   /** From 0 to 1 while the file is being made, and otherwise `null`. */

@@ -4,7 +4,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { LoadingView, MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 interface EmptyTabProps {
   header: ReactElement;

@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 
 const TAB_OPTIONS = [
   { value: 'recordings', label: 'Recordings' },

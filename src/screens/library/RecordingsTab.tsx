@@ -7,7 +7,7 @@ import { EMPTY_FILTER, filterRecordings } from '../../core/library/filterRecordi
 import { groupRecordings } from '../../core/library/groupRecordings';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { EmptyTab } from './EmptyTab';
 import { FilterBar } from './FilterBar';
 import { GroupedList } from './GroupedList';

@@ -8,11 +8,11 @@ import { Text } from '../../components/Text';
 import { canShareRecordings } from '../../core/edition';
 import type { Recording } from '../../core/library/recording';
 import { useContentInsets } from '../../hooks/useContentInsets';
-import { useRecordingActions } from '../../hooks/useRecordingActions';
+import { useRecordingActions } from '../../components/useRecordingActions';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { TagPickerSheet } from './TagPickerSheet';
 
 interface SelectionBarProps {

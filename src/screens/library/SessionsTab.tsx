@@ -4,7 +4,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { EmptyTab } from './EmptyTab';
 import { PLAIN_HEADER_OPTIONS } from './headerOptions';
 import { SessionRow } from './SessionRow';

@@ -17,7 +17,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRecordings } from '../../hooks/useRecordings';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { PinMap } from './PinMap';
 
 export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {

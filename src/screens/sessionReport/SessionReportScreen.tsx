@@ -7,7 +7,7 @@ import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { IconButton } from '../../components/IconButton';
 import { RecordingList } from '../../components/RecordingList';
 import { Row } from '../../components/Row';
@@ -23,7 +23,7 @@ import { createSessionReport, type IncidentReport } from '../../core/sessions/se
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useSessionRecordings } from '../../hooks/useSessionRecordings';
-import { useAppNavigation, type ScreenProps } from '../routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { IncidentList } from './IncidentList';
 import { describeChart, describeClosestSound, describeCoverage } from './reportTexts';
 import { SessionChart } from './SessionChart';

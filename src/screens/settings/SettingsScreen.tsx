@@ -16,7 +16,7 @@ import { sumSizeBytes } from '../../core/library/recording';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { OvernightSection } from './OvernightSection';
 import { CameraSection, RecordingSection } from './RecordingSections';
 import { ChoiceRow } from './SheetRow';

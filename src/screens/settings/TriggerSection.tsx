@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { formatDuration } from '../../core/format/quantities';
 import { COOLDOWN_SEC_RANGE, COUNTDOWN_SEC_OPTIONS } from '../../core/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { NumberPicker } from './NumberPicker';
 import { ChoiceRow, SheetRow } from './SheetRow';
 

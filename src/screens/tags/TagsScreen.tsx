@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { LoadingView, MessageView } from '../../components/MessageView';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

@@ -6,14 +6,14 @@ import type { ReactElement } from 'react';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Explanation } from '../../components/Explanation';
-import { useFeedback } from '../../components/feedback/feedback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '../../navigation/routes';
 
 function StoreLink(): ReactElement {
   const { buildConfig, openUrl } = useServices().adapters;

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, useContext } from 'react';
 import { createStore } from 'zustand/vanilla';
-import type { ProgressListener } from '../../core/library/bulkOperation';
-import type { Adapters } from '../../ports/adapters';
-import type { CancelTimer } from '../../ports/clock';
-import type { Observable } from '../../ports/observable';
+import type { ProgressListener } from '../core/library/bulkOperation';
+import type { Adapters } from '../ports/adapters';
+import type { CancelTimer } from '../ports/clock';
+import type { Observable } from '../ports/observable';
 
 const TOAST_DURATION_MS = { success: 2500, failure: 6000 };
 
