@@ -5,7 +5,7 @@ import { clock } from '../src/adapters/clock';
 import { createContactClient } from '../src/adapters/contactClient';
 import { logError } from '../src/adapters/logError';
 import { createSettingsService } from '../src/core/settings/settingsService';
-import { ensureFormatVersion } from '../src/core/storage/formatVersion';
+import { FORMAT_VERSION_WRITE } from '../src/core/storage/migrations/migrateDatabase';
 import type { Adapters } from '../src/ports/adapters';
 import type { RegionalSettings } from '../src/ports/device';
 import { createSetupUrl, type PreviewControls, type PreviewSetup } from './previewControls';
@@ -50,7 +50,7 @@ export async function createPreview(
 
   if (setup) {
     const tableDependencies = { keyValueStore, clock, logError };
-    await ensureFormatVersion(keyValueStore);
+    await keyValueStore.writeBatch([FORMAT_VERSION_WRITE]);
     if (setup.settings) await createSettingsService(tableDependencies).updateSettings(setup.settings);
     if (setup.sampleLibrary) await writeSampleLibrary(tableDependencies, blobs, setup.sampleLibrary);
     // Last, because a storage fault in the state would reject the writes above.

@@ -1,48 +1,147 @@
+import { FORMAT_VERSION } from '../src/core/storage/migrations/migrateRows';
 import STORED_VALUES from './fixtures/storageFormat1.json';
+import { failStorage } from './harness/captureDriver';
 import { createTestPhone } from './harness/testPhone';
 
 // The fixture is what version 1 stores on users' phones. Never regenerate it; add a migration instead.
 
-function getStoredRow(tableName: string) {
-  const [, value] = Object.entries(STORED_VALUES).find(([key]) => key.startsWith(`${tableName}:`))!;
-  return JSON.parse(value);
+function findStoredEntry(tableName: string) {
+  return Object.entries(STORED_VALUES).find(([key]) => key.startsWith(`${tableName}:`))!;
 }
 
-async function launchWithStoredValues() {
+function getStoredRow(tableName: string) {
+  return JSON.parse(findStoredEntry(tableName)[1]);
+}
+
+/** `changesByTableName` replaces fields of the fixture's rows. */
+function createFormat1Phone(changesByTableName: Record<string, object> = {}) {
   const phone = createTestPhone();
   for (const [key, value] of Object.entries(STORED_VALUES)) phone.keyValueStore.values.set(key, value);
-  const { fileUri, thumbUri } = getStoredRow('recording');
-  for (const path of [fileUri, thumbUri]) phone.files.writeFile(path, Uint8Array.of(1));
-  return { phone, services: await phone.launchApp() };
+  for (const [tableName, changes] of Object.entries(changesByTableName)) {
+    const [key] = findStoredEntry(tableName);
+    phone.keyValueStore.values.set(key, JSON.stringify({ ...getStoredRow(tableName), ...changes }));
+  }
+  const { fileUri, thumbUri, audioUri } = { ...getStoredRow('recording'), ...changesByTableName.recording };
+  for (const path of [fileUri, thumbUri, audioUri].filter(Boolean)) phone.files.writeFile(path, Uint8Array.of(1));
+  return phone;
+}
+
+function changeSettings(changes: object) {
+  return { settings: { values: { ...getStoredRow('settings').values, ...changes } } };
 }
 
 describe('storage format 1', () => {
   test('has no row that counts as damaged', async () => {
-    const { phone } = await launchWithStoredValues();
+    const phone = createFormat1Phone();
+
+    await phone.launchApp();
 
     expect([...phone.keyValueStore.values.keys()].filter((key) => key.startsWith('damaged:'))).toEqual([]);
   });
 
   test('keeps its settings', async () => {
-    const { services } = await launchWithStoredValues();
+    const { settings } = await createFormat1Phone().launchApp();
 
-    expect(services.settings.store.getState()).toMatchObject(getStoredRow('settings').values);
+    expect(settings.store.getState()).toMatchObject({
+      ...getStoredRow('settings').values,
+      hasStopTime: false,
+      stopMinuteOfDay: 7 * 60,
+    });
   });
 
-  test('keeps its recordings and tags', async () => {
-    const { services } = await launchWithStoredValues();
+  test('keeps a stop time of midnight', async () => {
+    const { settings } = await createFormat1Phone(changeSettings({ stopMinuteOfDay: 0 })).launchApp();
 
-    expect(services.library.store.getState()).toMatchObject({
-      recordings: [getStoredRow('recording')],
+    expect(settings.store.getState()).toMatchObject({ hasStopTime: true, stopMinuteOfDay: 0 });
+  });
+
+  test('keeps every field of a recording and a tag', async () => {
+    const { library } = await createFormat1Phone().launchApp();
+    const { fileUri, thumbUri, audioUri, audioDurationSec, ...unchangedFields } = getStoredRow('recording');
+
+    expect([audioUri, audioDurationSec]).toEqual([null, null]);
+    expect(library.store.getState()).toMatchObject({
+      recordings: [{ ...unchangedFields, filePath: fileUri, thumbnailPath: thumbUri, sessionOffsetMs: 4000 }],
       tags: [getStoredRow('tag')],
     });
   });
 
-  test('keeps its sessions with their histories', async () => {
-    const { services } = await launchWithStoredValues();
-    const session = getStoredRow('session');
+  test('keeps the sound of a photo', async () => {
+    const recording = {
+      kind: 'photo',
+      fileUri: `recordings/${getStoredRow('recording').id}.jpg`,
+      audioUri: `recordings/${getStoredRow('recording').id}.m4a`,
+      durationSec: null,
+      audioDurationSec: 4,
+    };
 
-    expect(services.sessions.store.getState().sessions).toMatchObject([session]);
-    expect(Math.max(...(await services.sessions.loadHistory(session.id)))).toBe(session.peakMeterLevel);
+    const { library } = await createFormat1Phone({ recording }).launchApp();
+
+    expect(library.store.getState().recordings).toMatchObject([{ audioPath: recording.audioUri, durationSec: 4 }]);
   });
+
+  test('assigns a recording from the late morning to the night of its session', async () => {
+    const { library } = await createFormat1Phone({ recording: { createdAt: '2027-01-09T09:00:00.000Z' } }).launchApp();
+
+    expect(library.store.getState().recordings).toMatchObject([{ nightIndex: Date.UTC(2027, 0, 8) / 86_400_000 }]);
+  });
+
+  test('keeps its sessions with their histories', async () => {
+    const { sessions } = await createFormat1Phone().launchApp();
+    const { id, startMs, endMs, stopReason, trigger, loudestMoment, peakMeterLevel } = getStoredRow('session');
+
+    expect(sessions.store.getState().sessions).toMatchObject([
+      { id, startMs, endMs, stopReason, trigger, loudestMoment },
+    ]);
+    expect(Math.max(...(await sessions.loadHistory(id)))).toBe(peakMeterLevel);
+  });
+
+  test('gives an incident an id and an estimated noise time, but no sound count or dB', async () => {
+    const { sessions } = await createFormat1Phone().launchApp();
+    const { id, incidents } = getStoredRow('session');
+    const period = { startMs: incidents[0].startMs, endMs: incidents[0].endMs };
+    const peak = { level: 80, aboveBackgroundDb: null };
+
+    expect(sessions.store.getState().sessions).toMatchObject([
+      { isEstimated: true, incidents: [{ id: `${id}-0`, ...period, noisePeriods: [period], soundCount: null, peak }] },
+    ]);
+  });
+
+  test('sets a row that is not JSON aside unchanged', async () => {
+    const phone = createFormat1Phone();
+    phone.keyValueStore.values.set('recording:truncated', '{"id":');
+
+    await phone.launchApp();
+
+    expect(phone.keyValueStore.values.get('damaged:recording:truncated')).toBe('{"id":');
+  });
+
+  test('stays unchanged if the migration cannot be written', async () => {
+    const phone = createFormat1Phone();
+    failStorage(phone, 'writeBatch');
+
+    const { launcher } = await phone.launchApp();
+
+    expect(launcher.store.getState()).toBe('unreadable');
+    expect(Object.fromEntries(phone.keyValueStore.values)).toEqual(STORED_VALUES);
+  });
+
+  test('is migrated only once', async () => {
+    const phone = createFormat1Phone();
+    await phone.launchApp();
+    const migratedValues = new Map(phone.keyValueStore.values);
+    phone.killProcess();
+
+    await phone.launchApp();
+
+    expect(phone.keyValueStore.values).toEqual(migratedValues);
+  });
+});
+
+test('a new database gets the current format version', async () => {
+  const phone = createTestPhone();
+
+  await phone.launchApp();
+
+  expect(phone.keyValueStore.values.get('formatVersion')).toBe(String(FORMAT_VERSION));
 });

@@ -1,4 +1,4 @@
-import type { Recording } from '../../src/core/library/recording';
+import type { CameraRecording } from '../../src/core/library/recording';
 import { TAG_COLORS } from '../../src/core/library/tag';
 import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
 import type { SceneName } from '../standIns/pictures';
@@ -14,7 +14,7 @@ export const SAMPLE_TAGS = [
 ] as const;
 
 /** The content of a media file. Many sample recordings share one, so that a library of any size loads quickly. */
-export interface ClipTemplate extends Pick<Recording, 'kind' | 'orientation'> {
+export interface ClipTemplate extends Pick<CameraRecording, 'kind' | 'orientation'> {
   scene: SceneName;
   /** One level per microphone buffer. */
   levels: readonly number[];

@@ -1,4 +1,5 @@
-import { createBlankRecording, encodeEnvelope, type Recording } from '../../src/core/library/recording';
+import { createBlankRecording } from '../../src/core/library/blankRecording';
+import { encodeEnvelope, type CameraRecording, type Recording } from '../../src/core/library/recording';
 import { DEFAULT_SETTINGS } from '../../src/core/settings/settings';
 import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
 import { SECOND_MS } from '../../src/core/time/units';
@@ -25,17 +26,20 @@ export interface ClipRequest {
 }
 
 export interface SampleClip {
-  recording: Recording;
+  recording: CameraRecording;
   template: ClipTemplate;
   levels: number[];
 }
 
 /** The user has tagged the start of each incident, written notes every third night, and not watched last night. */
-function createReview({ subject, nightIndex, clipIndex }: ClipRequest, peakLevel: number): Partial<Recording> {
+function createReview(
+  { subject, nightIndex, clipIndex }: ClipRequest,
+  peakLevel: number,
+): Pick<Recording, 'isWatched' | 'note' | 'tagIds'> {
   const hasNote = clipIndex === 0 && nightIndex % 3 === 0;
   return {
     isWatched: nightIndex > 0,
-    note: hasNote ? subject.notes[(nightIndex / 3) % subject.notes.length] : '',
+    note: hasNote ? subject.notes[(nightIndex / 3) % subject.notes.length]! : '',
     tagIds: clipIndex > 2 ? [] : [subject.tagId, ...(peakLevel >= COUNCIL_TAG_MIN_LEVEL ? ['council'] : [])],
   };
 }
@@ -48,17 +52,17 @@ export function createSampleClip(request: ClipRequest): SampleClip {
   const preRollMs = sessionId === null ? 0 : preRollSec * SECOND_MS;
   const peakLevel = Math.max(...levels);
 
-  const recording: Recording = {
+  const recording: CameraRecording = {
     ...createBlankRecording(id, template.kind, startMs + preRollMs),
     ...(template.kind === 'video'
-      ? { fileUri: getRecordingPath(id, 'mp4'), durationSec }
-      : { fileUri: getRecordingPath(id, 'jpg'), audioUri: getRecordingPath(id, 'm4a'), audioDurationSec: durationSec }),
+      ? { filePath: getRecordingPath(id, 'mp4'), durationSec }
+      : { filePath: getRecordingPath(id, 'jpg'), audioPath: getRecordingPath(id, 'm4a'), durationSec }),
     ...(sessionId === null
       ? { trigger: 'manual' }
       : { trigger: 'sound', triggerLevel: levels[preRollMs / BUFFER_DURATION_MS]!, preRollSec, sessionId }),
     ...(coordinates && { ...coordinates, accuracyM: 12 }),
     ...createReview(request, peakLevel),
-    thumbUri: getThumbnailPath(id),
+    thumbnailPath: getThumbnailPath(id),
     orientation: template.orientation,
     thresholdAtCapture: threshold,
     peakLevel,

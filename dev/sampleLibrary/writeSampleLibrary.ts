@@ -34,12 +34,12 @@ export async function writeSampleLibrary(
   for (const { recording, template } of clips) {
     const { file, audio, thumbnail } = await mediaByTemplate.get(template)!;
     addedRecordings.push({ ...recording, sizeBytes: file.size + (audio?.size ?? 0) });
-    writes.push([recording.fileUri, file], [recording.thumbUri!, thumbnail]);
-    if (recording.audioUri !== null) writes.push([recording.audioUri, audio]);
+    writes.push([recording.filePath, file], [recording.thumbnailPath!, thumbnail]);
+    if (recording.kind === 'photo' && recording.audioPath !== null) writes.push([recording.audioPath, audio]);
   }
 
   const createdAt = subDays(morning, nights.length).toISOString();
-  const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, createdAt }));
+  const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, createdAt, updatedAtMs: {} }));
   await blobs.writeBlobs(writes);
   await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));
   await createSessionService(dependencies).addSessions(nights);

@@ -56,7 +56,14 @@ export const CAPTURE_FLOWS: Flow[] = [
     name: 'countdown',
     setup: {
       state: { edition: 'full' },
-      settings: { countdownSec: 5, startDelayMinutes: 30, stopMinuteOfDay: 0, mode: 'photo', triggerMode: 'adaptive' },
+      settings: {
+        countdownSec: 5,
+        startDelayMinutes: 30,
+        hasStopTime: true,
+        stopMinuteOfDay: 0,
+        mode: 'photo',
+        triggerMode: 'adaptive',
+      },
     },
     async runSteps({ pressControl, waitForText, takeScreenshot }) {
       await waitForText('Idle');

@@ -34,7 +34,7 @@ export const SETTINGS_FLOWS: Flow[] = [
   },
   {
     name: 'settings-sheets',
-    setup: { settings: { stopMinuteOfDay: 7 * 60 } },
+    setup: { settings: { hasStopTime: true, stopMinuteOfDay: 7 * 60 } },
     async runSteps({ pressControl, setState, takeScreenshot }) {
       await pressControl('Settings');
       for (const [name, row] of Object.entries(SHEET_ROWS)) {

@@ -66,7 +66,7 @@ export function TagForm({ tag, onSave }: TagFormProps): ReactElement {
   function submitForm(): void {
     setHasSubmitted(true);
     if (problem) return;
-    const savedTag = tag ? tags.updateTag({ ...tag, name, color }) : tags.addTag(name, color);
+    const savedTag = tag ? tags.updateTag(tag, name, color) : tags.addTag(name, color);
     feedback.reportFailure(savedTag.then(onSave), 'The tag could not be saved. Try again.');
   }
 

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Recording } from '../core/library/recording';
+import { findThumbnailPath, type Recording } from '../core/library/recording';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS } from '../theme/tokens';
@@ -22,13 +23,14 @@ export function Thumbnail({ recording, emptyIcon, style, children }: ThumbnailPr
   const styles = useStyles();
   const { colors } = useTheme();
   const { files } = useServices().adapters;
-  const Icon = recording ? { photo: ImageIcon, video: Video }[recording.kind] : emptyIcon;
+  const Icon = recording ? { photo: ImageIcon, video: Video, audio: AudioLines }[recording.kind] : emptyIcon;
+  const thumbnailPath = recording && findThumbnailPath(recording);
   return (
     <View aria-hidden style={[styles.tile, style]}>
       {Icon && <Icon size={22} color={colors.textSecondary} />}
-      {recording?.thumbUri && (
+      {thumbnailPath && (
         <Image
-          source={{ uri: files.getUri(recording.thumbUri) }}
+          source={{ uri: files.getUri(thumbnailPath) }}
           recyclingKey={recording.id}
           // expo-image's disk cache would keep a copy of a deleted thumbnail.
           cachePolicy="memory"

@@ -4,12 +4,13 @@ import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 import { recoverCaptures, type RecoveryDependencies } from './capture/saving/recoverCaptures';
 import { reconcileLibrary } from './library/reconcileLibrary';
+import { needsThumbnail } from './library/recording';
 import type { RecordingService } from './library/recordingService';
 import type { SharingService } from './library/sharing';
 import type { PermissionService } from './permissionService';
 import type { SessionService } from './sessions/sessionService';
 import type { SettingsService } from './settings/settingsService';
-import { ensureFormatVersion, NewerFormatError } from './storage/formatVersion';
+import { migrateDatabase, NewerFormatError } from './storage/migrations/migrateDatabase';
 
 /** Bounds the work that a launch spends on thumbnails which may fail every time. */
 const MAX_THUMBNAIL_REPAIR_COUNT = 50;
@@ -38,8 +39,7 @@ type Dependencies = RecoveryDependencies &
   };
 
 export function createLauncher(dependencies: Dependencies): Launcher {
-  const { keyValueStore, settings, permissionService, library, sessions, pendingCaptures, notices, logError } =
-    dependencies;
+  const { settings, permissionService, library, sessions, pendingCaptures, notices, logError } = dependencies;
   const store = createStore<LaunchStatus>(() => 'loadingSettings');
   const mutex = new Mutex();
   const launch = new Promise<void>((resolve) => store.subscribe((status) => status === 'ready' && resolve()));
@@ -49,7 +49,7 @@ export function createLauncher(dependencies: Dependencies): Launcher {
   }
 
   async function loadRows(): Promise<void> {
-    await Promise.all([ensureFormatVersion(keyValueStore), permissionService.refreshStatuses()]);
+    await Promise.all([migrateDatabase(dependencies), permissionService.refreshStatuses()]);
     reportDamage(await settings.loadSettings());
     store.setState('loadingLibrary');
     reportDamage(await sessions.loadSessions());
@@ -66,7 +66,7 @@ export function createLauncher(dependencies: Dependencies): Launcher {
   }
 
   function repairThumbnails(): void {
-    const recordings = library.store.getState().recordings.filter(({ thumbUri }) => thumbUri === null);
+    const recordings = library.store.getState().recordings.filter(needsThumbnail);
     for (const recording of recordings.slice(0, MAX_THUMBNAIL_REPAIR_COUNT)) {
       void dependencies.recordings.createThumbnail(recording);
     }

@@ -181,7 +181,7 @@ test('acceptance check 12: flat phone records in the landscape orientation it la
   await captureManually(app);
 
   const [recording] = await app.loadStoredRecordings();
-  const { video } = await probeMedia(app.phone.files, recording!.fileUri);
+  const { video } = await probeMedia(app.phone.files, recording!.filePath);
   expect(recording!.orientation).toBe('landscapeLeft');
   expect(video!.displayWidthPx).toBeGreaterThan(video!.displayHeightPx);
 });

@@ -214,7 +214,7 @@ describe('playback', () => {
   });
 
   test('a sound-triggered photo shows with its sound', async () => {
-    const app = await openDetail({ kind: 'photo', audioUri: 'recordings/shown.m4a', audioDurationSec: 4 });
+    const app = await openDetail({ kind: 'photo', audioPath: 'recordings/shown.m4a', durationSec: 4 });
 
     expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
     expect(app.phone.views.getPlayer().uri).toBe('file:///documents/recordings/shown.m4a');

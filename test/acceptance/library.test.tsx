@@ -154,7 +154,7 @@ describe('a large library', () => {
         lon: index / recordingCount,
       }),
     );
-    for (const path of recordings.flatMap(({ fileUri, thumbUri }) => [fileUri, thumbUri!])) {
+    for (const path of recordings.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath!])) {
       phone.files.writeFile(path, new Uint8Array());
     }
     await phone.keyValueStore.writeBatch(recordings.map(recordingTable.createPut));

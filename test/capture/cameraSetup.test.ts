@@ -64,9 +64,9 @@ describe('orientation', () => {
 
     await app.captureManually();
 
-    const { orientation, fileUri } = app.getRecordings()[0]!;
+    const { orientation, filePath } = app.getRecordings()[0]!;
     expect(orientation).toBe('landscapeLeft');
-    expect((await probeMedia(app.phone.files, fileUri)).video).toMatchObject({ displayWidthPx: 1280 });
+    expect((await probeMedia(app.phone.files, filePath)).video).toMatchObject({ displayWidthPx: 1280 });
   });
 
   test('the interface does not rotate during a recording', async () => {

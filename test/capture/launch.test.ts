@@ -31,7 +31,7 @@ describe('a corrupt row', () => {
 
     const app = await launchDriver(phone);
 
-    expect(app.library.getRecording('first')).toMatchObject({ fileUri: 'recordings/first.mp4', trigger: 'unknown' });
+    expect(app.library.getRecording('first')).toMatchObject({ filePath: 'recordings/first.mp4', trigger: 'unknown' });
   });
 
   test('of a pending capture does not cost its video', async () => {
@@ -77,7 +77,7 @@ describe('an unreadable index', () => {
 
 test('an index from a newer version fails the launch and stays unchanged', async () => {
   const phone = await createPhoneWithLibrary();
-  phone.keyValueStore.values.set('formatVersion', '2').set('recording:first', '{"newField":1}');
+  phone.keyValueStore.values.set('formatVersion', '99').set('recording:first', '{"newField":1}');
   const storage = [new Map(phone.keyValueStore.values), phone.files.listPaths()];
 
   const app = await launchDriver(phone);

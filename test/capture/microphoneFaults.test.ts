@@ -25,7 +25,7 @@ describe.each(['noBuffers', 'zeros'] as const)('a microphone that delivers %s', 
     await app.phone.advanceBy(WATCHDOG_LIMIT_MS);
     await app.disarmTrigger();
 
-    expect(app.getSessions()[0]!.gaps).toEqual([{ startMs: stallEpochMs, endMs: stallEpochMs + 3300 }]);
+    expect(app.getSessions()[0]!.gaps).toMatchObject([{ startMs: stallEpochMs, endMs: stallEpochMs + 3300 }]);
   });
 
   test('ends the session when restarts do not help', async () => {

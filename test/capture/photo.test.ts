@@ -9,8 +9,8 @@ test('a sound-triggered photo keeps the pre-roll and 2 s of sound', async () => 
   await app.captureSound();
 
   const [photo] = app.getRecordings();
-  expect(photo).toMatchObject({ kind: 'photo', audioUri: `recordings/${photo!.id}.m4a`, preRollSec: 2 });
-  expect(photo!.audioDurationSec).toBeCloseTo(4);
+  expect(photo).toMatchObject({ kind: 'photo', audioPath: `recordings/${photo!.id}.m4a`, preRollSec: 2 });
+  expect(photo!.durationSec).toBeCloseTo(4);
 });
 
 test("the photo's sound file contains the sound", async () => {
@@ -26,7 +26,7 @@ test('a manual photo has no sound file and is not marked silent', async () => {
 
   await app.captureManually();
 
-  expect(app.getRecordings()).toMatchObject([{ kind: 'photo', audioUri: null, isSilent: false }]);
+  expect(app.getRecordings()).toMatchObject([{ kind: 'photo', audioPath: null, isSilent: false }]);
 });
 
 test('Lite records video although the stored mode is photo', async () => {

@@ -54,7 +54,7 @@ describe('a saved clip', () => {
       peakLevel: CLAP_LEVEL,
       thresholdAtCapture: 60,
       utcOffsetMinutes: 60,
-      sizeBytes: await app.phone.files.getSizeBytes(recording!.fileUri),
+      sizeBytes: await app.phone.files.getSizeBytes(recording!.filePath),
     });
   });
 

@@ -10,7 +10,11 @@ const EXPECTED_RESULT = { triggers: ['sound'], orphanPaths: [], missingPaths: []
 async function inspectNextLaunch(phone: TestPhone) {
   const recordings = (await relaunchApp(phone)).getRecordings();
   const [recording] = recordings;
-  const paths = recordings.flatMap(({ fileUri, thumbUri, audioUri }) => [fileUri, thumbUri, audioUri ?? fileUri]);
+  const paths = recordings.flatMap(({ filePath, thumbnailPath, audioPath }) => [
+    filePath,
+    thumbnailPath,
+    audioPath ?? filePath,
+  ]);
   return {
     triggers: recordings.map(({ trigger }) => trigger),
     hasSound: recording?.isSilent === false && (await findSoundTimesSec(phone, recording, 80)).length === 2,

@@ -58,7 +58,7 @@ describe('a failed write', () => {
 
     const app = await launchDriver(phone);
 
-    expect(app.getRecordings()).toMatchObject([{ fileUri: expect.stringMatching(/\.mov$/), isSilent: true }]);
+    expect(app.getRecordings()).toMatchObject([{ filePath: expect.stringMatching(/\.mov$/), isSilent: true }]);
   });
 });
 
@@ -107,7 +107,7 @@ describe('a failed thumbnail', () => {
 
     await app.phone.advanceBy(COOLDOWN_MS);
 
-    expect(app.getRecordings()).toMatchObject([{ thumbUri: null }]);
+    expect(app.getRecordings()).toMatchObject([{ thumbnailPath: null }]);
     expect(app.getPhase()).toBe('armed');
   });
 
@@ -116,6 +116,6 @@ describe('a failed thumbnail', () => {
 
     const app = await relaunchApp(phone);
 
-    expect(phone.files.listPaths()).toContain(app.getRecordings()[0]!.thumbUri);
+    expect(phone.files.listPaths()).toContain(app.getRecordings()[0]!.thumbnailPath);
   });
 });

@@ -20,7 +20,10 @@ test.each([
   ['the end of daylight saving', '2027-10-31T00:59:00Z', 60 + 2],
 ])('a start delay and a stop time work across %s', async (_name, startTime, stopMinuteOfDay) => {
   const startEpochMs = Date.parse(startTime);
-  const app = await launchArmedApp({ startEpochMs, settings: { startDelayMinutes: 2, stopMinuteOfDay } });
+  const app = await launchArmedApp({
+    startEpochMs,
+    settings: { startDelayMinutes: 2, hasStopTime: true, stopMinuteOfDay },
+  });
 
   await app.phone.advanceBy(3 * MINUTE_MS);
 
@@ -31,7 +34,9 @@ test.each([
 });
 
 test('the stop time saves a running clip', async () => {
-  const app = await launchRecordingApp({ settings: { lengthMode: 'continuous', stopMinuteOfDay: 22 * 60 + 1 } });
+  const app = await launchRecordingApp({
+    settings: { lengthMode: 'continuous', hasStopTime: true, stopMinuteOfDay: 22 * 60 + 1 },
+  });
 
   await app.phone.advanceBy(MINUTE_MS);
 
@@ -39,7 +44,7 @@ test('the stop time saves a running clip', async () => {
 });
 
 test('the stop time follows a change of the wall clock', async () => {
-  const app = await launchArmedApp({ settings: { stopMinuteOfDay: 23 * 60 } });
+  const app = await launchArmedApp({ settings: { hasStopTime: true, stopMinuteOfDay: 23 * 60 } });
 
   app.phone.clock.setEpochMs(Date.parse('2027-01-08T23:00:00Z'));
   await app.phone.advanceBy(1000);
@@ -48,7 +53,9 @@ test('the stop time follows a change of the wall clock', async () => {
 });
 
 test('a stop time inside the start delay blocks arming', async () => {
-  const app = await launchIdleApp({ settings: { startDelayMinutes: 30, stopMinuteOfDay: 22 * 60 + 10 } });
+  const app = await launchIdleApp({
+    settings: { startDelayMinutes: 30, hasStopTime: true, stopMinuteOfDay: 22 * 60 + 10 },
+  });
 
   expect(await app.requestStart('arm')).toBe('stopTimeBeforeStart');
 });

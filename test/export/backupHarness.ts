@@ -48,8 +48,8 @@ export async function storeSmallLibrary(phone: TestPhone) {
   await phone.storeTag({ id: 'unused', name: 'Café' });
   await phone.storeSession({ id: 'night' }, [20, 85, 30]);
   await phone.storeRecording({ id: 'video', sessionId: 'night', tagIds: ['dog'], note: 'Again 🐕\n"loud"', lat: 51.7 });
-  await phone.storeRecording({ id: 'manual', fileUri: 'recordings/manual.mov', trigger: 'manual', durationSec: 3 });
-  await phone.storeRecording({ id: 'photo', kind: 'photo', audioUri: 'recordings/photo.m4a', audioDurationSec: 1 });
+  await phone.storeRecording({ id: 'manual', filePath: 'recordings/manual.mov', trigger: 'manual', durationSec: 3 });
+  await phone.storeRecording({ id: 'photo', kind: 'photo', audioPath: 'recordings/photo.m4a', durationSec: 1 });
 }
 
 /** Picks `directory` and resolves with the outcome. */

@@ -166,7 +166,7 @@ test('makes a missing thumbnail again', async () => {
   await directory.deleteFile(`${EXPORT_ROOT}/thumbs/video.jpg`);
 
   expect(await runTransfer(target, 'import', directory)).toMatchObject({ omissions: [] });
-  expect(target.services.library.getRecording('video')?.thumbUri).toBe('thumbs/video.jpg');
+  expect(target.services.library.getRecording('video')?.thumbnailPath).toBe('thumbs/video.jpg');
 });
 
 test('reads the previous manifest if the newest is damaged, and says so', async () => {

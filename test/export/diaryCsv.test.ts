@@ -41,7 +41,7 @@ test('is named after its first and last day', async () => {
 
 test('lists the names under which the recordings are shared', async () => {
   const app = await launchTestApp((phone) =>
-    phone.storeRecording({ id: 'a', kind: 'photo', audioUri: 'recordings/a.m4a' }),
+    phone.storeRecording({ id: 'a', kind: 'photo', audioPath: 'recordings/a.m4a' }),
   );
   await app.services.sharing.shareRecordings(app.services.library.store.getState().recordings, () => {});
 

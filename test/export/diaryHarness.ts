@@ -4,6 +4,7 @@ import type { DiaryFormat } from '../../src/core/export/diary/diaryService';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time/units';
 import type { TestPhone } from '../harness/testPhone';
 import type { TestApp } from './testApp';
+import { createIncident } from '../fakes/factories';
 
 const ALL_DAYS: DiaryScope = { type: 'dayRange', range: { firstDayIndex: 0, lastDayIndex: Infinity } };
 
@@ -21,6 +22,6 @@ export function storeClockChangeNight(phone: TestPhone) {
     startMs: changeMs - 3 * HOUR_MS,
     utcOffsetMinutes: 60,
     utcOffsetChanges: [{ epochMs: changeMs, utcOffsetMinutes: 0 }],
-    incidents: [{ startMs: changeMs - 10 * MINUTE_MS, endMs: changeMs + 5 * MINUTE_MS, peakLevel: 80 }],
+    incidents: [createIncident({ startMs: changeMs - 10 * MINUTE_MS, endMs: changeMs + 5 * MINUTE_MS, peakLevel: 80 })],
   });
 }

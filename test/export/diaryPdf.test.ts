@@ -37,7 +37,13 @@ test('has one chart for each session', async () => {
 });
 
 test('lists a session’s gaps', async () => {
-  const gaps = [{ startMs: Date.parse('2027-01-08T02:00:00Z'), endMs: Date.parse('2027-01-08T02:12:00Z') }];
+  const gaps = [
+    {
+      startMs: Date.parse('2027-01-08T02:00:00Z'),
+      endMs: Date.parse('2027-01-08T02:12:00Z'),
+      reason: 'noBuffers' as const,
+    },
+  ];
 
   const html = await createHtml(await launchTestApp((phone) => phone.storeSession({ gaps })));
 

@@ -132,7 +132,7 @@ describe('an export into a directory that holds one', () => {
 
   test('carries later edits', async () => {
     const { source, directory } = await createExport();
-    await source.services.recordings.updateRecording('video', { note: 'Edited' });
+    await source.services.recordings.setNote('video', 'Edited');
 
     await runTransfer(source, 'export', directory);
 

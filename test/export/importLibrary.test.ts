@@ -66,7 +66,7 @@ describe('an import', () => {
 
   test('keeps the library’s own edit of a recording', async () => {
     const { source, directory } = await createExport();
-    await source.services.recordings.updateRecording('video', { note: 'Edited' });
+    await source.services.recordings.setNote('video', 'Edited');
 
     await runTransfer(source, 'import', directory);
 

@@ -86,7 +86,9 @@ describe('an import that is interrupted at any storage call', () => {
       const { phone, services } = await startImport((index) => throwIoErrorIf(index === faultIndex));
 
       const { recordings } = services.library.store.getState();
-      const expectedPaths = recordings.flatMap((row) => [row.fileUri, row.audioUri, row.thumbUri]).filter(Boolean);
+      const expectedPaths = recordings
+        .flatMap((row) => [row.filePath, row.audioPath, row.thumbnailPath])
+        .filter(Boolean);
       expect(services.backup.store.getState()).toMatchObject({ outcome: { type: 'ioError' } });
       expect(phone.files.listPaths()).toEqual(expectedPaths.sort());
     }

@@ -1,9 +1,9 @@
 import type { Recording } from '../../src/core/library/recording';
 import type { Tag } from '../../src/core/library/tag';
-import type { Incident } from '../../src/core/sessions/session';
+import type { Incident } from '../../src/core/sessions/incident';
 import type { SessionWithHistory } from '../../src/core/sessions/sessionService';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/core/time/units';
-import { createRecording, createSession, createTag } from '../fakes/factories';
+import { createIncident, createRecording, createSession, createTag } from '../fakes/factories';
 
 const FIRST_NIGHT_START_MS = Date.parse('2026-11-02T23:00:00Z');
 const NIGHT_MS = 8 * HOUR_MS;
@@ -27,7 +27,8 @@ export interface SampleNights {
 
 function createHistory(startMs: number, incidents: Incident[]): number[] {
   const history = Array.from({ length: NIGHT_MS / SECOND_MS }, (_, index) => 18 + ((Math.floor(index / 170) * 7) % 11));
-  for (const incident of incidents) history[Math.floor((incident.startMs - startMs) / SECOND_MS)] = incident.peakLevel;
+  for (const incident of incidents)
+    history[Math.floor((incident.startMs - startMs) / SECOND_MS)] = incident.peak!.level;
   return history;
 }
 
@@ -43,18 +44,19 @@ export function createSampleNights(nightCount: number, incidentsPerNight: number
     const incidents = Array.from({ length: incidentsPerNight }, (_, index) => {
       const incidentStartMs = startMs + Math.round(((index + 0.37) * NIGHT_MS) / incidentsPerNight);
       const endMs = incidentStartMs + 4 * SECOND_MS + (index % 3) * MINUTE_MS;
-      return { startMs: incidentStartMs, endMs, peakLevel: 91 - ((index * 7) % 30) };
+      return createIncident({ startMs: incidentStartMs, endMs, peakLevel: 91 - ((index * 7) % 30) });
     });
-    const loudestMoment = { epochMs: incidents[0]!.startMs, level: 91 };
-    const session = createSession({ id, startMs, incidents, loudestMoment, aboveTriggerMs: incidentsPerNight * 9000 });
+    const loudestMoment = { epochMs: incidents[0]!.startMs, level: 91, aboveBackgroundDb: 40 };
+    const session = createSession({ id, startMs, incidents, loudestMoment });
     sessions.push({ session, history: createHistory(startMs, incidents) });
     for (const [index, incident] of incidents.entries()) {
       recordings.push(
         createRecording({
           id: `${id}-clip-${index}`,
           sessionId: id,
+          sessionOffsetMs: incident.startMs - startMs,
           createdAt: new Date(incident.startMs).toISOString(),
-          peakLevel: incident.peakLevel,
+          peakLevel: incident.peak!.level,
           ...(index % 3 === 0 && { note: 'Barking from the garden of no. 12. Woke both of us.', tagIds: [tag.id] }),
         }),
       );

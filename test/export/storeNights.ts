@@ -1,4 +1,4 @@
-import { recordingTable } from '../../src/core/library/recording';
+import { findThumbnailPath, recordingTable } from '../../src/core/library/recording';
 import type { TestPhone } from '../harness/testPhone';
 import type { SampleNights } from './sampleNights';
 
@@ -6,9 +6,10 @@ import type { SampleNights } from './sampleNights';
 export async function storeNights(phone: TestPhone, nights: SampleNights, thumbnail: Uint8Array = Uint8Array.of(1)) {
   for (const tag of nights.tags) await phone.storeTag(tag);
   for (const { session, history } of nights.sessions) await phone.storeSession(session, history);
-  for (const { id, fileUri, thumbUri } of nights.recordings) {
-    phone.files.writeFile(fileUri, new TextEncoder().encode(id));
-    if (thumbUri !== null) phone.files.writeFile(thumbUri, thumbnail);
+  for (const recording of nights.recordings) {
+    const thumbnailPath = findThumbnailPath(recording);
+    phone.files.writeFile(recording.filePath, new TextEncoder().encode(recording.id));
+    if (thumbnailPath !== null) phone.files.writeFile(thumbnailPath, thumbnail);
   }
   await phone.keyValueStore.writeBatch(nights.recordings.map(recordingTable.createPut));
 }

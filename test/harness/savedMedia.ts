@@ -10,8 +10,8 @@ async function readSavedPackets({ files }: TestPhone, path: string, trackType: '
 }
 
 /** The time in the saved file, to 10 ms, of each audio packet that holds exactly `level`. */
-export async function findSoundTimesSec(phone: TestPhone, { kind, fileUri, audioUri }: Recording, level: number) {
-  const path = kind === 'video' ? fileUri : audioUri;
+export async function findSoundTimesSec(phone: TestPhone, { kind, filePath, audioPath }: Recording, level: number) {
+  const path = kind === 'video' ? filePath : audioPath;
   if (path === null) return [];
   return (await readSavedPackets(phone, path, 'audio'))
     .filter(({ data }) => decodeLevel(data) === level)
@@ -19,12 +19,12 @@ export async function findSoundTimesSec(phone: TestPhone, { kind, fileUri, audio
     .filter((timeSec) => timeSec >= 0);
 }
 
-export async function listFrameDurationsSec(phone: TestPhone, { fileUri }: Recording) {
-  return (await readSavedPackets(phone, fileUri, 'video')).map(({ duration }) => duration);
+export async function listFrameDurationsSec(phone: TestPhone, { filePath }: Recording) {
+  return (await readSavedPackets(phone, filePath, 'video')).map(({ duration }) => duration);
 }
 
 /** The files that no row in `recordings` refers to. */
 export function listOrphanPaths({ files }: TestPhone, recordings: readonly Recording[]) {
-  const referencedPaths = new Set(recordings.flatMap((row) => [row.fileUri, row.thumbUri, row.audioUri]));
+  const referencedPaths = new Set(recordings.flatMap((row) => [row.filePath, row.thumbnailPath, row.audioPath]));
   return files.listPaths().filter((path) => !referencedPaths.has(path));
 }

@@ -1,4 +1,5 @@
-import { recordingTable, type Recording } from '../../src/core/library/recording';
+import { WaveFile } from 'wavefile';
+import { findThumbnailPath, getMediaPaths, recordingTable, type Recording } from '../../src/core/library/recording';
 import { tagTable, type Tag } from '../../src/core/library/tag';
 import { createHistoryPuts } from '../../src/core/sessions/levelHistory';
 import { sessionTable, type Session } from '../../src/core/sessions/session';
@@ -9,34 +10,38 @@ import type { MemoryFileStore } from '../fakes/memoryFileStore';
 import type { MemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 import { createSyntheticAudio, createSyntheticVideo } from '../fakes/syntheticMedia';
 
+const WAV_SAMPLE_RATE_HZ = 16_000;
+
+function createSilentWav(durationSec: number) {
+  const wav = new WaveFile();
+  wav.fromScratch(1, WAV_SAMPLE_RATE_HZ, '16', new Int16Array(durationSec * WAV_SAMPLE_RATE_HZ));
+  return wav.toBuffer();
+}
+
+function createMediaBytes(recording: Recording, path: string, serialNumber: number) {
+  const durationSec = recording.durationSec ?? 1;
+  if (recording.kind === 'video') {
+    const isPortrait = recording.orientation === 'portrait';
+    return createSyntheticVideo({ durationSec, container: 'mp4', isPortrait, frameRate: 1 });
+  }
+  if (path.endsWith('.jpg')) return createSyntheticPhoto(serialNumber);
+  if (path.endsWith('.wav')) return createSilentWav(durationSec);
+  return createSyntheticAudio(Array(Math.ceil(durationSec * 10)).fill(NOISE_FLOOR_LEVEL));
+}
+
 /** Writes what an earlier run of the app would have left. Call its functions before launch. */
 export function createStorageSeeder(files: MemoryFileStore, keyValueStore: MemoryKeyValueStore) {
   /** Resolves with the size of the media and its sound. */
-  async function writeFiles({
-    kind,
-    fileUri,
-    thumbUri,
-    audioUri,
-    durationSec,
-    audioDurationSec,
-    orientation,
-  }: Recording) {
-    const media =
-      kind === 'photo'
-        ? createSyntheticPhoto(files.contents.size)
-        : await createSyntheticVideo({
-            durationSec: durationSec ?? 1,
-            container: 'mp4',
-            isPortrait: orientation === 'portrait',
-            frameRate: 1,
-          });
-    files.writeFile(fileUri, media);
-    if (thumbUri !== null) files.writeFile(thumbUri, createSyntheticPhoto());
-    if (audioUri === null) return media.length;
-
-    const audio = await createSyntheticAudio(Array(Math.ceil((audioDurationSec ?? 1) * 10)).fill(NOISE_FLOOR_LEVEL));
-    files.writeFile(audioUri, audio);
-    return media.length + audio.length;
+  async function writeFiles(recording: Recording) {
+    const thumbnailPath = findThumbnailPath(recording);
+    let sizeBytes = 0;
+    for (const path of getMediaPaths(recording)) {
+      const bytes = await createMediaBytes(recording, path, files.contents.size);
+      files.writeFile(path, bytes);
+      sizeBytes += bytes.length;
+    }
+    if (thumbnailPath !== null) files.writeFile(thumbnailPath, createSyntheticPhoto());
+    return sizeBytes;
   }
 
   return {

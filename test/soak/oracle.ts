@@ -45,7 +45,7 @@ async function findLoss(phone: TestPhone, episode: Episode, recording: Recording
   const { sound, fault } = episode;
   const wasAudible = !isTolerated(fault, 'missedSound') || episode.faultMs > sound.endMs;
   if (recording) {
-    const paths = [recording.fileUri, recording.audioUri].filter((path) => path !== null);
+    const paths = [recording.filePath, recording.audioPath].filter((path) => path !== null);
     if (!paths.every((path) => phone.files.contents.has(path))) return 'the row has no file';
     if (!wasAudible || isTolerated(fault, 'lostSound')) return null;
     return (await findSoundTimesSec(phone, recording, sound.level)).length > 0 ? null : 'the file lacks the sound';
@@ -78,8 +78,11 @@ export async function checkRecordings(phone: TestPhone, episodes: readonly Episo
     const loss = await findLoss(phone, episode, recording);
     if (loss) failures.push({ kind: 'lostRecording', description: `${episode.description}: ${loss}` });
   }
-  for (const { fileUri, createdAt } of unmatchedRecordings) {
-    failures.push({ kind: 'orphanFile', description: `${fileUri} of ${createdAt} is a duplicate or follows no sound` });
+  for (const { filePath, createdAt } of unmatchedRecordings) {
+    failures.push({
+      kind: 'orphanFile',
+      description: `${filePath} of ${createdAt} is a duplicate or follows no sound`,
+    });
   }
   return failures;
 }

@@ -1,7 +1,8 @@
 import type { Adapters } from '../../ports/adapters';
 import type { CameraConfiguration } from '../../ports/camera';
 import type { LocationFix } from '../../ports/location';
-import { createBlankRecording, type Recording } from '../library/recording';
+import { createBlankRecording } from '../library/blankRecording';
+import type { Recording } from '../library/recording';
 import type { Settings } from '../settings/settings';
 import { SECOND_MS } from '../time/units';
 import { TRIGGER_BUFFER_COUNT, type AudioInput } from './microphone/audioInput';

@@ -128,7 +128,7 @@ export function runCapture(
   }
 
   function handleSave(recording: Recording): void {
-    const isSoundMissing = recording.isSilent && request.hasMicrophonePermission;
+    const isSoundMissing = recording.kind !== 'audio' && recording.isSilent && request.hasMicrophonePermission;
     if (isSoundMissing || draft.hasAudioStalled()) notices.addNotice('soundLost');
     if (hasCameraEndedEarly) notices.addNotice('captureCutShort');
     void recordings.createThumbnail(recording);

@@ -1,7 +1,8 @@
 import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
-import { getDurationMs, getSessionTime, type Period, type Session, type StopReason } from '../sessions/session';
+import { getDurationMs, type Period } from '../sessions/period';
+import { getSessionTime, type Session, type StopReason } from '../sessions/session';
 import { MINUTE_MS } from '../time/units';
 import { getLocalDayIndex, getWallClockMs } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
@@ -16,6 +17,7 @@ export const STOP_REASON_TEXTS: Record<StopReason, string> = {
   user: 'The trigger was disarmed.',
   stopTime: 'The stop time was reached.',
   completed: 'One recording was made, and re-arming was off.',
+  continued: 'Listening went on in a new session.',
   call: 'A call or another app took the microphone.',
   background: 'The phone was locked or switched to another app.',
   storage: 'The phone ran out of space.',

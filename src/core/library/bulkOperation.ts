@@ -23,7 +23,7 @@ export async function runBulkOperation(
       await operation(recording);
       result.succeeded.push(recording);
     } catch (error) {
-      logError(`Bulk operation on ${recording.fileUri}`, error);
+      logError(`Bulk operation on ${recording.filePath}`, error);
       result.failed.push(recording);
     }
     if (yielder.isDue()) {

@@ -44,15 +44,19 @@ function groupByTag(recordings: readonly Recording[], tags: readonly Tag[], isAs
 /** Recordings without a value come last in both directions. Equal values keep their order. */
 function sortByValue(
   recordings: readonly Recording[],
-  key: 'durationSec' | 'peakLevel',
+  getValue: (recording: Recording) => number | null,
   isAscending: boolean,
 ): Recording[] {
   const sign = isAscending ? 1 : -1;
-  const values = recordings.map((recording) => (recording[key] === null ? Number.MAX_VALUE : sign * recording[key]));
+  const values = recordings.map(getValue).map((value) => (value === null ? Number.MAX_VALUE : sign * value));
   return recordings
     .map((_, index) => index)
     .sort((a, b) => values[a]! - values[b]! || a - b)
     .map((index) => recordings[index]!);
+}
+
+function getLengthSec({ kind, durationSec }: Recording): number | null {
+  return kind === 'photo' ? null : durationSec;
 }
 
 function createGroups(recordings: readonly Recording[], tags: readonly Tag[], order: SortOrder): RecordingGroup[] {
@@ -63,9 +67,11 @@ function createGroups(recordings: readonly Recording[], tags: readonly Tag[], or
     case 'tag':
       return groupByTag(recordings, tags, isAscending);
     case 'length':
-      return [{ heading: { type: 'all' }, recordings: sortByValue(recordings, 'durationSec', isAscending) }];
+      return [{ heading: { type: 'all' }, recordings: sortByValue(recordings, getLengthSec, isAscending) }];
     case 'loudness':
-      return [{ heading: { type: 'all' }, recordings: sortByValue(recordings, 'peakLevel', isAscending) }];
+      return [
+        { heading: { type: 'all' }, recordings: sortByValue(recordings, ({ peakLevel }) => peakLevel, isAscending) },
+      ];
   }
 }
 

@@ -2,7 +2,7 @@ import { failStorage } from '../../../test/harness/captureDriver';
 import { listIds, loadTestLibrary } from '../../../test/harness/testLibrary';
 import { reconcileLibrary } from './reconcileLibrary';
 
-const PHOTO_WITH_SOUND = { id: 'a', kind: 'photo', audioUri: 'recordings/a.m4a', audioDurationSec: 4 } as const;
+const PHOTO_WITH_SOUND = { id: 'a', kind: 'photo', audioPath: 'recordings/a.m4a', durationSec: 4 } as const;
 
 type TestLibrary = Awaited<ReturnType<typeof loadTestLibrary>>;
 
@@ -11,9 +11,23 @@ async function reconcileRows({ adapters, library, loadStoredState }: TestLibrary
   return (await loadStoredState()).recordings;
 }
 
-test('a row without its file is removed, with its thumbnail and sound', async () => {
-  const core = await loadTestLibrary([PHOTO_WITH_SOUND, { id: 'b' }]);
+test('the sound of a photo whose file is missing becomes an audio recording', async () => {
+  const core = await loadTestLibrary([PHOTO_WITH_SOUND]);
   await core.phone.files.deleteFile('recordings/a.jpg');
+
+  expect(await reconcileRows(core)).toMatchObject([{ kind: 'audio', filePath: 'recordings/a.m4a', durationSec: 4 }]);
+});
+
+test('a row with one invalid field keeps its note and tags', async () => {
+  const edits = { note: 'Owl', tagIds: ['garden'], updatedAtMs: { note: 5 } };
+  const core = await loadTestLibrary([{ id: 'a', peakLevel: 500, ...edits }]);
+
+  expect(await reconcileRows(core)).toMatchObject([{ id: 'a', peakLevel: null, ...edits }]);
+});
+
+test('a row without its file is removed, with its thumbnail', async () => {
+  const core = await loadTestLibrary([{ id: 'a' }, { id: 'b' }]);
+  await core.phone.files.deleteFile('recordings/a.mp4');
 
   expect(listIds(await reconcileRows(core))).toEqual(['b']);
   expect(core.phone.files.listPaths()).toEqual(['recordings/b.mp4', 'thumbs/b.jpg']);
@@ -27,8 +41,8 @@ test('a row without any of its files is removed', async () => {
 });
 
 test.each([
-  ['thumbs/a.jpg', { thumbUri: null, audioUri: 'recordings/a.m4a' }],
-  ['recordings/a.m4a', { thumbUri: 'thumbs/a.jpg', audioUri: null, isSilent: true }],
+  ['thumbs/a.jpg', { thumbnailPath: null, audioPath: 'recordings/a.m4a' }],
+  ['recordings/a.m4a', { thumbnailPath: 'thumbs/a.jpg', audioPath: null, isSilent: true }],
 ])('a missing %s costs only its reference', async (path, expectedRow) => {
   const core = await loadTestLibrary([PHOTO_WITH_SOUND]);
   await core.phone.files.deleteFile(path);
@@ -38,7 +52,8 @@ test.each([
 
 test.each([
   { id: 'a', kind: 'video', durationSec: 7, orientation: 'landscapeLeft' },
-  { id: 'a', kind: 'photo', audioUri: 'recordings/a.m4a' },
+  { id: 'a', kind: 'photo', audioPath: 'recordings/a.m4a' },
+  { id: 'a', kind: 'audio', durationSec: 3 },
 ] as const)('a $kind without a row gets one from its files', async (row) => {
   const core = await loadTestLibrary([row]);
   const { sizeBytes } = core.library.getRecording('a')!;

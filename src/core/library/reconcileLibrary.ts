@@ -1,66 +1,32 @@
 import type { Adapters } from '../../ports/adapters';
-import { probeMedia } from '../media/probeMedia';
 import {
   deleteFiles,
-  getExtension,
   getIdFromPath,
-  getRecordingPath,
   idSchema,
   listFilePaths,
   RECORDINGS_DIRECTORY,
   THUMBNAILS_DIRECTORY,
 } from '../storage/paths';
 import type { LibraryIndex } from './libraryIndex';
-import { createBlankRecording, getKindFromPath, type Recording } from './recording';
+import { getKindFromPath, type Recording } from './recording';
+import { restoreRecording } from './restoreRecording';
 
-type Dependencies = Pick<Adapters, 'clock' | 'files' | 'logError'> & { library: LibraryIndex };
-
-/** An unplayable file gets a row too, so that the user decides whether to delete it. */
-async function createRowForFile(
-  { files, logError }: Dependencies,
-  fileUri: string,
-  kind: Recording['kind'],
-  audioUri: string | null,
-): Promise<Recording> {
-  const row = {
-    ...createBlankRecording(getIdFromPath(fileUri), kind, await files.getModifiedAtMs(fileUri)),
-    fileUri,
-    audioUri,
-    sizeBytes: await files.getSizeBytes(fileUri),
-  };
-  try {
-    if (kind === 'video') {
-      const { durationSec, hasAudio, video } = await probeMedia(files, fileUri);
-      const isLandscape = video !== null && video.displayWidthPx > video.displayHeightPx;
-      return { ...row, durationSec, isSilent: !hasAudio, orientation: isLandscape ? 'landscapeLeft' : 'portrait' };
-    }
-    if (audioUri !== null) {
-      const audio = await probeMedia(files, audioUri);
-      return { ...row, audioDurationSec: audio.durationSec, sizeBytes: row.sizeBytes + audio.sizeBytes };
-    }
-  } catch (error) {
-    logError(`Probing ${fileUri}`, error);
-  }
-  return row;
-}
+type Dependencies = Pick<Adapters, 'clock' | 'files' | 'keyValueStore' | 'logError'> & { library: LibraryIndex };
 
 /** Returns the row without its references to a missing thumbnail or sound, or nothing if both exist. */
 function removeMissingReferences(recording: Recording, existingPaths: ReadonlySet<string>): Recording[] {
-  const isThumbnailMissing = recording.thumbUri !== null && !existingPaths.has(recording.thumbUri);
-  const isAudioMissing = recording.audioUri !== null && !existingPaths.has(recording.audioUri);
-  if (!isThumbnailMissing && !isAudioMissing) return [];
-  return [
-    {
-      ...recording,
-      ...(isThumbnailMissing && { thumbUri: null }),
-      ...(isAudioMissing && { audioUri: null, audioDurationSec: null, isSilent: true }),
-    },
-  ];
+  if (recording.kind === 'audio') return [];
+  const isMissing = (path: string | null): boolean => path !== null && !existingPaths.has(path);
+  let row = recording;
+  if (isMissing(row.thumbnailPath)) row = { ...row, thumbnailPath: null };
+  if (row.kind === 'photo' && isMissing(row.audioPath))
+    row = { ...row, audioPath: null, durationSec: null, isSilent: true };
+  return row === recording ? [] : [row];
 }
 
 /**
- * Makes rows and files agree, from one listing per directory: a row without its file is removed, a video or photo
- * without a row gets one, and a thumbnail or sound without a recording is deleted. Files of `pendingIds` are left
+ * Makes rows and files agree, from one listing per directory: a row without its file is removed, a video, photo or
+ * audio file without a row gets one, and a thumbnail without a recording is deleted. Files of `pendingIds` are left
  * alone. Rejects, and changes nothing, if a listing fails.
  */
 export async function reconcileLibrary(
@@ -79,25 +45,22 @@ export async function reconcileLibrary(
 
   let missingCount = 0;
   await library.commitChange(({ recordings }) => {
-    const removedRecordingIds = recordings.filter(({ fileUri }) => !existingPaths.has(fileUri)).map(({ id }) => id);
+    const removedRecordingIds = recordings.filter(({ filePath }) => !existingPaths.has(filePath)).map(({ id }) => id);
     missingCount = removedRecordingIds.length;
     const updatedRecordings = recordings.flatMap((recording) => removeMissingReferences(recording, existingPaths));
     return { updatedRecordings, removedRecordingIds };
   });
 
   await clock.yieldToEventLoop();
-  const orphanMediaPaths = mediaPaths.filter(isOrphan);
-  const restoredById = new Map<string, Recording>();
-  for (const path of orphanMediaPaths) {
-    const kind = getKindFromPath(path);
-    if (!kind) continue;
-    const audioPath = getRecordingPath(getIdFromPath(path), 'm4a');
-    const row = await createRowForFile(dependencies, path, kind, existingPaths.has(audioPath) ? audioPath : null);
-    restoredById.set(row.id, row);
+  const orphanPathsById = new Map<string, string[]>();
+  for (const path of mediaPaths.filter(isOrphan).filter(getKindFromPath)) {
+    const id = getIdFromPath(path);
+    orphanPathsById.set(id, [...(orphanPathsById.get(id) ?? []), path]);
   }
-  await library.commitChange(() => ({ addedRecordings: [...restoredById.values()] }));
+  const addedRecordings: Recording[] = [];
+  for (const paths of orphanPathsById.values()) addedRecordings.push(await restoreRecording(dependencies, paths));
+  await library.commitChange(() => ({ addedRecordings }));
 
-  const orphanAudioPaths = orphanMediaPaths.filter((path) => getExtension(path) === 'm4a');
-  await deleteFiles(files, orphanAudioPaths.concat(thumbnailPaths).filter(isOrphan));
-  return { restoredCount: restoredById.size, missingCount };
+  await deleteFiles(files, thumbnailPaths.filter(isOrphan));
+  return { restoredCount: addedRecordings.length, missingCount };
 }

@@ -2,37 +2,40 @@ import { z } from 'zod';
 import type { Coordinates } from '../../ports/location';
 import { encodedLevelsSchema, encodeLevels, resampleLevels } from '../audio/levelEncoding';
 import { ADAPTIVE_METER_THRESHOLD, sensitivitySchema } from '../audio/trigger';
+import { createEditTimesSchema } from '../storage/edits';
 import { getExtension, idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
 import { sumBy } from '../sumBy';
-import { getDeviceTime, utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
+import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_ENVELOPE_VALUE_COUNT = 120;
+export const MAX_FINGERPRINT_LENGTH = 512;
+export const RECORDING_EDIT_FIELDS = ['note', 'tagIds', 'refusedTagIds'] as const;
 
 const levelSchema = z.number().min(0).max(100);
 
-export const recordingSchema = z.object({
+const commonSchema = z.object({
   id: idSchema,
-  kind: z.enum(['video', 'photo']),
-  /** The three `Uri` fields are `FileStore` paths. */
-  fileUri: z.string(),
-  thumbUri: z.string().nullable(),
-  /** The sound of a sound-triggered photo. */
-  audioUri: z.string().nullable(),
-  /** The time of the trigger or of the tap on Record. The fixed format makes text order equal time order. */
+  /** A `FileStore` path, like every other path of a row. */
+  filePath: z.string(),
+  /**
+   * The time of the trigger or of the tap on Record, on the session's timeline if there is one. The fixed format makes
+   * text order equal time order.
+   */
   createdAt: z.iso.datetime({ precision: 3 }),
   utcOffsetMinutes: utcOffsetMinutesSchema,
-  /** The video's length, pre-roll included. */
+  /** The `getNightIndex` of the session's start, or of `createdAt` without a session. */
+  nightIndex: z.int(),
+  sessionId: z.string().nullable(),
+  /** From the session's start to the trigger, on the monotonic clock. `null` if the session's start is unknown. */
+  sessionOffsetMs: z.number().nullable(),
+  /** The length of the `getPlaybackPath` file, pre-roll included. `null` if there is none or it is unreadable. */
   durationSec: z.number().min(0).nullable(),
-  /** The length of `audioUri`. */
-  audioDurationSec: z.number().min(0).nullable(),
-  /** The position of the trigger in the file. */
+  /** The position of the trigger in that file. */
   preRollSec: z.number().min(0),
-  /** Of `fileUri` and `audioUri` together. */
+  /** Of the `getMediaPaths` files together. */
   sizeBytes: z.number().min(0),
-  camera: z.enum(['front', 'rear']),
-  orientation: z.enum(['portrait', 'landscapeLeft', 'landscapeRight']),
   /** `unknown` marks a file that was found without a row. */
   trigger: z.enum(['sound', 'manual', 'unknown']),
   triggerLevel: levelSchema.nullable(),
@@ -41,63 +44,84 @@ export const recordingSchema = z.object({
   /** `null` with the level trigger. */
   sensitivityAtCapture: sensitivitySchema.nullable(),
   peakLevel: levelSchema.nullable(),
+  peakAboveBackgroundDb: z.number().nullable(),
   /** Meter levels, evenly spaced over the file. */
   envelope: encodedLevelsSchema.max(MAX_ENVELOPE_VALUE_COUNT * 2),
-  /** True if a video, or a sound-triggered photo, has no sound. */
-  isSilent: z.boolean(),
+  /** ASCII text that describes the sound, for tag suggestions. */
+  fingerprint: z.string().max(MAX_FINGERPRINT_LENGTH).nullable(),
   isWatched: z.boolean(),
-  sessionId: z.string().nullable(),
   lat: z.number().min(-90).max(90).nullable(),
   lon: z.number().min(-180).max(180).nullable(),
   accuracyM: z.number().nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
   tagIds: z.array(z.string()),
+  /** Suggested tags that the user refused. */
+  refusedTagIds: z.array(z.string()),
+  updatedAtMs: createEditTimesSchema(RECORDING_EDIT_FIELDS),
 });
 
-export type Recording = z.infer<typeof recordingSchema>;
+const cameraSchema = commonSchema.extend({
+  thumbnailPath: z.string().nullable(),
+  /** True if the thumbnail is too dark to show anything. `null` until it has been measured. */
+  isDark: z.boolean().nullable(),
+  camera: z.enum(['front', 'rear']),
+  orientation: z.enum(['portrait', 'landscapeLeft', 'landscapeRight']),
+  /** True if a video, or a sound-triggered photo, has no sound. */
+  isSilent: z.boolean(),
+});
 
+export const recordingSchema = z.discriminatedUnion('kind', [
+  cameraSchema.extend({ kind: z.literal('video') }),
+  cameraSchema.extend({
+    kind: z.literal('photo'),
+    /** The sound of a sound-triggered photo. */
+    audioPath: z.string().nullable(),
+  }),
+  commonSchema.extend({ kind: z.literal('audio') }),
+]);
+
+export type Recording = z.infer<typeof recordingSchema>;
+export type RecordingKind = Recording['kind'];
+export type RecordingOfKind<Kind extends RecordingKind> = Extract<Recording, { kind: Kind }>;
+export type CameraRecording = RecordingOfKind<'video' | 'photo'>;
 export type LocatedRecording = Recording & Coordinates;
 
 export const recordingTable = defineTable('recording', recordingSchema);
 
-/** A row with no details and no file yet. */
-export function createBlankRecording(id: string, kind: Recording['kind'], epochMs: number): Recording {
-  return {
-    id,
-    kind,
-    fileUri: '',
-    thumbUri: null,
-    audioUri: null,
-    createdAt: new Date(epochMs).toISOString(),
-    utcOffsetMinutes: getDeviceTime(epochMs).utcOffsetMinutes,
-    durationSec: null,
-    audioDurationSec: null,
-    preRollSec: 0,
-    sizeBytes: 0,
-    camera: 'rear',
-    orientation: 'portrait',
-    trigger: 'unknown',
-    triggerLevel: null,
-    thresholdAtCapture: null,
-    sensitivityAtCapture: null,
-    peakLevel: null,
-    envelope: '',
-    isSilent: false,
-    isWatched: false,
-    sessionId: null,
-    lat: null,
-    lon: null,
-    accuracyM: null,
-    note: '',
-    tagIds: [],
-  };
+const KIND_BY_EXTENSION: Partial<Record<string, RecordingKind>> = {
+  mp4: 'video',
+  mov: 'video',
+  jpg: 'photo',
+  wav: 'audio',
+  m4a: 'audio',
+};
+
+/** Returns `undefined` for a file that is no video, photo or audio. */
+export function getKindFromPath(path: string): RecordingKind | undefined {
+  return KIND_BY_EXTENSION[getExtension(path)];
 }
 
-const KIND_BY_EXTENSION: Partial<Record<string, Recording['kind']>> = { mp4: 'video', mov: 'video', jpg: 'photo' };
+/** `filePath`, and the sound of a photo. */
+export function getMediaPaths(recording: Recording): string[] {
+  const { filePath } = recording;
+  return recording.kind === 'photo' && recording.audioPath !== null ? [filePath, recording.audioPath] : [filePath];
+}
 
-/** Returns `undefined` for a file that is neither a video nor a photo. */
-export function getKindFromPath(path: string): Recording['kind'] | undefined {
-  return KIND_BY_EXTENSION[getExtension(path)];
+/** The file that a player opens. `null` for a photo without sound. */
+export function getPlaybackPath(recording: Recording): string | null {
+  return recording.kind === 'photo' ? recording.audioPath : recording.filePath;
+}
+
+export function findThumbnailPath(recording: Recording): string | null {
+  return recording.kind === 'audio' ? null : recording.thumbnailPath;
+}
+
+export function isSoundMissing(recording: Recording): boolean {
+  return recording.kind !== 'audio' && recording.isSilent;
+}
+
+export function needsThumbnail(recording: Recording): recording is CameraRecording {
+  return recording.kind !== 'audio' && recording.thumbnailPath === null;
 }
 
 export function getRecordingTime(recording: Recording): ZonedTime {

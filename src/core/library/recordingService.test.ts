@@ -7,10 +7,7 @@ describe('updateRecording', () => {
   test('simultaneous changes of different fields both survive', async () => {
     const { recordings, loadStoredState } = await loadTestLibrary([{ id: 'a' }]);
 
-    await Promise.all([
-      recordings.updateRecording('a', { note: 'Fox' }),
-      recordings.updateRecording('a', { isWatched: true }),
-    ]);
+    await Promise.all([recordings.setNote('a', 'Fox'), recordings.updateRecording('a', { isWatched: true })]);
 
     expect((await loadStoredState()).recordings).toMatchObject([{ note: 'Fox', isWatched: true }]);
   });
@@ -19,7 +16,7 @@ describe('updateRecording', () => {
     const { recordings, loadStoredState } = await loadTestLibrary([{ id: 'a' }]);
     const note = 'n'.repeat(2000);
 
-    await recordings.updateRecording('a', { note });
+    await recordings.setNote('a', note);
 
     expect((await loadStoredState()).recordings).toMatchObject([{ note }]);
   });
@@ -27,14 +24,14 @@ describe('updateRecording', () => {
   test('rejects a longer note', async () => {
     const { recordings } = await loadTestLibrary([{ id: 'a' }]);
 
-    await expect(recordings.updateRecording('a', { note: 'n'.repeat(2001) })).rejects.toThrow('received 2001');
+    await expect(recordings.setNote('a', 'n'.repeat(2001))).rejects.toThrow('received 2001');
   });
 });
 
 describe('deleteRecordings', () => {
   test('deletes a photo with its thumbnail and its sound', async () => {
     const { recordings, library, phone } = await loadTestLibrary([
-      { id: 'a', kind: 'photo', audioUri: 'recordings/a.m4a' },
+      { id: 'a', kind: 'photo', audioPath: 'recordings/a.m4a' },
     ]);
 
     await recordings.deleteRecordings(library.store.getState().recordings, ignoreProgress);
@@ -59,19 +56,22 @@ describe('deleteRecordings', () => {
 describe('createThumbnail', () => {
   test('a thumbnailer that hangs does not block the next thumbnail', async () => {
     const { recordings, library, phone } = await loadTestLibrary([
-      { id: 'a', thumbUri: null },
-      { id: 'b', thumbUri: null },
+      { id: 'a', thumbnailPath: null },
+      { id: 'b', thumbnailPath: null },
     ]);
     jest.spyOn(phone.thumbnailer, 'createVideoThumbnail').mockReturnValueOnce(new Promise(() => {}));
 
     for (const recording of library.store.getState().recordings) void recordings.createThumbnail(recording);
     await phone.advanceBy(15_000);
 
-    expect(library.store.getState().recordings).toMatchObject([{ thumbUri: null }, { thumbUri: 'thumbs/b.jpg' }]);
+    expect(library.store.getState().recordings).toMatchObject([
+      { thumbnailPath: null },
+      { thumbnailPath: 'thumbs/b.jpg' },
+    ]);
   });
 
   test('leaves no file for a recording that was deleted meanwhile', async () => {
-    const { recordings, library, phone } = await loadTestLibrary([{ id: 'a', thumbUri: null }]);
+    const { recordings, library, phone } = await loadTestLibrary([{ id: 'a', thumbnailPath: null }]);
     const recording = library.getRecording('a')!;
     phone.thumbnailer.createVideoThumbnail = async (_videoPath, _timeSec, outputPath) => {
       await recordings.deleteRecordings([recording], ignoreProgress);

@@ -8,13 +8,13 @@ const ignoreProgress = () => {};
 test('a shared file is named by its local time at the place of recording', () => {
   const recording = createRecording({ createdAt: '2027-01-07T18:42:07.250Z', utcOffsetMinutes: 660 });
 
-  expect(getSharedFiles(recording)).toEqual([{ path: recording.fileUri, fileName: '2027-01-08_05-42-07_250.mp4' }]);
+  expect(getSharedFiles(recording)).toEqual([{ path: recording.filePath, fileName: '2027-01-08_05-42-07_250.mp4' }]);
 });
 
 test('a photo is shared with its sound, under the same name', () => {
   const recording = createRecording({
     kind: 'photo',
-    audioUri: 'recordings/a.m4a',
+    audioPath: 'recordings/a.m4a',
     createdAt: '2027-01-08T05:42:07.250Z',
   });
 

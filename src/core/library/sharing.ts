@@ -4,7 +4,7 @@ import type { PermissionService } from '../permissionService';
 import { deleteFiles, getExtension, listFilePaths } from '../storage/paths';
 import { getWallClockMs } from '../time/zonedTime';
 import { runBulkOperation, type BulkResult, type ProgressListener } from './bulkOperation';
-import { getRecordingTime, sumSizeBytes, type Recording } from './recording';
+import { getMediaPaths, getRecordingTime, sumSizeBytes, type Recording } from './recording';
 
 /** Android passes the file list through a 1 MB transaction buffer, and few receiving apps accept more. */
 export const MAX_SHARE_RECORDING_COUNT = 100;
@@ -28,8 +28,7 @@ export interface SharingService {
 export function getSharedFiles(recording: Recording): SharedFile[] {
   const wallClockText = new Date(getWallClockMs(getRecordingTime(recording))).toISOString();
   const baseName = wallClockText.slice(0, -1).replace(/[T.]/g, '_').replace(/:/g, '-');
-  const paths = recording.audioUri === null ? [recording.fileUri] : [recording.fileUri, recording.audioUri];
-  return paths.map((path) => ({ path, fileName: `${baseName}.${getExtension(path)}` }));
+  return getMediaPaths(recording).map((path) => ({ path, fileName: `${baseName}.${getExtension(path)}` }));
 }
 
 type Dependencies = Pick<Adapters, 'clock' | 'files' | 'shareSheet' | 'photoLibrary' | 'logError'> & {
@@ -61,7 +60,7 @@ export function createSharingService(dependencies: Dependencies): SharingService
     },
     async saveToPhotos(recordings, onProgress) {
       if ((await permissionService.requestPermission('photos')) !== 'granted') return 'permissionDenied';
-      return runBulkOperation(dependencies, recordings, ({ fileUri }) => photoLibrary.saveFile(fileUri), onProgress);
+      return runBulkOperation(dependencies, recordings, ({ filePath }) => photoLibrary.saveFile(filePath), onProgress);
     },
   };
 }

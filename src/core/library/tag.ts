@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { createEditTimesSchema } from '../storage/edits';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
 import { foldCase } from './foldCase';
 
 export const MAX_TAG_NAME_LENGTH = 24;
+export const TAG_EDIT_FIELDS = ['name', 'color'] as const;
 
 export const TAG_COLORS = {
   green: '#30a46c',
@@ -53,6 +55,7 @@ export const tagSchema = z.object({
     .refine((name) => findTagNameProblem(name, []) === null, `name must have 1 to ${MAX_TAG_NAME_LENGTH} characters`),
   color: z.enum(TAG_COLORS),
   createdAt: z.iso.datetime(),
+  updatedAtMs: createEditTimesSchema(TAG_EDIT_FIELDS),
 });
 
 export type Tag = z.infer<typeof tagSchema>;

@@ -23,7 +23,7 @@ test('updateTag rejects the name of another tag', async () => {
   const { tags, library } = await loadTaggedLibrary();
   const [foxTag] = library.store.getState().tags;
 
-  await expect(tags.updateTag({ ...foxTag!, name: 'garden' })).rejects.toThrow('name is invalid (duplicate)');
+  await expect(tags.updateTag(foxTag!, 'garden', foxTag!.color)).rejects.toThrow('name is invalid (duplicate)');
 });
 
 test('setTagApplied writes only the rows that change, and ignores unknown ids', async () => {

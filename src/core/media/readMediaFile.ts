@@ -1,4 +1,4 @@
-import { ADTS, CustomSource, Input, MP4, QTFF } from 'mediabunny';
+import { ADTS, CustomSource, Input, MP4, QTFF, WAVE } from 'mediabunny';
 
 import type { FileReader, FileTree } from '../../ports/files';
 import { readAudioTrack, readVideoTrack, type AudioTrack, type VideoTrack } from './readTracks';
@@ -14,7 +14,7 @@ export interface MediaFile {
 const READ_CACHE_SIZE_BYTES = 512 * 1024;
 
 /**
- * Parses the index of the MOV, MP4, M4A or AAC file at `path`, and keeps the file open until `callback` settles.
+ * Parses the index of the MOV, MP4, M4A, WAV or AAC file at `path`, and keeps the file open until `callback` settles.
  * Rejects with `UnreadableMediaError` if the bytes cannot be parsed. An I/O error passes through unchanged.
  */
 export async function readMediaFile<Result>(
@@ -30,7 +30,7 @@ export async function readMediaFile<Result>(
     const [video, audio] = await Promise.all([readVideoTrack(input), readAudioTrack(input)]).catch((cause: unknown) => {
       // mediabunny has no error class for a damaged file, so a parse error is any error that no read caused.
       if (readErrors.length > 0) throw readErrors[0];
-      throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4, M4A or AAC file', { cause });
+      throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4, M4A, WAV or AAC file', { cause });
     });
     return await callback({ sizeBytes: reader.sizeBytes, video, audio });
   } finally {
@@ -54,7 +54,7 @@ function createInput(reader: FileReader, onReadError: (error: unknown) => void):
   }
 
   return new Input({
-    formats: [MP4, QTFF, ADTS],
+    formats: [MP4, QTFF, WAVE, ADTS],
     source: new CustomSource({
       getSize: () => reader.sizeBytes,
       read: readRange,

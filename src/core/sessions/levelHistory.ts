@@ -36,8 +36,12 @@ export async function createHistoryDeletes(keyValueStore: KeyValueStore, session
   return (await listChunks(keyValueStore, sessionId)).map(({ key }) => ({ key, value: null }));
 }
 
+/** The encoded levels, not validated. */
+export async function readHistoryText(keyValueStore: KeyValueStore, sessionId: string): Promise<string> {
+  return (await listChunks(keyValueStore, sessionId)).map(({ value }) => value).join('');
+}
+
 /** Rejects if a chunk is damaged. */
 export async function readHistory(keyValueStore: KeyValueStore, sessionId: string): Promise<number[]> {
-  const chunks = await listChunks(keyValueStore, sessionId);
-  return decodeLevels(chunks.map(({ value }) => encodedLevelsSchema.parse(value)).join(''));
+  return decodeLevels(encodedLevelsSchema.parse(await readHistoryText(keyValueStore, sessionId)));
 }

@@ -1,16 +1,21 @@
 import { z } from 'zod';
 import { triggerConfigSchema } from '../audio/trigger';
+import { MAX_NOTE_LENGTH } from '../library/recording';
+import { createEditTimesSchema } from '../storage/edits';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
 import { sumBy } from '../sumBy';
-import { MINUTE_MS } from '../time/units';
 import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
+import { incidentSchema, peakSchema } from './incident';
+import { epochMsSchema, getDurationMs, periodSchema } from './period';
 
-/** Sounds less than this far apart belong to one incident. */
-export const INCIDENT_SEPARATION_MS = 5 * MINUTE_MS;
+export const SESSION_EDIT_FIELDS = ['note'] as const;
 
-/** `completed` ends a session after its one capture when automatic re-arming is off. */
-const PLANNED_STOP_REASONS = ['user', 'stopTime', 'completed'] as const;
+/**
+ * `completed` ends a session after its one capture when automatic re-arming is off. `continued` ends a long session at
+ * noon, when listening goes on in a new one.
+ */
+const PLANNED_STOP_REASONS = ['user', 'stopTime', 'completed', 'continued'] as const;
 const UNPLANNED_STOP_REASONS = [
   'call',
   'background',
@@ -28,14 +33,32 @@ const stopReasonSchema = z.enum([...PLANNED_STOP_REASONS, ...UNPLANNED_STOP_REAS
 export type StopReason = z.infer<typeof stopReasonSchema>;
 export type UnplannedStopReason = (typeof UNPLANNED_STOP_REASONS)[number];
 
-const epochMsSchema = z.number().min(0).max(Date.UTC(9999, 0));
-const periodSchema = z.object({ startMs: epochMsSchema, endMs: epochMsSchema });
-export type Period = z.infer<typeof periodSchema>;
+/**
+ * A period in which nothing was heard.
+ * - `interruption`: the system gave the microphone to an alarm, a call or another app.
+ * - `playback`: the user played a recording.
+ * - `userPause`: the user pressed Pause in Android's notification.
+ * - `noBuffers`: the recorder delivered nothing.
+ * - `noSignal`: the input was constant.
+ * - `unknown`: storage format 1 stored no reason.
+ */
+const gapSchema = periodSchema.extend({
+  reason: z.enum(['interruption', 'playback', 'userPause', 'noBuffers', 'noSignal', 'unknown']),
+});
+export type Gap = z.infer<typeof gapSchema>;
 
-const incidentSchema = periodSchema.extend({ peakLevel: z.number() });
-export type Incident = z.infer<typeof incidentSchema>;
+/** A period that was measured, but recorded without the camera (`cameraFailed`) or not at all. */
+const restrictionSchema = periodSchema.extend({ reason: z.enum(['cameraFailed', 'storage', 'liteLimit']) });
+export type Restriction = z.infer<typeof restrictionSchema>;
 
-/** One armed period. Times are epoch milliseconds. */
+/** A period in which a steady sound held the background `riseDb` above the session's baseline. */
+const raisedBackgroundSchema = periodSchema.extend({ riseDb: z.number() });
+export type RaisedBackground = z.infer<typeof raisedBackgroundSchema>;
+
+/**
+ * One armed period. Every time is on the session's timeline: `startMs`, an epoch time, plus the monotonic time since
+ * then. Setting the wall clock therefore moves nothing.
+ */
 export const sessionSchema = z.object({
   id: idSchema,
   /** When listening began, after any countdown or start delay. */
@@ -50,14 +73,19 @@ export const sessionSchema = z.object({
   /** Daylight-saving changes during the session, in time order. */
   utcOffsetChanges: z.array(z.object({ epochMs: epochMsSchema, utcOffsetMinutes: utcOffsetMinutesSchema })),
   trigger: triggerConfigSchema,
-  /** Periods in which the microphone delivered no signal. */
-  gaps: z.array(periodSchema),
+  gaps: z.array(gapSchema),
+  restrictions: z.array(restrictionSchema),
+  raisedBackgrounds: z.array(raisedBackgroundSchema),
+  /** Ordered by `startMs`. */
   incidents: z.array(incidentSchema),
-  aboveTriggerMs: z.number(),
-  loudestMoment: z.object({ epochMs: epochMsSchema, level: z.number() }).nullable(),
+  /** True if the noise periods were estimated from the level history, which is all that storage format 1 kept. */
+  isEstimated: z.boolean(),
+  loudestMoment: peakSchema.nullable(),
   peakMeterLevel: z.number(),
   /** Captures that produced no recording. */
   failedCaptureCount: z.number(),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  updatedAtMs: createEditTimesSchema(SESSION_EDIT_FIELDS),
 });
 
 export type Session = z.infer<typeof sessionSchema>;
@@ -72,10 +100,6 @@ export function isUnplannedStop(reason: StopReason | null): reason is UnplannedS
 export function getSessionTime(session: Session, epochMs: number): ZonedTime {
   const change = session.utcOffsetChanges.filter((offsetChange) => offsetChange.epochMs <= epochMs).pop();
   return { epochMs, utcOffsetMinutes: (change ?? session).utcOffsetMinutes };
-}
-
-export function getDurationMs(period: Period): number {
-  return period.endMs - period.startMs;
 }
 
 export function getGapDurationMs(session: Session): number {

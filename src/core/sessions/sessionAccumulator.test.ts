@@ -20,7 +20,7 @@ function getSessionWithSounds(...soundStartTimesMs: number[]) {
 }
 
 test('an incident includes the buffer before the first firing', () => {
-  expect(getSessionWithSounds(1000).incidents).toEqual([{ startMs: 1000, endMs: 1200, peakLevel: 90 }]);
+  expect(getSessionWithSounds(1000).incidents).toMatchObject([{ startMs: 1000, endMs: 1200, peak: { level: 90 } }]);
 });
 
 test.each([

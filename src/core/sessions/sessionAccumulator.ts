@@ -2,7 +2,8 @@ import { BUFFER_DURATION_MS } from '../../ports/microphone';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
 import { getDeviceTime } from '../time/zonedTime';
 import { HISTORY_INTERVAL_MS } from './levelHistory';
-import { getSessionTime, INCIDENT_SEPARATION_MS, type Period, type Session, type StopReason } from './session';
+import { createBlankIncident, INCIDENT_SEPARATION_MS } from './incident';
+import { getSessionTime, type Gap, type Session, type StopReason } from './session';
 
 /** The recorder restarts after each clip. A pause shorter than this is not logged as a gap. */
 const MIN_GAP_MS = 2000;
@@ -29,7 +30,11 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
     trigger,
     gaps: [],
     incidents: [],
-    aboveTriggerMs: 0,
+    restrictions: [],
+    raisedBackgrounds: [],
+    isEstimated: false,
+    note: '',
+    updatedAtMs: {},
     loudestMoment: null,
     peakMeterLevel: 0,
     failedCaptureCount: 0,
@@ -37,8 +42,10 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
   let previousReading: TriggerReading | null = null;
   let previousReadingMs = startMs;
 
-  function findGapsBefore(epochMs: number): Period[] {
-    return epochMs - previousReadingMs >= MIN_GAP_MS ? [{ startMs: previousReadingMs, endMs: epochMs }] : [];
+  function findGapsBefore(epochMs: number): Gap[] {
+    return epochMs - previousReadingMs >= MIN_GAP_MS
+      ? [{ startMs: previousReadingMs, endMs: epochMs, reason: 'noBuffers' }]
+      : [];
   }
 
   function addToHistory(meterLevel: number, epochMs: number): void {
@@ -56,7 +63,7 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
     const loudestLevel = session.loudestMoment?.level ?? -1;
     // In a very quiet room every level is 0, and only the adaptive trigger's meter tells sounds apart.
     if (level > loudestLevel || (level === loudestLevel && meterLevel > session.peakMeterLevel)) {
-      session.loudestMoment = { epochMs, level };
+      session.loudestMoment = { epochMs, level, aboveBackgroundDb: null };
     }
     session.peakMeterLevel = Math.max(session.peakMeterLevel, meterLevel);
   }
@@ -66,15 +73,21 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
     const onsetReading = previousReading?.isTriggered ? null : previousReading;
     const soundMs = onsetReading ? 2 * BUFFER_DURATION_MS : BUFFER_DURATION_MS;
     const peakLevel = Math.max(level, Math.round(onsetReading?.level ?? 0));
-    session.aboveTriggerMs += soundMs;
+    const peak = { epochMs, level: peakLevel, aboveBackgroundDb: null };
 
     const incident = session.incidents[session.incidents.length - 1];
     const soundStartMs = Math.max(startMs, epochMs - soundMs);
     if (incident && soundStartMs - incident.endMs < INCIDENT_SEPARATION_MS) {
       incident.endMs = epochMs;
-      incident.peakLevel = Math.max(incident.peakLevel, peakLevel);
+      if (peakLevel > incident.peak!.level) incident.peak = peak;
     } else {
-      session.incidents.push({ startMs: soundStartMs, endMs: epochMs, peakLevel });
+      session.incidents.push({
+        ...createBlankIncident(`${id}-${session.incidents.length}`, 'trigger', {
+          startMs: soundStartMs,
+          endMs: epochMs,
+        }),
+        peak,
+      });
     }
   }
 

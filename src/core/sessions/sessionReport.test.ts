@@ -1,4 +1,4 @@
-import { createRecording, createSession } from '../../../test/fakes/factories';
+import { createIncident, createRecording, createSession } from '../../../test/fakes/factories';
 import type { Recording } from '../library/recording';
 import { MINUTE_MS } from '../time/units';
 import { createChartBars, createSessionReport, groupRecordingsBySession } from './sessionReport';
@@ -38,7 +38,7 @@ describe('createChartBars', () => {
   const session = createSession({
     startMs: 0,
     endMs: 9000,
-    incidents: [{ startMs: 1200, endMs: 1500, peakLevel: 80 }],
+    incidents: [createIncident({ startMs: 1200, endMs: 1500, peakLevel: 80 })],
     gaps: [{ startMs: 6500, endMs: 9000 }],
   });
   const bars = createChartBars(session, [20, 80, 20, 20, 70, 20, 25], 3);

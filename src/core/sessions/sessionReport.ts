@@ -3,7 +3,9 @@ import { getMeterThreshold } from '../audio/trigger';
 import type { Recording } from '../library/recording';
 import { SECOND_MS } from '../time/units';
 import { HISTORY_INTERVAL_MS } from './levelHistory';
-import { getDurationMs, INCIDENT_SEPARATION_MS, type Incident, type Period, type Session } from './session';
+import { INCIDENT_SEPARATION_MS, type Incident } from './incident';
+import { getDurationMs, type Period } from './period';
+import type { Session } from './session';
 
 export interface IncidentReport extends Incident {
   /** Oldest first. Empty if the sound fell in a cooldown, or its recordings were deleted. */
@@ -29,7 +31,7 @@ export function doPeriodsOverlap(a: Period, b: Period): boolean {
 /** From the trigger to the end of the file. */
 export function getRecordingPeriod(recording: Recording): Period {
   const startMs = Date.parse(recording.createdAt);
-  const durationSec = recording.durationSec ?? recording.audioDurationSec ?? 0;
+  const durationSec = recording.durationSec ?? 0;
   return { startMs, endMs: startMs + Math.max(0, durationSec - recording.preRollSec) * SECOND_MS };
 }
 

@@ -3,7 +3,8 @@ import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
 import { MINUTE_MS } from '../time/units';
 import { createHistoryDeletes, createHistoryPuts, readHistory } from './levelHistory';
-import { getDurationMs, isUnplannedStop, sessionTable, type Session } from './session';
+import { getDurationMs } from './period';
+import { isUnplannedStop, sessionTable, type Session } from './session';
 
 export interface SessionsState {
   isLoaded: boolean;

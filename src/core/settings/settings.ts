@@ -40,8 +40,9 @@ export const settingsSchema = z.object({
   saveLocation: z.boolean().catch(true),
   dimScreen: z.boolean().catch(true),
   startDelayMinutes: createIntegerSchema(START_DELAY_MINUTES_RANGE).catch(0),
-  /** Local time as minutes since midnight. `null` means no stop time. */
-  stopMinuteOfDay: createIntegerSchema(MINUTE_OF_DAY_RANGE).nullable().catch(null),
+  hasStopTime: z.boolean().catch(false),
+  /** Local time as minutes since midnight. */
+  stopMinuteOfDay: createIntegerSchema(MINUTE_OF_DAY_RANGE).catch(7 * 60),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   introSeen: z.boolean().catch(false),
   sortBy: z.enum(['date', 'length', 'tag', 'loudness']).catch('date'),

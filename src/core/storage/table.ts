@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import type { Adapters } from '../../ports/adapters';
-import type { KeyValueEntry, KeyValueWrite } from '../../ports/keyValueStore';
+import type { KeyValueEntry, KeyValueStore, KeyValueWrite } from '../../ports/keyValueStore';
+import { createYielder, type Yielder } from '../time/createYielder';
+import { parseJson } from './parseJson';
 
-/** Small enough that parsing one page does not hold up the level meter. */
 const PAGE_ROW_COUNT = 250;
 const DAMAGED_KEY_PREFIX = 'damaged:';
 
@@ -14,6 +15,25 @@ export interface Table<Row extends { id: string }> {
   createDelete: (id: string) => KeyValueWrite;
   /** Reads every valid row. An invalid value moves to the key `damaged:<key>`. Rejects if the store is unreadable. */
   loadRows(dependencies: TableDependencies): Promise<{ rows: Row[]; damagedRowCount: number }>;
+  /** Resolves with the parsed value that `loadRows` set aside for `id`. `undefined` if there is none or it is not JSON. */
+  readDamagedRow(keyValueStore: KeyValueStore, id: string): Promise<unknown>;
+}
+
+/** Calls `visitEntry` for each entry whose key starts with `prefix`, in key order. */
+export async function visitEntries(
+  keyValueStore: KeyValueStore,
+  prefix: string,
+  yielder: Yielder,
+  visitEntry: (entry: KeyValueEntry) => void,
+): Promise<void> {
+  let page: KeyValueEntry[] = [];
+  do {
+    page = await keyValueStore.listEntries(prefix, page[page.length - 1]?.key ?? '', PAGE_ROW_COUNT);
+    for (const entry of page) {
+      visitEntry(entry);
+      if (yielder.isDue()) await yielder.yieldToEventLoop();
+    }
+  } while (page.length === PAGE_ROW_COUNT);
 }
 
 function createQuarantineWrites({ key, value }: KeyValueEntry): KeyValueWrite[] {
@@ -32,19 +52,14 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     async loadRows({ keyValueStore, clock, logError }) {
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
-      let page: KeyValueEntry[] = [];
-      do {
-        if (page.length > 0) await clock.yieldToEventLoop();
-        page = await keyValueStore.listEntries(prefix, page[page.length - 1]?.key ?? '', PAGE_ROW_COUNT);
-        for (const entry of page) {
-          try {
-            rows.push(schema.parse(JSON.parse(entry.value)));
-          } catch (error) {
-            logError(`Parsing row ${entry.key}`, error);
-            damagedEntries.push(entry);
-          }
+      await visitEntries(keyValueStore, prefix, createYielder(clock), (entry) => {
+        try {
+          rows.push(schema.parse(JSON.parse(entry.value)));
+        } catch (error) {
+          logError(`Parsing row ${entry.key}`, error);
+          damagedEntries.push(entry);
         }
-      } while (page.length === PAGE_ROW_COUNT);
+      });
 
       if (damagedEntries.length > 0) {
         await keyValueStore
@@ -52,6 +67,9 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
           .catch((error: unknown) => logError(`Moving damaged ${name} rows`, error));
       }
       return { rows, damagedRowCount: damagedEntries.length };
+    },
+    async readDamagedRow(keyValueStore, id) {
+      return parseJson((await keyValueStore.getValue(DAMAGED_KEY_PREFIX + prefix + id)) ?? '');
     },
   };
 }

@@ -45,9 +45,9 @@ function describeCaptures(settings: Settings, mode: CaptureMode): string {
 }
 
 function Summary({ parts }: { parts: readonly (string | false | null | undefined)[] }): ReactElement {
-  const { stopMinuteOfDay } = useStore(useServices().settings.store);
+  const { hasStopTime, stopMinuteOfDay } = useStore(useServices().settings.store);
   const formatter = useDateFormatter();
-  const stopText = stopMinuteOfDay !== null && `Stops at ${formatter.formatMinuteOfDay(stopMinuteOfDay)}`;
+  const stopText = hasStopTime && `Stops at ${formatter.formatMinuteOfDay(stopMinuteOfDay)}`;
   return (
     <Text variant="caption" isCentered>
       {[...parts, stopText].filter(Boolean).join(' · ')}

@@ -27,7 +27,7 @@ export function MediaViewer({ recording, layout, overlay, onExitFullScreen }: Me
   const isFullScreen = layout === 'fullScreen';
   const canDismissControls = isFullScreen && recording.kind === 'video';
   const hasControls = !(canDismissControls && areControlsDismissed);
-  const naturalHeight = width * (recording.orientation === 'portrait' ? 16 / 9 : 9 / 16);
+  const naturalHeight = width * (recording.kind !== 'audio' && recording.orientation === 'portrait' ? 16 / 9 : 9 / 16);
   const pictureHeight = isFullScreen ? height : Math.min(naturalHeight, height * MAX_HEIGHT_FRACTION);
 
   return (

@@ -28,7 +28,7 @@ export function NoteField({ recording }: { recording: Recording }): ReactElement
   async function saveNote(): Promise<void> {
     if (unsavedNote === null) return;
     try {
-      await recordings.updateRecording(recording.id, { note: unsavedNote });
+      await recordings.setNote(recording.id, unsavedNote);
       setUnsavedNote((currentNote) => (currentNote === unsavedNote ? null : currentNote));
     } catch (error) {
       adapters.logError(`Saving the note of ${recording.id}`, error);

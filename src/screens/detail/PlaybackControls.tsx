@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Envelope } from '../../components/Waveform';
 import { formatDuration, formatTimer } from '../../core/format/quantities';
-import type { Recording } from '../../core/library/recording';
+import { isSoundMissing, type Recording } from '../../core/library/recording';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -72,8 +72,9 @@ function Scrubber({ recording, playback }: Pick<PlaybackControlsProps, 'recordin
   );
 }
 
-function describeStart({ isSilent, trigger, preRollSec }: Recording): string {
-  if (isSilent) return 'No sound was recorded';
+function describeStart(recording: Recording): string {
+  const { trigger, preRollSec } = recording;
+  if (isSoundMissing(recording)) return 'No sound was recorded';
   return trigger === 'sound' && preRollSec >= 0.5 ? `Starts ${formatDuration(preRollSec)} before the sound` : '';
 }
 
@@ -91,10 +92,10 @@ export function PlaybackControls({ recording, playback, isMuted, onToggleMute }:
         />
         <Scrubber recording={recording} playback={playback} />
         <IconButton
-          icon={isMuted || recording.isSilent ? VolumeX : Volume2}
+          icon={isMuted || isSoundMissing(recording) ? VolumeX : Volume2}
           label={isMuted ? 'Unmute' : 'Mute'}
           color="text"
-          isDisabled={recording.isSilent}
+          isDisabled={isSoundMissing(recording)}
           onPress={onToggleMute}
         />
       </View>

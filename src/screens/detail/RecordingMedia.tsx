@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MessageView } from '../../components/MessageView';
 import { Text } from '../../components/Text';
-import type { Recording } from '../../core/library/recording';
+import { getPlaybackPath, type Recording } from '../../core/library/recording';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useServices } from '../../hooks/useServices';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
@@ -34,10 +34,10 @@ export function RecordingMedia({
   const { files, views } = useServices().adapters;
   const { colorScheme } = useTheme();
   const insets = useContentInsets();
-  const [playback, playerProps] = usePlayback(recording.durationSec ?? recording.audioDurationSec ?? 0);
+  const [playback, playerProps] = usePlayback(recording.durationSec ?? 0);
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const isVideo = recording.kind === 'video';
-  const playablePath = isVideo ? recording.fileUri : recording.audioUri;
+  const playablePath = getPlaybackPath(recording);
   const hasPictureFailed = isVideo ? playback.hasFailed : hasPhotoFailed;
   const controlsStyle = {
     fullWidth: { paddingHorizontal: insets.paddingHorizontal },
@@ -55,7 +55,7 @@ export function RecordingMedia({
         )}
         {!isVideo && !hasPhotoFailed && (
           <ZoomablePhoto
-            uri={files.getUri(recording.fileUri)}
+            uri={files.getUri(recording.filePath)}
             isPanEnabled={layout === 'fullScreen'}
             onError={() => setHasPhotoFailed(true)}
           />

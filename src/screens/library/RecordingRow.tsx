@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { Envelope } from '../../components/Waveform';
 import { formatDuration, formatTimer } from '../../core/format/quantities';
 import { describeOrigin } from '../../core/format/recordingText';
-import { getRecordingTime, type Recording } from '../../core/library/recording';
+import { getRecordingTime, isSoundMissing, type Recording } from '../../core/library/recording';
 import { selectTags } from '../../core/library/tag';
 import type { Settings } from '../../core/settings/settings';
 import { useDateFormatter, useRecordingTitle } from '../../hooks/useDateFormatter';
@@ -50,7 +50,7 @@ export const RecordingRow = memo(function RecordingRow({
   );
   const { id, kind, durationSec, peakLevel, note, isWatched } = recording;
   const originText = sortBy === 'loudness' && peakLevel !== null ? `Peak ${peakLevel}` : describeOrigin(recording);
-  const subtitle = recording.isSilent ? `${originText} · No sound` : originText;
+  const subtitle = isSoundMissing(recording) ? `${originText} · No sound` : originText;
   const labelParts = [
     kind === 'photo' ? 'Photo' : `Video, ${formatDuration(durationSec ?? 0)}`,
     fullTitle,

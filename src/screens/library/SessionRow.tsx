@@ -6,7 +6,8 @@ import { LevelBars, type LevelBar } from '../../components/LevelBars';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeIncidentCount, formatSessionPeriod, getSessionTitle } from '../../core/format/sessionText';
-import { getDurationMs, getSessionTime, isUnplannedStop, type Session } from '../../core/sessions/session';
+import { getDurationMs } from '../../core/sessions/period';
+import { getSessionTime, isUnplannedStop, type Session } from '../../core/sessions/session';
 import { doPeriodsOverlap } from '../../core/sessions/sessionReport';
 import { getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
@@ -26,7 +27,7 @@ function createTimelineBars(session: Session): LevelBar[] {
       doPeriodsOverlap(candidate, { startMs, endMs: startMs + barDurationMs }),
     );
     return {
-      heightPercent: incident ? Math.max(MIN_INCIDENT_HEIGHT_PERCENT, incident.peakLevel) : 0,
+      heightPercent: incident ? Math.max(MIN_INCIDENT_HEIGHT_PERCENT, incident.peak?.level ?? 0) : 0,
       isHighlighted: incident !== undefined,
     };
   });

@@ -7,7 +7,8 @@ import { Section } from '../../components/Section';
 import { Thumbnail } from '../../components/Thumbnail';
 import { formatCount } from '../../core/format/quantities';
 import { describeIncident, formatSessionPeriod } from '../../core/format/sessionText';
-import { getDurationMs, type Session } from '../../core/sessions/session';
+import { getDurationMs } from '../../core/sessions/period';
+import type { Session } from '../../core/sessions/session';
 import type { IncidentReport } from '../../core/sessions/sessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { SPACING } from '../../theme/tokens';
@@ -35,7 +36,7 @@ export function IncidentList({ session, incidents, recordingCount, onPress }: In
               description={describeIncident(
                 getDurationMs(incident) / 1000,
                 incident.recordings.length,
-                incident.peakLevel,
+                incident.peak?.level ?? null,
               )}
               onPress={firstRecording && (() => onPress(incident))}
             />

@@ -3,7 +3,8 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { formatCount, formatDuration } from '../../core/format/quantities';
 import { describeTrigger, formatSessionPeriod, STOP_REASON_TEXTS } from '../../core/format/sessionText';
-import { getDurationMs, getGapDurationMs, getSessionTime, type Session } from '../../core/sessions/session';
+import { getDurationMs } from '../../core/sessions/period';
+import { getGapDurationMs, getSessionTime, type Session } from '../../core/sessions/session';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { describeLoudestMoment } from './reportTexts';
 

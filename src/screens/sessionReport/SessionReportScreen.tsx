@@ -18,7 +18,8 @@ import { Statistics } from '../../components/Statistics';
 import { formatDuration } from '../../core/format/quantities';
 import { formatSessionPeriod, getSessionTitle, STOP_REASON_TEXTS } from '../../core/format/sessionText';
 import type { Recording } from '../../core/library/recording';
-import { getDurationMs, getListenedMs, isUnplannedStop, type Session } from '../../core/sessions/session';
+import { getDurationMs } from '../../core/sessions/period';
+import { getListenedMs, isUnplannedStop, type Session } from '../../core/sessions/session';
 import { createSessionReport, type IncidentReport } from '../../core/sessions/sessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
@@ -28,6 +29,8 @@ import { IncidentList } from './IncidentList';
 import { describeChart, describeClosestSound, describeCoverage } from './reportTexts';
 import { SessionChart } from './SessionChart';
 import { SessionFacts } from './SessionFacts';
+import { getNoiseMs } from '../../core/sessions/incident';
+import { sumBy } from '../../core/sumBy';
 
 /** A touch reaches an incident within this share of the chart's width, about half a fingertip. */
 const TOUCH_TOLERANCE_FRACTION = 0.08;
@@ -113,7 +116,7 @@ function SessionReport({ session }: { session: Session }): ReactElement {
         <Statistics
           statistics={[
             { label: 'Listening', value: formatDuration(getListenedMs(session) / 1000) },
-            { label: 'Above trigger', value: formatDuration(session.aboveTriggerMs / 1000) },
+            { label: 'Above trigger', value: formatDuration(sumBy(session.incidents, getNoiseMs) / 1000) },
             { label: 'Loudest', value: String(session.loudestMoment?.level ?? '–') },
           ]}
         />

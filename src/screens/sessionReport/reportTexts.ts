@@ -1,7 +1,8 @@
 import { getMeterThreshold } from '../../core/audio/trigger';
 import type { DateFormatter } from '../../core/format/dateFormatter';
 import { formatCount } from '../../core/format/quantities';
-import { getDurationMs, getSessionTime, type Session } from '../../core/sessions/session';
+import { getDurationMs } from '../../core/sessions/period';
+import { getSessionTime, type Session } from '../../core/sessions/session';
 
 export function describeCoverage(session: Session): string {
   if (getDurationMs(session) === 0) return 'Never began listening';

@@ -12,8 +12,6 @@ import { useSettings } from '../../hooks/useSettings';
 import { NumberPicker } from './NumberPicker';
 import { SheetRow } from './SheetRow';
 
-const DEFAULT_STOP_MINUTE_OF_DAY = 7 * 60;
-
 function formatDelay(minutes: number): string {
   return minutes === 0 ? 'Off' : `${minutes} min`;
 }
@@ -25,8 +23,8 @@ function createPickerDate(minuteOfDay: number): Date {
 
 export function OvernightSection(): ReactElement {
   const formatter = useDateFormatter();
-  const [{ startDelayMinutes, stopMinuteOfDay, dimScreen }, updateSettings] = useSettings();
-  const stopTimeText = stopMinuteOfDay === null ? 'Off' : formatter.formatMinuteOfDay(stopMinuteOfDay);
+  const [{ startDelayMinutes, hasStopTime, stopMinuteOfDay, dimScreen }, updateSettings] = useSettings();
+  const stopTimeText = hasStopTime ? formatter.formatMinuteOfDay(stopMinuteOfDay) : 'Off';
 
   return (
     <Section title="Overnight" footnote="Plug in and leave the app open. It can’t listen while the phone is locked.">
@@ -45,10 +43,10 @@ export function OvernightSection(): ReactElement {
         <Section footnote="The trigger disarms by itself, so your morning is not recorded.">
           <SwitchRow
             label="Stop at a set time"
-            isOn={stopMinuteOfDay !== null}
-            onChange={(isOn) => updateSettings({ stopMinuteOfDay: isOn ? DEFAULT_STOP_MINUTE_OF_DAY : null })}
+            isOn={hasStopTime}
+            onChange={(isOn) => updateSettings({ hasStopTime: isOn })}
           />
-          {stopMinuteOfDay !== null && (
+          {hasStopTime && (
             <DateTimeRow
               mode="time"
               label="Time"

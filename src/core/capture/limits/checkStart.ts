@@ -36,7 +36,7 @@ export async function checkStart(
   if (intent === 'record') return { blocker: null, warnings, limits };
 
   if (isBatteryCritical) return { blocker: 'battery' };
-  if (settings.stopMinuteOfDay !== null) {
+  if (settings.hasStopTime) {
     limits.stopEpochMs = getNextStopEpochMs(settings.stopMinuteOfDay, clock.getEpochMs());
     const startEpochMs = clock.getEpochMs() + settings.startDelayMinutes * MINUTE_MS;
     if (limits.stopEpochMs <= startEpochMs) return { blocker: 'stopTimeBeforeStart' };

@@ -70,7 +70,7 @@ export function createCaptureSaver(dependencies: Dependencies): CaptureSaver {
     await files.deleteFile(getOutputPath(capture.id));
     const isCameraInputPending = await hasCameraInput(capture);
     for (const path of await listCaptureFiles(capture, RECORDINGS_DIRECTORY)) {
-      const isOnlyCopy = !isCameraInputPending && getKindFromPath(path) !== undefined;
+      const isOnlyCopy = !isCameraInputPending && getKindFromPath(path) === capture.draft.kind;
       if (isOnlyCopy) await files.moveFile(path, getCameraInputPath(capture.id, path));
       else await files.deleteFile(path);
     }

@@ -1,7 +1,8 @@
 import type { Adapters } from '../../../ports/adapters';
 import { CAMERA_DIRECTORY } from '../../../ports/camera';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { createBlankRecording, getKindFromPath, type Recording } from '../../library/recording';
+import { createBlankRecording } from '../../library/blankRecording';
+import { getKindFromPath, type Recording } from '../../library/recording';
 import type { Notices } from '../../notices';
 import { deleteFiles, getIdFromPath, listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
 import type { CaptureSaver } from './captureSaver';

@@ -30,10 +30,11 @@ export async function moveCameraFile(
   inputs: CaptureInputs,
 ): Promise<Recording> {
   const { cameraPath, cameraSizeBytes, video } = inputs;
-  const fileUri = getRecordingPath(capture.id, getExtension(cameraPath));
-  await files.moveFile(cameraPath, fileUri);
+  const filePath = getRecordingPath(capture.id, getExtension(cameraPath));
+  await files.moveFile(cameraPath, filePath);
   const row = video ? createVideoRow(capture, video.startOffsetSec, video.durationSec) : capture.draft;
-  return { ...row, fileUri, sizeBytes: cameraSizeBytes, isSilent: video !== null || row.trigger === 'sound' };
+  if (row.kind === 'audio') return row;
+  return { ...row, filePath, sizeBytes: cameraSizeBytes, isSilent: video !== null || row.trigger === 'sound' };
 }
 
 async function writePhoto(
@@ -42,25 +43,26 @@ async function writePhoto(
   inputs: CaptureInputs,
 ): Promise<Recording> {
   if (inputs.audio === null) return moveCameraFile(dependencies, capture, inputs);
-  const { path: audioPath, triggerSec } = inputs.audio;
+  const { path: inputPath, triggerSec } = inputs.audio;
   const preRollSec = Math.min(capture.draft.preRollSec, triggerSec);
   const outputPath = getOutputPath(capture.id);
-  const audioUri = getRecordingPath(capture.id, 'm4a');
+  const audioPath = getRecordingPath(capture.id, 'm4a');
 
   await cutAudio(dependencies, {
-    audioPath,
+    audioPath: inputPath,
     startSec: triggerSec - preRollSec,
     endSec: triggerSec + PHOTO_SOUND_SEC,
     outputPath,
   });
   const { durationSec, sizeBytes } = await probeMedia(dependencies.files, outputPath);
-  await dependencies.files.moveFile(outputPath, audioUri);
+  await dependencies.files.moveFile(outputPath, audioPath);
   const row = await moveCameraFile(dependencies, capture, inputs);
+  if (row.kind !== 'photo') return row;
   return {
     ...row,
-    audioUri,
+    audioPath,
     preRollSec,
-    audioDurationSec: durationSec,
+    durationSec,
     sizeBytes: row.sizeBytes + sizeBytes,
     envelope: createEnvelope(capture.levelTrace, preRollSec, durationSec),
     isSilent: false,
@@ -76,7 +78,7 @@ async function writeVideo(
   const triggerSec = inputs.audio?.triggerSec ?? 0;
   const videoStartSec = triggerSec + (inputs.video?.startOffsetSec ?? 0);
   const outputPath = getOutputPath(capture.id);
-  const fileUri = getRecordingPath(capture.id, 'mp4');
+  const filePath = getRecordingPath(capture.id, 'mp4');
 
   const { clipStartSec } = await muxClip(dependencies, {
     videoPath: inputs.cameraPath,
@@ -86,12 +88,12 @@ async function writeVideo(
     outputPath,
   });
   const { durationSec, sizeBytes, hasAudio } = await probeMedia(dependencies.files, outputPath);
-  await dependencies.files.moveFile(outputPath, fileUri);
+  await dependencies.files.moveFile(outputPath, filePath);
   return {
     ...createVideoRow(capture, clipStartSec - triggerSec, durationSec),
-    fileUri,
+    filePath,
     sizeBytes,
-    isSilent: !hasAudio,
+    ...(draft.kind !== 'audio' && { isSilent: !hasAudio }),
   };
 }
 

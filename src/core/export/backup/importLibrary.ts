@@ -42,7 +42,7 @@ async function selectImportableEntries(
   for (const { recording, sizeBytesByPath } of newestFirst) {
     const isVideo = recording.kind === 'video';
     if (isVideo && remainingVideoCount === 0) {
-      transfer.omissions.push({ reason: 'liteLimit', subject: recording.fileUri });
+      transfer.omissions.push({ reason: 'liteLimit', subject: recording.filePath });
       continue;
     }
     const entry = await checkRecordingFiles(measureFile, recording, sizeBytesByPath, transfer);

@@ -1,9 +1,9 @@
 import type { Adapters } from '../../../ports/adapters';
 import type { FileTree } from '../../../ports/files';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import type { Recording } from '../../library/recording';
+import { getMediaPaths, needsThumbnail, type Recording } from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
-import { deleteFiles, listFilePaths, PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../storage/paths';
+import { deleteFiles, getFileName, listFilePaths, PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../storage/paths';
 import { splitByWeight } from '../splitByWeight';
 import { getRecordingPaths, type RecordingEntry } from './manifest';
 import { copyRecordingFiles, startCopyingPhase, type FileCopy } from './recordingFiles';
@@ -21,14 +21,14 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   return splitByWeight(items, () => 1, Math.ceil(items.length / MAX_BATCH_COUNT));
 }
 
-function getStagingPath({ id }: Recording): string {
-  return `${PENDING_DIRECTORY}/${id}.import`;
+function getStagingPath(path: string): string {
+  return `${PENDING_DIRECTORY}/${getFileName(path)}.import`;
 }
 
 function listCopies({ recording, sizeBytesByPath }: RecordingEntry): FileCopy[] {
   return getRecordingPaths(recording).map((path) => ({
     sourcePath: path,
-    destinationPath: path === recording.fileUri ? getStagingPath(recording) : path,
+    destinationPath: getMediaPaths(recording).includes(path) ? getStagingPath(path) : path,
     sizeBytes: sizeBytesByPath[path]!,
   }));
 }
@@ -40,7 +40,7 @@ export async function removeRowsWithoutFile(
 ): Promise<void> {
   const rows = entries.flatMap(({ recording }) => library.getRecording(recording.id) ?? []);
   const existingPaths = new Set(await listFilePaths(files, RECORDINGS_DIRECTORY));
-  const removedRecordingIds = rows.filter(({ fileUri }) => !existingPaths.has(fileUri)).map(({ id }) => id);
+  const removedRecordingIds = rows.filter(({ filePath }) => !existingPaths.has(filePath)).map(({ id }) => id);
   await library.commitChange(() => ({ removedRecordingIds }));
 }
 
@@ -87,7 +87,8 @@ async function importBatch(
     }
     await transfer.yieldIfDue();
     await library.commitChange(() => ({ addedRecordings }));
-    for (const recording of addedRecordings) await files.moveFile(getStagingPath(recording), recording.fileUri);
+    for (const path of addedRecordings.flatMap(getMediaPaths).reverse())
+      await files.moveFile(getStagingPath(path), path);
     return addedRecordings;
   } catch (error) {
     await rollBackBatch(dependencies, batch);
@@ -107,7 +108,7 @@ export async function importRecordings(
   for (const batch of splitIntoBatches(entries)) {
     const addedRecordings = await importBatch(dependencies, source, batch, transfer);
     addedCount += addedRecordings.length;
-    for (const recording of addedRecordings.filter(({ thumbUri }) => thumbUri === null)) {
+    for (const recording of addedRecordings.filter(needsThumbnail)) {
       await transfer.yieldIfDue();
       await dependencies.recordings.createThumbnail(recording);
     }

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { encodedLevelsSchema } from '../../audio/levelEncoding';
-import { getKindFromPath, recordingSchema, type Recording } from '../../library/recording';
+import {
+  findThumbnailPath,
+  getKindFromPath,
+  getMediaPaths,
+  recordingSchema,
+  type Recording,
+} from '../../library/recording';
 import { tagSchema, type Tag } from '../../library/tag';
-import { getDurationMs, sessionSchema } from '../../sessions/session';
+import { getDurationMs } from '../../sessions/period';
+import { sessionSchema } from '../../sessions/session';
 import { getExtension, getRecordingPath, getThumbnailPath } from '../../storage/paths';
 import { sumBy } from '../../sumBy';
 import { TransferError, type Omission } from './outcome';
@@ -13,8 +20,8 @@ const MANIFEST_FORMAT = 'sound-trigger-library';
 /** An absolute path, a URI or drive letter, or a `..` segment. */
 const OUTSIDE_PATH_PATTERN = /^[/\\]|^\w+:|(^|[/\\])\.\.([/\\]|$)/;
 
-export function getRecordingPaths({ fileUri, audioUri, thumbUri }: Recording): string[] {
-  return [fileUri, audioUri, thumbUri].filter((path) => path !== null);
+export function getRecordingPaths(recording: Recording): string[] {
+  return [...getMediaPaths(recording), findThumbnailPath(recording)].filter((path) => path !== null);
 }
 
 const recordingEntrySchema = z.object({
@@ -47,12 +54,16 @@ export function getEntrySizeBytes({ recording, sizeBytesByPath }: RecordingEntry
 }
 
 /** A path is used in the app's storage as well, so it must be exactly the one that the recording's id gives. */
-function findPathProblem({ id, kind, fileUri, audioUri, thumbUri }: Recording): Omission | null {
-  const isMediaPathValid = getKindFromPath(fileUri) === kind && fileUri === getRecordingPath(id, getExtension(fileUri));
+function findPathProblem(recording: Recording): Omission | null {
+  const { id, kind, filePath } = recording;
+  const [, audioPath = null] = getMediaPaths(recording);
+  const thumbnailPath = findThumbnailPath(recording);
+  const isMediaPathValid =
+    getKindFromPath(filePath) === kind && filePath === getRecordingPath(id, getExtension(filePath));
   const invalidPath = [
-    isMediaPathValid ? null : fileUri,
-    audioUri === getRecordingPath(id, 'm4a') ? null : audioUri,
-    thumbUri === getThumbnailPath(id) ? null : thumbUri,
+    isMediaPathValid ? null : filePath,
+    audioPath === getRecordingPath(id, 'm4a') ? null : audioPath,
+    thumbnailPath === getThumbnailPath(id) ? null : thumbnailPath,
   ].find((path) => path !== null);
   if (invalidPath === undefined) return null;
   return { reason: OUTSIDE_PATH_PATTERN.test(invalidPath) ? 'pathOutside' : 'pathMismatched', subject: invalidPath };

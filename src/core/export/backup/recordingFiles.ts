@@ -66,8 +66,8 @@ export async function checkRecordingFiles(
       typeof measurement === 'number' ? compareSize(measurement, expectedSizeBytesByPath[path]) : measurement;
     if (typeof result === 'number') {
       entry.sizeBytesByPath[path] = result;
-    } else if (path === recording.thumbUri) {
-      entry.recording = { ...recording, thumbUri: null };
+    } else if (recording.kind !== 'audio' && path === recording.thumbnailPath) {
+      entry.recording = { ...recording, thumbnailPath: null };
     } else {
       transfer.omissions.push({ reason: result, subject: path, recording });
       return null;

@@ -1,4 +1,4 @@
-import { createRecording, createSession, createTag } from '../../../../test/fakes/factories';
+import { createIncident, createRecording, createSession, createTag } from '../../../../test/fakes/factories';
 import type { Recording } from '../../library/recording';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
 import { createDiary, findCoverRecording, getDiaryTotals } from './diary';
@@ -13,8 +13,8 @@ const session = createSession({
   id: 'night',
   startMs: START_MS,
   incidents: [
-    { startMs: START_MS + HOUR_MS, endMs: START_MS + HOUR_MS + 2 * MINUTE_MS, peakLevel: 70 },
-    { startMs: START_MS + 4 * HOUR_MS, endMs: START_MS + 4 * HOUR_MS + MINUTE_MS, peakLevel: 90 },
+    createIncident({ startMs: START_MS + HOUR_MS, endMs: START_MS + HOUR_MS + 2 * MINUTE_MS, peakLevel: 70 }),
+    createIncident({ startMs: START_MS + 4 * HOUR_MS, endMs: START_MS + 4 * HOUR_MS + MINUTE_MS, peakLevel: 90 }),
   ],
   gaps: [{ startMs: START_MS + 6 * HOUR_MS, endMs: START_MS + 7 * HOUR_MS }],
 });
@@ -46,7 +46,7 @@ test('totals the incidents, and the time listened without gaps', () => {
 test('numbers incidents from the oldest session on', () => {
   const laterSession = createSession({
     startMs: START_MS + DAY_MS,
-    incidents: [{ startMs: START_MS + DAY_MS, endMs: START_MS + DAY_MS, peakLevel: 61 }],
+    incidents: [createIncident({ startMs: START_MS + DAY_MS, endMs: START_MS + DAY_MS, peakLevel: 61 })],
   });
 
   const diary = createDiary(
@@ -77,7 +77,11 @@ test('counts a recording that covers two incidents once', () => {
 
 test('takes the picture from the loudest recording that has a thumbnail', () => {
   const expected = createClip(61, { peakLevel: 70 });
-  const recordings = [createClip(60, { peakLevel: 65 }), expected, createClip(62, { peakLevel: 99, thumbUri: null })];
+  const recordings = [
+    createClip(60, { peakLevel: 65 }),
+    expected,
+    createClip(62, { peakLevel: 99, thumbnailPath: null }),
+  ];
 
   expect(findCoverRecording(createNightDiary(SESSION_SCOPE, recordings).incidents[0]!)).toBe(expected);
 });
@@ -120,10 +124,10 @@ describe('a selection', () => {
   const scope: DiaryScope = { type: 'selection', recordingIds: ['selected'] };
 
   test('gives the whole incidents that hold its recordings', () => {
-    const { startMs, endMs, peakLevel } = session.incidents[1]!;
+    const { startMs, endMs, peak } = session.incidents[1]!;
 
     expect(createNightDiary(scope, recordings).incidents).toMatchObject([
-      { start: { epochMs: startMs }, end: { epochMs: endMs }, peakLevel },
+      { start: { epochMs: startMs }, end: { epochMs: endMs }, peakLevel: peak!.level },
     ]);
   });
 

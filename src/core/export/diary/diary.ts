@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../../ports/location';
-import { hasLocation, type Recording } from '../../library/recording';
+import { findThumbnailPath, hasLocation, type Recording } from '../../library/recording';
 import { getSharedFiles } from '../../library/sharing';
 import { selectTags, type Tag } from '../../library/tag';
 import { getListenedMs, getSessionTime, type Session } from '../../sessions/session';
@@ -70,11 +70,11 @@ function createDiarySessions(content: DiarySource, tags: readonly Tag[], isSelec
     const report = createSessionReport(session, recordingsBySessionId.get(session.id) ?? []);
     const incidents = report.incidents
       .filter(({ recordings }) => !isSelection || recordings.length > 0)
-      .map(({ startMs, endMs, peakLevel, recordings }) => ({
+      .map(({ startMs, endMs, peak, recordings }) => ({
         reference: String(++incidentCount),
         start: getSessionTime(session, startMs),
         end: getSessionTime(session, endMs),
-        peakLevel,
+        peakLevel: peak?.level ?? null,
         recordings,
         tagNames: getTagNames(tags, recordings),
       }));
@@ -127,7 +127,7 @@ export function getDiaryTotals({ incidents, sessions }: Diary): DiaryTotals {
 
 /** The recording whose picture stands for the entry: its loudest one that has a thumbnail. */
 export function findCoverRecording({ recordings }: DiaryEntry): Recording | undefined {
-  const candidates = recordings.filter(({ thumbUri }) => thumbUri !== null);
+  const candidates = recordings.filter(findThumbnailPath);
   return candidates.sort((a, b) => (b.peakLevel ?? 0) - (a.peakLevel ?? 0))[0];
 }
 

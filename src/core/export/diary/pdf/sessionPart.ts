@@ -1,20 +1,16 @@
 import type { DateFormatter } from '../../../format/dateFormatter';
 import { formatCount, formatDuration, formatUtcOffset } from '../../../format/quantities';
 import { describeTrigger, formatSessionPeriod, STOP_REASON_TEXTS } from '../../../format/sessionText';
-import {
-  getDurationMs,
-  getListenedMs,
-  getSessionTime,
-  isUnplannedStop,
-  type Period,
-  type Session,
-} from '../../../sessions/session';
+import { getDurationMs, type Period } from '../../../sessions/period';
+import { getListenedMs, getSessionTime, isUnplannedStop, type Session } from '../../../sessions/session';
 import { SECOND_MS } from '../../../time/units';
 import type { DiarySession } from '../diary';
 import { formatZonedTime, type DocumentContext } from './documentContext';
 import { getContentWidthPt, SIZES_PT } from './pageLayout';
 import { createTextBlocks, packBlocks, type Block, type Part } from './pagination';
 import { createChartSvg } from './sessionChart';
+import { getNoiseMs } from '../../../sessions/incident';
+import { sumBy } from '../../../sumBy';
 
 /** `4 incidents (no. 12–15)`, or `2 of 4 incidents (no. 3–4)` for a selection. */
 function describeIncidents({ session, incidents }: DiarySession): string {
@@ -30,7 +26,7 @@ function describeFigures(diarySession: DiarySession): string {
   return [
     describeIncidents(diarySession),
     `Listened for ${formatDuration(getListenedMs(session) / SECOND_MS)}`,
-    `${formatDuration(session.aboveTriggerMs / SECOND_MS)} above the trigger`,
+    `${formatDuration(sumBy(session.incidents, getNoiseMs) / SECOND_MS)} above the trigger`,
     ...(session.loudestMoment ? [`Loudest ${session.loudestMoment.level}`] : []),
     `Trigger: ${describeTrigger(session.trigger).toLowerCase()}`,
   ].join(' · ');

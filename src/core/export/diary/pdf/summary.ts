@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { formatCount, formatDuration, formatInteger } from '../../../format/quantities';
-import { INCIDENT_SEPARATION_MS } from '../../../sessions/session';
+import { INCIDENT_SEPARATION_MS } from '../../../sessions/incident';
 import { MINUTE_MS } from '../../../time/units';
 import { getDiaryTotals, type Diary } from '../diary';
 import { formatZonedTime, type DocumentContext } from './documentContext';
