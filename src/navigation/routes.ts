@@ -6,8 +6,15 @@ export type RouteParameters = {
   Capture: undefined;
   Calibrate: undefined;
   Library: undefined;
-  /** Previous and next move through `orderedIds`, which contains `recordingId`. */
-  Detail: { recordingId: string; orderedIds: readonly string[] };
+  Detail: {
+    recordingId: string;
+    /** Previous and Next move through this list, which contains `recordingId`. */
+    orderedIds: readonly string[];
+    /** Plays `orderedIds` from `recordingId` on: every sound, or a few seconds around each recording's peak. */
+    autoPlay?: 'all' | 'highlights';
+    /** The initial playback position within `recordingId`. */
+    startSec?: number;
+  };
   Map: { recordingIds: readonly string[] };
   SessionReport: { sessionId: string };
   /** Without parameters the user picks a date range. */
