@@ -1,5 +1,5 @@
 import { BlobSource, CanvasSink, Input, MP4 } from 'mediabunny';
-import { THUMBNAIL_SIZE_PX, type Thumbnailer } from '../../src/ports/media';
+import { PIXEL_GRID_SIZE_PX, THUMBNAIL_SIZE_PX, type Thumbnailer } from '../../src/ports/media';
 import type { BlobStore } from './blobStore';
 import { encodeJpeg } from './pictures';
 
@@ -15,6 +15,12 @@ export function createThumbnailer(blobs: BlobStore): Thumbnailer {
     async createPhotoThumbnail(photoPath, outputPath) {
       const photo = await createImageBitmap(blobs.getBlob(photoPath));
       await blobs.writeBlobs([[outputPath, await encodeJpeg(photo, THUMBNAIL_SIZE_PX)]]);
+    },
+    async readPixels(imagePath) {
+      const sizePx = PIXEL_GRID_SIZE_PX;
+      const context = new OffscreenCanvas(sizePx, sizePx).getContext('2d')!;
+      context.drawImage(await createImageBitmap(blobs.getBlob(imagePath)), 0, 0, sizePx, sizePx);
+      return new Uint8Array(context.getImageData(0, 0, sizePx, sizePx).data);
     },
   };
 }

@@ -1,7 +1,9 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import { decode as decodeJpeg } from 'jpeg-js';
 import { Platform } from 'react-native';
-import { THUMBNAIL_SIZE_PX, type Thumbnailer } from '../ports/media';
+import { PIXEL_GRID_SIZE_PX, THUMBNAIL_SIZE_PX, type Thumbnailer } from '../ports/media';
 import { getStoreUri, storeTemporaryFile } from './files/fileStore';
 
 const JPEG_QUALITY = 0.7;
@@ -14,7 +16,18 @@ export const thumbnailer: Thumbnailer = {
     await writeThumbnail(await extractFrame(videoPath, timeSec), outputPath);
   },
   async createPhotoThumbnail(photoPath, outputPath) {
-    await writeThumbnail(await renderImage(ImageManipulator.manipulate(getStoreUri(photoPath))), outputPath);
+    await writeThumbnail(await loadImage(photoPath), outputPath);
+  },
+  // expo-image-manipulator returns no pixels. expo-image's hashes would leave the image in Android's disk cache.
+  async readPixels(imagePath) {
+    const size = { width: PIXEL_GRID_SIZE_PX, height: PIXEL_GRID_SIZE_PX };
+    const scaledFile = new File(await saveResizedImage(await loadImage(imagePath), size));
+    try {
+      // Without `useTArray`, jpeg-js needs Node's `Buffer`.
+      return decodeJpeg(await scaledFile.bytes(), { useTArray: true }).data;
+    } finally {
+      scaledFile.delete();
+    }
   },
 };
 
@@ -23,7 +36,7 @@ async function extractFrame(videoPath: string, timeSec: number): Promise<VideoTh
   const player = createVideoPlayer(getStoreUri(videoPath));
   try {
     // iOS returns no frames before `sourceLoad`. Android reads the file without the player.
-    if (Platform.OS === 'ios') await waitForSourceLoad(player);
+    if (Platform.OS === 'ios') await waitForSourceLoad(player, videoPath);
     const [frame] = await player.generateThumbnailsAsync([timeSec], {
       maxWidth: THUMBNAIL_SIZE_PX,
       maxHeight: THUMBNAIL_SIZE_PX,
@@ -36,11 +49,11 @@ async function extractFrame(videoPath: string, timeSec: number): Promise<VideoTh
 }
 
 /** `sourceLoad` also fires for an unreadable file, whose frame extraction then rejects. */
-function waitForSourceLoad(player: VideoPlayer): Promise<void> {
+function waitForSourceLoad(player: VideoPlayer, videoPath: string): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       subscription.remove();
-      reject(new Error(`The video did not load within ${SOURCE_LOAD_TIMEOUT_MS} ms`));
+      reject(new Error(`${videoPath} did not load within ${SOURCE_LOAD_TIMEOUT_MS} ms`));
     }, SOURCE_LOAD_TIMEOUT_MS);
     const subscription = player.addListener('sourceLoad', ({ videoSource }) => {
       // A new player can report its initial empty source first.
@@ -61,16 +74,27 @@ async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> 
   }
 }
 
-/** Releases `image`. */
-async function writeThumbnail(image: ImageRef | VideoThumbnail, outputPath: string): Promise<void> {
-  let thumbnail: ImageRef | undefined;
+function loadImage(path: string): Promise<ImageRef> {
+  return renderImage(ImageManipulator.manipulate(getStoreUri(path)));
+}
+
+/** Resolves with the URI of a temporary JPEG file. Releases `image`. */
+async function saveResizedImage(
+  image: ImageRef | VideoThumbnail,
+  size: { width?: number; height?: number },
+): Promise<string> {
+  let resizedImage: ImageRef | undefined;
   try {
-    const size = image.width >= image.height ? { width: THUMBNAIL_SIZE_PX } : { height: THUMBNAIL_SIZE_PX };
-    thumbnail = await renderImage(ImageManipulator.manipulate(image).resize(size));
-    const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    await storeTemporaryFile(uri, outputPath);
+    resizedImage = await renderImage(ImageManipulator.manipulate(image).resize(size));
+    return (await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
-    thumbnail?.release();
+    resizedImage?.release();
     image.release();
   }
+}
+
+/** Releases `image`. */
+async function writeThumbnail(image: ImageRef | VideoThumbnail, outputPath: string): Promise<void> {
+  const size = image.width >= image.height ? { width: THUMBNAIL_SIZE_PX } : { height: THUMBNAIL_SIZE_PX };
+  await storeTemporaryFile(await saveResizedImage(image, size), outputPath);
 }

@@ -4,14 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tag } from '../core/library/tag';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { getTintColor, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import type { Action } from './Button';
 import { TagDot } from './TagDot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** 22% opacity, as the alpha digits of a hexadecimal colour. */
-const TAG_TINT_ALPHA = '38';
 
 interface ChipProps extends Action {
   icon?: LucideIcon;
@@ -25,7 +22,7 @@ export function Chip({ label, onPress, icon: Icon, isSelected, tag }: ChipProps)
   const styles = useStyles();
   const { colors } = useTheme();
   const textColor = isSelected && !tag ? 'background' : 'text';
-  const selectedColor = tag ? tag.color + TAG_TINT_ALPHA : colors.text;
+  const selectedColor = tag ? getTintColor(tag.color) : colors.text;
 
   return (
     <Touchable

@@ -83,9 +83,6 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** react-native-web colours the thumb of a switch that is on with `activeThumbColor`. */
-const THUMB_COLOR_PROPS = { thumbColor: MEDIA_COLORS.white, activeThumbColor: MEDIA_COLORS.white };
-
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const trackColor = { false: colors.chartBar, true: colors.accent };
@@ -100,7 +97,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
           value={isOn}
           onValueChange={onChange}
           trackColor={trackColor}
-          {...THUMB_COLOR_PROPS}
+          thumbColor={MEDIA_COLORS.white}
         />
       }
     />

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   findTagNameProblem,
@@ -11,11 +11,11 @@ import {
   type TagColor,
   type TagNameProblem,
 } from '../core/library/tag';
+import { useFeedback } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useServices';
 import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
-import { useFeedback } from '../hooks/useFeedback';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
@@ -60,14 +60,25 @@ export function TagForm({ tag, onSave }: TagFormProps): ReactElement {
   const [name, setName] = useState(tag?.name ?? '');
   const [color, setColor] = useState(tag?.color ?? suggestTagColor(otherTags));
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  // A ref, because a second submit can arrive before the next render.
+  const hasSaveStarted = useRef(false);
   const problem = findTagNameProblem(name, otherTags);
   const isProblemShown = problem !== null && (problem !== 'empty' || hasSubmitted);
 
+  async function saveTag(): Promise<void> {
+    hasSaveStarted.current = true;
+    try {
+      onSave(await (tag ? tags.updateTag(tag, name, color) : tags.addTag(name, color)));
+    } catch (error) {
+      hasSaveStarted.current = false;
+      throw error;
+    }
+  }
+
   function submitForm(): void {
     setHasSubmitted(true);
-    if (problem) return;
-    const savedTag = tag ? tags.updateTag(tag, name, color) : tags.addTag(name, color);
-    feedback.reportFailure(savedTag.then(onSave), 'The tag could not be saved. Try again.');
+    if (problem || hasSaveStarted.current) return;
+    feedback.reportFailure(saveTag(), 'The tag could not be saved. Try again.');
   }
 
   return (

@@ -80,8 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.surface,
     borderRadius: RADIUS.card,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: TEXT_VARIANTS.body.fontSize,

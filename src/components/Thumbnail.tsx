@@ -5,32 +5,60 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { findThumbnailPath, type Recording } from '../core/library/recording';
+import { useStore } from 'zustand';
+import { findVisibleThumbnailPath, type Recording, type RecordingKind } from '../core/library/recording';
+import type { Tag } from '../core/library/tag';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { RADIUS } from '../theme/tokens';
+import { getTintColor, RADIUS } from '../theme/tokens';
+
+export const KIND_ICONS: Record<RecordingKind, LucideIcon> = { video: Video, photo: ImageIcon, audio: AudioLines };
+
+const DEFAULT_SIZE = 44;
+const ICON_SIZE_FRACTION = 0.45;
 
 interface ThumbnailProps {
   recording: Recording | undefined;
-  /** Shown if there is no recording. */
+  /** Gives the tile its colour. Defaults to the first tag of `recording` by name. */
+  tag?: Tag;
+  /** Shown if `recording` is undefined. */
   emptyIcon?: LucideIcon;
+  /** The side of the square, in points. */
+  size?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A recording's picture. An icon lies beneath it, for a thumbnail that is missing or still loading. */
-export function Thumbnail({ recording, emptyIcon, style, children }: ThumbnailProps): ReactElement {
+/** A recording's image, over a tile that shows for audio and for a dark, missing or loading image. */
+export function Thumbnail({
+  recording,
+  tag,
+  emptyIcon,
+  size = DEFAULT_SIZE,
+  style,
+  children,
+}: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { files } = useServices().adapters;
-  const Icon = recording ? { photo: ImageIcon, video: Video, audio: AudioLines }[recording.kind] : emptyIcon;
-  const thumbnailPath = recording && findThumbnailPath(recording);
+  const { adapters, library } = useServices();
+  const firstTag = useStore(library.store, ({ tags }) => tags.find(({ id }) => recording?.tagIds.includes(id)));
+  const tagColor = (tag ?? firstTag)?.color;
+  const Icon = recording ? KIND_ICONS[recording.kind] : emptyIcon;
+  const thumbnailPath = recording && findVisibleThumbnailPath(recording);
   return (
-    <View aria-hidden style={[styles.tile, style]}>
-      {Icon && <Icon size={22} color={colors.textSecondary} />}
+    <View aria-hidden style={[styles.tile, { width: size, height: size }, tagColor && styles.tintedTile, style]}>
+      {tagColor && (
+        <View testID="tile-tint" style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(tagColor) }]} />
+      )}
+      {Icon && (
+        <View>
+          <Icon size={Math.round(size * ICON_SIZE_FRACTION)} color={tagColor ?? colors.textSecondary} />
+        </View>
+      )}
       {thumbnailPath && (
         <Image
-          source={{ uri: files.getUri(thumbnailPath) }}
+          testID="thumbnail-image"
+          source={{ uri: adapters.files.getUri(thumbnailPath) }}
           recyclingKey={recording.id}
           // expo-image's disk cache would keep a copy of a deleted thumbnail.
           cachePolicy="memory"
@@ -44,12 +72,11 @@ export function Thumbnail({ recording, emptyIcon, style, children }: ThumbnailPr
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    width: 56,
-    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
   },
+  tintedTile: { backgroundColor: colors.surface },
 }));

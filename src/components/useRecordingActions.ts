@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import type { BarAction } from './ActionBar';
 import { useFeedback } from '../hooks/useFeedback';
@@ -18,7 +19,7 @@ import { useServices } from '../hooks/useServices';
 const MAX_NAMED_FAILURE_COUNT = 8;
 const MAX_UNCONFIRMED_SAVE_COUNT = 20;
 
-export type RecordingActions = Record<'share' | 'saveToPhotos' | 'showOnMap' | 'delete', BarAction>;
+export type RecordingActions = Record<'share' | 'saveToPhotos' | 'findSimilar' | 'showOnMap' | 'delete', BarAction>;
 
 /** The toolbar actions that Library and Detail share. `onDelete` receives the recordings that could not be deleted. */
 export function useRecordingActions(
@@ -109,6 +110,12 @@ export function useRecordingActions(
       shortLabel: 'Save',
       isDisabled,
       onPress: () => feedback.reportFailure(saveSelection(), 'Saving to Photos did not work. Try again.'),
+    },
+    findSimilar: {
+      icon: Sparkles,
+      label: 'Similar',
+      isDisabled: count !== 1,
+      onPress: () => navigation.push('Similar', { recordingId: selection[0]!.id }),
     },
     showOnMap: {
       icon: MapIcon,

@@ -16,11 +16,16 @@ export type RouteParameters = {
     startSec?: number;
   };
   Map: { recordingIds: readonly string[] };
+  Similar: { recordingId: string };
+  Suggestions: { tagId: string };
   SessionReport: { sessionId: string };
   /** Without parameters the user picks a date range. */
   Diary: { sessionId: string } | { recordingIds: readonly string[] } | undefined;
   Settings: undefined;
   Tags: undefined;
+  StorageUsage: undefined;
+  /** Lists `recordingIds`, all selected, for the user to delete. */
+  Cleanup: { recordingIds: readonly string[] };
   Backup: undefined;
   Privacy: undefined;
   Contact: undefined;

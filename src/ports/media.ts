@@ -1,16 +1,20 @@
 /** Length of a thumbnail's longer side. */
 export const THUMBNAIL_SIZE_PX = 360;
+/** Side of the square that `readPixels` scales an image to. */
+export const PIXEL_GRID_SIZE_PX = 32;
 
 /** Writes JPEG thumbnails, replacing `outputPath`. Paths are `FileStore` paths. Safe while the microphone runs. */
 export interface Thumbnailer {
   createVideoThumbnail(videoPath: string, timeSec: number, outputPath: string): Promise<void>;
   createPhotoThumbnail(photoPath: string, outputPath: string): Promise<void>;
+  /** Resolves with the image's RGBA bytes at `PIXEL_GRID_SIZE_PX`. Rejects if it cannot be decoded. */
+  readPixels(imagePath: string): Promise<Uint8Array>;
 }
 
 export interface SharedFile {
   /** A `FileStore` path. */
   path: string;
-  /** The name that the recipient sees. Its extension gives the type: mp4, mov, m4a, jpg, pdf or csv. */
+  /** The name that the recipient sees. Its extension gives the type: mp4, mov, m4a, wav, jpg, pdf or csv. */
   fileName: string;
 }
 

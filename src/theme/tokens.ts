@@ -56,6 +56,11 @@ export const MEDIA_COLORS = {
   dimmedText: '#62646b',
 };
 
+/** `hexColor` (`#rrggbb`) at 22% opacity. */
+export function getTintColor(hexColor: string): string {
+  return `${hexColor}38`;
+}
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 18, sheet: 26, capsule: 999 };
 export const TOUCH_TARGET_SIZE = 44;

@@ -1,6 +1,6 @@
 import type { ContactRequest, ContactResult, MailDraft } from '../../src/ports/contact';
 import type { FileTree } from '../../src/ports/files';
-import { SHARE_DIRECTORY, type PageLayout, type SharedFile } from '../../src/ports/media';
+import { PIXEL_GRID_SIZE_PX, SHARE_DIRECTORY, type PageLayout, type SharedFile } from '../../src/ports/media';
 import { BEEP_DURATION_MS } from '../../src/ports/microphone';
 import { createSyntheticPhoto } from './fakeCamera';
 import type { FakeRoom } from './fakeRoom';
@@ -69,6 +69,12 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
   const thumbnailer = {
     createVideoThumbnail: (path: string, _timeSec: number, outputPath: string) => writeThumbnail(path, outputPath),
     createPhotoThumbnail: writeThumbnail,
+    /** Of every pixel of every image, from 0 to 255. */
+    luma: 128,
+    async readPixels(imagePath: string) {
+      files.readFile(imagePath);
+      return new Uint8Array(PIXEL_GRID_SIZE_PX ** 2 * 4).fill(thumbnailer.luma);
+    },
   };
   const beeper = {
     beepCount: 0,

@@ -1,10 +1,14 @@
+// The app's texts are English, so its numbers are too.
+const INTEGER_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+const ONE_DECIMAL_FORMAT = new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** `10,000`. The app's texts are English, so its numbers are too. */
+/** `10,000`. */
 export function formatInteger(value: number): string {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+  return INTEGER_FORMAT.format(value);
 }
 
 /** `1 recording`, `3 recordings`. */
@@ -38,7 +42,7 @@ export function formatBytes(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1e3);
   if (kilobytes < 1000) return `${kilobytes} KB`;
   const megabytes = Math.round(sizeBytes / 1e6);
-  return megabytes < 1000 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
+  return megabytes < 1000 ? `${megabytes} MB` : `${ONE_DECIMAL_FORMAT.format(sizeBytes / 1e9)} GB`;
 }
 
 /** `UTC+01:00`. */

@@ -31,6 +31,8 @@ export interface LibraryIndex {
   store: Observable<LibraryState>;
   loadRows(): Promise<{ damagedRowCount: number }>;
   getRecording(id: string): Recording | undefined;
+  /** The rows of `ids`, in that order, without those that have been deleted. */
+  getRecordings(ids: readonly string[]): Recording[];
   /**
    * Writes the change in one transaction, then publishes it. Calls run one at a time, so `createChange` sees the result
    * of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
@@ -57,6 +59,10 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
   const tagsById = new Map<string, Tag>();
   const mutex = new Mutex();
 
+  function getRecordings(ids: readonly string[]): Recording[] {
+    return ids.map((id) => recordingsById.get(id)).filter((recording) => recording !== undefined);
+  }
+
   function applyRecordingChange(recordings: readonly Recording[], change: LibraryChange): readonly Recording[] {
     const { addedRecordings = [], updatedRecordings = [], removedRecordingIds = [] } = change;
     for (const recording of [...addedRecordings, ...updatedRecordings]) recordingsById.set(recording.id, recording);
@@ -64,7 +70,7 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
     const keptRecordings =
       updatedRecordings.length + removedRecordingIds.length === 0
         ? recordings
-        : recordings.map(({ id }) => recordingsById.get(id)).filter((recording) => recording !== undefined);
+        : getRecordings(recordings.map(({ id }) => id));
     return addedRecordings.length === 0 ? keptRecordings : insertNewestFirst(keptRecordings, addedRecordings);
   }
 
@@ -78,6 +84,7 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
   return {
     store,
     getRecording: (id) => recordingsById.get(id),
+    getRecordings,
     loadRows: () =>
       mutex.runExclusive(async () => {
         const tags = await tagTable.loadRows(dependencies);

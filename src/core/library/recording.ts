@@ -116,6 +116,11 @@ export function findThumbnailPath(recording: Recording): string | null {
   return recording.kind === 'audio' ? null : recording.thumbnailPath;
 }
 
+/** `null` also for a thumbnail that is too dark to show anything. */
+export function findVisibleThumbnailPath(recording: Recording): string | null {
+  return recording.kind === 'audio' || recording.isDark ? null : recording.thumbnailPath;
+}
+
 export function isSoundMissing(recording: Recording): boolean {
   return recording.kind !== 'audio' && recording.isSilent;
 }
