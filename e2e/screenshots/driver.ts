@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { PreviewSetup } from '../../dev/previewControls';
 import type { PreviewState } from '../../dev/previewState';
+import { clickControl } from '../support/clickControl';
 
 /** Longer than any transition. */
 const SETTLE_MS = 400;
@@ -36,7 +37,7 @@ export function createDriver(page: Page, outputDirectory: string, deviceName: st
     async pressControl(name) {
       const overlays = page.getByRole('dialog').or(page.getByRole('alertdialog'));
       const scope = (await overlays.count()) > 0 ? overlays.last() : page;
-      await scope.getByLabel(name, { exact: true }).filter({ visible: true }).first().click();
+      await clickControl(scope.getByLabel(name, { exact: true }).filter({ visible: true }).first());
     },
     fillField: (name, text) => page.getByRole('textbox', { name }).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),

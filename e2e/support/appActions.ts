@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { clickControl } from './clickControl';
 
 export async function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  await scope.getByRole('button', { name, exact: true }).click();
+  await clickControl(scope.getByRole('button', { name, exact: true }));
 }
 
 export async function armTrigger(page: Page): Promise<void> {

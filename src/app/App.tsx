@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, type GestureResponderEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { doubleTapGuard } from '../components/doubleTapGuard';
 import { FeedbackProvider } from '../components/feedback/FeedbackProvider';
 import { ServicesContext, useServices } from '../hooks/useServices';
 import type { Adapters } from '../ports/adapters';
@@ -27,6 +28,12 @@ function getServices(adapters: Adapters): Services {
   const services = servicesByAdapters.get(adapters) ?? createServices(adapters);
   servicesByAdapters.set(adapters, services);
   return services;
+}
+
+/** Returns false, so the touch goes on to its target. */
+function observeTouch({ nativeEvent }: GestureResponderEvent): boolean {
+  doubleTapGuard.addTouch(nativeEvent);
+  return false;
 }
 
 function AppContent(): ReactElement | null {
@@ -68,7 +75,10 @@ export function App({ adapters, onReady }: AppProps): ReactElement {
   }, [hasSettings, onReady]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS[colorScheme].background }}>
+    <GestureHandlerRootView
+      onStartShouldSetResponderCapture={observeTouch}
+      style={{ flex: 1, backgroundColor: COLORS[colorScheme].background }}
+    >
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>

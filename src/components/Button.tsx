@@ -44,6 +44,7 @@ export function Button({
   return (
     <Touchable
       label={label}
+      ignoresSecondTap
       onPress={isBusy ? undefined : onPress}
       disabled={isDisabled}
       aria-busy={isBusy}

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { armTrigger, pressButton } from './support/appActions';
+import { openApp, openFreshInstall } from './support/openApp';
+import { expect, test } from './support/test';
+
+const TAP_INTERVAL_SEC = 0.2;
+
+async function findButtonCentre(page: Page, name: string) {
+  const button = page.getByRole('button', { name, exact: true });
+  await button.hover();
+  const { x, y, width, height } = (await button.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The events carry their own timestamps, so that a slow machine cannot stretch the interval between the taps. */
+async function doubleTapPoint(page: Page, point: { x: number; y: number }) {
+  const session = await page.context().newCDPSession(page);
+  await page.waitForTimeout(1000);
+  const startSec = Date.now() / 1000;
+  for (const timestamp of [startSec, startSec + TAP_INTERVAL_SEC]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      await session.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount: 1, timestamp });
+    }
+    await page.waitForTimeout(TAP_INTERVAL_SEC * 1000);
+  }
+}
+
+async function doubleTapButton(page: Page, name: string) {
+  await doubleTapPoint(page, await findButtonCentre(page, name));
+}
+
+test('a double tap on Continue turns one page', async ({ page }) => {
+  await openFreshInstall(page);
+
+  await doubleTapButton(page, 'Continue');
+
+  await expect(page.getByLabel('Page 2 of 3')).toBeVisible();
+});
+
+test('a double tap on Done does not arm', async ({ page }) => {
+  await openFreshInstall(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
+
+  await doubleTapButton(page, 'Done');
+
+  await expect(page.getByText('Idle', { exact: true })).toBeVisible();
+});
+
+test('a double tap on Arm stays armed', async ({ page }) => {
+  await openApp(page);
+
+  await doubleTapButton(page, 'Arm');
+
+  await expect(page.getByText(/^Armed/)).toBeVisible();
+});
+
+test('a double tap on Disarm stays disarmed', async ({ page }) => {
+  await openApp(page);
+  await armTrigger(page);
+
+  await doubleTapButton(page, 'Disarm');
+
+  await expect(page.getByText('Idle', { exact: true })).toBeVisible();
+});
+
+test('a double tap that wakes the dimmed screen does not disarm', async ({ page }) => {
+  await openApp(page);
+  await armTrigger(page);
+  const disarmPoint = await findButtonCentre(page, 'Disarm');
+  await pressButton(page, /^Dim/);
+
+  await doubleTapPoint(page, disarmPoint);
+
+  await expect(page.getByRole('button', { name: 'Disarm' })).toBeVisible();
+});

@@ -1,0 +1,46 @@
+export const DOUBLE_TAP_INTERVAL_MS = 500;
+/** In points. About half a touch target, so that quick taps on neighbouring controls are separate taps. */
+const DOUBLE_TAP_RADIUS = 24;
+
+interface TouchStart {
+  pageX: number;
+  pageY: number;
+  /** In milliseconds, from the native event, so a busy JS thread does not stretch the interval. */
+  timestamp: number;
+}
+
+/** Keeps the second tap of a double tap from acting on a control that the first tap put under the finger. */
+export interface DoubleTapGuard {
+  /** Takes the start of every touch, also of one that hits no control. */
+  addTouch(touch: TouchStart): void;
+  /**
+   * Call it once for a press. Returns false if the press must be ignored: it is a repeated tap, and `repeatKey` is
+   * absent or differs from the one that the first tap pressed.
+   */
+  acceptPress(repeatKey?: string): boolean;
+}
+
+export function createDoubleTapGuard(): DoubleTapGuard {
+  let firstTap: (TouchStart & { repeatKey?: string }) | null = null;
+  let isRepeatedTap = false;
+
+  return {
+    addTouch({ pageX, pageY, timestamp }) {
+      isRepeatedTap =
+        firstTap !== null &&
+        timestamp - firstTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
+        Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_RADIUS;
+      if (!isRepeatedTap) firstTap = { pageX, pageY, timestamp };
+    },
+    acceptPress(repeatKey) {
+      const isAccepted = !isRepeatedTap || (repeatKey !== undefined && repeatKey === firstTap?.repeatKey);
+      if (isAccepted && firstTap) firstTap.repeatKey = repeatKey;
+      // A screen reader or a keyboard presses without a touch.
+      isRepeatedTap = false;
+      return isAccepted;
+    },
+  };
+}
+
+/** The guard of the phone's one touch screen. `App` feeds it. */
+export const doubleTapGuard = createDoubleTapGuard();
