@@ -1,7 +1,6 @@
 // Each of these libraries is used, and therefore linked, on one platform only.
 module.exports = {
   dependencies: {
-    '@dr.pogodin/react-native-fs': { platforms: { android: null } },
     '@maplibre/maplibre-react-native': { platforms: { ios: null } },
     'react-native-maps': { platforms: { android: null } },
   },

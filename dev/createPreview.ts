@@ -1,7 +1,7 @@
 import { deleteDB } from 'idb';
 import { createStore } from 'zustand/vanilla';
 import { version as appVersion } from '../package.json';
-import { clock } from '../src/adapters/clock';
+import { createClock } from '../src/adapters/clock';
 import { createContactClient } from '../src/adapters/contactClient';
 import { logError } from '../src/adapters/logError';
 import { createSettingsService } from '../src/core/settings/settingsService';
@@ -42,6 +42,7 @@ export async function createPreview(
   setup: PreviewSetup | null,
 ): Promise<{ adapters: Adapters; controls: PreviewControls }> {
   if (setup) await eraseStorage();
+  const clock = createClock();
   const { store, device } = createPreviewState();
   const blobs = await openBlobStore(FILES_DATABASE);
   const files = createFileStore(blobs, store);
@@ -75,6 +76,7 @@ export async function createPreview(
     logError,
     camera,
     microphone,
+    backgroundListening: { setStatus: async () => {}, subscribeToActions: () => () => {} },
     beeper: createBeeper(),
     files,
     keyValueStore,

@@ -6,7 +6,7 @@ import type { PreviewState, PreviewStore } from './previewState';
 import type { SampleLibrarySize } from './sampleLibrary/nightPlans';
 import type { CameraControls } from './standIns/camera';
 import type { MicrophoneControls } from './standIns/microphone';
-import type { SimulatedDevice } from './standIns/simulatedDevice';
+import { createPermissionStatuses, type SimulatedDevice } from './standIns/simulatedDevice';
 
 /** The state in which the app starts, after its storage has been erased. `{}` is a fresh install of Lite. */
 export interface PreviewSetup {
@@ -51,7 +51,7 @@ export function skipIntro(setup: PreviewSetup): PreviewSetup {
   return {
     ...setup,
     state: {
-      permissions: { camera: 'granted', microphone: 'granted', location: 'granted', photos: 'granted' },
+      permissions: createPermissionStatuses('granted'),
       ...setup.state,
     },
     settings: { introSeen: true, ...setup.settings },

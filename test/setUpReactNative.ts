@@ -5,3 +5,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./adapters/libraryFakes/reactNativeFs'));

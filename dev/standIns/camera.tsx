@@ -10,7 +10,8 @@ import { drawPicture, encodeJpeg, loadScene, setFrameSize, type Picture, type Sc
 const FRAME_INTERVAL_MS = 100;
 const LAST_FRAME_DURATION_SEC = 0.01;
 const FLASH_FRAME_COUNT = 3;
-const ZOOM_PERIOD_MS = 20_000;
+const DRIFT_PERIOD_MS = 20_000;
+const MAX_ZOOM_FACTOR = 8;
 
 export interface CameraControls {
   /** Turns the next few frames white. */
@@ -57,6 +58,7 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
   let webcamStream: MediaStream | null = null;
   let frameTimer: number | undefined;
   let isTorchOn = false;
+  let zoomFactor = 1;
   let activeRecording: RecordingPeriod | null = null;
   let remainingFlashFrameCount = 0;
 
@@ -68,9 +70,10 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
   function drawFrame(scene: Picture): void {
     if (webcamStream) {
       const { videoWidth: width, videoHeight: height } = webcamVideo;
-      drawPicture(canvas, { source: webcamVideo, width, height, focusX: 0.5, focusY: 0.5 });
+      drawPicture(canvas, { source: webcamVideo, width, height, focusX: 0.5, focusY: 0.5 }, zoomFactor);
     } else {
-      drawPicture(canvas, scene, 1.02 - 0.02 * Math.cos((2 * Math.PI * performance.now()) / ZOOM_PERIOD_MS));
+      const driftFactor = 1.02 - 0.02 * Math.cos((2 * Math.PI * performance.now()) / DRIFT_PERIOD_MS);
+      drawPicture(canvas, scene, zoomFactor * driftFactor);
     }
     if (isTorchOn) fillFrame('rgb(255 250 235 / 0.35)');
     if (remainingFlashFrameCount > 0) {
@@ -113,6 +116,9 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     },
     stopRecording,
     takePhoto: async () => writeCameraFile(await encodeJpeg(canvas), 'jpg'),
+    setZoom(zoom) {
+      zoomFactor = MAX_ZOOM_FACTOR ** zoom;
+    },
     setTorch(isOn) {
       isTorchOn = isOn;
     },

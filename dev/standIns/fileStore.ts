@@ -1,6 +1,7 @@
 import type { FileStore } from '../../src/ports/files';
 import type { PreviewStore } from '../previewState';
 import type { BlobStore } from './blobStore';
+import { listChildNames } from './listChildNames';
 import { assertWritable, waitForDisk } from './storageFaults';
 
 /** Behind the URI of a missing file. Views fail to decode it, as they fail to open a missing file on a phone. */
@@ -12,11 +13,11 @@ export function createFileStore(blobs: BlobStore, store: PreviewStore): FileStor
   return {
     async listFileNames(directory) {
       await waitForDisk(store);
-      const prefix = directory === '' ? '' : `${directory}/`;
-      return blobs
-        .listPaths()
-        .filter((path) => path.startsWith(prefix) && !path.includes('/', prefix.length))
-        .map((path) => path.slice(prefix.length));
+      return listChildNames(blobs.listPaths(), directory).fileNames;
+    },
+    async listDirectoryNames(directory) {
+      await waitForDisk(store);
+      return listChildNames(blobs.listPaths(), directory).directoryNames;
     },
     async openReader(path) {
       await waitForDisk(store);
@@ -48,6 +49,10 @@ export function createFileStore(blobs: BlobStore, store: PreviewStore): FileStor
     },
     getSizeBytes: async (path) => blobs.getBlob(path).size,
     getModifiedAtMs: async (path) => blobs.getModifiedAtMs(path),
+    async computeSha256(path) {
+      const digest = await crypto.subtle.digest('SHA-256', await blobs.getBlob(path).arrayBuffer());
+      return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+    },
     async moveFile(sourcePath, destinationPath) {
       await waitForDisk(store);
       if (blobs.hasBlob(destinationPath)) throw new Error(`Destination exists: ${destinationPath}`);

@@ -73,6 +73,11 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
         audioFile = outputPath === null ? null : await openAudioFile(blobs, outputPath);
         hasInput = true;
       },
+      async resume() {
+        if (store.getState().isInCall) throw new Error('The microphone cannot resume during a call');
+        hasInput = true;
+      },
+      releaseSession: async () => {},
       async stop() {
         hasInput = false;
         await audioFile?.close();

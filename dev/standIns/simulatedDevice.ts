@@ -47,8 +47,12 @@ export interface SimulatedDevice {
   };
 }
 
+export function createPermissionStatuses(status: PermissionStatus): DeviceInputs['permissions'] {
+  return { camera: status, microphone: status, location: status, photos: status, notifications: status };
+}
+
 const DEFAULT_INPUTS: DeviceInputs = {
-  permissions: { camera: 'requestable', microphone: 'requestable', location: 'requestable', photos: 'requestable' },
+  permissions: createPermissionStatuses('requestable'),
   permissionAnswer: 'granted',
   posture: 'portrait',
   batteryStatus: { levelPercent: 80, isPluggedIn: true },

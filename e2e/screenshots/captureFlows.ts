@@ -4,7 +4,14 @@ import { FORTNIGHT_SETUP, type Flow } from './driver';
 
 function denyPermission(name: 'camera' | 'microphone'): Partial<PreviewState> {
   return {
-    permissions: { camera: 'granted', microphone: 'granted', location: 'denied', photos: 'denied', [name]: 'denied' },
+    permissions: {
+      camera: 'granted',
+      microphone: 'granted',
+      location: 'denied',
+      photos: 'denied',
+      notifications: 'denied',
+      [name]: 'denied',
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import { AudioContext, type OscillatorNode } from 'react-native-audio-api';
 import { BEEP_DURATION_MS, type Beeper } from '../ports/microphone';
 import { logError } from './logError';
@@ -31,6 +32,8 @@ export function createBeeper(): Beeper {
 
   return {
     playBeep() {
+      // A beep restarts the engine that the microphone shares, and iOS can refuse that restart in the background.
+      if (Platform.OS === 'ios' && AppState.currentState === 'background') return;
       playTone().catch((error: unknown) => logError('Playing a beep failed', error));
     },
   };

@@ -28,6 +28,7 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
     configuration: null,
     isOpen: false,
     isTorchOn: false,
+    zoom: 0,
   }));
   let view: CameraView | null = null;
   let viewStatus: 'starting' | 'ready' | 'failed' = 'starting';
@@ -115,6 +116,7 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
     takePhoto: () =>
       captureFile((openView) => openView.takePictureAsync({ quality: PHOTO_JPEG_QUALITY, shutterSound: false })),
     setTorch: (isOn) => surface.setState(({ isOpen }) => ({ isTorchOn: isOn && isOpen })),
+    setZoom: (zoom) => surface.setState({ zoom }),
   };
   return { camera, CameraPreview };
 }

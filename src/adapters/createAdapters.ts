@@ -2,11 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import type { Adapters } from '../ports/adapters';
 import { observeAppVisibility } from './appVisibility';
+import { createBackgroundListening } from './background/backgroundListening';
 import { battery } from './battery';
 import { createBeeper } from './beeper';
 import { readBuildConfig } from './buildConfig';
 import { createCamera } from './camera';
-import { clock } from './clock';
+import { createClock } from './clock';
 import { observeConnectivity } from './connectivity';
 import { createContactClient } from './contactClient';
 import { createDisplay } from './display';
@@ -34,6 +35,8 @@ import { MediaPlayer } from './views/MediaPlayer';
 /** Call it once: the adapters' native listeners last as long as the process. */
 export function createAdapters(): Adapters {
   const { contactServerUrl, ...buildConfig } = readBuildConfig();
+  const clock = createClock();
+  const microphone = createMicrophone(clock);
   const { camera, CameraPreview } = createCamera(clock);
   const appVisibility = observeAppVisibility();
 
@@ -46,7 +49,8 @@ export function createAdapters(): Adapters {
     createId: () => randomUUID(),
     logError,
     camera,
-    microphone: createMicrophone(),
+    microphone,
+    backgroundListening: createBackgroundListening(microphone, clock),
     beeper: createBeeper(),
     files: fileStore,
     keyValueStore: createKeyValueStore(),

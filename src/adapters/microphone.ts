@@ -9,108 +9,167 @@ import {
   SAMPLE_RATE_HZ,
 } from '../ports/microphone';
 import type { Unsubscribe } from '../ports/observable';
+import { activateRecordingSession, deactivateRecordingSession, setPlaybackOptions } from './audioSession';
+import type { PhoneClock } from './clock';
 import { parseStorePath, splitPath } from './files/paths';
 import { logError } from './logError';
 
 const FILE_EXTENSION = '.m4a';
+const FILE_SAMPLE_RATE_HZ = 48_000;
+/**
+ * Android opens most inputs in stereo, which react-native-audio-api would downmix to a file that is 3 dB too loud and
+ * clips. A stereo file keeps their level, and lowers a mono input's by 3 dB.
+ */
+const FILE_CHANNEL_COUNT = Platform.OS === 'android' ? 2 : 1;
+const INPUT_DEVICE_POLL_BUFFER_COUNT = 10;
+const STALL_TIMEOUT_MS = 1000;
 
 /** react-native-audio-api reports a failure as a result instead of throwing. */
 type RecorderResult = { status: 'success' } | { status: 'error'; message: string };
 
-export function createMicrophone(): Microphone {
+/** From `start` to `stop`. `AudioRecorder.isRecording` cannot replace it: that is also false during an interruption. */
+interface RecorderRun {
+  hasFile: boolean;
+  inputDeviceIds: string;
+  hasInputChanged: boolean;
+  bufferCount: number;
+  lastBufferMs: number;
+}
+
+export function createMicrophone(clock: PhoneClock): Microphone {
   const recorder = new AudioRecorder();
   // A call can outlive its caller's timeout. Configuring the recorder during a native start would block the JS thread.
   const mutex = new Mutex();
   const bufferListeners = new Set<(samples: Float32Array) => void>();
   const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
-  // `recorder.isRecording()` cannot replace this: it is false for an interrupted recorder that still needs `stop`.
-  let status: 'stopped' | 'metering' | 'writing' = 'stopped';
-  let wasInterruptedWhileWriting = false;
+  let currentRun: RecorderRun | null = null;
 
-  AudioManager.addSystemEventListener('interruption', ({ type }) => {
-    wasInterruptedWhileWriting = type === 'began' && status === 'writing';
-    const loss = Platform.OS === 'ios' ? 'inputLost' : 'focusLost';
-    interruptionListeners.forEach((listener) => listener(type === 'began' ? loss : 'ended'));
-  });
+  function emitInterruption(interruption: AudioInterruption): void {
+    interruptionListeners.forEach((listener) => listener(interruption));
+  }
 
-  /** react-native-audio-api discards the exception of a callback, so this logs it. */
-  function deliverBuffer(samples: Float32Array): void {
+  function reportInputChange(run: RecorderRun): void {
+    if (run !== currentRun || run.hasInputChanged) return;
+    run.hasInputChanged = true;
+    emitInterruption('inputChanged');
+  }
+
+  /** react-native-audio-api reopens Android's stream on a new device, with no event, but converts the old format. */
+  async function detectInputChange(run: RecorderRun): Promise<void> {
+    if ((await readInputDeviceIds()) !== run.inputDeviceIds) reportInputChange(run);
+  }
+
+  function handleBuffer(run: RecorderRun, samples: Float32Array): void {
+    run.lastBufferMs = clock.getMonotonicMs();
+    if (++run.bufferCount % INPUT_DEVICE_POLL_BUFFER_COUNT === 0) {
+      detectInputChange(run).catch((error: unknown) => logError('Listing the input devices failed', error));
+    }
+    // react-native-audio-api discards the exception of a callback.
     try {
-      bufferListeners.forEach((listener) => listener(samples));
+      if (!run.hasInputChanged) bufferListeners.forEach((listener) => listener(samples));
+      clock.fireDueTimers();
     } catch (error) {
       logError('Processing an audio buffer failed', error);
     }
   }
 
-  /** Needed before every start: react-native-audio-api unregisters both callbacks when the recorder stops. */
-  function registerRecorderCallbacks(): void {
-    const options = { sampleRate: SAMPLE_RATE_HZ, bufferLength: BUFFER_SAMPLE_COUNT, channelCount: 1 };
-    assertSuccess(recorder.onAudioReady(options, ({ buffer }) => deliverBuffer(buffer.getChannelData(0))));
-    recorder.onError(({ message }) => logError('AudioRecorder failed', new Error(message)));
-  }
-
-  async function prepareAudioSession(outputPath: string | null): Promise<void> {
-    // The default iOS category has no input.
-    AudioManager.setAudioSessionOptions({
-      iosCategory: 'playAndRecord',
-      iosMode: 'videoRecording',
-      // These options also route playback: expo-video keeps them, so iOS rejects its change to the playback category.
-      iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
-    });
-    // The options wait in the native module's queue, which `recorder.start` bypasses. This call resolves after them.
-    await AudioManager.setAudioSessionActivity(true);
-    // On Android this call requests audio focus. It must be repeated because the video player takes the focus, but the
-    // restart after a clip must not take it back from the alarm or call that ended that clip.
-    if (outputPath === null) wasInterruptedWhileWriting = false;
-    if (!wasInterruptedWhileWriting) AudioManager.observeAudioInterruptions(true);
-  }
-
-  function startRecorder(outputPath: string | null): Promise<RecorderResult> {
-    if (outputPath === null) {
-      recorder.disableFileOutput();
-      return recorder.start();
-    }
-    const { root, relativePath } = parseStorePath(outputPath);
-    const { directory, name } = splitPath(relativePath);
-    assertSuccess(
-      recorder.enableFileOutput({
-        directory: root === 'cache' ? FileDirectory.Cache : FileDirectory.Document,
-        subDirectory: directory,
-        format: FileFormat.M4A,
-        channelCount: 1,
-        preset: { ...FilePreset.High, sampleRate: SAMPLE_RATE_HZ, bitRate: AUDIO_BITS_PER_SEC },
-      }),
-    );
-    // The recorder appends the extension.
-    return recorder.start({ fileNameOverride: name.slice(0, -FILE_EXTENSION.length) });
+  function handleError(run: RecorderRun, message: string): void {
+    logError('AudioRecorder failed', new Error(message));
+    if (Platform.OS === 'android' && !recorder.isRecording() && !recorder.isPaused()) reportInputChange(run);
   }
 
   async function startMicrophone(outputPath: string | null): Promise<void> {
-    if (status !== 'stopped') throw new Error('The microphone is already started');
+    if (currentRun) throw new Error('The microphone is already started');
     if (outputPath !== null && !outputPath.endsWith(FILE_EXTENSION)) {
       throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
     }
-    await prepareAudioSession(outputPath);
-    registerRecorderCallbacks();
-    assertSuccess(await startRecorder(outputPath));
-    status = outputPath === null ? 'metering' : 'writing';
+    await activateRecordingSession();
+    const run: RecorderRun = {
+      hasFile: outputPath !== null,
+      inputDeviceIds: await readInputDeviceIds(),
+      hasInputChanged: false,
+      bufferCount: 0,
+      lastBufferMs: clock.getMonotonicMs(),
+    };
+    // react-native-audio-api unregisters both callbacks when the recorder stops.
+    const options = { sampleRate: SAMPLE_RATE_HZ, bufferLength: BUFFER_SAMPLE_COUNT, channelCount: 1 };
+    assertSuccess(recorder.onAudioReady(options, ({ buffer }) => handleBuffer(run, buffer.getChannelData(0))));
+    recorder.onError(({ message }) => handleError(run, message));
+    assertSuccess(await startRecorder(recorder, outputPath));
+    currentRun = run;
+  }
+
+  function resumeMicrophone(): void {
+    if (!currentRun) return;
+    // An iOS engine that failed to restart after a route change still counts as running, and `resume` would skip it.
+    const isStalled = clock.getMonotonicMs() - currentRun.lastBufferMs >= STALL_TIMEOUT_MS;
+    if (Platform.OS === 'ios' && isStalled) recorder.pause();
+    recorder.resume();
+    if (recorder.isPaused()) throw new Error('AudioRecorder is still paused after resume');
   }
 
   async function stopMicrophone(): Promise<void> {
-    if (status === 'stopped') return;
-    status = 'stopped';
+    if (!currentRun) return;
+    const { hasFile } = currentRun;
+    currentRun = null;
+    // Android has already stopped a recorder after the notification's Stop, or after it lost its input device.
     const result = await recorder.stop();
-    // A recorder that lost its input device on Android refuses `stop` and leaves its file open. This closes the file.
-    if (result.status === 'error') recorder.disableFileOutput();
-    assertSuccess(result);
+    if (result.status === 'error' && hasFile) {
+      // Closes the file, which a refused `stop` leaves open.
+      recorder.disableFileOutput();
+      assertSuccess(result);
+    }
+  }
+
+  async function releaseSession(): Promise<void> {
+    // On iOS a deactivation would stop the recorder.
+    if (!currentRun) await deactivateRecordingSession();
+  }
+
+  setPlaybackOptions();
+  // On Android this call would take permanent audio focus, which stops other apps' playback.
+  if (Platform.OS === 'ios') {
+    AudioManager.observeAudioInterruptions(true);
+    AudioManager.addSystemEventListener('interruption', ({ type }) =>
+      emitInterruption(type === 'began' ? 'inputLost' : 'ended'),
+    );
   }
 
   return {
     start: (outputPath) => mutex.runExclusive(() => startMicrophone(outputPath)),
+    resume: () => mutex.runExclusive(resumeMicrophone),
     stop: () => mutex.runExclusive(stopMicrophone),
+    releaseSession: () => mutex.runExclusive(releaseSession),
     subscribeToBuffers: (listener) => addListener(bufferListeners, listener),
     subscribeToInterruptions: (listener) => addListener(interruptionListeners, listener),
   };
+}
+
+function startRecorder(recorder: AudioRecorder, outputPath: string | null): Promise<RecorderResult> {
+  if (outputPath === null) {
+    recorder.disableFileOutput();
+    return recorder.start();
+  }
+  const { root, relativePath } = parseStorePath(outputPath);
+  const { directory, name } = splitPath(relativePath);
+  assertSuccess(
+    recorder.enableFileOutput({
+      directory: root === 'cache' ? FileDirectory.Cache : FileDirectory.Document,
+      subDirectory: directory,
+      format: FileFormat.M4A,
+      channelCount: FILE_CHANNEL_COUNT,
+      preset: { ...FilePreset.High, sampleRate: FILE_SAMPLE_RATE_HZ, bitRate: AUDIO_BITS_PER_SEC },
+    }),
+  );
+  // The recorder appends the extension.
+  return recorder.start({ fileNameOverride: name.slice(0, -FILE_EXTENSION.length) });
+}
+
+/** Empty on iOS, where react-native-audio-api follows a change of the input format itself. */
+async function readInputDeviceIds(): Promise<string> {
+  if (Platform.OS === 'ios') return '';
+  const { availableInputs } = await AudioManager.getDevicesInfo();
+  return String(availableInputs.map(({ id }) => id).sort());
 }
 
 function assertSuccess(result: RecorderResult): void {

@@ -1,14 +1,14 @@
-import { Camera, type PermissionResponse } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 import type { PermissionName, Permissions, PermissionStatus } from '../ports/permissions';
+import { notificationPermission } from './background/notificationPermission';
+import type { PermissionApi } from './permissionApi';
 
 /** Android 11, from which an app adds to the photo library without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 30;
 const WRITE_ONLY = true;
-
-type PermissionApi = Record<'get' | 'request', () => Promise<PermissionResponse>>;
 
 const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
@@ -19,6 +19,7 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
     get: () => MediaLibrary.getPermissionsAsync(WRITE_ONLY),
     request: () => MediaLibrary.requestPermissionsAsync(WRITE_ONLY),
   },
+  notifications: notificationPermission,
 };
 
 export const permissions: Permissions = {

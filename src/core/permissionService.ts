@@ -3,7 +3,7 @@ import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 import type { PermissionName, PermissionStatus } from '../ports/permissions';
 
-const PERMISSION_NAMES: readonly PermissionName[] = ['camera', 'microphone', 'location', 'photos'];
+const PERMISSION_NAMES: readonly PermissionName[] = ['camera', 'microphone', 'location', 'photos', 'notifications'];
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
@@ -26,6 +26,7 @@ export function createPermissionService({
     microphone: 'requestable',
     location: 'requestable',
     photos: 'requestable',
+    notifications: 'requestable',
   }));
 
   async function refreshStatus(name: PermissionName): Promise<void> {

@@ -1,3 +1,4 @@
+import type { BackgroundListening } from './backgroundListening';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { ContactClient, MailComposer } from './contact';
@@ -33,6 +34,7 @@ export interface Adapters {
   logError: (context: string, error: unknown) => void;
   camera: Camera;
   microphone: Microphone;
+  backgroundListening: BackgroundListening;
   beeper: Beeper;
   files: FileStore;
   keyValueStore: KeyValueStore;

@@ -5,7 +5,7 @@ export interface Clock {
   getEpochMs(): number;
   /** Time from an arbitrary origin that never decreases. Use it for durations. */
   getMonotonicMs(): number;
-  /** Calls `callback` once. On Android a timer does not fire while the app is in the background. */
+  /** Calls `callback` once. In the background on Android, a due timer fires only at the next microphone buffer. */
   startTimer(delayMs: number, callback: () => void): CancelTimer;
   /** Resolves after pending input and rendering have run. Unlike a timer, it also resolves in the background. */
   yieldToEventLoop(): Promise<void>;

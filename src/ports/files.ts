@@ -15,6 +15,8 @@ export interface FileWriter {
 export interface FileTree {
   /** Names of the files directly in `directory` (`''` is the root), from one listing. Empty if it does not exist. */
   listFileNames(directory: string): Promise<string[]>;
+  /** Names of the directories directly in `directory`. Empty if it does not exist. */
+  listDirectoryNames(directory: string): Promise<string[]>;
   /** Rejects if the file does not exist. */
   openReader(path: string): Promise<FileReader>;
   /** Creates the file and its directories, or truncates it. */
@@ -32,6 +34,8 @@ export interface FileStore extends FileTree {
   getSizeBytes(path: string): Promise<number>;
   /** Epoch time of the last write, which a move keeps. Rejects if the file does not exist. */
   getModifiedAtMs(path: string): Promise<number>;
+  /** Lowercase hexadecimal. Rejects if the file does not exist. On Android it delays other native calls meanwhile. */
+  computeSha256(path: string): Promise<string>;
   /** Renames atomically and creates the destination's directory. Rejects if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** A URI for an image view or a player. Never store it. */

@@ -1,5 +1,5 @@
 /** `photos` is permission to add to the photo library. */
-export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos';
+export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos' | 'notifications';
 
 /** `requestable`: a request shows the system dialog. `denied`: only system settings can grant it. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';

@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { createCamera } from '../../src/adapters/camera';
-import { clock } from '../../src/adapters/clock';
+import { createClock } from '../../src/adapters/clock';
 import type { Camera, CameraConfiguration } from '../../src/ports/camera';
 import { fakeCamera } from './libraryFakes/expoCamera';
 import { describeOn, isIos } from './platform';
@@ -14,7 +14,7 @@ let camera: Camera;
 
 beforeEach(() => {
   fakeCamera.reset();
-  const adapter = createCamera(clock);
+  const adapter = createCamera(createClock());
   camera = adapter.camera;
   render(<adapter.CameraPreview />);
 });
@@ -42,7 +42,7 @@ async function recordClip() {
 
 describe('open', () => {
   test('waits for a preview that is mounted later', async () => {
-    const { camera: lateCamera, CameraPreview } = createCamera(clock);
+    const { camera: lateCamera, CameraPreview } = createCamera(createClock());
     const opening = lateCamera.open(CONFIGURATION).then(() => fakeCamera.getRunningView());
     await jest.runAllTimersAsync();
 

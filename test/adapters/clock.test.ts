@@ -1,5 +1,7 @@
-import { clock } from '../../src/adapters/clock';
+import { createClock } from '../../src/adapters/clock';
 import { runOnJsThread } from './libraryFakes/reactNativeScheduler';
+
+const clock = createClock();
 
 async function runYieldingJob(events: string[]) {
   for (let index = 0; index < 3; index++) await clock.yieldToEventLoop();

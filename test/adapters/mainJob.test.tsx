@@ -55,7 +55,11 @@ function installRealAdapters({ adapters, clock, files, room }: AppPhone) {
   };
 
   const { camera, CameraPreview } = createCamera(clock);
-  Object.assign(adapters, { camera, microphone: createMicrophone(), views: { ...adapters.views, CameraPreview } });
+  Object.assign(adapters, {
+    camera,
+    microphone: createMicrophone({ ...clock, fireDueTimers() {} }),
+    views: { ...adapters.views, CameraPreview },
+  });
 }
 
 let app: RenderedApp;

@@ -1,3 +1,4 @@
+import { createClock } from '../../src/adapters/clock';
 import { createMicrophone } from '../../src/adapters/microphone';
 import type { AudioInterruption, Microphone } from '../../src/ports/microphone';
 import { createVideoPlayer } from './libraryFakes/expoVideo';
@@ -13,7 +14,7 @@ let interruptions: AudioInterruption[];
 
 beforeEach(() => {
   fakeAudio.reset();
-  microphone = createMicrophone();
+  microphone = createMicrophone(createClock());
   bufferLengths = [];
   interruptions = [];
   microphone.subscribeToBuffers((samples) => bufferLengths.push(samples.length));

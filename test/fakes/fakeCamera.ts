@@ -37,6 +37,7 @@ export function createFakeCamera(hardware: FakeHardware) {
   let video: RunningVideo | null = null;
   let photo: CameraCapture | null = null;
   let isTorchOn = false;
+  let zoom = 0;
 
   function beginCapture(mode: CameraConfiguration['mode'], extension: string, latencyMs: number) {
     assertContract(hardware, connection?.isReady === true, `A ${mode} was requested before open resolved`);
@@ -156,6 +157,9 @@ export function createFakeCamera(hardware: FakeHardware) {
       capture.playableEndMs = capture.endMs;
       return capture.path;
     },
+    setZoom(nextZoom) {
+      zoom = nextZoom;
+    },
     setTorch(isOn) {
       isTorchOn = isOn && connection !== null;
     },
@@ -170,6 +174,7 @@ export function createFakeCamera(hardware: FakeHardware) {
     getConfiguration: () => (connection?.isReady ? connection.configuration : null),
     isOpen: () => connection !== null,
     isRecording: () => video !== null,
+    getZoom: () => zoom,
     isTorchOn: () => isTorchOn,
     /** The system ends the running recording, as it does when the phone overheats. */
     endRecording: (fault?: Fault) => void finishVideo(fault),

@@ -21,6 +21,8 @@ interface Run {
   /** Buffers that the callback has yet to receive. */
   queuedBuffers: Float32Array[];
   stall: Stall | null;
+  /** Until `resume`. */
+  isSuspended?: boolean;
   lastBufferMs?: number;
   cancelInterval?: CancelTimer;
 }
@@ -56,7 +58,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   }
 
   function captureBuffer(source: Run) {
-    if (source.stall === 'noBuffers') return;
+    if (source.stall === 'noBuffers' || source.isSuspended) return;
     const level = source.stall === 'zeros' ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
@@ -98,6 +100,13 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
       if (outputPath !== null) files.writeFile(outputPath, UNFINALIZED_MEDIA);
       newRun.cancelInterval = startInterval(clock, BUFFER_DURATION_MS, () => captureBuffer(newRun));
     },
+    async resume() {
+      if (isInputLost) throw new Error('The microphone cannot resume during an interruption');
+      if (run) run.isSuspended = false;
+    },
+    async releaseSession() {
+      assertContract(hardware, run === null, 'releaseSession was called on a started microphone');
+    },
     async stop() {
       assertContract(hardware, pendingCall === null, 'stop overlaps another microphone call');
       const stoppedRun = run;
@@ -106,7 +115,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
       stoppedRun.cancelInterval?.();
       stoppedRun.queuedBuffers.length = 0;
       const tailMs =
-        stoppedRun.stall === 'noBuffers'
+        stoppedRun.stall === 'noBuffers' || stoppedRun.isSuspended
           ? 0
           : clock.getMonotonicMs() - (stoppedRun.lastBufferMs ?? clock.getMonotonicMs());
       await callRecorder('stop', latencies.stopMs);
@@ -137,7 +146,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     },
     isOn: () => run !== null,
     /** True while buffers with a signal are being captured. */
-    isListening: () => run?.cancelInterval !== undefined && run.stall === null,
+    isListening: () => run?.cancelInterval !== undefined && run.stall === null && !run.isSuspended,
     getOutputPath: () => run?.outputPath ?? null,
     /** Stalls the current run and the `restartCount` runs after it. */
     stallInput(kind: Stall, restartCount = 0) {
@@ -147,15 +156,15 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     dropBuffers(destination: 'file' | 'callback', bufferCount: number) {
       dropCounts[destination] = bufferCount;
     },
-    /** A phone call. iOS takes the input away until it ends; Android only reports the loss of audio focus. */
+    /** A phone call. iOS takes the input away until it ends; Android reports nothing. */
     beginInterruption() {
       isInputLost = platform === 'ios';
-      if (run && isInputLost) run.stall = 'noBuffers';
-      emitInterruption(isInputLost ? 'inputLost' : 'focusLost');
+      if (run && isInputLost) run.isSuspended = true;
+      if (isInputLost) emitInterruption('inputLost');
     },
     endInterruption({ isReported = true } = {}) {
       isInputLost = false;
-      if (isReported) emitInterruption('ended');
+      if (isReported && platform === 'ios') emitInterruption('ended');
     },
     /** Ends the run as a process kill does, which leaves its file unreadable. */
     abandonRun() {

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { listChildNames } from '../../dev/standIns/listChildNames';
 import type { FileStore } from '../../src/ports/files';
 
 export function createMemoryFileStore(getEpochMs = () => 0) {
@@ -22,14 +24,8 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
   }
 
   const files: FileStore = {
-    async listFileNames(directory) {
-      const prefix = directory === '' ? '' : `${directory}/`;
-      const names = [];
-      for (const path of contents.keys()) {
-        if (path.startsWith(prefix) && !path.includes('/', prefix.length)) names.push(path.slice(prefix.length));
-      }
-      return names;
-    },
+    listFileNames: async (directory) => listChildNames(contents.keys(), directory).fileNames,
+    listDirectoryNames: async (directory) => listChildNames(contents.keys(), directory).directoryNames,
     async openReader(path) {
       const content = readFile(path);
       return {
@@ -58,6 +54,7 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
       readFile(path);
       return modifiedAtMsByPath.get(path) ?? 0;
     },
+    computeSha256: async (path) => createHash('sha256').update(readFile(path)).digest('hex'),
     async moveFile(sourcePath, destinationPath) {
       if (contents.has(destinationPath)) throw new Error(`Destination exists: ${destinationPath}`);
       writeFile(destinationPath, readFile(sourcePath), modifiedAtMsByPath.get(sourcePath));

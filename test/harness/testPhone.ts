@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { createSimulatedDevice, type DeviceInputs } from '../../dev/standIns/simulatedDevice';
+import { createPermissionStatuses, createSimulatedDevice, type DeviceInputs } from '../../dev/standIns/simulatedDevice';
 import { createServices } from '../../src/core/createServices';
 import type { Settings } from '../../src/core/settings/settings';
 import { createSettingsService } from '../../src/core/settings/settingsService';
 import type { Adapters, BuildConfig, Edition } from '../../src/ports/adapters';
 import type { AppVisibility, RegionalSettings } from '../../src/ports/device';
 import type { NativeViews } from '../../src/ports/views';
+import { createFakeBackgroundListening } from '../fakes/fakeBackgroundListening';
 import { createFakeCamera } from '../fakes/fakeCamera';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { FakeHardware, Platform } from '../fakes/fakeHardware';
@@ -44,7 +45,6 @@ const BUILD_CONFIG = {
   contactAddress: 'developer@example.com',
 };
 const REGIONAL_SETTINGS: RegionalSettings = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true };
-const ALL_GRANTED = { camera: 'granted', microphone: 'granted', location: 'granted', photos: 'granted' } as const;
 const EmptyView = () => null;
 const EMPTY_VIEWS = { CameraPreview: EmptyView, MediaPlayer: EmptyView, MapView: EmptyView, DateTimePicker: EmptyView };
 
@@ -56,13 +56,14 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
   const keyValueStore = createMemoryKeyValueStore();
   const device = createSimulatedDevice({
     ...options.deviceInputs,
-    permissions: { ...ALL_GRANTED, ...options.permissions },
+    permissions: { ...createPermissionStatuses('granted'), ...options.permissions },
   });
   const { appVisibility } = device.adapters;
   const hardware: FakeHardware = { platform, clock, files, appVisibility, contractViolations: [] };
   const room = createFakeRoom(clock);
   const camera = createFakeCamera(hardware);
   const microphone = createFakeMicrophone(hardware, room);
+  const backgroundListening = createFakeBackgroundListening(hardware);
   const systemServices = createFakeSystemServices(files, room);
   const loggedErrors: { context: string; error: unknown }[] = [];
   let idCount = 0;
@@ -77,6 +78,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     views,
     camera: camera.port,
     microphone: microphone.port,
+    backgroundListening: backgroundListening.port,
     contactClient: hasContactServer ? systemServices.contactClient : null,
     regionalSettings: createStore(() => ({ ...REGIONAL_SETTINGS, ...options.regionalSettings })),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
@@ -104,6 +106,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     room,
     camera,
     microphone,
+    backgroundListening,
     ...systemServices,
     loggedErrors,
     contractViolations: hardware.contractViolations,

@@ -67,11 +67,14 @@ export function createDocumentTree(root: Directory): FileTree {
     findListing(directory)?.documentsByName.delete(name);
   }
 
+  function listNames(directory: string, documentClass: typeof File | typeof Directory): string[] {
+    const entries = [...(findListing(directory)?.documentsByName ?? [])];
+    return entries.filter(([, document]) => document instanceof documentClass).map(([name]) => name);
+  }
+
   return {
-    async listFileNames(directory) {
-      const entries = [...(findListing(directory)?.documentsByName ?? [])];
-      return entries.filter(([, document]) => document instanceof File).map(([name]) => name);
-    },
+    listFileNames: async (directory) => listNames(directory, File),
+    listDirectoryNames: async (directory) => listNames(directory, Directory),
     async openReader(path) {
       const file = findDocument(path);
       if (!(file instanceof File && file.exists)) throw new Error(`File does not exist: ${path}`);

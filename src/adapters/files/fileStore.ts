@@ -1,3 +1,4 @@
+import { hash } from '@dr.pogodin/react-native-fs';
 import { File, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -8,6 +9,11 @@ import { parseStorePath } from './paths';
 export function getStoreUri(path: string): string {
   const { root, relativePath } = parseStorePath(path);
   return Paths.join(Paths[root], relativePath);
+}
+
+/** For a library that takes a file system path and does not decode a URI. */
+export function getAbsolutePath(path: string): string {
+  return decodeURIComponent(getStoreUri(path).replace('file://', ''));
 }
 
 /** Returns the file at a `FileStore` path after creating its directory. */
@@ -37,6 +43,8 @@ export const fileStore: FileStore = {
     if (lastModified === null) throw new Error(`File has no readable modification time: ${path}`);
     return lastModified;
   },
+  // expo-file-system offers only MD5, and expo-crypto needs the whole file in memory.
+  computeSha256: (path) => hash(getAbsolutePath(path), 'sha256'),
   async moveFile(sourcePath, destinationPath) {
     await new File(getStoreUri(sourcePath)).move(prepareOutputFile(destinationPath));
   },

@@ -1,4 +1,4 @@
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileReader, FileTree, FileWriter } from '../../ports/files';
 import { splitPath } from './paths';
@@ -24,6 +24,9 @@ export function createLocalFileTree(getUri: (path: string) => string): FileTree 
       const names = await listEntryNames(directory);
       // The listing has no types. A name with an extension counts as a file, which saves one native call per file.
       return names.filter((name) => name.includes('.') || new File(getUri(directory), name).exists);
+    },
+    async listDirectoryNames(directory) {
+      return (await listEntryNames(directory)).filter((name) => new Directory(getUri(directory), name).exists);
     },
     openReader: async (path) => openLocalReader(new File(getUri(path))),
     openWriter: async (path) => openLocalWriter(new File(getUri(path))),

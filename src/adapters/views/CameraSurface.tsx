@@ -3,6 +3,9 @@ import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { type CameraConfiguration, VIDEO_BITS_PER_SEC } from '../../ports/camera';
 
+/** iOS raises the camera's maximum factor, which can exceed 100, to the power of expo-camera's `zoom`. */
+const MAX_NATIVE_ZOOM = Platform.OS === 'ios' ? 0.5 : 1;
+
 export interface CameraSurfaceState {
   /** A new value replaces the native view. */
   viewKey: number;
@@ -10,6 +13,7 @@ export interface CameraSurfaceState {
   configuration: CameraConfiguration | null;
   isOpen: boolean;
   isTorchOn: boolean;
+  zoom: number;
 }
 
 interface CameraSurfaceProps extends CameraSurfaceState {
@@ -24,6 +28,7 @@ export function CameraSurface({
   configuration,
   isOpen,
   isTorchOn,
+  zoom,
   onReady,
   onError,
 }: CameraSurfaceProps): ReactElement {
@@ -48,6 +53,7 @@ export function CameraSurface({
           // Stabilization delays frames against the separately recorded audio.
           videoStabilizationMode="off"
           enableTorch={isTorchOn}
+          zoom={zoom * MAX_NATIVE_ZOOM}
           animateShutter={false}
           mute
           responsiveOrientationWhenOrientationLocked

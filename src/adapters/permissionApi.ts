@@ -1,0 +1,2 @@
+/** One permission, in the form that Expo modules share. */
+export type PermissionApi = Record<'get' | 'request', () => Promise<{ granted: boolean; canAskAgain: boolean }>>;
