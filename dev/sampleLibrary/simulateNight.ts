@@ -1,13 +1,13 @@
-import { createLevelTrigger } from '../../src/core/audio/levelTrigger';
 import { createSessionAccumulator } from '../../src/core/sessions/sessionAccumulator';
 import type { SessionWithHistory } from '../../src/core/sessions/sessionService';
 import { DEFAULT_SETTINGS } from '../../src/core/settings/settings';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/core/time/units';
 import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
-import { convertLevelToRms, createRandom } from '../signalMath';
+import { createRandom } from '../signalMath';
 import { BACKGROUND_LEVEL, MANUAL_SUBJECT } from './clipTemplates';
 import { createSampleClip, type ClipRequest, type SampleClip } from './createSampleClip';
 import { MANUAL_RECORDING_COORDINATES, type NightPlan } from './nightPlans';
+import { createReading } from '../../test/fakes/readings';
 
 const { threshold } = DEFAULT_SETTINGS;
 const GAP_MS = 14 * MINUTE_MS;
@@ -24,14 +24,13 @@ export function simulateNight(plan: NightPlan, nightIndex: number, morningMs: nu
   const sessionId = `night-${nightIndex}`;
   const startMs = morningMs - 8 * HOUR_MS - Math.round(getRandom() * 40 * MINUTE_MS);
   const endMs = morningMs - Math.round(getRandom() * 25 * MINUTE_MS) - (plan.isEndedByCall ? 3 * HOUR_MS : 0);
-  const trigger = createLevelTrigger(threshold);
   const accumulator = createSessionAccumulator(sessionId, { mode: 'level', threshold }, startMs);
   const clips: SampleClip[] = [];
   let nowMs = startMs;
 
   function addLevel(level: number, stepMs: number): void {
     nowMs += stepMs;
-    accumulator.addReading(trigger.processBuffer(Float32Array.of(convertLevelToRms(level))), nowMs);
+    accumulator.addReading(createReading({ level, isTriggered: level >= threshold }), nowMs);
   }
 
   /** The background is quietest in the middle of the night. */

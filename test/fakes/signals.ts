@@ -8,7 +8,9 @@ const ROUNDING_MARGIN = 1 + 1e-8;
 const getRandom = createRandom(20_250_101);
 
 function createUnitNoise(): Float64Array {
-  const samples = new Float64Array(BUFFER_SAMPLE_COUNT).map(() => getRandom() - 0.5);
+  const values = new Float64Array(BUFFER_SAMPLE_COUNT).map(() => getRandom());
+  const mean = values.reduce((sum, value) => sum + value) / values.length;
+  const samples = values.map((value) => value - mean);
   const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
   return samples.map((sample) => sample / rms);
 }

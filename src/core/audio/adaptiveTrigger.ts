@@ -1,9 +1,8 @@
 import { LEARNING_BUFFER_COUNT } from './background';
-import { createBandAnalyzer } from './bandAnalyzer';
-import { clampLevel, computeLevel } from './level';
+import { clampLevel } from './level';
 import { createLoudnessDetector } from './loudnessDetector';
 import { createSpectrumDetector } from './spectrumDetector';
-import { ADAPTIVE_METER_THRESHOLD, type Sensitivity, type Trigger } from './trigger';
+import { ADAPTIVE_METER_THRESHOLD, type Sensitivity } from './trigger';
 
 const THRESHOLDS: Record<Sensitivity, { spectrumExcess: number; loudRiseDb: number }> = {
   low: { spectrumExcess: 0.8, loudRiseDb: 14 },
@@ -20,10 +19,10 @@ function convertPowerToDb(power: number): number {
 }
 
 /** Follows the background and fires on what stands out from it. docs/triggers.md explains the rules. */
-export function createAdaptiveTrigger(sensitivity: Sensitivity, sampleRateHz: number): Trigger {
-  const analyzer = createBandAnalyzer(sampleRateHz);
-  const spectrumDetector = createSpectrumDetector(analyzer.bandCount, THRESHOLDS[sensitivity].spectrumExcess);
-  const loudnessDetector = createLoudnessDetector(THRESHOLDS[sensitivity].loudRiseDb);
+export function createAdaptiveTrigger(bandCount: number): (bandPowers: readonly number[], level: number, sensitivity: Sensitivity) => number {
+  let thresholds = THRESHOLDS.medium;
+  const spectrumDetector = createSpectrumDetector(bandCount, () => thresholds.spectrumExcess);
+  const loudnessDetector = createLoudnessDetector(() => thresholds.loudRiseDb);
   let consecutiveSilentBufferCount = 0;
   let remainingLearningBufferCount = LEARNING_BUFFER_COUNT;
   let isAfterSilence = false;
@@ -50,18 +49,9 @@ export function createAdaptiveTrigger(sensitivity: Sensitivity, sampleRateHz: nu
     return isAfterSilence ? ADAPTIVE_METER_THRESHOLD + level - THRESHOLD_AFTER_SILENCE : 0;
   }
 
-  return {
-    processBuffer(samples) {
-      const level = computeLevel(samples);
-      const bandPowers = analyzer.measureBandPowers(samples);
-      // A buffer that is too short for a frame repeats the previous result.
-      if (bandPowers) {
-        const totalPower = bandPowers.reduce((sum, power) => sum + power, 0);
-        meterLevel = clampLevel(
-          totalPower > MIN_POWER ? processSignal(bandPowers, totalPower, level) : processSilence(),
-        );
-      }
-      return { level, meterLevel, isTriggered: meterLevel >= ADAPTIVE_METER_THRESHOLD };
-    },
+  return (bandPowers, level, sensitivity) => {
+    thresholds = THRESHOLDS[sensitivity];
+    const totalPower = bandPowers.reduce((sum, power) => sum + power, 0);
+    return clampLevel(totalPower > MIN_POWER ? processSignal(bandPowers, totalPower, level) : processSilence());
   };
 }

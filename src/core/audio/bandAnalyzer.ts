@@ -1,15 +1,11 @@
 import FFT from 'fft.js';
+import { BAND_EDGES_HZ } from './bands';
 
 const MIN_SAMPLE_RATE_HZ = 8000;
 /** Higher rates are decimated toward this one, which cuts the cost of the FFT. */
 const ANALYSIS_RATE_HZ = 16_000;
 const FRAME_DURATION_SEC = 0.032;
 const HOP_DURATION_SEC = 0.02;
-const BAND_COUNT = 48;
-const MIN_FREQUENCY_HZ = 60;
-const MAX_FREQUENCY_HZ = 7600;
-/** The mel scale is linear well below this frequency and logarithmic well above it. */
-const MEL_CORNER_HZ = 700;
 
 export interface BandAnalyzer {
   /** 48, or fewer where the sample rate cannot represent the upper bands. */
@@ -18,16 +14,12 @@ export interface BandAnalyzer {
    * Takes the next mono PCM and returns each band's mean power, from low to high, over the frames that end in it. A
    * power of 1 is 0 dBFS. Returns `null` if `samples` is too short to complete a frame.
    */
-  measureBandPowers(samples: Float32Array): number[] | null;
+  measureBandPowers(samples: Float32Array, frameSpectra?: Float32Array[]): number[] | null;
 }
 
 /** Returns the first FFT bin of each mel band, followed by the end of the last band. */
 function computeBandEdges(rateHz: number, fftSize: number): number[] {
-  const ratio = (MAX_FREQUENCY_HZ + MEL_CORNER_HZ) / (MIN_FREQUENCY_HZ + MEL_CORNER_HZ);
-  return Array.from({ length: BAND_COUNT + 1 }, (_, index) => {
-    const frequencyHz = (MIN_FREQUENCY_HZ + MEL_CORNER_HZ) * ratio ** (index / BAND_COUNT) - MEL_CORNER_HZ;
-    return Math.round((frequencyHz / rateHz) * fftSize);
-  }).filter((bin) => bin <= fftSize / 2);
+  return BAND_EDGES_HZ.map((frequencyHz) => Math.round((frequencyHz / rateHz) * fftSize)).filter((bin) => bin <= fftSize / 2);
 }
 
 /** Averages each `factor` samples. The aliasing is harmless, because a band is only compared with its own past. */
@@ -71,7 +63,9 @@ export function createBandAnalyzer(sampleRateHz: number): BandAnalyzer {
   let pendingSamples: Float32Array = new Float32Array(0);
 
   function addFramePowers(samples: Float32Array, powerSums: number[]): void {
-    for (let index = 0; index < frameLength; index++) frame[index] = samples[index]! * hannWindow[index]!;
+    let mean = 0;
+    for (let index = 0; index < frameLength; index++) mean += samples[index]! / frameLength;
+    for (let index = 0; index < frameLength; index++) frame[index] = (samples[index]! - mean) * hannWindow[index]!;
     fft.realTransform(spectrum, frame);
     for (let band = 0; band < bandCount; band++) {
       const endBin = bandEdges[band + 1]!;
@@ -87,13 +81,14 @@ export function createBandAnalyzer(sampleRateHz: number): BandAnalyzer {
 
   return {
     bandCount,
-    measureBandPowers(samples) {
+    measureBandPowers(samples, frameSpectra) {
       pendingSamples = concatenateSamples(pendingSamples, decimateSamples(samples, decimationFactor));
       const powerSums = new Array<number>(bandCount).fill(0);
       let frameCount = 0;
       while (pendingSamples.length >= frameLength) {
         addFramePowers(pendingSamples, powerSums);
         pendingSamples = pendingSamples.subarray(hopLength);
+        frameSpectra?.push(new Float32Array(fft.size / 2).map((_, bin) => spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2).map((power) => power * powerScale));
         frameCount++;
       }
       return frameCount === 0 ? null : powerSums.map((sum) => (sum * powerScale) / frameCount);

@@ -12,7 +12,7 @@ test.each([
 });
 
 test('measures the RMS, not the peak', () => {
-  expect(computeLevel(Float32Array.of(-0.2, 0, 0, 0))).toBeCloseTo(convertDbToLevel(-20));
+  expect(computeLevel(Float32Array.of(-0.2, 0.2, 0, 0, 0, 0, 0, 0))).toBeCloseTo(convertDbToLevel(-20));
 });
 
 test('reads 0 for digital silence', () => {

@@ -10,14 +10,17 @@ export function convertDbToLevel(levelDb: number): number {
   return clampLevel(((levelDb - FLOOR_DB) / -FLOOR_DB) * MAX_LEVEL);
 }
 
-/** Returns the RMS level of `samples`, from 0 to 100. Digital silence and an empty buffer read 0. */
+/** Returns the RMS level of `samples` without their DC offset, from 0 to 100. Digital silence and an empty buffer read 0. */
 export function computeLevel(samples: Float32Array): number {
   const sampleCount = samples.length;
   if (sampleCount === 0) return 0;
+  let sum = 0;
   let sumOfSquares = 0;
   for (let index = 0; index < sampleCount; index++) {
     const sample = samples[index]!;
+    sum += sample;
     sumOfSquares += sample * sample;
   }
-  return convertDbToLevel(20 * Math.log10(Math.sqrt(sumOfSquares / sampleCount)));
+  const variance = sumOfSquares / sampleCount - (sum / sampleCount) ** 2;
+  return convertDbToLevel(10 * Math.log10(Math.max(0, variance)));
 }

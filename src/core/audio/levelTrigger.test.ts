@@ -1,5 +1,8 @@
 import { createNoiseBuffer } from '../../../test/fakes/signals';
-import { createLevelTrigger } from './levelTrigger';
+import { SAMPLE_RATE_HZ } from '../../ports/microphone';
+import { createTrigger } from './createTrigger';
+
+const createLevelTrigger = (threshold: number) => createTrigger({ mode: 'level', threshold }, SAMPLE_RATE_HZ);
 
 function replayLevels(levels: number[], threshold: number) {
   const trigger = createLevelTrigger(threshold);

@@ -5,7 +5,7 @@ const BACKGROUND_DB = -50;
 
 /** Returns a function that plays a level at a settled detector and returns for how many seconds it triggered. */
 function createPlayer() {
-  const detector = createLoudnessDetector(8);
+  const detector = createLoudnessDetector(() => 8);
   function playRise(riseDb: number, durationSec: number) {
     const meterLevels = Array.from({ length: durationSec * 10 }, () => detector.processLevel(BACKGROUND_DB + riseDb));
     return meterLevels.filter((meterLevel) => meterLevel >= ADAPTIVE_METER_THRESHOLD).length / 10;

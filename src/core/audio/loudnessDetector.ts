@@ -34,7 +34,7 @@ interface LoudSound {
 }
 
 /** A buffer is loud from `loudRiseDb` above the median level, plus an allowance in a gusty background. */
-export function createLoudnessDetector(loudRiseDb: number): LoudnessDetector {
+export function createLoudnessDetector(getLoudRiseDb: () => number): LoudnessDetector {
   let background = createBackground(BASELINE_QUANTILE);
   let bufferIndex = -1;
   let sound: LoudSound | null = null;
@@ -64,7 +64,7 @@ export function createLoudnessDetector(loudRiseDb: number): LoudnessDetector {
     if (bufferIndex < LEARNING_BUFFER_COUNT) return Infinity;
     const gustAllowanceDb = Math.min(MAX_GUST_ALLOWANCE_DB, Math.max(0, background.getUsualRiseDb() - TOLERANCE_DB));
     const hysteresisDb = isSustained() ? HYSTERESIS_DB : 0;
-    return loudRiseDb * computeStartUpFactor(bufferIndex + 1, SETTLED_BUFFER_COUNT) + gustAllowanceDb - hysteresisDb;
+    return getLoudRiseDb() * computeStartUpFactor(bufferIndex + 1, SETTLED_BUFFER_COUNT) + gustAllowanceDb - hysteresisDb;
   }
 
   return {

@@ -24,7 +24,7 @@ function convertRatioToMeterLevel(thresholdRatio: number): number {
  * A band's excess is its rise beyond the usual one, as a multiple of its usual range. The meter reaches its threshold
  * when the RMS of the excesses reaches `excessThreshold`, which one band can do alone or many together.
  */
-export function createSpectrumDetector(bandCount: number, excessThreshold: number): SpectrumDetector {
+export function createSpectrumDetector(bandCount: number, getExcessThreshold: () => number): SpectrumDetector {
   const bands = Array.from({ length: bandCount }, () => ({
     background: createBackground(BASELINE_QUANTILE),
     riseDb: 0,
@@ -49,7 +49,7 @@ export function createSpectrumDetector(bandCount: number, excessThreshold: numbe
       });
 
       bufferCount++;
-      const threshold = excessThreshold * computeStartUpFactor(bufferCount, SETTLED_BUFFER_COUNT);
+      const threshold = getExcessThreshold() * computeStartUpFactor(bufferCount, SETTLED_BUFFER_COUNT);
       // The background has no excess, so its fluctuation is what shows on the meter that the app is listening.
       return Math.max(
         convertRatioToMeterLevel(Math.sqrt(excessSumOfSquares / bandCount) / threshold),

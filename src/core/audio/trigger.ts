@@ -14,20 +14,42 @@ export const ADAPTIVE_METER_THRESHOLD = 60;
 
 /** The result for one buffer. */
 export interface TriggerReading {
-  /** RMS level from 0 to 100, not rounded. */
+  /** RMS level from 0 to 100, without any DC offset, not rounded. */
   level: number;
   /**
-   * From 0 to 100: how close the buffer comes to `getMeterThreshold`. It equals `level` for the level trigger. For the
-   * adaptive trigger it measures how far the sound stands out from the background.
+   * How far the sound lifts the level above the background, unweighted or A-weighted, whichever is larger. At least 0.
+   * The adaptive trigger fires exactly when it reaches `getThresholdDb`.
+   */
+  aboveBackgroundDb: number;
+  /** The level of the steady background in dBFS. It is meaningful once `isReady`. */
+  backgroundDb: number;
+  /**
+   * The height to draw, from 0 to 100, with the trigger line at `getMeterThreshold`: `level` for the level trigger, and
+   * `convertDbToMeterLevel` of `aboveBackgroundDb` for the adaptive trigger.
    */
   meterLevel: number;
-  /** True on every buffer for which the trigger's rule holds, so it stays true while a loud sound lasts. */
+  /** True on every buffer for which the trigger's rule holds. There is no hold, so it is false between two barks. */
   isTriggered: boolean;
+  /** False at the start of the stream, while nothing can fire yet. A recorder restart leaves it true. */
+  isReady: boolean;
+  /** The level in dBFS of each band of `BAND_EDGES_HZ`, from low to high. The array is never modified. */
+  bandLevelsDb: readonly number[];
+  /** The background's level in each of those bands. The array is never modified. */
+  backgroundBandLevelsDb: readonly number[];
+  /** The power of each FFT bin (31.25 Hz wide at 16 kHz), for each 32 ms frame that ended in the buffer, 20 ms apart. */
+  frameSpectra: readonly Float32Array[];
 }
 
+/** Keeps a model of the background between buffers, so one instance serves one stream of audio. */
 export interface Trigger {
-  /** Takes the next 100 ms of mono PCM. */
+  /** Takes the next 100 ms of mono PCM, digital silence included. */
   processBuffer(samples: Float32Array): TriggerReading;
+  /** Like `processBuffer`, for a buffer that holds the app's own sound: it never fires and is not learned. */
+  processIgnoredBuffer(samples: Float32Array): TriggerReading;
+  /** Applies from the next buffer on, and keeps the background. */
+  setConfig(config: TriggerConfig): void;
+  /** Call before the first buffer of a restarted recorder. Its start transient is ignored, and the background kept. */
+  handleRecorderRestart(): void;
 }
 
 export function getMeterThreshold(config: TriggerConfig): number {

@@ -4,7 +4,6 @@ import type { Adapters } from '../../../ports/adapters';
 import { BEEP_DURATION_MS, BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../../ports/microphone';
 import type { Observable, Unsubscribe } from '../../../ports/observable';
 import { createTrigger } from '../../audio/createTrigger';
-import { computeLevel } from '../../audio/level';
 import { getMeterThreshold, type TriggerConfig, type TriggerReading } from '../../audio/trigger';
 import { DEFAULT_SETTINGS, getTriggerConfig } from '../../settings/settings';
 import { MINUTE_MS } from '../../time/units';
@@ -92,21 +91,16 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     store.setState({ hasFailed: false });
   }
 
-  function measureLevelOnly(samples: Float32Array): TriggerReading {
-    const level = computeLevel(samples);
-    return { level, meterLevel: triggerConfig.mode === 'level' ? level : 0, isTriggered: false };
-  }
-
   function createReading({ timeline }: RecorderRun, samples: Float32Array): AudioReading {
     const timeMs = clock.getMonotonicMs();
     const capturedMs = timeline.getEndMs();
     const hasSignal = samples.some((sample) => sample !== 0);
     // A stall's zeros would restart the adaptive trigger's learning, and a beep would keep it firing for a while.
     const isRoomSound = hasSignal && capturedMs > beepEndMs;
-    const { level, meterLevel, isTriggered } = isRoomSound ? trigger.processBuffer(samples) : measureLevelOnly(samples);
+    const reading = isRoomSound ? trigger.processBuffer(samples) : trigger.processIgnoredBuffer(samples);
     // The sound of a firing must lie in this run's file.
     const canTrigger = timeline.getDurationMs() >= TRIGGER_SPAN_MS;
-    return { level, meterLevel, isTriggered: isTriggered && canTrigger, timeMs, capturedMs, hasSignal };
+    return { ...reading, isTriggered: reading.isTriggered && canTrigger, timeMs, capturedMs, hasSignal };
   }
 
   function rotateFileIfDue(run: RecorderRun, { meterLevel, timeMs }: AudioReading): void {
@@ -145,7 +139,7 @@ export function createAudioInput(dependencies: RecorderDependencies & Pick<Adapt
     setTriggerConfig(config) {
       if (shallow(config, triggerConfig)) return;
       triggerConfig = config;
-      trigger = createTrigger(config, SAMPLE_RATE_HZ);
+      trigger.setConfig(config);
     },
     retryMicrophone() {
       if (store.getState().hasFailed) applyRequestedMode();

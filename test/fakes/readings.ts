@@ -1,0 +1,18 @@
+import type { TriggerReading } from '../../src/core/audio/trigger';
+
+/** A reading of a quiet room, with no bands. `meterLevel` defaults to `level`. */
+export function createReading(overrides: Partial<TriggerReading> = {}): TriggerReading {
+  const level = overrides.level ?? 20;
+  return {
+    level,
+    aboveBackgroundDb: 0,
+    backgroundDb: -48,
+    meterLevel: level,
+    isTriggered: false,
+    isReady: true,
+    bandLevelsDb: [],
+    backgroundBandLevelsDb: [],
+    frameSpectra: [],
+    ...overrides,
+  };
+}
