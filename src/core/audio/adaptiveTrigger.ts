@@ -19,7 +19,9 @@ function convertPowerToDb(power: number): number {
 }
 
 /** Follows the background and fires on what stands out from it. docs/triggers.md explains the rules. */
-export function createAdaptiveTrigger(bandCount: number): (bandPowers: readonly number[], level: number, sensitivity: Sensitivity) => number {
+export function createAdaptiveTrigger(
+  bandCount: number,
+): (bandPowers: readonly number[], level: number, sensitivity: Sensitivity) => number {
   let thresholds = THRESHOLDS.medium;
   const spectrumDetector = createSpectrumDetector(bandCount, () => thresholds.spectrumExcess);
   const loudnessDetector = createLoudnessDetector(() => thresholds.loudRiseDb);

@@ -19,7 +19,9 @@ export interface BandAnalyzer {
 
 /** Returns the first FFT bin of each mel band, followed by the end of the last band. */
 function computeBandEdges(rateHz: number, fftSize: number): number[] {
-  return BAND_EDGES_HZ.map((frequencyHz) => Math.round((frequencyHz / rateHz) * fftSize)).filter((bin) => bin <= fftSize / 2);
+  return BAND_EDGES_HZ.map((frequencyHz) => Math.round((frequencyHz / rateHz) * fftSize)).filter(
+    (bin) => bin <= fftSize / 2,
+  );
 }
 
 /** Averages each `factor` samples. The aliasing is harmless, because a band is only compared with its own past. */
@@ -88,7 +90,11 @@ export function createBandAnalyzer(sampleRateHz: number): BandAnalyzer {
       while (pendingSamples.length >= frameLength) {
         addFramePowers(pendingSamples, powerSums);
         pendingSamples = pendingSamples.subarray(hopLength);
-        frameSpectra?.push(new Float32Array(fft.size / 2).map((_, bin) => spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2).map((power) => power * powerScale));
+        frameSpectra?.push(
+          new Float32Array(fft.size / 2)
+            .map((_, bin) => spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2)
+            .map((power) => power * powerScale),
+        );
         frameCount++;
       }
       return frameCount === 0 ? null : powerSums.map((sum) => (sum * powerScale) / frameCount);

@@ -64,7 +64,9 @@ export function createLoudnessDetector(getLoudRiseDb: () => number): LoudnessDet
     if (bufferIndex < LEARNING_BUFFER_COUNT) return Infinity;
     const gustAllowanceDb = Math.min(MAX_GUST_ALLOWANCE_DB, Math.max(0, background.getUsualRiseDb() - TOLERANCE_DB));
     const hysteresisDb = isSustained() ? HYSTERESIS_DB : 0;
-    return getLoudRiseDb() * computeStartUpFactor(bufferIndex + 1, SETTLED_BUFFER_COUNT) + gustAllowanceDb - hysteresisDb;
+    return (
+      getLoudRiseDb() * computeStartUpFactor(bufferIndex + 1, SETTLED_BUFFER_COUNT) + gustAllowanceDb - hysteresisDb
+    );
   }
 
   return {

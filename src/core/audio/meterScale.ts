@@ -17,7 +17,8 @@ export function convertDbToMeterLevel(aboveBackgroundDb: number, sensitivity: Se
   return clampLevel(
     aboveBackgroundDb < thresholdDb
       ? (ADAPTIVE_METER_THRESHOLD * aboveBackgroundDb) / thresholdDb
-      : ADAPTIVE_METER_THRESHOLD + (UPPER_LEVEL_RANGE * (aboveBackgroundDb - thresholdDb)) / (MAX_METER_DB - thresholdDb),
+      : ADAPTIVE_METER_THRESHOLD +
+          (UPPER_LEVEL_RANGE * (aboveBackgroundDb - thresholdDb)) / (MAX_METER_DB - thresholdDb),
   );
 }
 
