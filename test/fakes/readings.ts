@@ -12,7 +12,7 @@ export function createReading(overrides: Partial<TriggerReading> = {}): TriggerR
     isReady: true,
     bandLevelsDb: [],
     backgroundBandLevelsDb: [],
-    frameSpectra: [],
+    frameBandPowers: [],
     ...overrides,
   };
 }

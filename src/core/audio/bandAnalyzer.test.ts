@@ -3,9 +3,15 @@ import { createBandAnalyzer } from './bandAnalyzer';
 
 const SAMPLE_RATES_HZ = [8000, 16_000, 22_050, 44_100, 48_000, 96_000];
 
-/** The tone is at -30 dBFS. */
+/** Returns the last frame of a tone at -30 dBFS. */
 function measureTone(frequencyHz: number, sampleRateHz: number) {
-  return createBandAnalyzer(sampleRateHz).measureBandPowers(createToneBuffer(50, frequencyHz, sampleRateHz))!;
+  return createBandAnalyzer(sampleRateHz)
+    .measureFrames(createToneBuffer(50, frequencyHz, sampleRateHz))
+    .pop()!;
+}
+
+function getTotalDb(powers: number[]) {
+  return 10 * Math.log10(powers.reduce((sum, power) => sum + power));
 }
 
 test.each(SAMPLE_RATES_HZ)('finds a 1080 Hz tone in the same band at %d Hz', (sampleRateHz) => {
@@ -15,9 +21,15 @@ test.each(SAMPLE_RATES_HZ)('finds a 1080 Hz tone in the same band at %d Hz', (sa
 });
 
 test.each(SAMPLE_RATES_HZ)('has band powers that sum to the power of the signal at %d Hz', (sampleRateHz) => {
-  const totalPower = measureTone(1080, sampleRateHz).reduce((sum, power) => sum + power);
+  expect(getTotalDb(measureTone(1080, sampleRateHz))).toBeCloseTo(-30, 0);
+});
 
-  expect(10 * Math.log10(totalPower)).toBeCloseTo(-30, 0);
+test('measures 35 Hz within 2 dB', () => {
+  expect(getTotalDb(measureTone(35, 16_000))).toBeGreaterThan(-32);
+});
+
+test('attenuates 5 Hz by at least 25 dB', () => {
+  expect(getTotalDb(measureTone(5, 16_000))).toBeLessThan(-55);
 });
 
 test('leaves out the bands above half the sample rate', () => {
@@ -25,17 +37,17 @@ test('leaves out the bands above half the sample rate', () => {
 });
 
 test('ignores a DC offset', () => {
-  const powers = createBandAnalyzer(48_000).measureBandPowers(new Float32Array(4800).fill(0.1))!;
+  const frames = createBandAnalyzer(16_000).measureFrames(new Float32Array(1600).fill(0.1));
 
-  expect(Math.max(...powers)).toBeLessThan(1e-12);
+  expect(getTotalDb(frames.flat())).toBeLessThan(-120);
 });
 
 test('keeps samples that complete no frame for the next call', () => {
-  const analyzer = createBandAnalyzer(48_000);
-  const samples = createToneBuffer(50, 1000).subarray(0, 960);
+  const analyzer = createBandAnalyzer(16_000);
+  const samples = createToneBuffer(50, 1000).subarray(0, 320);
 
-  expect(analyzer.measureBandPowers(samples)).toBeNull();
-  expect(analyzer.measureBandPowers(samples)).toHaveLength(48);
+  expect(analyzer.measureFrames(samples)).toHaveLength(0);
+  expect(analyzer.measureFrames(samples)).toHaveLength(1);
 });
 
 test('rejects a sample rate below 8 kHz', () => {

@@ -22,8 +22,11 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
 
   function createReading(samples: Float32Array, isIgnored: boolean): TriggerReading {
     const level = computeLevel(samples);
-    const frameSpectra: Float32Array[] = [];
-    bandPowers = analyzer.measureBandPowers(samples, frameSpectra) ?? bandPowers;
+    const frameBandPowers = analyzer.measureFrames(samples);
+    if (frameBandPowers.length > 0)
+      bandPowers = bandPowers.map(
+        (_, band) => sumBy(frameBandPowers, (powers) => powers[band]!) / frameBandPowers.length,
+      );
     const bandLevelsDb = bandPowers.map(convertPowerToDb);
     if (!isIgnored) backgrounds.forEach((background, index) => background.addValue(bandLevelsDb[index]!));
     const backgroundBandLevelsDb = backgrounds.map((background) => background.getQuantile() ?? -110);
@@ -35,7 +38,7 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
     previousLevel = isIgnored ? -1 : level;
     bufferCount++;
 
-    const measurement = { level, backgroundDb, bandLevelsDb, backgroundBandLevelsDb, frameSpectra };
+    const measurement = { level, backgroundDb, bandLevelsDb, backgroundBandLevelsDb, frameBandPowers };
     if (config.mode === 'level') {
       const isTriggered = sustainedLevel >= config.threshold;
       return { ...measurement, aboveBackgroundDb: riseDb, meterLevel: level, isTriggered, isReady: true };

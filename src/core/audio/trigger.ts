@@ -36,8 +36,8 @@ export interface TriggerReading {
   bandLevelsDb: readonly number[];
   /** The background's level in each of those bands. The array is never modified. */
   backgroundBandLevelsDb: readonly number[];
-  /** The power of each FFT bin (31.25 Hz wide at 16 kHz), for each 32 ms frame that ended in the buffer, 20 ms apart. */
-  frameSpectra: readonly Float32Array[];
+  /** The power of each band (1 is 0 dBFS), for each 32 ms frame that ended in the buffer. Frames are 20 ms apart. */
+  frameBandPowers: readonly (readonly number[])[];
 }
 
 /** Keeps a model of the background between buffers, so one instance serves one stream of audio. */
