@@ -64,6 +64,24 @@ describe('POST /contact', () => {
     expect(mailer.messages).toEqual([]);
   });
 
+  test('answers text/plain with 415', async () => {
+    const { server } = await createTestServer();
+
+    const response = await postContact(server, 'Hello', { headers: { 'content-type': 'text/plain' } });
+
+    expect(response.statusCode).toBe(415);
+  });
+
+  test('gives a client 30 s for its headers and body, checked every second', async () => {
+    const { server } = await createTestServer();
+
+    expect(server.server).toMatchObject({
+      requestTimeout: 30_000,
+      headersTimeout: 30_000,
+      connectionsCheckingInterval: 1000,
+    });
+  });
+
   test('names the invalid field', async () => {
     const { server } = await createTestServer();
 
@@ -84,6 +102,46 @@ describe('POST /contact', () => {
 
     expect(logLines.join()).toContain('/contact');
     expect(logLines.join()).not.toContain('Private');
+  });
+});
+
+describe('Idempotency-Key', () => {
+  const KEY_OPTIONS = { headers: { 'idempotency-key': 'a' } };
+
+  test.each([
+    ['the same key and message', VALID_BODY, KEY_OPTIONS, 1],
+    ['another key', VALID_BODY, { headers: { 'idempotency-key': 'b' } }, 2],
+    ['another message', { ...VALID_BODY, message: 'Other text' }, KEY_OPTIONS, 2],
+    ['no key', VALID_BODY, {}, 2],
+  ])('a second request with %s succeeds', async (_description, body, options, expectedMailCount) => {
+    const { server, mailer } = await createTestServer();
+    await postContact(server, VALID_BODY, KEY_OPTIONS);
+
+    expect((await postContact(server, body, options)).json()).toEqual({ status: 'sent' });
+    expect(mailer.messages).toHaveLength(expectedMailCount);
+  });
+
+  test('a retry sends a mail whose first delivery failed', async () => {
+    const { server, mailer } = await createTestServer();
+    jest.spyOn(mailer, 'sendMail').mockRejectedValueOnce(new Error('SMTP delivery failed'));
+    await postContact(server, VALID_BODY, KEY_OPTIONS);
+
+    await postContact(server, VALID_BODY, KEY_OPTIONS);
+
+    expect(mailer.messages).toHaveLength(1);
+  });
+
+  test('a retry reports a delivery that outlasted the first response, and does not repeat it', async () => {
+    const acceptMailCallbacks: (() => void)[] = [];
+    const mailer = { sendMail: () => new Promise<void>((resolve) => acceptMailCallbacks.push(resolve)) };
+    const server = await createServer({ mailer, logger: false, responseTimeoutMs: 1 });
+    const firstResponse = await postContact(server, VALID_BODY, KEY_OPTIONS);
+    acceptMailCallbacks[0]!();
+
+    const secondResponse = await postContact(server, VALID_BODY, KEY_OPTIONS);
+
+    expect([firstResponse.json().status, secondResponse.json().status]).toEqual(['pending', 'sent']);
+    expect(acceptMailCallbacks).toHaveLength(1);
   });
 });
 

@@ -9,7 +9,7 @@ export interface SmtpSettings {
 }
 
 /** Covers the whole exchange. Nodemailer's own timeouts cover one step each, so a slow server could outlast them all. */
-const SEND_TIMEOUT_MS = 12_000;
+const SEND_TIMEOUT_MS = 120_000;
 
 export function createSmtpMailer({ url, from, to }: SmtpSettings, timeoutMs = SEND_TIMEOUT_MS): Mailer {
   const transport = createTransport(url);

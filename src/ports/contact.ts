@@ -5,12 +5,16 @@ export interface ContactRequest {
   replyTo?: string;
 }
 
-/** `unreachable` covers a network error and a timeout. `rejected` covers every other answer that is not 2xx. */
-export type ContactResult = 'sent' | 'rateLimited' | 'rejected' | 'unreachable';
+/**
+ * - `rejected`: the server answered that it sent nothing.
+ * - `unreachable`: something other than the server answered, such as a network's sign-in page.
+ * - `unconfirmed`: no final answer arrived, so the message may have been sent.
+ */
+export type ContactResult = 'sent' | 'rateLimited' | 'rejected' | 'unreachable' | 'unconfirmed';
 
 export interface ContactClient {
-  /** Never rejects. */
-  sendMessage(request: ContactRequest): Promise<ContactResult>;
+  /** Never rejects. The server sends a `request` that is repeated with the same `idempotencyKey` only once. */
+  sendMessage(request: ContactRequest, idempotencyKey: string): Promise<ContactResult>;
 }
 
 export interface MailDraft {

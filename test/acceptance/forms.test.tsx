@@ -165,11 +165,11 @@ describe('Contact', () => {
     expect(screen.getByText(/developer@example.com/)).toBeOnTheScreen();
   });
 
-  test('the draft survives leaving the screen', async () => {
+  test('the draft survives a restart', async () => {
     const app = await writeMessage();
 
-    await app.goBack();
-    await app.press('Contact developer');
+    await app.restartApp();
+    for (const label of ['Settings', 'Contact developer']) await app.press(label);
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
   });

@@ -7,52 +7,64 @@ jest.useFakeTimers();
 describe('contactClient', () => {
   const REQUEST = { message: 'Hello', appVersion: '1.0.0' };
 
-  function sendMessage(respond: (url: string, init: RequestInit) => Promise<number>) {
+  const SENT_RESPONSE = { status: 200, body: '{"status":"sent"}' };
+
+  function sendMessage(createResponse: (url: string, init: RequestInit) => Promise<typeof SENT_RESPONSE>) {
     globalThis.fetch = (async (url: string, init: RequestInit) => {
-      const status = await respond(url, init);
-      return { status, ok: status >= 200 && status < 300 };
+      const { status, body } = await createResponse(url, init);
+      return { status, json: async () => JSON.parse(body) };
     }) as typeof fetch;
-    return createContactClient('https://example.test/api/').sendMessage(REQUEST);
+    return createContactClient('https://example.test/api/').sendMessage(REQUEST, 'key');
   }
 
-  test('posts the request as JSON below the server URL', async () => {
+  test('posts the request as JSON below the server URL, with its idempotency key', async () => {
     const requests: object[] = [];
 
     await sendMessage(async (url, init) => {
       requests.push({ url, ...init });
-      return 204;
+      return SENT_RESPONSE;
     });
 
     expect(requests).toMatchObject([
       {
         url: 'https://example.test/api/contact',
         method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
+        headers: { 'Content-Type': 'application/json', 'Idempotency-Key': 'key' },
         body: JSON.stringify(REQUEST),
       },
     ]);
   });
 
   test.each([
-    [204, 'sent'],
-    [429, 'rateLimited'],
-    [400, 'rejected'],
-    [502, 'rejected'],
-  ])('reports status %d as %s', async (status, expectedResult) => {
-    expect(await sendMessage(async () => status)).toBe(expectedResult);
+    [200, '{"status":"sent"}', 'sent'],
+    [200, '<html>Sign in to the hotel Wi-Fi</html>', 'unreachable'],
+    [200, '{"ok":true}', 'unreachable'],
+    [511, '<html>Sign in</html>', 'unreachable'],
+    [429, '{}', 'rateLimited'],
+    [400, '{}', 'rejected'],
+    [502, '{"status":"failed"}', 'rejected'],
+    [504, '<html>Gateway Timeout</html>', 'unconfirmed'],
+  ])('reports status %d with the body %s as %s', async (status, body, expectedResult) => {
+    expect(await sendMessage(async () => ({ status, body }))).toBe(expectedResult);
   });
 
-  test('reports a network error as unreachable', async () => {
-    expect(await sendMessage(() => Promise.reject(new TypeError('Network request failed')))).toBe('unreachable');
+  test('repeats the request while the delivery is pending', async () => {
+    const responses = [{ status: 502, body: '{"status":"pending"}' }, SENT_RESPONSE];
+
+    expect(await sendMessage(async () => responses.shift()!)).toBe('sent');
   });
 
-  test('reports a server that never answers as unreachable', async () => {
-    const sending = sendMessage(
+  test('reports a network error as unconfirmed', async () => {
+    expect(await sendMessage(() => Promise.reject(new TypeError('Network request failed')))).toBe('unconfirmed');
+  });
+
+  test('reports a server that never answers as unconfirmed', async () => {
+    const result = sendMessage(
       (_url, { signal }) => new Promise((_resolve, reject) => signal?.addEventListener('abort', reject)),
     );
     await jest.runAllTimersAsync();
 
-    expect(await sending).toBe('unreachable');
+    expect(await result).toBe('unconfirmed');
   });
 });
 

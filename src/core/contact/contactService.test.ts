@@ -4,7 +4,7 @@ import { createContactService, type ContactDraft } from './contactService';
 function createContactWithDraft(draft: Partial<ContactDraft>) {
   const phone = createTestPhone();
   const contact = createContactService(phone.adapters);
-  contact.editDraft(draft);
+  void contact.editDraft(draft);
   return { phone, contact };
 }
 
@@ -28,7 +28,7 @@ test('editing a field clears only its own error', async () => {
   const { contact } = createContactWithDraft({ replyTo: 'ada@' });
   await contact.sendDraft();
 
-  contact.editDraft({ message: 'Hello' });
+  void contact.editDraft({ message: 'Hello' });
 
   expect(contact.store.getState().invalidFields).toEqual(['replyTo']);
 });
@@ -43,4 +43,45 @@ test('the draft stays until the server accepts it', async () => {
   phone.contactClient.result = 'sent';
   await contact.sendDraft();
   expect(contact.store.getState()).toMatchObject({ status: 'sent', message: '' });
+});
+
+test('the draft survives a restart', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+  await contact.editDraft({ replyTo: 'ada@' });
+  const restartedContact = createContactService(phone.adapters);
+
+  await restartedContact.loadDraft();
+
+  expect(restartedContact.store.getState()).toMatchObject({ message: 'Hello', replyTo: 'ada@' });
+});
+
+test('a sent draft is not stored', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+
+  await contact.sendDraft();
+
+  expect([...phone.keyValueStore.values.keys()]).toEqual([]);
+});
+
+test('a retry after a restart repeats the idempotency key', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+  const keys: string[] = [];
+  phone.adapters.contactClient!.sendMessage = async (_request, key) => (keys.push(key), 'unconfirmed');
+  await contact.sendDraft();
+  const restartedContact = createContactService(phone.adapters);
+  await restartedContact.loadDraft();
+
+  await restartedContact.sendDraft();
+
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('a request without an answer counts as not sent if the phone was offline', async () => {
+  const { phone, contact } = createContactWithDraft({ message: 'Hello' });
+  phone.device.adapters.isOnline.setState(false);
+  phone.contactClient.result = 'unconfirmed';
+
+  await contact.sendDraft();
+
+  expect(contact.store.getState().status).toBe('unreachable');
 });

@@ -10,15 +10,31 @@ import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { MAX_MESSAGE_LENGTH } from '../../core/contact/contactRequest';
-import type { ContactState } from '../../core/contact/contactService';
+import type { ContactDraft, ContactState } from '../../core/contact/contactService';
 import { formatInteger } from '../../core/format/quantities';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
-const FAILURE_TEXTS: Partial<Record<ContactState['status'], string>> = {
-  unreachable: 'Check your connection and try again, or use your mail app.',
-  rateLimited: 'That was a lot of messages in one minute. Wait a little, or use your mail app.',
-  rejected: 'Our server could not pass it on. Try again later, or use your mail app.',
+const NOT_SENT_TITLE = 'Not sent, but your message is kept';
+
+const FAILURE_TEXTS: Partial<Record<ContactState['status'], { title: string; description: string }>> = {
+  unreachable: {
+    title: NOT_SENT_TITLE,
+    description:
+      'Check your connection, and sign in to the Wi-Fi if it asks you to. Then try again, or use your mail app.',
+  },
+  unconfirmed: {
+    title: 'We can’t tell if it was sent',
+    description: 'Your message is kept. Check your connection and send it again: it won’t arrive twice.',
+  },
+  rateLimited: {
+    title: NOT_SENT_TITLE,
+    description: 'That was a lot of messages in one minute. Wait a little, or use your mail app.',
+  },
+  rejected: {
+    title: NOT_SENT_TITLE,
+    description: 'Our server could not pass it on. Try again later, or use your mail app.',
+  },
 };
 
 function describeMessageProblem(message: string): string {
@@ -35,15 +51,23 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
   const isSending = status === 'sending';
   const failureText = FAILURE_TEXTS[status];
 
+  useEffect(() => void contact.loadDraft(), [contact]);
   // The confirmation shows once. The next visit starts with an empty form.
-  useEffect(() => (status === 'sent' ? () => contact.editDraft({}) : undefined), [contact, status]);
+  useEffect(() => (status === 'sent' ? contact.dismissConfirmation : undefined), [contact, status]);
+
+  function editDraft(changes: Partial<ContactDraft>): void {
+    feedback.reportFailure(
+      contact.editDraft(changes),
+      'Your message could not be saved. It lasts until you close the app.',
+    );
+  }
 
   async function openMailApp(): Promise<void> {
     if (await contact.openDraftInMailApp()) return;
     const { contactAddress } = adapters.buildConfig;
-    const advice =
+    const hint =
       contactAddress === null ? 'Set one up, then try again.' : `You can write to ${contactAddress} from anywhere.`;
-    await feedback.showDialog({ icon: Mail, title: 'No mail app found', message: advice });
+    await feedback.showDialog({ icon: Mail, title: 'No mail app found', message: hint });
   }
 
   if (status === 'sent') {
@@ -63,7 +87,7 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
         multiline
         readOnly={isSending}
         value={message}
-        onChangeText={(text) => contact.editDraft({ message: text })}
+        onChangeText={(text) => editDraft({ message: text })}
         hint={`Only the app’s version (${adapters.buildConfig.appVersion}) is sent with it.`}
         error={invalidFields.includes('message') ? describeMessageProblem(message) : undefined}
         style={styles.message}
@@ -78,11 +102,11 @@ export function ContactScreen({ navigation }: ScreenProps<'Contact'>): ReactElem
           autoCorrect={false}
           readOnly={isSending}
           value={replyTo}
-          onChangeText={(text) => contact.editDraft({ replyTo: text })}
+          onChangeText={(text) => editDraft({ replyTo: text })}
           error={invalidFields.includes('replyTo') ? 'Check this address, or leave it empty.' : undefined}
         />
       )}
-      {failureText !== undefined && <Banner title="Not sent, but your message is kept" description={failureText} />}
+      {failureText !== undefined && <Banner {...failureText} />}
       {hasServer && (
         <Button label={isSending ? 'Sending' : 'Send'} isBusy={isSending} onPress={() => void contact.sendDraft()} />
       )}
