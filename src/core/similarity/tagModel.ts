@@ -1,0 +1,111 @@
+import { sumBy } from '../sumBy';
+import type { Yielder } from '../time/createYielder';
+import { computeDistance, findNearest, MATCH_DISTANCE } from './distance';
+import { decodeFingerprint, type Fingerprint } from './fingerprint';
+
+/** A tag is suggested once this many of its recordings have a fingerprint. */
+export const MIN_EXAMPLE_COUNT = 3;
+
+/** Up to this count every example is a prototype. Beyond it, a prototype within `PROTOTYPE_RADIUS` represents it. */
+const MIN_PROTOTYPE_COUNT = 6;
+const MAX_PROTOTYPE_COUNT = 32;
+const PROTOTYPE_RADIUS = 5;
+/** A tag whose examples are further apart than this on average is on unlike sounds. */
+const MAX_MEAN_DISTANCE = 8.5;
+/** An example that is further than this from the others on average is ignored, since it may be tagged by mistake. */
+const OUTLIER_DISTANCE = 10;
+/** A sound with this many examples is suggested whatever else has the tag. */
+const FREQUENT_EXAMPLE_COUNT = 25;
+/** A refusal extends to the recordings that are nearer to the refused one than to any example by this much. */
+const REFUSAL_MARGIN = 1;
+
+/** Stored fingerprints, oldest first, so that a new recording seldom changes the prototypes. */
+export interface TrainingSet {
+  examples: string[];
+  refusals: string[];
+}
+
+interface Prototype {
+  fingerprint: Fingerprint;
+  /** The number of recordings that it represents, itself included. */
+  recordingCount: number;
+}
+
+export interface TagModel {
+  /** Empty if the tag suggests nothing. */
+  examples: readonly Prototype[];
+  refusals: readonly Prototype[];
+  /** True if the tag is on unlike sounds. */
+  isMixed: boolean;
+}
+
+/** Reduces `texts` to at most `MAX_PROTOTYPE_COUNT` prototypes by leader clustering. Damaged ones are skipped. */
+async function selectPrototypes(texts: readonly string[], yielder: Yielder): Promise<Prototype[]> {
+  const prototypes: Prototype[] = [];
+  for (const text of texts) {
+    if (yielder.isDue()) await yielder.yieldToEventLoop();
+    const fingerprint = decodeFingerprint(text);
+    if (!fingerprint) continue;
+    const nearest = findNearest(prototypes, fingerprint, PROTOTYPE_RADIUS);
+    if (nearest && prototypes.length >= MIN_PROTOTYPE_COUNT) {
+      nearest.item.recordingCount++;
+      continue;
+    }
+    if (prototypes.length === MAX_PROTOTYPE_COUNT) {
+      const counts = prototypes.map(({ recordingCount }) => recordingCount);
+      prototypes.splice(counts.indexOf(Math.min(...counts)), 1);
+    }
+    prototypes.push({ fingerprint, recordingCount: 1 });
+  }
+  return prototypes;
+}
+
+function countRecordings(prototypes: readonly Prototype[]): number {
+  return sumBy(prototypes, ({ recordingCount }) => recordingCount);
+}
+
+/** The mean distance from `prototype` to the tag's other examples, and the number of examples that match it. */
+function measurePrototype(
+  prototype: Prototype,
+  prototypes: readonly Prototype[],
+): Prototype & { meanDistance: number; matchCount: number } {
+  let distanceSum = 0;
+  let matchCount = 0;
+  for (const other of prototypes) {
+    const distance = other === prototype ? 0 : computeDistance(prototype.fingerprint, other.fingerprint);
+    distanceSum += distance * other.recordingCount;
+    if (distance < MATCH_DISTANCE) matchCount += other.recordingCount;
+  }
+  return { ...prototype, meanDistance: distanceSum / (countRecordings(prototypes) - 1), matchCount };
+}
+
+export async function trainTagModel(trainingSet: TrainingSet, yielder: Yielder): Promise<TagModel> {
+  const prototypes = await selectPrototypes(trainingSet.examples, yielder);
+  const exampleCount = countRecordings(prototypes);
+  if (exampleCount < MIN_EXAMPLE_COUNT) return { examples: [], refusals: [], isMixed: false };
+
+  const candidates = prototypes.map((prototype) => measurePrototype(prototype, prototypes));
+  const distanceSum = sumBy(candidates, ({ meanDistance, recordingCount }) => meanDistance * recordingCount);
+  const isMixed = distanceSum / exampleCount > MAX_MEAN_DISTANCE;
+  return {
+    examples: candidates.filter(
+      ({ meanDistance, matchCount }) =>
+        matchCount >= FREQUENT_EXAMPLE_COUNT || (!isMixed && meanDistance <= OUTLIER_DISTANCE),
+    ),
+    refusals: await selectPrototypes(trainingSet.refusals, yielder),
+    isMixed,
+  };
+}
+
+/** Returns the distance from `fingerprint` to the nearest example, or `null` if the tag does not apply to it. */
+export function matchTagModel(model: TagModel, fingerprint: Fingerprint): number | null {
+  const example = findNearest(model.examples, fingerprint, MATCH_DISTANCE);
+  if (!example || findNearest(model.refusals, fingerprint, example.distance - REFUSAL_MARGIN)) return null;
+  return example.distance;
+}
+
+/** Models with equal keys give equal results. */
+export function getModelKey({ examples, refusals, isMixed }: TagModel): string {
+  const getText = ({ fingerprint }: Prototype): string => fingerprint.text;
+  return JSON.stringify([examples.map(getText), refusals.map(getText), isMixed]);
+}

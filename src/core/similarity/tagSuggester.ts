@@ -1,0 +1,111 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Recording } from '../library/recording';
+import type { Yielder } from '../time/createYielder';
+import { decodeFingerprint } from './fingerprint';
+import { getModelKey, matchTagModel, trainTagModel, type TagModel, type TrainingSet } from './tagModel';
+
+export type LabeledFingerprint = Pick<Recording, 'fingerprint' | 'tagIds' | 'refusedTagIds'>;
+
+/** Learns tags from examples. It caches its results, so each call repeats only the work that a change invalidated. */
+export interface TagSuggester {
+  /** Learns from `recordings`, which are ordered newest first. Calls must not overlap. */
+  trainModels(recordings: readonly LabeledFingerprint[], yielder: Yielder): Promise<void>;
+  /** Compares `recording`, unless it has a tag, with the models that changed since its last comparison. */
+  matchRecording(recording: LabeledFingerprint): void;
+  /** The best tag from the last `matchRecording` that the user has not refused. A tagged recording has none. */
+  getSuggestedTagId(recording: LabeledFingerprint): string | null;
+}
+
+interface TrainedTag {
+  tagId: string;
+  model: TagModel;
+}
+
+interface TagMatch {
+  tag: TrainedTag;
+  distance: number;
+}
+
+function collectTrainingSets(recordings: readonly LabeledFingerprint[]): Map<string, TrainingSet> {
+  const trainingSets = new Map<string, TrainingSet>();
+  function getTrainingSet(tagId: string): TrainingSet {
+    const trainingSet = trainingSets.get(tagId) ?? { examples: [], refusals: [] };
+    trainingSets.set(tagId, trainingSet);
+    return trainingSet;
+  }
+
+  const labeledRecordings = recordings.filter(({ tagIds, refusedTagIds }) => tagIds.length + refusedTagIds.length > 0);
+  for (const { fingerprint, tagIds, refusedTagIds } of labeledRecordings.reverse()) {
+    if (fingerprint === null) continue;
+    for (const tagId of tagIds) getTrainingSet(tagId).examples.push(fingerprint);
+    for (const tagId of refusedTagIds) {
+      if (!tagIds.includes(tagId)) getTrainingSet(tagId).refusals.push(fingerprint);
+    }
+  }
+  return trainingSets;
+}
+
+function findMatches(text: string, tags: readonly TrainedTag[]): TagMatch[] {
+  const fingerprint = tags.length > 0 ? decodeFingerprint(text) : null;
+  if (!fingerprint) return [];
+  return tags.flatMap((tag) => {
+    const distance = matchTagModel(tag.model, fingerprint);
+    return distance === null ? [] : { tag, distance };
+  });
+}
+
+/** A tag for one kind of sound precedes a mixed tag that includes that sound. */
+function compareMatches(a: TagMatch, b: TagMatch): number {
+  return (
+    Number(a.tag.model.isMixed) - Number(b.tag.model.isMixed) ||
+    a.distance - b.distance ||
+    (a.tag.tagId < b.tag.tagId ? -1 : 1)
+  );
+}
+
+export function createTagSuggester(): TagSuggester {
+  const trainingCache = new Map<string, { trainingSet: TrainingSet; tag: TrainedTag }>();
+  const matchCache = new Map<string, { comparedTags: readonly TrainedTag[]; matches: readonly TagMatch[] }>();
+  let tags: readonly TrainedTag[] = [];
+
+  /** Returns the previous object if the model is unchanged, which keeps its entries in `matchCache` valid. */
+  async function trainTag(tagId: string, trainingSet: TrainingSet, yielder: Yielder): Promise<TrainedTag> {
+    const cached = trainingCache.get(tagId);
+    if (
+      cached &&
+      shallow(cached.trainingSet.examples, trainingSet.examples) &&
+      shallow(cached.trainingSet.refusals, trainingSet.refusals)
+    ) {
+      return cached.tag;
+    }
+    const model = await trainTagModel(trainingSet, yielder);
+    const tag = cached && getModelKey(cached.tag.model) === getModelKey(model) ? cached.tag : { tagId, model };
+    trainingCache.set(tagId, { trainingSet, tag });
+    return tag;
+  }
+
+  return {
+    async trainModels(recordings, yielder) {
+      const nextTags: TrainedTag[] = [];
+      for (const [tagId, trainingSet] of collectTrainingSets(recordings)) {
+        const tag = await trainTag(tagId, trainingSet, yielder);
+        if (tag.model.examples.length > 0) nextTags.push(tag);
+      }
+      if (!shallow<readonly TrainedTag[]>(tags, nextTags)) tags = nextTags;
+    },
+    matchRecording({ fingerprint, tagIds }) {
+      if (fingerprint === null || tagIds.length > 0) return;
+      const cached = matchCache.get(fingerprint) ?? { comparedTags: [], matches: [] };
+      if (cached.comparedTags === tags) return;
+      const validMatches = cached.matches.filter(({ tag }) => tags.includes(tag));
+      const changedTags = tags.filter((tag) => !cached.comparedTags.includes(tag));
+      const matches = validMatches.concat(findMatches(fingerprint, changedTags)).sort(compareMatches);
+      matchCache.set(fingerprint, { comparedTags: tags, matches });
+    },
+    getSuggestedTagId({ fingerprint, tagIds, refusedTagIds }) {
+      if (fingerprint === null || tagIds.length > 0) return null;
+      const match = matchCache.get(fingerprint)?.matches.find(({ tag }) => !refusedTagIds.includes(tag.tagId));
+      return match?.tag.tagId ?? null;
+    },
+  };
+}
