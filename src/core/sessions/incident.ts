@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { createEditTimesSchema } from '../storage/edits';
-import { sumBy } from '../sumBy';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
-import { epochMsSchema, getDurationMs, periodSchema, type Period } from './period';
+import { epochMsSchema, periodSchema, sumDurationsMs, type Period } from './period';
 
 /** Sounds at most this far apart belong to one noise period. */
 export const NOISE_SEPARATION_MS = 10 * SECOND_MS;
@@ -24,9 +23,11 @@ export const incidentSchema = periodSchema.extend({
   id: z.string().min(1),
   /** `trigger` was measured. The user added the others: by hand, from a manual recording or from a raised background. */
   origin: z.enum(['trigger', 'manual', 'recording', 'raisedBackground']),
+  /** The recording from which the user added the incident. `null` unless `origin` is `recording`. */
+  sourceRecordingId: z.string().nullable(),
   /** `null` in an estimated session, and in an incident that the user added. */
   soundCount: z.int().min(0).nullable(),
-  /** Disjoint, in time order. Their summed length is the incident's noise time. */
+  /** Disjoint, in time order. Empty in an incident that the user added. */
   noisePeriods: z.array(periodSchema),
   peak: peakSchema.nullable(),
   isExcluded: z.boolean(),
@@ -45,6 +46,7 @@ export function createBlankIncident(id: string, origin: Incident['origin'], { st
   return {
     id,
     origin,
+    sourceRecordingId: null,
     startMs,
     endMs,
     soundCount: null,
@@ -60,5 +62,5 @@ export function createBlankIncident(id: string, origin: Incident['origin'], { st
 }
 
 export function getNoiseMs(incident: Incident): number {
-  return sumBy(incident.noisePeriods, getDurationMs);
+  return sumDurationsMs(incident.noisePeriods);
 }

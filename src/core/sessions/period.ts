@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumBy } from '../sumBy';
 
 export const epochMsSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
@@ -7,4 +8,38 @@ export type Period = z.infer<typeof periodSchema>;
 
 export function getDurationMs(period: Period): number {
   return period.endMs - period.startMs;
+}
+
+export function sumDurationsMs(periods: readonly Period[]): number {
+  return sumBy(periods, getDurationMs);
+}
+
+/** 0 if `a` and `b` touch or overlap. */
+export function getDistanceMs(a: Period, b: Period): number {
+  return Math.max(0, a.startMs - b.endMs, b.startMs - a.endMs);
+}
+
+export function getOverlapMs(a: Period, b: Period): number {
+  return Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));
+}
+
+/** The shortest period that contains all of `periods`, which must not be empty. */
+export function getBoundingPeriod(periods: readonly Period[]): Period {
+  return {
+    startMs: Math.min(...periods.map(({ startMs }) => startMs)),
+    endMs: Math.max(...periods.map(({ endMs }) => endMs)),
+  };
+}
+
+/** The parts of `period` that no member of `removedPeriods` covers, in time order. */
+export function subtractPeriods(period: Period, removedPeriods: readonly Period[]): Period[] {
+  const overlappingPeriods = removedPeriods.filter((removed) => getOverlapMs(period, removed) > 0);
+  const remainingPeriods: Period[] = [];
+  let { startMs } = period;
+  for (const removed of overlappingPeriods.sort((a, b) => a.startMs - b.startMs)) {
+    if (removed.startMs > startMs) remainingPeriods.push({ startMs, endMs: removed.startMs });
+    startMs = Math.max(startMs, removed.endMs);
+  }
+  if (startMs < period.endMs) remainingPeriods.push({ startMs, endMs: period.endMs });
+  return remainingPeriods;
 }

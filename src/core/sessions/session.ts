@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { triggerConfigSchema } from '../audio/trigger';
+import { triggerConfigSchema, type TriggerConfig } from '../audio/trigger';
 import { MAX_NOTE_LENGTH } from '../library/recording';
 import { createEditTimesSchema } from '../storage/edits';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
-import { sumBy } from '../sumBy';
+import { getNightIndex } from '../time/night';
 import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 import { incidentSchema, peakSchema } from './incident';
-import { epochMsSchema, getDurationMs, periodSchema } from './period';
+import { epochMsSchema, periodSchema, subtractPeriods, sumDurationsMs, type Period } from './period';
 
 export const SESSION_EDIT_FIELDS = ['note'] as const;
 
@@ -80,6 +80,9 @@ export const sessionSchema = z.object({
   incidents: z.array(incidentSchema),
   /** True if the noise periods were estimated from the level history, which is all that storage format 1 kept. */
   isEstimated: z.boolean(),
+  /** True if the trigger was never armed: the session only holds an incident that the user added outside any other. */
+  isManual: z.boolean(),
+  /** By `level` under the level trigger and by `aboveBackgroundDb` under the adaptive one, whether or not it fired. */
   loudestMoment: peakSchema.nullable(),
   peakMeterLevel: z.number(),
   /** Captures that produced no recording. */
@@ -92,6 +95,31 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const sessionTable = defineTable('session', sessionSchema);
 
+/** A running session of length 0. */
+export function createBlankSession(id: string, trigger: TriggerConfig, startTime: ZonedTime): Session {
+  return {
+    id,
+    startMs: startTime.epochMs,
+    endMs: startTime.epochMs,
+    stopReason: null,
+    isStopAcknowledged: false,
+    utcOffsetMinutes: startTime.utcOffsetMinutes,
+    utcOffsetChanges: [],
+    trigger,
+    gaps: [],
+    restrictions: [],
+    raisedBackgrounds: [],
+    incidents: [],
+    isEstimated: false,
+    isManual: false,
+    loudestMoment: null,
+    peakMeterLevel: 0,
+    failedCaptureCount: 0,
+    note: '',
+    updatedAtMs: {},
+  };
+}
+
 export function isUnplannedStop(reason: StopReason | null): reason is UnplannedStopReason {
   return UNPLANNED_STOP_REASONS.some((unplannedReason) => unplannedReason === reason);
 }
@@ -102,10 +130,19 @@ export function getSessionTime(session: Session, epochMs: number): ZonedTime {
   return { epochMs, utcOffsetMinutes: (change ?? session).utcOffsetMinutes };
 }
 
+export function getSessionNightIndex({ startMs, utcOffsetMinutes }: Session): number {
+  return getNightIndex({ epochMs: startMs, utcOffsetMinutes });
+}
+
 export function getGapDurationMs(session: Session): number {
-  return sumBy(session.gaps, getDurationMs);
+  return sumDurationsMs(session.gaps);
+}
+
+/** The periods in which the trigger received sound. Only these can be called quiet. */
+export function getListenedPeriods(session: Session): Period[] {
+  return session.isManual ? [] : subtractPeriods(session, session.gaps);
 }
 
 export function getListenedMs(session: Session): number {
-  return getDurationMs(session) - getGapDurationMs(session);
+  return sumDurationsMs(getListenedPeriods(session));
 }

@@ -1,118 +1,113 @@
-import { BUFFER_DURATION_MS } from '../../ports/microphone';
+import { createSoundTracker } from '../audio/soundTracker';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
 import { getDeviceTime } from '../time/zonedTime';
+import { createBackgroundLog } from './backgroundLog';
+import { createIncidentTracker } from './incidentTracker';
 import { HISTORY_INTERVAL_MS } from './levelHistory';
-import { createBlankIncident, INCIDENT_SEPARATION_MS } from './incident';
-import { getSessionTime, type Gap, type Session, type StopReason } from './session';
+import { createPeriodLog } from './periodLog';
+import { createBlankSession, getSessionTime, type Gap, type Restriction, type Session, type StopReason } from './session';
 
-/** The recorder restarts after each clip. A pause shorter than this is not logged as a gap. */
+/** The recorder restarts after each video. A shorter time without readings is not logged as a gap. */
 const MIN_GAP_MS = 2000;
 
-/** Folds trigger readings into a session row and its level history. It does no I/O. */
+/**
+ * Folds trigger readings into a session row and its level history. It does no I/O. Every `epochMs` is on the session's
+ * timeline.
+ */
 export interface SessionAccumulator {
   readonly history: readonly number[];
-  /** `epochMs` is the end of the reading's buffer and never decreases. Time without readings becomes a gap. */
+  /**
+   * `epochMs` is the end of the reading's buffer and never decreases. A reading during a gap is ignored. Time without
+   * readings outside a gap becomes a `noBuffers` gap.
+   */
   addReading(reading: TriggerReading, epochMs: number): void;
+  /** Ends any open gap. `epochMs` may precede the last reading, as when the input turns out to have been constant. */
+  startGap(reason: Gap['reason'], epochMs: number): void;
+  /** Does nothing without an open gap. */
+  endGap(epochMs: number): void;
+  /** Ends any open restriction and, unless `reason` is `null`, starts the next. */
+  setRestriction(reason: Restriction['reason'] | null, epochMs: number): void;
   countFailedCapture(): void;
+  /** An open gap or restriction is reported up to `endMs`, and stays open. */
   getSession(endMs: number, stopReason: StopReason | null): Session;
 }
 
 export function createSessionAccumulator(id: string, trigger: TriggerConfig, startMs: number): SessionAccumulator {
+  const session = createBlankSession(id, trigger, getDeviceTime(startMs));
   const history: number[] = [];
-  const session: Session = {
-    id,
-    startMs,
-    endMs: startMs,
-    stopReason: null,
-    isStopAcknowledged: false,
-    utcOffsetMinutes: getDeviceTime(startMs).utcOffsetMinutes,
-    utcOffsetChanges: [],
-    trigger,
-    gaps: [],
-    incidents: [],
-    restrictions: [],
-    raisedBackgrounds: [],
-    isEstimated: false,
-    note: '',
-    updatedAtMs: {},
-    loudestMoment: null,
-    peakMeterLevel: 0,
-    failedCaptureCount: 0,
-  };
-  let previousReading: TriggerReading | null = null;
-  let previousReadingMs = startMs;
+  const soundTracker = createSoundTracker();
+  const incidentTracker = createIncidentTracker(id, startMs);
+  const backgroundLog = createBackgroundLog();
+  const gapLog = createPeriodLog<Gap['reason']>(startMs);
+  const restrictionLog = createPeriodLog<Restriction['reason']>(startMs);
+  /** The end of the last reading or gap. */
+  let loggedUntilMs = startMs;
+  let maxLoudness = -Infinity;
 
-  function findGapsBefore(epochMs: number): Gap[] {
-    return epochMs - previousReadingMs >= MIN_GAP_MS
-      ? [{ startMs: previousReadingMs, endMs: epochMs, reason: 'noBuffers' }]
-      : [];
+  function logMissingReadings(epochMs: number): void {
+    if (gapLog.isOpen() || epochMs - loggedUntilMs < MIN_GAP_MS) return;
+    gapLog.setReason('noBuffers', loggedUntilMs);
+    gapLog.setReason(null, epochMs);
   }
 
   function addToHistory(meterLevel: number, epochMs: number): void {
     const index = Math.floor((epochMs - startMs) / HISTORY_INTERVAL_MS);
     if (index >= history.length) {
       const time = getDeviceTime(epochMs);
-      if (time.utcOffsetMinutes !== getSessionTime(session, epochMs).utcOffsetMinutes)
-        session.utcOffsetChanges.push(time);
+      if (time.utcOffsetMinutes !== getSessionTime(session, epochMs).utcOffsetMinutes) {
+        session.utcOffsetChanges = [...session.utcOffsetChanges, time];
+      }
     }
     while (history.length <= index) history.push(0);
-    history[index] = Math.max(history[index]!, meterLevel);
+    history[index] = Math.max(history[index]!, Math.round(meterLevel));
   }
 
-  function addToPeaks(level: number, meterLevel: number, epochMs: number): void {
-    const loudestLevel = session.loudestMoment?.level ?? -1;
-    // In a very quiet room every level is 0, and only the adaptive trigger's meter tells sounds apart.
-    if (level > loudestLevel || (level === loudestLevel && meterLevel > session.peakMeterLevel)) {
-      session.loudestMoment = { epochMs, level, aboveBackgroundDb: null };
-    }
-    session.peakMeterLevel = Math.max(session.peakMeterLevel, meterLevel);
-  }
-
-  function addToIncidents(level: number, epochMs: number): void {
-    // A trigger confirms a sound after its onset, so the preceding buffer belongs to the sound too.
-    const onsetReading = previousReading?.isTriggered ? null : previousReading;
-    const soundMs = onsetReading ? 2 * BUFFER_DURATION_MS : BUFFER_DURATION_MS;
-    const peakLevel = Math.max(level, Math.round(onsetReading?.level ?? 0));
-    const peak = { epochMs, level: peakLevel, aboveBackgroundDb: null };
-
-    const incident = session.incidents[session.incidents.length - 1];
-    const soundStartMs = Math.max(startMs, epochMs - soundMs);
-    if (incident && soundStartMs - incident.endMs < INCIDENT_SEPARATION_MS) {
-      incident.endMs = epochMs;
-      if (peakLevel > incident.peak!.level) incident.peak = peak;
-    } else {
-      session.incidents.push({
-        ...createBlankIncident(`${id}-${session.incidents.length}`, 'trigger', {
-          startMs: soundStartMs,
-          endMs: epochMs,
-        }),
-        peak,
-      });
-    }
+  function addToPeaks({ level, aboveBackgroundDb, meterLevel }: TriggerReading, epochMs: number): void {
+    const loudness = trigger.mode === 'level' ? level : aboveBackgroundDb;
+    if (loudness <= maxLoudness) return;
+    maxLoudness = loudness;
+    session.loudestMoment = { epochMs, level: Math.round(level), aboveBackgroundDb: Math.round(aboveBackgroundDb) };
+    session.peakMeterLevel = Math.round(meterLevel);
   }
 
   return {
     history,
     addReading(reading, epochMs) {
-      const level = Math.round(reading.level);
-      const meterLevel = Math.round(reading.meterLevel);
-      session.gaps.push(...findGapsBefore(epochMs));
-      addToHistory(meterLevel, epochMs);
-      addToPeaks(level, meterLevel, epochMs);
-      if (reading.isTriggered) addToIncidents(level, epochMs);
-      previousReading = reading;
-      previousReadingMs = epochMs;
+      if (gapLog.isOpen()) return;
+      logMissingReadings(epochMs);
+      loggedUntilMs = epochMs;
+      addToHistory(reading.meterLevel, epochMs);
+      if (!reading.isReady) return;
+      addToPeaks(reading, epochMs);
+      backgroundLog.addReading(reading, epochMs);
+      const soundUpdate = soundTracker.addReading(reading, epochMs);
+      if (soundUpdate) incidentTracker.addSoundUpdate(soundUpdate);
     },
+    startGap(reason, epochMs) {
+      logMissingReadings(epochMs);
+      gapLog.setReason(reason, epochMs);
+    },
+    endGap(epochMs) {
+      if (!gapLog.isOpen()) return;
+      gapLog.setReason(null, epochMs);
+      loggedUntilMs = epochMs;
+    },
+    setRestriction: (reason, epochMs) => restrictionLog.setReason(reason, epochMs),
     countFailedCapture() {
       session.failedCaptureCount++;
     },
-    getSession: (endMs, stopReason) => ({
-      ...session,
-      endMs,
-      stopReason,
-      utcOffsetChanges: [...session.utcOffsetChanges],
-      gaps: [...session.gaps, ...findGapsBefore(endMs)],
-      incidents: session.incidents.map((incident) => ({ ...incident })),
-    }),
+    getSession(endMs, stopReason) {
+      logMissingReadings(endMs);
+      const gaps = gapLog.getPeriods(endMs);
+      return {
+        ...session,
+        endMs,
+        stopReason,
+        gaps,
+        restrictions: restrictionLog.getPeriods(endMs),
+        raisedBackgrounds: backgroundLog.findRaisedBackgrounds(gaps),
+        incidents: incidentTracker.getIncidents(),
+      };
+    },
   };
 }

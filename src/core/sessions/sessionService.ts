@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
@@ -10,11 +11,19 @@ export interface SessionsState {
   isLoaded: boolean;
   /** Ended sessions, newest first. */
   sessions: readonly Session[];
+  /** As of its last `saveSession`. */
+  runningSession: Session | null;
 }
 
 export interface SessionWithHistory {
   session: Session;
   history: readonly number[];
+}
+
+/** Without `history`, the stored history stays. */
+export interface SessionWrite {
+  session: Session;
+  history?: readonly number[];
 }
 
 export interface SessionService {
@@ -23,12 +32,17 @@ export interface SessionService {
   loadSessions(): Promise<{ damagedRowCount: number }>;
   loadHistory(sessionId: string): Promise<number[]>;
   /**
-   * Writes the row and the history from `firstChangedIndex` on. An ended session is published even if the write fails,
-   * so that the user still learns why it stopped.
+   * Writes an accumulator's row, with the user's edits since the last call, and the history from `firstChangedIndex`
+   * on. The row is published even if the write fails, so that the user still learns why the session stopped.
    */
   saveSession(entry: SessionWithHistory, firstChangedIndex: number): Promise<void>;
-  /** Adds ended sessions in one transaction. */
-  addSessions(entries: readonly SessionWithHistory[]): Promise<void>;
+  /**
+   * Adds or replaces sessions in one transaction, then publishes them. Calls run one at a time, so `createWrites` sees
+   * the result of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
+   */
+  commitSessions(createWrites: (state: SessionsState) => readonly SessionWrite[]): Promise<void>;
+  /** `commitSessions` for writes that do not depend on the stored rows. */
+  addSessions(writes: readonly SessionWrite[]): Promise<void>;
   /** Marks every stop as seen. Never rejects; after a failed write the notice returns at the next launch. */
   acknowledgeStops(): Promise<void>;
   /** Deletes the row and the history. The session's recordings stay. */
@@ -40,58 +54,97 @@ const MIN_ANNOUNCED_DURATION_MS = 5 * MINUTE_MS;
 
 /** True while Capture should say that the session has ended. */
 export function hasUnacknowledgedStop(session: Session): boolean {
-  if (session.isStopAcknowledged) return false;
-  return isUnplannedStop(session.stopReason) || getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
+  if (session.isStopAcknowledged || session.stopReason === 'continued') return false;
+  if (session.stopReason === 'stopTime' || isUnplannedStop(session.stopReason)) return true;
+  return getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
+}
+
+/** The running session and the ended ones, newest first. */
+export function getAllSessions({ sessions, runningSession }: SessionsState): readonly Session[] {
+  return runningSession ? [runningSession, ...sessions] : sessions;
+}
+
+/** The measurements of `measuredSession` with the note, incident edits and added incidents of `editedSession`. */
+function keepEdits(measuredSession: Session, editedSession: Session): Session {
+  const incidentsById = new Map(editedSession.incidents.map((incident) => [incident.id, incident]));
+  for (const incident of measuredSession.incidents) {
+    const { id, endMs, soundCount, noisePeriods, peak } = incident;
+    incidentsById.set(id, { ...(incidentsById.get(id) ?? incident), endMs, soundCount, noisePeriods, peak });
+  }
+  const incidents = [...incidentsById.values()].sort((a, b) => a.startMs - b.startMs);
+  return { ...measuredSession, incidents, note: editedSession.note, updatedAtMs: editedSession.updatedAtMs };
 }
 
 export function createSessionService(dependencies: TableDependencies): SessionService {
   const { keyValueStore, logError } = dependencies;
-  const store = createStore<SessionsState>(() => ({ isLoaded: false, sessions: [] }));
+  const store = createStore<SessionsState>(() => ({ isLoaded: false, sessions: [], runningSession: null }));
+  const mutex = new Mutex();
 
   function publishSessions(changedSessions: readonly Session[]): void {
-    const sessionsById = new Map([...store.getState().sessions, ...changedSessions].map((row) => [row.id, row]));
-    store.setState({ sessions: [...sessionsById.values()].sort((a, b) => b.startMs - a.startMs) });
+    const rows = [...getAllSessions(store.getState()), ...changedSessions];
+    const allSessions = [...new Map(rows.map((row) => [row.id, row])).values()].sort((a, b) => b.startMs - a.startMs);
+    store.setState({
+      sessions: allSessions.filter(({ stopReason }) => stopReason !== null),
+      runningSession: allSessions.find(({ stopReason }) => stopReason === null) ?? null,
+    });
   }
 
-  function writeSessions(entries: readonly SessionWithHistory[], firstChangedIndex: number): Promise<void> {
+  function writeSessions(writes: readonly SessionWrite[], firstChangedIndex = 0): Promise<void> {
     return keyValueStore.writeBatch(
-      entries.flatMap(({ session, history }) => [
+      writes.flatMap(({ session, history = [] }) => [
         sessionTable.createPut(session),
         ...createHistoryPuts(session.id, history, firstChangedIndex),
       ]),
     );
   }
 
+  function commitSessions(createWrites: (state: SessionsState) => readonly SessionWrite[]): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const writes = createWrites(store.getState());
+      if (writes.length === 0) return;
+      await writeSessions(writes);
+      publishSessions(writes.map(({ session }) => session));
+    });
+  }
+
   return {
     store,
+    commitSessions,
+    addSessions: (writes) => commitSessions(() => writes),
     async loadSessions() {
       const { rows, damagedRowCount } = await sessionTable.loadRows(dependencies);
-      publishSessions(rows.map((session) => ({ ...session, stopReason: session.stopReason ?? 'processKilled' })));
+      const endedRows = rows.filter(({ id }) => id !== store.getState().runningSession?.id);
+      publishSessions(endedRows.map((session) => ({ ...session, stopReason: session.stopReason ?? 'processKilled' })));
       store.setState({ isLoaded: true });
       return { damagedRowCount };
     },
     loadHistory: (sessionId) => readHistory(keyValueStore, sessionId),
-    async saveSession(entry, firstChangedIndex) {
-      if (entry.session.stopReason !== null) publishSessions([entry.session]);
-      await writeSessions([entry], firstChangedIndex);
-    },
-    async addSessions(entries) {
-      await writeSessions(entries, 0);
-      publishSessions(entries.map(({ session }) => session));
-    },
-    async acknowledgeStops() {
-      const unacknowledgedSessions = store.getState().sessions.filter(hasUnacknowledgedStop);
-      if (unacknowledgedSessions.length === 0) return;
-      const sessions = unacknowledgedSessions.map((session) => ({ ...session, isStopAcknowledged: true }));
-      publishSessions(sessions);
-      await keyValueStore
-        .writeBatch(sessions.map(sessionTable.createPut))
-        .catch((error: unknown) => logError('Acknowledging session stops', error));
-    },
-    async deleteSession(sessionId) {
-      const historyDeletes = await createHistoryDeletes(keyValueStore, sessionId);
-      await keyValueStore.writeBatch([sessionTable.createDelete(sessionId), ...historyDeletes]);
-      store.setState(({ sessions }) => ({ sessions: sessions.filter(({ id }) => id !== sessionId) }));
-    },
+    saveSession: (entry, firstChangedIndex) =>
+      mutex.runExclusive(() => {
+        const { runningSession } = store.getState();
+        const session =
+          runningSession?.id === entry.session.id ? keepEdits(entry.session, runningSession) : entry.session;
+        publishSessions([session]);
+        return writeSessions([{ session, history: entry.history }], firstChangedIndex);
+      }),
+    acknowledgeStops: () =>
+      mutex.runExclusive(async () => {
+        const unacknowledgedSessions = store.getState().sessions.filter(hasUnacknowledgedStop);
+        if (unacknowledgedSessions.length === 0) return;
+        const sessions = unacknowledgedSessions.map((session) => ({ ...session, isStopAcknowledged: true }));
+        publishSessions(sessions);
+        await writeSessions(sessions.map((session) => ({ session }))).catch((error: unknown) =>
+          logError('Acknowledging session stops', error),
+        );
+      }),
+    deleteSession: (sessionId) =>
+      mutex.runExclusive(async () => {
+        const historyDeletes = await createHistoryDeletes(keyValueStore, sessionId);
+        await keyValueStore.writeBatch([sessionTable.createDelete(sessionId), ...historyDeletes]);
+        store.setState(({ sessions, runningSession }) => ({
+          sessions: sessions.filter(({ id }) => id !== sessionId),
+          runningSession: runningSession?.id === sessionId ? null : runningSession,
+        }));
+      }),
   };
 }
