@@ -2,14 +2,18 @@ import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
 import { getDurationMs, type Period } from '../sessions/period';
-import { getSessionTime, type Session, type StopReason } from '../sessions/session';
-import { MINUTE_MS } from '../time/units';
-import { getLocalDayIndex, getWallClockMs } from '../time/zonedTime';
+import { getSessionNightIndex, getSessionTime, type Gap, type Restriction, type Session, type StopReason } from '../sessions/session';
+import { getNightIndex } from '../time/night';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { getWallClockMs, type ZonedTime } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
 import { formatCount, formatDuration } from './quantities';
 
 /** A shorter session would repeat a minute along its chart's axis. */
 const MIN_DURATION_WITHOUT_SECONDS_MS = 5 * MINUTE_MS;
+
+const MIN_DAYTIME_DURATION_MS = 5 * HOUR_MS;
+const MIN_DAY_AND_NIGHT_DURATION_MS = 20 * HOUR_MS;
 
 export const SENSITIVITY_LABELS: Record<Sensitivity, string> = { low: 'Low', medium: 'Medium', high: 'High' };
 
@@ -30,22 +34,48 @@ export const STOP_REASON_TEXTS: Record<StopReason, string> = {
   processKilled: 'The app was closed, or the phone turned off.',
 };
 
+export const GAP_REASON_TEXTS: Record<Gap['reason'], string> = {
+  interruption: 'An alarm, a call or another app had the microphone.',
+  playback: 'A recording was being played.',
+  userPause: 'Listening was paused from the notification.',
+  noBuffers: 'The microphone stopped working for a while.',
+  noSignal: 'The microphone gave no signal.',
+  unknown: 'The microphone gave no sound.',
+};
+
+export const RESTRICTION_REASON_TEXTS: Record<Restriction['reason'], string> = {
+  cameraFailed: 'Sound only: the camera was not working.',
+  storage: 'No recordings: the phone was low on space.',
+  liteLimit: 'No recordings: Lite’s limit was reached.',
+};
+
 export function describeTrigger(config: TriggerConfig): string {
   return config.mode === 'level'
     ? `Fixed level ${config.threshold}`
     : `Automatic, ${SENSITIVITY_LABELS[config.sensitivity].toLowerCase()}`;
 }
 
-/** `Thursday night`. A session that starts in the small hours belongs to the night before. */
+export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night' | 'daytime' | 'day and night';
+
+function getMiddleTime(session: Session): ZonedTime {
+  return getSessionTime(session, (session.startMs + session.endMs) / 2);
+}
+
+/** Where the middle of the session lies. */
+export function getPartOfDay(session: Session): PartOfDay {
+  const hour = new Date(getWallClockMs(getMiddleTime(session))).getUTCHours();
+  if (getDurationMs(session) >= MIN_DAY_AND_NIGHT_DURATION_MS) return 'day and night';
+  if (hour < 6 || hour >= 21) return 'night';
+  if (hour >= 17) return 'evening';
+  if (hour >= 10 && getDurationMs(session) >= MIN_DAYTIME_DURATION_MS) return 'daytime';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+/** `Thursday night`, `Friday daytime`. A session in the small hours belongs to the night before. */
 export function getSessionTitle(session: Session, formatter: DateFormatter): string {
-  const start = getSessionTime(session, session.startMs);
-  const dayIndex = getLocalDayIndex(start);
-  const hour = new Date(getWallClockMs(start)).getUTCHours();
-  if (hour < 5) return `${formatter.formatWeekday(dayIndex - 1)} night`;
-  const weekday = formatter.formatWeekday(dayIndex);
-  if (hour < 12) return `${weekday} morning`;
-  if (hour < 17) return `${weekday} afternoon`;
-  return hour < 21 ? `${weekday} evening` : `${weekday} night`;
+  const partOfDay = getPartOfDay(session);
+  const dayIndex = partOfDay === 'day and night' ? getSessionNightIndex(session) : getNightIndex(getMiddleTime(session));
+  return `${formatter.formatWeekday(dayIndex)} ${partOfDay}`;
 }
 
 /** `2:10 am – 2:31 am`, in the session's own local time. */

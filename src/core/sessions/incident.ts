@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { createEditTimesSchema } from '../storage/edits';
-import { MINUTE_MS, SECOND_MS } from '../time/units';
-import { epochMsSchema, periodSchema, sumDurationsMs, type Period } from './period';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time/units';
+import { epochMsSchema, periodSchema, type Period } from './period';
 
 /** Sounds at most this far apart belong to one noise period. */
 export const NOISE_SEPARATION_MS = 10 * SECOND_MS;
 /** Sounds less than this far apart belong to one incident. */
 export const INCIDENT_SEPARATION_MS = 5 * MINUTE_MS;
+export const MAX_ADDED_INCIDENT_MS = DAY_MS;
 export const MAX_INCIDENT_TEXT_LENGTH = 200;
 export const INCIDENT_EDIT_FIELDS = ['isExcluded', 'chosenTagId', 'room', 'effect'] as const;
 
@@ -33,7 +34,7 @@ export const incidentSchema = periodSchema.extend({
   isExcluded: z.boolean(),
   /** The type that the user chose. */
   chosenTagId: z.string().nullable(),
-  /** The type that the incident's recordings gave it, stored so that it survives their deletion. */
+  /** The type that the incident's recordings gave it, stored when deleting some of them would have changed it. */
   inheritedTagId: z.string().nullable(),
   room: z.string().max(MAX_INCIDENT_TEXT_LENGTH),
   effect: z.string().max(MAX_INCIDENT_TEXT_LENGTH),
@@ -61,6 +62,7 @@ export function createBlankIncident(id: string, origin: Incident['origin'], { st
   };
 }
 
-export function getNoiseMs(incident: Incident): number {
-  return sumDurationsMs(incident.noisePeriods);
+/** False for an incident that the user added. */
+export function isMeasured(incident: Incident): boolean {
+  return incident.origin === 'trigger';
 }

@@ -1,105 +1,139 @@
-import { resampleLevels } from '../audio/levelEncoding';
-import { getMeterThreshold } from '../audio/trigger';
 import type { Recording } from '../library/recording';
-import { SECOND_MS } from '../time/units';
-import { HISTORY_INTERVAL_MS } from './levelHistory';
-import { INCIDENT_SEPARATION_MS, type Incident } from './incident';
-import { getDurationMs, type Period } from './period';
+import type { Tag } from '../library/tag';
+import { maxBy } from '../maxBy';
+import { isMeasured, MAX_ADDED_INCIDENT_MS, type Incident } from './incident';
+import { createIncidentFinder } from './incidentRecordings';
+import { findIncidentType } from './incidentType';
+import { getBoundingPeriod, getDistanceMs, getOverlapMs, subtractPeriods, sumDurationsMs, type Period } from './period';
 import type { Session } from './session';
 
-export interface IncidentReport extends Incident {
-  /** Oldest first. Empty if the sound fell in a cooldown, or its recordings were deleted. */
-  recordings: Recording[];
+/** Everything that is stored. `sessions` and `recordings` are newest first. */
+export interface ReportSource {
+  sessions: readonly Session[];
+  recordings: readonly Recording[];
+  tags: readonly Tag[];
 }
 
+export interface IncidentReport extends Incident {
+  type: Tag | null;
+  /** Oldest first. A long recording can belong to several incidents. */
+  recordings: Recording[];
+  /** The incident's `noisePeriods` or, if the user added it, the parts of it that no other incident counts. */
+  countedPeriods: readonly Period[];
+  /** The summed length of `countedPeriods`. */
+  noiseMs: number;
+}
+
+/** Every list is oldest first. Totals and charts read only `incidents`. */
 export interface SessionReport {
+  session: Session;
   incidents: IncidentReport[];
-  /** Recordings of the session that belong to no incident, such as manual ones. Oldest first. */
+  excludedIncidents: IncidentReport[];
+  /** Recordings of the session that belong to no incident, such as manual ones. */
   otherRecordings: Recording[];
 }
 
-export interface ChartBar extends Period {
-  meterLevel: number;
-  isTriggered: boolean;
-  hasGap: boolean;
+/** Time that two incidents share counts for the measured one, else for the one that starts first. */
+function hasPrecedence(other: Incident, addedIncident: Incident): boolean {
+  if (other.isExcluded) return false;
+  if (isMeasured(other)) return true;
+  return other.startMs === addedIncident.startMs ? other.id < addedIncident.id : other.startMs < addedIncident.startMs;
 }
 
-export function doPeriodsOverlap(a: Period, b: Period): boolean {
-  return a.startMs <= b.endMs && b.startMs <= a.endMs;
+function getCountedPeriods(incident: Incident, sessions: readonly Session[]): readonly Period[] {
+  if (isMeasured(incident)) return incident.noisePeriods;
+  const otherPeriods = sessions
+    .filter((session) => getDistanceMs(session, incident) <= MAX_ADDED_INCIDENT_MS)
+    .flatMap(({ incidents }) => incidents)
+    .filter((other) => getOverlapMs(other, incident) > 0 && hasPrecedence(other, incident))
+    .flatMap((other) => (isMeasured(other) ? other.noisePeriods : [other]));
+  return subtractPeriods(incident, otherPeriods);
 }
 
-/** From the trigger to the end of the file. */
-export function getRecordingPeriod(recording: Recording): Period {
-  const startMs = Date.parse(recording.createdAt);
-  const durationSec = recording.durationSec ?? 0;
-  return { startMs, endMs: startMs + Math.max(0, durationSec - recording.preRollSec) * SECOND_MS };
-}
-
-/** The members of `periods` (disjoint, in time order) that overlap `period`, by binary search. */
-function findOverlappingPeriods<T extends Period>(periods: readonly T[], period: Period): T[] {
-  let firstIndex = 0;
-  for (let upperBound = periods.length; firstIndex < upperBound;) {
-    const middleIndex = Math.floor((firstIndex + upperBound) / 2);
-    if (periods[middleIndex]!.endMs < period.startMs) firstIndex = middleIndex + 1;
-    else upperBound = middleIndex;
+/** For each of `sessions`, oldest first: the recordings made in it, and those from which its incidents were added. */
+function groupRecordings(sessions: readonly Session[], recordings: readonly Recording[]): Map<string | null, Recording[]> {
+  const recordingsBySessionId = new Map<string | null, Recording[]>();
+  const sessionIdsBySourceId = new Map<string, string>();
+  for (const { id, incidents } of sessions) {
+    recordingsBySessionId.set(id, []);
+    for (const { sourceRecordingId } of incidents) {
+      if (sourceRecordingId !== null) sessionIdsBySourceId.set(sourceRecordingId, id);
+    }
   }
-  let endIndex = firstIndex;
-  while (endIndex < periods.length && periods[endIndex]!.startMs <= period.endMs) endIndex++;
-  return periods.slice(firstIndex, endIndex);
-}
-
-/** Groups `recordings` (newest first) by `sessionId`, oldest first within each session. */
-export function groupRecordingsBySession(recordings: readonly Recording[]): Map<string, Recording[]> {
-  const recordingsBySessionId = new Map<string, Recording[]>();
-  for (const recording of [...recordings].reverse()) {
-    if (recording.sessionId === null) continue;
-    const sessionRecordings = recordingsBySessionId.get(recording.sessionId);
-    if (sessionRecordings) sessionRecordings.push(recording);
-    else recordingsBySessionId.set(recording.sessionId, [recording]);
+  for (let index = recordings.length - 1; index >= 0; index--) {
+    const recording = recordings[index]!;
+    recordingsBySessionId.get(sessionIdsBySourceId.get(recording.id) ?? recording.sessionId)?.push(recording);
   }
   return recordingsBySessionId;
 }
 
-/** Assigns `sessionRecordings` (oldest first) to incidents. A long recording belongs to each incident that it covers. */
-export function createSessionReport(session: Session, sessionRecordings: readonly Recording[]): SessionReport {
-  const incidents = session.incidents.map((incident): IncidentReport => ({ ...incident, recordings: [] }));
+function joinSession(session: Session, sessionRecordings: readonly Recording[], source: ReportSource): SessionReport {
+  const findIncidents = createIncidentFinder(session);
+  const recordingsByIncident = new Map(session.incidents.map((incident): [Incident, Recording[]] => [incident, []]));
   const otherRecordings: Recording[] = [];
   for (const recording of sessionRecordings) {
-    const period = getRecordingPeriod(recording);
-    let matches = findOverlappingPeriods(incidents, period);
-    if (matches.length === 0 && recording.trigger === 'sound') {
-      // Recordings follow the wall clock and sessions the monotonic clock, and the two drift apart.
-      const toleranceMs = INCIDENT_SEPARATION_MS / 2;
-      matches = findOverlappingPeriods(incidents, {
-        startMs: period.startMs - toleranceMs,
-        endMs: period.startMs + toleranceMs,
-      });
-    }
-    for (const incident of matches) incident.recordings.push(recording);
+    const matches = findIncidents(recording);
+    for (const incident of matches) recordingsByIncident.get(incident)!.push(recording);
     if (matches.length === 0) otherRecordings.push(recording);
   }
-  return { incidents, otherRecordings };
+
+  const incidents = session.incidents.map((incident): IncidentReport => {
+    const recordings = recordingsByIncident.get(incident)!;
+    const countedPeriods = getCountedPeriods(incident, source.sessions);
+    const type = findIncidentType(incident, recordings, source.tags);
+    return { ...incident, type, recordings, countedPeriods, noiseMs: sumDurationsMs(countedPeriods) };
+  });
+  return {
+    session,
+    incidents: incidents.filter(({ isExcluded }) => !isExcluded),
+    excludedIncidents: incidents.filter(({ isExcluded }) => isExcluded),
+    otherRecordings,
+  };
 }
 
-/** Divides the session into at most `maxBarCount` bars, each a whole number of history intervals. */
-export function createChartBars(session: Session, history: readonly number[], maxBarCount: number): ChartBar[] {
-  const intervalCount = Math.max(history.length, Math.ceil(getDurationMs(session) / HISTORY_INTERVAL_MS));
-  const barCount = Math.min(maxBarCount, intervalCount);
-  const threshold = getMeterThreshold(session.trigger);
+/** One report for each of `sessions`, in that order. A report does not depend on which other sessions are asked for. */
+export function createSessionReports(sessions: readonly Session[], source: ReportSource): SessionReport[] {
+  const recordingsBySessionId = groupRecordings(sessions, source.recordings);
+  return sessions.map((session) => joinSession(session, recordingsBySessionId.get(session.id)!, source));
+}
 
-  return Array.from({ length: barCount }, (_, barIndex) => {
-    const startIndex = Math.floor((barIndex * intervalCount) / barCount);
-    const endIndex = Math.floor(((barIndex + 1) * intervalCount) / barCount);
-    const [meterLevel = 0] = resampleLevels(history.slice(startIndex, endIndex), 1);
-    const period = {
-      startMs: session.startMs + startIndex * HISTORY_INTERVAL_MS,
-      endMs: session.startMs + endIndex * HISTORY_INTERVAL_MS,
-    };
-    return {
-      ...period,
-      meterLevel,
-      isTriggered: meterLevel >= threshold && findOverlappingPeriods(session.incidents, period).length > 0,
-      hasGap: findOverlappingPeriods(session.gaps, period).length > 0,
-    };
-  });
+export function createSessionReport(session: Session, source: ReportSource): SessionReport {
+  return createSessionReports([session], source)[0]!;
+}
+
+/** `incidents` and `excludedIncidents` together, oldest first. */
+export function listAllIncidents({ incidents, excludedIncidents }: SessionReport): IncidentReport[] {
+  return [...incidents, ...excludedIncidents].sort((a, b) => a.startMs - b.startMs);
+}
+
+/** The session's period, extended by any added incident that reaches beyond it. */
+export function getReportPeriod({ session, incidents }: SessionReport): Period {
+  return getBoundingPeriod([session, ...incidents]);
+}
+
+/** Considers measured incidents only. */
+export function findLoudestIncident(incidents: readonly IncidentReport[]): IncidentReport | undefined {
+  return maxBy(incidents.filter(isMeasured), ({ peak }) => peak?.aboveBackgroundDb ?? peak?.level ?? 0);
+}
+
+/** The incident whose counted noise is nearest to `epochMs`, if that is within `toleranceMs`. */
+export function findIncidentAt(
+  incidents: readonly IncidentReport[],
+  epochMs: number,
+  toleranceMs: number,
+): IncidentReport | undefined {
+  const instant = { startMs: epochMs, endMs: epochMs };
+  const getNoiseDistanceMs = ({ countedPeriods }: IncidentReport): number =>
+    Math.min(...countedPeriods.map((period) => getDistanceMs(period, instant)));
+  const nearestIncident = maxBy(incidents, (incident) => -getNoiseDistanceMs(incident));
+  return nearestIncident && getNoiseDistanceMs(nearestIncident) <= toleranceMs ? nearestIncident : undefined;
+}
+
+/** The members of `sessions` whose reports contain one of `recordings`. */
+export function findRecordingSessions(recordings: readonly Recording[], sessions: readonly Session[]): Session[] {
+  const sessionIds = new Set(recordings.map(({ sessionId }) => sessionId));
+  const recordingIds = new Set<string | null>(recordings.map(({ id }) => id));
+  return sessions.filter(
+    ({ id, incidents }) => sessionIds.has(id) || incidents.some((incident) => recordingIds.has(incident.sourceRecordingId)),
+  );
 }

@@ -1,0 +1,81 @@
+import type { Tag } from '../library/tag';
+import { maxBy } from '../maxBy';
+import { sumBy } from '../sumBy';
+import { createChartAxis, createSessionAxis, sumPerIntervalMs, type ChartAxis, type ChartLimits } from './chartAxis';
+import { convertToClockPeriods, NIGHT_HOURS, type Night } from './nights';
+import { getBoundingPeriod, type Period } from './period';
+import { getListenedPeriods, type Session } from './session';
+import { getReportPeriod, type SessionReport } from './sessionReport';
+
+/** One interval of an axis. */
+export interface NoiseBar {
+  /** An interval without noise is `quiet` only if the phone listened for at least half of it. */
+  state: 'noise' | 'quiet' | 'unheard';
+  noiseMs: number;
+  /** The share of the interval that is noise time, from 0 to 1. */
+  noiseFraction: number;
+  /** The type with the most noise time in the interval. */
+  type: Tag | null;
+}
+
+export interface SessionChart {
+  axis: ChartAxis;
+  bars: NoiseBar[];
+}
+
+export interface NightsChart {
+  /** In the times of `convertToClockPeriods`. */
+  axis: ChartAxis;
+  rows: { night: Night; bars: NoiseBar[] }[];
+}
+
+function createNoiseBars(
+  reports: readonly SessionReport[],
+  axis: ChartAxis,
+  convertToAxisPeriods: (session: Session, period: Period) => Period[],
+): NoiseBar[] {
+  const listenedPeriods: Period[] = [];
+  const noisePeriodsByType = new Map<Tag | null, Period[]>();
+  for (const { session, incidents } of reports) {
+    const convertPeriod = (period: Period): Period[] => convertToAxisPeriods(session, period);
+    listenedPeriods.push(...getListenedPeriods(session).flatMap(convertPeriod));
+    for (const { type, countedPeriods } of incidents) {
+      noisePeriodsByType.set(type, (noisePeriodsByType.get(type) ?? []).concat(countedPeriods.flatMap(convertPeriod)));
+    }
+  }
+  const series = [...noisePeriodsByType].map(([type, periods]) => ({ type, sumsMs: sumPerIntervalMs(axis, periods) }));
+
+  return sumPerIntervalMs(axis, listenedPeriods).map((listenedMs, index): NoiseBar => {
+    const getSumMs = ({ sumsMs }: { sumsMs: number[] }): number => sumsMs[index]!;
+    const noiseMs = sumBy(series, getSumMs);
+    if (noiseMs === 0) {
+      return { state: listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard', noiseMs, noiseFraction: 0, type: null };
+    }
+    // On a clock axis, the hour that a daylight-saving change repeats can hold twice its length.
+    const noiseFraction = Math.min(1, noiseMs / axis.intervalMs);
+    return { state: 'noise', noiseMs, noiseFraction, type: maxBy(series, getSumMs)!.type };
+  });
+}
+
+/** Noise time per interval. `period` can reach past the end of a running session. */
+export function createSessionChart(
+  report: SessionReport,
+  limits: ChartLimits,
+  period: Period = getReportPeriod(report),
+): SessionChart {
+  const axis = createSessionAxis(report.session, period, limits);
+  return { axis, bars: createNoiseBars([report], axis, (_session, sessionPeriod) => [sessionPeriod]) };
+}
+
+/** Noise time per interval for each of `nights`, on one clock axis that covers all their sessions. */
+export function createNightsChart(nights: readonly Night[], limits: ChartLimits): NightsChart {
+  const clockPeriods = nights
+    .flatMap(({ reports }) => reports)
+    .flatMap((report) => convertToClockPeriods(report.session, getReportPeriod(report)));
+  const period = clockPeriods.length > 0 ? getBoundingPeriod(clockPeriods) : NIGHT_HOURS;
+  const axis = createChartAxis(period, limits, (clockMs) => clockMs);
+  return {
+    axis,
+    rows: nights.map((night) => ({ night, bars: createNoiseBars(night.reports, axis, convertToClockPeriods) })),
+  };
+}
