@@ -16,6 +16,7 @@ import { createSharingService, type SharingService } from './library/sharing';
 import { createTagService, type TagService } from './library/tagService';
 import { createNotices, type Notices } from './notices';
 import { createPermissionService, type PermissionService } from './permissionService';
+import { createIncidentService, type IncidentService } from './sessions/incidentService';
 import { createSessionService, type SessionService } from './sessions/sessionService';
 import { createSettingsService, type SettingsService } from './settings/settingsService';
 import type { Adapters } from '../ports/adapters';
@@ -33,6 +34,7 @@ export interface Services {
   tags: TagService;
   sharing: SharingService;
   sessions: SessionService;
+  incidents: IncidentService;
   videoCount: Observable<number>;
   audioInput: AudioInput;
   cameraController: CameraController;
@@ -56,6 +58,7 @@ export function createServices(adapters: Adapters): Services {
   };
   const operations = {
     recordings: createRecordingService({ ...adapters, ...state }),
+    incidents: createIncidentService({ ...adapters, ...state }),
     tags: createTagService({ ...adapters, ...state }),
     sharing: createSharingService({ ...adapters, ...state }),
     captureSaver: createCaptureSaver({ ...adapters, ...state }),

@@ -110,7 +110,11 @@ describe('after a process kill', () => {
 
     const app = await relaunchApp(phone);
 
-    const { incidents } = createSessionReport(app.getSessions()[0]!, app.getRecordings());
+    const { incidents } = createSessionReport(app.getSessions()[0]!, {
+      sessions: [],
+      recordings: app.getRecordings(),
+      tags: [],
+    });
     expect(incidents).toMatchObject([{ recordings: [{ trigger: 'sound' }] }]);
   });
 

@@ -74,6 +74,7 @@ export function createSession(overrides: Partial<Session> = {}): Session {
     raisedBackgrounds: [],
     incidents: [],
     isEstimated: false,
+    isManual: false,
     loudestMoment: { epochMs: startMs, level: 35, aboveBackgroundDb: 3 },
     peakMeterLevel: 35,
     failedCaptureCount: 0,

@@ -14,18 +14,24 @@ export interface DateFormatter {
   formatTimeRange(start: ZonedTime, end: ZonedTime): string;
   /** `Friday`. */
   formatWeekday(dayIndex: number): string;
+  /** `Fri 8`. */
+  formatWeekdayAndDay(dayIndex: number): string;
   /** `Fri, 8 Jan 2027`. */
   formatFullDate(dayIndex: number): string;
   /** `Fri 8 Jan`, with the year if it is more than half a year away. */
   formatDate(dayIndex: number, todayIndex: number): string;
   /** `Today`, `Yesterday`, or as `formatDate`. */
   formatRelativeDate(dayIndex: number, todayIndex: number): string;
-  /** `2 Jan – 8 Jan`. */
-  formatDayRange(range: DayRange): string;
+  /** `2 Jan – 8 Jan`. With `todayIndex`, each date outside today's year makes both show their year. */
+  formatDayRange(range: DayRange, todayIndex?: number): string;
 }
 
 function joinRange(startText: string, endText: string): string {
   return startText === endText ? startText : `${startText} – ${endText}`;
+}
+
+function getYear(dayIndex: number): number {
+  return new Date(dayIndex * DAY_MS).getUTCFullYear();
 }
 
 export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSettings): DateFormatter {
@@ -46,7 +52,10 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
   }
 
   const formatTime = createTimeFormat({ minute: '2-digit' });
+  const formatShortWeekday = createDayFormat({ weekday: 'short' });
+  const formatDayOfMonth = createDayFormat({ day: 'numeric' });
   const formatDayAndMonth = createDayFormat({ day: 'numeric', month: 'short' });
+  const formatDayMonthAndYear = createDayFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatShortDate = createDayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const formatFullDate = createDayFormat({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' });
 
@@ -63,8 +72,16 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
     formatTimeWithSeconds: createTimeFormat({ minute: '2-digit', second: '2-digit' }),
     formatMinuteOfDay: (minuteOfDay) => formatTime({ epochMs: minuteOfDay * MINUTE_MS, utcOffsetMinutes: 0 }),
     formatWeekday: createDayFormat({ weekday: 'long' }),
+    // A format with both fields gives `8 Fri` in `en-US`.
+    formatWeekdayAndDay: (dayIndex) => `${formatShortWeekday(dayIndex)} ${formatDayOfMonth(dayIndex)}`,
     formatTimeRange: (start, end) => joinRange(formatTime(start), formatTime(end)),
-    formatDayRange: (range) => joinRange(formatDayAndMonth(range.firstDayIndex), formatDayAndMonth(range.lastDayIndex)),
+    formatDayRange({ firstDayIndex, lastDayIndex }, todayIndex) {
+      const hasOtherYear =
+        todayIndex !== undefined &&
+        [firstDayIndex, lastDayIndex].some((index) => getYear(index) !== getYear(todayIndex));
+      const formatDay = hasOtherYear ? formatDayMonthAndYear : formatDayAndMonth;
+      return joinRange(formatDay(firstDayIndex), formatDay(lastDayIndex));
+    },
     formatRelativeDate(dayIndex, todayIndex) {
       if (dayIndex === todayIndex) return 'Today';
       return dayIndex === todayIndex - 1 ? 'Yesterday' : formatDate(dayIndex, todayIndex);

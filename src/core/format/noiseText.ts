@@ -4,7 +4,7 @@ import type { NoiseTotals, TypeTotal } from '../sessions/noiseTotals';
 import { getDurationMs, sumDurationsMs } from '../sessions/period';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import { formatCount, formatDuration } from './quantities';
-import { getPartOfDay } from './sessionText';
+import { isNightSession } from './sessionText';
 
 /** An incident of this length, with this share of noise time, is described by its length and not by its sound count. */
 const MIN_UNBROKEN_DURATION_MS = 5 * MINUTE_MS;
@@ -59,7 +59,7 @@ export function getTypeName({ type }: Pick<TypeTotal, 'type'>): string {
 export function describeNights(nights: readonly Night[]): string {
   const { noisyCount, observedCount } = countNights(nights);
   if (observedCount === 0) return 'Nothing was heard';
-  const hasNightSession = nights.some(({ reports }) => reports.some(({ session }) => getPartOfDay(session) === 'night'));
+  const hasNightSession = nights.some(({ reports }) => reports.some(({ session }) => isNightSession(session)));
   const observedText = formatCount(observedCount, hasNightSession ? 'night' : 'day');
   if (noisyCount === 0) return `No noise on ${observedText}`;
   return observedCount === 1 ? `Noise on ${observedText}` : `Noise on ${noisyCount} of ${observedText}`;

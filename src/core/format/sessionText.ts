@@ -2,7 +2,14 @@ import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
 import { getDurationMs, type Period } from '../sessions/period';
-import { getSessionNightIndex, getSessionTime, type Gap, type Restriction, type Session, type StopReason } from '../sessions/session';
+import {
+  getSessionNightIndex,
+  getSessionTime,
+  type Gap,
+  type Restriction,
+  type Session,
+  type StopReason,
+} from '../sessions/session';
 import { getNightIndex } from '../time/night';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { getWallClockMs, type ZonedTime } from '../time/zonedTime';
@@ -55,27 +62,35 @@ export function describeTrigger(config: TriggerConfig): string {
     : `Automatic, ${SENSITIVITY_LABELS[config.sensitivity].toLowerCase()}`;
 }
 
-export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night' | 'daytime' | 'day and night';
+type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night' | 'daytime' | 'day and night';
 
-function getMiddleTime(session: Session): ZonedTime {
-  return getSessionTime(session, (session.startMs + session.endMs) / 2);
+function getMiddleTime(start: ZonedTime, end: ZonedTime): ZonedTime {
+  return { ...start, epochMs: (start.epochMs + end.epochMs) / 2 };
 }
 
-/** Where the middle of the session lies. */
-export function getPartOfDay(session: Session): PartOfDay {
-  const hour = new Date(getWallClockMs(getMiddleTime(session))).getUTCHours();
-  if (getDurationMs(session) >= MIN_DAY_AND_NIGHT_DURATION_MS) return 'day and night';
+function getPartOfDay(start: ZonedTime, end: ZonedTime): PartOfDay {
+  const durationMs = end.epochMs - start.epochMs;
+  const hour = new Date(getWallClockMs(getMiddleTime(start, end))).getUTCHours();
+  if (durationMs >= MIN_DAY_AND_NIGHT_DURATION_MS) return 'day and night';
   if (hour < 6 || hour >= 21) return 'night';
   if (hour >= 17) return 'evening';
-  if (hour >= 10 && getDurationMs(session) >= MIN_DAYTIME_DURATION_MS) return 'daytime';
+  if (hour >= 10 && durationMs >= MIN_DAYTIME_DURATION_MS) return 'daytime';
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-/** `Thursday night`, `Friday daytime`. A session in the small hours belongs to the night before. */
-export function getSessionTitle(session: Session, formatter: DateFormatter): string {
-  const partOfDay = getPartOfDay(session);
-  const dayIndex = partOfDay === 'day and night' ? getSessionNightIndex(session) : getNightIndex(getMiddleTime(session));
+/** `Thursday night`, `Friday daytime`, by the middle of the period. The small hours belong to the night before. */
+export function getPeriodTitle(start: ZonedTime, end: ZonedTime, formatter: DateFormatter): string {
+  const partOfDay = getPartOfDay(start, end);
+  const dayIndex = getNightIndex(partOfDay === 'day and night' ? start : getMiddleTime(start, end));
   return `${formatter.formatWeekday(dayIndex)} ${partOfDay}`;
+}
+
+export function getSessionTitle(session: Session, formatter: DateFormatter): string {
+  return getPeriodTitle(getSessionTime(session, session.startMs), getSessionTime(session, session.endMs), formatter);
+}
+
+export function isNightSession(session: Session): boolean {
+  return getPartOfDay(getSessionTime(session, session.startMs), getSessionTime(session, session.endMs)) === 'night';
 }
 
 /** `2:10 am – 2:31 am`, in the session's own local time. */

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import { getWallClockMs } from '../time/zonedTime';
-import { getDurationMs, type Period } from './period';
+import { getDurationMs, getOverlapMs, type Period } from './period';
 import { getSessionTime, type Session } from './session';
 
 const SECOND_STEPS_MS = [1, 2, 5, 10, 15, 20, 30].map((seconds) => seconds * SECOND_MS);
@@ -29,7 +29,11 @@ export interface ChartAxis extends Period {
 }
 
 /** `getClockMs` converts a time on the axis to one that counts from a local midnight. */
-export function createChartAxis(period: Period, limits: ChartLimits, getClockMs: (timeMs: number) => number): ChartAxis {
+export function createChartAxis(
+  period: Period,
+  limits: ChartLimits,
+  getClockMs: (timeMs: number) => number,
+): ChartAxis {
   const clockOffsetMs = getClockMs(period.startMs) - period.startMs;
   const roundDown = (timeMs: number, stepMs: number): number =>
     Math.floor((timeMs + clockOffsetMs) / stepMs) * stepMs - clockOffsetMs;

@@ -21,7 +21,7 @@ export function getRecordingPeriod(recording: Recording, session?: Session): Per
 /** The members of `incidents` (disjoint, in time order) within `toleranceMs` of `period`, by binary search. */
 function findNearbyIncidents(incidents: readonly Incident[], period: Period, toleranceMs: number): Incident[] {
   let firstIndex = 0;
-  for (let upperBound = incidents.length; firstIndex < upperBound; ) {
+  for (let upperBound = incidents.length; firstIndex < upperBound;) {
     const middleIndex = Math.floor((firstIndex + upperBound) / 2);
     if (incidents[middleIndex]!.endMs + toleranceMs < period.startMs) firstIndex = middleIndex + 1;
     else upperBound = middleIndex;

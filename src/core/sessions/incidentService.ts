@@ -89,7 +89,11 @@ export function createIncidentService({ clock, createId, logError, sessions, lib
     }));
   }
 
-  async function addIncident(incident: Incident, sessionId: string | null, utcOffsetMinutes: number): Promise<IncidentKey> {
+  async function addIncident(
+    incident: Incident,
+    sessionId: string | null,
+    utcOffsetMinutes: number,
+  ): Promise<IncidentKey> {
     const hasIncident = (session: Session): boolean => session.incidents.some(({ id }) => id === incident.id);
     await sessions.commitSessions((state) => {
       const allSessions = getAllSessions(state);

@@ -23,6 +23,9 @@ export function findIncidentType(
 ): Tag | null {
   const findTag = (tagId: string | null | undefined): Tag | undefined => tags.find(({ id }) => id === tagId);
   return (
-    findTag(incident.chosenTagId) ?? findTag(incident.inheritedTagId) ?? findTag(findMostFrequentTagId(recordings)) ?? null
+    findTag(incident.chosenTagId) ??
+    findTag(incident.inheritedTagId) ??
+    findTag(findMostFrequentTagId(recordings)) ??
+    null
   );
 }

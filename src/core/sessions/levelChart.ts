@@ -27,7 +27,10 @@ export function createLevelBars(session: Session, history: readonly number[], ax
 
   return sumPerIntervalMs(historyAxis, getListenedPeriods(session)).map((listenedMs, barIndex) => {
     const startIndex = firstValueIndex + barIndex * valueCountPerBar;
-    const meterLevel = Math.max(0, ...history.slice(Math.max(0, startIndex), Math.max(0, startIndex + valueCountPerBar)));
+    const meterLevel = Math.max(
+      0,
+      ...history.slice(Math.max(0, startIndex), Math.max(0, startIndex + valueCountPerBar)),
+    );
     return { meterLevel, isTriggered: meterLevel >= threshold && noiseSumsMs[barIndex]! > 0, isHeard: listenedMs > 0 };
   });
 }

@@ -75,7 +75,9 @@ export function getNightHoursNoiseMs(reports: readonly SessionReport[]): number 
     endMs: NIGHT_HOURS.endMs + dayCount * DAY_MS,
   }));
   const clockPeriods = reports.flatMap(({ session, incidents }) =>
-    incidents.flatMap(({ countedPeriods }) => countedPeriods).flatMap((period) => convertToClockPeriods(session, period)),
+    incidents
+      .flatMap(({ countedPeriods }) => countedPeriods)
+      .flatMap((period) => convertToClockPeriods(session, period)),
   );
   return sumBy(clockPeriods, (period) => sumBy(nightPeriods, (nightPeriod) => getOverlapMs(period, nightPeriod)));
 }

@@ -122,7 +122,11 @@ export function createBlankSession(id: string, trigger: TriggerConfig, startTime
 
 /** An ended session with `isManual`, whose `trigger` means nothing. */
 export function createManualSession(id: string, { startMs, endMs }: Period, utcOffsetMinutes: number): Session {
-  const session = createBlankSession(id, { mode: 'adaptive', sensitivity: 'medium' }, { epochMs: startMs, utcOffsetMinutes });
+  const session = createBlankSession(
+    id,
+    { mode: 'adaptive', sensitivity: 'medium' },
+    { epochMs: startMs, utcOffsetMinutes },
+  );
   return { ...session, endMs, stopReason: 'user', isStopAcknowledged: true, isManual: true };
 }
 

@@ -5,7 +5,14 @@ import { createBackgroundLog } from './backgroundLog';
 import { createIncidentTracker } from './incidentTracker';
 import { HISTORY_INTERVAL_MS } from './levelHistory';
 import { createPeriodLog } from './periodLog';
-import { createBlankSession, getSessionTime, type Gap, type Restriction, type Session, type StopReason } from './session';
+import {
+  createBlankSession,
+  getSessionTime,
+  type Gap,
+  type Restriction,
+  type Session,
+  type StopReason,
+} from './session';
 
 /** The recorder restarts after each video. A shorter time without readings is not logged as a gap. */
 const MIN_GAP_MS = 2000;

@@ -51,7 +51,10 @@ function getCountedPeriods(incident: Incident, sessions: readonly Session[]): re
 }
 
 /** For each of `sessions`, oldest first: the recordings made in it, and those from which its incidents were added. */
-function groupRecordings(sessions: readonly Session[], recordings: readonly Recording[]): Map<string | null, Recording[]> {
+function groupRecordings(
+  sessions: readonly Session[],
+  recordings: readonly Recording[],
+): Map<string | null, Recording[]> {
   const recordingsBySessionId = new Map<string | null, Recording[]>();
   const sessionIdsBySourceId = new Map<string, string>();
   for (const { id, incidents } of sessions) {
@@ -134,6 +137,7 @@ export function findRecordingSessions(recordings: readonly Recording[], sessions
   const sessionIds = new Set(recordings.map(({ sessionId }) => sessionId));
   const recordingIds = new Set<string | null>(recordings.map(({ id }) => id));
   return sessions.filter(
-    ({ id, incidents }) => sessionIds.has(id) || incidents.some((incident) => recordingIds.has(incident.sourceRecordingId)),
+    ({ id, incidents }) =>
+      sessionIds.has(id) || incidents.some((incident) => recordingIds.has(incident.sourceRecordingId)),
   );
 }

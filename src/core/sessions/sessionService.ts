@@ -5,7 +5,7 @@ import type { TableDependencies } from '../storage/table';
 import { MINUTE_MS } from '../time/units';
 import { createHistoryDeletes, createHistoryPuts, readHistory } from './levelHistory';
 import { getDurationMs } from './period';
-import { isUnplannedStop, sessionTable, type Session } from './session';
+import { sessionTable, type Session } from './session';
 
 export interface SessionsState {
   isLoaded: boolean;
@@ -49,14 +49,13 @@ export interface SessionService {
   deleteSession(sessionId: string): Promise<void>;
 }
 
-/** A shorter session that ended as planned was a trial, whose report needs no notice. */
+/** A shorter session that the user ended was a trial, whose report needs no notice. */
 const MIN_ANNOUNCED_DURATION_MS = 5 * MINUTE_MS;
 
 /** True while Capture should say that the session has ended. */
 export function hasUnacknowledgedStop(session: Session): boolean {
   if (session.isStopAcknowledged || session.stopReason === 'continued') return false;
-  if (session.stopReason === 'stopTime' || isUnplannedStop(session.stopReason)) return true;
-  return getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
+  return session.stopReason !== 'user' || getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
 }
 
 /** The running session and the ended ones, newest first. */

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { describeIncidentCount, formatSessionPeriod, getSessionTitle } from '../../core/format/sessionText';
 import { getDurationMs } from '../../core/sessions/period';
 import { getSessionTime, isUnplannedStop, type Session } from '../../core/sessions/session';
-import { doPeriodsOverlap } from '../../core/sessions/sessionReport';
+import { doPeriodsOverlap } from '../../core/export/diary/diarySessionReport';
 import { getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -9,7 +9,7 @@ import { formatCount } from '../../core/format/quantities';
 import { describeIncident, formatSessionPeriod } from '../../core/format/sessionText';
 import { getDurationMs } from '../../core/sessions/period';
 import type { Session } from '../../core/sessions/session';
-import type { IncidentReport } from '../../core/sessions/sessionReport';
+import type { IncidentReport } from '../../core/export/diary/diarySessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { SPACING } from '../../theme/tokens';
 

@@ -6,7 +6,7 @@ import { getMeterThreshold } from '../../core/audio/trigger';
 import { formatAxisTime } from '../../core/format/sessionText';
 import { getDurationMs } from '../../core/sessions/period';
 import type { Session } from '../../core/sessions/session';
-import { createChartBars } from '../../core/sessions/sessionReport';
+import { createChartBars } from '../../core/export/diary/diarySessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';

@@ -20,7 +20,7 @@ import { formatSessionPeriod, getSessionTitle, STOP_REASON_TEXTS } from '../../c
 import type { Recording } from '../../core/library/recording';
 import { getDurationMs } from '../../core/sessions/period';
 import { getListenedMs, isUnplannedStop, type Session } from '../../core/sessions/session';
-import { createSessionReport, type IncidentReport } from '../../core/sessions/sessionReport';
+import { createSessionReport, type IncidentReport } from '../../core/export/diary/diarySessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useSessionRecordings } from '../../hooks/useSessionRecordings';
@@ -29,8 +29,7 @@ import { IncidentList } from './IncidentList';
 import { describeChart, describeClosestSound, describeCoverage } from './reportTexts';
 import { SessionChart } from './SessionChart';
 import { SessionFacts } from './SessionFacts';
-import { getNoiseMs } from '../../core/sessions/incident';
-import { sumBy } from '../../core/sumBy';
+import { sumDurationsMs } from '../../core/sessions/period';
 
 /** A touch reaches an incident within this share of the chart's width, about half a fingertip. */
 const TOUCH_TOLERANCE_FRACTION = 0.08;
@@ -116,7 +115,12 @@ function SessionReport({ session }: { session: Session }): ReactElement {
         <Statistics
           statistics={[
             { label: 'Listening', value: formatDuration(getListenedMs(session) / 1000) },
-            { label: 'Above trigger', value: formatDuration(sumBy(session.incidents, getNoiseMs) / 1000) },
+            {
+              label: 'Above trigger',
+              value: formatDuration(
+                sumDurationsMs(session.incidents.flatMap(({ noisePeriods }) => noisePeriods)) / 1000,
+              ),
+            },
             { label: 'Loudest', value: String(session.loudestMoment?.level ?? '–') },
           ]}
         />

@@ -3,7 +3,7 @@ import { findThumbnailPath, hasLocation, type Recording } from '../../library/re
 import { getSharedFiles } from '../../library/sharing';
 import { selectTags, type Tag } from '../../library/tag';
 import { getListenedMs, getSessionTime, type Session } from '../../sessions/session';
-import { createSessionReport, getRecordingPeriod, groupRecordingsBySession } from '../../sessions/sessionReport';
+import { createSessionReport, getRecordingPeriod, groupRecordingsBySession } from './diarySessionReport';
 import { sumBy } from '../../sumBy';
 import { SECOND_MS } from '../../time/units';
 import { getLocalDayIndex, type DayRange, type ZonedTime } from '../../time/zonedTime';

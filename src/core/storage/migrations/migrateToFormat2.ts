@@ -32,6 +32,7 @@ function convertSession(session: format1.Session, historyText: string): object {
     return {
       id: `${session.id}-${index}`,
       origin: 'trigger',
+      sourceRecordingId: null,
       startMs: incident.startMs,
       endMs: incident.endMs,
       soundCount: null,
@@ -52,6 +53,7 @@ function convertSession(session: format1.Session, historyText: string): object {
     restrictions: [],
     raisedBackgrounds: [],
     isEstimated: true,
+    isManual: false,
     loudestMoment: session.loudestMoment && { ...session.loudestMoment, aboveBackgroundDb: null },
     note: '',
     updatedAtMs: {},

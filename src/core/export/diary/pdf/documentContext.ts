@@ -1,7 +1,7 @@
 import type { PageLayout } from '../../../../ports/media';
 import type { DateFormatter } from '../../../format/dateFormatter';
 import { formatUtcOffset } from '../../../format/quantities';
-import type { ChartBar } from '../../../sessions/sessionReport';
+import type { ChartBar } from '../diarySessionReport';
 import { getLocalDayIndex, type ZonedTime } from '../../../time/zonedTime';
 
 export interface DiaryPictures {

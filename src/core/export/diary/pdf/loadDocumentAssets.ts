@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Adapters } from '../../../../ports/adapters';
 import { runBulkOperation } from '../../../library/bulkOperation';
 import type { Recording } from '../../../library/recording';
-import { createChartBars, type ChartBar } from '../../../sessions/sessionReport';
+import { createChartBars, type ChartBar } from '../diarySessionReport';
 import type { SessionService } from '../../../sessions/sessionService';
 import { getThumbnailPath } from '../../../storage/paths';
 import { readFile } from '../../fileAccess';

@@ -4,7 +4,7 @@ import { getMeterThreshold } from '../../../audio/trigger';
 import type { DateFormatter } from '../../../format/dateFormatter';
 import { formatAxisTime } from '../../../format/sessionText';
 import type { Session } from '../../../sessions/session';
-import type { ChartBar } from '../../../sessions/sessionReport';
+import type { ChartBar } from '../diarySessionReport';
 import { SIZES_PT } from './pageLayout';
 
 export const MAX_CHART_BAR_COUNT = 160;

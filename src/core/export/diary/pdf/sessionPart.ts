@@ -9,8 +9,7 @@ import { formatZonedTime, type DocumentContext } from './documentContext';
 import { getContentWidthPt, SIZES_PT } from './pageLayout';
 import { createTextBlocks, packBlocks, type Block, type Part } from './pagination';
 import { createChartSvg } from './sessionChart';
-import { getNoiseMs } from '../../../sessions/incident';
-import { sumBy } from '../../../sumBy';
+import { sumDurationsMs } from '../../../sessions/period';
 
 /** `4 incidents (no. 12–15)`, or `2 of 4 incidents (no. 3–4)` for a selection. */
 function describeIncidents({ session, incidents }: DiarySession): string {
@@ -26,7 +25,7 @@ function describeFigures(diarySession: DiarySession): string {
   return [
     describeIncidents(diarySession),
     `Listened for ${formatDuration(getListenedMs(session) / SECOND_MS)}`,
-    `${formatDuration(sumBy(session.incidents, getNoiseMs) / SECOND_MS)} above the trigger`,
+    `${formatDuration(sumDurationsMs(session.incidents.flatMap(({ noisePeriods }) => noisePeriods)) / SECOND_MS)} above the trigger`,
     ...(session.loudestMoment ? [`Loudest ${session.loudestMoment.level}`] : []),
     `Trigger: ${describeTrigger(session.trigger).toLowerCase()}`,
   ].join(' · ');

@@ -1,0 +1,60 @@
+import { createIncident, createSession } from '../../../test/fakes/factories';
+import { describeNights } from '../format/noiseText';
+import { DAY_MS, HOUR_MS } from '../time/units';
+import { createNights, getNightHoursNoiseMs, listWeeks } from './nights';
+import { getNoiseTotals } from './noiseTotals';
+import type { Session } from './session';
+
+const NEW_YEAR_INDEX = Date.parse('2027-01-01') / DAY_MS;
+
+/** Eight hours from `hour` on that day of January, with an hour of noise at each of `noiseOffsetsHours`. */
+function createJanuarySession(dayOfMonth: number, hour: number, noiseOffsetsHours: number[] = []) {
+  const startMs = (NEW_YEAR_INDEX + dayOfMonth - 1) * DAY_MS + hour * HOUR_MS;
+  const incidents = noiseOffsetsHours.map((offsetHours) =>
+    createIncident({ startMs: startMs + offsetHours * HOUR_MS, endMs: startMs + (offsetHours + 1) * HOUR_MS }),
+  );
+  return createSession({ startMs, incidents });
+}
+
+function createJanuaryRange(firstDayOfMonth: number, lastDayOfMonth: number) {
+  return { firstDayIndex: NEW_YEAR_INDEX + firstDayOfMonth - 1, lastDayIndex: NEW_YEAR_INDEX + lastDayOfMonth - 1 };
+}
+
+function createWeek(sessions: Session[], firstDayOfMonth = 1) {
+  return createNights(createJanuaryRange(firstDayOfMonth, firstDayOfMonth + 6), { sessions, recordings: [], tags: [] });
+}
+
+test('a night has the daytime sessions of its date and those of the following small hours', () => {
+  const sessions = [createJanuarySession(2, 6), createJanuarySession(2, 1), createJanuarySession(1, 9)];
+
+  expect(createWeek(sessions).map(({ reports }) => reports.length)).toEqual([2, 1, 0, 0, 0, 0, 0]);
+});
+
+test('a session across the midnight between two weeks counts in the first only', () => {
+  const sessions = [createJanuarySession(8, 22, [0]), createJanuarySession(7, 22, [0, 4])];
+
+  const weeks = [createWeek(sessions, 1), createWeek(sessions, 8)];
+
+  expect(weeks.map((week) => getNoiseTotals(week.flatMap(({ reports }) => reports)).incidentCount)).toEqual([2, 1]);
+});
+
+test.each([
+  ['Noise on 1 of 2 nights', [createJanuarySession(3, 22), createJanuarySession(1, 22, [0])]],
+  ['Noise on 2 of 2 days', [createJanuarySession(3, 9, [0]), createJanuarySession(1, 9, [0])]],
+  ['No noise on 1 night', [createJanuarySession(1, 22)]],
+  ['Nothing was heard', []],
+])('describes a week as "%s"', (expectedText, sessions) => {
+  expect(describeNights(createWeek(sessions))).toBe(expectedText);
+});
+
+test('weeks count back from the newest session and skip those without one', () => {
+  const sessions = [28, 22, 3].map((dayOfMonth) => createJanuarySession(dayOfMonth, 22));
+
+  expect(listWeeks(sessions)).toEqual([createJanuaryRange(22, 28), createJanuaryRange(1, 7)]);
+});
+
+test('the night hours hold only the noise between 23:00 and 07:00', () => {
+  const [night] = createWeek([createJanuarySession(1, 22, [0.5, 4])]);
+
+  expect(getNightHoursNoiseMs(night!.reports)).toBe(1.5 * HOUR_MS);
+});
