@@ -6,3 +6,4 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./adapters/libraryFakes/reactNativeFs'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakes/fakeBottomSheet'));

@@ -40,6 +40,10 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* A browser scrolls an `overflow: hidden` box to a focused field, which displaces a sheet that is sliding in. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

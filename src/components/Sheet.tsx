@@ -1,45 +1,121 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import BottomSheet, { BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentInsets } from '../hooks/useContentInsets';
-import { createThemedStyles } from '../theme/ThemeProvider';
-import { MAX_CONTENT_WIDTH, MEDIA_COLORS, RADIUS, SPACING, TRANSITION_MS } from '../theme/tokens';
-import { Button } from './Button';
-import { Toast } from './feedback/Toast';
-import { Text } from './Text';
+import { useFeedback, type DialogOptions } from '../hooks/useFeedback';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
+import { MAX_CONTENT_WIDTH, MEDIA_COLORS, SPACING } from '../theme/tokens';
+import { doubleTapGuard } from './doubleTapGuard';
+import { FeedbackLayer } from './feedback/FeedbackLayer';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { COMMON_SHEET_PROPS } from './SheetParts';
 
-const SLIDE_DISTANCE = 80;
+const DISCARD_DIALOG: DialogOptions = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  closeLabel?: string;
-  /** Keeps a stray tap outside the sheet from discarding typed text. */
+interface SheetProps extends Omit<SheetHeaderProps, 'onDismiss'> {
+  /** A drag, a tap outside the sheet and the system's back gesture then ask before they call `onClose`. */
   hasUnsavedInput?: boolean;
-  /** Set it when the content is a list that scrolls by itself. */
+  /** Set it when the content is a list that scrolls by itself. Only the header then drags the sheet. */
   hasOwnScrolling?: boolean;
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. It covers dialogs, so close it before showing one. */
-export function Sheet({
-  title,
-  onClose,
-  closeLabel = 'Done',
-  hasUnsavedInput,
-  hasOwnScrolling,
-  children,
-}: SheetProps): ReactElement {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const { paddingBottom } = useContentInsets();
-  const contentStyle = [styles.content, { paddingBottom }];
-  const translateY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+/** `BottomSheet` takes its handle as a component type, which must stay the same while the header's props change. */
+const HeaderContext = createContext<ReactNode>(null);
 
-  useEffect(() => translateY.set(withTiming(0, { duration: TRANSITION_MS })), [translateY]);
+function SheetHandle(): ReactNode {
+  return useContext(HeaderContext);
+}
+
+function SheetPanel({ hasOwnScrolling, children, ...headerProps }: SheetProps & SheetHeaderProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [containerSize, handleContainerLayout] = useLayoutSize();
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const [dismissCount, setDismissCount] = useState(0);
+  const contentStyle = [styles.content, { paddingBottom: useContentInsets().paddingBottom }];
+  // The margin is required: after the container resizes, @gorhom/bottom-sheet ignores a move to position 0.
+  const maxHeight = containerSize.height - SPACING.md;
+
+  function handleDragDismiss(): void {
+    setDismissCount((count) => count + 1);
+    headerProps.onDismiss();
+  }
+
+  // A sheet that is still mounted after a drag has unsaved input or new content, and slides back in.
+  useEffect(() => {
+    if (dismissCount > 0) sheetRef.current?.expand();
+  }, [dismissCount]);
+
+  const header = (
+    <View onLayout={handleHeaderLayout}>
+      <SheetHeader {...headerProps} />
+    </View>
+  );
+
+  return (
+    <View onLayout={handleContainerLayout} onAccessibilityEscape={headerProps.onDismiss} style={styles.container}>
+      {maxHeight > 0 && (
+        <HeaderContext value={header}>
+          <BottomSheet
+            {...COMMON_SHEET_PROPS}
+            ref={sheetRef}
+            handleComponent={SheetHandle}
+            maxDynamicContentSize={maxHeight}
+            enableContentPanningGesture={!hasOwnScrolling}
+            enablePanDownToClose
+            onClose={handleDragDismiss}
+          >
+            {hasOwnScrolling ? (
+              <BottomSheetView style={[...contentStyle, { maxHeight: maxHeight - headerSize.height }]}>
+                {children}
+              </BottomSheetView>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                <View style={contentStyle}>{children}</View>
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </HeaderContext>
+      )}
+    </View>
+  );
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. It has the app's appearance, also over a dark screen. */
+export function Sheet(props: SheetProps): ReactElement {
+  const feedback = useFeedback();
+  const { rootColorScheme } = useTheme();
+  const { top } = useSafeAreaInsets();
+
+  async function confirmDiscard(): Promise<void> {
+    if (await feedback.showDialog(DISCARD_DIALOG)) props.onClose();
+  }
+
+  function handleDismiss(): void {
+    if (props.hasUnsavedInput) void confirmDiscard();
+    else props.onClose();
+  }
+
+  function handleBackdropPress(): void {
+    if (doubleTapGuard.acceptPress()) handleDismiss();
+  }
+
+  /** A `Modal` receives Android's back gesture in place of `BackHandler`, on which a dialog listens. */
+  function handleBack(): void {
+    const { dialog, progress } = feedback.store.getState();
+    if (dialog) dialog.closeDialog(false);
+    else if (!progress) handleDismiss();
+  }
 
   return (
     <Modal
@@ -48,65 +124,30 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={handleBack}
     >
-      <Pressable
-        accessible={false}
-        focusable={false}
-        onPress={hasUnsavedInput ? undefined : onClose}
-        style={styles.backdrop}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.container, { paddingTop: top + SPACING.md }]}
-      >
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-          <View style={styles.header}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <Button variant="plain" label={closeLabel} onPress={onClose} />
-          </View>
-          {hasOwnScrolling ? (
-            <View style={[contentStyle, styles.shrinkable]}>{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={contentStyle}
+      {/* On Android a `Modal` is outside the app's root view, and gestures need one. */}
+      <GestureHandlerRootView>
+        <ThemeProvider colorScheme={rootColorScheme}>
+          <FeedbackLayer>
+            <Pressable accessible={false} focusable={false} onPress={handleBackdropPress} style={styles.backdrop} />
+            <KeyboardAvoidingView
+              behavior="padding"
+              pointerEvents="box-none"
+              style={[styles.window, { paddingTop: top }]}
             >
-              {children}
-            </ScrollView>
-          )}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <Toast />
+              <SheetPanel {...props} onDismiss={handleDismiss} />
+            </KeyboardAvoidingView>
+          </FeedbackLayer>
+        </ThemeProvider>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: MEDIA_COLORS.backdrop },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  sheet: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-    boxShadow: `0 0 0 1px ${colors.separator}`,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.md,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
+  window: { flex: 1, alignItems: 'center' },
+  container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, pointerEvents: 'box-none' },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  shrinkable: { flexShrink: 1 },
-}));
+});

@@ -51,6 +51,7 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
               minimumValue={range.min}
               maximumValue={range.max}
               step={1}
+              tapToSeek
               onValueChange={(nextValue) => onChange(Math.round(nextValue))}
               minimumTrackTintColor={colors.accent}
               maximumTrackTintColor={colors.chartBar}

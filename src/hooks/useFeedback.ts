@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ProgressListener } from '../core/library/bulkOperation';
 import type { Adapters } from '../ports/adapters';
 import type { CancelTimer } from '../ports/clock';
-import type { Observable } from '../ports/observable';
+import type { Observable, Unsubscribe } from '../ports/observable';
 
 const TOAST_DURATION_MS = { success: 2500, failure: 6000 };
 
@@ -22,11 +22,14 @@ export interface FeedbackState {
   dialog: (DialogOptions & { closeDialog: (isConfirmed: boolean) => void }) | null;
   progress: { title: string; completedCount: number; totalCount: number } | null;
   toast: { kind: 'success' | 'failure'; message: string } | null;
+  /** The mounted `FeedbackLayer`s, bottom first. */
+  layerIds: readonly string[];
 }
 
 /** Dialogs, progress and toasts, which any screen can show. */
 export interface Feedback {
   store: Observable<FeedbackState>;
+  addLayer(layerId: string): Unsubscribe;
   /** Resolves with `true` if the user confirms. A dialog that is still open counts as cancelled. */
   showDialog(options: DialogOptions): Promise<boolean>;
   showSuccess(message: string): void;
@@ -41,7 +44,7 @@ export interface Feedback {
 }
 
 export function createFeedback({ clock, logError }: Pick<Adapters, 'clock' | 'logError'>): Feedback {
-  const store = createStore<FeedbackState>(() => ({ dialog: null, progress: null, toast: null }));
+  const store = createStore<FeedbackState>(() => ({ dialog: null, progress: null, toast: null, layerIds: [] }));
   let cancelToastTimer: CancelTimer | undefined;
 
   function showToast(kind: 'success' | 'failure', message: string): void {
@@ -52,6 +55,10 @@ export function createFeedback({ clock, logError }: Pick<Adapters, 'clock' | 'lo
 
   return {
     store,
+    addLayer(layerId) {
+      store.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
+      return () => store.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
+    },
     showSuccess: (message) => showToast('success', message),
     showDialog(options) {
       store.getState().dialog?.closeDialog(false);

@@ -4,6 +4,8 @@ import { COLORS, type Colors, type ColorScheme } from './tokens';
 
 export interface Theme {
   colorScheme: ColorScheme;
+  /** The `colorScheme` of the outermost provider: the app's appearance. */
+  rootColorScheme: ColorScheme;
   colors: Colors;
   /** The largest multiple of its size that text takes from the system's text size. */
   maxFontScale: number;
@@ -12,12 +14,15 @@ export interface Theme {
 
 const DEFAULT_MAX_FONT_SCALE = 2;
 
-const ThemeContext = createContext<Theme>({
+const DEFAULT_THEME: Theme = {
   colorScheme: 'dark',
+  rootColorScheme: 'dark',
   colors: COLORS.dark,
   maxFontScale: DEFAULT_MAX_FONT_SCALE,
   systemFontScale: 1,
-});
+};
+
+const ThemeContext = createContext<Theme | null>(null);
 
 interface ThemeProviderProps {
   colorScheme: ColorScheme;
@@ -31,15 +36,16 @@ export function ThemeProvider({
   children,
 }: ThemeProviderProps): ReactElement {
   const systemFontScale = useWindowDimensions().fontScale;
+  const rootColorScheme = useContext(ThemeContext)?.rootColorScheme ?? colorScheme;
   const theme = useMemo(
-    () => ({ colorScheme, colors: COLORS[colorScheme], maxFontScale, systemFontScale }),
-    [colorScheme, maxFontScale, systemFontScale],
+    () => ({ colorScheme, rootColorScheme, colors: COLORS[colorScheme], maxFontScale, systemFontScale }),
+    [colorScheme, rootColorScheme, maxFontScale, systemFontScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return useContext(ThemeContext) ?? DEFAULT_THEME;
 }
 
 /** Builds one style sheet per colour scheme, and returns a hook that selects the current one. */
