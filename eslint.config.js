@@ -14,6 +14,11 @@ const DEVICE_LIBRARIES = {
   message: 'Only src/adapters imports device libraries.',
 };
 const REACT = { regex: '^(react|expo)', message: 'src/core has no React and no device library.' };
+const LOCAL_DATE_FIELDS = {
+  selector:
+    'NewExpression[callee.name="Date"][arguments.length>1], MemberExpression[property.name=/^[gs]et(TimezoneOffset|FullYear|Month|Date|Day|Hours|Minutes)$/]',
+  message: 'On Hermes, Date misses a time zone change. Use getDeviceTime.',
+};
 
 /** Each directory of src/ imports only those after it. Adapters stand beside the list and import only ports. */
 const LAYERS = ['app', 'screens', 'components', 'hooks', 'navigation', 'theme', 'core', 'ports'];
@@ -54,6 +59,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: [...TEST_FILES, 'src/core/time/deviceTimeZone.ts'],
+    rules: { 'no-restricted-syntax': ['error', LOCAL_DATE_FIELDS] },
   },
   ...LAYERS.map((layer, index) =>
     restrictImports(

@@ -28,8 +28,13 @@ const INDEX_DATABASE = 'index';
 const PICKED_DIRECTORY_DATABASE = 'pickedDirectory';
 
 function readRegionalSettings(): RegionalSettings {
-  const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  return { languageTag: locale, regionCode: new Intl.Locale(locale).region ?? null, uses24HourClock: !hour12 };
+  const { locale, hour12, timeZone } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  return {
+    languageTag: locale,
+    regionCode: new Intl.Locale(locale).region ?? null,
+    uses24HourClock: !hour12,
+    timeZone,
+  };
 }
 
 async function eraseStorage(): Promise<void> {

@@ -3,7 +3,7 @@ import { createSetupUrl, PREVIEW_READY_EVENT, type PreviewControls, type Preview
 import { Panel } from './Panel';
 import './panel.css';
 
-/** Follows the phone's interface: the app's lock, else the last posture that was not flat. */
+/** Follows the phone's interface: the app's lock, else the last attitude that was not flat. */
 function useIsLandscape(controls: PreviewControls | undefined): boolean {
   const [isLandscape, setIsLandscape] = useState(false);
 
@@ -11,8 +11,8 @@ function useIsLandscape(controls: PreviewControls | undefined): boolean {
     if (!controls) return;
     const { store, deviceOutputs } = controls;
     function updateOrientation(): void {
-      const posture = deviceOutputs.getState().lockedOrientation ?? store.getState().posture;
-      if (posture !== 'flat') setIsLandscape(posture !== 'portrait');
+      const attitude = deviceOutputs.getState().lockedOrientation ?? store.getState().attitude;
+      if (attitude !== 'flat') setIsLandscape(attitude !== 'portrait');
     }
     updateOrientation();
     const subscriptions = [store.subscribe(updateOrientation), deviceOutputs.subscribe(updateOrientation)];

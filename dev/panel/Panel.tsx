@@ -11,7 +11,7 @@ const SOUNDS = {
   Loud: { level: 80, durationMs: 400 },
   Long: { level: 72, durationMs: 8000 },
 };
-const POSTURES = {
+const ATTITUDES = {
   Upright: 'portrait',
   'Turned left': 'landscapeLeft',
   'Turned right': 'landscapeRight',
@@ -101,7 +101,7 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
       </fieldset>
       <fieldset>
         <legend>Phone</legend>
-        {renderSelect('Position', 'posture', POSTURES)}
+        {renderSelect('Position', 'attitude', ATTITUDES)}
         <SelectField label="Edition" value={state.edition} options={EDITIONS} onChange={changeEdition} />
         {renderSelect('Free space', 'freeSpaceBytes', FREE_SPACES_BYTES)}
         {renderSelect('Battery', 'batteryStatus', BATTERY_STATUSES)}

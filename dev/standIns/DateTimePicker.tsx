@@ -1,30 +1,27 @@
-import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
 import type { DateTimePickerProps } from '../../src/ports/views';
 
-const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-
 export function DateTimePicker({
   mode,
-  value,
+  wallClockMs,
   accessibilityLabel,
   accentColor,
   backgroundColor,
   colorScheme,
   onChange,
 }: DateTimePickerProps): ReactElement {
+  const [dateText, timeText] = new Date(wallClockMs).toISOString().slice(0, 16).split('T');
+
   function handleChange(text: string): void {
-    const date = parse(text, INPUT_FORMATS[mode], value);
-    if (isValid(date)) onChange(date);
+    const pickedMs = Date.parse(mode === 'date' ? `${text}T${timeText}Z` : `${dateText}T${text}Z`);
+    if (!Number.isNaN(pickedMs)) onChange(pickedMs);
   }
 
   return (
     <input
       type={mode}
       aria-label={accessibilityLabel}
-      value={format(value, INPUT_FORMATS[mode])}
+      value={mode === 'date' ? dateText : timeText}
       onChange={(event) => handleChange(event.target.value)}
       style={{
         minHeight: 36,

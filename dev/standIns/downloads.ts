@@ -28,6 +28,7 @@ export function createDownloadAdapters(
 
   return {
     shareSheet: {
+      needsSpaceForCopies: true,
       async shareFiles(files, onProgress) {
         for (const [index, { path, fileName }] of files.entries()) {
           await downloadFile(path, fileName);

@@ -4,9 +4,9 @@ import type { AppVisibility, BatteryStatus, Gravity, Orientation } from '../../s
 import type { LocationFix } from '../../src/ports/location';
 import type { PermissionName, PermissionStatus } from '../../src/ports/permissions';
 
-export type Posture = Orientation | 'flat';
+export type Attitude = Orientation | 'flat';
 
-const GRAVITY_BY_POSTURE: Record<Posture, Gravity> = {
+const GRAVITY_BY_ATTITUDE: Record<Attitude, Gravity> = {
   portrait: { x: 0, y: -1, z: 0 },
   landscapeLeft: { x: -1, y: 0, z: 0 },
   landscapeRight: { x: 1, y: 0, z: 0 },
@@ -18,7 +18,7 @@ export interface DeviceInputs {
   permissions: Record<PermissionName, PermissionStatus>;
   /** The user's answer to a permission dialog. */
   permissionAnswer: PermissionStatus;
-  posture: Posture;
+  attitude: Attitude;
   batteryStatus: BatteryStatus | null;
   lastKnownFix: LocationFix | null;
   /** With `null`, a request for the current fix never settles. */
@@ -54,7 +54,7 @@ export function createPermissionStatuses(status: PermissionStatus): DeviceInputs
 const DEFAULT_INPUTS: DeviceInputs = {
   permissions: createPermissionStatuses('requestable'),
   permissionAnswer: 'granted',
-  posture: 'portrait',
+  attitude: 'portrait',
   batteryStatus: { levelPercent: 80, isPluggedIn: true },
   lastKnownFix: null,
   currentFix: { lat: 51.752, lon: -1.258, accuracyM: 12 },
@@ -105,8 +105,8 @@ export function createSimulatedDevice(overrides: Partial<DeviceInputs> = {}): Si
       },
       motionSensor: {
         subscribeToGravity(listener) {
-          listener(GRAVITY_BY_POSTURE[inputs.getState().posture]);
-          return inputs.subscribe(({ posture }) => listener(GRAVITY_BY_POSTURE[posture]));
+          listener(GRAVITY_BY_ATTITUDE[inputs.getState().attitude]);
+          return inputs.subscribe(({ attitude }) => listener(GRAVITY_BY_ATTITUDE[attitude]));
         },
       },
       display: {

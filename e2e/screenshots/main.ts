@@ -9,14 +9,14 @@ import { SETTINGS_FLOWS } from './settingsFlows';
 const FLOWS = [...CAPTURE_FLOWS, ...LIBRARY_FLOWS, ...SETTINGS_FLOWS];
 
 const DEVICES = [
-  { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, posture: 'portrait' },
+  { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, attitude: 'portrait' },
   {
     name: 'landscape',
     viewport: { width: 844, height: 390 },
     insets: { left: 47, right: 47, bottom: 21 },
-    posture: 'landscapeLeft',
+    attitude: 'landscapeLeft',
   },
-  { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20 }, posture: 'portrait' },
+  { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20 }, attitude: 'portrait' },
 ] as const;
 
 interface Target {
@@ -40,7 +40,7 @@ async function runFlow(
   try {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
-    await openApp(page, { ...flow.setup, state: { posture: device.posture, ...flow.setup.state } });
+    await openApp(page, { ...flow.setup, state: { attitude: device.attitude, ...flow.setup.state } });
     await flow.runSteps(createDriver(page, outputDirectory, device.name));
     console.log(`${flow.name} (${device.name})`);
   } catch (error) {

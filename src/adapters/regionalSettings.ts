@@ -16,6 +16,6 @@ export function observeRegionalSettings(appVisibility: Observable<AppVisibility>
 
 export function readRegionalSettings(): RegionalSettings {
   const [{ languageTag, regionCode }] = getLocales();
-  const [{ uses24hourClock }] = getCalendars();
-  return { languageTag, regionCode, uses24HourClock: uses24hourClock ?? false };
+  const [{ uses24hourClock, timeZone }] = getCalendars();
+  return { languageTag, regionCode, uses24HourClock: uses24hourClock ?? false, timeZone };
 }

@@ -1,10 +1,12 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { SHARE_DIRECTORY, type ShareSheet } from '../ports/media';
 import { getStoreUri, prepareOutputFile } from './files/fileStore';
 
 export const shareSheet: ShareSheet = {
+  needsSpaceForCopies: Platform.OS !== 'ios',
   async shareFiles(files, onProgress) {
     // On Android react-native-share serves only the cache directory, and its `filenames` option breaks file URLs.
     const copiesByName = new Map<string, File>();

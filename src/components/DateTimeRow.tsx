@@ -4,7 +4,7 @@ import type { DateTimePickerProps } from '../ports/views';
 import { useTheme } from '../theme/ThemeProvider';
 import { Row } from './Row';
 
-interface DateTimeRowProps extends Pick<DateTimePickerProps, 'mode' | 'value' | 'valueLabel' | 'onChange'> {
+interface DateTimeRowProps extends Pick<DateTimePickerProps, 'mode' | 'wallClockMs' | 'valueLabel' | 'onChange'> {
   label: string;
 }
 

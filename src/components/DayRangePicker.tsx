@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDeviceTime, getLocalDayIndex, type DayRange } from '../core/time/zonedTime';
+import { DAY_MS } from '../core/time/units';
+import type { DayRange } from '../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
 import { SPACING } from '../theme/tokens';
 import { Chip, ChipGroup } from './Chip';
@@ -25,14 +26,13 @@ interface DayRowProps {
 }
 
 function DayRow({ label, dayIndex, onChange }: DayRowProps): ReactElement {
-  const localNoon = new Date(1970, 0, 1 + dayIndex, 12);
   return (
     <DateTimeRow
       mode="date"
       label={label}
-      value={localNoon}
+      wallClockMs={dayIndex * DAY_MS}
       valueLabel={useDateFormatter().formatFullDate(dayIndex)}
-      onChange={(date) => onChange(getLocalDayIndex(getDeviceTime(date.getTime())))}
+      onChange={(wallClockMs) => onChange(Math.floor(wallClockMs / DAY_MS))}
     />
   );
 }

@@ -52,4 +52,6 @@ export interface RegionalSettings {
   /** ISO 3166-1 alpha-2, such as `GB`. */
   regionCode: string | null;
   uses24HourClock: boolean;
+  /** IANA, such as `Europe/London`. */
+  timeZone: string | null;
 }

@@ -19,6 +19,8 @@ export interface FileTree {
   listDirectoryNames(directory: string): Promise<string[]>;
   /** Rejects if the file does not exist. */
   openReader(path: string): Promise<FileReader>;
+  /** Lowercase hexadecimal. Rejects if the file does not exist. On Android it delays other native calls meanwhile. */
+  computeSha256(path: string): Promise<string>;
   /** Creates the file and its directories, or truncates it. */
   openWriter(path: string): Promise<FileWriter>;
   /** Does nothing if the file does not exist. */
@@ -34,8 +36,6 @@ export interface FileStore extends FileTree {
   getSizeBytes(path: string): Promise<number>;
   /** Epoch time of the last write, which a move keeps. Rejects if the file does not exist. */
   getModifiedAtMs(path: string): Promise<number>;
-  /** Lowercase hexadecimal. Rejects if the file does not exist. On Android it delays other native calls meanwhile. */
-  computeSha256(path: string): Promise<string>;
   /** Renames atomically and creates the destination's directory. Rejects if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** A URI for an image view or a player. Never store it. */

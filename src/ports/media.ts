@@ -19,6 +19,8 @@ export interface SharedFile {
 }
 
 export interface ShareSheet {
+  /** False on iOS, where a copy is a clone that shares the original's blocks. */
+  readonly needsSpaceForCopies: boolean;
   /**
    * Copies `files` under their `fileName`, reporting each copy, then opens the system's share sheet. Resolves when the
    * sheet closes, also if the user cancels. The originals are not needed after that.

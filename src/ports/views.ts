@@ -50,14 +50,15 @@ export interface MapViewProps {
 /** A compact control that shows a date or a time of day and opens the platform's picker. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
-  value: Date;
-  /** `value` as text, for a platform whose picker has no control of its own. */
+  /** The epoch time whose UTC fields are shown, so that the phone's time zone has no effect. */
+  wallClockMs: number;
+  /** `wallClockMs` as text, for a platform whose picker has no control of its own. */
   valueLabel: string;
   accessibilityLabel: string;
   accentColor: string;
   backgroundColor: string;
   colorScheme: 'light' | 'dark';
-  onChange: (value: Date) => void;
+  onChange: (wallClockMs: number) => void;
 }
 
 export interface NativeViews {

@@ -173,8 +173,8 @@ test('acceptance check 11: group map shows both pins, and one leads to its Detai
 
 test('acceptance check 12: flat phone records in the landscape orientation it last had', async () => {
   const app = await openCapture();
-  for (const posture of ['landscapeLeft', 'flat'] as const) {
-    await app.performAction(() => app.phone.device.inputs.setState({ posture }));
+  for (const attitude of ['landscapeLeft', 'flat'] as const) {
+    await app.performAction(() => app.phone.device.inputs.setState({ attitude }));
     await app.advanceBy(SETTLE_MS);
   }
 

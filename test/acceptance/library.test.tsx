@@ -110,7 +110,7 @@ describe('filters', () => {
     const app = await openLibrary(LIBRARY);
     await app.press('Dates');
 
-    await app.performAction(() => fireEvent(screen.getByLabelText('To'), 'change', new Date(2026, 11, 20)));
+    await app.performAction(() => fireEvent(screen.getByLabelText('To'), 'change', Date.UTC(2026, 11, 20)));
 
     expect(listRowTimes()).toEqual(['21:01']);
   });

@@ -68,7 +68,7 @@ test('a picked stop time shows on Capture', async () => {
   const app = await openScreen({}, 'Settings', /^Stop time/);
 
   await app.toggleSwitch('Stop at a set time');
-  await app.performAction(() => fireEvent(screen.getByLabelText('Time'), 'change', new Date(2027, 0, 8, 6, 45)));
+  await app.performAction(() => fireEvent(screen.getByLabelText('Time'), 'change', Date.UTC(2027, 0, 8, 6, 45)));
 
   await app.press('Done');
   await app.goBack();

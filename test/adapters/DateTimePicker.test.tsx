@@ -3,7 +3,12 @@ import { DateTimePicker } from '../../src/adapters/views/DateTimePicker';
 import { describeOn, isIos } from './platform';
 
 /** The options of the iOS control or of the open Android dialog. */
-let mockPicker: { is24Hour?: boolean; onValueChange: (event: object, date: Date) => void } | null;
+let mockPicker: {
+  is24Hour?: boolean;
+  value: Date;
+  timeZoneName?: string;
+  onValueChange: (event: object, date: Date) => void;
+} | null;
 
 jest.mock('@react-native-community/datetimepicker', () => {
   function showPicker(options: typeof mockPicker) {
@@ -14,32 +19,38 @@ jest.mock('@react-native-community/datetimepicker', () => {
 });
 jest.mock('expo-localization', () => ({ getLocales: () => [{}], getCalendars: () => [{ uses24hourClock: true }] }));
 
-let pickedDates: Date[];
+let pickedTimesMs: number[];
 
 beforeEach(() => {
   mockPicker = null;
-  pickedDates = [];
+  pickedTimesMs = [];
   render(
     <DateTimePicker
       mode="time"
-      value={new Date(2027, 0, 8, 7, 0)}
+      wallClockMs={Date.UTC(2027, 6, 8, 7, 0)}
       valueLabel="07:00"
       accessibilityLabel="Stop time"
       accentColor="#ffb829"
       backgroundColor="#262930"
       colorScheme="dark"
-      onChange={(date) => pickedDates.push(date)}
+      onChange={(wallClockMs) => pickedTimesMs.push(wallClockMs)}
     />,
   );
 });
 
 test('reports the picked value', () => {
-  const date = new Date(2027, 0, 8, 6, 30);
+  const date = new Date('2027-07-08T06:30Z');
   if (!isIos) fireEvent.press(screen.getByRole('button', { name: 'Stop time' }));
 
   mockPicker?.onValueChange({}, date);
 
-  expect(pickedDates).toEqual([date]);
+  expect(pickedTimesMs).toEqual([date.getTime()]);
+});
+
+test("shows wallClockMs whatever the phone's time zone", () => {
+  if (!isIos) fireEvent.press(screen.getByRole('button', { name: 'Stop time' }));
+
+  expect(mockPicker?.value.toLocaleTimeString('en-GB', { timeZone: mockPicker.timeZoneName })).toBe('07:00:00');
 });
 
 describeOn('android', () => {

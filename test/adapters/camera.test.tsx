@@ -189,9 +189,9 @@ test('takePhoto writes a JPEG file without a shutter sound', async () => {
 describe.each(['landscapeLeft', 'landscapeRight'] as const)('a phone held in %s and laid flat', (orientation) => {
   beforeEach(async () => {
     await openCamera();
-    fakeCamera.setPosture(orientation);
+    fakeCamera.setAttitude(orientation);
     await openCamera({ orientation });
-    fakeCamera.setPosture('flat');
+    fakeCamera.setAttitude('flat');
   });
 
   test('records in that orientation', async () => {

@@ -12,6 +12,7 @@ import { describeOn, isIos } from './platform';
 
 jest.mock('expo-file-system', () => jest.requireActual('./libraryFakes/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./libraryFakes/expoFileSystem'));
+jest.mock('../../src/adapters/files/documentListing', () => jest.requireActual('./libraryFakes/expoFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const IOS_DIRECTORY_URI = 'file:///File%20Provider%20Storage/My%20Backup';

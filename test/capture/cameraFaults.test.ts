@@ -58,7 +58,7 @@ test('a rotation of the interface that never settles does not keep the camera cl
   const app = await launchIdleApp();
   app.phone.device.adapters.display.lockOrientation = () => new Promise(() => {});
 
-  app.phone.device.inputs.setState({ posture: 'landscapeLeft' });
+  app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
   await app.phone.advanceBy(3000 + SETTLE_MS);
 
   expect(app.phone.camera.getConfiguration()?.orientation).toBe('landscapeLeft');

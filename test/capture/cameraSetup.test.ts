@@ -59,8 +59,8 @@ describe('flip', () => {
 describe('orientation', () => {
   test('a phone laid flat after landscape records in landscape', async () => {
     const app = await launchIdleApp();
-    app.phone.device.inputs.setState({ posture: 'landscapeLeft' });
-    app.phone.device.inputs.setState({ posture: 'flat' });
+    app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
+    app.phone.device.inputs.setState({ attitude: 'flat' });
 
     await app.captureManually();
 
@@ -72,7 +72,7 @@ describe('orientation', () => {
   test('the interface does not rotate during a recording', async () => {
     const app = await launchRecordingApp();
 
-    app.phone.device.inputs.setState({ posture: 'landscapeRight' });
+    app.phone.device.inputs.setState({ attitude: 'landscapeRight' });
     await app.phone.advanceBy(SETTLE_MS);
 
     expect(app.phone.device.outputs.getState().lockedOrientation).toBe('portrait');
@@ -91,7 +91,7 @@ describe('orientation', () => {
 describe('a sound while the camera reopens', () => {
   test('is in the saved clip', async () => {
     const app = await launchArmedApp();
-    app.phone.device.inputs.setState({ posture: 'landscapeLeft' });
+    app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
 
     await app.captureSound(80);
 

@@ -92,7 +92,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
     app.capture.flipCamera();
     await app.phone.advanceBy(600);
-    app.phone.device.inputs.setState({ posture: 'landscapeLeft' });
+    app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
     await app.phone.advanceBy(2 * SETTLE_MS);
 
     const segment = app.phone.camera.captures.at(-1)!;

@@ -26,8 +26,8 @@ const actions = {
     app.capture.setFocusedScreen('capture');
   },
   makeSound: ({ phone }) => phone.makeSound(),
-  holdLandscape: ({ phone }) => phone.device.inputs.setState({ posture: 'landscapeLeft' }),
-  holdPortrait: ({ phone }) => phone.device.inputs.setState({ posture: 'portrait' }),
+  holdLandscape: ({ phone }) => phone.device.inputs.setState({ attitude: 'landscapeLeft' }),
+  holdPortrait: ({ phone }) => phone.device.inputs.setState({ attitude: 'portrait' }),
   beginCall: ({ phone }) => phone.microphone.beginInterruption(),
   endCall: ({ phone }) => phone.microphone.endInterruption(),
   stallMicrophone: ({ phone }) => phone.microphone.stallInput('noBuffers'),

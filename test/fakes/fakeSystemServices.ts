@@ -18,6 +18,7 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
   }
 
   const shareSheet = {
+    needsSpaceForCopies: true,
     /** The files of each time that the sheet opened. */
     shares: [] as (SharedFile & { bytes: Uint8Array })[][],
     async shareFiles(sharedFiles: readonly SharedFile[], onProgress: (copiedCount: number) => void) {

@@ -44,7 +44,12 @@ const BUILD_CONFIG = {
   storeUrl: 'https://store.example/sound-trigger',
   contactAddress: 'developer@example.com',
 };
-const REGIONAL_SETTINGS: RegionalSettings = { languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true };
+const REGIONAL_SETTINGS: RegionalSettings = {
+  languageTag: 'en-GB',
+  regionCode: 'GB',
+  uses24HourClock: true,
+  timeZone: 'Europe/London',
+};
 const EmptyView = () => null;
 const EMPTY_VIEWS = { CameraPreview: EmptyView, MediaPlayer: EmptyView, MapView: EmptyView, DateTimePicker: EmptyView };
 

@@ -42,7 +42,7 @@ export const DEVICE_FAULTS: SoakFault[] = [
     name: 'phone rotates',
     injectFault: ({ phone }, random) =>
       phone.device.inputs.setState({
-        posture: random.pickItem(['portrait', 'landscapeLeft', 'landscapeRight', 'flat']),
+        attitude: random.pickItem(['portrait', 'landscapeLeft', 'landscapeRight', 'flat']),
       }),
   },
   {

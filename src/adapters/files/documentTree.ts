@@ -1,8 +1,10 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
 import type { FileReader, FileTree, FileWriter } from '../../ports/files';
+import { listChildDocuments } from './documentListing';
 import { getStoreUri, prepareOutputFile } from './fileStore';
-import { openLocalReader } from './localFileTree';
+import { computeLocalSha256, openLocalReader } from './localFileTree';
 import { splitPath } from './paths';
 
 /** With any other type, a provider can append its own extension to the name. */
@@ -24,26 +26,31 @@ interface Listing {
  */
 export function createDocumentTree(root: Directory): FileTree {
   const listingsByPath = new Map<string, Listing>();
+  // Overlapping calls would list or create one directory twice.
+  const mutex = new Mutex();
 
-  function findListing(path: string): Listing | undefined {
+  async function findListing(path: string): Promise<Listing | undefined> {
     if (!listingsByPath.has(path)) {
-      const directory = path === '' ? root : findDocument(path);
+      const directory = path === '' ? root : await findDocument(path);
       if (!(directory instanceof Directory)) return undefined;
-      listingsByPath.set(path, { directory, documentsByName: listDocuments(directory) });
+      listingsByPath.set(path, { directory, documentsByName: await listDocuments(directory) });
     }
     return listingsByPath.get(path);
   }
 
-  function findDocument(path: string): Document | undefined {
+  async function findDocument(path: string): Promise<Document | undefined> {
     const { directory, name } = splitPath(path);
-    return findListing(directory)?.documentsByName.get(name);
+    return (await findListing(directory))?.documentsByName.get(name);
   }
 
-  function createDocument<T extends Document>(path: string, createIn: (parent: Directory, name: string) => T): T {
+  async function createDocument<T extends Document>(
+    path: string,
+    createIn: (parent: Directory, name: string) => T,
+  ): Promise<T> {
     const { directory, name } = splitPath(path);
-    const listing = findListing(directory) ?? createDirectory(directory);
+    const listing = (await findListing(directory)) ?? (await createDirectory(directory));
     const document = createIn(listing.directory, name);
-    // The provider ignores case, and resolves a clash by renaming the new document.
+    // The provider ignores case, and resolves a name collision by renaming the new document.
     if (hasNameInUri(document) && parseDocumentName(document) !== name) {
       document.delete();
       throw new Error(`Cannot create ${path}: the document provider renamed it to ${parseDocumentName(document)}`);
@@ -52,40 +59,46 @@ export function createDocumentTree(root: Directory): FileTree {
     return document;
   }
 
-  function createDirectory(path: string): Listing {
-    const directory = createDocument(path, (parent, name) => parent.createDirectory(name));
+  async function createDirectory(path: string): Promise<Listing> {
+    const directory = await createDocument(path, (parent, name) => parent.createDirectory(name));
     const listing: Listing = { directory, documentsByName: new Map() };
     listingsByPath.set(path, listing);
     return listing;
   }
 
   async function deleteFile(path: string): Promise<void> {
-    const file = findDocument(path);
+    const file = await findDocument(path);
     if (!(file instanceof File)) return;
     file.delete();
     const { directory, name } = splitPath(path);
-    findListing(directory)?.documentsByName.delete(name);
+    listingsByPath.get(directory)?.documentsByName.delete(name);
   }
 
-  function listNames(directory: string, documentClass: typeof File | typeof Directory): string[] {
-    const entries = [...(findListing(directory)?.documentsByName ?? [])];
+  async function openWriter(path: string): Promise<FileWriter> {
+    // Providers do not reliably truncate a document that is opened for writing.
+    await deleteFile(path);
+    return openDocumentWriter(await createDocument(path, (parent, name) => parent.createFile(name, MIME_TYPE)));
+  }
+
+  async function listNames(directory: string, documentClass: typeof File | typeof Directory): Promise<string[]> {
+    const listing = await mutex.runExclusive(() => findListing(directory));
+    const entries = [...(listing?.documentsByName ?? [])];
     return entries.filter(([, document]) => document instanceof documentClass).map(([name]) => name);
   }
 
+  async function getExistingFile(path: string): Promise<File> {
+    const file = await mutex.runExclusive(() => findDocument(path));
+    if (!(file instanceof File && file.exists)) throw new Error(`File does not exist: ${path}`);
+    return file;
+  }
+
   return {
-    listFileNames: async (directory) => listNames(directory, File),
-    listDirectoryNames: async (directory) => listNames(directory, Directory),
-    async openReader(path) {
-      const file = findDocument(path);
-      if (!(file instanceof File && file.exists)) throw new Error(`File does not exist: ${path}`);
-      return openDocumentReader(file);
-    },
-    async openWriter(path) {
-      // Providers do not reliably truncate a document that is opened for writing.
-      await deleteFile(path);
-      return openDocumentWriter(createDocument(path, (parent, name) => parent.createFile(name, MIME_TYPE)));
-    },
-    deleteFile,
+    listFileNames: (directory) => listNames(directory, File),
+    listDirectoryNames: (directory) => listNames(directory, Directory),
+    openReader: async (path) => openDocumentReader(await getExistingFile(path)),
+    computeSha256: async (path) => computeDocumentSha256(await getExistingFile(path)),
+    openWriter: (path) => mutex.runExclusive(() => openWriter(path)),
+    deleteFile: (path) => mutex.runExclusive(() => deleteFile(path)),
   };
 }
 
@@ -108,12 +121,24 @@ function parseDocumentName({ uri }: Document): string {
   return splitPath(documentId.slice(documentId.indexOf(':') + 1)).name;
 }
 
-function listDocuments(directory: Directory): Map<string, Document> {
-  const documents = directory.list();
-  // expo-file-system derives `name` from the URI. Only `info` has display names, at several queries per document.
-  const names = hasNameInUri(directory) ? documents.map(parseDocumentName) : (directory.info().files ?? []);
-  if (names.length !== documents.length) throw new Error(`Directory changed while it was listed: ${directory.uri}`);
-  return new Map(documents.map((document, index) => [names[index]!, document]));
+async function listDocuments(directory: Directory): Promise<Map<string, Document>> {
+  const entries = await listChildDocuments(directory.uri);
+  return new Map(entries.map(({ uri, name, isDirectory }) => [name, isDirectory ? new Directory(uri) : new File(uri)]));
+}
+
+function prepareLocalCopy(): File {
+  return prepareOutputFile(`${LOCAL_COPY_DIRECTORY}/${randomUUID()}`);
+}
+
+/** react-native-fs hashes only local files. */
+async function computeDocumentSha256(document: File): Promise<string> {
+  const localCopy = prepareLocalCopy();
+  try {
+    await document.copy(localCopy);
+    return await computeLocalSha256(localCopy.uri);
+  } finally {
+    if (localCopy.exists) localCopy.delete();
+  }
 }
 
 /**
@@ -121,7 +146,7 @@ function listDocuments(directory: Directory): Map<string, Document> {
  * ParcelFileDescriptor behind a document's `FileHandle`, so any garbage collection can close that handle.
  */
 function openDocumentReader(document: File): FileReader {
-  const localCopy = prepareOutputFile(`${LOCAL_COPY_DIRECTORY}/${randomUUID()}`);
+  const localCopy = prepareLocalCopy();
   let copying: Promise<void> | null = null;
   let localReader: FileReader | null = null;
   return {

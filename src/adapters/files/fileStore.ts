@@ -1,10 +1,9 @@
-import { hash } from '@dr.pogodin/react-native-fs';
 import { File, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { FileStore } from '../../ports/files';
 import { createLocalFileTree } from './localFileTree';
-import { parseStorePath } from './paths';
+import { convertUriToAbsolutePath, parseStorePath } from './paths';
 
 export function getStoreUri(path: string): string {
   const { root, relativePath } = parseStorePath(path);
@@ -13,7 +12,7 @@ export function getStoreUri(path: string): string {
 
 /** For a library that takes a file system path and does not decode a URI. */
 export function getAbsolutePath(path: string): string {
-  return decodeURIComponent(getStoreUri(path).replace('file://', ''));
+  return convertUriToAbsolutePath(getStoreUri(path));
 }
 
 /** Returns the file at a `FileStore` path after creating its directory. */
@@ -43,8 +42,6 @@ export const fileStore: FileStore = {
     if (lastModified === null) throw new Error(`File has no readable modification time: ${path}`);
     return lastModified;
   },
-  // expo-file-system offers only MD5, and expo-crypto needs the whole file in memory.
-  computeSha256: (path) => hash(getAbsolutePath(path), 'sha256'),
   async moveFile(sourcePath, destinationPath) {
     await new File(getStoreUri(sourcePath)).move(prepareOutputFile(destinationPath));
   },

@@ -1,7 +1,8 @@
+import { hash } from '@dr.pogodin/react-native-fs';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileReader, FileTree, FileWriter } from '../../ports/files';
-import { splitPath } from './paths';
+import { convertUriToAbsolutePath, splitPath } from './paths';
 
 /** A tree of `file://` URIs. `getUri` resolves a path of the tree, of which `''` is the root. */
 export function createLocalFileTree(getUri: (path: string) => string): FileTree {
@@ -29,12 +30,18 @@ export function createLocalFileTree(getUri: (path: string) => string): FileTree 
       return (await listEntryNames(directory)).filter((name) => new Directory(getUri(directory), name).exists);
     },
     openReader: async (path) => openLocalReader(new File(getUri(path))),
+    computeSha256: (path) => computeLocalSha256(getUri(path)),
     openWriter: async (path) => openLocalWriter(new File(getUri(path))),
     async deleteFile(path) {
       const file = new File(getUri(path));
       if (file.exists) file.delete();
     },
   };
+}
+
+/** expo-file-system offers only MD5, and expo-crypto needs the whole file in memory. */
+export function computeLocalSha256(fileUri: string): Promise<string> {
+  return hash(convertUriToAbsolutePath(fileUri), 'sha256');
 }
 
 export function openLocalReader(file: File): FileReader {

@@ -13,3 +13,7 @@ export function splitPath(path: string): { directory: string; name: string } {
   const separatorIndex = path.lastIndexOf('/');
   return { directory: path.slice(0, Math.max(separatorIndex, 0)), name: path.slice(separatorIndex + 1) };
 }
+
+export function convertUriToAbsolutePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace('file://', ''));
+}

@@ -8,7 +8,7 @@ import { readRegionalSettings } from '../regionalSettings';
 /** Android's pickers are dialogs, so this draws the button that opens one. */
 export function DateTimePicker({
   mode,
-  value,
+  wallClockMs,
   valueLabel,
   accessibilityLabel,
   accentColor,
@@ -18,11 +18,12 @@ export function DateTimePicker({
   function openDialog(): void {
     DateTimePickerAndroid.open({
       mode,
-      value,
+      value: new Date(wallClockMs),
+      timeZoneName: 'GMT',
       is24Hour: readRegionalSettings().uses24HourClock,
       positiveButton: { textColor: accentColor },
       negativeButton: { textColor: accentColor },
-      onValueChange: (_event, date) => onChange(date),
+      onValueChange: (_event, date) => onChange(date.getTime()),
       onError: (error) => logError('Opening the date and time picker failed', error),
     });
   }

@@ -5,7 +5,7 @@ import type { DateTimePickerProps } from '../../ports/views';
 /** The compact iOS control. Android uses DateTimePicker.android.tsx. */
 export function DateTimePicker({
   mode,
-  value,
+  wallClockMs,
   accessibilityLabel,
   accentColor,
   colorScheme,
@@ -15,11 +15,13 @@ export function DateTimePicker({
     <NativeDateTimePicker
       display="compact"
       mode={mode}
-      value={value}
+      // The native view ignores a prop that equals its default, which for the date is 0.
+      value={new Date(wallClockMs || 1)}
+      timeZoneName="GMT"
       accessibilityLabel={accessibilityLabel}
       accentColor={accentColor}
       themeVariant={colorScheme}
-      onValueChange={(_event, date) => onChange(date)}
+      onValueChange={(_event, date) => onChange(date.getTime())}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getDeviceUtcOffsetMinutes } from './deviceTimeZone';
 import { DAY_MS, MINUTE_MS } from './units';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
@@ -20,8 +21,7 @@ export interface DayRange {
 
 /** Pairs `epochMs` with the offset of the phone's current time zone. */
 export function getDeviceTime(epochMs: number): ZonedTime {
-  // Subtraction instead of negation, which would give -0 in UTC.
-  return { epochMs, utcOffsetMinutes: 0 - new Date(epochMs).getTimezoneOffset() };
+  return { epochMs, utcOffsetMinutes: getDeviceUtcOffsetMinutes(epochMs) };
 }
 
 /** The epoch time whose UTC fields equal the wall-clock reading of `time`. */

@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { DIM_DELAY_SEC } from '../../core/capture/screenDimmer';
 import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
+import { DAY_MS, MINUTE_MS } from '../../core/time/units';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useSettings } from '../../hooks/useSettings';
 import { NumberPicker } from './NumberPicker';
@@ -14,11 +15,6 @@ import { SheetRow } from './SheetRow';
 
 function formatDelay(minutes: number): string {
   return minutes === 0 ? 'Off' : `${minutes} min`;
-}
-
-/** The picker needs a date. This one has no daylight-saving change in any zone. */
-function createPickerDate(minuteOfDay: number): Date {
-  return new Date(2024, 0, 10, 0, minuteOfDay);
 }
 
 export function OvernightSection(): ReactElement {
@@ -50,9 +46,11 @@ export function OvernightSection(): ReactElement {
             <DateTimeRow
               mode="time"
               label="Time"
-              value={createPickerDate(stopMinuteOfDay)}
+              wallClockMs={stopMinuteOfDay * MINUTE_MS}
               valueLabel={stopTimeText}
-              onChange={(date) => updateSettings({ stopMinuteOfDay: date.getHours() * 60 + date.getMinutes() })}
+              onChange={(wallClockMs) =>
+                updateSettings({ stopMinuteOfDay: Math.floor((wallClockMs % DAY_MS) / MINUTE_MS) })
+              }
             />
           )}
         </Section>

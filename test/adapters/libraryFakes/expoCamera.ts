@@ -19,7 +19,7 @@ function createInitialState() {
   return {
     mountedViews: new Set<CameraView>(),
     capturedFiles: [] as CapturedFile[],
-    posture: 'portrait' as Orientation | 'flat',
+    attitude: 'portrait' as Orientation | 'flat',
     interfaceOrientation: 'portrait' as Orientation,
     /** Every view that starts reports this error. */
     mountErrorMessage: null as string | null,
@@ -37,9 +37,9 @@ export const fakeCamera = {
     Object.assign(this, createInitialState());
   },
   /** Moves the phone. The interface follows, and keeps its orientation while the phone is flat. */
-  setPosture(posture: Orientation | 'flat') {
-    this.posture = posture;
-    if (posture !== 'flat') this.interfaceOrientation = posture;
+  setAttitude(attitude: Orientation | 'flat') {
+    this.attitude = attitude;
+    if (attitude !== 'flat') this.interfaceOrientation = attitude;
     this.mountedViews.forEach((view) => view.readAccelerometer());
   },
   getRunningView() {
@@ -79,7 +79,7 @@ export class CameraView extends Component<CameraViewProps> {
 
   readAccelerometer() {
     if (!isIos) return;
-    if (fakeCamera.posture !== 'flat') this.orientation = fakeCamera.posture;
+    if (fakeCamera.attitude !== 'flat') this.orientation = fakeCamera.attitude;
     else if (!this.props.responsiveOrientationWhenOrientationLocked) this.orientation = 'portrait';
   }
 

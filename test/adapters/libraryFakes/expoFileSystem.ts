@@ -178,16 +178,6 @@ export class Directory extends Path {
     if (!(idempotent && this.exists)) this.createEntry(null, { intermediates });
   }
 
-  list() {
-    fakeFileSystem.listingCount++;
-    return listChildren(this.uri).map(([uri, { bytes }]) => (bytes ? new File(uri) : new Directory(uri)));
-  }
-
-  info() {
-    fakeFileSystem.listingCount++;
-    return { files: listChildren(this.uri).map(([, { name }]) => name) };
-  }
-
   createFile(name: string, mimeType: string | null) {
     const extension = mimeType === null ? '.txt' : '';
     return new File(this.createDocument(name + extension, new Uint8Array()));
@@ -198,8 +188,10 @@ export class Directory extends Path {
   }
 
   private createDocument(requestedName: string, bytes: Uint8Array | null) {
-    const hasClash = listChildren(this.uri).some(([, { name }]) => name.toLowerCase() === requestedName.toLowerCase());
-    const name = hasClash ? requestedName.replace(/(\.\w+)?$/, ' (1)$1') : requestedName;
+    const hasNameCollision = listChildren(this.uri).some(
+      ([, { name }]) => name.toLowerCase() === requestedName.toLowerCase(),
+    );
+    const name = hasNameCollision ? requestedName.replace(/(\.\w+)?$/, ' (1)$1') : requestedName;
     const uri = this.uri.startsWith(EXTERNAL_STORAGE_URI)
       ? this.uri + encodeURIComponent(this.uri === USB_ROOT_TREE_URI ? name : `/${name}`)
       : DOWNLOADS_TREE_URI + fakeFileSystem.nextDocumentId++;
@@ -219,7 +211,15 @@ export const Paths = {
 
 export async function readDirectoryAsync(uri: string) {
   if (isContentUri(uri) || !new Directory(uri).exists) throw new Error(`Directory ${uri} could not be read`);
-  return new Directory(uri).info().files;
+  fakeFileSystem.listingCount++;
+  return listChildren(uri).map(([, { name }]) => name);
+}
+
+/** Replaces src/adapters/files/documentListing.ts, whose native module reads the same documents. */
+export async function listChildDocuments(directoryUri: string) {
+  if (!new Directory(directoryUri).exists) throw new Error(`The provider returned no cursor for ${directoryUri}`);
+  fakeFileSystem.listingCount++;
+  return listChildren(directoryUri).map(([uri, { name, bytes }]) => ({ uri, name, isDirectory: bytes === null }));
 }
 
 export async function getFreeDiskStorageAsync() {

@@ -1,8 +1,13 @@
-import { HOUR_MS } from '../../time/units';
+import { DAY_MS, MINUTE_MS } from '../../time/units';
+import { getDeviceTime, getLocalDayIndex, getWallClockMs } from '../../time/zonedTime';
 
-function getMinuteOfDay(epochMs: number): number {
-  const date = new Date(epochMs);
-  return date.getHours() * 60 + date.getMinutes();
+/** The instants at which the local clock reads `wallClockMs`, in order: two in the hour that daylight saving repeats. */
+function listOccurrencesMs(wallClockMs: number): number[] {
+  const candidatesMs = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map(
+    (nearbyMs) => wallClockMs - getDeviceTime(nearbyMs).utcOffsetMinutes * MINUTE_MS,
+  );
+  const occurrencesMs = candidatesMs.filter((epochMs) => getWallClockMs(getDeviceTime(epochMs)) === wallClockMs);
+  return occurrencesMs.length > 0 ? occurrencesMs : candidatesMs.slice(0, 1);
 }
 
 /**
@@ -10,11 +15,6 @@ function getMinuteOfDay(epochMs: number): number {
  * forward by the skipped hour.
  */
 export function getNextStopEpochMs(minuteOfDay: number, nowMs: number): number {
-  const now = new Date(nowMs);
-  const todayMs = new Date(now.getFullYear(), now.getMonth(), now.getDate(), 0, minuteOfDay).getTime();
-  if (todayMs > nowMs) return todayMs;
-  // When daylight saving ends, one hour occurs twice, and Date gives only the first occurrence.
-  const repeatedMs = todayMs + HOUR_MS;
-  if (repeatedMs > nowMs && getMinuteOfDay(repeatedMs) === minuteOfDay) return repeatedMs;
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 0, minuteOfDay).getTime();
+  const todayWallClockMs = getLocalDayIndex(getDeviceTime(nowMs)) * DAY_MS + minuteOfDay * MINUTE_MS;
+  return [todayWallClockMs, todayWallClockMs + DAY_MS].flatMap(listOccurrencesMs).find((epochMs) => epochMs > nowMs)!;
 }

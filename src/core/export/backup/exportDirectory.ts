@@ -42,6 +42,7 @@ function getManifestName(generation: number): string {
 function createSubtree(files: FileTree, directory: string): FileTree {
   const resolvePath = (path: string): string => (path === '' ? directory : `${directory}/${path}`);
   return {
+    computeSha256: (path) => files.computeSha256(resolvePath(path)),
     listDirectoryNames: (path) => files.listDirectoryNames(resolvePath(path)),
     listFileNames: (path) => files.listFileNames(resolvePath(path)),
     openReader: (path) => files.openReader(resolvePath(path)),
