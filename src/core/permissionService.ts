@@ -57,8 +57,9 @@ export function createPermissionService({
     requestPermission,
     refreshStatuses,
     async requestOrOpenSettings(name) {
-      if (store.getState()[name] === 'denied') await permissions.openSystemSettings();
-      else await requestPermission(name);
+      const wasDenied = store.getState()[name] === 'denied';
+      // Android also reports `denied` after a dismissed dialog, which the next request shows again.
+      if ((await requestPermission(name)) === 'denied' && wasDenied) await permissions.openSystemSettings();
     },
   };
 }

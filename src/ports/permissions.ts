@@ -1,7 +1,10 @@
 /** `photos` is permission to add to the photo library. */
 export type PermissionName = 'camera' | 'microphone' | 'location' | 'photos' | 'notifications';
 
-/** `requestable`: a request shows the system dialog. `denied`: only system settings can grant it. */
+/**
+ * `requestable`: a request shows the system dialog. `denied`: only system settings can grant it, or, on Android, the
+ * user dismissed the last dialog. Only another request tells these apart.
+ */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
 
 export interface Permissions {

@@ -64,7 +64,7 @@ function installRealAdapters({ adapters, clock, files, room }: AppPhone) {
 
 let app: RenderedApp;
 
-async function hearSound() {
+async function triggerRecording() {
   await app.advanceBy(3000);
   await app.makeSound(SOUND_LEVEL, 300);
 }
@@ -84,7 +84,7 @@ beforeEach(async () => {
 afterEach(() => expect(app.phone.loggedErrors).toEqual([]));
 
 test('an armed phone saves a clip that contains the sound it heard', async () => {
-  await hearSound();
+  await triggerRecording();
   await app.advanceBy(6000);
 
   expect(await app.loadStoredRecordings()).toMatchObject([{ kind: 'video', trigger: 'sound', durationSec: 7 }]);
@@ -92,30 +92,30 @@ test('an armed phone saves a clip that contains the sound it heard', async () =>
 });
 
 test('it re-arms and saves the next sound too', async () => {
-  await hearSound();
+  await triggerRecording();
   await app.advanceBy(9000);
 
-  await hearSound();
+  await triggerRecording();
   await app.advanceBy(6000);
 
   expect(await findSoundInEachClip()).toEqual([SOUND_TIMES_SEC, SOUND_TIMES_SEC]);
 });
 
 test.each([
-  ['a call', () => fakeAudio.beginInterruption()],
+  ['a call', () => fakeAudio.beginInterruption('call')],
   ['backgrounding', () => app.phone.setVisibility('background')],
 ])('%s during the recording saves the clip with its sound', async (_cause, interruptRecording) => {
-  await hearSound();
+  await triggerRecording();
   await app.advanceBy(1000);
 
   await app.performAction(interruptRecording);
-  await app.advanceBy(1000);
+  await app.advanceBy(5000);
 
   expect(await findSoundInEachClip()).toEqual([SOUND_TIMES_SEC]);
 });
 
 test('disarming after a clip leaves no temporary file', async () => {
-  await hearSound();
+  await triggerRecording();
   await app.advanceBy(9000);
 
   await app.press('Disarm');

@@ -1,20 +1,26 @@
+import { createBeeper } from '../../src/adapters/beeper';
 import { createClock } from '../../src/adapters/clock';
 import { createMicrophone } from '../../src/adapters/microphone';
 import type { AudioInterruption, Microphone } from '../../src/ports/microphone';
+import { flushPromises } from '../fakes/fakeClock';
 import { createVideoPlayer } from './libraryFakes/expoVideo';
 import { iosAudioSession } from './libraryFakes/iosAudioSession';
 import { fakeAudio } from './libraryFakes/reactNativeAudioApi';
-import { describeOn } from './platform';
+import { describeOn, fakeAppState } from './platform';
 
 jest.mock('react-native-audio-api', () => jest.requireActual('./libraryFakes/reactNativeAudioApi'));
 
 let microphone: Microphone;
+let nowMs: number;
+let setAppState: ReturnType<typeof fakeAppState>;
 let bufferLengths: number[];
 let interruptions: AudioInterruption[];
 
 beforeEach(() => {
   fakeAudio.reset();
-  microphone = createMicrophone(createClock());
+  nowMs = 0;
+  setAppState = fakeAppState();
+  microphone = createMicrophone({ ...createClock(), getMonotonicMs: () => nowMs });
   bufferLengths = [];
   interruptions = [];
   microphone.subscribeToBuffers((samples) => bufferLengths.push(samples.length));
@@ -37,19 +43,19 @@ async function restartMicrophone(outputPath: string | null) {
 test('delivers only whole 100 ms buffers', async () => {
   await microphone.start(null);
 
-  fakeAudio.emitBuffer(new Float32Array(10_000));
+  fakeAudio.emitBuffer(new Float32Array(4000));
   await microphone.stop();
 
-  expect(bufferLengths).toEqual([4800, 4800]);
+  expect(bufferLengths).toEqual([1600, 1600]);
 });
 
 test('delivers buffers after a restart', async () => {
   await microphone.start(null);
 
   await restartMicrophone('pending/a1.m4a');
-  fakeAudio.emitBuffer(new Float32Array(4800));
+  fakeAudio.emitBuffer(new Float32Array(1600));
 
-  expect(bufferLengths).toEqual([4800]);
+  expect(bufferLengths).toEqual([1600]);
 });
 
 test('logs a recorder error after a restart', async () => {
@@ -69,7 +75,7 @@ test('logs the exception of a buffer listener', async () => {
   });
   await microphone.start(null);
 
-  fakeAudio.emitBuffer(new Float32Array(4800));
+  fakeAudio.emitBuffer(new Float32Array(1600));
 
   expect(errors).toEqual([new Error('The listener failed')]);
 });
@@ -80,7 +86,7 @@ test('delivers nothing to a listener that unsubscribed', async () => {
   await microphone.start(null);
 
   unsubscribe();
-  fakeAudio.emitBuffer(new Float32Array(4800));
+  fakeAudio.emitBuffer(new Float32Array(1600));
 
   expect(buffers).toEqual([]);
 });
@@ -88,11 +94,11 @@ test('delivers nothing to a listener that unsubscribed', async () => {
 test.each([
   ['pending/a1.m4a', 'file:///app/Documents/pending/a1.m4a'],
   ['cache/audio/a1.m4a', 'file:///app/Caches/audio/a1.m4a'],
-])('writes a mono file at %s', async (outputPath, uri) => {
+])('writes a 48 kHz file at the input’s level at %s', async (outputPath, uri) => {
   await microphone.start(outputPath);
   await microphone.stop();
 
-  expect(fakeAudio.closedFiles).toMatchObject([{ uri, channelCount: 1 }]);
+  expect(fakeAudio.closedFiles).toMatchObject([{ uri, sampleRateHz: 48_000, gainDb: 0 }]);
 });
 
 test('writes no file when restarted without an outputPath', async () => {
@@ -139,24 +145,73 @@ test('stop does nothing when stopped', async () => {
   await expect(microphone.stop()).resolves.toBeUndefined();
 });
 
+test("start leaves another app's audio playing", async () => {
+  await microphone.start(null);
+
+  expect(fakeAudio.isOtherAudioPlaying).toBe(true);
+});
+
+test("a beep without the microphone leaves another app's audio playing", async () => {
+  createBeeper().playBeep();
+  await flushPromises();
+
+  expect(fakeAudio.isOtherAudioPlaying).toBe(true);
+});
+
 describeOn('ios', () => {
   test('reports a call as inputLost, then ended', async () => {
     await microphone.start(null);
 
-    fakeAudio.beginInterruption();
+    fakeAudio.beginInterruption('call');
     fakeAudio.endInterruption();
 
     expect(interruptions).toEqual(['inputLost', 'ended']);
   });
 
-  test('delivers buffers again when restarted after a call', async () => {
-    await microphone.start('pending/a1.m4a');
-    fakeAudio.beginInterruption();
+  test('resume continues in the background after an alarm, without cutting it off', async () => {
+    await microphone.start(null);
+    setAppState('background');
+    fakeAudio.beginInterruption('alarm');
+    await flushPromises();
+    fakeAudio.endInterruption();
 
-    await restartMicrophone('pending/a2.m4a');
-    fakeAudio.emitBuffer(new Float32Array(4800));
+    await microphone.resume();
+    fakeAudio.emitBuffer(new Float32Array(1600));
 
-    expect(bufferLengths).toEqual([4800]);
+    expect([bufferLengths, fakeAudio.wasAlarmCutOff]).toEqual([[1600], false]);
+  });
+
+  test('resume rejects during a call', async () => {
+    await microphone.start(null);
+    fakeAudio.beginInterruption('call');
+
+    await expect(microphone.resume()).rejects.toThrow('still paused');
+  });
+
+  test('resume restarts an engine that stopped without an event', async () => {
+    await microphone.start(null);
+    fakeAudio.stopSilently();
+    nowMs += 1000;
+
+    await microphone.resume();
+    fakeAudio.emitBuffer(new Float32Array(1600));
+
+    expect(bufferLengths).toEqual([1600]);
+  });
+
+  test('releaseSession deactivates the audio session', async () => {
+    await microphone.start(null);
+    await microphone.stop();
+
+    await microphone.releaseSession();
+
+    expect(fakeAudio.isSessionActive).toBe(false);
+  });
+
+  test('a late releaseSession leaves a started microphone running', async () => {
+    await Promise.all([microphone.start(null), microphone.releaseSession()]);
+
+    expect(fakeAudio.recorder?.state).toBe('recording');
   });
 
   test('start waits until the audio category has an input', async () => {
@@ -176,35 +231,49 @@ describeOn('ios', () => {
 });
 
 describeOn('android', () => {
-  test('reports an alarm as focusLost, then ended', async () => {
+  test('start leaves a ringing alarm alone', async () => {
+    fakeAudio.beginInterruption('alarm');
+
     await microphone.start(null);
 
-    fakeAudio.beginInterruption();
-    fakeAudio.endInterruption();
-
-    expect(interruptions).toEqual(['focusLost', 'ended']);
+    expect([interruptions, fakeAudio.wasAlarmCutOff]).toEqual([[], false]);
   });
 
-  test('takes audio focus back from the video player', async () => {
+  describe('after a headset is connected', () => {
+    beforeEach(async () => {
+      await microphone.start(null);
+      fakeAudio.connectInputDevice();
+      fakeAudio.emitBuffer(new Float32Array(32_000));
+      await flushPromises();
+      bufferLengths.length = 0;
+    });
+
+    test('reports inputChanged once and withholds the wrongly converted buffers', async () => {
+      fakeAudio.emitBuffer(new Float32Array(32_000));
+      await flushPromises();
+
+      expect([interruptions, bufferLengths]).toEqual([['inputChanged'], []]);
+    });
+
+    test('a restart delivers buffers again', async () => {
+      await restartMicrophone(null);
+      fakeAudio.emitBuffer(new Float32Array(1600));
+
+      expect(bufferLengths).toEqual([1600]);
+    });
+  });
+
+  test('reports inputChanged when the input device disconnects', async () => {
+    collectLoggedErrors();
     await microphone.start(null);
-    await microphone.stop();
-    fakeAudio.beginInterruption();
 
-    await microphone.start('pending/a1.m4a');
+    fakeAudio.disconnectInputDevice();
 
-    expect(fakeAudio.observesInterruptions).toBe(true);
-  });
-
-  test('leaves audio focus with an alarm when it restarts after a clip', async () => {
-    await microphone.start('pending/a1.m4a');
-    fakeAudio.beginInterruption();
-
-    await restartMicrophone('pending/a2.m4a');
-
-    expect(fakeAudio.observesInterruptions).toBe(false);
+    expect(interruptions).toEqual(['inputChanged']);
   });
 
   test('stop closes the file after the input device disconnected', async () => {
+    collectLoggedErrors();
     await microphone.start('pending/a1.m4a');
     fakeAudio.disconnectInputDevice();
 

@@ -1,18 +1,22 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { createStore } from 'zustand';
 import { permissions } from '../../src/adapters/permissions';
-import { fakePermissions } from './libraryFakes/expoPermission';
+import { createPermissionService } from '../../src/core/permissionService';
+import { fakePermissions, fakePermissionsAndroid } from './libraryFakes/expoPermission';
 import { describeOn, isIos } from './platform';
 
 jest.mock('expo-camera', () => jest.requireActual('./libraryFakes/expoPermission'));
 jest.mock('expo-location', () => jest.requireActual('./libraryFakes/expoPermission'));
 jest.mock('expo-media-library', () => jest.requireActual('./libraryFakes/expoPermission'));
+jest.mock('expo-notifications', () => jest.requireActual('./libraryFakes/expoNotifications'));
 
 const ANDROID_10_API_LEVEL = 29;
 const ANDROID_11_API_LEVEL = 30;
+const ANDROID_13_API_LEVEL = 33;
 
 beforeEach(() => {
   fakePermissions.reset();
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isIos ? '18.0' : ANDROID_10_API_LEVEL);
+  fakePermissionsAndroid();
 });
 
 describe.each([
@@ -20,7 +24,13 @@ describe.each([
   ['microphone', 'microphone'],
   ['location', 'location'],
   ['photos', 'addPhotos'],
+  ['notifications', 'notifications'],
 ] as const)('%s', (name, systemName) => {
+  beforeEach(() => {
+    const apiLevel = name === 'photos' ? ANDROID_10_API_LEVEL : ANDROID_13_API_LEVEL;
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isIos ? '18.0' : apiLevel);
+  });
+
   test('is requestable at first', async () => {
     expect(await permissions.getStatus(name)).toBe('requestable');
   });
@@ -31,7 +41,7 @@ describe.each([
   });
 
   test('is denied once the system shows no further dialog', async () => {
-    fakePermissions.userAccepts = false;
+    fakePermissions.userAnswer = 'refuse';
 
     const statuses = [await permissions.requestPermission(name), await permissions.requestPermission(name)];
 
@@ -39,7 +49,36 @@ describe.each([
   });
 });
 
+/** Taps a permission's button once for each of `answers`. */
+async function pressGrantButton(...answers: (typeof fakePermissions.userAnswer)[]) {
+  let settingsOpenCount = 0;
+  jest.spyOn(Linking, 'openSettings').mockImplementation(async () => void settingsOpenCount++);
+  const appVisibility = createStore(() => 'foreground' as const);
+  const service = createPermissionService({ permissions, appVisibility, logError: console.error });
+  for (const answer of answers) {
+    fakePermissions.userAnswer = answer;
+    await service.requestOrOpenSettings('camera');
+  }
+  return { status: service.store.getState().camera, settingsOpenCount };
+}
+
+test('system settings open at the first tap that can show no dialog', async () => {
+  const refusals = Array<'refuse'>(isIos ? 1 : 2).fill('refuse');
+
+  expect(await pressGrantButton(...refusals, 'allow')).toEqual({ status: 'denied', settingsOpenCount: 1 });
+});
+
 describeOn('android', () => {
+  test('a dismissed dialog shows again at the next tap', async () => {
+    expect(await pressGrantButton('dismiss', 'allow')).toEqual({ status: 'granted', settingsOpenCount: 0 });
+  });
+
+  test('notifications need no permission before Android 13', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_11_API_LEVEL);
+
+    expect(await permissions.getStatus('notifications')).toBe('granted');
+  });
+
   test('photos needs no permission from Android 11', async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_11_API_LEVEL);
 

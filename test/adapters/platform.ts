@@ -2,6 +2,10 @@ import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 export const isIos = Platform.OS === 'ios';
 
+export function isInBackground() {
+  return AppState.currentState === 'background';
+}
+
 /** Registers the tests only in the Jest project of `platform`. */
 export function describeOn(platform: 'ios' | 'android', defineTests: () => void) {
   if (Platform.OS === platform) describe(`on ${platform}`, defineTests);

@@ -1,30 +1,58 @@
 // Models the permission API that Expo modules share.
+import { PermissionsAndroid } from 'react-native';
 import { isIos } from '../platform';
 
 /** iOS shows a permission's dialog once, and Android until the second refusal. */
 const MAX_REFUSAL_COUNT = isIos ? 1 : 2;
 
+function createInitialState() {
+  return {
+    /** Only Android's dialog can be dismissed. */
+    userAnswer: 'allow' as 'allow' | 'refuse' | 'dismiss',
+    grantedNames: new Set<string>(),
+    refusedNames: [] as string[],
+    /** Expo reports these with `canAskAgain: false` until the next request. */
+    dismissedNames: new Set<string>(),
+  };
+}
+
 export const fakePermissions = {
-  userAccepts: true,
-  grantedNames: new Set<string>(),
-  refusedNames: [] as string[],
+  ...createInitialState(),
   reset() {
-    Object.assign(this, { userAccepts: true, grantedNames: new Set(), refusedNames: [] });
+    Object.assign(this, createInitialState());
   },
 };
 
-async function getPermission(name: string) {
-  const refusalCount = fakePermissions.refusedNames.filter((refusedName) => refusedName === name).length;
-  return { granted: fakePermissions.grantedNames.has(name), canAskAgain: refusalCount < MAX_REFUSAL_COUNT };
+function canShowDialog(name: string) {
+  return fakePermissions.refusedNames.filter((refusedName) => refusedName === name).length < MAX_REFUSAL_COUNT;
 }
 
-async function requestPermission(name: string) {
-  const { granted, canAskAgain } = await getPermission(name);
-  if (!granted && canAskAgain) {
-    if (fakePermissions.userAccepts) fakePermissions.grantedNames.add(name);
-    else fakePermissions.refusedNames.push(name);
+export async function getPermission(name: string) {
+  const { grantedNames, dismissedNames } = fakePermissions;
+  return { granted: grantedNames.has(name), canAskAgain: canShowDialog(name) && !dismissedNames.has(name) };
+}
+
+export async function requestPermission(name: string) {
+  const { userAnswer, grantedNames, refusedNames, dismissedNames } = fakePermissions;
+  dismissedNames.delete(name);
+  if (!grantedNames.has(name) && canShowDialog(name)) {
+    if (userAnswer === 'allow') grantedNames.add(name);
+    else if (userAnswer === 'refuse') refusedNames.push(name);
+    else dismissedNames.add(name);
   }
   return getPermission(name);
+}
+
+/** React Native's own API, for POST_NOTIFICATIONS. */
+export function fakePermissionsAndroid() {
+  jest
+    .spyOn(PermissionsAndroid, 'check')
+    .mockImplementation(async () => (await getPermission('notifications')).granted);
+  jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async () => {
+    const { granted, canAskAgain } = await requestPermission('notifications');
+    if (granted) return 'granted';
+    return canAskAgain ? 'denied' : 'never_ask_again';
+  });
 }
 
 // expo-camera
