@@ -1,88 +1,93 @@
 import type { CameraRecording } from '../../src/core/library/recording';
 import { TAG_COLORS } from '../../src/core/library/tag';
-import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
 import type { SceneName } from '../standIns/pictures';
-
-export const BACKGROUND_LEVEL = 26;
-const DECAY_LEVELS_PER_SEC = 24;
+import type { SoundName } from '../synthesizeSound';
 
 export const SAMPLE_TAGS = [
   { id: 'barking', name: 'Barking', color: TAG_COLORS.purple },
   { id: 'council', name: 'For the council', color: TAG_COLORS.red },
   { id: 'garden', name: 'Garden', color: TAG_COLORS.green },
-  { id: 'upstairs', name: 'Upstairs', color: TAG_COLORS.blue },
+  { id: 'music', name: 'Music', color: TAG_COLORS.blue },
+  { id: 'snoring', name: 'Snoring', color: TAG_COLORS.pink },
+  { id: 'upstairs', name: 'Upstairs', color: TAG_COLORS.teal },
 ] as const;
 
-/** The content of a media file. Many sample recordings share one, so that a library of any size loads quickly. */
-export interface ClipTemplate extends Pick<CameraRecording, 'kind' | 'orientation'> {
-  scene: SceneName;
-  /** One level per microphone buffer. */
-  levels: readonly number[];
+/** Every soundtrack's first onset. */
+export const PRE_ROLL_SEC = 2;
+
+/** One sound, repeated over a quiet room. */
+export interface Soundtrack {
+  soundName: SoundName;
+  aboveBackgroundDb: number;
+  onsetsSec: readonly number[];
+  durationSec: number;
 }
 
-/** One source of noise. */
+export interface CameraView extends Pick<CameraRecording, 'kind' | 'orientation'> {
+  scene: SceneName;
+  isDark: boolean;
+}
+
+/** The content of a media file. Many sample recordings share one, so that a library of any size loads quickly. */
+export interface ClipTemplate {
+  soundtrack: Soundtrack;
+  /** `null` for an audio recording. */
+  cameraView: CameraView | null;
+}
+
+/** One source of noise, recorded in one mode. */
 export interface Subject {
   tagId: (typeof SAMPLE_TAGS)[number]['id'];
-  notes: readonly string[];
   templates: readonly ClipTemplate[];
+  /** After each template's length, the probability that the noise stops for up to a minute. */
+  pauseProbability: number;
 }
 
-/** `peakLevelsBySec` gives the onset and level of each sound, which then decays. */
-function createLevels(durationSec: number, peakLevelsBySec: Record<number, number>): number[] {
-  return Array.from({ length: (durationSec * 1000) / BUFFER_DURATION_MS }, (_, index) => {
-    const soundLevels = Object.entries(peakLevelsBySec).map(([onsetSec, peakLevel]) => {
-      const ageSec = (index * BUFFER_DURATION_MS) / 1000 - Number(onsetSec);
-      return ageSec < 0 ? 0 : peakLevel - ageSec * DECAY_LEVELS_PER_SEC;
-    });
-    return Math.max(BACKGROUND_LEVEL, ...soundLevels);
-  });
-}
-
-function createVideoTemplate(
-  scene: SceneName,
+function createSoundtrack(
+  soundName: SoundName,
+  aboveBackgroundDb: number,
   durationSec: number,
-  peakLevelsBySec: Record<number, number>,
-): ClipTemplate {
-  return { kind: 'video', scene, orientation: 'landscapeLeft', levels: createLevels(durationSec, peakLevelsBySec) };
+  laterOnsetsSec: readonly number[],
+): Soundtrack {
+  return { soundName, aboveBackgroundDb, durationSec, onsetsSec: [PRE_ROLL_SEC, ...laterOnsetsSec] };
+}
+
+const BARKS = [
+  createSoundtrack('bark', 29, 22, [2.9, 3.8, 9, 10, 16.5, 17.4]),
+  createSoundtrack('bark', 24, 17, [5, 6, 13]),
+];
+const DOORS = [createSoundtrack('door', 27, 17, [11]), createSoundtrack('door', 21, 12, [])];
+const BASS = [createSoundtrack('bass', 15, 20, [4, 6, 8, 10, 12, 14, 16, 18])];
+const SNORES = [createSoundtrack('snore', 11, 18, [6.2, 10.7, 15])];
+const HOOTS = [createSoundtrack('hoot', 14, 17, [4, 11])];
+
+function createSubject(
+  tagId: Subject['tagId'],
+  soundtracks: readonly Soundtrack[],
+  pauseProbability: number,
+  view?: Pick<CameraView, 'scene'> & Partial<CameraView>,
+): Subject {
+  const templates = soundtracks.map((soundtrack, index): ClipTemplate => {
+    const orientation = index === 0 ? 'landscapeLeft' : 'portrait';
+    return { soundtrack, cameraView: view ? { kind: 'video', orientation, isDark: false, ...view } : null };
+  });
+  return { tagId, templates, pauseProbability };
 }
 
 export const SUBJECTS = {
-  dogs: {
-    tagId: 'barking',
-    notes: ['Both dogs at the window again.', 'Woke the baby. Went on until someone came home.', 'Set off by a van.'],
-    templates: [
-      createVideoTemplate('dogs', 32, { 2: 87, 3: 80, 9: 84, 10: 76, 25: 82 }),
-      createVideoTemplate('dogs', 32, { 2: 76, 13: 70, 14: 81, 20: 55 }),
-      { ...createVideoTemplate('dogs', 17, { 2: 82, 5: 78, 7: 69 }), orientation: 'portrait' },
-    ],
-  },
-  upstairs: {
-    tagId: 'upstairs',
-    notes: ['Door slammed, then furniture being dragged.', 'Music through the ceiling. Third night this week.'],
-    templates: [
-      createVideoTemplate('livingRoom', 32, { 2: 74, 6: 52, 16: 66, 17: 68, 28: 57 }),
-      { ...createVideoTemplate('livingRoom', 17, { 2: 69, 11: 79 }), orientation: 'portrait' },
-    ],
-  },
-  garden: {
-    tagId: 'garden',
-    notes: ['Barn owl again, heading for the shed.', 'Fox at the bins?'],
-    templates: [createVideoTemplate('garden', 32, { 2: 78, 18: 66, 24: 48 })],
-  },
-  stream: {
-    tagId: 'garden',
-    notes: ['Something splashed. Heron, maybe.'],
-    templates: [createVideoTemplate('stream', 32, { 2: 68, 21: 44 })],
-  },
-  gardenPhoto: {
-    tagId: 'garden',
-    notes: ['The gate banged, but nobody there.'],
-    templates: [{ kind: 'photo', scene: 'garden', orientation: 'portrait', levels: createLevels(4, { 2: 73 }) }],
-  },
-} satisfies Record<string, Subject>;
-
-export const MANUAL_SUBJECT: Subject = {
-  tagId: 'garden',
-  notes: ['Trying out a spot by the stream.'],
-  templates: [createVideoTemplate('stream', 21, { 8: 52, 15: 58 })],
+  barkingAudio: createSubject('barking', BARKS, 0.6),
+  barkingVideo: createSubject('barking', BARKS, 0.6, { scene: 'dogs' }),
+  barkingDarkVideo: createSubject('barking', BARKS, 0.6, { scene: 'livingRoom', isDark: true }),
+  doorsAudio: createSubject('upstairs', DOORS, 1),
+  doorsVideo: createSubject('upstairs', DOORS, 1, { scene: 'livingRoom' }),
+  doorsDarkVideo: createSubject('upstairs', DOORS, 1, { scene: 'livingRoom', isDark: true }),
+  musicAudio: createSubject('music', BASS, 0.035),
+  snoringAudio: createSubject('snoring', SNORES, 0.15),
+  owlVideo: createSubject('garden', HOOTS, 1, { scene: 'garden' }),
+  streamVideo: createSubject('garden', [createSoundtrack('splash', 12, 21, [15])], 1, { scene: 'stream' }),
+  gatePhoto: createSubject('garden', [createSoundtrack('knock', 22, 4, [])], 1, {
+    kind: 'photo',
+    scene: 'garden',
+    orientation: 'portrait',
+  }),
 };

@@ -1,72 +1,55 @@
+import { clampLevel } from '../../src/core/audio/level';
+import { convertDbToMeterLevel } from '../../src/core/audio/meterScale';
+import type { TriggerReading } from '../../src/core/audio/trigger';
 import { createBlankRecording } from '../../src/core/library/blankRecording';
-import { encodeEnvelope, type CameraRecording, type Recording } from '../../src/core/library/recording';
-import { DEFAULT_SETTINGS } from '../../src/core/settings/settings';
+import { encodeEnvelope, type Recording } from '../../src/core/library/recording';
 import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
-import { SECOND_MS } from '../../src/core/time/units';
-import type { Coordinates } from '../../src/ports/location';
-import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
-import type { ClipTemplate, Subject } from './clipTemplates';
+import type { ClipTemplate } from './clipTemplates';
+import { renderSoundtrack, SAMPLE_TRIGGER } from './renderSoundtrack';
 
-const { threshold, preRollSec } = DEFAULT_SETTINGS;
-const COUNCIL_TAG_MIN_LEVEL = 84;
-
-export interface ClipRequest {
-  id: string;
-  subject: Subject;
-  nightIndex: number;
-  /** Within the incident. */
-  clipIndex: number;
-  /** When the file starts. */
-  startMs: number;
-  /** Added to the template's levels. */
-  levelOffset: number;
-  /** `null` gives a manual recording. */
-  sessionId: string | null;
-  coordinates: Coordinates | null;
-}
+export const DB_PER_LEVEL = 0.6;
 
 export interface SampleClip {
-  recording: CameraRecording;
+  recording: Recording;
   template: ClipTemplate;
-  levels: number[];
 }
 
-/** The user has tagged the start of each incident, written notes every third night, and not watched last night. */
-function createReview(
-  { subject, nightIndex, clipIndex }: ClipRequest,
-  peakLevel: number,
-): Pick<Recording, 'isWatched' | 'note' | 'tagIds'> {
-  const hasNote = clipIndex === 0 && nightIndex % 3 === 0;
+/** The template's readings, with the dB of each firing multiplied by `loudnessFactor`. */
+export function createClipReadings({ soundtrack }: ClipTemplate, loudnessFactor: number): TriggerReading[] {
+  return renderSoundtrack(soundtrack).readings.map((reading) => {
+    if (!reading.isTriggered) return reading;
+    const aboveBackgroundDb = reading.aboveBackgroundDb * loudnessFactor;
+    const level = clampLevel(reading.level + (aboveBackgroundDb - reading.aboveBackgroundDb) / DB_PER_LEVEL);
+    const meterLevel = convertDbToMeterLevel(aboveBackgroundDb, SAMPLE_TRIGGER.sensitivity);
+    return { ...reading, aboveBackgroundDb, level, meterLevel };
+  });
+}
+
+function createRowWithPaths(id: string, { cameraView }: ClipTemplate, epochMs: number): Recording {
+  const audioPath = getRecordingPath(id, 'wav');
+  if (!cameraView) return { ...createBlankRecording(id, 'audio', epochMs), filePath: audioPath };
+  const { kind, orientation, isDark } = cameraView;
+  const cameraFields = { orientation, isDark, thumbnailPath: getThumbnailPath(id) };
+  return kind === 'video'
+    ? { ...createBlankRecording(id, kind, epochMs), ...cameraFields, filePath: getRecordingPath(id, 'mp4') }
+    : { ...createBlankRecording(id, kind, epochMs), ...cameraFields, filePath: getRecordingPath(id, 'jpg'), audioPath };
+}
+
+/** A manual recording of `template`, measured by `readings`. */
+export function createSampleRecording(
+  id: string,
+  template: ClipTemplate,
+  readings: readonly TriggerReading[],
+  epochMs: number,
+): Recording {
   return {
-    isWatched: nightIndex > 0,
-    note: hasNote ? subject.notes[(nightIndex / 3) % subject.notes.length]! : '',
-    tagIds: clipIndex > 2 ? [] : [subject.tagId, ...(peakLevel >= COUNCIL_TAG_MIN_LEVEL ? ['council'] : [])],
+    ...createRowWithPaths(id, template, epochMs),
+    trigger: 'manual',
+    durationSec: template.soundtrack.durationSec,
+    sensitivityAtCapture: SAMPLE_TRIGGER.sensitivity,
+    peakLevel: Math.round(Math.max(...readings.map(({ level }) => level))),
+    peakAboveBackgroundDb: Math.round(Math.max(...readings.map(({ aboveBackgroundDb }) => aboveBackgroundDb))),
+    envelope: encodeEnvelope(readings.map(({ meterLevel }) => meterLevel)),
+    fingerprint: renderSoundtrack(template.soundtrack).fingerprint,
   };
-}
-
-export function createSampleClip(request: ClipRequest): SampleClip {
-  const { id, subject, clipIndex, startMs, levelOffset, sessionId, coordinates } = request;
-  const template = subject.templates[clipIndex % subject.templates.length]!;
-  const levels = template.levels.map((level) => level + levelOffset);
-  const durationSec = (levels.length * BUFFER_DURATION_MS) / SECOND_MS;
-  const preRollMs = sessionId === null ? 0 : preRollSec * SECOND_MS;
-  const peakLevel = Math.max(...levels);
-
-  const recording: CameraRecording = {
-    ...createBlankRecording(id, template.kind, startMs + preRollMs),
-    ...(template.kind === 'video'
-      ? { filePath: getRecordingPath(id, 'mp4'), durationSec }
-      : { filePath: getRecordingPath(id, 'jpg'), audioPath: getRecordingPath(id, 'm4a'), durationSec }),
-    ...(sessionId === null
-      ? { trigger: 'manual' }
-      : { trigger: 'sound', triggerLevel: levels[preRollMs / BUFFER_DURATION_MS]!, preRollSec, sessionId }),
-    ...(coordinates && { ...coordinates, accuracyM: 12 }),
-    ...createReview(request, peakLevel),
-    thumbnailPath: getThumbnailPath(id),
-    orientation: template.orientation,
-    thresholdAtCapture: threshold,
-    peakLevel,
-    envelope: encodeEnvelope(levels),
-  };
-  return { recording, template, levels };
 }

@@ -1,33 +1,51 @@
+import { AudioBufferSource, BufferTarget, Output, WavOutputFormat } from 'mediabunny';
 import { THUMBNAIL_SIZE_PX } from '../../src/ports/media';
-import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
-import { generateNoise } from '../standIns/generatedSound';
 import { addAudioTrack, addVideoTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from '../standIns/mp4Encoder';
 import { drawPicture, encodeJpeg, loadScene, setFrameSize } from '../standIns/pictures';
-import type { ClipTemplate } from './clipTemplates';
+import type { CameraView, ClipTemplate } from './clipTemplates';
+import { renderSoundtrack } from './renderSoundtrack';
 
 export interface TemplateMedia {
   file: Blob;
   /** The sound of a photo. */
   audio: Blob | null;
-  thumbnail: Blob;
+  thumbnail: Blob | null;
 }
 
-/** A video is one still frame, with noise that follows the template's levels. */
-export async function encodeTemplate({ kind, scene, orientation, levels }: ClipTemplate): Promise<TemplateMedia> {
+async function encodeWav(samples: Float32Array): Promise<Blob> {
+  const output = new Output({ format: new WavOutputFormat(), target: new BufferTarget() });
+  const source = new AudioBufferSource({ codec: 'pcm-s16' });
+  output.addAudioTrack(source);
+  await output.start();
+  await source.add(createAudioBuffer(samples));
+  await output.finalize();
+  return new Blob([output.target.buffer!]);
+}
+
+async function drawFrame({ scene, orientation, isDark }: CameraView): Promise<HTMLCanvasElement> {
   const canvas = document.createElement('canvas');
   setFrameSize(canvas, orientation);
+  if (isDark) canvas.getContext('2d')!.filter = 'brightness(0.04)';
   drawPicture(canvas, await loadScene(scene));
+  return canvas;
+}
 
+async function encodeStillVideo(frame: HTMLCanvasElement, samples: Float32Array, durationSec: number): Promise<Blob> {
   const output = createMp4Output();
-  const videoTrack = kind === 'video' ? addVideoTrack(output, canvas) : null;
+  const videoTrack = addVideoTrack(output, frame);
   const audioTrack = addAudioTrack(output);
   await output.start();
-  await videoTrack?.add(0, (levels.length * BUFFER_DURATION_MS) / 1000);
-  for (const level of levels) await audioTrack.add(createAudioBuffer(generateNoise(level)));
-  const mp4 = await finalizeMp4(output);
+  await videoTrack.add(0, durationSec);
+  await audioTrack.add(createAudioBuffer(samples));
+  return finalizeMp4(output);
+}
 
-  const thumbnail = await encodeJpeg(canvas, THUMBNAIL_SIZE_PX);
-  return kind === 'video'
-    ? { file: mp4, audio: null, thumbnail }
-    : { file: await encodeJpeg(canvas), audio: mp4, thumbnail };
+export async function encodeTemplate({ soundtrack, cameraView }: ClipTemplate): Promise<TemplateMedia> {
+  const { samples } = renderSoundtrack(soundtrack);
+  if (!cameraView) return { file: await encodeWav(samples), audio: null, thumbnail: null };
+  const frame = await drawFrame(cameraView);
+  const thumbnail = await encodeJpeg(frame, THUMBNAIL_SIZE_PX);
+  return cameraView.kind === 'video'
+    ? { file: await encodeStillVideo(frame, samples, soundtrack.durationSec), audio: null, thumbnail }
+    : { file: await encodeJpeg(frame), audio: await encodeWav(samples), thumbnail };
 }

@@ -1,13 +1,14 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { createLibraryIndex } from '../../src/core/library/libraryIndex';
-import type { Recording } from '../../src/core/library/recording';
+import { findThumbnailPath, type Recording } from '../../src/core/library/recording';
 import { createSessionService } from '../../src/core/sessions/sessionService';
 import type { TableDependencies } from '../../src/core/storage/table';
 import type { BlobStore, BlobWrite } from '../standIns/blobStore';
 import { SAMPLE_TAGS } from './clipTemplates';
 import { encodeTemplate } from './encodeTemplate';
 import { NIGHT_PLANS, type SampleLibrarySize } from './nightPlans';
-import { simulateNight } from './simulateNight';
+import { simulateSession } from './simulateSession';
 
 const MORNING_HOUR = 7;
 
@@ -24,8 +25,10 @@ export async function writeSampleLibrary(
   size: SampleLibrarySize,
 ): Promise<void> {
   const morning = getLatestMorning();
-  const nights = NIGHT_PLANS[size].map((plan, index) => simulateNight(plan, index, subDays(morning, index).getTime()));
-  const clips = nights.flatMap((night) => night.clips);
+  const sessions = NIGHT_PLANS[size].map((plan, index) =>
+    simulateSession(plan, index, startOfDay(subDays(morning, plan.daysAgo + 1)).getTime()),
+  );
+  const clips = sessions.flatMap((session) => session.clips);
   const templates = new Set(clips.map((clip) => clip.template));
   const mediaByTemplate = new Map([...templates].map((template) => [template, encodeTemplate(template)]));
 
@@ -34,13 +37,15 @@ export async function writeSampleLibrary(
   for (const { recording, template } of clips) {
     const { file, audio, thumbnail } = await mediaByTemplate.get(template)!;
     addedRecordings.push({ ...recording, sizeBytes: file.size + (audio?.size ?? 0) });
-    writes.push([recording.filePath, file], [recording.thumbnailPath!, thumbnail]);
+    const thumbnailPath = findThumbnailPath(recording);
+    writes.push([recording.filePath, file]);
+    if (thumbnailPath !== null) writes.push([thumbnailPath, thumbnail]);
     if (recording.kind === 'photo' && recording.audioPath !== null) writes.push([recording.audioPath, audio]);
   }
 
-  const createdAt = subDays(morning, nights.length).toISOString();
+  const createdAt = subDays(morning, sessions.length).toISOString();
   const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, createdAt, updatedAtMs: {} }));
   await blobs.writeBlobs(writes);
   await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));
-  await createSessionService(dependencies).addSessions(nights);
+  await createSessionService(dependencies).addSessions(sessions);
 }
