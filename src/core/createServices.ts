@@ -1,8 +1,7 @@
 import { createCameraController, type CameraController } from './capture/camera/cameraController';
 import { createCaptureService, type CaptureService } from './capture/captureService';
 import { createAudioInput, type AudioInput } from './capture/microphone/audioInput';
-import { createCaptureSaver } from './capture/saving/captureSaver';
-import { createPendingCaptures } from './capture/saving/pendingCapture';
+import { createSavingServices, type SavingServices } from './capture/saving/savingServices';
 import { createScreenDimmer, type ScreenDimmer } from './capture/screenDimmer';
 import { createVideoCount } from './capture/videoCount';
 import { createContactService, type ContactService } from './contact/contactService';
@@ -22,7 +21,7 @@ import { createSettingsService, type SettingsService } from './settings/settings
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 
-export interface Services {
+export interface Services extends SavingServices {
   adapters: Adapters;
   editionLimits: EditionLimits;
   launcher: Launcher;
@@ -54,29 +53,38 @@ export function createServices(adapters: Adapters): Services {
     permissionService: createPermissionService(adapters),
     library: createLibraryIndex(adapters),
     sessions: createSessionService(adapters),
-    pendingCaptures: createPendingCaptures(adapters),
   };
   const operations = {
     recordings: createRecordingService({ ...adapters, ...state }),
     incidents: createIncidentService({ ...adapters, ...state }),
     tags: createTagService({ ...adapters, ...state }),
     sharing: createSharingService({ ...adapters, ...state }),
-    captureSaver: createCaptureSaver({ ...adapters, ...state }),
-    videoCount: createVideoCount(state.library, state.pendingCaptures),
   };
+  const saving = createSavingServices({ ...adapters, ...state, ...operations });
+  const videoCount = createVideoCount(state.library, saving.saveQueue);
   const devices = {
     audioInput: createAudioInput(adapters),
-    cameraController: createCameraController(adapters),
+    cameraController: createCameraController({ ...adapters, ...saving }),
     screenDimmer: createScreenDimmer(adapters),
   };
-  const launcher = createLauncher({ ...adapters, ...state, ...operations });
-  const dependencies = { ...adapters, ...state, ...operations, ...devices, waitForLaunch: launcher.waitForLaunch };
+  const launcher = createLauncher({ ...adapters, ...state, ...operations, ...saving });
+  const dependencies = {
+    ...adapters,
+    ...state,
+    ...operations,
+    ...saving,
+    ...devices,
+    videoCount,
+    waitForLaunch: launcher.waitForLaunch,
+  };
 
   return {
     adapters,
     ...state,
     ...operations,
+    ...saving,
     ...devices,
+    videoCount,
     launcher,
     capture: createCaptureService(dependencies),
     diary: createDiaryService(dependencies),

@@ -2,11 +2,14 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
-import { recoverCaptures, type RecoveryDependencies } from './capture/saving/recoverCaptures';
+import type { CaptureRecovery } from './capture/saving/captureRecovery';
+import { getSeparateAudioId, type PendingCapture } from './capture/saving/pendingCapture';
+import type { LibraryIndex } from './library/libraryIndex';
 import { reconcileLibrary } from './library/reconcileLibrary';
 import { needsThumbnail } from './library/recording';
 import type { RecordingService } from './library/recordingService';
 import type { SharingService } from './library/sharing';
+import type { Notices } from './notices';
 import type { PermissionService } from './permissionService';
 import type { SessionService } from './sessions/sessionService';
 import type { SettingsService } from './settings/settingsService';
@@ -23,23 +26,25 @@ export type LaunchStatus = 'loadingSettings' | 'loadingLibrary' | 'ready' | 'unr
 
 export interface Launcher {
   store: Observable<LaunchStatus>;
-  /** Loads the stored state and repairs what an earlier run left. Never rejects. Call it again after a failure. */
+  /** Loads the stored state and queues unfinished captures. Never rejects. Call it again after a failure. */
   launchApp(): Promise<void>;
   /** Resolves when the status is `ready`. */
   waitForLaunch: () => Promise<void>;
 }
 
-type Dependencies = RecoveryDependencies &
-  Pick<Adapters, 'keyValueStore' | 'clock'> & {
-    settings: SettingsService;
-    permissionService: PermissionService;
-    sessions: SessionService;
-    recordings: RecordingService;
-    sharing: SharingService;
-  };
+type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'logError'> & {
+  library: LibraryIndex;
+  notices: Notices;
+  captureRecovery: CaptureRecovery;
+  settings: SettingsService;
+  permissionService: PermissionService;
+  sessions: SessionService;
+  recordings: RecordingService;
+  sharing: SharingService;
+};
 
 export function createLauncher(dependencies: Dependencies): Launcher {
-  const { settings, permissionService, library, sessions, pendingCaptures, notices, logError } = dependencies;
+  const { settings, permissionService, library, sessions, captureRecovery, notices, logError } = dependencies;
   const store = createStore<LaunchStatus>(() => 'loadingSettings');
   const mutex = new Mutex();
   const launch = new Promise<void>((resolve) => store.subscribe((status) => status === 'ready' && resolve()));
@@ -48,21 +53,27 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     notices.addNotice('rowDamaged', damagedRowCount);
   }
 
-  async function loadRows(): Promise<void> {
+  async function loadRows(): Promise<PendingCapture[]> {
     await Promise.all([migrateDatabase(dependencies), permissionService.refreshStatuses()]);
     reportDamage(await settings.loadSettings());
     store.setState('loadingLibrary');
     reportDamage(await sessions.loadSessions());
     reportDamage(await library.loadRows());
-    await pendingCaptures.loadCaptures();
+    return captureRecovery.loadCaptures();
   }
 
-  async function repairFiles(): Promise<void> {
-    const pendingIds = await recoverCaptures(dependencies);
-    const { restoredCount, missingCount } = await reconcileLibrary(dependencies, pendingIds);
-    notices.addNotice('recordingRecovered', restoredCount);
-    notices.addNotice('fileMissing', missingCount);
-    await dependencies.sharing.deleteSharedCopies();
+  async function repairFiles(storedCaptures: readonly PendingCapture[]): Promise<void> {
+    const captures = await captureRecovery.collectInputs(storedCaptures);
+    try {
+      const pendingIds = new Set(captures.flatMap(({ id }) => [id, getSeparateAudioId(id)]));
+      const { restoredCount, missingCount } = await reconcileLibrary(dependencies, pendingIds);
+      notices.addNotice('recordingRecovered', restoredCount);
+      notices.addNotice('fileMissing', missingCount);
+      await dependencies.sharing.deleteSharedCopies();
+    } finally {
+      // `reconcileLibrary` would remove a row that is committed after its directory listing.
+      captureRecovery.saveCaptures(captures);
+    }
   }
 
   function repairThumbnails(): void {
@@ -77,14 +88,14 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     if (store.getState() === 'ready') return;
     store.setState('loadingSettings');
     try {
-      await loadRows();
+      const storedCaptures = await loadRows();
+      // A failed `repairFiles` leaves the library usable, and the next launch repeats it.
+      await repairFiles(storedCaptures).catch((error: unknown) => logError('Repairing files', error));
     } catch (error) {
       logError('Loading the index', error);
       store.setState(error instanceof NewerFormatError ? 'newerFormat' : 'unreadable');
       return;
     }
-    // A failed repair leaves the library usable, and the next launch repeats it.
-    await repairFiles().catch((error: unknown) => logError('Repairing files', error));
     store.setState('ready');
     repairThumbnails();
   }

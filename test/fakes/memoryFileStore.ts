@@ -35,17 +35,24 @@ export function createMemoryFileStore(getEpochMs = () => 0) {
       };
     },
     async openWriter(path) {
-      writeFile(path, new Uint8Array());
+      // `capacity` doubles, so that appending takes constant time.
+      let capacity = new Uint8Array();
+      writeFile(path, capacity);
       return {
         async writeBytes(bytes, offset) {
           if (disk.freeSpaceBytes < bytes.length) throw new Error(`No space left on device: ${path}`);
           const content = readFile(path);
-          const nextContent = new Uint8Array(Math.max(content.length, offset + bytes.length));
-          nextContent.set(content);
-          nextContent.set(bytes, offset);
-          writeFile(path, nextContent);
+          const sizeBytes = Math.max(content.length, offset + bytes.length);
+          if (sizeBytes > capacity.length) {
+            capacity = new Uint8Array(2 * sizeBytes);
+            capacity.set(content);
+          }
+          capacity.set(bytes, offset);
+          writeFile(path, capacity.subarray(0, sizeBytes));
         },
-        close: async () => {},
+        async close() {
+          if (contents.has(path)) contents.set(path, readFile(path).slice());
+        },
       };
     },
     deleteFile,

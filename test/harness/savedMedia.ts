@@ -1,5 +1,8 @@
 import { BufferSource, Input, MP4, QTFF } from 'mediabunny';
-import type { Recording } from '../../src/core/library/recording';
+import { WaveFile } from 'wavefile';
+import { computeLevel } from '../../src/core/audio/level';
+import { findThumbnailPath, getMediaPaths, getPlaybackPath, type Recording } from '../../src/core/library/recording';
+import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
 import { readPackets } from '../fakes/readPackets';
 import { decodeLevel } from '../fakes/syntheticMedia';
 import type { TestPhone } from './testPhone';
@@ -9,14 +12,36 @@ async function readSavedPackets({ files }: TestPhone, path: string, trackType: '
   return readPackets((await input.getTracks()).find(({ type }) => type === trackType) ?? null);
 }
 
-/** The time in the saved file, to 10 ms, of each audio packet that holds exactly `level`. */
-export async function findSoundTimesSec(phone: TestPhone, { kind, filePath, audioPath }: Recording, level: number) {
-  const path = kind === 'video' ? filePath : audioPath;
+/** The samples of a 16-bit mono WAV file, in [-1, 1]. */
+export function readWavSamples({ files }: TestPhone, path: string) {
+  const pcm = new WaveFile(files.readFile(path)).getSamples();
+  return Float32Array.from(pcm, (value) => value / 2 ** 15);
+}
+
+/** The rounded level of each AAC packet, or of each 100 ms of a WAV file, with its time in the file to 10 ms. */
+export async function readSavedLevels(phone: TestPhone, recording: Recording) {
+  const path = getPlaybackPath(recording);
   if (path === null) return [];
+  if (path.endsWith('.wav')) {
+    const samples = readWavSamples(phone, path);
+    return Array.from({ length: samples.length / BUFFER_SAMPLE_COUNT }, (_, index) => ({
+      timeSec: (index * BUFFER_DURATION_MS) / 1000,
+      level: Math.round(computeLevel(samples.subarray(index * BUFFER_SAMPLE_COUNT, (index + 1) * BUFFER_SAMPLE_COUNT))),
+    }));
+  }
   return (await readSavedPackets(phone, path, 'audio'))
-    .filter(({ data }) => decodeLevel(data) === level)
-    .map(({ timestamp }) => Math.round(timestamp * 100) / 100)
-    .filter((timeSec) => timeSec >= 0);
+    .map(({ timestamp, data }) => ({
+      timeSec: Math.round(timestamp * 100) / 100,
+      level: Math.round(decodeLevel(data)),
+    }))
+    .filter(({ timeSec }) => timeSec >= 0);
+}
+
+/** The times of `readSavedLevels` that have exactly `level`. */
+export async function findSoundTimesSec(phone: TestPhone, recording: Recording, level: number) {
+  return (await readSavedLevels(phone, recording))
+    .filter((entry) => entry.level === level)
+    .map(({ timeSec }) => timeSec);
 }
 
 export async function listFrameDurationsSec(phone: TestPhone, { filePath }: Recording) {
@@ -25,6 +50,6 @@ export async function listFrameDurationsSec(phone: TestPhone, { filePath }: Reco
 
 /** The files that no row in `recordings` refers to. */
 export function listOrphanPaths({ files }: TestPhone, recordings: readonly Recording[]) {
-  const referencedPaths = new Set(recordings.flatMap((row) => [row.filePath, row.thumbnailPath, row.audioPath]));
+  const referencedPaths = new Set(recordings.flatMap((row) => [...getMediaPaths(row), findThumbnailPath(row)]));
   return files.listPaths().filter((path) => !referencedPaths.has(path));
 }

@@ -5,10 +5,9 @@ import { createBlankRecording } from '../library/blankRecording';
 import type { Recording } from '../library/recording';
 import type { Settings } from '../settings/settings';
 import { SECOND_MS } from '../time/units';
-import { TRIGGER_BUFFER_COUNT, type AudioInput } from './microphone/audioInput';
-import { startLevelTracer } from './saving/levelTrace';
-import type { PendingCapture } from './saving/pendingCapture';
-import type { AudioTiming, VideoTiming } from './saving/timing';
+import { TRIGGER_BUFFER_COUNT, type AudioInput, type AudioReading } from './microphone/audioInput';
+import type { CaptureWriter } from './saving/captureWriter';
+import type { SaveQueue } from './saving/saveQueue';
 
 export interface CaptureRequest {
   trigger: 'sound' | 'manual';
@@ -23,18 +22,16 @@ export interface CaptureRequest {
 export interface CaptureDraft {
   /** Monotonic time of the trigger. */
   readonly triggerMs: number;
-  setVideoStart(startCallMs: number, assumedStartLatencySec: number): void;
-  setVideoStop(stopCallMs: number): void;
-  setLocation(fix: LocationFix): void;
-  markCameraFileCollected(): void;
+  readonly row: Recording;
+  readonly writer: CaptureWriter;
+  getOffsetSec(monotonicMs: number): number;
   /** Ends the level trace and closes the audio file. */
   closeAudio(): Promise<void>;
   /** True if the microphone lost its signal between the trigger and `closeAudio`. */
   hasAudioStalled(): boolean;
-  getPendingCapture(): PendingCapture;
 }
 
-export type DraftDependencies = Pick<Adapters, 'clock' | 'createId'> & { audioInput: AudioInput };
+export type DraftDependencies = Pick<Adapters, 'clock' | 'createId'> & { audioInput: AudioInput; saveQueue: SaveQueue };
 
 /** The highest level among the buffers that have just fired the trigger. */
 function getTriggerLevel(audioInput: AudioInput): number {
@@ -58,59 +55,50 @@ function createRow({ clock, createId, audioInput }: DraftDependencies, request: 
 }
 
 export function startCaptureDraft(dependencies: DraftDependencies, request: CaptureRequest): CaptureDraft {
-  const { clock, audioInput } = dependencies;
+  const { clock, audioInput, saveQueue } = dependencies;
   const triggerMs = clock.getMonotonicMs();
-  let row = createRow(dependencies, request);
-  const hasSound = row.kind === 'video' || row.trigger === 'sound';
-  const audioRun = hasSound ? audioInput.claimRun() : null;
-  const tracer = audioRun && startLevelTracer(audioInput, audioRun, triggerMs, row.preRollSec);
+  const row = createRow(dependencies, request);
+  const audioRun = row.kind === 'video' || row.trigger === 'sound' ? audioInput.claimRun() : null;
+  const preRollStartMs = Math.max(audioRun?.timeline.startCallMs ?? triggerMs, triggerMs - row.preRollSec * SECOND_MS);
+  const preRollReadings = audioInput.getRecentReadings().filter(({ timeMs }) => timeMs > preRollStartMs);
+  const writer = saveQueue.openCapture({ ...row, preRollSec: (triggerMs - preRollStartMs) / SECOND_MS });
   const initialStallCount = audioInput.store.getState().stallCount;
   let hasAudioStalled = false;
-  let audioEndOffsetSec: number | null = null;
-  let video: VideoTiming | null = null;
-  let isCameraFileCollected = false;
 
   function getOffsetSec(monotonicMs: number): number {
     return (monotonicMs - triggerMs) / SECOND_MS;
   }
 
-  function getAudioTiming(): AudioTiming | null {
-    if (!audioRun?.path) return null;
-    const startCallOffsetSec = getOffsetSec(audioRun.timeline.startCallMs);
-    return { path: audioRun.path, startCallOffsetSec, endOffsetSec: audioEndOffsetSec };
+  function setRecorderFile(endOffsetSec: number | null): void {
+    if (!audioRun?.path) return;
+    writer.setRecorderFile({
+      path: audioRun.path,
+      startCallOffsetSec: getOffsetSec(audioRun.timeline.startCallMs),
+      endOffsetSec,
+    });
   }
+
+  function appendReading(reading: AudioReading): void {
+    if (audioRun && audioRun.status !== 'closing') writer.appendAudio(new Float32Array(), reading);
+  }
+
+  setRecorderFile(null);
+  preRollReadings.forEach(appendReading);
+  const unsubscribe = audioInput.subscribeToReadings(appendReading);
 
   return {
     triggerMs,
-    setVideoStart(startCallMs, assumedStartLatencySec) {
-      video = { startCallOffsetSec: getOffsetSec(startCallMs), stopCallOffsetSec: null, assumedStartLatencySec };
-    },
-    setVideoStop(stopCallMs) {
-      video &&= { ...video, stopCallOffsetSec: getOffsetSec(stopCallMs) };
-    },
-    setLocation(fix) {
-      row = { ...row, ...fix };
-    },
-    markCameraFileCollected() {
-      isCameraFileCollected = true;
-    },
+    row,
+    writer,
+    getOffsetSec,
     async closeAudio() {
+      unsubscribe();
       if (!audioRun) return;
       hasAudioStalled = audioInput.store.getState().stallCount > initialStallCount;
-      tracer?.stopTracing();
       const endMs = audioRun.timeline.getFileEndMs(clock.getMonotonicMs());
       await audioInput.closeRun(audioRun);
-      audioEndOffsetSec = getOffsetSec(endMs);
+      setRecorderFile(getOffsetSec(endMs));
     },
     hasAudioStalled: () => hasAudioStalled,
-    getPendingCapture: () => ({
-      id: row.id,
-      draft: { ...row, peakLevel: tracer?.getPeakLevel() ?? null },
-      video,
-      audio: getAudioTiming(),
-      levelTrace: tracer?.getTrace() ?? null,
-      isCameraFileCollected,
-      recoveryCount: 0,
-    }),
   };
 }

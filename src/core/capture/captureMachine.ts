@@ -11,7 +11,9 @@ import type { CaptureRequest } from './captureDraft';
 import type { Limits } from './limits/monitorLimits';
 import type { AudioInput } from './microphone/audioInput';
 import type { ActiveCapture, CaptureOutcome, StopKind } from './runCapture';
-import { PHOTO_SOUND_SEC } from './saving/writeRecordingFiles';
+
+/** A sound-triggered photo keeps the pre-roll and this much sound after the trigger. */
+const PHOTO_SOUND_SEC = 2;
 
 export interface CaptureContext {
   /** Fixed from the start until Idle. */

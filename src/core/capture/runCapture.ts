@@ -3,19 +3,14 @@ import type { LocationFix } from '../../ports/location';
 import type { Recording } from '../library/recording';
 import type { RecordingService } from '../library/recordingService';
 import type { Notices } from '../notices';
-import { TimeoutError, waitForDelay } from '../time/timers';
+import { waitForDelay } from '../time/timers';
 import type { CameraController, CameraLease } from './camera/cameraController';
 import { startFlashSignal } from './camera/flashSignal';
 import { startCaptureDraft, type CaptureRequest, type DraftDependencies } from './captureDraft';
 import { findLocation } from './findLocation';
-import { applyForegroundTimeout } from './foregroundTimeout';
-import type { CaptureSaver } from './saving/captureSaver';
-import type { PendingCaptures } from './saving/pendingCapture';
 
 /** Android rejects a recording that is stopped before its first frame. */
 const MIN_VIDEO_DURATION_MS = 1000;
-/** A save may take this long plus the clip's own duration. It exceeds the device timeouts that can precede the mux. */
-const BASE_SAVE_TIMEOUT_MS = 90_000;
 
 /** `cameraFailed`: there is nothing to save. `saveFailed`: storage failed, and the next launch tries again. */
 export type CaptureOutcome = 'saved' | 'cameraFailed' | 'saveFailed';
@@ -34,8 +29,6 @@ export interface ActiveCapture {
 export type CaptureDependencies = DraftDependencies &
   Pick<Adapters, 'camera' | 'location' | 'appVisibility' | 'logError'> & {
     cameraController: CameraController;
-    captureSaver: CaptureSaver;
-    pendingCaptures: PendingCaptures;
     recordings: RecordingService;
     notices: Notices;
   };
@@ -49,7 +42,7 @@ export function runCapture(
   request: CaptureRequest,
   onCameraEnd: () => void,
 ): ActiveCapture {
-  const { clock, cameraController, captureSaver, pendingCaptures, recordings, notices, logError } = dependencies;
+  const { clock, cameraController, saveQueue, recordings, notices, logError } = dependencies;
   const draft = startCaptureDraft(dependencies, request);
   let requestStop!: (kind: StopKind) => void;
   const stopRequest = new Promise<StopKind>((resolve) => (requestStop = resolve));
@@ -57,14 +50,9 @@ export function runCapture(
   let endFlashSignal: (() => void) | undefined;
   let audioClosing: Promise<void> | undefined;
   let hasCameraEndedEarly = false;
-  let hasCameraTimedOut = false;
-
-  function storeDraft(): Promise<void> {
-    return pendingCaptures.putCapture(draft.getPendingCapture());
-  }
 
   function closeAudio(): Promise<void> {
-    audioClosing ??= draft.closeAudio().then(storeDraft);
+    audioClosing ??= draft.closeAudio();
     return audioClosing;
   }
 
@@ -72,14 +60,13 @@ export function runCapture(
     if (request.settings.flashSignal && request.configuration.facing === 'rear') {
       endFlashSignal = startFlashSignal(dependencies);
     }
-    void storeDraft();
     if (request.shouldSaveLocation) locationSearch = findLocation(dependencies);
-    void locationSearch.then((fix) => fix && draft.setLocation(fix));
+    void locationSearch.then((fix) => fix && draft.writer.updateRow(fix));
   }
 
   async function recordVideo(lease: CameraLease): Promise<string> {
     const recording = lease.startVideo();
-    draft.setVideoStart(recording.startCallMs, captureSaver.getStartLatencySec());
+    draft.writer.markCameraStart(draft.getOffsetSec(recording.startCallMs));
     handleCameraStart();
 
     const stopKind = await Promise.race([stopRequest, recording.ended]);
@@ -92,7 +79,7 @@ export function runCapture(
       lease.reportFault();
       onCameraEnd();
     } else if (stopKind === 'normal') {
-      draft.setVideoStop(clock.getMonotonicMs());
+      draft.writer.markVideoStop(draft.getOffsetSec(clock.getMonotonicMs()));
     }
     const result = recording.stopRecording();
     endFlashSignal?.();
@@ -103,6 +90,7 @@ export function runCapture(
 
   async function takePhoto(lease: CameraLease): Promise<string> {
     const result = lease.takePhoto();
+    draft.writer.markCameraStart(0);
     handleCameraStart();
     const path = await result;
     await stopRequest;
@@ -114,12 +102,10 @@ export function runCapture(
     const captureFile = request.configuration.mode === 'video' ? recordVideo : takePhoto;
     const cameraPath = await captureFile(lease).catch((error: unknown) => {
       logError(`Capturing a ${request.configuration.mode}`, error);
-      hasCameraTimedOut = error instanceof TimeoutError;
       lease.reportFault();
       return null;
     });
-    await captureSaver.collectCameraFile(draft.getPendingCapture(), cameraPath);
-    draft.markCameraFileCollected();
+    await draft.writer.collectCameraFile(cameraPath);
   }
 
   async function addLateLocation(recording: Recording): Promise<void> {
@@ -131,7 +117,6 @@ export function runCapture(
     const isSoundMissing = recording.kind !== 'audio' && recording.isSilent && request.hasMicrophonePermission;
     if (isSoundMissing || draft.hasAudioStalled()) notices.addNotice('soundLost');
     if (hasCameraEndedEarly) notices.addNotice('captureCutShort');
-    void recordings.createThumbnail(recording);
     addLateLocation(recording).catch((error: unknown) => logError(`Saving the location of ${recording.id}`, error));
   }
 
@@ -142,29 +127,12 @@ export function runCapture(
       endFlashSignal?.();
       await closeAudio();
     }
-    const capture = draft.getPendingCapture();
-    const recording = await captureSaver.saveCapture(capture, 'mux');
-    if (recording) {
-      handleSave(recording);
-      return 'saved';
-    }
-    // A camera that timed out may still finish its video, so the next launch decides about it.
-    if (hasCameraTimedOut && capture.draft.kind === 'video') await storeDraft();
-    else await captureSaver.discardCapture(capture);
-    return 'cameraFailed';
+    const outcome = await saveQueue.saveCapture(draft.writer);
+    if (outcome.status === 'failed') return 'saveFailed';
+    if (outcome.status === 'empty' || outcome.recordings[0]!.kind === 'audio') return 'cameraFailed';
+    handleSave(outcome.recordings[0]!);
+    return 'saved';
   }
 
-  async function waitForOutcome(completion: Promise<CaptureOutcome>): Promise<CaptureOutcome> {
-    try {
-      await Promise.race([stopRequest, completion]);
-      const timeoutMs = BASE_SAVE_TIMEOUT_MS + clock.getMonotonicMs() - draft.triggerMs;
-      return await applyForegroundTimeout(dependencies, 'The save', timeoutMs, completion);
-    } catch (error) {
-      logError('Saving a capture', error);
-      return 'saveFailed';
-    }
-  }
-
-  const outcome = waitForOutcome(captureAndSave());
-  return { row: draft.getPendingCapture().draft, outcome, requestStop };
+  return { row: draft.row, outcome: captureAndSave(), requestStop };
 }

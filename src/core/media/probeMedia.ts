@@ -2,13 +2,18 @@ import type { FileTree } from '../../ports/files';
 import { readMediaFile } from './readMediaFile';
 import { UnreadableMediaError } from './UnreadableMediaError';
 
+/** The size after rotation. */
+export interface DisplaySize {
+  displayWidthPx: number;
+  displayHeightPx: number;
+}
+
 export interface MediaInfo {
   /** Where the video ends, or the audio in a file without video. Of a truncated file, only what remains counts. */
   durationSec: number;
   sizeBytes: number;
   hasAudio: boolean;
-  /** The size after rotation. */
-  video: { displayWidthPx: number; displayHeightPx: number } | null;
+  video: DisplaySize | null;
 }
 
 /** Rejects with `UnreadableMediaError` if the file has no playable track. An I/O error passes through unchanged. */

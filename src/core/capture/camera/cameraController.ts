@@ -3,11 +3,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Adapters } from '../../../ports/adapters';
 import type { CameraConfiguration } from '../../../ports/camera';
 import type { Observable } from '../../../ports/observable';
-import { deleteFiles } from '../../storage/paths';
 import { MINUTE_MS } from '../../time/units';
 import { applyForegroundTimeout } from '../foregroundTimeout';
+import type { CameraFiles } from '../saving/cameraFiles';
 import { createCameraConnection, type CameraConnectionDependencies, type CameraStatus } from './cameraConnection';
-import { listCameraFilesAfter } from './cameraFiles';
 import { startCameraRecording, type CameraRecording } from './cameraRecording';
 
 export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
@@ -36,9 +35,9 @@ export interface CameraController {
 }
 
 export function createCameraController(
-  dependencies: CameraConnectionDependencies & Pick<Adapters, 'files' | 'appVisibility'>,
+  dependencies: CameraConnectionDependencies & Pick<Adapters, 'appVisibility'> & { cameraFiles: CameraFiles },
 ): CameraController {
-  const { camera, clock, files, logError } = dependencies;
+  const { camera, clock, cameraFiles, logError } = dependencies;
   const connection = createCameraConnection(dependencies);
   const mutex = new Mutex();
   let isPreRollEnabled = false;
@@ -69,17 +68,13 @@ export function createCameraController(
     segment = null;
     const hasEndedByItself = recording.hasEnded();
     const path = await recording.stopRecording().catch((error: unknown) => logError('Stopping a segment', error));
+    await cameraFiles.deleteSegment(path ?? null);
     if (!path || hasEndedByItself) {
       if (isPreRollEnabled) segmentFaultCount++;
       connection.closeCamera(segmentFaultCount < MAX_CONSECUTIVE_CAMERA_FAULT_COUNT ? 'closed' : 'failed');
     } else {
       segmentFaultCount = 0;
       startSegmentIfNeeded();
-    }
-    try {
-      await deleteFiles(files, path ? [path] : await listCameraFilesAfter(files, recording.startEpochMs));
-    } catch (error) {
-      logError('Deleting a segment', error);
     }
   }
 

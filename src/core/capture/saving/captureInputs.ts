@@ -1,17 +1,28 @@
 import type { FileStore } from '../../../ports/files';
-import { probeMedia, type MediaInfo } from '../../media/probeMedia';
+import { probeMedia, type DisplaySize, type MediaInfo } from '../../media/probeMedia';
+import { readImageSize } from '../../media/readImageSize';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
-import { getIdFromPath, listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
-import { isCameraInputPath, type PendingCapture } from './pendingCapture';
+import { listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
+import { findCameraInputPath, getJournalPath, type PendingCapture } from './pendingCapture';
 import { getStartLatencySec, getTriggerPositionSec } from './timing';
 
-/** The playable files of a capture. */
+/** A playable file on the capture's timeline. */
+export interface TimedFile extends MediaInfo {
+  path: string;
+  /** From the trigger to the start of the file. Negative if the file has a pre-roll. */
+  startOffsetSec: number;
+}
+
+/** The files of a capture. Each is `null` if it is missing or unplayable. */
 export interface CaptureInputs {
-  cameraPath: string;
-  cameraSizeBytes: number;
-  /** `null` for a photo. `startOffsetSec` counts from the trigger. */
-  video: { durationSec: number; startLatencySec: number; startOffsetSec: number } | null;
-  audio: { path: string; triggerSec: number } | null;
+  video: (TimedFile & { startLatencySec: number }) | null;
+  photo: { path: string; sizeBytes: number; displaySize: DisplaySize | null } | null;
+  recorderFile: TimedFile | null;
+  journal: TimedFile | null;
+}
+
+export function getEndOffsetSec(file: TimedFile): number {
+  return file.startOffsetSec + file.durationSec;
 }
 
 async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInfo | null> {
@@ -23,34 +34,41 @@ async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInf
   }
 }
 
-/** Resolves with `null` if the camera left nothing playable of the capture. Rejects on an I/O error. */
-export async function findCaptureInputs(files: FileStore, capture: PendingCapture): Promise<CaptureInputs | null> {
-  const paths = await listFilePaths(files, PENDING_DIRECTORY);
-  const cameraPath = paths.find((path) => isCameraInputPath(path) && getIdFromPath(path) === capture.id);
-  if (cameraPath === undefined) return null;
+async function readVideo(files: FileStore, capture: PendingCapture, path: string): Promise<CaptureInputs['video']> {
+  const info = await probeIfPlayable(files, path);
+  if (!info?.video) return null;
+  const startLatencySec = capture.video ? getStartLatencySec(capture.video, info.durationSec) : 0;
+  const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
+  const video = { ...info, path, startLatencySec, startOffsetSec };
+  // After a process kill, the playable part of a pre-roll segment can end before the clip would begin.
+  return getEndOffsetSec(video) > -capture.draft.preRollSec ? video : null;
+}
 
-  const inputs: CaptureInputs = {
-    cameraPath,
-    cameraSizeBytes: await files.getSizeBytes(cameraPath),
-    video: null,
-    audio: null,
-  };
-  if (inputs.cameraSizeBytes === 0) return null;
-  if (capture.draft.kind === 'video') {
-    const info = await probeIfPlayable(files, cameraPath);
-    if (!info?.video) return null;
-    const startLatencySec = capture.video ? getStartLatencySec(capture.video, info.durationSec) : 0;
-    const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
-    // After a process kill, the playable part of a pre-roll segment can end before the clip would begin.
-    if (startOffsetSec + info.durationSec <= -capture.draft.preRollSec) return null;
-    inputs.video = { durationSec: info.durationSec, startLatencySec, startOffsetSec };
-  }
-  if (capture.audio && paths.includes(capture.audio.path)) {
-    const info = await probeIfPlayable(files, capture.audio.path);
-    inputs.audio = info && {
-      path: capture.audio.path,
-      triggerSec: getTriggerPositionSec(capture.audio, info.durationSec),
+async function readPhoto(files: FileStore, path: string): Promise<CaptureInputs['photo']> {
+  const sizeBytes = await files.getSizeBytes(path);
+  return sizeBytes > 0 ? { path, sizeBytes, displaySize: await readImageSize(files, path) } : null;
+}
+
+/** Probes the files of `capture` in `PENDING_DIRECTORY`. Rejects on an I/O error. */
+export async function findCaptureInputs(files: FileStore, capture: PendingCapture): Promise<CaptureInputs> {
+  const { id, draft, audio } = capture;
+  const paths = await listFilePaths(files, PENDING_DIRECTORY);
+  const inputs: CaptureInputs = { video: null, photo: null, recorderFile: null, journal: null };
+
+  const cameraPath = findCameraInputPath(paths, id);
+  if (cameraPath !== undefined && draft.kind === 'video') inputs.video = await readVideo(files, capture, cameraPath);
+  if (cameraPath !== undefined && draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
+  if (audio && paths.includes(audio.path)) {
+    const info = await probeIfPlayable(files, audio.path);
+    inputs.recorderFile = info && {
+      ...info,
+      path: audio.path,
+      startOffsetSec: -getTriggerPositionSec(audio, info.durationSec),
     };
+  }
+  if (paths.includes(getJournalPath(id))) {
+    const info = await probeIfPlayable(files, getJournalPath(id));
+    inputs.journal = info && { ...info, path: getJournalPath(id), startOffsetSec: -draft.preRollSec };
   }
   return inputs;
 }

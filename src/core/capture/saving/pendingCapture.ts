@@ -1,74 +1,68 @@
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-import type { Observable } from '../../../ports/observable';
+import type { Adapters } from '../../../ports/adapters';
 import { recordingSchema } from '../../library/recording';
 import { getExtension, getIdFromPath, idSchema, PENDING_DIRECTORY } from '../../storage/paths';
-import { defineTable, type TableDependencies } from '../../storage/table';
+import { defineTable } from '../../storage/table';
+import { cameraFileSchema } from './cameraFiles';
 import { levelTraceSchema } from './levelTrace';
 import { audioTimingSchema, videoTimingSchema } from './timing';
 
 /** Everything that a later launch needs to turn a capture's files into a recording. */
 const pendingCaptureSchema = z.object({
   id: idSchema,
-  /** The row so far. Its `preRollSec` is the requested value, and its file fields are blank. */
+  /** The row so far, without paths and size. `preRollSec` is the trigger's position in the journal. */
   draft: recordingSchema,
+  cameraFile: cameraFileSchema,
   video: videoTimingSchema.nullable(),
+  /** The recorder's AAC file. */
   audio: audioTimingSchema.nullable(),
   levelTrace: levelTraceSchema.nullable(),
-  /** Once true, no file in the camera's directory belongs to this capture. */
-  isCameraFileCollected: z.boolean(),
-  /** How many launches have begun to save it. */
+  /** How many launches began to save it and ended before the attempt settled. */
   recoveryCount: z.int(),
 });
 
 export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 
-const pendingCaptureTable = defineTable('pendingCapture', pendingCaptureSchema);
+export const pendingCaptureTable = defineTable('pendingCapture', pendingCaptureSchema);
 
-/** Where the camera's file waits for its save. It keeps the extension of `sourcePath`. */
+export function createPendingCapture(draft: PendingCapture['draft']): PendingCapture {
+  const cameraFile = { status: 'none' } as const;
+  return { id: draft.id, draft, cameraFile, video: null, audio: null, levelTrace: null, recoveryCount: 0 };
+}
+
+/** Never rejects: a save needs no stored entry, and launch rebuilds a missing one from the capture's files. */
+export function storePendingCapture(
+  { keyValueStore, logError }: Pick<Adapters, 'keyValueStore' | 'logError'>,
+  capture: PendingCapture,
+): Promise<void> {
+  return keyValueStore
+    .writeBatch([pendingCaptureTable.createPut(capture)])
+    .catch((error: unknown) => logError(`Writing pending capture ${capture.id}`, error));
+}
+
+/** The id of the audio recording that accompanies a video whose soundtrack is incomplete. */
+export function getSeparateAudioId(captureId: string): string {
+  return `${captureId}-audio`;
+}
+
+export function getJournalPath(id: string): string {
+  return `${PENDING_DIRECTORY}/${id}.journal.wav`;
+}
+
+/** The path of the camera's file until it is saved. It keeps the extension of `sourcePath`. */
 export function getCameraInputPath(id: string, sourcePath: string): string {
   return `${PENDING_DIRECTORY}/${id}.camera.${getExtension(sourcePath)}`;
 }
 
-export function isCameraInputPath(path: string): boolean {
-  return path === getCameraInputPath(getIdFromPath(path), path);
+export function findCameraInputPath(pendingPaths: readonly string[], id: string): string | undefined {
+  return pendingPaths.find((path) => path === getCameraInputPath(id, path));
 }
 
-export function getOutputPath(id: string): string {
-  return `${PENDING_DIRECTORY}/${id}.output`;
+export function getOutputPath(id: string, extension: 'mp4' | 'm4a'): string {
+  return `${PENDING_DIRECTORY}/${id}.output.${extension}`;
 }
 
-/** Captures that have started but have no row yet. */
-export interface PendingCaptures {
-  store: Observable<readonly PendingCapture[]>;
-  loadCaptures(): Promise<void>;
-  /** Never rejects: the save goes ahead without an entry, and reports its own failure. */
-  putCapture(capture: PendingCapture): Promise<void>;
-  removeCapture(id: string): Promise<void>;
-}
-
-export function createPendingCaptures(dependencies: TableDependencies): PendingCaptures {
-  const { keyValueStore, logError } = dependencies;
-  const store = createStore<readonly PendingCapture[]>(() => []);
-
-  function getOtherCaptures(id: string): PendingCapture[] {
-    return store.getState().filter((capture) => capture.id !== id);
-  }
-
-  return {
-    store,
-    async loadCaptures() {
-      store.setState((await pendingCaptureTable.loadRows(dependencies)).rows, true);
-    },
-    async putCapture(capture) {
-      store.setState([...getOtherCaptures(capture.id), capture], true);
-      await keyValueStore
-        .writeBatch([pendingCaptureTable.createPut(capture)])
-        .catch((error: unknown) => logError(`Writing pending capture ${capture.id}`, error));
-    },
-    async removeCapture(id) {
-      store.setState(getOtherCaptures(id), true);
-      await keyValueStore.writeBatch([pendingCaptureTable.createDelete(id)]);
-    },
-  };
+/** True for each input and output of `capture` in `PENDING_DIRECTORY`. */
+export function isCapturePath(capture: PendingCapture, path: string): boolean {
+  return getIdFromPath(path) === capture.id || path === capture.audio?.path;
 }

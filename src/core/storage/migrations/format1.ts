@@ -40,7 +40,7 @@ export const sessionSchema = z.looseObject({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const pendingCaptureSchema = z.looseObject({ draft: recordingSchema });
+export const pendingCaptureSchema = z.looseObject({ draft: recordingSchema, isCameraFileCollected: z.boolean() });
 
 /** A history has two hexadecimal digits for each interval: its highest meter level. */
 export const HISTORY_INTERVAL_MS = 1000;

@@ -82,6 +82,17 @@ function convertRecording(recording: format1.Recording, sessionsById: ReadonlyMa
   };
 }
 
+function convertPendingCapture(
+  { draft, isCameraFileCollected, ...unchangedFields }: z.infer<typeof format1.pendingCaptureSchema>,
+  sessionsById: ReadonlyMap<string, format1.Session>,
+): object {
+  return {
+    ...unchangedFields,
+    draft: convertRecording(draft, sessionsById),
+    cameraFile: isCameraFileCollected ? { status: 'none' } : { status: 'started', foreignPaths: [] },
+  };
+}
+
 export async function migrateToFormat2(rows: RowSet, { readHistoryText, yielder }: MigrationContext): Promise<RowSet> {
   const sessions = rows.session.flatMap((row) => format1.sessionSchema.safeParse(row).data ?? []);
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
@@ -94,9 +105,8 @@ export async function migrateToFormat2(rows: RowSet, { readHistoryText, yielder 
     recording: await convertRows(rows.recording, format1.recordingSchema, yielder, (recording) =>
       convertRecording(recording, sessionsById),
     ),
-    pendingCapture: await convertRows(rows.pendingCapture, format1.pendingCaptureSchema, yielder, (capture) => ({
-      ...capture,
-      draft: convertRecording(capture.draft, sessionsById),
-    })),
+    pendingCapture: await convertRows(rows.pendingCapture, format1.pendingCaptureSchema, yielder, (capture) =>
+      convertPendingCapture(capture, sessionsById),
+    ),
   };
 }

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import type { Adapters } from '../../../ports/adapters';
+import { CAMERA_DIRECTORY } from '../../../ports/camera';
+import type { FileStore } from '../../../ports/files';
+import { getKindFromPath, type RecordingKind } from '../../library/recording';
+import { listFilePaths } from '../../storage/paths';
+
+/** Identifies a capture's file in `CAMERA_DIRECTORY`. The camera reports a path only when it ends without an error. */
+export const cameraFileSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('none') }),
+  /** The camera has started. Its file is the one of the capture's kind that is not among `foreignPaths`. */
+  z.object({ status: z.literal('started'), foreignPaths: z.array(z.string()) }),
+  z.object({ status: z.literal('named'), path: z.string() }),
+]);
+
+export type CameraFile = z.infer<typeof cameraFileSchema>;
+
+/** Resolves a `started` file to `named`, or to `none` unless exactly one file fits: another could be a segment. */
+export async function identifyCameraFile(files: FileStore, file: CameraFile, kind: RecordingKind): Promise<CameraFile> {
+  if (file.status !== 'started') return file;
+  const paths = (await listFilePaths(files, CAMERA_DIRECTORY)).filter(
+    (path) => getKindFromPath(path) === kind && !file.foreignPaths.includes(path),
+  );
+  return paths.length === 1 ? { status: 'named', path: paths[0]! } : { status: 'none' };
+}
+
+/** Each file leaves `CAMERA_DIRECTORY` through this object before the camera starts the next one. */
+export interface CameraFiles {
+  /** The files that are still in the directory because their move or deletion failed. */
+  listLeftoverPaths(): string[];
+  moveCameraFile(path: string, destinationPath: string): Promise<void>;
+  /** `path` is `null` if the camera reported none. Never rejects; launch deletes a leftover. */
+  deleteSegment(path: string | null): Promise<void>;
+}
+
+export function createCameraFiles({ files, logError }: Pick<Adapters, 'files' | 'logError'>): CameraFiles {
+  const leftoverPaths = new Set<string>();
+
+  async function removeFile(path: string, operation: () => Promise<void>): Promise<void> {
+    leftoverPaths.add(path);
+    await operation();
+    leftoverPaths.delete(path);
+  }
+
+  return {
+    listLeftoverPaths: () => [...leftoverPaths],
+    moveCameraFile: (path, destinationPath) => removeFile(path, () => files.moveFile(path, destinationPath)),
+    async deleteSegment(path) {
+      try {
+        const paths = path === null ? await listFilePaths(files, CAMERA_DIRECTORY) : [path];
+        for (const segmentPath of paths.filter((candidate) => !leftoverPaths.has(candidate))) {
+          await removeFile(segmentPath, () => files.deleteFile(segmentPath));
+        }
+      } catch (error) {
+        logError(`Deleting the segment in ${path ?? CAMERA_DIRECTORY}`, error);
+      }
+    },
+  };
+}
