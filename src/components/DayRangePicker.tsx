@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getNightIndex } from '../core/time/night';
 import { DAY_MS } from '../core/time/units';
-import type { DayRange } from '../core/time/zonedTime';
+import { getDeviceTime, type DayRange } from '../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
+import { useServices } from '../hooks/useServices';
 import { SPACING } from '../theme/tokens';
 import { Chip, ChipGroup } from './Chip';
 import { DateTimeRow } from './DateTimeRow';
 import { Section } from './Section';
 
-const PRESETS = [
-  { label: 'Today', dayCount: 1 },
-  { label: '7 days', dayCount: 7 },
-  { label: '14 days', dayCount: 14 },
-  { label: '30 days', dayCount: 30 },
-];
+const PRESET_DAY_COUNTS = [7, 14, 30];
+
+export interface DayRangePreset {
+  label: string;
+  range: DayRange;
+}
 
 export function getRecentDayRange(lastDayIndex: number, dayCount: number): DayRange {
   return { firstDayIndex: lastDayIndex - dayCount + 1, lastDayIndex };
@@ -37,29 +39,40 @@ function DayRow({ label, dayIndex, onChange }: DayRowProps): ReactElement {
   );
 }
 
-/** Moving one end past the other takes the other along. */
-export function DayRangePicker({
-  range,
-  onChange,
-}: {
+interface DayRangePickerProps {
+  /** Of night indexes. */
   range: DayRange;
+  /** Shown after Today. */
+  extraPresets?: readonly DayRangePreset[];
+  footnote?: string;
   onChange: (range: DayRange) => void;
-}): ReactElement {
+}
+
+/** Moving one end of `range` past the other moves both. */
+export function DayRangePicker({ range, extraPresets = [], footnote, onChange }: DayRangePickerProps): ReactElement {
+  const { clock } = useServices().adapters;
   const todayIndex = useTodayIndex();
   const { firstDayIndex, lastDayIndex } = range;
+  // Until 06:00 the current night has yesterday's index.
+  const currentNightIndex = getNightIndex(getDeviceTime(clock.getEpochMs()));
+  const presets: DayRangePreset[] = [
+    { label: 'Today', range: { firstDayIndex: currentNightIndex, lastDayIndex: todayIndex } },
+    ...extraPresets,
+    ...PRESET_DAY_COUNTS.map((dayCount) => ({ label: `${dayCount} days`, range: getRecentDayRange(todayIndex, dayCount) })),
+  ];
   return (
     <View style={styles.picker}>
       <ChipGroup>
-        {PRESETS.map(({ label, dayCount }) => (
+        {presets.map((preset) => (
           <Chip
-            key={label}
-            label={label}
-            isSelected={lastDayIndex === todayIndex && lastDayIndex - firstDayIndex + 1 === dayCount}
-            onPress={() => onChange(getRecentDayRange(todayIndex, dayCount))}
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset.range.firstDayIndex === firstDayIndex && preset.range.lastDayIndex === lastDayIndex}
+            onPress={() => onChange(preset.range)}
           />
         ))}
       </ChipGroup>
-      <Section>
+      <Section footnote={footnote}>
         <DayRow
           label="From"
           dayIndex={firstDayIndex}

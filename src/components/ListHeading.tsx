@@ -1,25 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../core/format/quantities';
-import { SPACING } from '../theme/tokens';
+import { useTheme } from '../theme/ThemeProvider';
+import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import type { Action } from './Button';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface HeadingAction extends Action {
+  /** Drawn filled. */
+  icon?: LucideIcon;
+}
 
 interface ListHeadingProps {
   title: string;
-  recordingCount: number;
+  /** Follows `title`, such as a date. */
+  caption?: string;
+  recordingCount?: number;
   leading?: ReactNode;
+  action?: HeadingAction;
 }
 
-export function ListHeading({ title, recordingCount, leading }: ListHeadingProps): ReactElement {
+export function ListHeading({ title, caption, recordingCount, leading, action }: ListHeadingProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <View style={styles.heading}>
-      {leading}
-      <Text variant="heading" role="heading" style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {formatCount(recordingCount, 'recording')}
-      </Text>
+      <View style={styles.titles}>
+        {leading}
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="callout" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {recordingCount !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {formatCount(recordingCount, 'recording')}
+        </Text>
+      )}
+      {action && (
+        <Touchable label={`${action.label}: ${title}`} onPress={action.onPress} style={styles.action}>
+          {action.icon && <action.icon size={13} color={colors.accentText} fill={colors.accentText} />}
+          <Text variant="callout" weight="semibold" color="accentText">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -30,8 +60,22 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
+    paddingTop: SPACING.xs,
   },
-  title: { flexGrow: 1 },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: 6,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+  },
 });

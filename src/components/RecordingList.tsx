@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { formatTimer } from '../core/format/quantities';
-import { describeOrigin } from '../core/format/recordingText';
+import { describeLength, describeOrigin } from '../core/format/recordingText';
 import type { Recording } from '../core/library/recording';
 import { useRecordingTitle } from '../hooks/useDateFormatter';
 import { useAppNavigation } from '../navigation/routes';
@@ -11,13 +10,12 @@ import { Row } from './Row';
 import { Separator } from './Section';
 import { Thumbnail } from './Thumbnail';
 
-function CompactRecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
-  const lengthText = recording.kind === 'photo' ? 'Photo' : formatTimer(recording.durationSec ?? 0);
+export function CompactRecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
   return (
     <Row
       leading={<Thumbnail recording={recording} />}
       label={useRecordingTitle(recording)}
-      description={`${lengthText} · ${describeOrigin(recording)}`}
+      description={`${describeLength(recording)} · ${describeOrigin(recording)}`}
       onPress={onPress}
     />
   );

@@ -5,42 +5,30 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
-import type { BarAction } from './ActionBar';
-import { useFeedback } from '../hooks/useFeedback';
 import { canShareRecordings } from '../core/edition';
 import { formatBytes, formatCount } from '../core/format/quantities';
-import { getRecordingTitle } from '../core/format/recordingText';
-import { sumSizeBytes, type Recording } from '../core/library/recording';
+import { describePhotosOmissions, getRecordingTitle } from '../core/format/recordingText';
+import { sumSizeBytes, type CameraRecording, type Recording } from '../core/library/recording';
 import { MAX_SHARE_RECORDING_COUNT } from '../core/library/sharing';
-import { useAppNavigation } from '../navigation/routes';
 import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
+import { useFeedback } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useServices';
+import { useAppNavigation } from '../navigation/routes';
+import type { BarAction } from './ActionBar';
 
 const MAX_NAMED_FAILURE_COUNT = 8;
 const MAX_UNCONFIRMED_SAVE_COUNT = 20;
 
 export type RecordingActions = Record<'share' | 'saveToPhotos' | 'findSimilar' | 'showOnMap' | 'delete', BarAction>;
 
-/** The toolbar actions that Library and Detail share. `onDelete` receives the recordings that could not be deleted. */
-export function useRecordingActions(
-  selection: readonly Recording[],
-  onDelete?: (failed: Recording[]) => void,
-): RecordingActions {
+/** The toolbar actions of the lists and of Detail. Each keeps the `selection` that it had when it was pressed. */
+export function useRecordingActions(selection: readonly Recording[], onDelete?: () => void): RecordingActions {
   const { adapters, editionLimits, recordings, sharing } = useServices();
   const navigation = useAppNavigation();
   const feedback = useFeedback();
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
   const count = selection.length;
-
-  async function showFailures(failed: readonly Recording[], verb: 'saved' | 'deleted'): Promise<void> {
-    const lines = failed
-      .slice(0, MAX_NAMED_FAILURE_COUNT)
-      .map((recording) => getRecordingTitle(recording, formatter, todayIndex));
-    if (failed.length > lines.length) lines.push(`and ${failed.length - lines.length} more`);
-    const title = `${formatCount(failed.length, 'recording')} could not be ${verb}`;
-    await feedback.showDialog({ icon: CircleAlert, title, message: lines.join('\n') });
-  }
 
   async function shareSelection(): Promise<void> {
     const result = await feedback.runWithProgress('Preparing to share', count, (onProgress) =>
@@ -55,14 +43,37 @@ export function useRecordingActions(
     }
   }
 
-  async function saveSelection(): Promise<void> {
-    if (count > MAX_UNCONFIRMED_SAVE_COUNT) {
-      const title = `Save ${formatCount(count, 'recording')} to Photos?`;
-      const message = `The copies take up ${formatBytes(sumSizeBytes(selection))}.`;
-      if (!(await feedback.showDialog({ icon: Images, title, message, confirmLabel: 'Save' }))) return;
+  async function confirmSave(cameraRecordings: readonly CameraRecording[]): Promise<boolean> {
+    const omissionText = describePhotosOmissions(selection);
+    if (cameraRecordings.length === 0) {
+      const message = 'Use Share to send a sound recording, or to keep a copy in your files.';
+      await feedback.showDialog({ icon: Images, title: 'Photos takes only videos and photos', message });
+      return false;
     }
-    const result = await feedback.runWithProgress('Saving to Photos', count, (onProgress) =>
-      sharing.saveToPhotos(selection, onProgress),
+    if (omissionText === null && cameraRecordings.length <= MAX_UNCONFIRMED_SAVE_COUNT) return true;
+    const sizeText = `The copies take up ${formatBytes(sumSizeBytes(cameraRecordings))}.`;
+    return feedback.showDialog({
+      icon: Images,
+      title: count === 1 ? 'Save without its sound?' : `Save ${formatCount(cameraRecordings.length, 'recording')} to Photos?`,
+      message: [cameraRecordings.length > MAX_UNCONFIRMED_SAVE_COUNT && sizeText, omissionText].filter(Boolean).join(' '),
+      confirmLabel: 'Save',
+    });
+  }
+
+  async function showSaveFailures(failed: readonly Recording[]): Promise<void> {
+    const lines = failed
+      .slice(0, MAX_NAMED_FAILURE_COUNT)
+      .map((recording) => getRecordingTitle(recording, formatter, todayIndex));
+    if (failed.length > lines.length) lines.push(`and ${failed.length - lines.length} more`);
+    const title = `${formatCount(failed.length, 'recording')} could not be saved`;
+    await feedback.showDialog({ icon: CircleAlert, title, message: lines.join('\n') });
+  }
+
+  async function saveSelection(): Promise<void> {
+    const cameraRecordings = selection.filter((recording) => recording.kind !== 'audio');
+    if (!(await confirmSave(cameraRecordings))) return;
+    const result = await feedback.runWithProgress('Saving to Photos', cameraRecordings.length, (onProgress) =>
+      sharing.saveToPhotos(cameraRecordings, onProgress),
     );
     if (result === 'permissionDenied') {
       const isConfirmed = await feedback.showDialog({
@@ -73,7 +84,7 @@ export function useRecordingActions(
       });
       if (isConfirmed) await adapters.permissions.openSystemSettings();
     } else if (result.failed.length > 0) {
-      await showFailures(result.failed, 'saved');
+      await showSaveFailures(result.failed);
     } else {
       feedback.showSuccess('Saved to Photos');
     }
@@ -83,7 +94,7 @@ export function useRecordingActions(
     const isConfirmed = await feedback.showDialog({
       icon: Trash,
       title: count === 1 ? 'Delete this recording?' : `Delete ${formatCount(count, 'recording')}?`,
-      message: 'This can’t be undone.',
+      message: count === 1 ? 'This can’t be undone.' : `This frees ${formatBytes(sumSizeBytes(selection))} and can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -91,9 +102,15 @@ export function useRecordingActions(
     const { failed } = await feedback.runWithProgress('Deleting', count, (onProgress) =>
       recordings.deleteRecordings(selection, onProgress),
     );
-    onDelete?.(failed);
-    if (failed.length > 0) await showFailures(failed, 'deleted');
-    else adapters.haptics.playFeedback('deletion');
+    onDelete?.();
+    adapters.haptics.playFeedback('deletion');
+    if (failed.length > 0) {
+      await feedback.showDialog({
+        icon: CircleAlert,
+        title: 'Some space is not free yet',
+        message: `The files of ${formatCount(failed.length, 'deleted recording')} could not be removed. Sound Trigger tries again the next time it starts.`,
+      });
+    }
   }
 
   const isDisabled = count === 0;
@@ -129,7 +146,7 @@ export function useRecordingActions(
       label: 'Delete',
       isDestructive: true,
       isDisabled,
-      onPress: () => feedback.reportFailure(deleteSelection(), 'Deleting did not finish. Try again.'),
+      onPress: () => feedback.reportFailure(deleteSelection(), 'Nothing was deleted. Try again.'),
     },
   };
 }

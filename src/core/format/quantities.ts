@@ -45,6 +45,11 @@ export function formatBytes(sizeBytes: number): string {
   return megabytes < 1000 ? `${megabytes} MB` : `${ONE_DECIMAL_FORMAT.format(sizeBytes / 1e9)} GB`;
 }
 
+/** `27 dB`. */
+export function formatDb(valueDb: number): string {
+  return `${Math.round(valueDb)} dB`;
+}
+
 /** `UTC+01:00`. */
 export function formatUtcOffset(utcOffsetMinutes: number): string {
   const minutes = Math.abs(utcOffsetMinutes);

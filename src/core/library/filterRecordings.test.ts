@@ -7,7 +7,7 @@ const TAGS = [createTag({ id: 'garden', name: 'Garden' }), createTag({ id: 'dog'
 const RECORDINGS = [
   createRecording({ id: 'a', note: 'Fox by the café', tagIds: ['garden'], isWatched: true }),
   createRecording({ id: 'b', note: 'Neighbour’s fox (again?)', tagIds: ['dog'] }),
-  createRecording({ id: 'c', createdAt: '2027-01-01T20:00:00.000Z', utcOffsetMinutes: 660 }),
+  createRecording({ id: 'c', createdAt: '2027-01-03T02:00:00.000Z' }),
 ];
 
 function findIds(filter: Partial<RecordingFilter>) {
@@ -30,7 +30,7 @@ test('any one of several tags matches', () => {
   expect(findIds({ tagIds: ['garden', 'dog'] })).toEqual(['a', 'b']);
 });
 
-test('a day range uses the date at the place of recording', () => {
+test('a date includes the hours after its midnight', () => {
   const dayIndex = Date.parse('2027-01-02') / DAY_MS;
 
   expect(findIds({ dayRange: { firstDayIndex: dayIndex, lastDayIndex: dayIndex } })).toEqual(['c']);

@@ -1,6 +1,6 @@
-import { isInDayRange, type DayRange } from '../time/zonedTime';
+import type { DayRange } from '../time/zonedTime';
 import { foldCase } from './foldCase';
-import { getRecordingTime, type Recording } from './recording';
+import type { Recording } from './recording';
 import type { Tag } from './tag';
 
 export interface RecordingFilter {
@@ -9,6 +9,7 @@ export interface RecordingFilter {
   isUnwatchedOnly: boolean;
   /** A recording must have one of these tags. Empty means any. */
   tagIds: readonly string[];
+  /** Applies to `nightIndex`, so it never splits a session. */
   dayRange: DayRange | null;
 }
 
@@ -49,7 +50,10 @@ export function filterRecordings(
   let matches = recordings;
   if (isUnwatchedOnly) matches = matches.filter((recording) => !recording.isWatched);
   if (tagIds.length > 0) matches = matches.filter((recording) => hasAnyTag(recording, tagIds));
-  if (dayRange) matches = matches.filter((recording) => isInDayRange(getRecordingTime(recording), dayRange));
+  if (dayRange) {
+    const { firstDayIndex, lastDayIndex } = dayRange;
+    matches = matches.filter(({ nightIndex }) => nightIndex >= firstDayIndex && nightIndex <= lastDayIndex);
+  }
   for (const word of normalizeForSearch(searchText).match(/\S+/g) ?? []) {
     const matchingTagIds = tags.filter((tag) => normalizeForSearch(tag.name).includes(word)).map((tag) => tag.id);
     matches = matches.filter(

@@ -1,6 +1,6 @@
 import { createRecording, createTag } from '../../../test/fakes/factories';
 import { listIds } from '../../../test/harness/testLibrary';
-import { groupRecordings, type SortOrder } from './groupRecordings';
+import { groupRecordings, listDistinctRecordings, type SortOrder } from './groupRecordings';
 import type { Recording } from './recording';
 
 const TAGS = ['barking', 'garden', 'unused'].map((name) => createTag({ id: name, name }));
@@ -11,24 +11,48 @@ function groupIds(rows: Partial<Recording>[], sortBy: SortOrder['sortBy'], sortD
   );
 }
 
-test('date groups change at local midnight', () => {
+test('a session is one group across midnight', () => {
   const rows = [
-    { id: 'a', createdAt: '2026-07-02T08:00:00.000Z', utcOffsetMinutes: 60 },
-    { id: 'b', createdAt: '2026-07-01T23:00:00.000Z', utcOffsetMinutes: 60 },
-    { id: 'c', createdAt: '2026-07-01T22:59:59.999Z', utcOffsetMinutes: 60 },
+    { id: 'a', sessionId: 'second', nightIndex: 5, createdAt: '2027-01-02T08:00:00.000Z' },
+    { id: 'b', sessionId: 'second', nightIndex: 5, createdAt: '2027-01-01T23:00:00.000Z' },
+    { id: 'c', sessionId: 'first', nightIndex: 5, createdAt: '2027-01-01T14:00:00.000Z' },
   ];
 
   expect(groupIds(rows, 'date', 'desc')).toEqual([['a', 'b'], ['c']]);
   expect(groupIds(rows, 'date', 'asc')).toEqual([['c'], ['b', 'a']]);
 });
 
-test('a recording appears once, under its first tag by name', () => {
+test('overlapping sessions of two phones stay one group each', () => {
+  const rows = ['first', 'second', 'first'].map((sessionId, index) => ({ id: `${index}`, sessionId }));
+
+  expect(groupIds(rows, 'date', 'desc')).toEqual([['0', '2'], ['1']]);
+});
+
+test('groups of recordings without a session change at 06:00', () => {
+  const rows = [
+    { id: 'a', createdAt: '2027-01-02T06:00:00.000Z' },
+    { id: 'b', createdAt: '2027-01-02T05:59:59.999Z' },
+    { id: 'c', createdAt: '2027-01-01T23:00:00.000Z' },
+  ];
+
+  expect(groupIds(rows, 'date', 'desc')).toEqual([['a'], ['b', 'c']]);
+});
+
+describe('a recording with two tags', () => {
   const rows = [
     { id: 'a', tagIds: ['garden'] },
     { id: 'b', tagIds: ['garden', 'barking'] },
   ];
 
-  expect(groupIds(rows, 'tag', 'asc')).toEqual([['b'], ['a']]);
+  test('appears under each', () => {
+    expect(groupIds(rows, 'tag', 'asc')).toEqual([['b'], ['a', 'b']]);
+  });
+
+  test('counts once', () => {
+    const groups = groupRecordings(rows.map(createRecording), TAGS, { sortBy: 'tag', sortDir: 'asc' });
+
+    expect(listIds(listDistinctRecordings(groups))).toEqual(['b', 'a']);
+  });
 });
 
 test.each(['asc', 'desc'] as const)('recordings without a known tag come last in %s order', (sortDir) => {
@@ -55,6 +79,16 @@ test('loudness sorts numerically', () => {
   ];
 
   expect(groupIds(rows, 'loudness', 'desc')).toEqual([['b', 'c', 'a']]);
+});
+
+test('loudness in dB comes before, and apart from, loudness as a level', () => {
+  const rows = [
+    { id: 'a', peakLevel: 100 },
+    { id: 'b', peakLevel: 0, peakAboveBackgroundDb: 9 },
+    { id: 'c', peakLevel: 0, peakAboveBackgroundDb: 20 },
+  ];
+
+  expect(groupIds(rows, 'loudness', 'desc')).toEqual([['c', 'b'], ['a']]);
 });
 
 test.each(['date', 'length', 'tag', 'loudness'] as const)('no recordings give no group by %s', (sortBy) => {

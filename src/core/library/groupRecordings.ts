@@ -1,44 +1,54 @@
 import type { Settings } from '../settings/settings';
-import { getLocalDayIndex } from '../time/zonedTime';
-import { getRecordingTime, type Recording } from './recording';
+import type { Recording } from './recording';
 import type { Tag } from './tag';
 
 export type SortOrder = Pick<Settings, 'sortBy' | 'sortDir'>;
 
+/**
+ * - `night`: one session, or consecutive recordings of one night without a session.
+ * - `levelOnly`: in a sort by loudness, the recordings without `peakAboveBackgroundDb`.
+ */
 export type GroupHeading =
-  { type: 'day'; dayIndex: number } | { type: 'tag'; tag: Tag } | { type: 'untagged' } | { type: 'all' };
+  | { type: 'night'; nightIndex: number; sessionId: string | null }
+  | { type: 'tag'; tag: Tag }
+  | { type: 'untagged' | 'all' | 'levelOnly' };
 
 export interface RecordingGroup {
+  /** Unique among the groups of one list. */
+  key: string;
   heading: GroupHeading;
   recordings: Recording[];
 }
 
-function groupByDay(recordings: readonly Recording[]): RecordingGroup[] {
-  const groups: RecordingGroup[] = [];
-  let currentDayIndex: number | undefined;
-  let currentRecordings: Recording[] = [];
+function groupByNight(recordings: readonly Recording[]): RecordingGroup[] {
+  const groupsByKey = new Map<string, RecordingGroup>();
+  let previous: Recording | undefined;
+  let key = '';
   for (const recording of recordings) {
-    const dayIndex = getLocalDayIndex(getRecordingTime(recording));
-    if (dayIndex !== currentDayIndex) {
-      currentDayIndex = dayIndex;
-      currentRecordings = [];
-      groups.push({ heading: { type: 'day', dayIndex }, recordings: currentRecordings });
-    }
-    currentRecordings.push(recording);
+    const { id, sessionId, nightIndex } = recording;
+    if (sessionId !== previous?.sessionId || nightIndex !== previous.nightIndex) key = sessionId ?? id;
+    const group = groupsByKey.get(key);
+    if (group) group.recordings.push(recording);
+    else groupsByKey.set(key, { key, heading: { type: 'night', nightIndex, sessionId }, recordings: [recording] });
+    previous = recording;
   }
-  return groups;
+  return [...groupsByKey.values()];
 }
 
-/** A recording appears under its first tag by name, which is also its first dot. Untagged ones come last. */
+function createGroup(type: 'untagged' | 'all' | 'levelOnly', recordings: Recording[]): RecordingGroup {
+  return { key: type, heading: { type }, recordings };
+}
+
+/** A recording appears under each of its tags. Untagged ones come last. */
 function groupByTag(recordings: readonly Recording[], tags: readonly Tag[], isAscending: boolean): RecordingGroup[] {
-  const tagGroups = tags.map((tag): RecordingGroup => ({ heading: { type: 'tag', tag }, recordings: [] }));
-  const untaggedGroup: RecordingGroup = { heading: { type: 'untagged' }, recordings: [] };
-  const indexByTagId = new Map(tags.map((tag, index) => [tag.id, index]));
+  const tagGroups = tags.map((tag): RecordingGroup => ({ key: tag.id, heading: { type: 'tag', tag }, recordings: [] }));
+  const groupsByTagId = new Map(tagGroups.map((group) => [group.key, group]));
+  const untaggedRecordings: Recording[] = [];
   for (const recording of recordings) {
-    const groupIndex = recording.tagIds.reduce((min, id) => Math.min(min, indexByTagId.get(id) ?? min), tags.length);
-    (tagGroups[groupIndex] ?? untaggedGroup).recordings.push(recording);
+    for (const tagId of recording.tagIds) groupsByTagId.get(tagId)?.recordings.push(recording);
+    if (!recording.tagIds.some((tagId) => groupsByTagId.has(tagId))) untaggedRecordings.push(recording);
   }
-  return [...(isAscending ? tagGroups : tagGroups.reverse()), untaggedGroup];
+  return [...(isAscending ? tagGroups : tagGroups.reverse()), createGroup('untagged', untaggedRecordings)];
 }
 
 /** Recordings without a value come last in both directions. Equal values keep their order. */
@@ -55,6 +65,15 @@ function sortByValue(
     .map((index) => recordings[index]!);
 }
 
+/** `peakAboveBackgroundDb` and `peakLevel` are different scales, so each has its own group. */
+function groupByLoudness(recordings: readonly Recording[], isAscending: boolean): RecordingGroup[] {
+  const measured = recordings.filter((recording) => recording.peakAboveBackgroundDb !== null);
+  const levelOnly = recordings.filter((recording) => recording.peakAboveBackgroundDb === null);
+  const sortedByDb = sortByValue(measured, (recording) => recording.peakAboveBackgroundDb, isAscending);
+  const sortedByLevel = sortByValue(levelOnly, (recording) => recording.peakLevel, isAscending);
+  return [createGroup('all', sortedByDb), createGroup(measured.length > 0 ? 'levelOnly' : 'all', sortedByLevel)];
+}
+
 function getLengthSec({ kind, durationSec }: Recording): number | null {
   return kind === 'photo' ? null : durationSec;
 }
@@ -63,15 +82,13 @@ function createGroups(recordings: readonly Recording[], tags: readonly Tag[], or
   const isAscending = order.sortDir === 'asc';
   switch (order.sortBy) {
     case 'date':
-      return groupByDay(isAscending ? [...recordings].reverse() : recordings);
+      return groupByNight(isAscending ? [...recordings].reverse() : recordings);
     case 'tag':
       return groupByTag(recordings, tags, isAscending);
     case 'length':
-      return [{ heading: { type: 'all' }, recordings: sortByValue(recordings, getLengthSec, isAscending) }];
+      return [createGroup('all', sortByValue(recordings, getLengthSec, isAscending))];
     case 'loudness':
-      return [
-        { heading: { type: 'all' }, recordings: sortByValue(recordings, ({ peakLevel }) => peakLevel, isAscending) },
-      ];
+      return groupByLoudness(recordings, isAscending);
   }
 }
 
@@ -82,4 +99,9 @@ export function groupRecordings(
   order: SortOrder,
 ): RecordingGroup[] {
   return createGroups(recordings, tags, order).filter((group) => group.recordings.length > 0);
+}
+
+/** Each recording of `groups` once, at its first position. */
+export function listDistinctRecordings(groups: readonly RecordingGroup[]): Recording[] {
+  return [...new Set(groups.flatMap((group) => group.recordings))];
 }

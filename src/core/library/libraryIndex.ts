@@ -4,6 +4,7 @@ import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
 import { compareNewestFirst, recordingTable, type Recording } from './recording';
 import { tagTable, type Tag } from './tag';
+import { tombstoneTable } from './tombstone';
 
 /** Small enough that sorting one batch does not hold up the level meter. */
 const SORT_BATCH_ROW_COUNT = 2000;
@@ -21,6 +22,8 @@ export interface LibraryChange {
   /** Replaces rows with the same `id` and `createdAt`. */
   updatedRecordings?: readonly Recording[];
   removedRecordingIds?: readonly string[];
+  addedTombstoneIds?: readonly string[];
+  removedTombstoneIds?: readonly string[];
   /** Added or replaced. */
   savedTags?: readonly Tag[];
   removedTagIds?: readonly string[];
@@ -112,6 +115,8 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
           ...(change.addedRecordings ?? []).map(recordingTable.createPut),
           ...(change.updatedRecordings ?? []).map(recordingTable.createPut),
           ...(change.removedRecordingIds ?? []).map(recordingTable.createDelete),
+          ...(change.addedTombstoneIds ?? []).map((id) => tombstoneTable.createPut({ id })),
+          ...(change.removedTombstoneIds ?? []).map(tombstoneTable.createDelete),
           ...(change.savedTags ?? []).map(tagTable.createPut),
           ...(change.removedTagIds ?? []).map(tagTable.createDelete),
         ];

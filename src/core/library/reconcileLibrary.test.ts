@@ -87,12 +87,12 @@ test.each(['recordings', 'thumbs'])('a failed listing of %s changes no row', asy
   expect(core.phone.keyValueStore.statistics.writtenRowCount).toBe(0);
 });
 
-test('a consistent library costs one listing per directory and no other I/O', async () => {
+test('a consistent library costs one listing per directory and one query', async () => {
   const { adapters, library, phone } = await loadTestLibrary([PHOTO_WITH_SOUND, { id: 'b' }]);
   const calls: string[] = [];
   phone.interceptStorage((methodName, path) => void calls.push(`${methodName} ${path}`));
 
   await reconcileLibrary({ ...adapters, library }, new Set());
 
-  expect(calls).toEqual(['listFileNames recordings', 'listFileNames thumbs']);
+  expect(calls).toEqual(['listFileNames recordings', 'listFileNames thumbs', 'listEntries tombstone:']);
 });

@@ -10,6 +10,7 @@ import {
 import type { LibraryIndex } from './libraryIndex';
 import { getKindFromPath, type Recording } from './recording';
 import { restoreRecording } from './restoreRecording';
+import { tombstoneTable } from './tombstone';
 
 type Dependencies = Pick<Adapters, 'clock' | 'files' | 'keyValueStore' | 'logError'> & { library: LibraryIndex };
 
@@ -26,14 +27,14 @@ function removeMissingReferences(recording: Recording, existingPaths: ReadonlySe
 
 /**
  * Makes rows and files agree, from one listing per directory: a row without its file is removed, a video, photo or
- * audio file without a row gets one, and a thumbnail without a recording is deleted. Files of `pendingIds` are left
- * alone. Rejects, and changes nothing, if a listing fails.
+ * audio file without a row gets one unless it has a tombstone, and a thumbnail without a recording is deleted. Files of
+ * `pendingIds` are left alone. Rejects, and changes nothing, if a listing fails.
  */
 export async function reconcileLibrary(
   dependencies: Dependencies,
   pendingIds: ReadonlySet<string>,
 ): Promise<{ restoredCount: number; missingCount: number }> {
-  const { clock, files, library } = dependencies;
+  const { clock, files, library, logError } = dependencies;
   const mediaPaths = await listFilePaths(files, RECORDINGS_DIRECTORY);
   const thumbnailPaths = await listFilePaths(files, THUMBNAILS_DIRECTORY);
   const existingPaths = new Set(mediaPaths.concat(thumbnailPaths));
@@ -57,10 +58,20 @@ export async function reconcileLibrary(
     const id = getIdFromPath(path);
     orphanPathsById.set(id, [...(orphanPathsById.get(id) ?? []), path]);
   }
+  const tombstoneIds = new Set((await tombstoneTable.loadRows(dependencies)).rows.map(({ id }) => id));
   const addedRecordings: Recording[] = [];
-  for (const paths of orphanPathsById.values()) addedRecordings.push(await restoreRecording(dependencies, paths));
+  const deletedPaths: string[] = [];
+  for (const [id, paths] of orphanPathsById) {
+    if (tombstoneIds.has(id)) deletedPaths.push(...paths);
+    else addedRecordings.push(await restoreRecording(dependencies, paths));
+  }
   await library.commitChange(() => ({ addedRecordings }));
 
-  await deleteFiles(files, thumbnailPaths.filter(isOrphan));
+  try {
+    await deleteFiles(files, [...deletedPaths, ...thumbnailPaths.filter(isOrphan)]);
+    await library.commitChange(() => ({ removedTombstoneIds: [...tombstoneIds] }));
+  } catch (error) {
+    logError('Deleting the files of deleted recordings', error);
+  }
   return { restoredCount: addedRecordings.length, missingCount };
 }

@@ -133,6 +133,13 @@ export function getRecordingTime(recording: Recording): ZonedTime {
   return { epochMs: Date.parse(recording.createdAt), utcOffsetMinutes: recording.utcOffsetMinutes };
 }
 
+/** From the first trigger, or the start of its session, to the last trigger. `recordings` is non-empty and sorted by time. */
+export function getRecordedPeriod(recordings: readonly Recording[]): { start: ZonedTime; end: ZonedTime } {
+  const [newest, oldest] = [recordings[0]!, recordings.at(-1)!].sort(compareNewestFirst) as [Recording, Recording];
+  const { epochMs, utcOffsetMinutes } = getRecordingTime(oldest);
+  return { start: { epochMs: epochMs - (oldest.sessionOffsetMs ?? 0), utcOffsetMinutes }, end: getRecordingTime(newest) };
+}
+
 /** The `envelope` of a file whose evenly spaced meter levels are `levels`. */
 export function encodeEnvelope(levels: readonly number[]): string {
   return encodeLevels(resampleLevels(levels, Math.min(levels.length, MAX_ENVELOPE_VALUE_COUNT)));
@@ -141,6 +148,11 @@ export function encodeEnvelope(levels: readonly number[]): string {
 /** The envelope value from which a sound counted as loud enough to fire. */
 export function getEnvelopeThreshold(recording: Recording): number {
   return recording.thresholdAtCapture ?? ADAPTIVE_METER_THRESHOLD;
+}
+
+/** White space alone is not a note. */
+export function hasNote({ note }: Pick<Recording, 'note'>): boolean {
+  return note.trim() !== '';
 }
 
 export function hasLocation(recording: Recording): recording is LocatedRecording {

@@ -1,87 +1,58 @@
-import { Mutex } from 'async-mutex';
 import type { Adapters } from '../../ports/adapters';
 import { applyEdit } from '../storage/edits';
 import { deleteFiles, getThumbnailPath } from '../storage/paths';
-import { applyTimeout } from '../time/timers';
 import { runBulkOperation, type BulkResult, type ProgressListener } from './bulkOperation';
 import type { LibraryIndex } from './libraryIndex';
-import { getMediaPaths, MAX_NOTE_LENGTH, type CameraRecording, type Recording } from './recording';
+import { getMediaPaths, hasNote, MAX_NOTE_LENGTH, type Recording } from './recording';
+import { createThumbnailService, type ThumbnailService } from './thumbnailService';
 
-const THUMBNAIL_TIMEOUT_MS = 15_000;
-/** The flash signal has ended and the exposure has settled by then. */
-const THUMBNAIL_DELAY_SEC = 1;
+export type RecordingChanges = Partial<Pick<Recording, 'isWatched' | 'lat' | 'lon' | 'accuracyM'>>;
 
-export type RecordingChanges = Partial<
-  Pick<CameraRecording, 'isWatched' | 'thumbnailPath' | 'lat' | 'lon' | 'accuracyM'>
->;
-
-export interface RecordingService {
+export interface RecordingService extends ThumbnailService {
   /** Writes one row. Does nothing if the recording was deleted. */
   updateRecording(id: string, changes: RecordingChanges): Promise<void>;
-  /** Like `updateRecording`, and stamps the edit. */
+  /** Like `updateRecording`, and stamps the edit. A `note` of only white space is stored as `''`. */
   setNote(id: string, note: string): Promise<void>;
+  /**
+   * Replaces the rows by tombstones in one transaction, then deletes the files. Rejects, with every file intact, if that
+   * transaction fails. The `failed` recordings have left the library too, and `reconcileLibrary` retries their files.
+   */
   deleteRecordings(recordings: readonly Recording[], onProgress: ProgressListener): Promise<BulkResult>;
-  /** Never rejects: a recording without a thumbnail is still whole, and the next launch tries again. */
-  createThumbnail(recording: Recording): Promise<void>;
 }
 
-type Dependencies = Pick<Adapters, 'clock' | 'files' | 'thumbnailer' | 'logError'> & { library: LibraryIndex };
-
-export function createRecordingService(dependencies: Dependencies): RecordingService {
-  const { clock, files, thumbnailer, library, logError } = dependencies;
-  const thumbnailMutex = new Mutex();
-
+export function createRecordingService({
+  clock,
+  files,
+  thumbnailer,
+  library,
+  logError,
+}: Pick<Adapters, 'clock' | 'files' | 'thumbnailer' | 'logError'> & { library: LibraryIndex }): RecordingService {
   function replaceRow(id: string, createRow: (recording: Recording) => Recording): Promise<void> {
-    return library.commitChange(() => {
-      const recording = library.getRecording(id);
-      return { updatedRecordings: recording ? [createRow(recording)] : [] };
-    });
+    return library.commitChange(() => ({ updatedRecordings: library.getRecordings([id]).map(createRow) }));
   }
 
-  function updateRecording(id: string, changes: RecordingChanges): Promise<void> {
-    return replaceRow(id, (recording) => ({ ...recording, ...changes }));
-  }
-
-  async function deleteRecordingFiles(recording: Recording): Promise<void> {
-    const { id, filePath } = recording;
-    await files.deleteFile(filePath);
-    // The recording no longer exists. The next launch deletes whatever this leaves.
-    await deleteFiles(files, [getThumbnailPath(id), ...getMediaPaths(recording).slice(1)]).catch((error: unknown) =>
-      logError(`Deleting the thumbnail and sound of ${id}`, error),
-    );
-  }
-
-  async function writeThumbnail({ id, kind, filePath, preRollSec, durationSec }: Recording): Promise<void> {
-    if (kind === 'audio') return;
-    const thumbnailPath = getThumbnailPath(id);
-    const timeSec = Math.min(preRollSec + THUMBNAIL_DELAY_SEC, (preRollSec + (durationSec ?? 0)) / 2);
-    const completion =
-      kind === 'video'
-        ? thumbnailer.createVideoThumbnail(filePath, timeSec, thumbnailPath)
-        : thumbnailer.createPhotoThumbnail(filePath, thumbnailPath);
-    await applyTimeout(clock, 'thumbnailer', THUMBNAIL_TIMEOUT_MS, completion);
-    await updateRecording(id, { thumbnailPath });
-    if (!library.getRecording(id)) await files.deleteFile(thumbnailPath);
+  function deleteRecordingFiles(recording: Recording): Promise<void> {
+    return deleteFiles(files, [...getMediaPaths(recording), getThumbnailPath(recording.id)]);
   }
 
   return {
-    updateRecording,
+    ...createThumbnailService({ clock, files, thumbnailer, library, logError }),
+    updateRecording: (id, changes) => replaceRow(id, (recording) => ({ ...recording, ...changes })),
     async setNote(id, note) {
       if (note.length > MAX_NOTE_LENGTH) {
         throw new RangeError(`note must have at most ${MAX_NOTE_LENGTH} characters, received ${note.length}`);
       }
-      await replaceRow(id, (recording) => applyEdit(recording, { note }, clock.getEpochMs()));
+      const changes = { note: hasNote({ note }) ? note : '' };
+      await replaceRow(id, (recording) => applyEdit(recording, changes, clock.getEpochMs()));
     },
-    // Files go first: after a process kill in between, launch removes a row without a file but would restore a file
-    // without a row.
     async deleteRecordings(recordings, onProgress) {
-      const result = await runBulkOperation(dependencies, recordings, deleteRecordingFiles, onProgress);
-      await library.commitChange(() => ({ removedRecordingIds: result.succeeded.map(({ id }) => id) }));
+      const ids = recordings.map(({ id }) => id);
+      await library.commitChange(() => ({ removedRecordingIds: ids, addedTombstoneIds: ids }));
+      const result = await runBulkOperation({ clock, logError }, recordings, deleteRecordingFiles, onProgress);
+      await library
+        .commitChange(() => ({ removedTombstoneIds: result.succeeded.map(({ id }) => id) }))
+        .catch((error: unknown) => logError(`Removing ${result.succeeded.length} tombstones`, error));
       return result;
     },
-    createThumbnail: (recording) =>
-      thumbnailMutex
-        .runExclusive(() => writeThumbnail(recording))
-        .catch((error: unknown) => logError(`Creating the thumbnail of ${recording.filePath}`, error)),
   };
 }

@@ -24,6 +24,12 @@ test('a photo is shared with its sound, under the same name', () => {
   ]);
 });
 
+test('an audio recording is shared as a WAV file', () => {
+  const recording = createRecording({ kind: 'audio', createdAt: '2027-01-08T05:42:07.250Z' });
+
+  expect(getSharedFiles(recording)).toMatchObject([{ fileName: '2027-01-08_05-42-07_250.wav' }]);
+});
+
 test('the copies of a share stay until the next share', async () => {
   const { sharing, library, phone } = await loadTestLibrary([
     { id: 'a' },

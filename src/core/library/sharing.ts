@@ -4,7 +4,7 @@ import type { PermissionService } from '../permissionService';
 import { deleteFiles, getExtension, listFilePaths } from '../storage/paths';
 import { getWallClockMs } from '../time/zonedTime';
 import { runBulkOperation, type BulkResult, type ProgressListener } from './bulkOperation';
-import { getMediaPaths, getRecordingTime, sumSizeBytes, type Recording } from './recording';
+import { getMediaPaths, getRecordingTime, sumSizeBytes, type CameraRecording, type Recording } from './recording';
 
 /** Android passes the file list through a 1 MB transaction buffer, and few receiving apps accept more. */
 export const MAX_SHARE_RECORDING_COUNT = 100;
@@ -13,8 +13,9 @@ export type ShareResult = 'shared' | 'tooMany' | 'noSpace';
 
 export interface SharingService {
   shareRecordings(recordings: readonly Recording[], onProgress: ProgressListener): Promise<ShareResult>;
+  /** The photo library takes no audio, so a photo is saved without its `audioPath`. */
   saveToPhotos(
-    recordings: readonly Recording[],
+    recordings: readonly CameraRecording[],
     onProgress: ProgressListener,
   ): Promise<BulkResult | 'permissionDenied'>;
   /** Deletes the share sheet's copies. A receiving app may still read them after the sheet closes. Never rejects. */

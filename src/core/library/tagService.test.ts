@@ -35,6 +35,15 @@ test('setTagApplied writes only the rows that change, and ignores unknown ids', 
   expect((await loadStoredState()).recordings).toMatchObject([{ tagIds: ['garden', 'fox'] }, { tagIds: ['garden'] }]);
 });
 
+test('applyTagChanges adds one tag and removes another in one transaction', async () => {
+  const { tags, phone, loadStoredState } = await loadTaggedLibrary();
+
+  await tags.applyTagChanges(['a', 'b'], new Map(Object.entries({ garden: false, fox: true })));
+
+  expect((await loadStoredState()).recordings).toMatchObject([{ tagIds: ['fox'] }, { tagIds: ['fox'] }]);
+  expect(phone.keyValueStore.statistics.transactionCount).toBe(1);
+});
+
 test('deleteTag removes the tag and its uses in one transaction', async () => {
   const { tags, phone, loadStoredState } = await loadTaggedLibrary();
 

@@ -3,6 +3,7 @@ import { applyEdit } from '../storage/edits';
 import type { LibraryIndex } from './libraryIndex';
 import type { Recording } from './recording';
 import { findTagNameProblem, normalizeTagName, type Tag, type TagColor } from './tag';
+import type { TagChanges } from './tagDraft';
 
 /** Each method is one transaction. `addTag` and `updateTag` reject a name that has a `TagNameProblem`. */
 export interface TagService {
@@ -10,15 +11,18 @@ export interface TagService {
   updateTag(tag: Tag, name: string, color: TagColor): Promise<Tag>;
   /** Also removes the tag from every recording. */
   deleteTag(tagId: string): Promise<void>;
+  applyTagChanges(recordingIds: readonly string[], changes: TagChanges): Promise<void>;
   setTagApplied(recordingIds: readonly string[], tagId: string, isApplied: boolean): Promise<void>;
 }
 
 /** Returns the new rows of only those recordings that change. */
-function applyTag(recordings: readonly Recording[], tagId: string, isApplied: boolean, nowMs: number): Recording[] {
+function createTaggedRows(recordings: readonly Recording[], changes: TagChanges, nowMs: number): Recording[] {
+  const entries = [...changes];
+  const addedTagIds = entries.filter(([, isApplied]) => isApplied).map(([tagId]) => tagId);
   return recordings
-    .filter((recording) => recording.tagIds.includes(tagId) !== isApplied)
+    .filter((recording) => entries.some(([tagId, isApplied]) => recording.tagIds.includes(tagId) !== isApplied))
     .map((recording) => {
-      const tagIds = isApplied ? [...recording.tagIds, tagId] : recording.tagIds.filter((id) => id !== tagId);
+      const tagIds = [...recording.tagIds.filter((tagId) => !changes.has(tagId)), ...addedTagIds];
       return applyEdit(recording, { tagIds }, nowMs);
     });
 }
@@ -38,6 +42,12 @@ export function createTagService({
     return tag;
   }
 
+  function applyTagChanges(recordingIds: readonly string[], changes: TagChanges): Promise<void> {
+    return library.commitChange(() => ({
+      updatedRecordings: createTaggedRows(library.getRecordings(recordingIds), changes, clock.getEpochMs()),
+    }));
+  }
+
   return {
     addTag: (name, color) =>
       saveTag({
@@ -52,12 +62,9 @@ export function createTagService({
     deleteTag: (tagId) =>
       library.commitChange(({ recordings }) => ({
         removedTagIds: [tagId],
-        updatedRecordings: applyTag(recordings, tagId, false, clock.getEpochMs()),
+        updatedRecordings: createTaggedRows(recordings, new Map([[tagId, false]]), clock.getEpochMs()),
       })),
-    setTagApplied: (recordingIds, tagId, isApplied) =>
-      library.commitChange(() => {
-        const recordings = recordingIds.flatMap((id) => library.getRecording(id) ?? []);
-        return { updatedRecordings: applyTag(recordings, tagId, isApplied, clock.getEpochMs()) };
-      }),
+    applyTagChanges,
+    setTagApplied: (recordingIds, tagId, isApplied) => applyTagChanges(recordingIds, new Map([[tagId, isApplied]])),
   };
 }

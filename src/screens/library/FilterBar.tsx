@@ -2,16 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { DayRangePicker, getRecentDayRange } from '../../components/DayRangePicker';
-import { Sheet } from '../../components/Sheet';
 import { EMPTY_FILTER, type RecordingFilter } from '../../core/library/filterRecordings';
-import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
-
-const DEFAULT_DAY_COUNT = 7;
+import { DateFilterSheet } from './DateFilterSheet';
 
 interface FilterBarProps {
   filter: RecordingFilter;
@@ -21,17 +18,12 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const tags = useStore(useServices().library.store, (state) => state.tags);
   const formatter = useDateFormatter();
-  const todayIndex = useTodayIndex();
+  const isLandscape = useIsLandscape();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { searchText, isUnwatchedOnly, tagIds, dayRange } = filter;
 
   function toggleTag(tagId: string): void {
     onChange({ ...filter, tagIds: tagIds.includes(tagId) ? tagIds.filter((id) => id !== tagId) : [...tagIds, tagId] });
-  }
-
-  function openDateSheet(): void {
-    onChange({ ...filter, dayRange: dayRange ?? getRecentDayRange(todayIndex, DEFAULT_DAY_COUNT) });
-    setIsSheetOpen(true);
   }
 
   return (
@@ -40,8 +32,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
+        style={!isLandscape && styles.edgeToEdgeBar}
+        contentContainerStyle={[styles.chips, !isLandscape && styles.edgeToEdgeChips]}
       >
         <Chip
           label="All"
@@ -57,7 +49,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           icon={Calendar}
           label={dayRange ? formatter.formatDayRange(dayRange) : 'Dates'}
           isSelected={dayRange !== null}
-          onPress={openDateSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
         {tags.map((tag) => (
           <Chip
@@ -69,17 +61,19 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           />
         ))}
       </ScrollView>
-      {isSheetOpen && dayRange && (
-        <Sheet title="Dates" onClose={() => setIsSheetOpen(false)}>
-          <DayRangePicker range={dayRange} onChange={(range) => onChange({ ...filter, dayRange: range })} />
-          <Button variant="secondary" label="Show all dates" onPress={() => onChange({ ...filter, dayRange: null })} />
-        </Sheet>
+      {isSheetOpen && (
+        <DateFilterSheet
+          range={dayRange}
+          onChange={(range) => onChange({ ...filter, dayRange: range })}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { gap: SPACING.sm },
+  edgeToEdgeBar: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  edgeToEdgeChips: { paddingHorizontal: SPACING.lg },
 });

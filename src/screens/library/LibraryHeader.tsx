@@ -14,6 +14,7 @@ const TAB_OPTIONS = [
 
 export type LibraryTab = (typeof TAB_OPTIONS)[number]['value'];
 
+/** In landscape the title is in the navigation bar instead; see `PLAIN_HEADER_OPTIONS`. */
 export function LibraryHeader({
   tab,
   onTabChange,
@@ -23,21 +24,34 @@ export function LibraryHeader({
 }): ReactElement {
   const navigation = useAppNavigation();
   const quotaText = useVideoQuotaText();
+  const quotaChip = quotaText !== null && <Chip label={quotaText} onPress={() => navigation.navigate('Upgrade')} />;
+  const tabs = <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={onTabChange} />;
+
+  if (useIsLandscape()) {
+    return (
+      <View style={styles.landscapeHeader}>
+        <View style={styles.landscapeTabs}>{tabs}</View>
+        {quotaChip}
+      </View>
+    );
+  }
   return (
     <View style={styles.header}>
       <View style={styles.titleLine}>
         <Text variant="title" role="heading">
           Library
         </Text>
-        {quotaText !== null && <Chip label={quotaText} onPress={() => navigation.navigate('Upgrade')} />}
+        {quotaChip}
       </View>
-      <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={onTabChange} />
+      {tabs}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  landscapeHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  landscapeTabs: { width: 256 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

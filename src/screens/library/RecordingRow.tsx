@@ -9,9 +9,14 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Envelope } from '../../components/Waveform';
-import { formatDuration, formatTimer } from '../../core/format/quantities';
-import { describeOrigin } from '../../core/format/recordingText';
-import { getRecordingTime, isSoundMissing, type Recording } from '../../core/library/recording';
+import { describeKindAndLength, describeOrigin, describePeak, getRowTexts } from '../../core/format/recordingText';
+import {
+  findVisibleThumbnailPath,
+  getRecordingTime,
+  hasNote,
+  isSoundMissing,
+  type Recording,
+} from '../../core/library/recording';
 import { selectTags } from '../../core/library/tag';
 import type { Settings } from '../../core/settings/settings';
 import { useDateFormatter, useRecordingTitle } from '../../hooks/useDateFormatter';
@@ -20,8 +25,8 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 
-const THUMBNAIL_HEIGHT = 68;
-export const RECORDING_ROW_HEIGHT = THUMBNAIL_HEIGHT + SPACING.md;
+export const ROW_THUMBNAIL_SIZE = 64;
+export const RECORDING_ROW_HEIGHT = ROW_THUMBNAIL_SIZE + SPACING.md;
 const MAX_DOT_COUNT = 4;
 
 interface RecordingRowProps {
@@ -40,23 +45,30 @@ export const RecordingRow = memo(function RecordingRow({
   onPress,
   onLongPress,
 }: RecordingRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { id, kind, trigger, isWatched } = recording;
+  const { colors, systemFontScale } = useTheme();
   const formatter = useDateFormatter();
-  const fullTitle = useRecordingTitle(recording);
+  const dayAndTimeText = useRecordingTitle(recording);
   const isLandscape = useIsLandscape();
-  const tags = selectTags(
-    useStore(useServices().library.store, (state) => state.tags),
-    recording.tagIds,
-  );
-  const { id, kind, durationSec, peakLevel, note, isWatched } = recording;
-  const originText = sortBy === 'loudness' && peakLevel !== null ? `Peak ${peakLevel}` : describeOrigin(recording);
-  const subtitle = isSoundMissing(recording) ? `${originText} · No sound` : originText;
+  const libraryTags = useStore(useServices().library.store, (state) => state.tags);
+  const tags = selectTags(libraryTags, recording.tagIds);
+
+  const timeText = sortBy === 'date' ? formatter.formatTime(getRecordingTime(recording)) : dayAndTimeText;
+  const { title, details } = getRowTexts(recording, tags, timeText);
+  const statusTexts = [isSoundMissing(recording) && 'No sound'];
+  const subtitleParts = [
+    sortBy === 'loudness' && describePeak(recording),
+    ...details,
+    trigger !== 'sound' && describeOrigin(recording),
+    ...statusTexts,
+  ];
   const labelParts = [
-    kind === 'photo' ? 'Photo' : `Video, ${formatDuration(durationSec ?? 0)}`,
-    fullTitle,
-    subtitle,
+    describeKindAndLength(recording),
+    dayAndTimeText,
+    sortBy === 'loudness' ? describePeak(recording) : describeOrigin(recording),
+    ...statusTexts,
     ...tags.map((tag) => tag.name),
-    note !== '' && 'has a note',
+    hasNote(recording) && `has a note: ${title}`,
     !isWatched && 'unwatched',
   ];
 
@@ -67,27 +79,23 @@ export const RecordingRow = memo(function RecordingRow({
       aria-checked={isSelected}
       onPress={() => onPress(id)}
       onLongPress={() => onLongPress(id)}
-      style={styles.row}
+      style={rowStyles.row}
     >
       {isSelected !== undefined && <Checkbox isChecked={isSelected} />}
-      <Thumbnail recording={recording} style={styles.thumbnail}>
-        <View style={styles.badge}>
-          {kind === 'photo' ? (
+      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE}>
+        {kind === 'photo' && findVisibleThumbnailPath(recording) !== null && (
+          <View style={rowStyles.photoBadge}>
             <ImageIcon size={13} color={MEDIA_COLORS.white} />
-          ) : (
-            <Text variant="caption" weight="semibold" isTabular maxFontSizeMultiplier={1.4} style={styles.badgeText}>
-              {formatTimer(durationSec ?? 0)}
-            </Text>
-          )}
-        </View>
+          </View>
+        )}
       </Thumbnail>
-      <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <Text weight="semibold">
-            {sortBy === 'date' ? formatter.formatTime(getRecordingTime(recording)) : fullTitle}
+      <View style={rowStyles.details}>
+        <View style={rowStyles.titleLine}>
+          <Text weight="semibold" numberOfLines={systemFontScale > 1 ? 2 : 1}>
+            {title}
           </Text>
-          <View style={styles.marks}>
-            {note !== '' && <StickyNote size={15} color={colors.textSecondary} />}
+          <View style={rowStyles.marks}>
+            {hasNote(recording) && <StickyNote size={15} color={colors.textSecondary} />}
             {tags.slice(0, MAX_DOT_COUNT).map((tag) => (
               <TagDot key={tag.id} tag={tag} />
             ))}
@@ -99,28 +107,24 @@ export const RecordingRow = memo(function RecordingRow({
               {'New  '}
             </Text>
           )}
-          {subtitle}
+          {subtitleParts.filter(Boolean).join(' · ')}
         </Text>
-        {recording.envelope !== '' && <Envelope recording={recording} barCount={isLandscape ? 80 : 40} height={22} />}
+        {recording.envelope !== '' && <Envelope recording={recording} barCount={isLandscape ? 90 : 48} height={20} />}
       </View>
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
+export const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md / 2 },
-  thumbnail: { width: 98, height: THUMBNAIL_HEIGHT },
-  badge: {
+  photoBadge: {
     position: 'absolute',
     right: SPACING.xs,
     bottom: SPACING.xs,
-    minHeight: 20,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
+    padding: SPACING.xs,
     borderRadius: RADIUS.capsule,
     backgroundColor: MEDIA_COLORS.capsule,
   },
-  badgeText: { color: MEDIA_COLORS.white },
   details: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -3,11 +3,13 @@ import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useState, type
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { EMPTY_FILTER, filterRecordings } from '../../core/library/filterRecordings';
-import { groupRecordings } from '../../core/library/groupRecordings';
+import { EMPTY_FILTER, filterRecordings, type RecordingFilter } from '../../core/library/filterRecordings';
+import { groupRecordings, listDistinctRecordings } from '../../core/library/groupRecordings';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
 import { EmptyTab } from './EmptyTab';
 import { FilterBar } from './FilterBar';
 import { GroupedList } from './GroupedList';
@@ -18,54 +20,73 @@ import { SelectionBar } from './SelectionBar';
 import { SortSheet } from './SortSheet';
 import { useSelection } from './useSelection';
 
-export function RecordingsTab({ header }: { header: ReactElement }): ReactElement {
+interface RecordingsTabProps {
+  header: ReactElement;
+  filter: RecordingFilter;
+  onFilterChange: (filter: RecordingFilter) => void;
+}
+
+export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabProps): ReactElement {
   const navigation = useAppNavigation();
+  const isLandscape = useIsLandscape();
   const { library, settings } = useServices();
   const { isLoaded, recordings, tags } = useStore(library.store);
   const order = useStore(
     settings.store,
     useShallow(({ sortBy, sortDir }) => ({ sortBy, sortDir })),
   );
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [isSearching, setIsSearching] = useState(false);
+  const [isSearching, setIsSearching] = useState(filter.searchText !== '');
   const [isSorting, setIsSorting] = useState(false);
+  const [isSelecting, setIsSelecting] = useState(false);
 
-  const appliedFilter = useDeferredValue(filter);
+  const deferredFilter = useDeferredValue(filter);
   const groups = useMemo(
-    () => groupRecordings(filterRecordings(recordings, tags, appliedFilter), tags, order),
-    [recordings, tags, appliedFilter, order],
+    () => groupRecordings(filterRecordings(recordings, tags, deferredFilter), tags, order),
+    [recordings, tags, deferredFilter, order],
   );
-  const listedRecordings = useMemo(() => groups.flatMap((group) => group.recordings), [groups]);
-  const { selectedIds, selectedRecordings, selectRecordings, toggleRecording, endSelection } =
-    useSelection(listedRecordings);
-  const isAllSelected = selectedRecordings.length === listedRecordings.length;
-  useAndroidBack(useIsFocused() && selectedIds ? endSelection : null);
+  const listedRecordings = useMemo(() => listDistinctRecordings(groups), [groups]);
+  const selection = useSelection(listedRecordings, 'none');
+  const { selectedRecordings, toggleRecording } = selection;
+  const isAllSelected = selectedRecordings.length > 0 && selectedRecordings.length === listedRecordings.length;
 
   const openRecording = useCallback(
     (recordingId: string) =>
       navigation.navigate('Detail', { recordingId, orderedIds: listedRecordings.map(({ id }) => id) }),
     [navigation, listedRecordings],
   );
+  const startSelection = useCallback(
+    (recordingId: string) => {
+      setIsSelecting(true);
+      toggleRecording(recordingId);
+    },
+    [toggleRecording],
+  );
+
+  function endSelection(): void {
+    setIsSelecting(false);
+    selection.clearSelection();
+  }
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
-    setFilter({ ...filter, searchText: '' });
+    onFilterChange({ ...filter, searchText: '' });
   }
 
-  const headerOptions = selectedIds
+  const headerOptions = isSelecting
     ? createSelectionHeaderOptions({
         selectedCount: selectedRecordings.length,
         isAllSelected,
         onCancel: endSelection,
-        onToggleAll: () => selectRecordings(isAllSelected ? [] : listedRecordings),
+        onToggleAll: () => (isAllSelected ? selection.clearSelection() : selection.setSelected(listedRecordings, true)),
       })
     : createBrowsingHeaderOptions({
         isSearching,
         onToggleSearch: toggleSearch,
         onSort: () => setIsSorting(true),
-        onSelect: () => selectRecordings([]),
+        onSelect: () => setIsSelecting(true),
       });
   useLayoutEffect(() => navigation.setOptions(recordings.length === 0 ? PLAIN_HEADER_OPTIONS : headerOptions));
+  useAndroidBack(useIsFocused() && isSelecting ? endSelection : null);
 
   if (recordings.length === 0) {
     return <EmptyTab header={header} isLoaded={isLoaded} title="No recordings yet — arm the trigger or tap Record." />;
@@ -73,29 +94,32 @@ export function RecordingsTab({ header }: { header: ReactElement }): ReactElemen
   return (
     <View style={styles.tab}>
       {isSearching && (
-        <SearchField value={filter.searchText} onChange={(searchText) => setFilter({ ...filter, searchText })} />
+        <SearchField value={filter.searchText} onChange={(searchText) => onFilterChange({ ...filter, searchText })} />
       )}
       <GroupedList
         groups={groups}
         order={order}
-        filter={appliedFilter}
-        selectedIds={selectedIds}
-        onPress={selectedIds ? toggleRecording : openRecording}
-        onLongPress={toggleRecording}
-        emptyView={<NoResults filter={appliedFilter} onClear={() => setFilter(EMPTY_FILTER)} />}
+        filter={deferredFilter}
+        selection={isSelecting ? selection : null}
+        onPress={isSelecting ? toggleRecording : openRecording}
+        onLongPress={startSelection}
+        emptyView={<NoResults filter={deferredFilter} onClear={() => onFilterChange(EMPTY_FILTER)} />}
         header={
           <View>
-            {!isSearching && header}
-            <FilterBar filter={filter} onChange={setFilter} />
+            <View style={isLandscape && styles.landscapeControls}>
+              {!isSearching && header}
+              <FilterBar filter={filter} onChange={onFilterChange} />
+            </View>
           </View>
         }
       />
-      {selectedIds && (
-        <SelectionBar selection={selectedRecordings} onDelete={(failed) => failed.length === 0 && endSelection()} />
-      )}
+      {isSelecting && <SelectionBar selection={selectedRecordings} onDelete={endSelection} />}
       {isSorting && <SortSheet onClose={() => setIsSorting(false)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tab: { flex: 1 } });
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  landscapeControls: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+});

@@ -17,7 +17,7 @@ import { TagPickerSheet } from './TagPickerSheet';
 
 interface SelectionBarProps {
   selection: readonly Recording[];
-  onDelete: (failed: Recording[]) => void;
+  onDelete?: () => void;
 }
 
 export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactElement {
@@ -26,7 +26,8 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactE
   const { editionLimits } = useServices();
   const { paddingHorizontal } = useContentInsets();
   const actions = useRecordingActions(selection, onDelete);
-  const [isTagging, setIsTagging] = useState(false);
+  // The selection when Tag was pressed. `null` while the sheet is closed.
+  const [taggingIds, setTaggingIds] = useState<readonly string[] | null>(null);
   const isDisabled = selection.length === 0;
 
   return (
@@ -44,7 +45,7 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactE
       )}
       <ActionBar
         actions={[
-          { icon: TagIcon, label: 'Tag', isDisabled, onPress: () => setIsTagging(true) },
+          { icon: TagIcon, label: 'Tag', isDisabled, onPress: () => setTaggingIds(selection.map(({ id }) => id)) },
           actions.share,
           actions.saveToPhotos,
           actions.showOnMap,
@@ -58,7 +59,7 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactE
           actions.delete,
         ]}
       />
-      {isTagging && <TagPickerSheet recordings={selection} onClose={() => setIsTagging(false)} />}
+      {taggingIds && <TagPickerSheet recordingIds={taggingIds} onClose={() => setTaggingIds(null)} />}
     </View>
   );
 }

@@ -9,30 +9,36 @@ import { Sheet } from '../../components/Sheet';
 import { TagDot } from '../../components/TagDot';
 import { TagForm } from '../../components/TagForm';
 import { formatCount } from '../../core/format/quantities';
-import type { Recording } from '../../core/library/recording';
 import type { Tag } from '../../core/library/tag';
+import { cycleTagState, getTagState, type TagChanges } from '../../core/library/tagDraft';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
-import { useTagging } from '../../hooks/useTagging';
 
-function getTagState(recordings: readonly Recording[], tag: Tag): boolean | 'mixed' {
-  const taggedCount = recordings.filter(({ tagIds }) => tagIds.includes(tag.id)).length;
-  return taggedCount > 0 && taggedCount < recordings.length ? 'mixed' : taggedCount > 0;
+interface TagPickerSheetProps {
+  recordingIds: readonly string[];
+  onClose: () => void;
 }
 
-export function TagPickerSheet({
-  recordings,
-  onClose,
-}: {
-  recordings: readonly Recording[];
-  onClose: () => void;
-}): ReactElement {
-  const tags = useStore(useServices().library.store, (state) => state.tags);
-  const setTagApplied = useTagging(recordings);
+/** Edits a draft of the tags of `recordingIds`. Done stores it in one transaction, and keeps it if that fails. */
+export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): ReactElement {
+  const { library, tags: tagService } = useServices();
+  const feedback = useFeedback();
+  const tags = useStore(library.store, (state) => state.tags);
+  const recordings = useRecordings(recordingIds);
+  const [changes, setChanges] = useState<TagChanges>(new Map());
   const [isAdding, setIsAdding] = useState(tags.length === 0);
 
-  function applyNewTag(tag: Tag): void {
-    setTagApplied(tag, true);
+  function selectNewTag(tag: Tag): void {
+    setChanges(new Map(changes).set(tag.id, true));
     setIsAdding(false);
+  }
+
+  function saveChanges(): void {
+    feedback.reportFailure(
+      tagService.applyTagChanges(recordingIds, changes).then(onClose),
+      'The tags could not be changed. Try again.',
+    );
   }
 
   if (isAdding) {
@@ -43,15 +49,21 @@ export function TagPickerSheet({
         hasUnsavedInput
         onClose={tags.length === 0 ? onClose : () => setIsAdding(false)}
       >
-        <TagForm onSave={applyNewTag} />
+        <TagForm onSave={selectNewTag} />
       </Sheet>
     );
   }
   return (
-    <Sheet title={`Tag ${formatCount(recordings.length, 'recording')}`} onClose={onClose}>
+    <Sheet
+      title={`Tag ${formatCount(recordings.length, 'recording')}`}
+      closeLabel="Cancel"
+      hasUnsavedInput={changes.size > 0}
+      onClose={onClose}
+    >
       <Section>
         {tags.map((tag) => {
-          const state = getTagState(recordings, tag);
+          const storedState = getTagState(recordings, tag.id);
+          const state = changes.get(tag.id) ?? storedState;
           return (
             <OptionRow
               key={tag.id}
@@ -61,12 +73,13 @@ export function TagPickerSheet({
               value={state === 'mixed' ? 'Some' : undefined}
               isChecked={state}
               trailing={<Checkbox isChecked={state} />}
-              onPress={() => setTagApplied(tag, state !== true)}
+              onPress={() => setChanges(cycleTagState(changes, tag.id, storedState))}
             />
           );
         })}
       </Section>
       <Button variant="secondary" icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />
+      <Button label="Done" onPress={saveChanges} />
     </Sheet>
   );
 }

@@ -1,23 +1,21 @@
 import { useCallback, useMemo, useState } from 'react';
+import type { Action } from '../../components/Button';
 import type { Recording } from '../../core/library/recording';
 import { useServices } from '../../hooks/useServices';
 
 export interface Selection {
-  /** `null` outside selection mode. */
-  selectedIds: ReadonlySet<string> | null;
-  /** Only those that the list shows, so that no action touches a recording which a filter hides. */
+  selectedIds: ReadonlySet<string>;
+  /** Only members of `listedRecordings`, so that no action touches a recording which a filter hides. */
   selectedRecordings: readonly Recording[];
-  selectRecordings: (recordings: readonly Recording[]) => void;
+  setSelected: (recordings: readonly Recording[], isSelected: boolean) => void;
   toggleRecording: (recordingId: string) => void;
-  endSelection: () => void;
+  clearSelection: () => void;
 }
 
-export function useSelection(listedRecordings: readonly Recording[]): Selection {
+export function useSelection(listedRecordings: readonly Recording[], initialState: 'all' | 'none'): Selection {
   const { haptics } = useServices().adapters;
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const selectedRecordings = useMemo(
-    () => (selectedIds ? listedRecordings.filter(({ id }) => selectedIds.has(id)) : []),
-    [listedRecordings, selectedIds],
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
+    () => new Set(initialState === 'all' ? listedRecordings.map(({ id }) => id) : []),
   );
 
   const toggleRecording = useCallback(
@@ -32,11 +30,30 @@ export function useSelection(listedRecordings: readonly Recording[]): Selection 
     [haptics],
   );
 
+  return useMemo(
+    () => ({
+      selectedIds,
+      selectedRecordings: listedRecordings.filter(({ id }) => selectedIds.has(id)),
+      toggleRecording,
+      setSelected(recordings, isSelected) {
+        const nextIds = new Set(selectedIds);
+        for (const { id } of recordings) {
+          if (isSelected) nextIds.add(id);
+          else nextIds.delete(id);
+        }
+        setSelectedIds(nextIds);
+      },
+      clearSelection: () => setSelectedIds(new Set()),
+    }),
+    [listedRecordings, selectedIds, toggleRecording],
+  );
+}
+
+/** Selects all of `recordings`, or deselects them if all are selected. */
+export function createGroupSelectionAction(selection: Selection, recordings: readonly Recording[]): Action {
+  const isAllSelected = recordings.every(({ id }) => selection.selectedIds.has(id));
   return {
-    selectedIds,
-    selectedRecordings,
-    toggleRecording,
-    selectRecordings: (recordings) => setSelectedIds(new Set(recordings.map(({ id }) => id))),
-    endSelection: () => setSelectedIds(null),
+    label: isAllSelected ? 'Deselect' : 'Select',
+    onPress: () => selection.setSelected(recordings, !isAllSelected),
   };
 }
