@@ -58,7 +58,10 @@ export function DayRangePicker({ range, extraPresets = [], footnote, onChange }:
   const presets: DayRangePreset[] = [
     { label: 'Today', range: { firstDayIndex: currentNightIndex, lastDayIndex: todayIndex } },
     ...extraPresets,
-    ...PRESET_DAY_COUNTS.map((dayCount) => ({ label: `${dayCount} days`, range: getRecentDayRange(todayIndex, dayCount) })),
+    ...PRESET_DAY_COUNTS.map((dayCount) => ({
+      label: `${dayCount} days`,
+      range: getRecentDayRange(todayIndex, dayCount),
+    })),
   ];
   return (
     <View style={styles.picker}>

@@ -10,7 +10,13 @@ import { Row } from './Row';
 import { Separator } from './Section';
 import { Thumbnail } from './Thumbnail';
 
-export function CompactRecordingRow({ recording, onPress }: { recording: Recording; onPress: () => void }): ReactElement {
+export function CompactRecordingRow({
+  recording,
+  onPress,
+}: {
+  recording: Recording;
+  onPress: () => void;
+}): ReactElement {
   return (
     <Row
       leading={<Thumbnail recording={recording} />}

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
@@ -10,6 +11,7 @@ import { formatBytes, formatCount } from '../core/format/quantities';
 import { describePhotosOmissions, getRecordingTitle } from '../core/format/recordingText';
 import { sumSizeBytes, type CameraRecording, type Recording } from '../core/library/recording';
 import { MAX_SHARE_RECORDING_COUNT } from '../core/library/sharing';
+import type { IncidentKey } from '../core/sessions/incidentService';
 import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
 import { useFeedback } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useServices';
@@ -21,9 +23,18 @@ const MAX_UNCONFIRMED_SAVE_COUNT = 20;
 
 export type RecordingActions = Record<'share' | 'saveToPhotos' | 'findSimilar' | 'showOnMap' | 'delete', BarAction>;
 
+export interface DeletionOptions {
+  onDelete?: () => void;
+  /** Whether deleting the last recording of an incident offers to exclude the incident. Defaults to true. */
+  offersLeaveOut?: boolean;
+}
+
 /** The toolbar actions of the lists and of Detail. Each keeps the `selection` that it had when it was pressed. */
-export function useRecordingActions(selection: readonly Recording[], onDelete?: () => void): RecordingActions {
-  const { adapters, editionLimits, recordings, sharing } = useServices();
+export function useRecordingActions(
+  selection: readonly Recording[],
+  { onDelete, offersLeaveOut = true }: DeletionOptions = {},
+): RecordingActions {
+  const { adapters, editionLimits, incidents, recordings, sharing } = useServices();
   const navigation = useAppNavigation();
   const feedback = useFeedback();
   const formatter = useDateFormatter();
@@ -54,8 +65,13 @@ export function useRecordingActions(selection: readonly Recording[], onDelete?: 
     const sizeText = `The copies take up ${formatBytes(sumSizeBytes(cameraRecordings))}.`;
     return feedback.showDialog({
       icon: Images,
-      title: count === 1 ? 'Save without its sound?' : `Save ${formatCount(cameraRecordings.length, 'recording')} to Photos?`,
-      message: [cameraRecordings.length > MAX_UNCONFIRMED_SAVE_COUNT && sizeText, omissionText].filter(Boolean).join(' '),
+      title:
+        count === 1
+          ? 'Save without its sound?'
+          : `Save ${formatCount(cameraRecordings.length, 'recording')} to Photos?`,
+      message: [cameraRecordings.length > MAX_UNCONFIRMED_SAVE_COUNT && sizeText, omissionText]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: 'Save',
     });
   }
@@ -90,18 +106,36 @@ export function useRecordingActions(selection: readonly Recording[], onDelete?: 
     }
   }
 
+  async function offerLeaveOut(keys: readonly IncidentKey[]): Promise<void> {
+    const isSingle = keys.length === 1;
+    const isConfirmed = await feedback.showDialog({
+      icon: EyeOff,
+      title: isSingle ? 'Leave out its incident too?' : `Leave out ${formatCount(keys.length, 'incident')} too?`,
+      message: isSingle
+        ? 'It has no recording left, but still counts in your reports and noise diary.'
+        : 'They have no recording left, but still count in your reports and noise diary.',
+      confirmLabel: 'Leave out',
+      cancelLabel: 'Keep counting',
+    });
+    if (isConfirmed) await incidents.editIncidents(keys, { isExcluded: true });
+  }
+
   async function deleteSelection(): Promise<void> {
     const isConfirmed = await feedback.showDialog({
       icon: Trash,
       title: count === 1 ? 'Delete this recording?' : `Delete ${formatCount(count, 'recording')}?`,
-      message: count === 1 ? 'This can’t be undone.' : `This frees ${formatBytes(sumSizeBytes(selection))} and can’t be undone.`,
+      message:
+        count === 1
+          ? 'This can’t be undone.'
+          : `This frees ${formatBytes(sumSizeBytes(selection))} and can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { failed } = await feedback.runWithProgress('Deleting', count, (onProgress) =>
-      recordings.deleteRecordings(selection, onProgress),
-    );
+    const { emptiedIncidentKeys, failed } = await feedback.runWithProgress('Deleting', count, async (onProgress) => ({
+      emptiedIncidentKeys: await incidents.prepareDeletion(selection),
+      failed: (await recordings.deleteRecordings(selection, onProgress)).failed,
+    }));
     onDelete?.();
     adapters.haptics.playFeedback('deletion');
     if (failed.length > 0) {
@@ -110,6 +144,9 @@ export function useRecordingActions(selection: readonly Recording[], onDelete?: 
         title: 'Some space is not free yet',
         message: `The files of ${formatCount(failed.length, 'deleted recording')} could not be removed. Sound Trigger tries again the next time it starts.`,
       });
+    }
+    if (offersLeaveOut && emptiedIncidentKeys.length > 0) {
+      feedback.reportFailure(offerLeaveOut(emptiedIncidentKeys), 'Nothing was left out. Try again from the report.');
     }
   }
 

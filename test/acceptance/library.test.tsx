@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { recordingTable } from '../../src/core/library/recording';
 import { MINUTE_MS } from '../../src/core/time/units';
+import { getTintColor } from '../../src/theme/tokens';
 import { createRecording } from '../fakes/factories';
 import { DEFAULT_START_MS } from '../fakes/fakeClock';
 import { createAppPhone, getHeaderTitle, renderApp } from '../harness/renderApp';
@@ -29,9 +30,35 @@ describe('rows', () => {
   test('a video shows its time, length, tag dots and note', async () => {
     await openLibrary(LIBRARY);
 
-    expect(within(getRow('21:03')).getByText('0:32', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(within(getRow('21:03')).getByText('21:03 · 0:32 · Garden')).toBeOnTheScreen();
     expect(listDotColors('21:03')).toEqual([GARDEN_TAG.color]);
-    expect(getRow('21:03')).toHaveAccessibleName('Video, 32 s, Today, 21:03, Sound · level 72, Garden, has a note');
+    expect(getRow('21:03')).toHaveAccessibleName(
+      'Video, 32 s, Today, 21:03, Sound · level 72, Garden, has a note: A fox at the café',
+    );
+  });
+
+  test.each([
+    ['an audio recording', { kind: 'audio' }],
+    ['a dark video', { isDark: true }],
+  ] as const)("%s shows a tile in its tag's colour and no image", async (_, overrides) => {
+    await openLibrary({ tags: [GARDEN_TAG], recordings: { '21:01': { ...overrides, tagIds: ['garden'] } } });
+
+    const row = within(getRow('21:01'));
+    const options = { includeHiddenElements: true };
+    expect(row.getByTestId('tile-tint', options)).toHaveStyle({ backgroundColor: getTintColor(GARDEN_TAG.color) });
+    expect(row.queryByTestId('thumbnail-image', options)).toBeNull();
+  });
+
+  test('a session that crosses midnight has one heading, which plays it', async () => {
+    await openLibrary({
+      sessions: [{ id: 'night', startMs: Date.parse('2027-01-07T22:40Z'), isStopAcknowledged: true }],
+      recordings: {
+        '05:09': { sessionId: 'night' },
+        '23:28': { sessionId: 'night', createdAt: '2027-01-07T23:28:00.000Z' },
+      },
+    });
+
+    expect(screen.getByLabelText(/^Play/)).toHaveAccessibleName('Play all 2: Thursday night');
   });
 
   test('the empty state leads back to Capture', async () => {
@@ -95,13 +122,21 @@ describe('search', () => {
 
 describe('filters', () => {
   test.each([
-    ['Unwatched', ['21:02', '21:01']],
-    ['Garden', ['21:03']],
-    ['Dates', ['21:03', '21:02']],
-  ])('"%s" narrows the list', async (label, expectedTimes) => {
+    [['Unwatched'], ['21:02', '21:01']],
+    [['Garden'], ['21:03']],
+    [['Garden', 'Sessions', 'Recordings'], ['21:03']],
+    [
+      ['Dates', 'Done'],
+      ['21:03', '21:02'],
+    ],
+    [
+      ['Dates', 'Today', 'Cancel'],
+      ['21:03', '21:02', '21:01'],
+    ],
+  ])('%j lists %j', async (labels, expectedTimes) => {
     const app = await openLibrary(LIBRARY);
 
-    await app.press(label);
+    for (const label of labels) await app.press(label);
 
     expect(listRowTimes()).toEqual(expectedTimes);
   });
@@ -111,6 +146,7 @@ describe('filters', () => {
     await app.press('Dates');
 
     await app.performAction(() => fireEvent(screen.getByLabelText('To'), 'change', Date.UTC(2026, 11, 20)));
+    await app.press('Done');
 
     expect(listRowTimes()).toEqual(['21:01']);
   });
@@ -181,6 +217,7 @@ describe('a large library', () => {
     Object.assign(statistics, { transactionCount: 0, writtenRowCount: 0 });
 
     await app.press('Garden');
+    await app.press('Done');
 
     expect(statistics).toEqual({ transactionCount: 1, writtenRowCount: 1000 });
   });

@@ -26,6 +26,16 @@ test('recordings at one spot share a pin, whose card lists them all', async () =
   expect(screen.getAllByText(/^Today/).map((title) => title.props.children)).toEqual(['Today, 21:04', 'Today, 21:03']);
 });
 
+test('an open card follows its pin when zooming out merges pins', async () => {
+  const app = await openMap();
+  await app.press('Pin, 1 recording');
+
+  await app.performAction(() => app.phone.views.getMap().onBoundsChange({ west: -5, south: 48, east: 3, north: 56 }));
+
+  expect(listPinLabels()).toEqual(['Pin, 3 recordings']);
+  expect(screen.getByText('3 recordings here')).toBeOnTheScreen();
+});
+
 test('"No location (1)" leads to its recording', async () => {
   const app = await openMap();
 

@@ -13,7 +13,7 @@ export const THREE_VIDEOS = { '21:03': {}, '21:02': {}, '21:01': {} };
 export const FOUR_VIDEOS = { '21:04': {}, ...THREE_VIDEOS };
 export const FIVE_VIDEOS = { '21:05': {}, ...FOUR_VIDEOS };
 export const EMPTY_LIBRARY_TEXT = 'No recordings yet — arm the trigger or tap Record.';
-export const ROW_LABEL_PATTERN = /^(?:Video|Photo), .*(\d\d:\d\d)/;
+export const ROW_LABEL_PATTERN = /^(?:Video|Photo|Sound), .*(\d\d:\d\d)/;
 
 export interface Scenario extends TestPhoneOptions {
   /** Keyed by the time of day, on the fake clock's date unless the value has a `createdAt`. */
@@ -73,7 +73,7 @@ export function getButton(name: string | RegExp) {
 }
 
 export function getRow(timeOfDay: string) {
-  return screen.getByLabelText(new RegExp(`^(Video|Photo), .*${timeOfDay}`));
+  return screen.getByLabelText(new RegExp(`^(Video|Photo|Sound), .*${timeOfDay}`));
 }
 
 /** The time of day of each Library row, from the top. */

@@ -42,7 +42,10 @@ export function getRowTexts(recording: Recording, tags: readonly Tag[], timeText
   const tagNames = tags.map(({ name }) => name).join(', ');
   const lengthText = describeLength(recording);
   if (hasNote(recording)) {
-    return { title: recording.note.trim().replace(/\s+/g, ' '), details: [timeText, lengthText, tagNames].filter(Boolean) };
+    return {
+      title: recording.note.trim().replace(/\s+/g, ' '),
+      details: [timeText, lengthText, tagNames].filter(Boolean),
+    };
   }
   return tagNames ? { title: tagNames, details: [timeText, lengthText] } : { title: timeText, details: [lengthText] };
 }
@@ -50,7 +53,9 @@ export function getRowTexts(recording: Recording, tags: readonly Tag[], timeText
 /** What Save to Photos leaves out of `recordings`. `null` if nothing. */
 export function describePhotosOmissions(recordings: readonly Recording[]): string | null {
   const audioCount = recordings.filter(({ kind }) => kind === 'audio').length;
-  const photoCount = recordings.filter((recording) => recording.kind === 'photo' && recording.audioPath !== null).length;
+  const photoCount = recordings.filter(
+    (recording) => recording.kind === 'photo' && recording.audioPath !== null,
+  ).length;
   const omissions = [
     audioCount > 0 && formatCount(audioCount, 'sound recording'),
     photoCount > 0 && `the sound of ${recordings.length === 1 ? 'this photo' : formatCount(photoCount, 'photo')}`,

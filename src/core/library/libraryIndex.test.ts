@@ -51,3 +51,13 @@ test('an empty change opens no transaction', async () => {
 
   expect(phone.keyValueStore.statistics.transactionCount).toBe(0);
 });
+
+test('an updated row with another createdAt moves to its position', async () => {
+  const { library } = await loadTestLibrary([{ id: 'a' }, { id: 'b' }]);
+
+  await library.commitChange(() => ({
+    updatedRecordings: [{ ...library.getRecording('a')!, createdAt: '2020-01-01T00:00:00.000Z' }],
+  }));
+
+  expect(listIds(library.store.getState().recordings)).toEqual(['b', 'a']);
+});

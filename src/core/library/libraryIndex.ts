@@ -19,7 +19,7 @@ export interface LibraryState {
 
 export interface LibraryChange {
   addedRecordings?: readonly Recording[];
-  /** Replaces rows with the same `id` and `createdAt`. */
+  /** Replaces rows with the same `id`. */
   updatedRecordings?: readonly Recording[];
   removedRecordingIds?: readonly string[];
   addedTombstoneIds?: readonly string[];
@@ -68,13 +68,18 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
 
   function applyRecordingChange(recordings: readonly Recording[], change: LibraryChange): readonly Recording[] {
     const { addedRecordings = [], updatedRecordings = [], removedRecordingIds = [] } = change;
-    for (const recording of [...addedRecordings, ...updatedRecordings]) recordingsById.set(recording.id, recording);
-    for (const id of removedRecordingIds) recordingsById.delete(id);
+    const movedRecordings = updatedRecordings.filter(
+      ({ id, createdAt }) => recordingsById.get(id)?.createdAt !== createdAt,
+    );
+    const insertedRecordings = [...addedRecordings, ...movedRecordings];
+    for (const recording of updatedRecordings) recordingsById.set(recording.id, recording);
+    for (const id of [...removedRecordingIds, ...movedRecordings.map(({ id }) => id)]) recordingsById.delete(id);
     const keptRecordings =
       updatedRecordings.length + removedRecordingIds.length === 0
         ? recordings
         : getRecordings(recordings.map(({ id }) => id));
-    return addedRecordings.length === 0 ? keptRecordings : insertNewestFirst(keptRecordings, addedRecordings);
+    for (const recording of insertedRecordings) recordingsById.set(recording.id, recording);
+    return insertedRecordings.length === 0 ? keptRecordings : insertNewestFirst(keptRecordings, insertedRecordings);
   }
 
   function applyTagChange(tags: readonly Tag[], { savedTags = [], removedTagIds = [] }: LibraryChange): readonly Tag[] {

@@ -137,7 +137,10 @@ export function getRecordingTime(recording: Recording): ZonedTime {
 export function getRecordedPeriod(recordings: readonly Recording[]): { start: ZonedTime; end: ZonedTime } {
   const [newest, oldest] = [recordings[0]!, recordings.at(-1)!].sort(compareNewestFirst) as [Recording, Recording];
   const { epochMs, utcOffsetMinutes } = getRecordingTime(oldest);
-  return { start: { epochMs: epochMs - (oldest.sessionOffsetMs ?? 0), utcOffsetMinutes }, end: getRecordingTime(newest) };
+  return {
+    start: { epochMs: epochMs - (oldest.sessionOffsetMs ?? 0), utcOffsetMinutes },
+    end: getRecordingTime(newest),
+  };
 }
 
 /** The `envelope` of a file whose evenly spaced meter levels are `levels`. */

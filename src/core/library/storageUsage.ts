@@ -17,7 +17,11 @@ export function getUsageByKind(recordings: readonly Recording[]): KindUsage[] {
 }
 
 /** The members of `recordings` that are more than `minAgeDays` old at `nowMs` and have neither a tag nor a note. */
-export function listCleanupCandidates(recordings: readonly Recording[], minAgeDays: number, nowMs: number): Recording[] {
+export function listCleanupCandidates(
+  recordings: readonly Recording[],
+  minAgeDays: number,
+  nowMs: number,
+): Recording[] {
   const cutoff = new Date(nowMs - minAgeDays * DAY_MS).toISOString();
   return recordings.filter(
     (recording) => recording.createdAt < cutoff && recording.tagIds.length === 0 && !hasNote(recording),

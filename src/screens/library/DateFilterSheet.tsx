@@ -20,12 +20,10 @@ export function DateFilterSheet({ range, onChange, onClose }: DateFilterSheetPro
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
   const [draftRange, setDraftRange] = useState(range ?? getRecentDayRange(todayIndex, DEFAULT_DAY_COUNT));
-  const nightPresets = PRESET_NIGHT_OFFSETS.map(
-    (offset): DayRangePreset => ({
-      label: offset === 1 ? 'Last night' : formatter.formatWeekday(todayIndex - offset),
-      range: getRecentDayRange(todayIndex - offset, 1),
-    }),
-  );
+  const nightPresets = PRESET_NIGHT_OFFSETS.map((offset): DayRangePreset => ({
+    label: offset === 1 ? 'Last night' : formatter.formatWeekday(todayIndex - offset),
+    range: getRecentDayRange(todayIndex - offset, 1),
+  }));
 
   function applyRange(nextRange: DayRange | null): void {
     onChange(nextRange);
@@ -33,14 +31,18 @@ export function DateFilterSheet({ range, onChange, onClose }: DateFilterSheetPro
   }
 
   return (
-    <Sheet title="Dates" closeLabel="Cancel" onClose={onClose}>
+    <Sheet
+      title="Dates"
+      closeLabel="Cancel"
+      confirmAction={{ label: 'Done', onPress: () => applyRange(draftRange) }}
+      onClose={onClose}
+    >
       <DayRangePicker
         range={draftRange}
         extraPresets={nightPresets}
         footnote="A date includes the night that follows it."
         onChange={setDraftRange}
       />
-      <Button label="Done" onPress={() => applyRange(draftRange)} />
       {range && <Button variant="secondary" label="Show all dates" onPress={() => applyRange(null)} />}
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
 import { EMPTY_FILTER, type RecordingFilter } from '../../core/library/filterRecordings';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
@@ -18,6 +18,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const tags = useStore(useServices().library.store, (state) => state.tags);
   const formatter = useDateFormatter();
+  const todayIndex = useTodayIndex();
   const isLandscape = useIsLandscape();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { searchText, isUnwatchedOnly, tagIds, dayRange } = filter;
@@ -47,7 +48,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         />
         <Chip
           icon={Calendar}
-          label={dayRange ? formatter.formatDayRange(dayRange) : 'Dates'}
+          label={dayRange ? formatter.formatDayRange(dayRange, todayIndex) : 'Dates'}
           isSelected={dayRange !== null}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -7,6 +7,7 @@ import { formatInteger } from '../../core/format/quantities';
 import { getPeriodTitle, getSessionTitle } from '../../core/format/sessionText';
 import type { RecordingGroup, SortOrder } from '../../core/library/groupRecordings';
 import { getRecordedPeriod, type Recording } from '../../core/library/recording';
+import { getAllSessions } from '../../core/sessions/sessionService';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
@@ -26,13 +27,19 @@ interface NightHeadingProps {
 function NightHeading({ nightIndex, sessionId, recordings, action }: NightHeadingProps): ReactElement {
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
-  const session = useStore(useServices().sessions.store, ({ sessions }) => sessions.find(({ id }) => id === sessionId));
+  const session = useStore(useServices().sessions.store, (state) =>
+    getAllSessions(state).find(({ id }) => id === sessionId),
+  );
   const { start, end } = getRecordedPeriod(recordings);
   const isRecent = nightIndex <= todayIndex && todayIndex - nightIndex <= MAX_DAYS_WITHOUT_DATE;
   return (
     <ListHeading
       title={session ? getSessionTitle(session, formatter) : getPeriodTitle(start, end, formatter)}
-      caption={isRecent ? undefined : formatter.formatDayRange({ firstDayIndex: nightIndex, lastDayIndex: nightIndex })}
+      caption={
+        isRecent
+          ? undefined
+          : formatter.formatDayRange({ firstDayIndex: nightIndex, lastDayIndex: nightIndex }, todayIndex)
+      }
       action={action}
     />
   );
@@ -45,7 +52,11 @@ interface GroupHeadingRowProps {
   selection: Selection | null;
 }
 
-export function GroupHeadingRow({ group: { heading, recordings }, order, selection }: GroupHeadingRowProps): ReactElement {
+export function GroupHeadingRow({
+  group: { heading, recordings },
+  order,
+  selection,
+}: GroupHeadingRowProps): ReactElement {
   const navigation = useAppNavigation();
 
   function playAll(): void {

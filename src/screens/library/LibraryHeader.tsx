@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useAppNavigation } from '../../navigation/routes';

@@ -25,7 +25,7 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactE
   const navigation = useAppNavigation();
   const { editionLimits } = useServices();
   const { paddingHorizontal } = useContentInsets();
-  const actions = useRecordingActions(selection, onDelete);
+  const actions = useRecordingActions(selection, { onDelete });
   // The selection when Tag was pressed. `null` while the sheet is closed.
   const [taggingIds, setTaggingIds] = useState<readonly string[] | null>(null);
   const isDisabled = selection.length === 0;

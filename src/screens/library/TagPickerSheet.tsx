@@ -57,6 +57,7 @@ export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): 
     <Sheet
       title={`Tag ${formatCount(recordings.length, 'recording')}`}
       closeLabel="Cancel"
+      confirmAction={{ label: 'Done', onPress: saveChanges }}
       hasUnsavedInput={changes.size > 0}
       onClose={onClose}
     >
@@ -79,7 +80,6 @@ export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): 
         })}
       </Section>
       <Button variant="secondary" icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />
-      <Button label="Done" onPress={saveChanges} />
     </Sheet>
   );
 }

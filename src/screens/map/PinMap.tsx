@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { formatCount } from '../../core/format/quantities';
 import type { LocatedRecording } from '../../core/library/recording';
-import { createPins, type Pin } from '../../core/map/pins';
+import { createPins } from '../../core/map/pins';
 import { fitBounds, type ViewSize } from '../../core/map/projection';
 import { useServices } from '../../hooks/useServices';
 import type { MapBounds } from '../../ports/views';
 import { useTheme } from '../../theme/ThemeProvider';
+import { MapCard } from './MapCard';
 import { OfflineMap } from './OfflineMap';
 import { getPinLabel, PinView } from './PinView';
 
@@ -13,15 +15,16 @@ interface PinMapProps {
   /** At least one. */
   recordings: readonly LocatedRecording[];
   size: ViewSize;
-  selectedPinId: string | undefined;
-  onPinPress: (pin: Pin) => void;
+  /** The pin that contains this recording shows its card. */
+  selectedRecordingId: string | undefined;
+  onSelect: (recordings: readonly LocatedRecording[]) => void;
 }
 
 function ConnectedMap({
   recordings,
   size,
-  selectedPinId,
-  onPinPress,
+  selectedRecordingId,
+  onSelect,
   isOnline,
 }: PinMapProps & { isOnline: boolean }): ReactElement {
   const { MapView } = useServices().adapters.views;
@@ -33,29 +36,42 @@ function ConnectedMap({
   const fittedBounds = useMemo(() => fitBounds(recordings, size), [recordings, size]);
   const { bounds, size: boundsSize } = (hasTiles && viewport) || { bounds: fittedBounds, size };
   const pins = useMemo(() => createPins(recordings, bounds, boundsSize), [recordings, bounds, boundsSize]);
+  const selectedPin = pins.find((pin) => pin.recordings.some(({ id }) => id === selectedRecordingId));
 
-  function handlePinPress(pinId: string): void {
-    const pin = pins.find(({ id }) => id === pinId);
-    if (pin) onPinPress(pin);
+  function selectPin(pinId: string): void {
+    onSelect(pins.find(({ id }) => id === pinId)?.recordings ?? []);
   }
 
-  if (!hasTiles)
-    return <OfflineMap size={size} pins={pins} selectedPinId={selectedPinId} onPinPress={handlePinPress} />;
   return (
-    <MapView
-      initialBounds={fittedBounds}
-      colorScheme={colorScheme}
-      markers={pins.map((pin) => ({
-        id: pin.id,
-        lat: pin.lat,
-        lon: pin.lon,
-        accessibilityLabel: getPinLabel(pin),
-        content: <PinView pin={pin} isSelected={pin.id === selectedPinId} />,
-      }))}
-      onMarkerPress={handlePinPress}
-      onBoundsChange={(visibleBounds) => setViewport({ bounds: visibleBounds, size })}
-      onLoadError={() => setHasLoadFailed(true)}
-    />
+    <>
+      {hasTiles ? (
+        <MapView
+          initialBounds={fittedBounds}
+          colorScheme={colorScheme}
+          markers={pins.map((pin) => ({
+            id: pin.id,
+            lat: pin.lat,
+            lon: pin.lon,
+            accessibilityLabel: getPinLabel(pin),
+            content: <PinView pin={pin} isSelected={pin === selectedPin} />,
+          }))}
+          onMarkerPress={selectPin}
+          onBoundsChange={(visibleBounds) => setViewport({ bounds: visibleBounds, size })}
+          onLoadError={() => setHasLoadFailed(true)}
+        />
+      ) : (
+        <OfflineMap size={size} pins={pins} selectedPinId={selectedPin?.id} onPinPress={selectPin} />
+      )}
+      {selectedPin && (
+        <MapCard
+          title={`${formatCount(selectedPin.recordings.length, 'recording')} here`}
+          recordings={selectedPin.recordings}
+          mapSize={size}
+          pin={selectedPin}
+          onClose={() => onSelect([])}
+        />
+      )}
+    </>
   );
 }
 

@@ -23,7 +23,7 @@ export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }):
     <View style={styles.pin}>
       <View style={[styles.frame, { backgroundColor: color }]}>
         <View style={[styles.pointer, { backgroundColor: color }]} />
-        <Thumbnail recording={pin.recordings[0]} style={styles.thumbnail} />
+        <Thumbnail recording={pin.recordings[0]} size={50} style={styles.thumbnail} />
       </View>
       {count > 1 && (
         <View style={styles.badge}>
@@ -39,7 +39,7 @@ export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }):
 const styles = StyleSheet.create({
   pin: { ...PIN_SIZE, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 7 },
   frame: { padding: 3, borderRadius: 16, boxShadow: '0 1px 6px rgba(0, 0, 0, 0.3)' },
-  thumbnail: { width: 50, height: 50, borderRadius: 13 },
+  thumbnail: { borderRadius: 13 },
   pointer: {
     position: 'absolute',
     bottom: -5,
