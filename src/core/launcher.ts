@@ -6,7 +6,6 @@ import type { CaptureRecovery } from './capture/saving/captureRecovery';
 import { getSeparateAudioId, type PendingCapture } from './capture/saving/pendingCapture';
 import type { LibraryIndex } from './library/libraryIndex';
 import { reconcileLibrary } from './library/reconcileLibrary';
-import { needsThumbnail } from './library/recording';
 import type { RecordingService } from './library/recordingService';
 import type { SharingService } from './library/sharing';
 import type { Notices } from './notices';
@@ -14,9 +13,6 @@ import type { PermissionService } from './permissionService';
 import type { SessionService } from './sessions/sessionService';
 import type { SettingsService } from './settings/settingsService';
 import { migrateDatabase, NewerFormatError } from './storage/migrations/migrateDatabase';
-
-/** Bounds the work that a launch spends on thumbnails which may fail every time. */
-const MAX_THUMBNAIL_REPAIR_COUNT = 50;
 
 /**
  * Screens show from `loadingLibrary` on, so the camera never waits for the library. `unreadable` and `newerFormat` are
@@ -76,13 +72,6 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     }
   }
 
-  function repairThumbnails(): void {
-    const recordings = library.store.getState().recordings.filter(needsThumbnail);
-    for (const recording of recordings.slice(0, MAX_THUMBNAIL_REPAIR_COUNT)) {
-      void dependencies.recordings.createThumbnail(recording);
-    }
-  }
-
   async function launchApp(): Promise<void> {
     // A second repair would delete the temporary files of a running capture.
     if (store.getState() === 'ready') return;
@@ -97,7 +86,7 @@ export function createLauncher(dependencies: Dependencies): Launcher {
       return;
     }
     store.setState('ready');
-    repairThumbnails();
+    void dependencies.recordings.repairThumbnails();
   }
 
   return { store, waitForLaunch: () => launch, launchApp: () => mutex.runExclusive(launchApp) };
