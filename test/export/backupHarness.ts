@@ -42,7 +42,7 @@ export function copyExportRoot(parent: PickedDirectory) {
   return directory;
 }
 
-/** Two tags, a session, two videos and a photo with sound. */
+/** Two tags, a session, two videos, a photo with sound and an audio recording. */
 export async function storeSmallLibrary(phone: TestPhone) {
   await phone.storeTag({ id: 'dog', name: 'Dog' });
   await phone.storeTag({ id: 'unused', name: 'Café' });
@@ -50,6 +50,7 @@ export async function storeSmallLibrary(phone: TestPhone) {
   await phone.storeRecording({ id: 'video', sessionId: 'night', tagIds: ['dog'], note: 'Again 🐕\n"loud"', lat: 51.7 });
   await phone.storeRecording({ id: 'manual', filePath: 'recordings/manual.mov', trigger: 'manual', durationSec: 3 });
   await phone.storeRecording({ id: 'photo', kind: 'photo', audioPath: 'recordings/photo.m4a', durationSec: 1 });
+  await phone.storeRecording({ id: 'audio', kind: 'audio', durationSec: 0.01 });
 }
 
 /** Picks `directory` and resolves with the outcome. */
@@ -78,8 +79,12 @@ export async function importIntoEmptyApp(directory: PickedDirectory, options?: T
 
 /** Every stored row and the bytes of every file. */
 export function getStoredState({ phone }: TestApp) {
+  const rows = [...phone.keyValueStore.values].map(([key, value]) => [
+    key,
+    value.startsWith('{') ? JSON.parse(value) : value,
+  ]);
   const files = [...phone.files.contents].map(([path, bytes]) => [path, Buffer.from(bytes).toString('base64')]);
-  return { rows: Object.fromEntries(phone.keyValueStore.values), files: Object.fromEntries(files) };
+  return { rows: Object.fromEntries(rows), files: Object.fromEntries(files) };
 }
 
 export function listRecordingIds({ services }: TestApp) {
@@ -92,6 +97,12 @@ export function editManifestText(directory: PickedDirectory, editText: (text: st
   directory.writeFile(MANIFEST_PATH, new TextEncoder().encode(editText(text)));
 }
 
-export function truncateFile(files: Pick<PickedDirectory, 'contents' | 'writeFile'>, path: string) {
-  files.writeFile(path, files.contents.get(path)!.slice(0, -3));
+type WritableFiles = Pick<PickedDirectory, 'readFile' | 'writeFile'>;
+
+export function truncateFile(files: WritableFiles, path: string) {
+  files.writeFile(path, files.readFile(path).slice(0, -3));
+}
+
+export function zeroFile(files: WritableFiles, path: string) {
+  files.writeFile(path, new Uint8Array(files.readFile(path).length));
 }

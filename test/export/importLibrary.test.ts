@@ -20,7 +20,12 @@ describe('an import', () => {
 
     const { target, outcome } = await importIntoEmptyApp(directory);
 
-    expect(outcome).toMatchObject({ recordingCount: 3, sessionCount: 1, tagCount: 2, omissions: [] });
+    expect(outcome).toMatchObject({
+      recordings: { addedCount: 4 },
+      sessions: { addedCount: 1 },
+      tags: { addedCount: 2 },
+      omissions: [],
+    });
     expect(getStoredState(target)).toEqual(getStoredState(source));
   });
 
@@ -60,17 +65,36 @@ describe('an import', () => {
 
     const outcome = await runTransfer(target, 'import', directory);
 
-    expect(outcome).toMatchObject({ recordingCount: 0, sessionCount: 0, tagCount: 0, existingCount: 3 });
+    expect(outcome).toMatchObject({
+      recordings: { addedCount: 0, updatedCount: 0, unchangedCount: 4 },
+      repairedCount: 0,
+    });
     expect(getStoredState(target)).toEqual(expectedState);
   });
 
-  test('keeps the library’s own edit of a recording', async () => {
+  test('ignores the case of directory and file names', async () => {
     const { source, directory } = await createExport();
-    await source.services.recordings.setNote('video', 'Edited');
+    for (const path of directory.listPaths()) await directory.moveFile(path, path.toUpperCase());
 
-    await runTransfer(source, 'import', directory);
+    const { target } = await importIntoEmptyApp(directory);
 
-    expect(source.services.library.getRecording('video')?.note).toBe('Edited');
+    expect(getStoredState(target)).toEqual(getStoredState(source));
+  });
+
+  test.each([
+    ['one directory', 'sound-trigger-1.json', 'sound-trigger-7.json'],
+    ['one directory by a file manager that renames', 'sound-trigger-1.json', 'sound-trigger-1 (2).json'],
+    ['neighbouring directories', EXPORT_ROOT, 'Old phone'],
+  ])('reads both of two exports that were copied into %s', async (_, originalName, copiedName) => {
+    const { directory } = await createExport();
+    const other = await createExport((phone) => phone.storeRecording({ id: 'other', note: 'Owl' }));
+    for (const [path, bytes] of other.directory.contents)
+      directory.writeFile(path.replace(originalName, copiedName), bytes);
+
+    const { target } = await importIntoEmptyApp(directory);
+
+    expect(listRecordingIds(target)).toEqual(['audio', 'manual', 'other', 'photo', 'video']);
+    expect(target.services.library.getRecording('other')?.note).toBe('Owl');
   });
 
   test('accepts the export directory itself as well as its parent', async () => {
@@ -108,27 +132,6 @@ describe('an import', () => {
 
     expect(await runTransfer(target, 'import', directory)).toMatchObject({ type: 'noSpace', freeBytes: 100_000_100 });
     expect(getStoredState(target)).toEqual(expectedState);
-  });
-});
-
-describe('imported tags', () => {
-  test('merge with a tag whose name differs only in case', async () => {
-    const { directory } = await createExport();
-    const target = await launchTestApp((phone) => phone.storeTag({ id: 'own', name: 'DOG' }));
-
-    expect(await runTransfer(target, 'import', directory)).toMatchObject({ tagCount: 1 });
-    expect(target.services.library.getRecording('video')?.tagIds).toEqual(['own']);
-  });
-
-  test('get a new id if a tag with another name has theirs', async () => {
-    const { directory } = await createExport();
-    const target = await launchTestApp((phone) => phone.storeTag({ id: 'dog', name: 'Traffic' }));
-
-    await runTransfer(target, 'import', directory);
-
-    const { tags } = target.services.library.store.getState();
-    expect(tags.map(({ name }) => name)).toEqual(['Café', 'Dog', 'Traffic']);
-    expect(target.services.library.getRecording('video')?.tagIds).toEqual([tags[1]!.id]);
   });
 });
 

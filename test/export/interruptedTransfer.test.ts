@@ -33,7 +33,7 @@ describe('an import that is interrupted at any storage call', () => {
   async function expectRepeatToComplete(target: TestApp, faultIndex: number) {
     await runTransfer(target, 'import', directory);
     expect({ faultIndex, ...getStoredState(target) }).toEqual({ faultIndex, ...expectedState });
-    expect(listRecordingIds(target)).toEqual(['manual', 'own', 'photo', 'video']);
+    expect(listRecordingIds(target)).toEqual(['audio', 'manual', 'own', 'photo', 'video']);
   }
 
   function throwIoErrorIf(condition: boolean) {
@@ -134,7 +134,7 @@ describe('a second export that is killed at any write', () => {
       await runTransfer(await launchLargerLibrary(), 'export', directory);
 
       const { outcome } = await importIntoEmptyApp(directory);
-      expect(outcome).toMatchObject({ recordingCount: 4, isManifestOutdated: false, omissions: [] });
+      expect(outcome).toMatchObject({ recordings: { addedCount: 5 }, omissions: [] });
     }
   });
 });

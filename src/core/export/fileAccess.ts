@@ -19,6 +19,14 @@ export function readSizeBytes(files: FileTree, path: string): Promise<number> {
   return readFile(files, path, async (reader) => reader.sizeBytes);
 }
 
+/** A document provider can drop bytes without reporting an error. */
+export async function assertSizeBytes(files: FileTree, path: string, expectedSizeBytes: number): Promise<void> {
+  const sizeBytes = await readSizeBytes(files, path);
+  if (sizeBytes !== expectedSizeBytes) {
+    throw new Error(`${path} must have ${expectedSizeBytes} bytes after writing, found ${sizeBytes}`);
+  }
+}
+
 /** Replaces the file with the bytes that `writeContent` appends. A failure deletes the partial file. */
 export function writeFile(
   files: FileTree,

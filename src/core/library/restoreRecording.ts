@@ -2,32 +2,18 @@ import { z } from 'zod';
 import type { Adapters } from '../../ports/adapters';
 import type { FileStore } from '../../ports/files';
 import { probeMedia } from '../media/probeMedia';
-import { getIdFromPath } from '../storage/paths';
-import { createBlankRecording } from './blankRecording';
+import { createRowFromPaths } from './mediaPaths';
 import {
-  getKindFromPath,
   getMediaPaths,
   getPlaybackPath,
+  RECORDING_EDIT_FIELDS,
   recordingSchema,
   recordingTable,
   type Recording,
-  type RecordingKind,
 } from './recording';
 
 /** The files give these fields, whatever a damaged row says. */
 const FILE_FIELDS = new Set(['id', 'kind', 'filePath', 'audioPath', 'thumbnailPath', 'sizeBytes', 'durationSec']);
-
-/** An audio file beside a photo is that photo's sound, and otherwise a recording of its own. */
-async function createRowFromPaths(files: FileStore, mediaPaths: readonly string[]): Promise<Recording> {
-  const findPath = (kind: RecordingKind): string | undefined =>
-    mediaPaths.find((path) => getKindFromPath(path) === kind);
-  const filePath = findPath('video') ?? findPath('photo') ?? mediaPaths[0]!;
-  const modifiedAtMs = await files.getModifiedAtMs(filePath);
-  const row = { ...createBlankRecording(getIdFromPath(filePath), getKindFromPath(filePath)!, modifiedAtMs), filePath };
-  if (row.kind === 'photo') row.audioPath = findPath('audio') ?? null;
-  for (const path of getMediaPaths(row)) row.sizeBytes += await files.getSizeBytes(path);
-  return row;
-}
 
 async function addMediaInfo(files: FileStore, row: Recording): Promise<Recording> {
   const playbackPath = getPlaybackPath(row);
@@ -40,10 +26,13 @@ async function addMediaInfo(files: FileStore, row: Recording): Promise<Recording
 
 /** Copies each field of `damagedRow` that is valid by itself, such as the note and the tags. */
 function copyValidFields(row: Recording, damagedRow: unknown): Recording {
-  let mergedRow = row;
-  for (const [field, value] of Object.entries(z.looseObject({}).catch({}).parse(damagedRow))) {
-    if (!FILE_FIELDS.has(field))
-      mergedRow = recordingSchema.safeParse({ ...mergedRow, [field]: value }).data ?? mergedRow;
+  const validFields = Object.entries(z.looseObject({}).catch({}).parse(damagedRow)).filter(
+    ([field, value]) => !FILE_FIELDS.has(field) && recordingSchema.safeParse({ ...row, [field]: value }).success,
+  );
+  const mergedRow = recordingSchema.parse({ ...row, ...Object.fromEntries(validFields) });
+  // With its edit time, a field that is blank only because it was damaged would win against an export.
+  for (const editField of RECORDING_EDIT_FIELDS) {
+    if (!validFields.some(([field]) => field === editField)) delete mergedRow.updatedAtMs[editField];
   }
   return mergedRow;
 }
@@ -56,7 +45,8 @@ export async function restoreRecording(
   { files, keyValueStore, logError }: Pick<Adapters, 'files' | 'keyValueStore' | 'logError'>,
   mediaPaths: readonly string[],
 ): Promise<Recording> {
-  const row = await createRowFromPaths(files, mediaPaths);
+  const row = createRowFromPaths(mediaPaths, await files.getModifiedAtMs(mediaPaths[0]!));
+  for (const path of getMediaPaths(row)) row.sizeBytes += await files.getSizeBytes(path);
   const probedRow = await addMediaInfo(files, row).catch((error: unknown) => {
     logError(`Probing ${row.filePath}`, error);
     return row;

@@ -1,7 +1,10 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 /** For each field, the epoch time of the user's last edit. A field that the user never edited has no entry. */
 export type EditTimes<Field extends string> = Partial<Record<Field, number>>;
+
+type EditableRow<Field extends string> = Record<Field, unknown> & { updatedAtMs: EditTimes<Field> };
 
 export function createEditTimesSchema<const Field extends string>(
   fields: readonly Field[],
@@ -13,15 +16,45 @@ export function createEditTimesSchema<const Field extends string>(
  * Returns `row` with the user's `changes`, and stamps each field whose value differs. A stamp always exceeds the one
  * that it replaces, so the edit also counts as the later one if the clock was set back.
  */
-export function applyEdit<Field extends string, Row extends Record<Field, unknown> & { updatedAtMs: EditTimes<Field> }>(
+export function applyEdit<Field extends string, Row extends EditableRow<Field>>(
   row: Row,
   changes: { [Key in Field]?: Row[Key] },
   nowMs: number,
 ): Row {
   const updatedAtMs: EditTimes<Field> = { ...row.updatedAtMs };
   for (const field of Object.keys(changes) as Field[]) {
-    if (JSON.stringify(changes[field]) === JSON.stringify(row[field])) continue;
+    if (isEqual(changes[field], row[field])) continue;
     updatedAtMs[field] = Math.max(nowMs, (updatedAtMs[field] ?? 0) + 1);
   }
   return { ...row, ...changes, updatedAtMs };
+}
+
+function hasContent(value: unknown): boolean {
+  return Array.isArray(value) ? value.length > 0 : Boolean(typeof value === 'string' ? value.trim() : value);
+}
+
+/**
+ * Returns `row` with each of `fields` that `otherRow` has edited later. If the edit times are equal, as they are in rows
+ * from storage format 1, a value with content beats one without, and otherwise `row` wins.
+ */
+export function mergeEdits<Field extends string, Row extends EditableRow<Field>>(
+  row: Row,
+  otherRow: Row,
+  fields: readonly Field[],
+): Row {
+  let mergedRow = row;
+  for (const field of fields) {
+    const timeMs = row.updatedAtMs[field] ?? 0;
+    const otherTimeMs = otherRow.updatedAtMs[field] ?? 0;
+    if (otherTimeMs > timeMs) {
+      mergedRow = {
+        ...mergedRow,
+        [field]: otherRow[field],
+        updatedAtMs: { ...mergedRow.updatedAtMs, [field]: otherTimeMs },
+      };
+    } else if (otherTimeMs === timeMs && !hasContent(row[field]) && hasContent(otherRow[field])) {
+      mergedRow = { ...mergedRow, [field]: otherRow[field] };
+    }
+  }
+  return mergedRow;
 }

@@ -38,8 +38,8 @@ export function BackupScreen(): ReactElement {
     case 'cancelling':
       return <TransferProgressView {...state} />;
     case 'finished':
-      return state.outcome.type === 'exported' || state.outcome.type === 'imported' ? (
-        <TransferSummaryView summary={state.outcome} />
+      return state.outcome.type === 'completed' ? (
+        <TransferSummaryView summary={state.outcome} direction={state.direction} />
       ) : (
         <TransferFailureView failure={state.outcome} direction={state.direction} />
       );

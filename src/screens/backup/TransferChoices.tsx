@@ -76,7 +76,8 @@ export function TransferChoices(): ReactElement {
       <Card>
         <CardHeading icon={FolderDown} title="Import" subtitle={describeRemainingCapacity(remainingVideoCount)} />
         <Text variant="callout">
-          Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. Nothing you already have is changed.
+          Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. Where a note or tag differs, the later edit
+          is kept.
         </Text>
         <Button
           label="Import library"

@@ -1,7 +1,8 @@
 import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import type { TransferDirection } from '../../core/export/backup/backupService';
-import { EXPORT_DIRECTORY_NAME, MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/exportDirectory';
-import type { Omission, OmissionReason, TransferFailure } from '../../core/export/backup/outcome';
+import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
+import { MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/readManifests';
+import type { ManifestDamage, Omission, OmissionReason, TransferFailure } from '../../core/export/backup/outcome';
 import { formatBytes, formatCount, formatInteger } from '../../core/format/quantities';
 import type { Recording } from '../../core/library/recording';
 
@@ -27,18 +28,31 @@ const DAMAGE_TEXTS = {
   structure: 'does not describe a Sound Trigger library',
 };
 
-const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string }> = {
-  liteLimit: { label: 'Over the Lite limit', noun: 'video' },
+const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string; hint?: string }> = {
+  liteLimit: {
+    label: 'Over the Lite limit',
+    noun: 'recording',
+    hint: `Lite keeps ${LITE_MAX_VIDEO_COUNT} videos and takes the newest first. The rest stay in the export.`,
+  },
   fileMissing: { label: 'File is missing', noun: 'recording' },
   fileTruncated: { label: 'File is cut short', noun: 'recording' },
-  fileChanged: { label: 'File was changed', noun: 'recording' },
+  fileChanged: { label: 'File is damaged or changed', noun: 'recording' },
   fileUnreadable: { label: 'File can’t be read', noun: 'recording' },
+  libraryFileDamaged: {
+    label: 'Damaged on this phone',
+    noun: 'recording',
+    hint: 'The export keeps its good copy. Import it to repair your library.',
+  },
   pathOutside: { label: 'Points outside the folder', noun: 'recording' },
   pathMismatched: { label: 'Points to another file', noun: 'recording' },
   entryInvalid: { label: 'Details are damaged', noun: 'item' },
   idDuplicated: { label: 'Listed twice', noun: 'item' },
   historyUnreadable: { label: 'Session chart can’t be read', noun: 'chart' },
 };
+
+export function describeDamage({ fileName, cause }: ManifestDamage): string {
+  return `The file ${fileName} ${DAMAGE_TEXTS[cause]}`;
+}
 
 export function describeFailure(failure: TransferFailure, direction: TransferDirection): Message {
   const limitText = formatBytes(MAX_MANIFEST_SIZE_BYTES);
@@ -53,7 +67,7 @@ export function describeFailure(failure: TransferFailure, direction: TransferDir
     case 'manifestDamaged':
       return {
         title: 'The export is damaged',
-        description: `Its list of contents, ${failure.fileName}, ${DAMAGE_TEXTS[failure.cause]}. Copy the folder again, or make a new export. Your library has not changed.`,
+        description: `${describeDamage(failure)}, and the folder has no new recordings. Copy the folder again, or make a new export. Your library has not changed.`,
       };
     case 'manifestNewer':
       return {
@@ -100,14 +114,8 @@ export function describeOmissions(
 ): { label: string; value: string; description: string }[] {
   return [...new Set(omissions.map(({ reason }) => reason))].map((reason) => {
     const matches = omissions.filter((omission) => omission.reason === reason);
-    const { label, noun } = OMISSION_TEXTS[reason];
-    return {
-      label,
-      value: formatCount(matches.length, noun),
-      description:
-        reason === 'liteLimit'
-          ? `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos and takes the newest first. The rest stay in the export.`
-          : listSubjects(matches, getTitle),
-    };
+    const { label, noun, hint } = OMISSION_TEXTS[reason];
+    const lines = [reason !== 'liteLimit' && listSubjects(matches, getTitle), hint];
+    return { label, value: formatCount(matches.length, noun), description: lines.filter(Boolean).join('\n') };
   });
 }

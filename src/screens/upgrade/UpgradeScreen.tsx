@@ -35,6 +35,14 @@ function StoreLink(): ReactElement {
 }
 
 export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElement {
+  const { backup } = useServices();
+
+  function openExport(): void {
+    // An import's summary links to this screen, and would show again.
+    backup.dismissOutcome();
+    navigation.navigate('Backup');
+  }
+
   return (
     <Screen footer={<StoreLink />}>
       <BrandMark />
@@ -56,7 +64,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
         title="Bring your recordings along"
         footnote="The full edition is a separate app. Export your library here, then choose Import in its Settings. Keep Lite until that has finished."
       >
-        <Row icon={FolderOutput} label="Export my library" onPress={() => navigation.navigate('Backup')} />
+        <Row icon={FolderOutput} label="Export my library" onPress={openExport} />
       </Section>
     </Screen>
   );

@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../../ports/adapters';
 import type { Observable } from '../../../ports/observable';
-import { exportLibrary, type ExportDependencies } from './exportLibrary';
-import { importLibrary, type ImportDependencies } from './importLibrary';
+import { getRemainingVideoCount, type EditionLimits } from '../../edition';
+import type { RecordingKind } from '../../library/recording';
+import { exportLibrary } from './exportLibrary';
+import { importLibrary, type ImportDestination } from './importLibrary';
 import { TransferError, type TransferOutcome } from './outcome';
 import { createTransfer, INITIAL_PROGRESS, type TransferProgress } from './transfer';
 
@@ -28,9 +30,10 @@ export interface BackupService {
   abandonTransfer: () => void;
 }
 
-type Dependencies = ExportDependencies &
-  ImportDependencies &
+type Dependencies = Omit<ImportDestination, 'getRemainingCount'> &
   Pick<Adapters, 'clock' | 'directoryPicker' | 'display'> & {
+    editionLimits: EditionLimits;
+    videoCount: Observable<number>;
     /** Launch deletes temporary files, so no transfer may start before it ends. */
     waitForLaunch: () => Promise<void>;
   };
@@ -46,6 +49,11 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     if ((status === 'running') === (previous.status === 'running')) return;
     display.setKeepAwake(status === 'running').catch((error: unknown) => logError('Setting keep-awake', error));
   });
+
+  function getRemainingCount(kind: RecordingKind): number {
+    const { editionLimits, videoCount } = dependencies;
+    return kind === 'video' ? getRemainingVideoCount(editionLimits, videoCount.getState()) : Infinity;
+  }
 
   function isCancelled(): boolean {
     return store.getState().status === 'cancelling';
@@ -63,7 +71,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
       // The first listing blocks on Android, so the progress view renders before it.
       await clock.yieldToEventLoop();
       const transfer = createTransfer(dependencies, isCancelled, (progress) => store.setState({ progress }));
-      return await OPERATIONS[direction](dependencies, directory, transfer);
+      return await OPERATIONS[direction]({ ...dependencies, getRemainingCount }, directory, transfer);
     } catch (error) {
       if (error instanceof TransferError) return error.failure;
       logError(`Library ${direction}`, error);

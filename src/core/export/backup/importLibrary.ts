@@ -1,117 +1,109 @@
-import type { Adapters } from '../../../ports/adapters';
-import type { FileStore, FileTree } from '../../../ports/files';
-import type { Observable } from '../../../ports/observable';
+import type { Clock } from '../../../ports/clock';
+import type { FileTree } from '../../../ports/files';
 import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
-import { getRemainingVideoCount, type EditionLimits } from '../../edition';
-import { compareNewestFirst } from '../../library/recording';
-import type { SessionService, SessionWithHistory } from '../../sessions/sessionService';
-import { sumBy } from '../../sumBy';
-import { openExportDirectory, readManifest } from './exportDirectory';
-import {
-  importRecordings,
-  removeRowsWithoutFile,
-  splitIntoBatches,
-  type RecordingImportDependencies,
-} from './importRecordings';
-import { getEntrySizeBytes, type RecordingEntry, type SessionEntry } from './manifest';
-import { mergeTags } from './mergeTags';
-import { TransferError, type ImportSummary } from './outcome';
-import { checkRecordingFiles, createFileMeasurer } from './recordingFiles';
+import type { LibraryIndex } from '../../library/libraryIndex';
+import { compareNewestFirst, sumSizeBytes } from '../../library/recording';
+import type { SessionService, SessionWrite } from '../../sessions/sessionService';
+import { combineMediaFiles, openImportSources } from './exportDirectory';
+import { importRecordings, splitIntoBatches, type ImportEntry, type RecordingDestination } from './importRecordings';
+import type { Manifest } from './manifest';
+import { copyEdits, mergeManifests } from './mergeManifests';
+import { TransferError, type ChangeCounts, type TransferSummary } from './outcome';
+import { readLibraryManifest, type LibraryRows } from './readLibraryManifest';
+import { readManifests } from './readManifests';
+import { findChanges } from './rowChanges';
 import type { Transfer } from './transfer';
+import { createUnlistedEntries } from './unlistedEntries';
 
-export type ImportDependencies = RecordingImportDependencies &
-  Pick<Adapters, 'createId'> & {
-    sessions: SessionService;
-    editionLimits: EditionLimits;
-    videoCount: Observable<number>;
-  };
+export type ImportDestination = RecordingDestination & LibraryRows & { clock: Clock };
 
-/** The entries whose files are intact and that fit the edition, newest first. Each other one adds an omission. */
-async function selectImportableEntries(
-  { editionLimits, videoCount }: ImportDependencies,
-  source: FileTree,
-  entries: readonly RecordingEntry[],
-  transfer: Transfer,
-): Promise<RecordingEntry[]> {
-  const measureFile = await createFileMeasurer(source, transfer);
-  const newestFirst = [...entries].sort((a, b) => compareNewestFirst(a.recording, b.recording));
-  const importableEntries: RecordingEntry[] = [];
-  let remainingVideoCount = getRemainingVideoCount(editionLimits, videoCount.getState());
-
-  for (const { recording, sizeBytesByPath } of newestFirst) {
-    const isVideo = recording.kind === 'video';
-    if (isVideo && remainingVideoCount === 0) {
-      transfer.omissions.push({ reason: 'liteLimit', subject: recording.filePath });
-      continue;
-    }
-    const entry = await checkRecordingFiles(measureFile, recording, sizeBytesByPath, transfer);
-    if (!entry) continue;
-    importableEntries.push(entry);
-    if (isVideo) remainingVideoCount--;
-  }
-  return importableEntries;
-}
-
+/** `entries` are newest first. */
 async function assertFreeSpace(
-  files: FileStore,
-  entries: readonly RecordingEntry[],
+  { files, library, getRemainingCount }: RecordingDestination,
+  entries: readonly ImportEntry[],
   rowSizeBytes: number,
 ): Promise<void> {
+  const newRecordings = entries.map(({ recording }) => recording).filter(({ id }) => !library.getRecording(id));
+  const recordings = [...new Set(newRecordings.map(({ kind }) => kind))].flatMap((kind) =>
+    newRecordings.filter((recording) => recording.kind === kind).slice(0, getRemainingCount(kind)),
+  );
+  if (recordings.length === 0) return;
   // Android reads a picked file through a temporary copy of it.
-  const temporaryBytes = entries.reduce((max, entry) => Math.max(max, getEntrySizeBytes(entry)), 0);
-  const requiredBytes = sumBy(entries, getEntrySizeBytes) + rowSizeBytes + temporaryBytes + MIN_FREE_SPACE_BYTES;
+  const temporaryBytes = recordings.reduce((max, { sizeBytes }) => Math.max(max, sizeBytes), 0);
+  const requiredBytes = sumSizeBytes(recordings) + rowSizeBytes + temporaryBytes + MIN_FREE_SPACE_BYTES;
   const freeBytes = await files.getFreeSpaceBytes();
   if (freeBytes < requiredBytes) throw new TransferError({ type: 'noSpace', requiredBytes, freeBytes });
 }
 
-async function importSessions(
-  sessions: SessionService,
-  entries: readonly SessionEntry[],
+/** A rename can merge two of the library's tags. Their recordings then change in the same transaction. */
+async function importTags(
+  library: LibraryIndex,
+  previous: Manifest,
+  merged: Manifest,
   transfer: Transfer,
-): Promise<void> {
-  for (const batch of splitIntoBatches(entries)) {
-    const decodedEntries: SessionWithHistory[] = [];
-    for (const { session, history } of batch) {
-      await transfer.yieldIfDue();
-      decodedEntries.push({ session, history: decodeLevels(history) });
-    }
-    await sessions.addSessions(decodedEntries);
-  }
+): Promise<ChangeCounts> {
+  const { changedRows, counts } = await findChanges(previous.tags, merged.tags, transfer);
+  const removedTagIds = [...previous.tags.keys()].filter((id) => !merged.tags.has(id));
+  await library.commitChange(({ recordings }) => ({
+    savedTags: changedRows,
+    removedTagIds,
+    updatedRecordings: recordings
+      .filter(({ tagIds }) => removedTagIds.some((id) => tagIds.includes(id)))
+      .map((recording) => copyEdits(recording, merged.recordings.get(recording.id)!.recording)),
+  }));
+  return counts;
 }
 
-/** Adds what the library lacks and never changes what it has, so an interrupted import can be repeated. */
+async function importSessions(
+  sessions: SessionService,
+  previous: Manifest,
+  merged: Manifest,
+  transfer: Transfer,
+): Promise<ChangeCounts> {
+  const { changedRows, counts } = await findChanges(previous.sessions, merged.sessions, transfer);
+  for (const batch of splitIntoBatches(changedRows)) {
+    const writes: SessionWrite[] = [];
+    for (const { session, history } of batch) {
+      await transfer.yieldIfDue();
+      writes.push({ session, history: decodeLevels(history) });
+    }
+    await sessions.addSessions(writes);
+  }
+  return counts;
+}
+
+/** Merges every export in `pickedDirectory` into the library. An interrupted import can be repeated. */
 export async function importLibrary(
-  dependencies: ImportDependencies,
+  destination: ImportDestination,
   pickedDirectory: FileTree,
   transfer: Transfer,
-): Promise<ImportSummary> {
-  const { files, library, sessions, createId } = dependencies;
-  const directory = await openExportDirectory(pickedDirectory);
-  const manifest = await readManifest(directory, transfer);
-  if (!manifest) throw new TransferError({ type: 'manifestMissing' });
+): Promise<TransferSummary> {
+  const directories = await openImportSources(pickedDirectory);
+  if (directories.every(({ manifestFiles }) => manifestFiles.length === 0))
+    throw new TransferError({ type: 'manifestMissing' });
+  const {
+    manifest: exported,
+    damagedManifests,
+    rejectedEntries,
+    sizeBytes,
+  } = await readManifests(directories, transfer);
+  const [damagedManifest] = damagedManifests;
+  const source = combineMediaFiles(pickedDirectory, directories);
+  const { manifest: previous } = await readLibraryManifest(destination, transfer);
+  const merged = await mergeManifests(previous, exported, transfer);
+  const entries: ImportEntry[] = [...exported.recordings.keys()]
+    .map((id) => merged.recordings.get(id)!)
+    .sort((a, b) => compareNewestFirst(a.recording, b.recording))
+    .concat(createUnlistedEntries(source, merged, destination.clock.getEpochMs()));
+  if (damagedManifest && entries.length + exported.sessions.size === 0) {
+    throw new TransferError({ type: 'manifestDamaged', ...damagedManifest });
+  }
+  await assertFreeSpace(destination, entries, sizeBytes);
 
-  await removeRowsWithoutFile(dependencies, manifest.recordings);
-  const sessionIds = new Set(sessions.store.getState().sessions.map(({ id }) => id));
-  const newSessions = manifest.sessions.filter(({ session }) => !sessionIds.has(session.id));
-  const newEntries = manifest.recordings.filter(({ recording }) => !library.getRecording(recording.id));
-  const entries = await selectImportableEntries(dependencies, directory.files, newEntries, transfer);
-  if (entries.length + newSessions.length > 0) await assertFreeSpace(files, entries, manifest.sizeBytes);
-
-  await transfer.yieldIfDue();
-  const { addedTags, remapTags } = mergeTags(library.store.getState().tags, manifest.tags, createId);
-  await library.commitChange(() => ({ savedTags: addedTags }));
-  await importSessions(sessions, newSessions, transfer);
-  const remappedEntries = entries.map((entry) => ({ ...entry, recording: remapTags(entry.recording) }));
-  const recordingCount = await importRecordings(dependencies, directory.files, remappedEntries, transfer);
-
-  return {
-    type: 'imported',
-    recordingCount,
-    sessionCount: newSessions.length,
-    tagCount: addedTags.length,
-    existingCount: manifest.recordings.length - newEntries.length,
-    isManifestOutdated: manifest.isOutdated,
-    omissions: manifest.rejectedEntries.concat(transfer.omissions),
-  };
+  const tags = await importTags(destination.library, previous, merged, transfer);
+  const sessions = await importSessions(destination.sessions, previous, merged, transfer);
+  const { counts, repairedCount } = await importRecordings(destination, source, entries, transfer);
+  const omissions = rejectedEntries.concat(transfer.omissions);
+  return { type: 'completed', recordings: counts, sessions, tags, repairedCount, damagedManifests, omissions };
 }

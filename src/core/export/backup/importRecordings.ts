@@ -1,117 +1,106 @@
 import type { Adapters } from '../../../ports/adapters';
-import type { FileTree } from '../../../ports/files';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { getMediaPaths, needsThumbnail, type Recording } from '../../library/recording';
+import { getMediaPaths, needsThumbnail, type Recording, type RecordingKind } from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
-import { deleteFiles, getFileName, listFilePaths, PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../storage/paths';
+import { restoreRecording } from '../../library/restoreRecording';
+import { deleteFiles } from '../../storage/paths';
 import { splitByWeight } from '../splitByWeight';
+import { listLibraryFiles, type MediaFiles } from './exportDirectory';
+import { importFile } from './importFile';
 import { getRecordingPaths, type RecordingEntry } from './manifest';
-import { copyRecordingFiles, startCopyingPhase, type FileCopy } from './recordingFiles';
-import type { Transfer } from './transfer';
+import { copyEdits } from './mergeManifests';
+import { ignoreFileProblem, type ChangeCounts } from './outcome';
+import { countChange, createChangeCounts } from './rowChanges';
+import { startCopyingPhase, transferRecording, type Transfer } from './transfer';
 
 /** A commit takes time in proportion to the whole library, so a fixed number of them keeps an import linear. */
 const MAX_BATCH_COUNT = 50;
 
-export type RecordingImportDependencies = Pick<Adapters, 'files' | 'logError'> & {
+export type RecordingDestination = Pick<Adapters, 'files' | 'keyValueStore' | 'logError'> & {
   library: LibraryIndex;
   recordings: RecordingService;
+  /** How many more recordings of `kind` the edition keeps. */
+  getRemainingCount: (kind: RecordingKind) => number;
 };
+
+/** `isUnlisted` marks files that no manifest describes. Their row is blank. */
+export type ImportEntry = RecordingEntry & { isUnlisted?: boolean };
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   return splitByWeight(items, () => 1, Math.ceil(items.length / MAX_BATCH_COUNT));
 }
 
-function getStagingPath(path: string): string {
-  return `${PENDING_DIRECTORY}/${getFileName(path)}.import`;
-}
-
-function listCopies({ recording, sizeBytesByPath }: RecordingEntry): FileCopy[] {
-  return getRecordingPaths(recording).map((path) => ({
-    sourcePath: path,
-    destinationPath: getMediaPaths(recording).includes(path) ? getStagingPath(path) : path,
-    sizeBytes: sizeBytesByPath[path]!,
-  }));
-}
-
-/** Removes the library's rows of `entries` whose media file does not exist, as the next launch would. */
-export async function removeRowsWithoutFile(
-  { files, library }: RecordingImportDependencies,
-  entries: readonly RecordingEntry[],
-): Promise<void> {
-  const rows = entries.flatMap(({ recording }) => library.getRecording(recording.id) ?? []);
-  const existingPaths = new Set(await listFilePaths(files, RECORDINGS_DIRECTORY));
-  const removedRecordingIds = rows.filter(({ filePath }) => !existingPaths.has(filePath)).map(({ id }) => id);
-  await library.commitChange(() => ({ removedRecordingIds }));
-}
-
-async function deleteCopiesWithoutRow(
-  { files, library }: RecordingImportDependencies,
-  entries: readonly RecordingEntry[],
-): Promise<void> {
-  const copies = entries.filter(({ recording }) => !library.getRecording(recording.id)).flatMap(listCopies);
-  const paths = copies.map(({ destinationPath }) => destinationPath);
-  await deleteFiles(files, paths);
-}
-
-/** Never rejects, because the next launch removes whatever this leaves. */
-async function rollBackBatch(
-  dependencies: RecordingImportDependencies,
-  batch: readonly RecordingEntry[],
-): Promise<void> {
-  try {
-    await removeRowsWithoutFile(dependencies, batch);
-    await deleteCopiesWithoutRow(dependencies, batch);
-  } catch (error) {
-    dependencies.logError('Rolling back an import batch', error);
-  }
-}
-
 /**
- * Rows are committed before their media moves into place. After a process kill in between, launch removes the rows and
- * the staged files, and a repeat imports them whole. In the other order, launch would give each file a row without its
- * time, note and tags, which a repeat would then skip.
+ * Stores the rows of `entries`, and the files that the library lacks or has damaged. Files go first: after a process
+ * kill, launch gives them blank rows, which the next import completes.
  */
-async function importBatch(
-  dependencies: RecordingImportDependencies,
-  source: FileTree,
-  batch: readonly RecordingEntry[],
-  transfer: Transfer,
-): Promise<Recording[]> {
-  const { files, library } = dependencies;
-  const addedRecordings: Recording[] = [];
-  try {
-    for (const entry of batch) {
-      const isCopied = await copyRecordingFiles(source, files, entry.recording, listCopies(entry), transfer);
-      if (isCopied) addedRecordings.push(entry.recording);
-      else await deleteCopiesWithoutRow(dependencies, [entry]);
-    }
-    await transfer.yieldIfDue();
-    await library.commitChange(() => ({ addedRecordings }));
-    for (const path of addedRecordings.flatMap(getMediaPaths).reverse())
-      await files.moveFile(getStagingPath(path), path);
-    return addedRecordings;
-  } catch (error) {
-    await rollBackBatch(dependencies, batch);
-    throw error;
-  }
-}
-
-/** Adds `entries`, none of which the library has, and resolves with the number added. */
 export async function importRecordings(
-  dependencies: RecordingImportDependencies,
-  source: FileTree,
-  entries: readonly RecordingEntry[],
+  destination: RecordingDestination,
+  source: MediaFiles,
+  entries: readonly ImportEntry[],
   transfer: Transfer,
-): Promise<number> {
-  startCopyingPhase(transfer, entries);
-  let addedCount = 0;
+): Promise<{ counts: ChangeCounts; repairedCount: number }> {
+  const { files, library, recordings, getRemainingCount } = destination;
+  const libraryFiles = await listLibraryFiles(files);
+  const counts = createChangeCounts();
+  let repairedCount = 0;
+
+  async function importFiles(entry: ImportEntry): Promise<Recording> {
+    const { recording } = entry;
+    let isCopied = false;
+    for (const path of getMediaPaths(recording)) {
+      if (await importFile(source, libraryFiles, entry, path, transfer)) isCopied = true;
+    }
+    if (isCopied && library.getRecording(recording.id)) repairedCount++;
+    if (entry.isUnlisted) return restoreRecording(destination, getMediaPaths(recording));
+    if (recording.kind === 'audio' || recording.thumbnailPath === null) return recording;
+
+    const thumbnailResult = await importFile(source, libraryFiles, entry, recording.thumbnailPath, transfer).catch(
+      ignoreFileProblem,
+    );
+    return thumbnailResult === null ? { ...recording, thumbnailPath: null } : recording;
+  }
+
+  async function importBatch(batch: readonly ImportEntry[]): Promise<Recording[]> {
+    const addedRecordings: Recording[] = [];
+    const updatedRecordings: Recording[] = [];
+    for (const entry of batch) {
+      const { recording } = entry;
+      const existingRow = library.getRecording(recording.id);
+      const importedRow = await transferRecording(transfer, recording, async () => {
+        const addedCount = addedRecordings.filter(({ kind }) => kind === recording.kind).length;
+        if (existingRow || addedCount < getRemainingCount(recording.kind)) return importFiles(entry);
+        transfer.omissions.push({ reason: 'liteLimit', subject: recording.filePath });
+        return null;
+      });
+      // A bad file in the export does not hold back the edits of a recording that the library has.
+      const row = importedRow ?? (existingRow && copyEdits(existingRow, recording));
+      if (row && countChange(counts, existingRow, row)) (existingRow ? updatedRecordings : addedRecordings).push(row);
+    }
+    await library.commitChange(() => ({ addedRecordings, updatedRecordings }));
+    return addedRecordings.concat(updatedRecordings);
+  }
+
+  /** Never rejects. Launch gives a row to whatever this leaves. */
+  async function deleteCopiesWithoutRow(batch: readonly ImportEntry[]): Promise<void> {
+    const paths = batch
+      .flatMap(({ recording }) => (library.getRecording(recording.id) ? [] : getRecordingPaths(recording)))
+      .filter((path) => !libraryFiles.storedPaths.has(path.toLowerCase()));
+    await deleteFiles(files, paths).catch((error: unknown) =>
+      transfer.logError('Deleting copies without a row', error),
+    );
+  }
+
+  startCopyingPhase(
+    transfer,
+    entries.map(({ recording }) => recording),
+  );
   for (const batch of splitIntoBatches(entries)) {
-    const addedRecordings = await importBatch(dependencies, source, batch, transfer);
-    addedCount += addedRecordings.length;
-    for (const recording of addedRecordings.filter(needsThumbnail)) {
+    const changedRows = await importBatch(batch).finally(() => deleteCopiesWithoutRow(batch));
+    for (const row of changedRows.filter(needsThumbnail)) {
       await transfer.yieldIfDue();
-      await dependencies.recordings.createThumbnail(recording);
+      await recordings.createThumbnail(row);
     }
   }
-  return addedCount;
+  return { counts, repairedCount };
 }

@@ -1,39 +1,49 @@
 import type { Recording } from '../../library/recording';
-import { getTagNameKey, normalizeTagName, type Tag } from '../../library/tag';
+import { getTagNameKey, TAG_EDIT_FIELDS, type Tag } from '../../library/tag';
+import type { Session } from '../../sessions/session';
+import { mergeEdits } from '../../storage/edits';
 
-export interface TagMerge {
-  addedTags: Tag[];
-  /** Replaces the incoming tag ids of `recording` with the merged ones, and drops ids that name no incoming tag. */
-  remapTags: (recording: Recording) => Recording;
+/** Maps the id of each tag that a merge removed to the id of the tag that replaces it. */
+type TagReplacements = ReadonlyMap<string, string>;
+
+/**
+ * Matches tags by id, so that a rename carries over, and then by name, because names are unique. Of two tags with one
+ * name, the one from `primaryTags` stays.
+ */
+export function mergeTags(
+  primaryTags: ReadonlyMap<string, Tag>,
+  otherTags: ReadonlyMap<string, Tag>,
+): { tags: Map<string, Tag>; replacements: TagReplacements } {
+  const tags = new Map(primaryTags);
+  for (const [id, otherTag] of otherTags) tags.set(id, mergeEdits(tags.get(id) ?? otherTag, otherTag, TAG_EDIT_FIELDS));
+
+  const idsByNameKey = new Map<string, string>();
+  const replacements = new Map<string, string>();
+  for (const { id, name } of [...tags.values()]) {
+    const keptId = idsByNameKey.get(getTagNameKey(name));
+    if (keptId === undefined) {
+      idsByNameKey.set(getTagNameKey(name), id);
+    } else {
+      replacements.set(id, keptId);
+      tags.delete(id);
+    }
+  }
+  return { tags, replacements };
 }
 
-/** Matches tags by name. A new tag keeps its id unless a tag with another name has it. */
-export function mergeTags(
-  existingTags: readonly Tag[],
-  incomingTags: readonly Tag[],
-  createId: () => string,
-): TagMerge {
-  const existingIds = new Set(existingTags.map(({ id }) => id));
-  const idsByNameKey = new Map(existingTags.map(({ id, name }) => [getTagNameKey(name), id]));
-  const mergedIdsByIncomingId = new Map<string, string>();
-  const addedTags: Tag[] = [];
+export function replaceRecordingTags(recording: Recording, replacements: TagReplacements): Recording {
+  if (replacements.size === 0) return recording;
+  const replaceIds = (ids: readonly string[]): string[] => [...new Set(ids.map((id) => replacements.get(id) ?? id))];
+  return { ...recording, tagIds: replaceIds(recording.tagIds), refusedTagIds: replaceIds(recording.refusedTagIds) };
+}
 
-  for (const tag of incomingTags) {
-    const nameKey = getTagNameKey(tag.name);
-    let id = idsByNameKey.get(nameKey);
-    if (id === undefined) {
-      id = existingIds.has(tag.id) ? createId() : tag.id;
-      idsByNameKey.set(nameKey, id);
-      addedTags.push({ ...tag, id, name: normalizeTagName(tag.name) });
-    }
-    mergedIdsByIncomingId.set(tag.id, id);
-  }
-
-  return {
-    addedTags,
-    remapTags: (recording) => ({
-      ...recording,
-      tagIds: [...new Set(recording.tagIds.flatMap((id) => mergedIdsByIncomingId.get(id) ?? []))],
-    }),
-  };
+export function replaceSessionTags(session: Session, replacements: TagReplacements): Session {
+  if (replacements.size === 0) return session;
+  const replaceId = (id: string | null): string | null => (id === null ? null : (replacements.get(id) ?? id));
+  const incidents = session.incidents.map((incident) => ({
+    ...incident,
+    chosenTagId: replaceId(incident.chosenTagId),
+    inheritedTagId: replaceId(incident.inheritedTagId),
+  }));
+  return { ...session, incidents };
 }

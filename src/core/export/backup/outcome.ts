@@ -2,51 +2,54 @@ import type { Recording } from '../../library/recording';
 
 export type FileProblem = 'fileMissing' | 'fileTruncated' | 'fileChanged' | 'fileUnreadable';
 export type EntryProblem = 'entryInvalid' | 'idDuplicated' | 'pathOutside' | 'pathMismatched';
-export type OmissionReason = FileProblem | EntryProblem | 'liteLimit' | 'historyUnreadable';
+/** `libraryFileDamaged`: an export kept its own intact file instead of the library's. */
+export type OmissionReason = FileProblem | EntryProblem | 'libraryFileDamaged' | 'liteLimit' | 'historyUnreadable';
 
 /** An item that a transfer left out while it continued with the others. */
 export interface Omission {
   reason: OmissionReason;
   /** A path, an id, or a position in the manifest such as `recordings[3].recording.note`. */
   subject: string;
-  /** Set for a `FileProblem`. */
+  /** Set if `subject` is the path of its file. */
   recording?: Recording;
+}
+
+export interface ManifestDamage {
+  fileName: string;
+  cause: 'encoding' | 'syntax' | 'structure';
 }
 
 /** What stopped a whole transfer. */
 export type TransferFailure =
   | { type: 'cancelled' }
   | { type: 'manifestMissing' }
-  | { type: 'manifestDamaged'; fileName: string; cause: 'encoding' | 'syntax' | 'structure' }
+  | ({ type: 'manifestDamaged' } & ManifestDamage)
   | { type: 'manifestNewer'; version: number }
   | { type: 'manifestTooLarge'; fileName: string; sizeBytes: number }
   | { type: 'libraryTooLarge' }
   | { type: 'noSpace'; requiredBytes: number; freeBytes: number }
   | { type: 'ioError' };
 
-export interface ExportSummary {
-  type: 'exported';
-  recordingCount: number;
-  sessionCount: number;
-  sizeBytes: number;
-  /** Recordings that only an earlier export to the same directory holds. */
-  retainedCount: number;
+/** What a transfer did to one type of row at its destination. */
+export interface ChangeCounts {
+  addedCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+}
+
+export interface TransferSummary {
+  type: 'completed';
+  recordings: ChangeCounts;
+  sessions: ChangeCounts;
+  tags: ChangeCounts;
+  /** Recordings that the destination already had, and whose missing or damaged file was copied again. */
+  repairedCount: number;
+  /** Manifests that were read only in part, or not at all. */
+  damagedManifests: ManifestDamage[];
   omissions: Omission[];
 }
 
-export interface ImportSummary {
-  type: 'imported';
-  recordingCount: number;
-  sessionCount: number;
-  tagCount: number;
-  /** Recordings that the library already had. */
-  existingCount: number;
-  /** True if the newest manifest is damaged and the one before it was read. */
-  isManifestOutdated: boolean;
-  omissions: Omission[];
-}
-
-export type TransferOutcome = ExportSummary | ImportSummary | TransferFailure;
+export type TransferOutcome = TransferSummary | TransferFailure;
 
 export class TransferError extends Error {
   readonly failure: TransferFailure;
@@ -56,4 +59,23 @@ export class TransferError extends Error {
     this.name = 'TransferError';
     this.failure = failure;
   }
+}
+
+/** Costs one recording or one thumbnail, not the transfer. */
+export class FileProblemError extends Error {
+  readonly problem: FileProblem;
+  readonly path: string;
+
+  constructor(problem: FileProblem, path: string, options?: ErrorOptions) {
+    super(`Cannot transfer ${path}: ${problem}`, options);
+    this.name = 'FileProblemError';
+    this.problem = problem;
+    this.path = path;
+  }
+}
+
+/** A `catch` handler that gives `null` for a `FileProblemError`, and rethrows any other error. */
+export function ignoreFileProblem(error: unknown): null {
+  if (error instanceof FileProblemError) return null;
+  throw error;
 }

@@ -1,6 +1,7 @@
 import type { Adapters } from '../../../ports/adapters';
-import { createYielder } from '../../time/createYielder';
-import { TransferError, type Omission } from './outcome';
+import { sumSizeBytes, type Recording } from '../../library/recording';
+import { createYielder, type Yielder } from '../../time/createYielder';
+import { FileProblemError, TransferError, type Omission } from './outcome';
 
 export interface TransferProgress {
   phase: 'checking' | 'copying' | 'finishing';
@@ -23,11 +24,12 @@ export interface Transfer {
   progress: TransferProgress;
   omissions: Omission[];
   logError: Adapters['logError'];
+  yielder: Yielder;
   /**
    * Call it between steps. At intervals it publishes `progress` and yields to the event loop, which synchronous file
    * I/O never does. Rejects with a `TransferError` once the transfer is cancelled.
    */
-  yieldIfDue(): Promise<void>;
+  yieldIfDue: () => Promise<void>;
 }
 
 export function createTransfer(
@@ -40,6 +42,7 @@ export function createTransfer(
     progress: { ...INITIAL_PROGRESS },
     omissions: [],
     logError,
+    yielder,
     async yieldIfDue() {
       if (yielder.isDue()) {
         onProgress({ ...transfer.progress });
@@ -49,4 +52,34 @@ export function createTransfer(
     },
   };
   return transfer;
+}
+
+export function startCopyingPhase(transfer: Transfer, recordings: readonly Recording[]): void {
+  const totals = { totalCount: recordings.length, totalBytes: sumSizeBytes(recordings) };
+  transfer.progress = { ...INITIAL_PROGRESS, ...totals, phase: 'copying' };
+}
+
+/**
+ * Runs `transferFiles` for one recording of the copying phase, and advances the progress. A `FileProblemError` adds an
+ * omission and gives `null`, so that one bad file never blocks the rest.
+ */
+export async function transferRecording<Result>(
+  transfer: Transfer,
+  recording: Recording,
+  transferFiles: () => Promise<Result>,
+): Promise<Result | null> {
+  await transfer.yieldIfDue();
+  const { progress } = transfer;
+  const endBytes = progress.completedBytes + recording.sizeBytes;
+  try {
+    return await transferFiles();
+  } catch (error) {
+    if (!(error instanceof FileProblemError)) throw error;
+    transfer.logError(`Transferring recording ${recording.id}`, error);
+    transfer.omissions.push({ reason: error.problem, subject: error.path, recording });
+    return null;
+  } finally {
+    progress.completedCount++;
+    progress.completedBytes = endBytes;
+  }
 }

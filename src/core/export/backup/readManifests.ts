@@ -1,0 +1,88 @@
+import type { FileReader, FileTree } from '../../../ports/files';
+import { getFileName } from '../../storage/paths';
+import { readFile, readSizeBytes } from '../fileAccess';
+import type { ExportDirectory } from './exportDirectory';
+import { EMPTY_MANIFEST, type Manifest } from './manifest';
+import { mergeManifests } from './mergeManifests';
+import { TransferError, type ManifestDamage, type Omission } from './outcome';
+import { createUnreadableManifest, parseManifest, type ParsedManifest } from './parseManifest';
+import type { Transfer } from './transfer';
+
+/** A manifest is parsed in memory. */
+export const MAX_MANIFEST_SIZE_BYTES = 64_000_000;
+/** Expo's `TextDecoder` is written in JavaScript, so a larger chunk would block rendering. */
+const READ_CHUNK_SIZE_BYTES = 32 * 1024;
+
+export interface StoredManifests {
+  /** The merge of everything that could be read. */
+  manifest: Manifest;
+  /** The manifests whose whole content is in `manifest`. A superseded one is also included in a later one. */
+  intactManifests: { path: string; sha256: string; isSuperseded: boolean }[];
+  damagedManifests: ManifestDamage[];
+  rejectedEntries: Omission[];
+  /** Of the manifests that were parsed. */
+  sizeBytes: number;
+}
+
+/** Resolves with `null` if the bytes are not UTF-8. A character that the end of the file cuts off is dropped. */
+async function readText(reader: FileReader, transfer: Transfer): Promise<string | null> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const textChunks: string[] = [];
+  for (let offset = 0; offset < reader.sizeBytes; offset += READ_CHUNK_SIZE_BYTES) {
+    await transfer.yieldIfDue();
+    const bytes = await reader.readBytes(offset, Math.min(offset + READ_CHUNK_SIZE_BYTES, reader.sizeBytes));
+    try {
+      textChunks.push(decoder.decode(bytes, { stream: true }));
+    } catch {
+      return null;
+    }
+  }
+  return textChunks.join('');
+}
+
+async function readManifest(files: FileTree, path: string, transfer: Transfer): Promise<ParsedManifest> {
+  const text = await readFile(files, path, (reader) => readText(reader, transfer));
+  return text === null ? createUnreadableManifest('encoding') : parseManifest(text, transfer);
+}
+
+/** Reads and merges each manifest of `directories` that no intact one supersedes. */
+export async function readManifests(
+  directories: readonly ExportDirectory[],
+  transfer: Transfer,
+): Promise<StoredManifests> {
+  const result: StoredManifests = {
+    manifest: EMPTY_MANIFEST,
+    intactManifests: [],
+    damagedManifests: [],
+    rejectedEntries: [],
+    sizeBytes: 0,
+  };
+  const supersededSha256s: string[] = [];
+
+  async function addManifest(files: FileTree, path: string): Promise<void> {
+    const fileName = getFileName(path);
+    const sizeBytes = await readSizeBytes(files, path);
+    if (sizeBytes > MAX_MANIFEST_SIZE_BYTES) throw new TransferError({ type: 'manifestTooLarge', fileName, sizeBytes });
+    const sha256 = await files.computeSha256(path);
+    if (supersededSha256s.includes(sha256)) {
+      result.intactManifests.push({ path, sha256, isSuperseded: true });
+      return;
+    }
+
+    const parsed = await readManifest(files, path, transfer);
+    result.manifest = await mergeManifests(result.manifest, parsed.manifest, transfer);
+    result.rejectedEntries = result.rejectedEntries.concat(parsed.rejectedEntries);
+    result.sizeBytes += sizeBytes;
+    if (parsed.damageCause !== null) {
+      result.damagedManifests.push({ fileName, cause: parsed.damageCause });
+    } else if (parsed.rejectedEntries.length === 0) {
+      result.intactManifests.push({ path, sha256, isSuperseded: false });
+      supersededSha256s.push(...parsed.supersededSha256s);
+    }
+  }
+
+  for (const { files, manifestFiles } of directories) {
+    for (const { path } of manifestFiles) await addManifest(files, path);
+  }
+  return result;
+}
