@@ -11,6 +11,8 @@ export interface LevelBar {
   /** From 0 to 100. */
   heightPercent: number;
   isHighlighted: boolean;
+  /** Replaces the chart's `color` and `highlightColor` for this bar. */
+  color?: string;
 }
 
 export interface LevelBarsProps {
@@ -24,7 +26,7 @@ export interface LevelBarsProps {
   highlightColor?: string;
 }
 
-/** Rounded bars, drawn as two paths so that a chart costs two native views however many bars it has. */
+/** Rounded bars, drawn as one path for each colour, so that a chart costs few native views however many bars it has. */
 export function LevelBars({
   bars,
   height,
@@ -38,28 +40,24 @@ export function LevelBars({
   const pitch = width / Math.max(1, bars.length);
   const barWidth = Math.min(pitch * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
 
-  function createPath(isHighlighted: boolean): string {
-    const segments = bars.map((bar, index) => {
-      if (bar?.isHighlighted !== isHighlighted) return '';
-      // Round caps add half the stroke width at each end.
-      const length = Math.max(0.1, (height * bar.heightPercent) / 100 - barWidth);
-      const top = alignment === 'center' ? (height - length) / 2 : height - length - barWidth / 2;
-      return `M${((index + 0.5) * pitch).toFixed(1)} ${top.toFixed(1)}v${length.toFixed(1)}`;
-    });
-    return segments.join('');
-  }
+  const pathsByColor = new Map<string, string>();
+  bars.forEach((bar, index) => {
+    if (!bar) return;
+    const barColor = bar.color ?? (bar.isHighlighted ? (highlightColor ?? colors.accent) : (color ?? colors.chartBar));
+    // Round caps add half the stroke width at each end.
+    const length = Math.max(0.1, (height * bar.heightPercent) / 100 - barWidth);
+    const top = alignment === 'center' ? (height - length) / 2 : height - length - barWidth / 2;
+    const segment = `M${((index + 0.5) * pitch).toFixed(1)} ${top.toFixed(1)}v${length.toFixed(1)}`;
+    pathsByColor.set(barColor, (pathsByColor.get(barColor) ?? '') + segment);
+  });
 
   const thresholdY = Math.min(height - 1, Math.max(1, height * (1 - (thresholdPercent ?? 0) / 100)));
   return (
     <View aria-hidden onLayout={handleLayout} style={[styles.container, { height }]}>
       <Svg width={width} height={height} style={styles.drawing}>
-        <Path d={createPath(false)} stroke={color ?? colors.chartBar} strokeWidth={barWidth} strokeLinecap="round" />
-        <Path
-          d={createPath(true)}
-          stroke={highlightColor ?? colors.accent}
-          strokeWidth={barWidth}
-          strokeLinecap="round"
-        />
+        {[...pathsByColor].map(([barColor, path]) => (
+          <Path key={barColor} d={path} stroke={barColor} strokeWidth={barWidth} strokeLinecap="round" />
+        ))}
         {thresholdPercent !== undefined && (
           <Line
             x1={0}

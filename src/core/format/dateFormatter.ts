@@ -10,6 +10,8 @@ export interface DateFormatter {
   formatTime(time: ZonedTime): string;
   formatTimeWithSeconds(time: ZonedTime): string;
   formatMinuteOfDay(minuteOfDay: number): string;
+  /** Like `formatMinuteOfDay`, but `5 am` for a whole hour on a 12-hour clock. */
+  formatAxisTime(minuteOfDay: number): string;
   /** A single time if both fall in one minute. */
   formatTimeRange(start: ZonedTime, end: ZonedTime): string;
   /** `Friday`. */
@@ -52,6 +54,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
   }
 
   const formatTime = createTimeFormat({ minute: '2-digit' });
+  const formatHour = createTimeFormat({});
   const formatShortWeekday = createDayFormat({ weekday: 'short' });
   const formatDayOfMonth = createDayFormat({ day: 'numeric' });
   const formatDayAndMonth = createDayFormat({ day: 'numeric', month: 'short' });
@@ -71,6 +74,10 @@ export function createDateFormatter({ languageTag, uses24HourClock }: RegionalSe
     formatFullDate,
     formatTimeWithSeconds: createTimeFormat({ minute: '2-digit', second: '2-digit' }),
     formatMinuteOfDay: (minuteOfDay) => formatTime({ epochMs: minuteOfDay * MINUTE_MS, utcOffsetMinutes: 0 }),
+    formatAxisTime(minuteOfDay) {
+      const format = minuteOfDay % 60 === 0 && !uses24HourClock ? formatHour : formatTime;
+      return format({ epochMs: minuteOfDay * MINUTE_MS, utcOffsetMinutes: 0 });
+    },
     formatWeekday: createDayFormat({ weekday: 'long' }),
     // A format with both fields gives `8 Fri` in `en-US`.
     formatWeekdayAndDay: (dayIndex) => `${formatShortWeekday(dayIndex)} ${formatDayOfMonth(dayIndex)}`,

@@ -29,6 +29,18 @@ export function getWallClockMs(time: ZonedTime): number {
   return time.epochMs + time.utcOffsetMinutes * MINUTE_MS;
 }
 
+/**
+ * The instants at which a clock with the offsets of `getTime` reads `wallClockMs`, in order: two in the hour that
+ * daylight saving repeats. A time that it skips moves forward by the skipped hour.
+ */
+export function listOccurrencesMs(wallClockMs: number, getTime: (epochMs: number) => ZonedTime): number[] {
+  const candidatesMs = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map(
+    (nearbyMs) => wallClockMs - getTime(nearbyMs).utcOffsetMinutes * MINUTE_MS,
+  );
+  const occurrencesMs = candidatesMs.filter((epochMs) => getWallClockMs(getTime(epochMs)) === wallClockMs);
+  return occurrencesMs.length > 0 ? occurrencesMs : candidatesMs.slice(0, 1);
+}
+
 /** The local calendar date, as days since 1970-01-01. */
 export function getLocalDayIndex(time: ZonedTime): number {
   return Math.floor(getWallClockMs(time) / DAY_MS);

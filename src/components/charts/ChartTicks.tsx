@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ChartTick } from '../../core/sessions/chartAxis';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { SPACING, TEXT_VARIANTS } from '../../theme/tokens';
+import { Text } from '../Text';
+import { CHART_MAX_FONT_SCALE, useChartFontScale } from './useChartLimits';
+
+/** An upper bound for the mean character width of a time in the caption font, in points. */
+const CHARACTER_WIDTH = 9;
+/** How far a label may reach past either end of the axis, into its card's padding. */
+const MAX_OVERHANG = SPACING.sm;
+const LABEL_TOP = SPACING.sm;
+
+/** The clock times under a chart, each centred on its tick mark. */
+export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactElement {
+  const styles = useStyles();
+  const formatter = useDateFormatter();
+  const fontScale = useChartFontScale();
+  const [{ width }, handleLayout] = useLayoutSize();
+
+  return (
+    <View
+      aria-hidden
+      onLayout={handleLayout}
+      style={{ height: LABEL_TOP + TEXT_VARIANTS.caption.lineHeight * fontScale }}
+    >
+      {width > 0 &&
+        ticks.map(({ fraction, minuteOfDay }) => {
+          const label = formatter.formatAxisTime(minuteOfDay);
+          const labelWidth = label.length * CHARACTER_WIDTH * fontScale;
+          const centeredLeft = fraction * width - labelWidth / 2;
+          const left = Math.max(-MAX_OVERHANG, Math.min(width + MAX_OVERHANG - labelWidth, centeredLeft));
+          return (
+            <View key={fraction}>
+              <View style={[styles.mark, { left: fraction * (width - 1) }]} />
+              <Text
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                isTabular
+                maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
+                style={[styles.label, { left, width: labelWidth }]}
+              >
+                {label}
+              </Text>
+            </View>
+          );
+        })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  mark: { position: 'absolute', top: 3, width: 1, height: 4, backgroundColor: colors.chartBar },
+  label: { position: 'absolute', top: LABEL_TOP },
+}));
