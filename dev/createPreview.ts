@@ -64,7 +64,7 @@ export async function createPreview(
   }
 
   const { camera, CameraPreview, ...cameraControls } = createCameraStandIn(blobs, store);
-  const { microphone, ...microphoneControls } = createMicrophoneStandIn(blobs, store);
+  const { microphone, backgroundListening, ...microphoneControls } = createMicrophoneStandIn(blobs, store);
   const { edition, contactServerUrl = process.env.EXPO_PUBLIC_CONTACT_SERVER_URL } = store.getState();
 
   const adapters: Adapters = {
@@ -81,7 +81,7 @@ export async function createPreview(
     logError,
     camera,
     microphone,
-    backgroundListening: { setStatus: async () => {}, subscribeToActions: () => () => {} },
+    backgroundListening,
     beeper: createBeeper(),
     files,
     keyValueStore,

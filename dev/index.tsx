@@ -3,16 +3,25 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import { createPreview } from './createPreview';
 import { DesktopPage } from './panel/DesktopPage';
-import { PREVIEW_READY_EVENT, SETUP_PARAMETER, type PreviewSetup } from './previewControls';
+import { PREVIEW_READY_EVENT, SETUP_PARAMETER, type PreviewControls, type PreviewSetup } from './previewControls';
 
 /** Larger than a phone in either orientation. */
 const WIDE_WINDOW_QUERY = '(min-width: 760px) and (min-height: 520px)';
+/** In `sessionStorage`, so that a browser test keeps the generated sound after a reload. */
+const HAS_SETUP_KEY = 'hasSetup';
 
 /** Reads the setup from the URL and removes it there, so that a reload keeps the app's storage. */
 function consumeSetup(): PreviewSetup | null {
   const json = new URLSearchParams(location.search).get(SETUP_PARAMETER);
   history.replaceState(null, '', location.pathname);
   return json === null ? null : (JSON.parse(json) as PreviewSetup);
+}
+
+/** Without the panel nothing generates a sound. If the browser refuses the microphone, the noise floor continues. */
+function enableMicrophoneUnlessSetUp(controls: PreviewControls, setup: PreviewSetup | null): void {
+  if (setup) sessionStorage.setItem(HAS_SETUP_KEY, 'true');
+  if (sessionStorage.getItem(HAS_SETUP_KEY)) return;
+  controls.setComputerMicrophone(true).catch((error: unknown) => console.info('getUserMedia failed', error));
 }
 
 async function startPreview(): Promise<void> {
@@ -26,6 +35,8 @@ async function startPreview(): Promise<void> {
   }
 
   const { adapters, controls } = await createPreview(setup);
+  if (window.frameElement) document.body.classList.add('framed');
+  else enableMicrophoneUnlessSetUp(controls, setup);
   window.preview = controls;
   window.parent.dispatchEvent(new Event(PREVIEW_READY_EVENT));
   registerRootComponent(() => <App adapters={adapters} />);

@@ -22,9 +22,15 @@ export interface PreviewState extends DeviceInputs {
   freeSpaceBytes: number;
   storageFault: StorageFault;
   isOnline: boolean;
+  /** The phone is locked, or another app is in front. */
   isInBackground: boolean;
+  /** Interrupts the microphone. */
+  isAlarmRinging: boolean;
+  /** Interrupts the microphone and moves the app to the background. */
   isInCall: boolean;
-  isMicrophoneDead: boolean;
+  /** The camera's frames are nearly black unless the torch is on. */
+  isSceneDark: boolean;
+  isMicrophoneStalled: boolean;
   isCameraUnavailable: boolean;
 }
 
@@ -41,8 +47,10 @@ export function createPreviewState(): { store: PreviewStore; device: SimulatedDe
     storageFault: 'none',
     isOnline: true,
     isInBackground: false,
+    isAlarmRinging: false,
     isInCall: false,
-    isMicrophoneDead: false,
+    isSceneDark: false,
+    isMicrophoneStalled: false,
     isCameraUnavailable: false,
   };
   const store = createStore<PreviewState>()(persist(() => defaultState, { name: 'previewState' }));
@@ -50,7 +58,7 @@ export function createPreviewState(): { store: PreviewStore; device: SimulatedDe
   function updateDevice(state: PreviewState): void {
     device.inputs.setState(state);
     device.adapters.isOnline.setState(state.isOnline);
-    device.adapters.appVisibility.setState(state.isInBackground ? 'background' : 'foreground');
+    device.adapters.appVisibility.setState(state.isInBackground || state.isInCall ? 'background' : 'foreground');
   }
   updateDevice(store.getState());
   store.subscribe(updateDevice);

@@ -52,6 +52,7 @@ const WAVEFORMS = {
     durationSec: 0.8,
     getSample: (timeSec) => getSine(timeSec / 1.6) * sumHarmonics((760 - 40 * timeSec) * timeSec, [1, 0.05]),
   },
+  hum: { durationSec: 1, getSample: (timeSec) => sumHarmonics(100 * timeSec, [1, 0.5, 0.4, 0.2, 0.15, 0.1]) },
   splash: { durationSec: 0.9, getSample: (timeSec, noise) => Math.exp(-5 * timeSec) * noise },
 } satisfies Record<string, Waveform>;
 

@@ -13,7 +13,7 @@ test('starts a recording with a sound from the panel', async ({ page }) => {
   await pressButton(app, 'Arm');
   await expect(app.getByText(/^Armed/)).toBeVisible();
 
-  await pressButton(page, 'Loud');
+  await pressButton(page, 'Bark');
 
   await expect(app.getByText(/^Recording \d/)).toBeVisible();
 });
@@ -25,4 +25,11 @@ test('keeps the frame in landscape when the turned phone is laid flat', async ({
   await page.getByLabel('Position').selectOption('Lying flat');
 
   await expect(page.locator('iframe')).toHaveCSS('width', '844px');
+});
+
+test('keeps the controls clear of the frame’s home bar', async ({ page }) => {
+  const armBox = (await page.frameLocator('iframe').getByRole('button', { name: 'Arm', exact: true }).boundingBox())!;
+  const frameBox = (await page.locator('iframe').boundingBox())!;
+
+  expect(frameBox.y + frameBox.height - (armBox.y + armBox.height)).toBeGreaterThanOrEqual(34);
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { createSetupUrl, PREVIEW_READY_EVENT, type PreviewControls, type PreviewSetup } from '../previewControls';
 import { Panel } from './Panel';
+import { SystemOverlay } from './SystemOverlay';
 import './panel.css';
 
 /** Follows the phone's interface: the app's lock, else the last attitude that was not flat. */
@@ -38,12 +39,10 @@ export function DesktopPage({ setup }: { setup: PreviewSetup | null }): ReactEle
 
   return (
     <main className="desktop">
-      <iframe
-        ref={frameRef}
-        title="Sound Trigger"
-        src={setup ? createSetupUrl(setup) : '/'}
-        className={isLandscape ? 'phone landscape' : 'phone'}
-      />
+      <div className={isLandscape ? 'phone landscape' : 'phone'}>
+        <iframe ref={frameRef} title="Sound Trigger" src={setup ? createSetupUrl(setup) : '/'} />
+        {launch && <SystemOverlay controls={launch.controls} />}
+      </div>
       <aside className="panel">{launch && <Panel key={launch.id} controls={launch.controls} />}</aside>
     </main>
   );

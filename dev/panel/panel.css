@@ -12,11 +12,12 @@
 }
 
 .phone {
+  position: relative;
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 40px);
-  border: 0;
-  border-radius: 26px;
+  overflow: hidden;
+  border-radius: 44px;
   background: black;
   box-shadow:
     0 0 0 8px black,
@@ -26,6 +27,49 @@
 .phone.landscape {
   width: 844px;
   height: 390px;
+}
+
+.phone iframe {
+  display: block;
+  width: 100%;
+  height: 100%;
+  border: 0;
+}
+
+/* The notch. */
+.phone::after {
+  content: '';
+  position: absolute;
+  inset: 10px calc(50% - 52px) auto;
+  height: 28px;
+  border-radius: 14px;
+  background: black;
+}
+
+.phone.landscape::after {
+  inset: calc(50% - 52px) auto auto 10px;
+  width: 28px;
+  height: 104px;
+}
+
+/* Inside the frame. A page cannot set `env(safe-area-inset-*)`, which react-native-safe-area-context reads from this element. */
+.framed > div[style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
+
+@media (orientation: landscape) {
+  .framed > div[style*='safe-area-inset'] {
+    padding: 0 47px 21px !important;
+  }
+}
+
+.overlay {
+  position: absolute;
+  inset: 0;
+  align-content: center;
+  background: #14161b;
+  font-size: 15px;
+  text-align: center;
 }
 
 .panel {
@@ -59,7 +103,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 27px;
+  min-height: 24px;
 }
 
 .panel input {
@@ -87,6 +131,14 @@
   display: flex;
   gap: 6px;
   margin: 6px 0;
+}
+
+.panel .sounds {
+  flex-wrap: wrap;
+}
+
+.panel .sounds button {
+  flex-basis: 22%;
 }
 
 .panel button {

@@ -1,5 +1,7 @@
 import { openDB, type DBSchema } from 'idb';
 
+const PERSIST_DELAY_MS = 200;
+
 interface BlobRow {
   blobId: string;
   blob: Blob;
@@ -14,6 +16,13 @@ interface BlobSchema extends DBSchema {
 /** A `null` blob deletes the path. */
 export type BlobWrite = readonly [path: string, blob: Blob | null];
 
+/** Like a file descriptor, it follows its file through a move or a deletion. */
+export interface BlobHandle {
+  /** Readers see the result at once. It reaches IndexedDB within `PERSIST_DELAY_MS`, so it survives without `close`. */
+  updateBlob(transformBlob: (blob: Blob) => Blob): void;
+  close(): Promise<void>;
+}
+
 /** Blobs by path, in IndexedDB. A Blob is only a handle, so all are kept in memory and reads are synchronous. */
 export interface BlobStore {
   listPaths(): string[];
@@ -24,6 +33,8 @@ export interface BlobStore {
   getModifiedAtMs(path: string): number;
   /** Applies `writes` in one transaction. Paths that are given the same Blob share its bytes, as hard links do. */
   writeBlobs(writes: readonly BlobWrite[]): Promise<void>;
+  /** Writes an empty blob at `path`. */
+  createBlob(path: string): Promise<BlobHandle>;
 }
 
 export async function openBlobStore(databaseName: string): Promise<BlobStore> {
@@ -51,7 +62,26 @@ export async function openBlobStore(databaseName: string): Promise<BlobStore> {
     return row;
   }
 
-  return {
+  function openHandle(row: BlobRow): BlobHandle {
+    let persistTimer: number | undefined;
+
+    async function persistRow(): Promise<void> {
+      window.clearTimeout(persistTimer);
+      persistTimer = undefined;
+      await database.put('blobs', row);
+    }
+
+    return {
+      updateBlob(transformBlob) {
+        Object.assign(row, { blob: transformBlob(row.blob), modifiedAtMs: Date.now() });
+        rowsByBlob.set(row.blob, row);
+        persistTimer ??= window.setTimeout(() => void persistRow(), PERSIST_DELAY_MS);
+      },
+      close: persistRow,
+    };
+  }
+
+  const blobStore: BlobStore = {
     listPaths: () => [...rowsByPath.keys()],
     hasBlob: (path) => rowsByPath.has(path),
     getBlob: (path) => getRow(path).blob,
@@ -75,5 +105,11 @@ export async function openBlobStore(databaseName: string): Promise<BlobStore> {
       }
       await transaction.done;
     },
+    async createBlob(path) {
+      const blob = new Blob();
+      await blobStore.writeBlobs([[path, blob]]);
+      return openHandle(rowsByBlob.get(blob)!);
+    },
   };
+  return blobStore;
 }

@@ -11,6 +11,8 @@ const FRAME_INTERVAL_MS = 100;
 const LAST_FRAME_DURATION_SEC = 0.01;
 const FLASH_FRAME_COUNT = 3;
 const DRIFT_PERIOD_MS = 20_000;
+/** Gives a 4:3 frame. */
+const PHOTO_SHORT_SIDE_PX = 960;
 const MAX_ZOOM_FACTOR = 8;
 
 export interface CameraControls {
@@ -52,7 +54,7 @@ async function recordCanvas(canvas: HTMLCanvasElement, period: RecordingPeriod):
 
 export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): CameraStandIn {
   const canvas = document.createElement('canvas');
-  canvas.style.cssText = 'display: block; width: 100%; height: 100%; object-fit: cover';
+  canvas.style.cssText = 'display: block; width: 100%; height: 100%';
   const context = canvas.getContext('2d', { alpha: false })!;
   const webcamVideo = Object.assign(document.createElement('video'), { muted: true });
   let webcamStream: MediaStream | null = null;
@@ -75,7 +77,8 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
       const driftFactor = 1.02 - 0.02 * Math.cos((2 * Math.PI * performance.now()) / DRIFT_PERIOD_MS);
       drawPicture(canvas, scene, zoomFactor * driftFactor);
     }
-    if (isTorchOn) fillFrame('rgb(255 250 235 / 0.35)');
+    if (store.getState().isSceneDark) fillFrame(`rgb(0 0 0 / ${isTorchOn ? 0.3 : 0.98})`);
+    else if (isTorchOn) fillFrame('rgb(255 250 235 / 0.35)');
     if (remainingFlashFrameCount > 0) {
       remainingFlashFrameCount--;
       fillFrame('white');
@@ -97,6 +100,8 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     async open(configuration) {
       if (store.getState().isCameraUnavailable) throw new Error('Simulated fault: isCameraUnavailable');
       setFrameSize(canvas, configuration.orientation);
+      if (configuration.mode === 'photo') canvas[canvas.width < canvas.height ? 'width' : 'height'] = PHOTO_SHORT_SIDE_PX;
+      canvas.style.objectFit = configuration.mode === 'photo' ? 'contain' : 'cover';
       canvas.style.visibility = '';
       const scene = loadScene(selectScene(configuration));
       window.clearInterval(frameTimer);

@@ -32,15 +32,16 @@ export function createFileStore(blobs: BlobStore, store: PreviewStore): FileStor
     async openWriter(path) {
       await waitForDisk(store);
       assertWritable(store);
-      let blob = new Blob();
-      await blobs.writeBlobs([[path, blob]]);
+      const handle = await blobs.createBlob(path);
       return {
         async writeBytes(bytes, offset) {
           assertWritable(store);
-          const padding = new Uint8Array(Math.max(0, offset - blob.size));
-          blob = new Blob([blob.slice(0, offset), padding, bytes.slice(), blob.slice(offset + bytes.length)]);
+          handle.updateBlob((blob) => {
+            const padding = new Uint8Array(Math.max(0, offset - blob.size));
+            return new Blob([blob.slice(0, offset), padding, bytes.slice(), blob.slice(offset + bytes.length)]);
+          });
         },
-        close: () => blobs.writeBlobs([[path, blob]]),
+        close: handle.close,
       };
     },
     async deleteFile(path) {

@@ -1,11 +1,13 @@
 import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
 import { convertLevelToRms } from '../signalMath';
+import { synthesizeSound, type SoundName } from '../synthesizeSound';
 
-/** Pole of the low-pass filter that turns hiss into the rumble of a room. */
+/** Pole of the low-pass filter that is applied to white noise. */
 const LOW_PASS_COEFFICIENT = 0.8;
-const BACKGROUND_LEVEL_RANGE = 2;
 
 export interface Sound {
+  /** It repeats for `durationMs`. The default is noise. */
+  name?: SoundName;
   /** From 0 to 100. */
   level: number;
   durationMs: number;
@@ -13,7 +15,7 @@ export interface Sound {
 }
 
 /** Returns one microphone buffer of noise that measures `level`. */
-export function generateNoise(level: number): Float32Array {
+function generateNoise(level: number): Float32Array {
   const samples = new Float32Array(BUFFER_SAMPLE_COUNT);
   let sample = 0;
   let sumOfSquares = 0;
@@ -26,6 +28,19 @@ export function generateNoise(level: number): Float32Array {
   return samples.map((value) => value * gain);
 }
 
+function generateBuffers({ name, level, durationMs }: Sound): Float32Array[] {
+  const length = Math.ceil(durationMs / BUFFER_DURATION_MS);
+  if (name === undefined) return Array.from({ length }, () => generateNoise(level));
+
+  const period = synthesizeSound(name);
+  const gain = convertLevelToRms(level);
+  return Array.from({ length }, (_, bufferIndex) =>
+    new Float32Array(BUFFER_SAMPLE_COUNT).map(
+      (_, index) => gain * period[(bufferIndex * BUFFER_SAMPLE_COUNT + index) % period.length]!,
+    ),
+  );
+}
+
 /**
  * Delivers a noise floor in real time, and returns a function that adds a sound to it. A timer drives it, because a
  * browser suspends an AudioContext until the first click.
@@ -34,21 +49,27 @@ export function startGeneratedSound(
   getBackgroundLevel: () => number,
   onBuffer: (samples: Float32Array) => void,
 ): (sound: Sound) => void {
-  /** The sound level of each coming buffer. A hole is background. */
-  const queuedLevels: number[] = [];
+  /** The sum of the sounds in each coming buffer. It is sparse. */
+  const queuedBuffers: Float32Array[] = [];
   let nextBufferEndMs = performance.now() + BUFFER_DURATION_MS;
 
   function deliverDueBuffers(): void {
     while (nextBufferEndMs <= performance.now()) {
-      const backgroundLevel = getBackgroundLevel() + (Math.random() - 0.5) * BACKGROUND_LEVEL_RANGE;
-      onBuffer(generateNoise(Math.max(backgroundLevel, queuedLevels.shift() ?? backgroundLevel)));
+      onBuffer(mixBuffers(generateNoise(getBackgroundLevel()), queuedBuffers.shift()));
       nextBufferEndMs += BUFFER_DURATION_MS;
     }
   }
   setInterval(deliverDueBuffers, BUFFER_DURATION_MS / 4);
 
-  return ({ level, durationMs, delayMs = 0 }) => {
-    const firstIndex = Math.ceil((performance.now() + delayMs - nextBufferEndMs) / BUFFER_DURATION_MS) + 1;
-    for (let index = 0; index < durationMs / BUFFER_DURATION_MS; index++) queuedLevels[firstIndex + index] = level;
+  return (sound) => {
+    const startMs = performance.now() + (sound.delayMs ?? 0);
+    const firstIndex = Math.ceil((startMs - nextBufferEndMs) / BUFFER_DURATION_MS) + 1;
+    for (const [index, samples] of generateBuffers(sound).entries()) {
+      queuedBuffers[firstIndex + index] = mixBuffers(samples, queuedBuffers[firstIndex + index]);
+    }
   };
+}
+
+function mixBuffers(first: Float32Array, second: Float32Array | undefined): Float32Array {
+  return second ? first.map((sample, index) => sample + second[index]!) : first;
 }

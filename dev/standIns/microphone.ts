@@ -1,11 +1,14 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { BackgroundListening, BackgroundStatus } from '../../src/ports/backgroundListening';
 import type { AudioInterruption, Microphone } from '../../src/ports/microphone';
-import type { PreviewStore } from '../previewState';
+import type { PreviewState, PreviewStore } from '../previewState';
 import type { BlobStore } from './blobStore';
 import { startComputerSound } from './computerSound';
 import { startGeneratedSound, type Sound } from './generatedSound';
 import { addAudioTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from './mp4Encoder';
 
 export interface MicrophoneControls {
+  backgroundStatus: StoreApi<BackgroundStatus>;
   /** Adds a sound to the generated noise floor. The computer's microphone does not hear it. */
   makeSound: (sound: Sound) => void;
   /** Rejects if the browser cannot open the computer's microphone. */
@@ -14,6 +17,7 @@ export interface MicrophoneControls {
 
 interface MicrophoneStandIn extends MicrophoneControls {
   microphone: Microphone;
+  backgroundListening: BackgroundListening;
 }
 
 interface AudioFile {
@@ -39,16 +43,23 @@ async function openAudioFile(blobs: BlobStore, path: string): Promise<AudioFile>
   };
 }
 
-/** A call behaves as on iOS: the input is lost until the app stops and starts the microphone after the call. */
+function isInterrupted({ isAlarmRinging, isInCall }: PreviewState): boolean {
+  return isAlarmRinging || isInCall;
+}
+
+/** Behaves as on iOS: an alarm or a call suspends the input until the app resumes or restarts it afterwards. */
 export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): MicrophoneStandIn {
   const bufferListeners = new Set<(samples: Float32Array) => void>();
   const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
-  let hasInput = false;
+  const backgroundStatus = createStore<BackgroundStatus>(() => 'off');
+  let status: 'stopped' | 'running' | 'suspended' = 'stopped';
   let audioFile: AudioFile | null = null;
   let stopComputerSound: (() => Promise<void>) | null = null;
 
   function deliverBuffer(samples: Float32Array): void {
-    if (!hasInput || store.getState().isMicrophoneDead) return;
+    const { isMicrophoneStalled, isInBackground } = store.getState();
+    if (status !== 'running' || isMicrophoneStalled) return;
+    if (isInBackground && backgroundStatus.getState() === 'off') return;
     audioFile?.appendSamples(samples);
     for (const listener of [...bufferListeners]) listener(samples);
   }
@@ -60,26 +71,31 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
     },
   );
 
-  store.subscribe(({ isInCall }, previousState) => {
-    if (isInCall === previousState.isInCall) return;
-    if (isInCall) hasInput = false;
-    for (const listener of [...interruptionListeners]) listener(isInCall ? 'inputLost' : 'ended');
+  function assertInputAvailable(): void {
+    if (isInterrupted(store.getState())) throw new Error('The input is unavailable while isAlarmRinging or isInCall');
+  }
+
+  store.subscribe((state, previousState) => {
+    if (isInterrupted(state) === isInterrupted(previousState)) return;
+    if (isInterrupted(state) && status === 'running') status = 'suspended';
+    for (const listener of [...interruptionListeners]) listener(isInterrupted(state) ? 'inputLost' : 'ended');
   });
 
   return {
     microphone: {
       async start(outputPath) {
-        if (store.getState().isInCall) throw new Error('The microphone cannot start during a call');
+        assertInputAvailable();
         audioFile = outputPath === null ? null : await openAudioFile(blobs, outputPath);
-        hasInput = true;
+        status = 'running';
       },
       async resume() {
-        if (store.getState().isInCall) throw new Error('The microphone cannot resume during a call');
-        hasInput = true;
+        if (status !== 'suspended') return;
+        assertInputAvailable();
+        status = 'running';
       },
       releaseSession: async () => {},
       async stop() {
-        hasInput = false;
+        status = 'stopped';
         await audioFile?.close();
         audioFile = null;
       },
@@ -92,6 +108,11 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
         return () => interruptionListeners.delete(listener);
       },
     },
+    backgroundListening: {
+      setStatus: async (nextStatus) => backgroundStatus.setState(nextStatus),
+      subscribeToActions: () => () => {},
+    },
+    backgroundStatus,
     makeSound,
     async setComputerMicrophone(isEnabled) {
       await stopComputerSound?.();

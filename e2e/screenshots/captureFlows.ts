@@ -180,7 +180,7 @@ export const CAPTURE_FLOWS: Flow[] = [
   },
   {
     name: 'device-failures',
-    setup: { state: { isCameraUnavailable: true, isMicrophoneDead: true } },
+    setup: { state: { isCameraUnavailable: true, isMicrophoneStalled: true } },
     async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
       await waitForText('The camera is not responding');
       await takeScreenshot('capture-camera-failed');
