@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidColors, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidColors, withAndroidColorsNight, withAndroidManifest, withAndroidStyles, withDangerousMod, withEntitlementsPlist, XML } from 'expo/config-plugins';
 import { z } from 'zod';
 import { version } from './package.json';
 
@@ -36,7 +36,7 @@ export default function createConfig(): ExpoConfig {
   const settings = readBuildSettings();
   const appIdentifier = APP_IDENTIFIERS[settings.APP_EDITION];
 
-  return withAndroidAccentColor({
+  const config: ExpoConfig = {
     name: 'Sound Trigger',
     slug: 'sound-trigger',
     version,
@@ -96,9 +96,17 @@ export default function createConfig(): ExpoConfig {
         'react-native-audio-api',
         {
           iosMicrophonePermission: PERMISSION_TEXTS.microphone,
-          iosBackgroundMode: false,
-          androidForegroundService: false,
-          androidPermissions: ['android.permission.RECORD_AUDIO'],
+          iosBackgroundMode: true,
+          androidForegroundService: true,
+          androidFSTypes: ['microphone'],
+          // A session outlasts a swipe in the list of recent apps. Its notification can still stop it.
+          androidFSStopWithTask: false,
+          androidPermissions: [
+            'android.permission.FOREGROUND_SERVICE',
+            'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+            'android.permission.POST_NOTIFICATIONS',
+            'android.permission.RECORD_AUDIO',
+          ],
         },
       ],
       // The app never asks for motion activity or to read the photo library. App Store Connect still requires both
@@ -132,7 +140,37 @@ export default function createConfig(): ExpoConfig {
         },
       ],
     ],
+  };
+  return withoutPushEntitlement(withoutAndroidDataExtraction(withAndroidAccentColor(config)));
+}
+
+/** expo-notifications always adds this entitlement. The app posts only local notifications, which do not need it. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
   });
+}
+
+/** From Android 12 on, `allowBackup: false` no longer stops device-to-device transfer. Expo has no setting for it. */
+function withoutAndroidDataExtraction(config: ExpoConfig): ExpoConfig {
+  const resourceName = 'xml/data_extraction_rules';
+  const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({ $: { domain, path: '.' } }));
+  config = withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:dataExtractionRules'] = `@${resourceName}`;
+    return mod;
+  });
+  return withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      await XML.writeXMLAsync({
+        path: `${mod.modRequest.platformProjectRoot}/app/src/main/res/${resourceName}.xml`,
+        xml: { 'data-extraction-rules': { 'cloud-backup': { exclude }, 'device-transfer': { exclude } } },
+      });
+      return mod;
+    },
+  ]);
 }
 
 /** Android's date and time dialogs and text handles take this colour. Expo has no setting for it. */

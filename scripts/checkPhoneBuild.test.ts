@@ -1,5 +1,5 @@
 import { findModuleProblems } from './checkPhoneBuildBundles';
-import { comparePermissions, listIosPermissions, mergeAndroidPermissions } from './checkPhoneBuildProjects';
+import { comparePermissions, findApplicationProblems, listIosPermissions, mergeAndroidPermissions } from './checkPhoneBuildProjects';
 
 function createManifest(...permissions: { 'android:name': string; 'tools:node'?: string }[]) {
   return {
@@ -41,14 +41,21 @@ describe('mergeAndroidPermissions', () => {
 });
 
 test('listIosPermissions lists usage descriptions and background modes', () => {
-  const infoPlist = '<key>CFBundleName</key><key>NSCameraUsageDescription</key><key>UIBackgroundModes</key>';
+  const infoPlist = '<key>CFBundleName</key><key>NSCameraUsageDescription</key><key>UIBackgroundModes</key><array><string>audio</string></array>';
 
-  expect(listIosPermissions(infoPlist)).toEqual(['NSCameraUsageDescription', 'UIBackgroundModes']);
+  expect(listIosPermissions(infoPlist)).toEqual(['NSCameraUsageDescription', 'UIBackgroundModes audio']);
 });
 
 test('comparePermissions reports unused and missing permissions', () => {
   expect(comparePermissions('Manifest', ['CAMERA', 'NFC'], ['CAMERA', 'INTERNET'])).toEqual([
     'Manifest declares the unused NFC',
     'Manifest lacks INTERNET',
+  ]);
+});
+
+test('findApplicationProblems reports missing extraction rules and a missing service', () => {
+  expect(findApplicationProblems({ $: { 'android:name': '.MainApplication', 'android:allowBackup': 'false' } })).toEqual([
+    'AndroidManifest.xml lacks dataExtractionRules',
+    'AndroidManifest.xml must declare only the microphone service, but has []',
   ]);
 });

@@ -1,6 +1,7 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import type { Edition } from '../src/ports/adapters';
 import {
   EXCLUDED_LIBRARIES,
@@ -19,22 +20,36 @@ const EXPECTED_IOS_PERMISSIONS = [
   'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
+  'UIBackgroundModes audio',
 ];
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.FOREGROUND_SERVICE_MICROPHONE',
   'android.permission.INTERNET',
+  'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECORD_AUDIO',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
+const EXPECTED_ANDROID_SERVICES = [
+  {
+    'android:name': 'com.swmansion.audioapi.system.CentralizedForegroundService',
+    'android:foregroundServiceType': 'microphone',
+    'android:stopWithTask': 'false',
+  },
+];
+/** Linked on one platform only, where the app needs them. */
+const REQUIRED_LIBRARIES: Record<PhonePlatform, string[]> = { ios: ['expo-notifications'], android: ['document-listing'] };
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'react-native.config.js'];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
+type ExpoModule = { packageName: string; projects?: { sourceDir: string }[] };
 type LinkedLibraries = Record<string, { platforms: { android?: { sourceDir: string } } }>;
 
 /** Generates the edition's Xcode and Gradle projects in `outputDirectory` and returns their problems. */
@@ -46,7 +61,8 @@ export async function checkNativeProjects(edition: Edition, outputDirectory: str
   symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(outputDirectory, 'node_modules'));
   runTool('expo', ['prebuild', '--no-install'], outputDirectory, { APP_EDITION: edition });
 
-  const infoPlist = readFileSync(path.join(outputDirectory, 'ios/SoundTrigger/Info.plist'), 'utf8');
+  const readProjectFile = (filePath: string): string => readFileSync(path.join(outputDirectory, filePath), 'utf8');
+  const infoPlist = readProjectFile('ios/SoundTrigger/Info.plist');
   const appManifest = await readManifest(path.join(outputDirectory, 'android/app'));
   const libraryManifests = await Promise.all(listAndroidLibraryDirectories().map(readManifest));
   const androidPermissions = mergeAndroidPermissions(appManifest, libraryManifests);
@@ -54,25 +70,49 @@ export async function checkNativeProjects(edition: Edition, outputDirectory: str
   const problems = [
     ...comparePermissions('Info.plist', listIosPermissions(infoPlist), EXPECTED_IOS_PERMISSIONS),
     ...comparePermissions('AndroidManifest.xml', androidPermissions, EXPECTED_ANDROID_PERMISSIONS),
+    ...findApplicationProblems(AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest)),
   ];
-  if (AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest).$['android:allowBackup'] !== 'false') {
-    problems.push('AndroidManifest.xml allows backups');
+  if (readProjectFile('ios/SoundTrigger/SoundTrigger.entitlements').includes('aps-environment')) {
+    problems.push('SoundTrigger.entitlements declares the unused aps-environment');
+  }
+  const extractionRules = readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml');
+  if (!/<device-transfer>.*<exclude domain="file" path="\."/s.test(extractionRules)) {
+    problems.push('data_extraction_rules.xml allows device-to-device transfer of files');
   }
   return problems.map((problem) => `${edition}: ${problem}`);
 }
 
+export function findApplicationProblems(application: AndroidConfig.Manifest.ManifestApplication): string[] {
+  const problems: string[] = [];
+  if (application.$['android:allowBackup'] !== 'false') problems.push('AndroidManifest.xml allows backups');
+  if (!application.$['android:dataExtractionRules']) problems.push('AndroidManifest.xml lacks dataExtractionRules');
+  const services = (application.service ?? []).map(({ $ }) => ({ ...$ }));
+  if (!isDeepStrictEqual(services, EXPECTED_ANDROID_SERVICES)) {
+    problems.push(`AndroidManifest.xml must declare only the microphone service, but has ${JSON.stringify(services)}`);
+  }
+  return problems;
+}
+
 export function checkLinkedLibraries(): string[] {
   return PHONE_PLATFORMS.flatMap((platform) => {
-    const linkedLibraries = getLinkedLibraries(platform);
-    return EXCLUDED_LIBRARIES[platform]
-      .filter((library) => library in linkedLibraries)
-      .map((library) => `${library} is linked on ${platform}`);
+    const linkedNames = new Set([
+      ...Object.keys(getLinkedLibraries(platform)),
+      ...listExpoModules(platform).map(({ packageName }) => packageName),
+    ]);
+    return [
+      ...EXCLUDED_LIBRARIES[platform].filter((name) => linkedNames.has(name)).map((name) => `${platform} links ${name}`),
+      ...REQUIRED_LIBRARIES[platform].filter((name) => !linkedNames.has(name)).map((name) => `${platform} does not link ${name}`),
+    ];
   });
 }
 
-/** A background mode counts as a permission. */
+/** Each background mode counts as a permission. */
 export function listIosPermissions(infoPlist: string): string[] {
-  return infoPlist.match(/(?<=<key>)(\w+UsageDescription|UIBackgroundModes)(?=<\/key>)/g) ?? [];
+  const modesXml = /<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(infoPlist)?.[1] ?? '';
+  return [
+    ...(infoPlist.match(/(?<=<key>)\w+UsageDescription(?=<\/key>)/g) ?? []),
+    ...(modesXml.match(/(?<=<string>)[^<]+/g) ?? []).map((mode) => `UIBackgroundModes ${mode}`),
+  ];
 }
 
 /** As Gradle merges them: every manifest's permissions, except those that the app marks `tools:node="remove"`. */
@@ -100,8 +140,7 @@ function readManifest(gradleProjectDirectory: string): Promise<AndroidManifest> 
 
 /** The Gradle projects of linked npm packages that have a manifest. Maven dependencies are not available offline. */
 function listAndroidLibraryDirectories(): string[] {
-  const { modules } = runAutolinking<{ modules: { projects?: { sourceDir: string }[] }[] }>('resolve', 'android');
-  const expoProjects = modules.flatMap(({ projects }) => projects ?? []);
+  const expoProjects = listExpoModules('android').flatMap(({ projects }) => projects ?? []);
   const otherProjects = Object.values(getLinkedLibraries('android')).flatMap(
     ({ platforms }) => platforms.android ?? [],
   );
@@ -110,11 +149,15 @@ function listAndroidLibraryDirectories(): string[] {
     .filter((directory) => existsSync(path.join(directory, MANIFEST_PATH)));
 }
 
+function listExpoModules(platform: PhonePlatform): ExpoModule[] {
+  return runAutolinking<{ modules: ExpoModule[] }>('resolve', platform === 'ios' ? 'apple' : platform).modules;
+}
+
 function getLinkedLibraries(platform: PhonePlatform): LinkedLibraries {
   return runAutolinking<{ dependencies: LinkedLibraries }>('react-native-config', platform).dependencies;
 }
 
-function runAutolinking<T>(command: string, platform: PhonePlatform): T {
+function runAutolinking<T>(command: string, platform: PhonePlatform | 'apple'): T {
   return JSON.parse(
     runTool('expo-modules-autolinking', [command, '--platform', platform, '--json'], PROJECT_DIRECTORY),
   );

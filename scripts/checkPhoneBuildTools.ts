@@ -9,7 +9,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 /** Libraries that belong to the other platform. Each crashes at import where it is not linked. */
 export const EXCLUDED_LIBRARIES: Record<PhonePlatform, string[]> = {
   ios: ['@maplibre/maplibre-react-native'],
-  android: ['react-native-maps', '@dr.pogodin/react-native-fs'],
+  android: ['react-native-maps', 'expo-notifications'],
 };
 
 /** Runs an installed command line tool offline and returns its standard output. Throws if it fails. */
