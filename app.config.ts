@@ -1,5 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidColors, withAndroidColorsNight, withAndroidManifest, withAndroidStyles, withDangerousMod, withEntitlementsPlist, XML } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidManifest,
+  withAndroidStyles,
+  withDangerousMod,
+  withEntitlementsPlist,
+  XML,
+} from 'expo/config-plugins';
 import { z } from 'zod';
 import { version } from './package.json';
 
@@ -155,7 +164,9 @@ function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
 /** From Android 12 on, `allowBackup: false` no longer stops device-to-device transfer. Expo has no setting for it. */
 function withoutAndroidDataExtraction(config: ExpoConfig): ExpoConfig {
   const resourceName = 'xml/data_extraction_rules';
-  const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({ $: { domain, path: '.' } }));
+  const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+    $: { domain, path: '.' },
+  }));
   config = withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = `@${resourceName}`;

@@ -1,5 +1,10 @@
 import { findModuleProblems } from './checkPhoneBuildBundles';
-import { comparePermissions, findApplicationProblems, listIosPermissions, mergeAndroidPermissions } from './checkPhoneBuildProjects';
+import {
+  comparePermissions,
+  findApplicationProblems,
+  listIosPermissions,
+  mergeAndroidPermissions,
+} from './checkPhoneBuildProjects';
 
 function createManifest(...permissions: { 'android:name': string; 'tools:node'?: string }[]) {
   return {
@@ -41,7 +46,8 @@ describe('mergeAndroidPermissions', () => {
 });
 
 test('listIosPermissions lists usage descriptions and background modes', () => {
-  const infoPlist = '<key>CFBundleName</key><key>NSCameraUsageDescription</key><key>UIBackgroundModes</key><array><string>audio</string></array>';
+  const infoPlist =
+    '<key>CFBundleName</key><key>NSCameraUsageDescription</key><key>UIBackgroundModes</key><array><string>audio</string></array>';
 
   expect(listIosPermissions(infoPlist)).toEqual(['NSCameraUsageDescription', 'UIBackgroundModes audio']);
 });
@@ -54,7 +60,9 @@ test('comparePermissions reports unused and missing permissions', () => {
 });
 
 test('findApplicationProblems reports missing extraction rules and a missing service', () => {
-  expect(findApplicationProblems({ $: { 'android:name': '.MainApplication', 'android:allowBackup': 'false' } })).toEqual([
+  expect(
+    findApplicationProblems({ $: { 'android:name': '.MainApplication', 'android:allowBackup': 'false' } }),
+  ).toEqual([
     'AndroidManifest.xml lacks dataExtractionRules',
     'AndroidManifest.xml must declare only the microphone service, but has []',
   ]);

@@ -43,7 +43,10 @@ const EXPECTED_ANDROID_SERVICES = [
   },
 ];
 /** Linked on one platform only, where the app needs them. */
-const REQUIRED_LIBRARIES: Record<PhonePlatform, string[]> = { ios: ['expo-notifications'], android: ['document-listing'] };
+const REQUIRED_LIBRARIES: Record<PhonePlatform, string[]> = {
+  ios: ['expo-notifications'],
+  android: ['document-listing'],
+};
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'react-native.config.js'];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
@@ -100,8 +103,12 @@ export function checkLinkedLibraries(): string[] {
       ...listExpoModules(platform).map(({ packageName }) => packageName),
     ]);
     return [
-      ...EXCLUDED_LIBRARIES[platform].filter((name) => linkedNames.has(name)).map((name) => `${platform} links ${name}`),
-      ...REQUIRED_LIBRARIES[platform].filter((name) => !linkedNames.has(name)).map((name) => `${platform} does not link ${name}`),
+      ...EXCLUDED_LIBRARIES[platform]
+        .filter((name) => linkedNames.has(name))
+        .map((name) => `${platform} links ${name}`),
+      ...REQUIRED_LIBRARIES[platform]
+        .filter((name) => !linkedNames.has(name))
+        .map((name) => `${platform} does not link ${name}`),
     ];
   });
 }

@@ -100,7 +100,8 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     async open(configuration) {
       if (store.getState().isCameraUnavailable) throw new Error('Simulated fault: isCameraUnavailable');
       setFrameSize(canvas, configuration.orientation);
-      if (configuration.mode === 'photo') canvas[canvas.width < canvas.height ? 'width' : 'height'] = PHOTO_SHORT_SIDE_PX;
+      if (configuration.mode === 'photo')
+        canvas[canvas.width < canvas.height ? 'width' : 'height'] = PHOTO_SHORT_SIDE_PX;
       canvas.style.objectFit = configuration.mode === 'photo' ? 'contain' : 'cover';
       canvas.style.visibility = '';
       const scene = loadScene(selectScene(configuration));

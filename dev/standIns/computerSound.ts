@@ -8,7 +8,10 @@ export async function startComputerSound(onBuffer: (samples: Float32Array) => vo
   });
   const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ, latencyHint: 'playback' });
   // A browser can suspend an AudioContext until the first click.
-  window.addEventListener('click', () => context.state === 'suspended' && void context.resume(), { once: true, capture: true });
+  window.addEventListener('click', () => context.state === 'suspended' && void context.resume(), {
+    once: true,
+    capture: true,
+  });
   await context.audioWorklet.addModule('/bufferProcessor.js');
   const processor = new AudioWorkletNode(context, 'bufferProcessor', {
     channelCount: 1,

@@ -84,8 +84,12 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
   async function captureFile(
     startCapture: (openView: CameraView) => Promise<{ uri: string } | undefined>,
   ): Promise<string> {
-    if (!view || viewStatus === 'starting' || pendingOpen || !surface.getState().isOpen) {
-      throw new Error('The camera is not open');
+    const { isOpen } = surface.getState();
+    if (!view) throw new Error('The camera is not open: CameraView is not mounted');
+    if (viewStatus === 'starting' || pendingOpen || !isOpen) {
+      throw new Error(
+        `The camera is not open: isOpen=${isOpen}, isOpening=${pendingOpen !== null}, viewStatus=${viewStatus}`,
+      );
     }
     if (pendingCapture) throw new Error('The previous capture has not settled');
 

@@ -62,7 +62,7 @@ export interface DateTimePickerProps {
 }
 
 export interface NativeViews {
-  /** Fills its parent with the picture of `Camera`, and is black while the camera is closed. */
+  /** Fills its parent with the frames of `Camera`, letterboxed to 4:3 in photo mode. Black while it is closed. */
   CameraPreview: ComponentType;
   MediaPlayer: ComponentType<MediaPlayerProps>;
   MapView: ComponentType<MapViewProps>;

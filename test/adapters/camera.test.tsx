@@ -222,3 +222,33 @@ describeOn('ios', () => {
     await expect(camera.recordVideo()).rejects.toThrow('not open');
   });
 });
+
+test.each([
+  ['portrait', 3 / 4],
+  ['landscapeLeft', 4 / 3],
+] as const)('a %s photo is taken from a view with the aspect ratio of the sensor', async (orientation, aspectRatio) => {
+  await openCamera({ mode: 'photo', orientation });
+
+  expect(fakeCamera.getRunningView()?.props.style).toMatchObject({ aspectRatio });
+});
+
+describe('setZoom', () => {
+  test('does not end a recording', async () => {
+    await openCamera();
+    void camera.recordVideo();
+
+    await act(async () => camera.setZoom(1));
+
+    expect(fakeCamera.getRunningView()?.isRecording).toBe(true);
+  });
+
+  test('outlasts close', async () => {
+    await openCamera();
+    await act(async () => camera.setZoom(1));
+    await closeCamera();
+
+    await openCamera();
+
+    expect(fakeCamera.getRunningView()?.props.zoom).toBe(isIos ? 0.5 : 1);
+  });
+});

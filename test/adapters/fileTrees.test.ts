@@ -79,6 +79,23 @@ describe.each([
     expect(await (await openTree()).listFileNames('')).toEqual(['manifest.json', 'README']);
   });
 
+  test('lists only the direct subdirectories, with one listing', async () => {
+    for (const path of ['README', 'backup.old/media/a.mp4', 'media/a.mp4']) await writeFile(tree, path);
+    fakeFileSystem.listingCount = 0;
+
+    expect(await (await openTree()).listDirectoryNames('')).toEqual(['backup.old', 'media']);
+    expect(fakeFileSystem.listingCount).toBe(1);
+  });
+
+  test('computes a SHA-256 and leaves no copy', async () => {
+    await writeFile(tree, 'media/a b.mp4', [...Buffer.from('abc')]);
+
+    expect(await tree.computeSha256('media/a b.mp4')).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+    expect(fakeFileSystem.listFileUris()).toHaveLength(1);
+  });
+
   test('lists a missing directory as empty', async () => {
     expect(await tree.listFileNames('export/media')).toEqual([]);
   });

@@ -1,4 +1,4 @@
-/** On Android `allowBackup: false` in app.config.ts does this, and react-native-fs is not linked. */
+/** On Android the manifest does this: see `allowBackup` and `withoutAndroidDataExtraction` in app.config.ts. */
 export function excludeDocumentsFromBackups(): Promise<void> {
   return Promise.resolve();
 }

@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { type ReactElement, type Ref, useDeferredValue } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type CameraConfiguration, VIDEO_BITS_PER_SEC } from '../../ports/camera';
 
 /** iOS raises the camera's maximum factor, which can exceed 100, to the power of expo-camera's `zoom`. */
@@ -44,7 +44,7 @@ export function CameraSurface({
         <CameraView
           key={viewKey}
           ref={ref}
-          style={StyleSheet.absoluteFill}
+          style={selectViewStyle(configuration)}
           active={isOpen}
           facing={configuration.facing === 'front' ? 'front' : 'back'}
           mode={configuration.mode === 'photo' ? 'picture' : 'video'}
@@ -65,6 +65,14 @@ export function CameraSurface({
   );
 }
 
+/** On iOS expo-camera crops a photo to its view's aspect ratio, so that view has the sensor's 4:3. */
+function selectViewStyle({ mode, orientation }: CameraConfiguration): ViewStyle {
+  if (mode === 'video') return StyleSheet.absoluteFill;
+  return orientation === 'portrait' ? styles.portraitPhoto : styles.landscapePhoto;
+}
+
 const styles = StyleSheet.create({
-  container: { ...StyleSheet.absoluteFill, backgroundColor: 'black' },
+  container: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', backgroundColor: 'black' },
+  portraitPhoto: { width: '100%', aspectRatio: 3 / 4 },
+  landscapePhoto: { height: '100%', aspectRatio: 4 / 3 },
 });

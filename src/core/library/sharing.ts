@@ -52,7 +52,8 @@ export function createSharingService(dependencies: Dependencies): SharingService
     async shareRecordings(recordings, onProgress) {
       if (recordings.length > MAX_SHARE_RECORDING_COUNT) return 'tooMany';
       await deleteSharedCopies();
-      if (sumSizeBytes(recordings) > (await files.getFreeSpaceBytes())) return 'noSpace';
+      if (shareSheet.needsSpaceForCopies && sumSizeBytes(recordings) > (await files.getFreeSpaceBytes()))
+        return 'noSpace';
       const sharedFiles = recordings.flatMap(getSharedFiles);
       await shareSheet.shareFiles(sharedFiles, (copiedCount) =>
         onProgress(Math.floor((copiedCount * recordings.length) / sharedFiles.length)),
