@@ -1,14 +1,20 @@
-// Runs WAV files through the app's triggers and prints one JSON line for each. See docs/triggers.md.
+// Runs WAV files through the app's trigger, or through a whole session, and prints one JSON line for each. See docs/triggers.md.
 import { replayFile } from './replayFile';
-import { parseReplayOptions } from './replayOptions';
+import { parseReplayOptions, type ReplayOptions } from './replayOptions';
+import { replaySession } from './replaySession';
+
+async function replayPath(options: ReplayOptions, path: string, index: number): Promise<object> {
+  if ('session' in options) return replaySession(path, index === 0 ? options.session.outputDirectory : undefined);
+  return { triggerTimesSec: await replayFile(path, options.triggerConfig) };
+}
 
 async function replayFiles(args: string[]): Promise<void> {
-  const { triggerConfig, paths } = parseReplayOptions(args);
-  for (const path of paths) {
-    const triggerTimesSec = await replayFile(path, triggerConfig).catch((error: Error) => {
+  const options = parseReplayOptions(args);
+  for (const [index, path] of options.paths.entries()) {
+    const result = await replayPath(options, path, index).catch((error: Error) => {
       throw new Error(`Cannot replay WAV file ${path}: ${error.message}`);
     });
-    console.log(JSON.stringify({ triggerTimesSec }));
+    console.log(JSON.stringify(result));
   }
 }
 

@@ -2,14 +2,14 @@ import { parseArgs } from 'node:util';
 import { sensitivitySchema, triggerConfigSchema, type TriggerConfig } from '../src/core/audio/trigger';
 
 const USAGE =
-  'replay (--trigger level --threshold <0-100|suggest> | --trigger adaptive [--sensitivity low|medium|high]) FILE.wav...';
+  'replay (--trigger level --threshold <0-100|suggest> | --trigger adaptive [--sensitivity low|medium|high] | ' +
+  '--session [--output-directory DIR]) FILE.wav...';
 
 export type ReplayTriggerConfig = TriggerConfig | { mode: 'suggestedLevel' };
 
-export interface ReplayOptions {
-  triggerConfig: ReplayTriggerConfig;
-  paths: string[];
-}
+export type ReplayOptions =
+  | { paths: string[]; triggerConfig: ReplayTriggerConfig }
+  | { paths: string[]; session: { outputDirectory: string | undefined } };
 
 function createOptionError(name: string, expected: string, received: string | undefined): Error {
   return new Error(`--${name} must be ${expected}, received ${received === undefined ? 'nothing' : `"${received}"`}`);
@@ -37,9 +37,22 @@ export function parseReplayOptions(args: string[]): ReplayOptions {
   const { values, positionals: paths } = parseArgs({
     args,
     allowPositionals: true,
-    options: { trigger: { type: 'string' }, threshold: { type: 'string' }, sensitivity: { type: 'string' } },
+    options: {
+      trigger: { type: 'string' },
+      threshold: { type: 'string' },
+      sensitivity: { type: 'string' },
+      session: { type: 'boolean' },
+      'output-directory': { type: 'string' },
+    },
   });
   if (paths.length === 0) throw new Error(`At least one WAV file is required. Usage: ${USAGE}`);
+  const { session, 'output-directory': outputDirectory, ...triggerValues } = values;
+  if (session) {
+    const [name] = Object.keys(triggerValues);
+    if (name !== undefined) throw new Error(`--session uses the default settings, so it excludes --${name}`);
+    return { paths, session: { outputDirectory } };
+  }
+  if (outputDirectory !== undefined) throw new Error('--output-directory requires --session');
   switch (values.trigger) {
     case 'level':
       if (values.sensitivity !== undefined) throw new Error('--sensitivity requires --trigger adaptive');

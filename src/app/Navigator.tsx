@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { CaptureView } from '../core/capture/captureDevices';
+import type { CaptureView } from '../core/capture/captureView';
 import { useServices } from '../hooks/useServices';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CalibrateScreen } from '../screens/calibrate/CalibrateScreen';

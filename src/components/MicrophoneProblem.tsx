@@ -1,21 +1,22 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { isInputPaused } from '../core/capture/audioStream/audioStream';
 import { usePermission } from '../hooks/usePermission';
 import { useServices } from '../hooks/useServices';
 import { Banner } from './Banner';
 
-/** False without the permission, and after the watchdog has given up. */
+/** False without the permission, and while no buffers arrive. */
 export function useHasMicrophone(): boolean {
-  const hasFailed = useStore(useServices().audioInput.store, (state) => state.hasFailed);
-  return usePermission('microphone').isGranted && !hasFailed;
+  const isPaused = useStore(useServices().capture.store, ({ gap }) => isInputPaused(gap));
+  return usePermission('microphone').isGranted && !isPaused;
 }
 
 /** Shown instead of a meter. A recording leaves out the action, because a permission dialog would interrupt it. */
 export function MicrophoneProblem({ hasAction }: { hasAction: boolean }): ReactElement {
-  const { audioInput } = useServices();
+  const { capture } = useServices();
   const { isGranted, grantAction } = usePermission('microphone');
-  const action = isGranted ? { label: 'Try again', onPress: () => audioInput.retryMicrophone() } : grantAction;
+  const action = isGranted ? { label: 'Try again', onPress: capture.resumeListening } : grantAction;
   return (
     <Banner
       icon={MicOff}

@@ -1,13 +1,12 @@
-import { createCameraController, type CameraController } from './capture/camera/cameraController';
 import { createCaptureService, type CaptureService } from './capture/captureService';
-import { createAudioInput, type AudioInput } from './capture/microphone/audioInput';
+import { createQuota } from './capture/limits/quota';
 import { createSavingServices, type SavingServices } from './capture/saving/savingServices';
 import { createScreenDimmer, type ScreenDimmer } from './capture/screenDimmer';
-import { createVideoCount } from './capture/videoCount';
 import { createContactService, type ContactService } from './contact/contactService';
-import { EDITION_LIMITS, type EditionLimits } from './edition';
+import { EDITION_LIMITS, type EditionLimits, type QuotaCounts } from './edition';
 import { createBackupService, type BackupService } from './export/backup/backupService';
 import { createDiaryService, type DiaryService } from './export/diary/diaryService';
+import { connectKeepAwake } from './keepAwake';
 import { createLauncher, type Launcher } from './launcher';
 import { createLibraryIndex, type LibraryIndex } from './library/libraryIndex';
 import { createRecordingService, type RecordingService } from './library/recordingService';
@@ -18,6 +17,7 @@ import { createPermissionService, type PermissionService } from './permissionSer
 import { createIncidentService, type IncidentService } from './sessions/incidentService';
 import { createSessionService, type SessionService } from './sessions/sessionService';
 import { createSettingsService, type SettingsService } from './settings/settingsService';
+import { followDeviceTimeZone } from './time/deviceTimeZone';
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 
@@ -34,9 +34,7 @@ export interface Services extends SavingServices {
   sharing: SharingService;
   sessions: SessionService;
   incidents: IncidentService;
-  videoCount: Observable<number>;
-  audioInput: AudioInput;
-  cameraController: CameraController;
+  quota: Observable<QuotaCounts>;
   screenDimmer: ScreenDimmer;
   capture: CaptureService;
   diary: DiaryService;
@@ -46,9 +44,10 @@ export interface Services extends SavingServices {
 
 /** Builds the core on `adapters`. Each factory's parameter type names the dependencies that it uses. */
 export function createServices(adapters: Adapters): Services {
+  followDeviceTimeZone(adapters);
   const state = {
     editionLimits: EDITION_LIMITS[adapters.buildConfig.edition],
-    notices: createNotices(),
+    notices: createNotices(adapters.clock),
     settings: createSettingsService(adapters),
     permissionService: createPermissionService(adapters),
     library: createLibraryIndex(adapters),
@@ -61,34 +60,33 @@ export function createServices(adapters: Adapters): Services {
     sharing: createSharingService({ ...adapters, ...state }),
   };
   const saving = createSavingServices({ ...adapters, ...state, ...operations });
-  const videoCount = createVideoCount(state.library, saving.saveQueue);
-  const devices = {
-    audioInput: createAudioInput(adapters),
-    cameraController: createCameraController({ ...adapters, ...saving }),
-    screenDimmer: createScreenDimmer(adapters),
-  };
+  const quota = createQuota(state.library, saving.saveQueue);
+  const screenDimmer = createScreenDimmer(adapters);
   const launcher = createLauncher({ ...adapters, ...state, ...operations, ...saving });
   const dependencies = {
     ...adapters,
     ...state,
     ...operations,
     ...saving,
-    ...devices,
-    videoCount,
+    screenDimmer,
+    quota,
     waitForLaunch: launcher.waitForLaunch,
   };
+  const capture = createCaptureService(dependencies);
+  const backup = createBackupService(dependencies);
+  connectKeepAwake(adapters, capture.store, backup.store);
 
   return {
     adapters,
     ...state,
     ...operations,
     ...saving,
-    ...devices,
-    videoCount,
+    screenDimmer,
+    quota,
     launcher,
-    capture: createCaptureService(dependencies),
+    capture,
     diary: createDiaryService(dependencies),
-    backup: createBackupService(dependencies),
+    backup,
     contact: createContactService(adapters),
   };
 }

@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../ports/clock';
 import type { Observable } from '../ports/observable';
 import type { UnplannedStopReason } from './sessions/session';
 
 /** A stop reason here concerns a recording outside a session; a session stores its own. */
 export type NoticeKind =
   | UnplannedStopReason
+  | 'stopTime'
+  | 'recordingInterrupted'
+  | 'savedAsAudio'
   | 'captureLost'
   | 'captureCutShort'
   | 'soundLost'
@@ -15,6 +19,8 @@ export type NoticeKind =
 export interface Notice {
   kind: NoticeKind;
   count: number;
+  /** The time of the latest occurrence. */
+  epochMs: number;
 }
 
 /** Events that happened without the user, kept until they are dismissed. */
@@ -26,7 +32,7 @@ export interface Notices {
   dismissNotice(kind: NoticeKind): void;
 }
 
-export function createNotices(): Notices {
+export function createNotices(clock: Clock): Notices {
   const store = createStore<readonly Notice[]>(() => []);
 
   function getOtherNotices(kind: NoticeKind): Notice[] {
@@ -38,7 +44,10 @@ export function createNotices(): Notices {
     addNotice(kind, count = 1) {
       if (count === 0) return;
       const previousCount = store.getState().find((notice) => notice.kind === kind)?.count ?? 0;
-      store.setState([{ kind, count: previousCount + count }, ...getOtherNotices(kind)], true);
+      store.setState(
+        [{ kind, count: previousCount + count, epochMs: clock.getEpochMs() }, ...getOtherNotices(kind)],
+        true,
+      );
     },
     dismissNotice: (kind) => store.setState(getOtherNotices(kind), true),
   };

@@ -28,7 +28,7 @@ describe.each(['reject', 'hang'] as const)('open with the fault %s', (fault) => 
     app.capture.flipCamera();
     await app.phone.advanceBy(20_000);
 
-    expect([app.cameraController.store.getState(), app.getPhase()]).toEqual(['ready', 'armed']);
+    expect([app.capture.cameraStatus.getState(), app.getPhase()]).toEqual(['ready', 'armed']);
   });
 
   test('ends the session the third time in a row', async () => {
@@ -47,11 +47,11 @@ test('arming opens a failed camera again', async () => {
   app.phone.camera.injectFault('open', 'reject', 3);
   app.capture.flipCamera();
   await app.phone.advanceBy(5000);
-  expect(app.cameraController.store.getState()).toBe('failed');
+  expect(app.capture.cameraStatus.getState()).toBe('failed');
 
   await app.armTrigger();
 
-  expect(app.cameraController.store.getState()).toBe('ready');
+  expect(app.capture.cameraStatus.getState()).toBe('ready');
 });
 
 test('a rotation of the interface that never settles does not keep the camera closed', async () => {

@@ -119,7 +119,7 @@ describe('while the library loads', () => {
     const app = await launchWithSlowLibrary();
 
     expect(app.launcher.store.getState()).toBe('loadingLibrary');
-    expect([app.cameraController.store.getState(), app.phone.microphone.isListening()]).toEqual(['ready', true]);
+    expect([app.capture.cameraStatus.getState(), app.phone.microphone.isListening()]).toEqual(['ready', true]);
   });
 
   test('arming waits, so that the cleanup does not delete its audio file', async () => {

@@ -25,6 +25,12 @@ export function createFakeBackgroundListening(hardware: FakeHardware) {
   return {
     port,
     getStatus: () => status,
+    /** A process kill ends the foreground service. */
+    stopService() {
+      status = 'off';
+    },
     emitAction: (action: NotificationAction) => listeners.forEach((listener) => listener(action)),
   };
 }
+
+export type FakeBackgroundListening = ReturnType<typeof createFakeBackgroundListening>;

@@ -48,6 +48,10 @@ export function createFakeClock(startEpochMs = DEFAULT_START_MS) {
       }
       elapsedMs = endMs;
     },
+    /** The phone sleeps: the wall clock runs on, while the monotonic clock and every timer stand still. */
+    sleepFor(durationMs: number) {
+      epochOffsetMs += durationMs;
+    },
     /** Changes the wall clock only, as a user or a network time update does. */
     setEpochMs(epochMs: number) {
       epochOffsetMs = epochMs - elapsedMs;

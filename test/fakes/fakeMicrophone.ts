@@ -1,4 +1,5 @@
 import { startInterval } from '../../src/core/time/timers';
+import type { NotificationAction } from '../../src/ports/backgroundListening';
 import type { CancelTimer } from '../../src/ports/clock';
 import {
   BUFFER_DURATION_MS,
@@ -6,6 +7,7 @@ import {
   type AudioInterruption,
   type Microphone,
 } from '../../src/ports/microphone';
+import type { FakeBackgroundListening } from './fakeBackgroundListening';
 import { assertContract, UNFINALIZED_MEDIA, type FakeHardware } from './fakeHardware';
 import { NOISE_FLOOR_LEVEL, type FakeRoom } from './fakeRoom';
 import { createFaultQueue, simulateNativeCall } from './faultQueue';
@@ -30,8 +32,12 @@ interface Run {
 /** Reused, because creating a buffer for every 100 ms of a night would dominate the time of a long test. */
 const noiseFloorBuffers = Array.from({ length: 61 }, () => createNoiseBuffer(NOISE_FLOOR_LEVEL));
 
-export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
-  const { platform, clock, files } = hardware;
+export function createFakeMicrophone(
+  hardware: FakeHardware,
+  room: FakeRoom,
+  backgroundListening: FakeBackgroundListening,
+) {
+  const { platform, clock, files, appVisibility } = hardware;
   const { takeFault, injectFault, clearFaults } = createFaultQueue<'start' | 'stop'>();
   const latencies = { startMs: 100, stopMs: 100, getDeliveryMs: () => 0 };
   const bufferListeners = new Set<(samples: Float32Array) => void>();
@@ -40,8 +46,26 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
   let nextStall: { kind: Stall; runCount: number } | null = null;
   let run: Run | null = null;
   let pendingCall: Promise<void> | null = null;
-  let isInputLost = false;
+  let isInterrupted = false;
+  let activationCountDuringInterruption = 0;
   let bufferCount = 0;
+
+  function isInBackground() {
+    return appVisibility.getState() === 'background';
+  }
+
+  /** Android silences the input during a call, and in the background without the foreground service. */
+  function isSilenced({ stall }: Run) {
+    const lacksService = isInBackground() && backgroundListening.getStatus() === 'off';
+    return stall === 'zeros' || (platform === 'android' && (isInterrupted || lacksService));
+  }
+
+  /** iOS refuses `start` and `resume` during an interruption, and `start` in the background. */
+  function requestActivation(method: 'start' | 'resume'): 'granted' | 'refused' {
+    if (platform === 'android') return 'granted';
+    if (isInterrupted) activationCountDuringInterruption++;
+    return isInterrupted || (method === 'start' && isInBackground()) ? 'refused' : 'granted';
+  }
 
   function getSamples(level: number) {
     if (level !== NOISE_FLOOR_LEVEL) return createNoiseBuffer(level);
@@ -59,11 +83,11 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
 
   function captureBuffer(source: Run) {
     if (source.stall === 'noBuffers' || source.isSuspended) return;
-    const level = source.stall === 'zeros' ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
+    const level = isSilenced(source) ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
     if (dropCounts.callback-- > 0) return;
-    source.queuedBuffers.push(source.stall ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level));
+    source.queuedBuffers.push(isSilenced(source) ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level));
     const delayMs = latencies.getDeliveryMs();
     if (delayMs > 0) clock.startTimer(delayMs, () => deliverBuffer(source));
     else deliverBuffer(source);
@@ -71,7 +95,8 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
 
   /** A call with a fault may be overlapped, because the caller can only time out and go on. */
   async function callRecorder(method: 'start' | 'stop', latencyMs: number) {
-    const fault = takeFault(method) ?? (method === 'start' && isInputLost ? 'reject' : undefined);
+    const fault =
+      takeFault(method) ?? (method === 'start' && requestActivation(method) === 'refused' ? 'reject' : undefined);
     const call = simulateNativeCall(clock, latencyMs, fault);
     pendingCall = fault ? null : call;
     await call;
@@ -101,7 +126,8 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
       newRun.cancelInterval = startInterval(clock, BUFFER_DURATION_MS, () => captureBuffer(newRun));
     },
     async resume() {
-      if (isInputLost) throw new Error('The microphone cannot resume during an interruption');
+      if (requestActivation('resume') === 'refused')
+        throw new Error('The microphone cannot resume during an interruption');
       if (run) run.isSuspended = false;
     },
     async releaseSession() {
@@ -146,7 +172,7 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     },
     isOn: () => run !== null,
     /** True while buffers with a signal are being captured. */
-    isListening: () => run?.cancelInterval !== undefined && run.stall === null && !run.isSuspended,
+    isListening: () => run?.cancelInterval !== undefined && run.stall === null && !run.isSuspended && !isSilenced(run),
     getOutputPath: () => run?.outputPath ?? null,
     /** Stalls the current run and the `restartCount` runs after it. */
     stallInput(kind: Stall, restartCount = 0) {
@@ -156,15 +182,24 @@ export function createFakeMicrophone(hardware: FakeHardware, room: FakeRoom) {
     dropBuffers(destination: 'file' | 'callback', bufferCount: number) {
       dropCounts[destination] = bufferCount;
     },
-    /** A phone call. iOS takes the input away until it ends; Android reports nothing. */
+    /** A phone call. iOS takes the input away until it ends; Android reports nothing and delivers zeros. */
     beginInterruption() {
-      isInputLost = platform === 'ios';
-      if (run && isInputLost) run.isSuspended = true;
-      if (isInputLost) emitInterruption('inputLost');
+      isInterrupted = true;
+      if (platform === 'android') return;
+      if (run) run.isSuspended = true;
+      emitInterruption('inputLost');
     },
     endInterruption({ isReported = true } = {}) {
-      isInputLost = false;
+      isInterrupted = false;
       if (isReported && platform === 'ios') emitInterruption('ended');
+    },
+    /** Each of these calls of `start` or `resume` could cut off an alarm on iOS. */
+    getActivationCountDuringInterruption: () => activationCountDuringInterruption,
+    /** Android applies the action to the recorder, and then reports it. */
+    pressNotificationButton(action: NotificationAction) {
+      if (run && action === 'stop') run.stall = 'noBuffers';
+      if (run) run.isSuspended = action === 'pause';
+      backgroundListening.emitAction(action);
     },
     /** Ends the run as a process kill does, which leaves its file unreadable. */
     abandonRun() {

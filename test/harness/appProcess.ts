@@ -3,7 +3,7 @@ import type { Clock } from '../../src/ports/clock';
 import type { Observable, Unsubscribe } from '../../src/ports/observable';
 import type { Platform } from '../fakes/fakeHardware';
 
-/** Runs before each call of the file store or key-value store. It may throw, delay the call or killProcess the process. */
+/** Runs before each call of the file store or key-value store. It may throw, delay the call or kill the process. */
 export type StorageInterceptor = (methodName: string, firstArgument: unknown) => void | Promise<void>;
 
 type Methods = Record<string, (...parameters: unknown[]) => unknown>;
@@ -57,21 +57,27 @@ export function createAppProcess(device: Adapters, platform: Platform, intercept
   }
 
   const appVisibility = guardObservable(device.appVisibility);
-  appVisibility.subscribe(() => overdueTimers.forEach((scheduleTimer) => scheduleTimer()));
+  const subscribeToBuffers = guardSubscription(device.microphone.subscribeToBuffers);
+
+  /** Android stops timers in the background. The clock adapter fires the due ones from each microphone buffer. */
+  function fireOverdueTimers() {
+    overdueTimers.forEach((fireTimer) => fireTimer());
+  }
+  appVisibility.subscribe(() => device.clock.startTimer(0, fireOverdueTimers));
+  subscribeToBuffers(fireOverdueTimers);
 
   const startTimer: Clock['startTimer'] = (delayMs, callback) => {
-    let cancelTimer = device.clock.startTimer(delayMs, handleTimer);
+    const cancelTimer = device.clock.startTimer(delayMs, () => {
+      if (platform === 'android' && appVisibility.getState() === 'background') overdueTimers.add(fireTimer);
+      else fireTimer();
+    });
 
-    function scheduleTimer() {
-      overdueTimers.delete(scheduleTimer);
-      cancelTimer = device.clock.startTimer(0, handleTimer);
-    }
-    function handleTimer() {
-      if (platform === 'android' && appVisibility.getState() === 'background') overdueTimers.add(scheduleTimer);
-      else if (isAlive) callback();
+    function fireTimer() {
+      overdueTimers.delete(fireTimer);
+      if (isAlive) callback();
     }
     return () => {
-      overdueTimers.delete(scheduleTimer);
+      overdueTimers.delete(fireTimer);
       cancelTimer();
     };
   };
@@ -84,8 +90,12 @@ export function createAppProcess(device: Adapters, platform: Platform, intercept
     camera: wrapMethods(device.camera, callIfAlive),
     microphone: {
       ...wrapMethods(device.microphone, callIfAlive),
-      subscribeToBuffers: guardSubscription(device.microphone.subscribeToBuffers),
+      subscribeToBuffers,
       subscribeToInterruptions: guardSubscription(device.microphone.subscribeToInterruptions),
+    },
+    backgroundListening: {
+      ...wrapMethods(device.backgroundListening, callIfAlive),
+      subscribeToActions: guardSubscription(device.backgroundListening.subscribeToActions),
     },
     beeper: wrapMethods(device.beeper, callIfAlive),
     display: wrapMethods(device.display, callIfAlive),

@@ -26,6 +26,7 @@ export async function launchDriver(phone: TestPhone) {
     phone,
     warnings,
     requestStart,
+    getState: () => services.capture.store.getState(),
     getPhase: () => services.capture.store.getState().phase,
     /** Newest first. */
     getRecordings: () => services.library.store.getState().recordings,
@@ -56,9 +57,9 @@ export async function launchDriver(phone: TestPhone) {
 
 export type CaptureDriver = Awaited<ReturnType<typeof launchDriver>>;
 
-/** A new phone on Capture, whose clips last `CLIP_LENGTH_MS`. */
+/** A new phone on Capture, with the level trigger, whose clips last `CLIP_LENGTH_MS`. */
 export function launchIdleApp(options: TestPhoneOptions = {}) {
-  const settings = { lengthSec: CLIP_LENGTH_MS / 1000, ...options.settings };
+  const settings = { triggerMode: 'level' as const, lengthSec: CLIP_LENGTH_MS / 1000, ...options.settings };
   return launchDriver(createTestPhone({ ...options, settings }));
 }
 

@@ -14,10 +14,12 @@ const FRAME_STEP_MS = 50;
 type Element = ReturnType<typeof screen.getByRole>;
 type Name = string | RegExp;
 
-/** A test phone with the fake views, whose user has seen the intro. Store its library, then call `renderApp`. */
+/** A test phone with the fake views, whose user has seen the intro and chosen Fixed level. Call `renderApp` last. */
 export function createAppPhone(options: TestPhoneOptions & { isFreshInstall?: boolean } = {}) {
   const views = createFakeViews((): boolean => phone.microphone.isOn());
-  const settings = options.isFreshInstall ? undefined : { introSeen: true, ...options.settings };
+  const settings = options.isFreshInstall
+    ? undefined
+    : { introSeen: true, triggerMode: 'level' as const, ...options.settings };
   const phone = createTestPhone({ ...options, settings, views: views.components });
   return Object.assign(phone, { views });
 }

@@ -67,8 +67,8 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
   const hardware: FakeHardware = { platform, clock, files, appVisibility, contractViolations: [] };
   const room = createFakeRoom(clock);
   const camera = createFakeCamera(hardware);
-  const microphone = createFakeMicrophone(hardware, room);
   const backgroundListening = createFakeBackgroundListening(hardware);
+  const microphone = createFakeMicrophone(hardware, room, backgroundListening);
   const systemServices = createFakeSystemServices(files, room);
   const loggedErrors: { context: string; error: unknown }[] = [];
   let idCount = 0;
@@ -143,6 +143,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
       appProcess.killProcess();
       camera.port.close();
       microphone.abandonRun();
+      backgroundListening.stopService();
       device.outputs.setState({ lockedOrientation: null, isKeptAwake: false, isDimmed: false });
       appProcess = startProcess();
     },

@@ -1,123 +1,111 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../ports/adapters';
-import type { CameraConfiguration, CaptureMode } from '../../ports/camera';
-import type { Orientation } from '../../ports/device';
-import type { Observable, Unsubscribe } from '../../ports/observable';
-import type { TriggerConfig } from '../audio/trigger';
-import type { EditionLimits } from '../edition';
-import type { PermissionService } from '../permissionService';
+import type { BackgroundStatus } from '../../ports/backgroundListening';
+import type { CameraConfiguration } from '../../ports/camera';
+import type { Observable } from '../../ports/observable';
+import { applyEditionLimits, type EditionLimits } from '../edition';
+import type { PermissionStatuses } from '../permissionService';
 import { getTriggerConfig, type Settings } from '../settings/settings';
-import type { SettingsService } from '../settings/settingsService';
+import type { AudioStream, PauseReason } from './audioStream/audioStream';
+import type { RecorderMode } from './audioStream/recorder';
 import type { CameraController } from './camera/cameraController';
-import { resolveOrientation } from './camera/orientation';
-import type { CaptureState } from './captureActor';
-import type { AudioInput } from './microphone/audioInput';
-import type { RecorderMode } from './microphone/recorder';
-import type { ScreenDimmer } from './screenDimmer';
+import type { CaptureState } from './captureState';
+import type { CaptureView } from './captureView';
+import type { DimmerMode, ScreenDimmer } from './screenDimmer';
+import type { TriggerStream } from './triggerStream';
 
-/** What the user interface contributes to the state of the devices. */
-export interface CaptureView {
-  /** The focused screen, if it is one that uses the microphone. */
-  screen: 'capture' | 'calibrate' | null;
-  /** True while the camera faces the other way than the default in the settings. */
-  isFlipped: boolean;
-  orientation: Orientation;
-  /** The unsaved trigger on Calibrate. */
-  previewTrigger: TriggerConfig | null;
+/** Everything that the devices' state follows from. */
+interface DeviceInputs {
+  state: CaptureState;
+  /** `view.screen` is `null` in the background. */
+  view: CaptureView;
+  settings: Settings;
+  permissions: PermissionStatuses;
 }
 
-export interface CaptureDevices {
-  view: StoreApi<CaptureView>;
-  getCameraConfiguration(): CameraConfiguration;
-}
-
-export type DeviceDependencies = Pick<Adapters, 'appVisibility' | 'motionSensor' | 'display' | 'logError'> & {
-  editionLimits: EditionLimits;
-  settings: SettingsService;
-  permissionService: PermissionService;
-  audioInput: AudioInput;
+type Devices = Pick<Adapters, 'backgroundListening' | 'logError'> & {
+  audioStream: AudioStream;
+  triggerStream: TriggerStream;
   cameraController: CameraController;
   screenDimmer: ScreenDimmer;
 };
 
-export function getCaptureMode(settings: Pick<Settings, 'mode'>, editionLimits: EditionLimits): CaptureMode {
-  return editionLimits.canTakePhotos ? settings.mode : 'video';
+type Sources = { [Name in keyof DeviceInputs]: Observable<DeviceInputs[Name]> } & Pick<Adapters, 'appVisibility'>;
+
+function getCameraConfiguration({ view, settings, permissions }: DeviceInputs): CameraConfiguration | null {
+  if (view.screen !== 'capture' || permissions.camera !== 'granted' || settings.mode === 'audio') return null;
+  return {
+    facing: (settings.camera === 'rear') !== view.isFlipped ? 'rear' : 'front',
+    mode: settings.mode,
+    quality: settings.videoQuality,
+    orientation: view.orientation,
+  };
 }
 
-/**
- * Derives the state of the microphone, camera, motion sensor, keep-awake and dimmer from the app's state, on every
- * change. No transition has to remember to release a device.
- */
+function isPreRollVideoEnabled({ state, settings }: DeviceInputs): boolean {
+  const isListening = state.listeningStartMs !== null && state.phase !== 'paused' && state.restriction !== 'storage';
+  return isListening && settings.preRollVideo && settings.mode === 'video';
+}
+
+function getRecorderMode({ state, view, permissions }: DeviceInputs): RecorderMode {
+  const activeMode = state.activeSettings?.mode;
+  if (permissions.microphone !== 'granted' || (view.screen === null && activeMode !== 'audio')) return 'off';
+  return activeMode === 'video' ? 'file' : 'buffers';
+}
+
+function getPauseReason({ state, view }: DeviceInputs): PauseReason | null {
+  if (state.isPausedByUser) return 'userPause';
+  return view.playerIds.length > 0 ? 'playback' : null;
+}
+
+function getDimmerMode({ state, view, settings }: DeviceInputs): DimmerMode {
+  if (state.sessionId === null || view.screen !== 'capture') return 'off';
+  return settings.dimScreen ? 'automatic' : 'manual';
+}
+
+function getBackgroundStatus({ activeSettings, sessionId, isPausedByUser }: CaptureState): BackgroundStatus {
+  if (activeSettings?.mode !== 'audio') return 'off';
+  if (isPausedByUser) return 'paused';
+  return sessionId === null ? 'recording' : 'listening';
+}
+
+/** Derives each device's state from `sources` on every change, so that no transition has to release a device. */
 export function connectCaptureDevices(
-  dependencies: DeviceDependencies,
-  captureStore: Observable<CaptureState>,
-): CaptureDevices {
-  const { appVisibility, motionSensor, display, logError, editionLimits } = dependencies;
-  const { settings, permissionService, audioInput, cameraController, screenDimmer } = dependencies;
-  const view = createStore<CaptureView>(() => ({
-    screen: null,
-    isFlipped: false,
-    orientation: 'portrait',
-    previewTrigger: null,
-  }));
-  let unsubscribeFromGravity: Unsubscribe | undefined;
-  let configuration = getCameraConfiguration();
-
-  function getVisibleScreen(): CaptureView['screen'] {
-    return appVisibility.getState() === 'foreground' ? view.getState().screen : null;
-  }
-
-  function getCameraConfiguration(): CameraConfiguration {
-    const { camera, videoQuality } = settings.store.getState();
-    const { isFlipped, orientation } = view.getState();
+  { audioStream, triggerStream, cameraController, screenDimmer, backgroundListening, logError }: Devices,
+  sources: Sources,
+  editionLimits: EditionLimits,
+): void {
+  function readInputs(): DeviceInputs {
+    const state = sources.state.getState();
+    const view = sources.view.getState();
     return {
-      facing: (camera === 'rear') !== isFlipped ? 'rear' : 'front',
-      mode: getCaptureMode(settings.store.getState(), editionLimits),
-      quality: videoQuality,
-      orientation,
+      state,
+      view: sources.appVisibility.getState() === 'foreground' ? view : { ...view, screen: null },
+      settings: state.activeSettings ?? applyEditionLimits(sources.settings.getState(), editionLimits),
+      permissions: sources.permissions.getState(),
     };
   }
 
-  function getRecorderMode(): RecorderMode {
-    if (getVisibleScreen() === null || permissionService.store.getState().microphone !== 'granted') return 'off';
-    return captureStore.getState().phase === 'idle' ? 'meter' : 'record';
+  function updateDevices(): void {
+    const inputs = readInputs();
+    const { state, view, settings } = inputs;
+    const previewTrigger = state.phase === 'idle' ? view.previewTrigger : null;
+    screenDimmer.setMode(getDimmerMode(inputs));
+    cameraController.setPreRollEnabled(isPreRollVideoEnabled(inputs));
+    // A clip that is still waiting for the camera must get the configuration that its row states.
+    if (state.clip === null) cameraController.setConfiguration(getCameraConfiguration(inputs));
+    triggerStream.setTriggerConfig(previewTrigger ?? getTriggerConfig(settings));
+    audioStream.configureStream(getRecorderMode(inputs), getPauseReason(inputs));
   }
 
-  function synchronizeDevices(): void {
-    const currentSettings = settings.store.getState();
-    const { sessionId, listeningStartMs, capture } = captureStore.getState();
-    const isArmed = sessionId !== null;
-    const isListening = isArmed && listeningStartMs !== null;
-    const isCameraOn = getVisibleScreen() === 'capture' && permissionService.store.getState().camera === 'granted';
-    // A capture that is still waiting for the camera must get the configuration that its row states.
-    if (capture === null) configuration = getCameraConfiguration();
+  for (const source of Object.values<Observable<unknown>>(sources)) source.subscribe(updateDevices);
 
-    screenDimmer.setMode(isArmed ? (currentSettings.dimScreen ? 'automatic' : 'manual') : 'off');
-    cameraController.setPreRollEnabled(isListening && currentSettings.preRollVideo && configuration.mode === 'video');
-    cameraController.setConfiguration(isCameraOn ? configuration : null);
-    audioInput.setTriggerConfig(view.getState().previewTrigger ?? getTriggerConfig(currentSettings));
-    audioInput.setMode(getRecorderMode());
-  }
-
-  view.subscribe(({ screen }, previous) => {
-    if (screen === previous.screen) return;
-    unsubscribeFromGravity?.();
-    if (screen !== 'capture') return;
-    unsubscribeFromGravity = motionSensor.subscribeToGravity((gravity) => {
-      const orientation = resolveOrientation(gravity, view.getState().orientation);
-      if (orientation !== view.getState().orientation) view.setState({ orientation });
-    });
+  sources.state.subscribe((state, previousState) => {
+    const status = getBackgroundStatus(state);
+    if (status === getBackgroundStatus(previousState)) return;
+    backgroundListening
+      .setStatus(status)
+      .catch((error: unknown) => logError(`Setting the background status ${status}`, error));
   });
-  settings.store.subscribe(({ camera }, previous) => {
-    if (camera !== previous.camera) view.setState({ isFlipped: false });
-  });
-  captureStore.subscribe(({ phase }, previous) => {
-    if ((phase === 'idle') === (previous.phase === 'idle')) return;
-    display.setKeepAwake(phase !== 'idle').catch((error: unknown) => logError('Setting keep-awake', error));
-  });
-  for (const source of [view, captureStore, settings.store, permissionService.store, appVisibility]) {
-    source.subscribe(synchronizeDevices);
-  }
-
-  return { view, getCameraConfiguration };
+  // The notification's Stop has stopped the microphone, which a visible meter still needs.
+  backgroundListening.subscribeToActions((action) => action === 'stop' && audioStream.restartRecorder());
 }

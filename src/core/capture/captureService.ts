@@ -1,149 +1,127 @@
+import type { Adapters } from '../../ports/adapters';
 import type { Observable } from '../../ports/observable';
 import type { TriggerConfig } from '../audio/trigger';
-import { getRemainingVideoCount } from '../edition';
-import type { SharingService } from '../library/sharing';
-import { startSessionLog, type SessionLog } from '../sessions/sessionLog';
-import type { SessionService } from '../sessions/sessionService';
-import { getTriggerConfig } from '../settings/settings';
-import { SECOND_MS } from '../time/units';
-import { startCaptureActor, type CaptureState } from './captureActor';
-import { connectCaptureDevices, type CaptureView, type DeviceDependencies } from './captureDevices';
-import type { CaptureContext, CaptureEvent } from './captureMachine';
-import { connectCaptureEvents, type EventDependencies } from './connectCaptureEvents';
-import { checkStart, type StartBlocker, type StartIntent, type StartWarning } from './limits/checkStart';
-import { monitorLimits, type LimitDependencies } from './limits/monitorLimits';
-import { runCapture, type ActiveCapture, type CaptureDependencies } from './runCapture';
+import type { QuotaCounts } from '../edition';
+import { createAudioStream } from './audioStream/audioStream';
+import { createRecorder } from './audioStream/recorder';
+import type { CameraStatus } from './camera/cameraConnection';
+import { createCameraController } from './camera/cameraController';
+import { connectCaptureDevices } from './captureDevices';
+import { createCaptureStore, type CaptureState } from './captureState';
+import { createCaptureView, type CaptureView } from './captureView';
+import { recordClip, type ClipDependencies } from './clips/recordClip';
+import { connectFileRotation } from './fileRotation';
+import { monitorLimits } from './limits/monitorLimits';
+import { createMeter } from './meter';
+import { connectNoticeExpiry } from './noticeExpiry';
+import type { CameraFiles } from './saving/cameraFiles';
+import type { ScreenDimmer } from './screenDimmer';
+import { createConditions } from './session/conditions';
+import { startSessionActor } from './session/sessionActor';
+import { connectAudio, connectSaveQueue, connectSystem } from './session/sessionInputs';
+import { createRequestStart, type RequestStart, type StartDependencies } from './startRequest';
+import { createTriggerStream, type AudioReading } from './triggerStream';
 
-/** The user's commands on the Capture and Calibrate screens. */
+/** What screens read of capture, and the user's commands. */
 export interface CaptureService {
   store: Observable<CaptureState>;
-  /**
-   * Arms the trigger or starts a manual capture, after `confirmWarning` has accepted each warning. Resolves with the
-   * reason if a limit prevents it.
-   */
-  requestStart(
-    intent: StartIntent,
-    confirmWarning: (warning: StartWarning) => Promise<boolean>,
-  ): Promise<StartBlocker | null>;
+  /** Up to 20 s, oldest first. Each change adds one reading, or empties the list because readings have stopped. */
+  recentReadings: Observable<readonly AudioReading[]>;
+  cameraStatus: Observable<CameraStatus>;
+  view: Observable<CaptureView>;
+  requestStart: RequestStart;
   /** Stops and saves the clip, or cancels the countdown before a manual one. A session continues. */
   stopClip: () => void;
   /** Saves any clip and returns to Idle. */
   disarmTrigger: () => void;
   /** Like `disarmTrigger`, after a rendering error. Call it before the screen's removal disarms as the user would. */
   reportAppError: () => void;
+  /** Ends the user's pause, or tries at once to end another gap. */
+  resumeListening: () => void;
+  retryCamera: () => void;
   flipCamera: () => void;
-  /** Leaving Capture disarms. */
+  /** `zoom` is clamped to [0, 1]. */
+  setZoom: (zoom: number) => void;
+  /** Leaving Capture disarms, except in Sound mode. */
   setFocusedScreen(screen: CaptureView['screen']): void;
-  /** Meters with `config` instead of the saved trigger, until it is called with `null`. */
+  /** In Idle, meters with `config` instead of the saved trigger, until it is called with `null`. */
   previewTrigger(config: TriggerConfig | null): void;
+  /** Pauses listening until every such call's result has been called. */
+  pauseForPlayback: () => () => void;
 }
 
-type Dependencies = CaptureDependencies &
-  DeviceDependencies &
-  EventDependencies &
-  LimitDependencies & {
-    sessions: SessionService;
-    sharing: SharingService;
-    videoCount: Observable<number>;
-    /** Launch deletes temporary files, so no capture may start before it ends. */
-    waitForLaunch: () => Promise<void>;
+type Dependencies = StartDependencies &
+  Omit<ClipDependencies, 'audioStream' | 'triggerStream' | 'cameraController'> &
+  Pick<Adapters, 'microphone' | 'beeper' | 'display' | 'motionSensor' | 'backgroundListening'> & {
+    quota: Observable<QuotaCounts>;
+    cameraFiles: CameraFiles;
+    screenDimmer: ScreenDimmer;
   };
 
+/**
+ * Connects the parts through which a sound passes, in this order: `audioStream` (buffers and gaps), `triggerStream`
+ * (readings), the session machine (capture requests), `recordClip` (pending captures) and `saveQueue` (recordings).
+ */
 export function createCaptureService(dependencies: Dependencies): CaptureService {
-  const { clock, appVisibility, audioInput, settings, sessions, permissionService, editionLimits, videoCount } =
-    dependencies;
-  const actor = startCaptureActor({
-    ...dependencies,
-    isAtVideoLimit,
-    startCapture,
-    monitorLimits: (limits, onLimit) => monitorLimits(dependencies, limits, getClipDurationSec, onLimit),
+  const { clock, appVisibility, editionLimits, notices, quota, saveQueue } = dependencies;
+  const settings = dependencies.settings.store;
+  const permissions = dependencies.permissionService.store;
+
+  const audioStream = createAudioStream(dependencies, createRecorder(dependencies));
+  const triggerStream = createTriggerStream(dependencies, audioStream);
+  const cameraController = createCameraController(dependencies, dependencies.cameraFiles);
+  const devices = { ...dependencies, audioStream, triggerStream, cameraController };
+  const { gap } = audioStream;
+  const { store: cameraStatus, retryCamera } = cameraController;
+
+  const conditions = createConditions(editionLimits, { gap, cameraStatus, permissions, quota });
+  const actor = startSessionActor({
+    clock,
+    conditions,
+    notices,
+    triggerStream,
+    monitorLimits: (limits, listener) => monitorLimits(dependencies, limits, listener),
+    recordClip: (request, stopSignal) => recordClip(devices, request, stopSignal),
   });
-  let sessionLog: SessionLog | null = null;
+  connectAudio(actor, { clock, gap, triggerStream, conditions });
+  connectSystem(actor, dependencies, permissions);
+  connectSaveQueue(actor, saveQueue.store, notices);
 
-  // The log subscribes first, so that it holds a sound by the time that sound starts a capture.
-  audioInput.subscribeToReadings((reading) => {
-    if (reading.hasSignal && actor.store.getState().sessionId !== null) sessionLog?.addReading(reading);
-  });
-  connectCaptureEvents(dependencies, actor);
-  const devices = connectCaptureDevices(dependencies, actor.store);
-
-  function isAtVideoLimit(): boolean {
-    const isVideoMode = devices.getCameraConfiguration().mode === 'video';
-    return isVideoMode && getRemainingVideoCount(editionLimits, videoCount.getState()) === 0;
-  }
-
-  function getClipDurationSec(): number {
-    const { phase, phaseStartMs, capture } = actor.store.getState();
-    if (phase !== 'recording' || capture?.kind !== 'video') return 0;
-    return capture.preRollSec + (clock.getMonotonicMs() - phaseStartMs) / SECOND_MS;
-  }
-
-  function startCapture(context: CaptureContext): ActiveCapture {
-    const { location, microphone } = permissionService.store.getState();
-    const request = {
-      trigger: context.trigger,
-      settings: context.settings,
-      configuration: devices.getCameraConfiguration(),
-      sessionId: context.session?.sessionId ?? null,
-      shouldSaveLocation: context.settings.saveLocation && location === 'granted',
-      hasMicrophonePermission: microphone === 'granted',
-    };
-    return runCapture(dependencies, request, () => actor.sendEvent({ type: 'stopClip', kind: 'interruption' }));
-  }
-
-  function canStart(intent: StartIntent): boolean {
-    const { camera, microphone } = permissionService.store.getState();
-    const isVisible = appVisibility.getState() === 'foreground' && devices.view.getState().screen === 'capture';
-    const hasPermissions = camera === 'granted' && (intent === 'record' || microphone === 'granted');
-    return isVisible && hasPermissions && actor.store.getState().phase === 'idle';
-  }
-
-  /** `event` can restart the recorder, so the wait begins after it. */
-  function beginPreparation(event: CaptureEvent): void {
-    actor.sendEvent(event);
-    void audioInput.waitUntilSettled().then(() => actor.sendEvent({ type: 'microphoneSettled' }));
-  }
+  const store = createCaptureStore(actor, conditions, gap);
+  const view = createCaptureView(dependencies, settings);
+  connectCaptureDevices(devices, { state: store, view, settings, permissions, appVisibility }, editionLimits);
+  connectFileRotation(audioStream, triggerStream, store);
+  connectNoticeExpiry(dependencies, store, quota);
 
   function disarmTrigger(): void {
-    actor.sendEvent({ type: 'end', reason: 'user' });
+    actor.send({ type: 'end', reason: 'user' });
   }
 
   return {
-    store: actor.store,
+    store,
+    view,
+    cameraStatus,
+    retryCamera,
     disarmTrigger,
-    reportAppError: () => actor.sendEvent({ type: 'end', reason: 'appError' }),
-    async requestStart(intent, confirmWarning) {
-      if (actor.store.getState().phase !== 'idle') {
-        if (intent === 'record') beginPreparation({ type: 'record' });
-        return null;
-      }
-      await dependencies.waitForLaunch();
-      if (isAtVideoLimit()) return 'liteLimit';
-      const currentSettings = settings.store.getState();
-      // Copies of shared recordings would take up the night's space.
-      if (intent === 'arm') await dependencies.sharing.deleteSharedCopies();
-      const check = await checkStart(dependencies, intent, currentSettings);
-      if (check.blocker !== null) return check.blocker;
-      for (const warning of check.warnings) {
-        if (!(await confirmWarning(warning))) return null;
-      }
-      if (!canStart(intent)) return null;
-
-      dependencies.cameraController.retryCamera();
-      if (intent === 'arm') void sessions.acknowledgeStops();
-      sessionLog = intent === 'arm' ? startSessionLog(dependencies, getTriggerConfig(currentSettings)) : null;
-      beginPreparation({ type: 'start', settings: currentSettings, limits: check.limits, session: sessionLog });
-      return null;
+    recentReadings: createMeter(dependencies, triggerStream),
+    requestStart: createRequestStart(dependencies, { actor, conditions, view, retryCamera }),
+    stopClip: () => actor.send({ type: 'stopCapture' }),
+    reportAppError: () => actor.send({ type: 'end', reason: 'appError' }),
+    resumeListening() {
+      if (store.getState().isPausedByUser) actor.send({ type: 'setUserPause', isPausedByUser: false });
+      else audioStream.retryInput();
     },
-    stopClip() {
-      const { phase, trigger } = actor.store.getState();
-      if (phase === 'recording' || trigger === 'manual') actor.sendEvent({ type: 'stopClip', kind: 'normal' });
-    },
-    flipCamera: () => devices.view.setState(({ isFlipped }) => ({ isFlipped: !isFlipped })),
+    flipCamera: () => view.setState(({ isFlipped }) => ({ isFlipped: !isFlipped, zoom: 0 })),
+    setZoom: (zoom) => view.setState({ zoom: Math.max(0, Math.min(1, zoom)) }),
     setFocusedScreen(screen) {
-      if (screen !== 'capture') disarmTrigger();
-      devices.view.setState({ screen });
+      if (screen !== 'capture' && store.getState().activeSettings?.mode !== 'audio') disarmTrigger();
+      view.setState({ screen });
     },
-    previewTrigger: (previewTrigger) => devices.view.setState({ previewTrigger }),
+    previewTrigger: (previewTrigger) => view.setState({ previewTrigger }),
+    pauseForPlayback() {
+      const playerId = Symbol();
+      view.setState(({ playerIds }) => ({ playerIds: [...playerIds, playerId] }));
+      return () => view.setState(({ playerIds }) => ({ playerIds: playerIds.filter((id) => id !== playerId) }));
+    },
   };
 }

@@ -21,7 +21,7 @@ function createIntegerSchema(range: IntegerRange): z.ZodNumber {
 
 /** A missing or invalid field takes its default, so it never resets the others. */
 export const settingsSchema = z.object({
-  triggerMode: z.enum(['level', 'adaptive']).catch('level'),
+  triggerMode: z.enum(['level', 'adaptive']).catch('adaptive'),
   threshold: createIntegerSchema(THRESHOLD_RANGE).catch(60),
   sensitivity: sensitivitySchema.catch('medium'),
   countdownSec: z.literal(COUNTDOWN_SEC_OPTIONS).catch(0),
@@ -35,8 +35,9 @@ export const settingsSchema = z.object({
   preRollVideo: z.boolean().catch(false),
   videoQuality: z.enum(['720p', '1080p']).catch('720p'),
   camera: z.enum(['front', 'rear']).catch('rear'),
-  mode: z.enum(['video', 'photo']).catch('video'),
+  mode: z.enum(['video', 'photo', 'audio']).catch('video'),
   flashSignal: z.boolean().catch(false),
+  lightWhileRecording: z.boolean().catch(false),
   saveLocation: z.boolean().catch(true),
   dimScreen: z.boolean().catch(true),
   startDelayMinutes: createIntegerSchema(START_DELAY_MINUTES_RANGE).catch(0),
@@ -58,7 +59,7 @@ export function getTriggerConfig({ triggerMode, threshold, sensitivity }: Trigge
   return triggerMode === 'level' ? { mode: 'level', threshold } : { mode: 'adaptive', sensitivity };
 }
 
-/** The longest time from the trigger to the end of a video. `Infinity` for continuous recording. */
+/** The longest time from a capture's start to its end. `Infinity` for continuous recording. */
 export function getMaxLengthSec({ lengthMode, lengthSec }: Pick<Settings, 'lengthMode' | 'lengthSec'>): number {
   return { fixed: lengthSec, untilQuiet: LENGTH_SEC_RANGE.max, continuous: Infinity }[lengthMode];
 }

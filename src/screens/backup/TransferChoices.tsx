@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { LoadingView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { getRemainingVideoCount } from '../../core/edition';
+import { getRemainingCount } from '../../core/edition';
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
 import { formatBytes, formatCount } from '../../core/format/quantities';
 import { sumSizeBytes } from '../../core/library/recording';
@@ -51,10 +51,10 @@ function describeRemainingCapacity(remainingVideoCount: number): string {
 
 export function TransferChoices(): ReactElement {
   const styles = useStyles();
-  const { backup, library, sessions, editionLimits, videoCount } = useServices();
+  const { backup, library, sessions, editionLimits, quota } = useServices();
   const { isLoaded, recordings } = useStore(library.store);
   const sessionCount = useStore(sessions.store, (state) => state.sessions.length);
-  const remainingVideoCount = getRemainingVideoCount(editionLimits, useStore(videoCount));
+  const remainingVideoCount = getRemainingCount(editionLimits, useStore(quota), 'video');
   if (!isLoaded) return <LoadingView label="Opening your library" />;
 
   const isEmpty = recordings.length + sessionCount === 0;

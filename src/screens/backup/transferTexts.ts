@@ -1,4 +1,4 @@
-import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
+import { LITE_MAX_AUDIO_COUNT, LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import type { TransferDirection } from '../../core/export/backup/backupService';
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
 import { MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/readManifests';
@@ -32,7 +32,7 @@ const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string; hint
   liteLimit: {
     label: 'Over the Lite limit',
     noun: 'recording',
-    hint: `Lite keeps ${LITE_MAX_VIDEO_COUNT} videos and takes the newest first. The rest stay in the export.`,
+    hint: `Lite keeps ${LITE_MAX_VIDEO_COUNT} videos and ${LITE_MAX_AUDIO_COUNT} sound recordings, and takes the newest first. The rest stay in the export.`,
   },
   fileMissing: { label: 'File is missing', noun: 'recording' },
   fileTruncated: { label: 'File is cut short', noun: 'recording' },

@@ -7,15 +7,15 @@ import type { Observable } from '../../ports/observable';
 
 /** Runs the unsaved trigger on the microphone. The result is a store, so that only its readers render on a level. */
 export function useCalibration(draft: TriggerSettings): Observable<Calibration> {
-  const { audioInput, capture } = useServices();
+  const { capture } = useServices();
   const [store] = useState(() => createStore(() => EMPTY_CALIBRATION));
 
   useEffect(
     () =>
-      audioInput.subscribeToReadings((reading) =>
-        store.setState((calibration) => addCalibrationReading(calibration, reading)),
+      capture.recentReadings.subscribe((readings) =>
+        store.setState((calibration) => readings.slice(-1).reduce(addCalibrationReading, calibration)),
       ),
-    [audioInput, store],
+    [capture, store],
   );
 
   // The two modes use different meter scales.

@@ -7,11 +7,11 @@ import { useServices } from '../../hooks/useServices';
 
 /** Shown instead of the picture. */
 export function CameraProblem(): ReactElement {
-  const { cameraController } = useServices();
+  const { capture } = useServices();
   const { isGranted, grantAction } = usePermission('camera');
   return isGranted ? (
     <MessageView icon={CameraOff} title="The camera is not responding" description="Another app may be using it.">
-      <Button label="Try again" onPress={() => cameraController.retryCamera()} />
+      <Button label="Try again" onPress={capture.retryCamera} />
     </MessageView>
   ) : (
     <MessageView

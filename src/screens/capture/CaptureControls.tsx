@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
-import { getCaptureMode } from '../../core/capture/captureDevices';
+import { applyEditionLimits } from '../../core/edition';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
@@ -25,15 +25,15 @@ import { SessionSummary, SettingsSummary } from './SummaryLine';
 import { useCaptureActions } from './useCaptureActions';
 
 export function CaptureControls(): ReactElement {
-  const { capture, cameraController, screenDimmer, permissionService, settings, editionLimits } = useServices();
+  const { capture, screenDimmer, permissionService, settings, editionLimits } = useServices();
   const { openScreen, confirmLeaving } = useCaptureActions();
   const isLandscape = useIsLandscape();
   const state = useStore(capture.store);
   const isDimmed = useStore(screenDimmer.isDimmed);
   const permissions = useStore(permissionService.store);
-  const mode = useStore(settings.store, (currentSettings) => getCaptureMode(currentSettings, editionLimits));
-  const hasCameraFailed = useStore(cameraController.store, (status) => status === 'failed');
-  const hasCamera = permissions.camera === 'granted' && !hasCameraFailed;
+  const mode = useStore(settings.store, (currentSettings) => applyEditionLimits(currentSettings, editionLimits).mode);
+  const hasCameraFailed = useStore(capture.cameraStatus, (status) => status === 'failed');
+  const hasCamera = mode === 'audio' || (permissions.camera === 'granted' && !hasCameraFailed);
   const hasMicrophone = useHasMicrophone();
   const controls = getControlStates(state, mode, { hasCamera, hasMicrophone });
 

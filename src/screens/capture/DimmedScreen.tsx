@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
@@ -17,10 +17,9 @@ import { useSessionRecordings } from '../../hooks/useSessionRecordings';
 const BAR_COUNT = 30;
 
 function RecentLevels(): ReactElement {
-  const { audioInput, settings } = useServices();
+  const { capture, settings } = useServices();
   const threshold = useStore(settings.store, (state) => getMeterThreshold(getTriggerConfig(state)));
-  useSyncExternalStore(audioInput.subscribeToReadings, () => audioInput.getRecentReadings().at(-1));
-  const readings = audioInput.getRecentReadings();
+  const readings = useStore(capture.recentReadings);
   const levels = Array.from({ length: BAR_COUNT }, (_, index) => readings.at(index - BAR_COUNT)?.meterLevel ?? 0);
   return (
     <Waveform

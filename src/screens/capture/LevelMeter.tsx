@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
@@ -11,7 +11,6 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MeterBar } from './MeterBar';
 import { meterStyles } from './meterStyles';
-import { subscribeToMeterLevel } from './subscribeToMeterLevel';
 
 /** A sound within this distance of the threshold is called close. */
 const CLOSE_MARGIN_LEVEL = 10;
@@ -45,13 +44,9 @@ function LevelReadout({ config, meterLevel }: { config: TriggerConfig; meterLeve
 /** The only part of Capture that renders on a new level. `onCalibrate` is left out while the trigger cannot change. */
 export function LevelMeter({ onCalibrate }: { onCalibrate?: () => void }): ReactElement {
   const { colors } = useTheme();
-  const { adapters, audioInput, settings } = useServices();
+  const { capture, settings } = useServices();
   const config = getTriggerConfig(useStore(settings.store));
-  const [meterLevel, setMeterLevel] = useState(0);
-  useEffect(
-    () => subscribeToMeterLevel(audioInput, adapters.clock, (level) => setMeterLevel(Math.round(level))),
-    [audioInput, adapters],
-  );
+  const meterLevel = useStore(capture.recentReadings, (readings) => Math.round(readings.at(-1)?.meterLevel ?? 0));
   // A hint is read on focus. A value would be announced again on every change.
   const levelHint = `Now at ${meterLevel}`;
   const triggerText = config.mode === 'level' ? `Trigger at ${config.threshold}` : describeTrigger(config);

@@ -5,7 +5,6 @@ import { LevelBars } from '../../components/LevelBars';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { subscribeToMeterLevel } from './subscribeToMeterLevel';
 
 const SEGMENT_COUNT = 50;
 const LEVELS_PER_SEGMENT = 100 / SEGMENT_COUNT;
@@ -19,7 +18,7 @@ const PEAK_HOLD_READING_COUNT = 20;
 export const MeterBar = memo(function MeterBar({ threshold }: { threshold: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { adapters, audioInput } = useServices();
+  const { capture } = useServices();
   const [{ width }, handleLayout] = useLayoutSize();
   const level = useSharedValue(0);
   const peakLevel = useSharedValue(0);
@@ -27,13 +26,14 @@ export const MeterBar = memo(function MeterBar({ threshold }: { threshold: numbe
 
   useEffect(() => {
     let recentLevels: number[] = [];
-    return subscribeToMeterLevel(audioInput, adapters.clock, (meterLevel) => {
+    return capture.recentReadings.subscribe((readings) => {
+      const meterLevel = readings.at(-1)?.meterLevel ?? 0;
       const duration = meterLevel > (recentLevels.at(-1) ?? 0) ? ATTACK_MS : RELEASE_MS;
       recentLevels = [...recentLevels, meterLevel].slice(-PEAK_HOLD_READING_COUNT);
       level.set(withTiming(meterLevel, { duration, easing: Easing.out(Easing.quad) }));
       peakLevel.set(Math.max(...recentLevels));
     });
-  }, [audioInput, adapters, level, peakLevel]);
+  }, [capture, level, peakLevel]);
 
   const fillStyle = useAnimatedStyle(() => ({ width: Math.round(level.get() / LEVELS_PER_SEGMENT) * pitch }));
   const peakStyle = useAnimatedStyle(() => {

@@ -5,16 +5,17 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import type { CaptureMode } from '../../ports/camera';
+import type { RecordingKind } from '../../core/library/recording';
 import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useAppNavigation } from '../../navigation/routes';
 
 const MODE_OPTIONS = [
   { value: 'video', label: 'Video' },
   { value: 'photo', label: 'Photo' },
+  { value: 'audio', label: 'Sound' },
 ] as const;
 
-export function ModeToggle({ mode }: { mode: CaptureMode }): ReactElement {
+export function ModeToggle({ mode }: { mode: RecordingKind }): ReactElement {
   const navigation = useAppNavigation();
   const { editionLimits } = useServices();
   const [, updateSettings] = useSettings();

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
 import { getMeterThreshold } from '../../core/audio/trigger';
-import type { CaptureState } from '../../core/capture/captureActor';
+import type { CaptureState } from '../../core/capture/captureState';
 import { formatDuration } from '../../core/format/quantities';
 import { getTriggerConfig, type Settings } from '../../core/settings/settings';
 import { useServices } from '../../hooks/useServices';
@@ -25,21 +25,21 @@ interface LiveWaveformProps {
 
 /** The peak of each bar since `startMs`, filling from the left. */
 function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): ReactElement {
-  const { audioInput } = useServices();
+  const { capture } = useServices();
   const [visiblePeaks, setVisiblePeaks] = useState<readonly number[]>([]);
 
   useEffect(() => {
     const peaks: number[] = [];
-    function addReading({ timeMs, meterLevel }: { timeMs: number; meterLevel: number }): void {
-      const barIndex = Math.floor(((timeMs - startMs) / 1000 / windowSec) * BAR_COUNT);
+    function addReading({ endMs, meterLevel }: { endMs: number; meterLevel: number }): void {
+      const barIndex = Math.floor(((endMs - startMs) / 1000 / windowSec) * BAR_COUNT);
       if (barIndex >= 0) peaks[barIndex] = Math.max(peaks[barIndex] ?? 0, meterLevel);
     }
-    audioInput.getRecentReadings().forEach(addReading);
-    return audioInput.subscribeToReadings((reading) => {
-      addReading(reading);
+    capture.recentReadings.getState().forEach(addReading);
+    return capture.recentReadings.subscribe((readings) => {
+      readings.slice(-1).forEach(addReading);
       setVisiblePeaks(peaks.slice(-BAR_COUNT));
     });
-  }, [audioInput, startMs, windowSec]);
+  }, [capture, startMs, windowSec]);
 
   const levels = Array.from({ length: BAR_COUNT }, (_, index) => visiblePeaks[index] ?? 0);
   return (
@@ -52,18 +52,16 @@ function describeEnd({ lengthMode, lengthSec }: Settings, elapsedSec: number): s
   return lengthMode === 'untilQuiet' ? 'Until quiet' : 'Until stopped';
 }
 
-export function RecordingMeter({ state: { capture, phaseStartMs } }: { state: CaptureState }): ReactElement {
+export function RecordingMeter({ state: { clip, phaseStartMs } }: { state: CaptureState }): ReactElement {
   const settings = useStore(useServices().settings.store);
   const elapsedSec = useElapsedSec(phaseStartMs);
-  const preRollSec = capture?.preRollSec ?? 0;
-  const levelText = settings.triggerMode === 'level' ? ` at ${capture?.triggerLevel}` : '';
+  const preRollSec = clip?.preRollSec ?? 0;
+  const levelText = settings.triggerMode === 'level' ? ` at ${clip?.triggerLevel}` : '';
 
   return (
     <View style={meterStyles.card}>
       <View style={meterStyles.header}>
-        <Text variant="callout">
-          {capture?.trigger === 'sound' ? `Started by a sound${levelText}` : 'Started by you'}
-        </Text>
+        <Text variant="callout">{clip?.trigger === 'sound' ? `Started by a sound${levelText}` : 'Started by you'}</Text>
         <Text variant="callout" color="textSecondary" isTabular>
           {describeEnd(settings, elapsedSec)}
         </Text>

@@ -4,11 +4,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import Circle from 'lucide-react-native/icons/circle';
 import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pause from 'lucide-react-native/icons/pause';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Capsule, type CapsuleTone } from '../../components/Capsule';
-import type { CaptureState } from '../../core/capture/captureActor';
+import type { CaptureState } from '../../core/capture/captureState';
 import { formatTimer } from '../../core/format/quantities';
 import type { Settings } from '../../core/settings/settings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -41,11 +42,11 @@ function getCaptureStatus(state: CaptureState, settings: Settings, elapsedSec: n
     case 'armed':
       return { name: 'Armed', suffix: ` · ${formatTimer(elapsedSec)}`, icon: AudioLines, tone: 'accent' };
     case 'recording':
-      return state.capture?.kind === 'photo'
+      return state.clip?.kind === 'photo'
         ? { name: 'Taking photo', icon: Camera, tone: 'neutral' }
         : { name: 'Recording', suffix: ` ${formatTimer(elapsedSec, 2)}`, icon: Circle, tone: 'recording' };
-    case 'saving':
-      return { name: 'Saving', icon: Download, tone: 'neutral' };
+    case 'paused':
+      return { name: 'Paused', icon: Pause, tone: 'neutral' };
     case 'cooldown':
       return {
         name: 'Re-arming',
@@ -57,10 +58,12 @@ function getCaptureStatus(state: CaptureState, settings: Settings, elapsedSec: n
 }
 
 export function useCaptureStatus(): CaptureStatus {
-  const { capture, settings } = useServices();
+  const { capture, saveQueue, settings } = useServices();
+  const isSaving = useStore(saveQueue.store, (captures) => captures.some(({ status }) => status !== 'failed'));
   const state = useStore(capture.store);
   const elapsedSec = useElapsedSec((state.phase === 'armed' ? state.listeningStartMs : null) ?? state.phaseStartMs);
-  return getCaptureStatus(state, useStore(settings.store), elapsedSec);
+  const status = getCaptureStatus(state, useStore(settings.store), elapsedSec);
+  return state.phase === 'idle' && isSaving ? { name: 'Saving', icon: Download, tone: 'neutral' } : status;
 }
 
 export function StatusChip(): ReactElement {

@@ -4,13 +4,12 @@ import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { getRemainingRecordingSec } from '../../core/capture/limits/freeSpace';
 import { formatCount, formatDuration } from '../../core/format/quantities';
-import { getRecordingTime } from '../../core/library/recording';
+import { getRecordingTime, type RecordingKind } from '../../core/library/recording';
 import type { Settings } from '../../core/settings/settings';
 import { startInterval } from '../../core/time/timers';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
-import type { CaptureMode } from '../../ports/camera';
 import { useSessionRecordings } from '../../hooks/useSessionRecordings';
 
 const FREE_SPACE_INTERVAL_MS = 5000;
@@ -37,7 +36,7 @@ function describeRemainingCapacity(remainingSec: number): string {
   return `Room for ${formatDuration(Math.floor(remainingSec / unitSec) * unitSec)}`;
 }
 
-function describeCaptures(settings: Settings, mode: CaptureMode): string {
+function describeCaptures(settings: Settings, mode: RecordingKind): string {
   if (mode === 'photo') return 'Photos';
   return { fixed: `${formatDuration(settings.lengthSec)} clips`, untilQuiet: 'Until quiet', continuous: 'Continuous' }[
     settings.lengthMode
@@ -56,7 +55,7 @@ function Summary({ parts }: { parts: readonly (string | false | null | undefined
 }
 
 /** What arming would do. */
-export function SettingsSummary({ mode }: { mode: CaptureMode }): ReactElement {
+export function SettingsSummary({ mode }: { mode: RecordingKind }): ReactElement {
   const settings = useStore(useServices().settings.store);
   const freeSpaceBytes = useFreeSpaceBytes();
   const capacityText =

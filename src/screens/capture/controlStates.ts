@@ -1,5 +1,5 @@
-import type { CapturePhase, CaptureState } from '../../core/capture/captureActor';
-import type { CaptureMode } from '../../ports/camera';
+import type { CapturePhase, CaptureState } from '../../core/capture/captureState';
+import type { RecordingKind } from '../../core/library/recording';
 
 const MANUAL_CAPTURE_PHASES: readonly CapturePhase[] = ['idle', 'armed', 'cooldown'];
 
@@ -21,12 +21,12 @@ interface AvailableDevices {
 
 export function getControlStates(
   { phase, sessionId, trigger }: CaptureState,
-  mode: CaptureMode,
+  mode: RecordingKind,
   { hasCamera, hasMicrophone }: AvailableDevices,
 ): ControlStates {
   const isIdle = phase === 'idle';
   const isArmed = sessionId !== null;
-  const isRecordingVideo = phase === 'recording' && mode === 'video';
+  const isRecordingVideo = phase === 'recording' && mode !== 'photo';
   const canStop = isRecordingVideo || (phase === 'countdown' && trigger === 'manual');
   return {
     isIdle,
@@ -35,7 +35,7 @@ export function getControlStates(
     shutter: canStop ? 'stop' : mode === 'photo' ? 'photo' : 'record',
     canArm: isIdle && hasCamera && hasMicrophone,
     canPressShutter: canStop || (hasCamera && MANUAL_CAPTURE_PHASES.includes(phase)),
-    canFlip: hasCamera && phase !== 'recording' && phase !== 'saving',
+    canFlip: hasCamera && phase !== 'recording' && mode !== 'audio',
     canOpenLibrary: isIdle || isArmed,
   };
 }

@@ -33,6 +33,16 @@ export function getNoticeText({ kind, count }: Notice): NoticeText {
         title: `${recordingsText} could not be saved`,
         description: 'The camera was interrupted before it finished a playable file.',
       };
+    case 'savedAsAudio':
+      return {
+        title: `${recordingsText} saved as sound only`,
+        description: 'The camera was not available. The sound is in your Library.',
+      };
+    case 'recordingInterrupted':
+      return {
+        title: 'The recording was interrupted',
+        description: 'The microphone was not available for a while, so the recording may be in several parts.',
+      };
     case 'captureCutShort':
       return {
         title: `${recordingsText} ended early`,

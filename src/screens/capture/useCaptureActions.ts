@@ -7,7 +7,7 @@ import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { CRITICAL_BATTERY_PERCENT } from '../../core/capture/limits/battery';
 import type { StartBlocker, StartIntent, StartWarning } from '../../core/capture/limits/checkStart';
 import { MIN_FREE_SPACE_BYTES } from '../../core/capture/limits/freeSpace';
-import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
+import { LITE_MAX_AUDIO_COUNT, LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import { formatBytes } from '../../core/format/quantities';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
@@ -17,6 +17,13 @@ const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
     icon: Lock,
     title: 'Storage limit reached',
     message: `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos. Delete one to make room, or get the full edition.`,
+    confirmLabel: 'Upgrade',
+    cancelLabel: 'Not now',
+  },
+  liteAudioLimit: {
+    icon: Lock,
+    title: 'Storage limit reached',
+    message: `Lite keeps up to ${LITE_MAX_AUDIO_COUNT} sound recordings. Delete one to make room, or get the full edition.`,
     confirmLabel: 'Upgrade',
     cancelLabel: 'Not now',
   },
@@ -74,7 +81,8 @@ export function useCaptureActions(): CaptureActions {
   }
 
   async function confirmLeaving(): Promise<boolean> {
-    if (capture.store.getState().sessionId === null) return true;
+    const state = capture.store.getState();
+    if (state.sessionId === null || state.activeSettings?.mode === 'audio') return true;
     // An unanswered question must not stay lit all night, or cover the notice that the session has ended.
     const cancelDialog = (): void => feedback.store.getState().dialog?.closeDialog(false);
     const subscriptions = [

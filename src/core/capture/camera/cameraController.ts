@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Adapters } from '../../../ports/adapters';
 import type { CameraConfiguration } from '../../../ports/camera';
+import type { CancelTimer } from '../../../ports/clock';
 import type { Observable } from '../../../ports/observable';
 import { MINUTE_MS } from '../../time/units';
 import { applyForegroundTimeout } from '../foregroundTimeout';
@@ -10,124 +11,136 @@ import { createCameraConnection, type CameraConnectionDependencies, type CameraS
 import { startCameraRecording, type CameraRecording } from './cameraRecording';
 
 export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
-export const MAX_CONSECUTIVE_CAMERA_FAULT_COUNT = 3;
 const PHOTO_TIMEOUT_MS = 10_000;
+/** Before reopening after each consecutive fault. The last delay repeats. */
+const RETRY_DELAYS_MS = [500, 2000, 8000, 30_000];
 
 /** Exclusive use of an open camera. */
 export interface CameraLease {
   /** Continues the running pre-roll segment, or starts a recording. */
   startVideo(): CameraRecording;
   takePhoto(): Promise<string>;
-  /** Closes the camera now. It opens again when the lease ends. */
+  /** Closes the camera now. It opens again after a delay, once the lease has ended. */
   reportFault(): void;
 }
 
-/** Serializes all use of the camera: configuration changes, pre-roll segments and captures. */
+/** Serializes all use of the camera: configuration changes, pre-roll segments and captures. It retries for ever. */
 export interface CameraController {
   store: Observable<CameraStatus>;
-  /** `null` closes the camera. A change waits for the end of a running capture. */
+  getConfiguration(): CameraConfiguration | null;
+  /** `null` closes the camera. A change waits for the end of a running lease. */
   setConfiguration(configuration: CameraConfiguration | null): void;
   /** While enabled, the camera records segments, and deletes each one that no capture continued. */
   setPreRollEnabled(isEnabled: boolean): void;
-  retryCamera(): void;
-  /** Calls `task` synchronously if the camera is ready and free. Resolves with `null` if the camera cannot open. */
-  leaseCamera<T>(task: (lease: CameraLease) => Promise<T>): Promise<T | null>;
+  /** Skips the delay after a fault. */
+  retryCamera: () => void;
+  /** Calls `task` synchronously if the camera is ready and free, and never if it cannot open. */
+  leaseCamera(task: (lease: CameraLease) => Promise<void>): Promise<void>;
 }
 
 export function createCameraController(
-  dependencies: CameraConnectionDependencies & Pick<Adapters, 'appVisibility'> & { cameraFiles: CameraFiles },
+  adapters: CameraConnectionDependencies & Pick<Adapters, 'appVisibility'>,
+  cameraFiles: CameraFiles,
 ): CameraController {
-  const { camera, clock, cameraFiles, logError } = dependencies;
-  const connection = createCameraConnection(dependencies);
+  const { camera, clock, logError } = adapters;
+  const connection = createCameraConnection(adapters);
   const mutex = new Mutex();
+  let configuration: CameraConfiguration | null = null;
   let isPreRollEnabled = false;
-  let segment: CameraRecording | null = null;
-  let isSegmentExpired = false;
-  let segmentFaultCount = 0;
+  let segment: { recording: CameraRecording; isExpired: boolean } | null = null;
+  let consecutiveFaultCount = 0;
+  /** Set during the delay after a fault. */
+  let cancelRetry: CancelTimer | null = null;
 
   function isReady(): boolean {
-    return connection.store.getState() === 'ready' && connection.isUpToDate();
+    return connection.isOpenWith(configuration);
   }
 
-  function startSegmentIfNeeded(): void {
-    if (segment !== null || !isPreRollEnabled || !isReady()) return;
-    const recording = startCameraRecording(dependencies);
-    segment = recording;
-    isSegmentExpired = false;
+  function reportFault(): void {
+    cancelRetry?.();
+    cancelRetry = clock.startTimer(RETRY_DELAYS_MS[consecutiveFaultCount++] ?? RETRY_DELAYS_MS.at(-1)!, retryCamera);
+    connection.closeCamera('failed');
+  }
+
+  function retryCamera(): void {
+    cancelRetry?.();
+    cancelRetry = null;
+    queueUpdate();
+  }
+
+  function startSegment(): void {
+    const newSegment = { recording: startCameraRecording(adapters), isExpired: false };
+    segment = newSegment;
 
     function expireSegment(): void {
-      if (segment !== recording) return;
-      isSegmentExpired = true;
-      synchronizeCamera();
+      newSegment.isExpired = true;
+      if (segment === newSegment) queueUpdate();
     }
     const cancelTimer = clock.startTimer(SEGMENT_DURATION_MS, expireSegment);
-    void recording.ended.then(cancelTimer).then(expireSegment);
+    void newSegment.recording.ended.then(cancelTimer).then(expireSegment);
   }
 
   async function discardSegment(recording: CameraRecording): Promise<void> {
     segment = null;
     const hasEndedByItself = recording.hasEnded();
     const path = await recording.stopRecording().catch((error: unknown) => logError('Stopping a segment', error));
+    if (!path || hasEndedByItself) reportFault();
+    else consecutiveFaultCount = 0;
     await cameraFiles.deleteSegment(path ?? null);
-    if (!path || hasEndedByItself) {
-      if (isPreRollEnabled) segmentFaultCount++;
-      connection.closeCamera(segmentFaultCount < MAX_CONSECUTIVE_CAMERA_FAULT_COUNT ? 'closed' : 'failed');
-    } else {
-      segmentFaultCount = 0;
-      startSegmentIfNeeded();
-    }
   }
 
   async function updateCamera(): Promise<void> {
-    if (segment && (isSegmentExpired || !isPreRollEnabled || !isReady())) await discardSegment(segment);
-    // A request that arrived after the next segment started has its own turn in the queue.
-    if (segment === null) await connection.applyConfiguration();
-    startSegmentIfNeeded();
+    if (segment && (segment.isExpired || !isPreRollEnabled || !isReady())) await discardSegment(segment.recording);
+    while (configuration !== null && !isReady() && cancelRetry === null) {
+      if (!(await connection.openCamera(configuration))) reportFault();
+    }
+    if (isReady() && isPreRollEnabled && segment === null) startSegment();
+    if (configuration === null) {
+      connection.closeCamera('closed');
+      await connection.unlockOrientation();
+    }
   }
 
-  function synchronizeCamera(): void {
+  function queueUpdate(): void {
     void mutex.runExclusive(updateCamera);
   }
 
-  function requestConfiguration(configuration: CameraConfiguration | null): void {
-    segmentFaultCount = 0;
-    connection.requestConfiguration(configuration);
-    synchronizeCamera();
-  }
-
   const lease: CameraLease = {
+    reportFault,
     startVideo() {
-      const recording = segment ?? startCameraRecording(dependencies);
+      const recording = segment?.recording ?? startCameraRecording(adapters);
       segment = null;
-      segmentFaultCount = 0;
       return recording;
     },
-    takePhoto: () => applyForegroundTimeout(dependencies, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
-    reportFault: () => connection.closeCamera('closed'),
+    takePhoto: () => applyForegroundTimeout(adapters, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
   };
 
   return {
+    retryCamera,
     store: connection.store,
-    setConfiguration(configuration) {
-      if (!shallow(configuration, connection.getConfiguration())) requestConfiguration(configuration);
+    getConfiguration: () => configuration,
+    setConfiguration(nextConfiguration) {
+      if (shallow(nextConfiguration, configuration)) return;
+      configuration = nextConfiguration;
+      retryCamera();
     },
     setPreRollEnabled(isEnabled) {
       if (isEnabled === isPreRollEnabled) return;
       isPreRollEnabled = isEnabled;
-      synchronizeCamera();
+      queueUpdate();
     },
-    retryCamera: () => requestConfiguration(connection.getConfiguration()),
     async leaseCamera(task) {
       const isFree = !mutex.isLocked();
       const acquisition = mutex.acquire();
       // `acquire` locks a free mutex synchronously. Awaiting it would let a render run before the camera call.
       if (!isFree) await acquisition;
       try {
-        if (!isReady() || segment?.hasEnded()) await updateCamera();
-        return isReady() ? await task(lease) : null;
+        if (!isReady() || segment?.recording.hasEnded()) await updateCamera();
+        if (isReady()) await task(lease);
+        if (connection.store.getState() === 'ready') consecutiveFaultCount = 0;
       } finally {
         (await acquisition)();
-        synchronizeCamera();
+        queueUpdate();
       }
     },
   };

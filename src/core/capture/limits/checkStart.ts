@@ -6,17 +6,17 @@ import type { LimitDependencies, Limits } from './monitorLimits';
 import { getNextStopEpochMs } from './stopTime';
 
 export type StartIntent = 'arm' | 'record';
-export type StartBlocker = 'liteLimit' | 'storage' | 'battery' | 'stopTimeBeforeStart';
+export type StartBlocker = 'liteLimit' | 'liteAudioLimit' | 'storage' | 'battery' | 'stopTimeBeforeStart';
 export type StartWarning = { kind: 'lowSpace'; freeSpaceBytes: number } | { kind: 'lowBattery'; levelPercent: number };
 
-export type StartCheck = { blocker: StartBlocker } | { blocker: null; warnings: StartWarning[]; limits: Limits };
+export type StartDecision = { blocker: StartBlocker } | { blocker: null; warnings: StartWarning[]; limits: Limits };
 
-/** Decides whether arming or recording can start. A reading that fails does not prevent the start. */
+/** Decides whether `intent` can start. A failed read of free space or of the battery does not prevent it. */
 export async function checkStart(
   { clock, files, battery, logError }: LimitDependencies,
   intent: StartIntent,
   settings: Settings,
-): Promise<StartCheck> {
+): Promise<StartDecision> {
   function handleError(error: unknown): null {
     logError('Reading free space or battery', error);
     return null;
@@ -26,21 +26,17 @@ export async function checkStart(
   const batteryStatus = await battery.getStatus().catch(handleError);
   const isBatteryCritical = isDischargedTo(batteryStatus, CRITICAL_BATTERY_PERCENT);
   const limits: Limits = {
-    stopEpochMs: null,
-    videoQuality: settings.videoQuality,
+    stopEpochMs: settings.hasStopTime ? getNextStopEpochMs(settings.stopMinuteOfDay, clock.getEpochMs()) : Infinity,
     stopsOnCriticalBattery: !isBatteryCritical,
   };
   const warnings: StartWarning[] = [];
 
-  if (isOutOfSpace(freeSpaceBytes, 0, settings.videoQuality)) return { blocker: 'storage' };
+  if (isOutOfSpace(freeSpaceBytes, 0, settings)) return { blocker: 'storage' };
   if (intent === 'record') return { blocker: null, warnings, limits };
 
   if (isBatteryCritical) return { blocker: 'battery' };
-  if (settings.hasStopTime) {
-    limits.stopEpochMs = getNextStopEpochMs(settings.stopMinuteOfDay, clock.getEpochMs());
-    const startEpochMs = clock.getEpochMs() + settings.startDelayMinutes * MINUTE_MS;
-    if (limits.stopEpochMs <= startEpochMs) return { blocker: 'stopTimeBeforeStart' };
-  }
+  const startEpochMs = clock.getEpochMs() + settings.startDelayMinutes * MINUTE_MS;
+  if (limits.stopEpochMs <= startEpochMs) return { blocker: 'stopTimeBeforeStart' };
   if (freeSpaceBytes < LOW_FREE_SPACE_BYTES) warnings.push({ kind: 'lowSpace', freeSpaceBytes });
   if (batteryStatus && isDischargedTo(batteryStatus, LOW_BATTERY_PERCENT)) {
     warnings.push({ kind: 'lowBattery', levelPercent: batteryStatus.levelPercent });

@@ -1,21 +1,24 @@
-import { VIDEO_BITS_PER_SEC, type VideoQuality } from '../../../ports/camera';
-import { AUDIO_BITS_PER_SEC } from '../../../ports/microphone';
+import { VIDEO_BITS_PER_SEC } from '../../../ports/camera';
+import { AUDIO_BITS_PER_SEC, SAMPLE_RATE_HZ } from '../../../ports/microphone';
 import { getMaxLengthSec, type Settings } from '../../settings/settings';
 
 export const MIN_FREE_SPACE_BYTES = 100_000_000;
 export const LOW_FREE_SPACE_BYTES = 200_000_000;
+const WAV_BYTES_PER_SEC = SAMPLE_RATE_HZ * Int16Array.BYTES_PER_ELEMENT;
 
-function getBytesPerSec(quality: VideoQuality): number {
-  return (VIDEO_BITS_PER_SEC[quality] + AUDIO_BITS_PER_SEC) / 8;
+function getVideoBytesPerSec({ videoQuality }: Settings): number {
+  return (VIDEO_BITS_PER_SEC[videoQuality] + AUDIO_BITS_PER_SEC) / 8;
 }
 
-/** Muxing writes a second copy of the clip, so that much must stay free beyond the minimum. */
-export function isOutOfSpace(freeSpaceBytes: number, clipDurationSec: number, quality: VideoQuality): boolean {
-  return freeSpaceBytes <= MIN_FREE_SPACE_BYTES + clipDurationSec * getBytesPerSec(quality);
+/** Muxing writes a second copy of a video of `videoDurationSec`, so that much must stay free beyond the minimum. */
+export function isOutOfSpace(freeSpaceBytes: number, videoDurationSec: number, settings: Settings): boolean {
+  return freeSpaceBytes <= MIN_FREE_SPACE_BYTES + videoDurationSec * getVideoBytesPerSec(settings);
 }
 
-/** The total video time that fits before `isOutOfSpace` stops the last clip. */
+/** The total recording time in `settings.mode`, video or audio, that fits before `isOutOfSpace` stops the last clip. */
 export function getRemainingRecordingSec(freeSpaceBytes: number, settings: Settings): number {
-  const capacitySec = Math.max(0, freeSpaceBytes - MIN_FREE_SPACE_BYTES) / getBytesPerSec(settings.videoQuality);
+  const availableBytes = Math.max(0, freeSpaceBytes - MIN_FREE_SPACE_BYTES);
+  if (settings.mode === 'audio') return availableBytes / WAV_BYTES_PER_SEC;
+  const capacitySec = availableBytes / getVideoBytesPerSec(settings);
   return capacitySec - Math.min(getMaxLengthSec(settings), capacitySec / 2);
 }

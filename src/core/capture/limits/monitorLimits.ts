@@ -1,9 +1,7 @@
 import type { Adapters } from '../../../ports/adapters';
-import type { VideoQuality } from '../../../ports/camera';
-import type { StopReason } from '../../sessions/session';
+import type { Unsubscribe } from '../../../ports/observable';
 import { startInterval } from '../../time/timers';
 import { CRITICAL_BATTERY_PERCENT, isDischargedTo } from './battery';
-import { isOutOfSpace } from './freeSpace';
 
 const STOP_TIME_INTERVAL_MS = 1000;
 const FREE_SPACE_INTERVAL_MS = 2000;
@@ -12,38 +10,43 @@ const BATTERY_INTERVAL_MS = 15_000;
 export type LimitDependencies = Pick<Adapters, 'clock' | 'files' | 'battery' | 'logError'>;
 
 export interface Limits {
-  stopEpochMs: number | null;
-  videoQuality: VideoQuality;
+  /** `Infinity` without a stop time. */
+  stopEpochMs: number;
   /** False for a manual recording that the user started on an already critical battery. */
   stopsOnCriticalBattery: boolean;
 }
 
-/** Polls the stop time, free space and battery until the returned function is called. */
+export type LimitEvent =
+  { type: 'end'; reason: 'stopTime' | 'battery' } | { type: 'freeSpaceMeasured'; freeSpaceBytes: number };
+
+/** Polls the stop time, free space and the battery. */
 export function monitorLimits(
   { clock, files, battery, logError }: LimitDependencies,
   limits: Limits,
-  getClipDurationSec: () => number,
-  onLimit: (reason: StopReason) => void,
-): () => void {
-  function pollLimit(reason: StopReason, intervalMs: number, isReached: () => Promise<boolean>): () => void {
-    return startInterval(clock, intervalMs, () => {
-      isReached().then(
-        (result) => result && onLimit(reason),
-        (error: unknown) => logError(`Checking the ${reason} limit`, error),
-      );
-    });
+  listener: (event: LimitEvent) => void,
+): Unsubscribe {
+  function checkStopTime(): void {
+    if (clock.getEpochMs() >= limits.stopEpochMs) listener({ type: 'end', reason: 'stopTime' });
+  }
+
+  async function measureFreeSpace(): Promise<void> {
+    listener({ type: 'freeSpaceMeasured', freeSpaceBytes: await files.getFreeSpaceBytes() });
+  }
+
+  async function checkBattery(): Promise<void> {
+    if (!limits.stopsOnCriticalBattery) return;
+    if (isDischargedTo(await battery.getStatus(), CRITICAL_BATTERY_PERCENT))
+      listener({ type: 'end', reason: 'battery' });
+  }
+
+  function handleError(error: unknown): void {
+    logError('Polling free space or battery', error);
   }
 
   const cancellations = [
-    pollLimit('stopTime', STOP_TIME_INTERVAL_MS, async () => clock.getEpochMs() >= (limits.stopEpochMs ?? Infinity)),
-    pollLimit('storage', FREE_SPACE_INTERVAL_MS, async () =>
-      isOutOfSpace(await files.getFreeSpaceBytes(), getClipDurationSec(), limits.videoQuality),
-    ),
-    pollLimit(
-      'battery',
-      BATTERY_INTERVAL_MS,
-      async () => limits.stopsOnCriticalBattery && isDischargedTo(await battery.getStatus(), CRITICAL_BATTERY_PERCENT),
-    ),
+    startInterval(clock, STOP_TIME_INTERVAL_MS, checkStopTime),
+    startInterval(clock, FREE_SPACE_INTERVAL_MS, () => void measureFreeSpace().catch(handleError)),
+    startInterval(clock, BATTERY_INTERVAL_MS, () => void checkBattery().catch(handleError)),
   ];
   return () => cancellations.forEach((cancelPolling) => cancelPolling());
 }

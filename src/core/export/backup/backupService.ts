@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../../ports/adapters';
 import type { Observable } from '../../../ports/observable';
-import { getRemainingVideoCount, type EditionLimits } from '../../edition';
-import type { RecordingKind } from '../../library/recording';
+import { getRemainingCount, type EditionLimits, type QuotaCounts } from '../../edition';
 import { exportLibrary } from './exportLibrary';
 import { importLibrary, type ImportDestination } from './importLibrary';
 import { TransferError, type TransferOutcome } from './outcome';
@@ -15,7 +14,7 @@ export type BackupState =
   | { status: 'running' | 'cancelling'; direction: TransferDirection; progress: TransferProgress }
   | { status: 'finished'; direction: TransferDirection; outcome: TransferOutcome };
 
-/** Runs one export or import at a time, and keeps the screen on meanwhile. */
+/** Runs one export or import at a time. */
 export interface BackupService {
   store: Observable<BackupState>;
   /** Opens the directory picker and resolves when the transfer has ended. Never rejects. Does nothing while one runs. */
@@ -31,9 +30,9 @@ export interface BackupService {
 }
 
 type Dependencies = Omit<ImportDestination, 'getRemainingCount'> &
-  Pick<Adapters, 'clock' | 'directoryPicker' | 'display'> & {
+  Pick<Adapters, 'clock' | 'directoryPicker'> & {
     editionLimits: EditionLimits;
-    videoCount: Observable<number>;
+    quota: Observable<QuotaCounts>;
     /** Launch deletes temporary files, so no transfer may start before it ends. */
     waitForLaunch: () => Promise<void>;
   };
@@ -41,19 +40,14 @@ type Dependencies = Omit<ImportDestination, 'getRemainingCount'> &
 const OPERATIONS = { export: exportLibrary, import: importLibrary };
 
 export function createBackupService(dependencies: Dependencies): BackupService {
-  const { clock, directoryPicker, display, logError, waitForLaunch } = dependencies;
+  const { clock, directoryPicker, editionLimits, quota, logError, waitForLaunch } = dependencies;
   const store = createStore<BackupState>(() => ({ status: 'idle' }));
   let isAbandoned = false;
 
-  store.subscribe(({ status }, previous) => {
-    if ((status === 'running') === (previous.status === 'running')) return;
-    display.setKeepAwake(status === 'running').catch((error: unknown) => logError('Setting keep-awake', error));
-  });
-
-  function getRemainingCount(kind: RecordingKind): number {
-    const { editionLimits, videoCount } = dependencies;
-    return kind === 'video' ? getRemainingVideoCount(editionLimits, videoCount.getState()) : Infinity;
-  }
+  const destination: ImportDestination = {
+    ...dependencies,
+    getRemainingCount: (kind) => getRemainingCount(editionLimits, quota.getState(), kind),
+  };
 
   function isCancelled(): boolean {
     return store.getState().status === 'cancelling';
@@ -71,7 +65,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
       // The first listing blocks on Android, so the progress view renders before it.
       await clock.yieldToEventLoop();
       const transfer = createTransfer(dependencies, isCancelled, (progress) => store.setState({ progress }));
-      return await OPERATIONS[direction]({ ...dependencies, getRemainingCount }, directory, transfer);
+      return await OPERATIONS[direction](destination, directory, transfer);
     } catch (error) {
       if (error instanceof TransferError) return error.failure;
       logError(`Library ${direction}`, error);

@@ -1,7 +1,7 @@
-import type { Adapters } from '../../ports/adapters';
-import type { LocationFix } from '../../ports/location';
-import { applyTimeout } from '../time/timers';
-import { MINUTE_MS } from '../time/units';
+import type { Adapters } from '../../../ports/adapters';
+import type { LocationFix } from '../../../ports/location';
+import { applyTimeout } from '../../time/timers';
+import { MINUTE_MS } from '../../time/units';
 
 const MAX_FIX_AGE_MS = 10 * MINUTE_MS;
 const FIX_TIMEOUT_MS = 5000;

@@ -1,0 +1,171 @@
+import { createStore } from 'zustand/vanilla';
+import type { Adapters } from '../../../ports/adapters';
+import { BUFFER_DURATION_MS, type AudioInterruption } from '../../../ports/microphone';
+import type { Observable, Unsubscribe } from '../../../ports/observable';
+import { createEmitter } from '../../createEmitter';
+import { createBufferTimeline, type AudioBuffer } from './bufferTimeline';
+import type { Recorder, RecorderBuffer, RecorderFile, RecorderMode } from './recorder';
+import { startWatchdog, type Watchdog } from './watchdog';
+
+/** A noise gate also delivers constant samples, so a shorter run of them is no gap. */
+export const NO_SIGNAL_TIMEOUT_MS = 30_000;
+/** After a longer time without a buffer, the recorder's file is assumed to have stalled too. */
+const MAX_DELIVERY_DELAY_MS = 500;
+
+/** The reasons for which the app itself discards the input. */
+export type PauseReason = 'playback' | 'userPause';
+
+export interface AudioGap {
+  /** Buffers continue only during `noSignal`. `Gap` in session.ts describes each reason. */
+  reason: PauseReason | 'interruption' | 'noBuffers' | 'noSignal';
+  /** Monotonic. It precedes the gap's detection. */
+  startMs: number;
+}
+
+export interface SoundtrackFile extends RecorderFile {
+  /** The monotonic time of the file's last sample, if it is closed now. */
+  getEndMs(): number;
+}
+
+/** The microphone as timed buffers and gaps. It recovers from every gap by itself. */
+export interface AudioStream {
+  /** Changes before the buffer that ends a gap is delivered. `null` while the stream is off. */
+  gap: Observable<AudioGap | null>;
+  subscribeToBuffers: (listener: (buffer: AudioBuffer) => void) => Unsubscribe;
+  /** A pause leaves the recorder started, because iOS could not start it again in the background. */
+  configureStream(mode: RecorderMode, pauseReason: PauseReason | null): void;
+  /** Tries at once to end a gap that is no pause. */
+  retryInput: () => void;
+  /** `null` unless the recorder is writing a file. */
+  claimFile(): SoundtrackFile | null;
+  /** 0 unless the recorder is writing a file. */
+  getFileDurationMs(): number;
+  /** Reports no gap. An unclaimed file is deleted. */
+  restartRecorder: () => void;
+}
+
+export function isInputPaused(gap: AudioGap | null): boolean {
+  return gap !== null && gap.reason !== 'noSignal';
+}
+
+export function createAudioStream(
+  { microphone, clock, appVisibility }: Pick<Adapters, 'microphone' | 'clock' | 'appVisibility'>,
+  recorder: Recorder,
+): AudioStream {
+  const gap = createStore<AudioGap | null>(() => null);
+  const buffers = createEmitter<AudioBuffer>();
+  let timeline = createBufferTimeline();
+  let watchdog: Watchdog | null = null;
+  let pauseReason: PauseReason | null = null;
+  let isInterrupted = false;
+  let lastSampleMs = 0;
+  let constantMs = 0;
+
+  function openGap(reason: AudioGap['reason'], startMs = lastSampleMs): void {
+    const currentGap = gap.getState();
+    if (currentGap?.reason !== reason) gap.setState({ reason, startMs: currentGap ? clock.getMonotonicMs() : startMs });
+  }
+
+  function deliverBuffer(buffer: AudioBuffer): void {
+    const { samples, endMs } = buffer;
+    lastSampleMs = endMs;
+    constantMs = samples.every((sample) => sample === samples[0]) ? constantMs + BUFFER_DURATION_MS : 0;
+    if (constantMs >= NO_SIGNAL_TIMEOUT_MS) openGap('noSignal', endMs - constantMs);
+    else gap.setState(null);
+    buffers.emit(buffer);
+  }
+
+  function handleRecorderBuffer(arrival: RecorderBuffer): void {
+    isInterrupted = false;
+    watchdog?.reportBuffer();
+    if (arrival.isFirst) timeline = createBufferTimeline();
+    const result = timeline.addArrival(arrival);
+    if (result.isAfterDropout) openGap('noBuffers');
+    for (const buffer of result.buffers) {
+      // The end of a video closes the recorder's file, and the remaining buffers are not in the next one.
+      if (recorder.isDelivering()) deliverBuffer(buffer);
+    }
+  }
+
+  function retryInput(): void {
+    const reason = gap.getState()?.reason;
+    if (reason === undefined || pauseReason !== null) return;
+    // iOS refuses a start in the background, and a resume is enough for a recorder that the system suspended.
+    const mustResume = appVisibility.getState() === 'background' || reason === 'interruption' || reason === 'userPause';
+    if (mustResume) recorder.resume();
+    else recorder.restart();
+  }
+
+  function restartWatchdog(): void {
+    watchdog?.stopWatching();
+    if (recorder.getMode() === 'off') return;
+    watchdog = startWatchdog(clock, {
+      getStatus() {
+        if (pauseReason !== null || recorder.isBusy()) return 'waiting';
+        return isInterrupted ? 'interrupted' : 'running';
+      },
+      onStall: () => openGap('noBuffers'),
+      onRetry: retryInput,
+    });
+  }
+
+  function applySuspension(): void {
+    const reason = pauseReason ?? (isInterrupted ? 'interruption' : null);
+    restartWatchdog();
+    if (reason === null) return retryInput();
+    recorder.suspend();
+    openGap(reason);
+  }
+
+  function handleInterruption(interruption: AudioInterruption): void {
+    if (recorder.getMode() === 'off') return;
+    if (interruption !== 'inputChanged') {
+      isInterrupted = interruption === 'inputLost';
+      applySuspension();
+    } else if (pauseReason === null) {
+      recorder.restart();
+      openGap('noBuffers');
+    }
+  }
+
+  function changeMode(mode: RecorderMode): void {
+    if (recorder.getMode() === 'off') lastSampleMs = clock.getMonotonicMs();
+    recorder.setMode(mode);
+    restartWatchdog();
+    if (mode !== 'off') return;
+    pauseReason = null;
+    isInterrupted = false;
+    constantMs = 0;
+    gap.setState(null);
+  }
+
+  /** The file runs on past the last delivered buffer, unless the input has stalled. */
+  function getFileEndMs(): number {
+    const nowMs = clock.getMonotonicMs();
+    return isInputPaused(gap.getState()) || nowMs - lastSampleMs > MAX_DELIVERY_DELAY_MS ? lastSampleMs : nowMs;
+  }
+
+  recorder.subscribeToBuffers(handleRecorderBuffer);
+  microphone.subscribeToInterruptions(handleInterruption);
+  appVisibility.subscribe((visibility) => {
+    if (visibility === 'foreground' && isInputPaused(gap.getState())) retryInput();
+  });
+
+  return {
+    gap,
+    retryInput,
+    subscribeToBuffers: buffers.subscribe,
+    getFileDurationMs: recorder.getFileDurationMs,
+    restartRecorder: () => recorder.restart(),
+    configureStream(mode, nextPauseReason) {
+      if (mode !== recorder.getMode()) changeMode(mode);
+      if (mode === 'off' || nextPauseReason === pauseReason) return;
+      pauseReason = nextPauseReason;
+      applySuspension();
+    },
+    claimFile() {
+      const file = isInputPaused(gap.getState()) ? null : recorder.claimFile();
+      return file && { ...file, getEndMs: getFileEndMs };
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../../ports/microphone';
+
+/** Long enough to contain a buffer that arrived promptly, short enough to follow the drift of the audio clock. */
+const ORIGIN_ESTIMATE_COUNT = 20;
+/** A buffer that arrives later than this was delayed by a busy JS thread, or follows a dropout. */
+const MAX_LATENCY_MS = 250;
+/** Delayed buffers catch up in a burst. This many late arrivals at the microphone's own pace mean a dropout. */
+const DROPOUT_ARRIVAL_COUNT = 3;
+const MIN_PACED_INTERVAL_MS = 0.8 * BUFFER_DURATION_MS;
+
+export interface AudioBuffer {
+  samples: Float32Array;
+  /** Of the first sample, counted from the last discontinuity: a start, a restart or a gap. */
+  sampleIndex: number;
+  /** Monotonic time of the last sample. */
+  endMs: number;
+}
+
+interface Arrival {
+  samples: Float32Array;
+  arrivalMs: number;
+}
+
+/** Gives buffers their capture time, and finds the dropouts that the microphone does not report. */
+export interface BufferTimeline {
+  /** Returns no `buffers` while it is undecided whether a late one follows a dropout, and then all of them. */
+  addArrival(arrival: Arrival): { buffers: AudioBuffer[]; isAfterDropout: boolean };
+}
+
+function countPacedArrivals(arrivals: readonly Arrival[]): number {
+  const intervalsMs = arrivals.slice(1).map(({ arrivalMs }, index) => arrivalMs - arrivals[index]!.arrivalMs);
+  return intervalsMs.filter((intervalMs) => intervalMs >= MIN_PACED_INTERVAL_MS).length;
+}
+
+export function createBufferTimeline(): BufferTimeline {
+  const pendingArrivals: Arrival[] = [];
+  /** Estimates of the time of sample 0. Delivery only adds delay, so the least is the best. */
+  let originEstimatesMs: number[] = [];
+  let bufferCount = 0;
+
+  function estimateOriginMs(arrivalMs: number): number {
+    return arrivalMs - (bufferCount + pendingArrivals.length) * BUFFER_DURATION_MS;
+  }
+
+  return {
+    addArrival(arrival) {
+      pendingArrivals.push(arrival);
+      const isLate = estimateOriginMs(arrival.arrivalMs) - Math.min(...originEstimatesMs) > MAX_LATENCY_MS;
+      if (isLate) {
+        if (countPacedArrivals(pendingArrivals) < DROPOUT_ARRIVAL_COUNT) return { buffers: [], isAfterDropout: false };
+        originEstimatesMs = [];
+        bufferCount = 0;
+      }
+
+      originEstimatesMs = [...originEstimatesMs, estimateOriginMs(arrival.arrivalMs)].slice(-ORIGIN_ESTIMATE_COUNT);
+      const originMs = Math.min(...originEstimatesMs);
+      const buffers = pendingArrivals.splice(0).map(({ samples }, index) => ({
+        samples,
+        sampleIndex: (bufferCount + index) * BUFFER_SAMPLE_COUNT,
+        endMs: originMs + (bufferCount + index + 1) * BUFFER_DURATION_MS,
+      }));
+      bufferCount += buffers.length;
+      return { buffers, isAfterDropout: isLate };
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
+import type { RecordingKind } from '../../library/recording';
+import type { Settings } from '../../settings/settings';
+import { SECOND_MS } from '../../time/units';
+import type { AudioReading } from '../triggerStream';
+import type { Conditions } from './conditions';
+import type { SessionContext } from './sessionContext';
+import type { SessionPosition } from './sessionLog';
+
+/** The session machine's order for one clip. */
+export interface CaptureRequest {
+  kind: RecordingKind;
+  hasSound: boolean;
+  trigger: 'sound' | 'manual';
+  settings: Settings;
+  /** Monotonic time of the firing or of the tap on Record. After a look-back it is up to 5 s in the past. */
+  triggerMs: number;
+  /** `null` for a manual clip, and for one that continues a capture. */
+  triggerLevel: number | null;
+  /** The clip's audio up to now, from the start of its pre-roll. */
+  pastReadings: readonly AudioReading[];
+  /** The part of `pastReadings` before `triggerMs`. */
+  preRollSec: number;
+  /** Of `triggerMs`. `null` outside a session. */
+  position: SessionPosition | null;
+}
+
+/** `recentReadings` begin after the last gap, so the pre-roll never reaches into a pause. */
+export function createCaptureRequest(
+  context: SessionContext,
+  conditions: Conditions,
+  recentReadings: readonly AudioReading[],
+): CaptureRequest {
+  const { settings, trigger, clipStart, listeningStartMs, sessionLog } = context;
+  const { triggerMs } = clipStart;
+  const preRollStartMs = triggerMs - clipStart.preRollSec * SECOND_MS;
+  const pastReadings = recentReadings.filter(
+    (reading) => reading.endMs - BUFFER_DURATION_MS / 2 > preRollStartMs && isAfter(reading, listeningStartMs ?? 0),
+  );
+  const preRollReadings = pastReadings.filter(({ endMs }) => endMs <= triggerMs);
+  const sound = preRollReadings.at(-1)?.sound;
+  return {
+    kind: conditions.getClipKind(context),
+    hasSound: conditions.recordsSound(context),
+    trigger,
+    settings,
+    triggerMs,
+    triggerLevel: sound ? Math.round(sound.peak.level) : null,
+    pastReadings,
+    preRollSec: (preRollReadings.length * BUFFER_DURATION_MS) / SECOND_MS,
+    position: sessionLog?.getPosition(triggerMs) ?? null,
+  };
+}
+
+/** True if the whole buffer of `reading` was captured after `timeMs`, whenever it arrived. */
+export function isAfter(reading: AudioReading, timeMs: number): boolean {
+  return reading.endMs - BUFFER_DURATION_MS >= timeMs;
+}

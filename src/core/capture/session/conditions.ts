@@ -1,0 +1,61 @@
+import type { Observable } from '../../../ports/observable';
+import { getRemainingCount, type EditionLimits, type QuotaCounts } from '../../edition';
+import type { RecordingKind } from '../../library/recording';
+import type { PermissionStatuses } from '../../permissionService';
+import type { Restriction } from '../../sessions/session';
+import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
+import type { CameraStatus } from '../camera/cameraConnection';
+import type { SessionContext } from './sessionContext';
+
+/** What the devices and the edition allow at this moment. */
+export interface Conditions {
+  getGap(): AudioGap | null;
+  /** False for a manual photo, and while no reading can be expected. */
+  recordsSound(context: SessionContext): boolean;
+  isAtLimit(kind: RecordingKind): boolean;
+  /** The kind of the next clip: that of the mode, or audio while the camera has failed. */
+  getClipKind(context: SessionContext): RecordingKind;
+  /** Why no clip can start. */
+  findClipBlocker(context: SessionContext): 'storage' | 'liteLimit' | null;
+  /** Why sounds are recorded without the camera, or only measured. */
+  findRestriction(context: SessionContext): Restriction['reason'] | null;
+}
+
+interface Sources {
+  gap: Observable<AudioGap | null>;
+  cameraStatus: Observable<CameraStatus>;
+  permissions: Observable<PermissionStatuses>;
+  quota: Observable<QuotaCounts>;
+}
+
+export function createConditions(editionLimits: EditionLimits, sources: Sources): Conditions {
+  function recordsSound({ settings, trigger }: SessionContext): boolean {
+    if (settings.mode === 'photo' && trigger === 'manual') return false;
+    return sources.permissions.getState().microphone === 'granted' && !isInputPaused(sources.gap.getState());
+  }
+
+  function isAtLimit(kind: RecordingKind): boolean {
+    return getRemainingCount(editionLimits, sources.quota.getState(), kind) === 0;
+  }
+
+  function getClipKind(context: SessionContext): RecordingKind {
+    return sources.cameraStatus.getState() === 'failed' && recordsSound(context) ? 'audio' : context.settings.mode;
+  }
+
+  return {
+    recordsSound,
+    isAtLimit,
+    getClipKind,
+    getGap: sources.gap.getState,
+    findClipBlocker(context) {
+      if (context.isOutOfSpace) return 'storage';
+      return isAtLimit(getClipKind(context)) ? 'liteLimit' : null;
+    },
+    findRestriction(context) {
+      if (context.isOutOfSpace) return 'storage';
+      // A running clip counts towards the limit. The video limit restricts nothing, because it ends the session.
+      if (context.request === null && getClipKind(context) === 'audio' && isAtLimit('audio')) return 'liteLimit';
+      return sources.cameraStatus.getState() === 'failed' ? 'cameraFailed' : null;
+    },
+  };
+}

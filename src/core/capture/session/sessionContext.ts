@@ -1,0 +1,86 @@
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
+import type { StopReason } from '../../sessions/session';
+import { DEFAULT_SETTINGS, getMaxLengthSec, type Settings } from '../../settings/settings';
+import { SECOND_MS } from '../../time/units';
+import { FLASH_SIGNAL_MS } from '../camera/torch';
+import type { Limits } from '../limits/monitorLimits';
+import type { AudioReading } from '../triggerStream';
+import type { CaptureRequest } from './captureRequest';
+import type { SessionLog } from './sessionLog';
+
+/** A sound-triggered photo keeps the pre-roll and this much sound after the capture's start. */
+export const PHOTO_SOUND_SEC = 2;
+/** The longest delay that a timer accepts, about 24 days. */
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+/** Times are monotonic. */
+export interface SessionContext {
+  /** Fixed from the start until Idle. */
+  settings: Settings;
+  limits: Limits;
+  /** `null` for a manual recording outside a session. */
+  sessionLog: SessionLog | null;
+  /** `null` until the session is first armed. No pre-roll reaches before it. */
+  listeningStartMs: number | null;
+  /** When the start delay, the capture or the cooldown began. */
+  phaseStartMs: number;
+  countdownRemainingSec: number;
+  /** What starts the next capture, or started the running one. */
+  trigger: 'sound' | 'manual';
+  /** The time and the pre-roll of the next clip. */
+  clipStart: { triggerMs: number; preRollSec: number };
+  /** The running clip. A capture has several clips if a gap or a camera fault splits it. */
+  request: CaptureRequest | null;
+  /** The last firing during the clip, or the clip's start. */
+  quietStartMs: number;
+  isStoppedByUser: boolean;
+  isPausedByUser: boolean;
+  isOutOfSpace: boolean;
+}
+
+export type SessionEvent =
+  /** Arms the trigger if `sessionLog` is set, and otherwise starts a manual capture. */
+  | ({ type: 'start' } & Pick<SessionContext, 'settings' | 'limits' | 'sessionLog'>)
+  /** A manual capture while armed. */
+  | { type: 'record' }
+  /** Ends the capture, or the countdown before a manual one. A session continues. */
+  | { type: 'stopCapture' }
+  | { type: 'setUserPause'; isPausedByUser: boolean }
+  /** Ends any capture and returns to Idle. */
+  | { type: 'end'; reason: StopReason }
+  | { type: 'reading'; reading: AudioReading }
+  /** Readings have stopped. The next one ends the gap. */
+  | { type: 'inputPaused' }
+  | { type: 'freeSpaceMeasured'; freeSpaceBytes: number }
+  | { type: 'saveQueueDrained' };
+
+export const INITIAL_CONTEXT: SessionContext = {
+  settings: DEFAULT_SETTINGS,
+  limits: { stopEpochMs: Infinity, stopsOnCriticalBattery: false },
+  sessionLog: null,
+  listeningStartMs: null,
+  phaseStartMs: 0,
+  countdownRemainingSec: 0,
+  trigger: 'manual',
+  clipStart: { triggerMs: 0, preRollSec: 0 },
+  request: null,
+  quietStartMs: 0,
+  isStoppedByUser: false,
+  isPausedByUser: false,
+  isOutOfSpace: false,
+};
+
+/** The longest time from a capture's start to its end. */
+export function getCaptureLengthMs({ settings, trigger }: SessionContext): number {
+  if (settings.mode === 'photo' && trigger === 'manual') return FLASH_SIGNAL_MS;
+  const lengthSec = settings.mode === 'photo' ? PHOTO_SOUND_SEC : getMaxLengthSec(settings);
+  // A video ends at the stop call. Other audio ends with a buffer, and the last one arrives at about `lengthSec`.
+  const marginMs = settings.mode === 'video' ? 0 : BUFFER_DURATION_MS / 2;
+  return Math.min(lengthSec * SECOND_MS + marginMs, MAX_TIMER_DELAY_MS);
+}
+
+/** Only readings measure quiet, so time without a microphone never ends a capture. */
+export function hasBecomeQuiet({ settings, quietStartMs }: SessionContext, reading: AudioReading): boolean {
+  const isUntilQuiet = settings.lengthMode === 'untilQuiet' && settings.mode !== 'photo';
+  return isUntilQuiet && reading.endMs - quietStartMs >= settings.quietSec * SECOND_MS;
+}

@@ -1,0 +1,88 @@
+import type { Adapters } from '../../../ports/adapters';
+import type { Clock } from '../../../ports/clock';
+import type { Observable } from '../../../ports/observable';
+import type { Notices } from '../../notices';
+import type { PermissionStatuses } from '../../permissionService';
+import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
+import type { UnsavedCapture } from '../saving/saveQueue';
+import type { TriggerStream } from '../triggerStream';
+import { isAfter } from './captureRequest';
+import type { Conditions } from './conditions';
+import type { SessionActor } from './sessionActor';
+
+interface AudioSources {
+  clock: Clock;
+  gap: Observable<AudioGap | null>;
+  triggerStream: TriggerStream;
+  conditions: Conditions;
+}
+
+/** Passes each reading and gap to the session log, and then to the machine. */
+export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, conditions }: AudioSources): void {
+  triggerStream.subscribeToReadings((reading) => {
+    const { context, value } = actor.getSnapshot();
+    if (value === 'idle') return;
+    // The first reading after a sleep can precede the next poll of the stop time.
+    if (clock.getEpochMs() >= context.limits.stopEpochMs) return actor.send({ type: 'end', reason: 'stopTime' });
+    if (context.listeningStartMs !== null && isAfter(reading, context.listeningStartMs)) {
+      context.sessionLog?.addReading(reading, gap.getState(), conditions.findRestriction(context));
+    }
+    actor.send({ type: 'reading', reading });
+  });
+
+  gap.subscribe((currentGap) => {
+    const { sessionLog, listeningStartMs } = actor.getSnapshot().context;
+    if (currentGap !== null && listeningStartMs !== null) sessionLog?.startGap(currentGap);
+    if (isInputPaused(currentGap)) actor.send({ type: 'inputPaused' });
+  });
+}
+
+/** Ends or pauses listening for what the user does outside the app's screens. */
+export function connectSystem(
+  actor: SessionActor,
+  { appVisibility, backgroundListening }: Pick<Adapters, 'appVisibility' | 'backgroundListening'>,
+  permissions: Observable<PermissionStatuses>,
+): void {
+  function usesCamera(): boolean {
+    return actor.getSnapshot().context.settings.mode !== 'audio';
+  }
+
+  appVisibility.subscribe((visibility) => {
+    if (visibility === 'background' && usesCamera()) actor.send({ type: 'end', reason: 'background' });
+  });
+
+  backgroundListening.subscribeToActions((action) => {
+    if (action === 'stop') actor.send({ type: 'end', reason: 'user' });
+    else actor.send({ type: 'setUserPause', isPausedByUser: action === 'pause' });
+  });
+
+  permissions.subscribe(({ camera, microphone }) => {
+    const needsMicrophone = actor.getSnapshot().context.sessionLog !== null || !usesCamera();
+    if (camera !== 'granted' && usesCamera()) actor.send({ type: 'end', reason: 'cameraFailed' });
+    else if (microphone !== 'granted' && needsMicrophone) actor.send({ type: 'end', reason: 'microphoneFailed' });
+  });
+}
+
+/** Ends listening after a save that failed for good, and after the save of Lite's last video. */
+export function connectSaveQueue(
+  actor: SessionActor,
+  unsavedCaptures: Observable<readonly UnsavedCapture[]>,
+  notices: Notices,
+): void {
+  /** Excludes the captures of an earlier process, whose recovery reports its own failure. */
+  let ownIds: string[] = [];
+
+  function handleFailure(): void {
+    const { context, value } = actor.getSnapshot();
+    context.sessionLog?.countFailedCapture();
+    if (value === 'idle') notices.addNotice('saveFailed');
+    else actor.send({ type: 'end', reason: 'saveFailed' });
+  }
+
+  unsavedCaptures.subscribe((captures) => {
+    const ownCaptures = captures.filter(({ row, status }) => status === 'capturing' || ownIds.includes(row.id));
+    ownIds = ownCaptures.filter(({ status }) => status !== 'failed').map(({ row }) => row.id);
+    if (ownCaptures.some(({ status }) => status === 'failed')) handleFailure();
+    else if (ownCaptures.length === 0) actor.send({ type: 'saveQueueDrained' });
+  });
+}

@@ -1,0 +1,146 @@
+import type { Adapters } from '../../../ports/adapters';
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
+import type { TriggerConfig } from '../../audio/trigger';
+import type { Restriction, StopReason } from '../../sessions/session';
+import { createSessionAccumulator, type SessionAccumulator } from '../../sessions/sessionAccumulator';
+import type { SessionService } from '../../sessions/sessionService';
+import { startInterval } from '../../time/timers';
+import { HOUR_MS } from '../../time/units';
+import type { AudioGap } from '../audioStream/audioStream';
+import { getNextStopEpochMs } from '../limits/stopTime';
+import type { AudioReading } from '../triggerStream';
+import { createSessionTimeline } from './sessionTimeline';
+
+const FLUSH_INTERVAL_MS = 30_000;
+/** At the first noon after this duration, a session continues as a new one, so that each night has its own. */
+const MIN_ROLLOVER_DURATION_MS = 12 * HOUR_MS;
+const NOON_MINUTE_OF_DAY = 12 * 60;
+
+export interface SessionPosition {
+  sessionId: string;
+  sessionStartMs: number;
+  sessionOffsetMs: number;
+}
+
+/** Stores what is heard from Arm to the end of listening. */
+export interface SessionLog {
+  /** Changes at the noon rollover. */
+  getSessionId(): string;
+  getPosition(monotonicMs: number): SessionPosition;
+  /** Moves the session's start to now, after the countdown or start delay. Call it before any reading. */
+  startListening(gap: AudioGap | null): void;
+  /** The next reading without a `gap` ends it. */
+  startGap(gap: AudioGap): void;
+  addReading(reading: AudioReading, gap: AudioGap | null, restriction: Restriction['reason'] | null): void;
+  countFailedCapture(): void;
+  /** Writes the session now, ahead of the next interval. */
+  flushSession(): void;
+  endSession(reason: StopReason): void;
+  discardSession(): void;
+}
+
+interface OpenSession {
+  id: string;
+  startMs: number;
+  rolloverMs: number;
+  accumulator: SessionAccumulator;
+  /** The first history value that no successful write has covered. */
+  firstChangedIndex: number;
+}
+
+export type SessionLogDependencies = Pick<Adapters, 'clock' | 'createId' | 'logError'> & { sessions: SessionService };
+
+/** Stores the session at once, so that a process kill during the start delay is reported too. */
+export function startSessionLog(
+  { clock, createId, logError, sessions }: SessionLogDependencies,
+  trigger: TriggerConfig,
+  stopEpochMs: number,
+): SessionLog {
+  const cancelFlushInterval = startInterval(clock, FLUSH_INTERVAL_MS, flushSession);
+  let timeline = createSessionTimeline(clock);
+  let session = openSession(createId(), timeline.getCurrentMs());
+  let lastEventMs = session.startMs;
+
+  function openSession(id: string, startMs: number): OpenSession {
+    const rolloverMs = getNextStopEpochMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
+    return {
+      id,
+      startMs,
+      rolloverMs,
+      accumulator: createSessionAccumulator(id, trigger, startMs),
+      firstChangedIndex: 0,
+    };
+  }
+
+  async function writeSession(source: OpenSession, endMs: number, stopReason: StopReason | null): Promise<void> {
+    const { id, accumulator, firstChangedIndex } = source;
+    const { history } = accumulator;
+    const lastIndex = Math.max(0, history.length - 1);
+    try {
+      await sessions.saveSession({ session: accumulator.getSession(endMs, stopReason), history }, firstChangedIndex);
+      source.firstChangedIndex = lastIndex;
+    } catch (error) {
+      logError(`Writing session ${id}`, error);
+    }
+  }
+
+  function flushSession(): void {
+    void writeSession(session, timeline.getCurrentMs(), null);
+  }
+
+  function convertTime(monotonicMs: number): number {
+    return Math.max(session.startMs, timeline.convertTime(monotonicMs));
+  }
+
+  function startGap({ reason, startMs }: AudioGap): void {
+    lastEventMs = Math.max(lastEventMs, convertTime(startMs));
+    session.accumulator.startGap(reason, convertTime(startMs));
+  }
+
+  function replaceSession(id: string, startMs: number, gap: AudioGap | null): void {
+    session = openSession(id, startMs);
+    lastEventMs = startMs;
+    if (gap) startGap(gap);
+    flushSession();
+  }
+
+  flushSession();
+
+  return {
+    flushSession,
+    startGap,
+    getSessionId: () => session.id,
+    getPosition: (monotonicMs) => ({
+      sessionId: session.id,
+      sessionStartMs: session.startMs,
+      sessionOffsetMs: convertTime(monotonicMs) - session.startMs,
+    }),
+    startListening(gap) {
+      timeline = createSessionTimeline(clock);
+      replaceSession(session.id, timeline.getCurrentMs(), gap);
+    },
+    addReading(reading, gap, restriction) {
+      timeline.synchronizeClocks(reading.sampleIndex === 0);
+      const startMs = convertTime(reading.endMs - BUFFER_DURATION_MS);
+      if (gap === null) session.accumulator.endGap(startMs);
+      if (startMs >= session.rolloverMs) {
+        void writeSession(session, startMs, 'continued');
+        replaceSession(createId(), startMs, gap);
+      }
+      lastEventMs = convertTime(reading.endMs);
+      session.accumulator.setRestriction(restriction, startMs);
+      session.accumulator.addReading(reading, lastEventMs);
+    },
+    countFailedCapture: () => session.accumulator.countFailedCapture(),
+    endSession(reason) {
+      cancelFlushInterval();
+      // A phone that slept through the stop time notices it late.
+      const overdueMs = reason === 'stopTime' ? clock.getEpochMs() - stopEpochMs : 0;
+      void writeSession(session, Math.max(lastEventMs, timeline.getCurrentMs() - overdueMs), reason);
+    },
+    discardSession() {
+      cancelFlushInterval();
+      sessions.deleteSession(session.id).catch((error: unknown) => logError(`Deleting session ${session.id}`, error));
+    },
+  };
+}
