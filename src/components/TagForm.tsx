@@ -49,11 +49,13 @@ function ColorPicker({ value, onChange }: { value: TagColor; onChange: (color: T
 interface TagFormProps {
   /** Leave it out to add a tag. */
   tag?: Tag;
+  /** Called whenever the user changes the name or the colour. */
+  onEdit?: () => void;
   onSave: (tag: Tag) => void;
 }
 
 /** The content of a sheet that adds or edits a tag. */
-export function TagForm({ tag, onSave }: TagFormProps): ReactElement {
+export function TagForm({ tag, onEdit, onSave }: TagFormProps): ReactElement {
   const { library, tags } = useServices();
   const feedback = useFeedback();
   const [otherTags] = useState(() => library.store.getState().tags.filter(({ id }) => id !== tag?.id));
@@ -64,6 +66,16 @@ export function TagForm({ tag, onSave }: TagFormProps): ReactElement {
   const hasSaveStarted = useRef(false);
   const problem = findTagNameProblem(name, otherTags);
   const isProblemShown = problem !== null && (problem !== 'empty' || hasSubmitted);
+
+  function editName(nextName: string): void {
+    setName(nextName);
+    onEdit?.();
+  }
+
+  function editColor(nextColor: TagColor): void {
+    setColor(nextColor);
+    onEdit?.();
+  }
 
   async function saveTag(): Promise<void> {
     hasSaveStarted.current = true;
@@ -87,14 +99,14 @@ export function TagForm({ tag, onSave }: TagFormProps): ReactElement {
         label="Name"
         placeholder="Barking, Garden, Upstairs…"
         value={name}
-        onChangeText={setName}
+        onChangeText={editName}
         onSubmitEditing={submitForm}
         autoFocus={!tag}
         returnKeyType="done"
         hint={`${getTagNameLength(name)} of ${MAX_TAG_NAME_LENGTH} characters`}
         error={isProblemShown ? PROBLEM_TEXTS[problem] : undefined}
       />
-      <ColorPicker value={color} onChange={setColor} />
+      <ColorPicker value={color} onChange={editColor} />
       <Button label="Save tag" onPress={submitForm} />
     </>
   );

@@ -19,13 +19,13 @@ export type RouteParameters = {
   Similar: { recordingId: string };
   Suggestions: { tagId: string };
   SessionReport: { sessionId: string };
+  Incident: { sessionId: string; incidentId: string };
   /** Without parameters the user picks a date range. */
   Diary: { sessionId: string } | { recordingIds: readonly string[] } | undefined;
   Settings: undefined;
   Tags: undefined;
   StorageUsage: undefined;
-  /** Lists `recordingIds`, all selected, for the user to delete. */
-  Cleanup: { recordingIds: readonly string[] };
+  Cleanup: { minAgeDays: number };
   Backup: undefined;
   Privacy: undefined;
   Contact: undefined;

@@ -1,5 +1,6 @@
+import { decode as decodeJpeg } from 'jpeg-js';
 import { thumbnailer } from '../../src/adapters/thumbnailer';
-import { fakeFileSystem } from './libraryFakes/expoFileSystem';
+import { fakeFileSystem, File } from './libraryFakes/expoFileSystem';
 import { liveSharedObjects } from './libraryFakes/expoImageManipulator';
 import { fakeVideo } from './libraryFakes/expoVideo';
 import { iosAudioSession } from './libraryFakes/iosAudioSession';
@@ -42,7 +43,8 @@ describe.each([
 
     await createThumbnail();
 
-    expect(JSON.parse(fakeFileSystem.readText(THUMBNAIL_URI))).toEqual(expectedSize);
+    const { width, height } = decodeJpeg(await new File(THUMBNAIL_URI).bytes());
+    expect({ width, height }).toEqual(expectedSize);
   });
 
   test('replaces an existing file', async () => {
@@ -72,6 +74,27 @@ describe.each([
 
     await expect(createThumbnail()).rejects.toThrow();
     expect(fakeFileSystem.listFileUris()).toEqual([MEDIA_URI]);
+  });
+});
+
+describe('readPixels', () => {
+  test('resolves with 32 by 32 RGBA pixels', async () => {
+    fakeFileSystem.writeText(THUMBNAIL_URI, JSON.stringify({ width: 202, height: 360, luma: 8 }));
+
+    const rgbaBytes = await thumbnailer.readPixels('thumbs/a.jpg');
+
+    expect([...rgbaBytes]).toEqual(
+      Array(32 * 32)
+        .fill([8, 8, 8, 255])
+        .flat(),
+    );
+  });
+
+  test('leaves no temporary file or native object', async () => {
+    await thumbnailer.readPixels('recordings/a');
+
+    expect(fakeFileSystem.listFileUris()).toEqual([MEDIA_URI]);
+    expect(liveSharedObjects.size).toBe(0);
   });
 });
 

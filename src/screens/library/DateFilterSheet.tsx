@@ -31,12 +31,7 @@ export function DateFilterSheet({ range, onChange, onClose }: DateFilterSheetPro
   }
 
   return (
-    <Sheet
-      title="Dates"
-      closeLabel="Cancel"
-      confirmAction={{ label: 'Done', onPress: () => applyRange(draftRange) }}
-      onClose={onClose}
-    >
+    <Sheet title="Dates" confirmAction={{ label: 'Done', onPress: () => applyRange(draftRange) }} onClose={onClose}>
       <DayRangePicker
         range={draftRange}
         extraPresets={nightPresets}

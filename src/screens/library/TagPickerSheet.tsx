@@ -27,11 +27,11 @@ export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): 
   const tags = useStore(library.store, (state) => state.tags);
   const recordings = useRecordings(recordingIds);
   const [changes, setChanges] = useState<TagChanges>(new Map());
-  const [isAdding, setIsAdding] = useState(tags.length === 0);
+  const [formStatus, setFormStatus] = useState<'closed' | 'blank' | 'edited'>(tags.length === 0 ? 'blank' : 'closed');
 
   function selectNewTag(tag: Tag): void {
     setChanges(new Map(changes).set(tag.id, true));
-    setIsAdding(false);
+    setFormStatus('closed');
   }
 
   function saveChanges(): void {
@@ -41,22 +41,21 @@ export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): 
     );
   }
 
-  if (isAdding) {
+  if (formStatus !== 'closed') {
     return (
       <Sheet
         title="New tag"
         closeLabel="Cancel"
-        hasUnsavedInput
-        onClose={tags.length === 0 ? onClose : () => setIsAdding(false)}
+        hasUnsavedInput={formStatus === 'edited'}
+        onClose={tags.length === 0 ? onClose : () => setFormStatus('closed')}
       >
-        <TagForm onSave={selectNewTag} />
+        <TagForm onEdit={() => setFormStatus('edited')} onSave={selectNewTag} />
       </Sheet>
     );
   }
   return (
     <Sheet
       title={`Tag ${formatCount(recordings.length, 'recording')}`}
-      closeLabel="Cancel"
       confirmAction={{ label: 'Done', onPress: saveChanges }}
       hasUnsavedInput={changes.size > 0}
       onClose={onClose}
@@ -79,7 +78,7 @@ export function TagPickerSheet({ recordingIds, onClose }: TagPickerSheetProps): 
           );
         })}
       </Section>
-      <Button variant="secondary" icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />
+      <Button variant="secondary" icon={Plus} label="New tag" onPress={() => setFormStatus('blank')} />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export function TagsScreen(): ReactElement {
   const { adapters, library, tags: tagService } = useServices();
   const feedback = useFeedback();
   const { isLoaded, recordings, tags } = useStore(library.store);
-  const [editor, setEditor] = useState<{ tag?: Tag } | null>(null);
+  const [editor, setEditor] = useState<{ tag?: Tag; isEdited?: boolean } | null>(null);
   const editedTag = editor?.tag;
 
   function countRecordings(tag: Tag): number {
@@ -71,10 +71,14 @@ export function TagsScreen(): ReactElement {
         <Sheet
           title={editedTag ? 'Edit tag' : 'New tag'}
           closeLabel="Cancel"
-          hasUnsavedInput
+          hasUnsavedInput={editor.isEdited}
           onClose={() => setEditor(null)}
         >
-          <TagForm tag={editedTag} onSave={() => setEditor(null)} />
+          <TagForm
+            tag={editedTag}
+            onEdit={() => setEditor({ ...editor, isEdited: true })}
+            onSave={() => setEditor(null)}
+          />
           {editedTag && (
             <Section>
               <Row

@@ -109,6 +109,10 @@ export class File extends Path {
     this.createEntry(new Uint8Array(), options);
   }
 
+  async bytes() {
+    return getBytes(this.uri);
+  }
+
   write(bytes: Uint8Array, { append = false } = {}) {
     writeAtOffset(this.uri, bytes, append ? getBytes(this.uri).length : 0);
   }

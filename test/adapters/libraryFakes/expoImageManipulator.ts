@@ -1,4 +1,5 @@
-// Models expo-image-manipulator 57. An image file holds its size as JSON.
+// Models expo-image-manipulator 57. A source file holds its size and luma as JSON. A saved one is a JPEG.
+import { encode as encodeJpeg } from 'jpeg-js';
 import { fakeFileSystem } from './expoFileSystem';
 import { CACHE_DIRECTORY_URI } from './systemDirectories';
 
@@ -25,19 +26,21 @@ export class ImageRef extends SharedObject {
   constructor(
     readonly width: number,
     readonly height: number,
+    readonly luma = 128,
   ) {
     super();
   }
 
   static load(uri: string) {
-    const { width, height } = JSON.parse(fakeFileSystem.readText(uri));
-    return new ImageRef(width, height);
+    const { width, height, luma } = JSON.parse(fakeFileSystem.readText(uri));
+    return new ImageRef(width, height, luma);
   }
 
   async saveAsync() {
     this.assertLive();
     const uri = `${CACHE_DIRECTORY_URI}/ImageManipulator/image.jpg`;
-    fakeFileSystem.writeText(uri, JSON.stringify({ width: this.width, height: this.height }));
+    const { width, height, luma } = this;
+    fakeFileSystem.addEntry(uri, encodeJpeg({ width, height, data: Buffer.alloc(width * height * 4, luma) }).data);
     return { uri };
   }
 }
@@ -58,9 +61,9 @@ class Context extends SharedObject {
     this.assertLive();
     if (typeof this.source === 'string') return ImageRef.load(this.source);
     this.source.assertLive();
-    const { width, height } = this.source;
+    const { width, height, luma } = this.source;
     const scale = this.size.width ? this.size.width / width : (this.size.height ?? height) / height;
-    return new ImageRef(Math.round(width * scale), Math.round(height * scale));
+    return new ImageRef(Math.round(width * scale), this.size.height ?? Math.round(height * scale), luma);
   }
 }
 
