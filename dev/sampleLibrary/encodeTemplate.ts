@@ -1,7 +1,7 @@
 import { AudioBufferSource, BufferTarget, Output, WavOutputFormat } from 'mediabunny';
 import { THUMBNAIL_SIZE_PX } from '../../src/ports/media';
 import { addAudioTrack, addVideoTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from '../standIns/mp4Encoder';
-import { drawPicture, encodeJpeg, loadScene, setFrameSize } from '../standIns/pictures';
+import { drawCoverImage, encodeJpeg, loadScene, setFrameSize } from '../standIns/pictures';
 import type { CameraView, ClipTemplate } from './clipTemplates';
 import { renderSoundtrack } from './renderSoundtrack';
 
@@ -26,7 +26,7 @@ async function drawFrame({ scene, orientation, isDark }: CameraView): Promise<HT
   const canvas = document.createElement('canvas');
   setFrameSize(canvas, orientation);
   if (isDark) canvas.getContext('2d')!.filter = 'brightness(0.04)';
-  drawPicture(canvas, await loadScene(scene));
+  drawCoverImage(canvas, await loadScene(scene));
   return canvas;
 }
 

@@ -4,7 +4,7 @@ import type { PreviewStore } from '../previewState';
 import { sleepMs } from '../sleep';
 import type { BlobStore } from './blobStore';
 import { addVideoTrack, createMp4Output, finalizeMp4 } from './mp4Encoder';
-import { drawPicture, encodeJpeg, loadScene, setFrameSize, type Picture, type SceneName } from './pictures';
+import { drawCoverImage, encodeJpeg, loadScene, setFrameSize, type SourceImage, type SceneName } from './pictures';
 
 /** Low enough for a software encoder on a busy machine. */
 const FRAME_INTERVAL_MS = 100;
@@ -69,13 +69,13 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     context.fillRect(0, 0, canvas.width, canvas.height);
   }
 
-  function drawFrame(scene: Picture): void {
+  function drawFrame(scene: SourceImage): void {
     if (webcamStream) {
       const { videoWidth: width, videoHeight: height } = webcamVideo;
-      drawPicture(canvas, { source: webcamVideo, width, height, focusX: 0.5, focusY: 0.5 }, zoomFactor);
+      drawCoverImage(canvas, { source: webcamVideo, width, height, focusX: 0.5, focusY: 0.5 }, zoomFactor);
     } else {
       const driftFactor = 1.02 - 0.02 * Math.cos((2 * Math.PI * performance.now()) / DRIFT_PERIOD_MS);
-      drawPicture(canvas, scene, zoomFactor * driftFactor);
+      drawCoverImage(canvas, scene, zoomFactor * driftFactor);
     }
     if (store.getState().isSceneDark) fillFrame(`rgb(0 0 0 / ${isTorchOn ? 0.3 : 0.98})`);
     else if (isTorchOn) fillFrame('rgb(255 250 235 / 0.35)');

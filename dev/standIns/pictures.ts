@@ -8,7 +8,7 @@ const LONG_SIDE_PX = 1280;
 const SHORT_SIDE_PX = 720;
 
 /** The focus is the subject's position, as a fraction of the width and height. A crop keeps it in view. */
-export interface Picture {
+export interface SourceImage {
   source: CanvasImageSource;
   width: number;
   height: number;
@@ -25,7 +25,7 @@ const SCENES = {
 
 export type SceneName = keyof typeof SCENES;
 
-export async function loadScene(name: SceneName): Promise<Picture> {
+export async function loadScene(name: SceneName): Promise<SourceImage> {
   const source = new Image();
   source.src = SCENES[name].uri;
   await source.decode();
@@ -42,14 +42,14 @@ function computeCropOffset(viewSize: number, contentSize: number, focus: number)
   return Math.min(0, Math.max(viewSize - contentSize, viewSize / 2 - contentSize * focus));
 }
 
-/** Covers `canvas` with `picture`. A `zoom` above 1 crops it further. */
-export function drawPicture(canvas: HTMLCanvasElement, picture: Picture, zoom = 1): void {
-  const scale = Math.max(canvas.width / picture.width, canvas.height / picture.height) * zoom;
-  const width = picture.width * scale;
-  const height = picture.height * scale;
-  const left = computeCropOffset(canvas.width, width, picture.focusX);
-  const top = computeCropOffset(canvas.height, height, picture.focusY);
-  canvas.getContext('2d')!.drawImage(picture.source, left, top, width, height);
+/** Covers `canvas` with `image`. A `zoom` above 1 crops it further. */
+export function drawCoverImage(canvas: HTMLCanvasElement, image: SourceImage, zoom = 1): void {
+  const scale = Math.max(canvas.width / image.width, canvas.height / image.height) * zoom;
+  const width = image.width * scale;
+  const height = image.height * scale;
+  const left = computeCropOffset(canvas.width, width, image.focusX);
+  const top = computeCropOffset(canvas.height, height, image.focusY);
+  canvas.getContext('2d')!.drawImage(image.source, left, top, width, height);
 }
 
 /** Encodes `image`, scaled so that its longer side is `sizePx`. */

@@ -55,7 +55,7 @@ function setAndroidWindowDimmed(isDimmed: boolean): Promise<void> {
 
 /** On iOS expo-brightness changes the brightness of the whole system, and nothing restores it. */
 function createIosDimmer(): Display['setDimmed'] {
-  let isDimmingRequested = false;
+  let isDimmingEnabled = false;
   let userBrightness: number | null = null;
 
   const applyDimming = serializeCalls(async (isDimmed: boolean) => {
@@ -70,13 +70,13 @@ function createIosDimmer(): Display['setDimmed'] {
 
   // An app in the background cannot set the brightness, so it is restored at `inactive`, which comes first.
   AppState.addEventListener('change', (appState) => {
-    applyDimming(isDimmingRequested && appState === 'active').catch((error: unknown) =>
+    applyDimming(isDimmingEnabled && appState === 'active').catch((error: unknown) =>
       logError('Setting the brightness failed', error),
     );
   });
 
   return (isDimmed) => {
-    isDimmingRequested = isDimmed;
+    isDimmingEnabled = isDimmed;
     return applyDimming(isDimmed && AppState.currentState === 'active');
   };
 }

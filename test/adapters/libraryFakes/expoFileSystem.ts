@@ -191,11 +191,11 @@ export class Directory extends Path {
     return new Directory(this.createDocument(name, null));
   }
 
-  private createDocument(requestedName: string, bytes: Uint8Array | null) {
+  private createDocument(displayName: string, bytes: Uint8Array | null) {
     const hasNameCollision = listChildren(this.uri).some(
-      ([, { name }]) => name.toLowerCase() === requestedName.toLowerCase(),
+      ([, { name }]) => name.toLowerCase() === displayName.toLowerCase(),
     );
-    const name = hasNameCollision ? requestedName.replace(/(\.\w+)?$/, ' (1)$1') : requestedName;
+    const name = hasNameCollision ? displayName.replace(/(\.\w+)?$/, ' (1)$1') : displayName;
     const uri = this.uri.startsWith(EXTERNAL_STORAGE_URI)
       ? this.uri + encodeURIComponent(this.uri === USB_ROOT_TREE_URI ? name : `/${name}`)
       : DOWNLOADS_TREE_URI + fakeFileSystem.nextDocumentId++;
