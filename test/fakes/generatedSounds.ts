@@ -1,5 +1,5 @@
 import { createRandom } from '../../dev/signalMath';
-import { SAMPLE_RATE_HZ } from '../../src/ports/microphone';
+import { BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../src/ports/microphone';
 
 /** Jest's sandbox makes each read of a global slow. */
 const { exp, PI, sin } = Math;
@@ -53,4 +53,10 @@ export function generateScene(
     }
   });
   return samples;
+}
+
+export function splitIntoBuffers(samples: Float32Array): Float32Array[] {
+  return Array.from({ length: samples.length / BUFFER_SAMPLE_COUNT }, (_, index) =>
+    samples.subarray(index * BUFFER_SAMPLE_COUNT, (index + 1) * BUFFER_SAMPLE_COUNT),
+  );
 }

@@ -1,5 +1,5 @@
-import { generateScene, type SceneOptions, type SoundName } from '../../../test/fakes/generatedSounds';
-import { BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../ports/microphone';
+import { generateScene, splitIntoBuffers, type SceneOptions, type SoundName } from '../../../test/fakes/generatedSounds';
+import { SAMPLE_RATE_HZ } from '../../ports/microphone';
 import { createTrigger } from '../audio/createTrigger';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
 import { MAX_FINGERPRINT_LENGTH } from '../library/recording';
@@ -9,9 +9,7 @@ import { createFingerprintBuilder } from './fingerprintBuilder';
 
 function measureReadings(samples: Float32Array, config: TriggerConfig = { mode: 'adaptive', sensitivity: 'medium' }) {
   const trigger = createTrigger(config, SAMPLE_RATE_HZ);
-  return Array.from({ length: samples.length / BUFFER_SAMPLE_COUNT }, (_, index) =>
-    trigger.processBuffer(samples.subarray(index * BUFFER_SAMPLE_COUNT, (index + 1) * BUFFER_SAMPLE_COUNT)),
-  );
+  return splitIntoBuffers(samples).map((buffer) => trigger.processBuffer(buffer));
 }
 
 function buildFingerprint(readings: TriggerReading[]) {
