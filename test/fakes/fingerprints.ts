@@ -10,7 +10,7 @@ function createDeviation(seed: number): () => number {
 
 /**
  * The fingerprint of one occurrence of a synthetic source. Occurrences of one `sourceIndex` match, and other sources do
- * not. At a `variability` of 3 they are about as far apart as real recordings of one source.
+ * not. `variability` scales the differences between occurrences.
  */
 export function createFingerprint(sourceIndex: number, occurrenceIndex = 0, variability = 1): string {
   const getSourceDeviation = createDeviation(sourceIndex + 0.5);

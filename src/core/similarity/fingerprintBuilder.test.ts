@@ -1,4 +1,5 @@
-import { generateScene, splitIntoBuffers, type SceneOptions, type SoundName } from '../../../test/fakes/generatedSounds';
+import type { SoundName } from '../../../dev/synthesizeSound';
+import { generateScene, splitIntoBuffers, type SceneOptions } from '../../../test/fakes/soundScenes';
 import { SAMPLE_RATE_HZ } from '../../ports/microphone';
 import { createTrigger } from '../audio/createTrigger';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
@@ -42,35 +43,35 @@ test.each<[string, Float32Array]>([
 });
 
 test.each<[string, SceneOptions]>([
-  ['20 dB louder', { gain: 0.5 }],
-  ['14 dB softer', { gain: 0.01 }],
+  ['20 dB louder', { gain: 0.3 }],
+  ['14 dB softer', { gain: 0.006 }],
   ['3% higher', { speed: 1.03 }],
-  ['over a loud hum', { humGain: 0.02 }],
+  ['over a loud hum', { humAmplitude: 0.02 }],
 ])('matches the same sound %s', (_, options) => {
   expect(measureDistance(bark, fingerprintScene(['bark'], options))).toBeLessThan(MATCH_DISTANCE);
 });
 
-test.each<SoundName>(['knock', 'hiss', 'whistle'])('does not match a bark with a %s', (soundName) => {
+test.each<SoundName>(['knock', 'splash', 'hoot'])('does not match a bark with a %s', (soundName) => {
   expect(measureDistance(bark, fingerprintScene([soundName]))).toBeGreaterThan(MATCH_DISTANCE);
 });
 
 test('separates sounds of the same spectrum by their modulation', () => {
-  const hiss = fingerprintScene(['hiss']);
+  const splash = fingerprintScene(['splash']);
 
-  expect(measureDistance(hiss, fingerprintScene(['rattle']))).toBeGreaterThan(
-    measureDistance(hiss, fingerprintScene(['hiss'])) + 2,
+  expect(measureDistance(splash, fingerprintScene(['splash'], { speed: 8 }))).toBeGreaterThan(
+    measureDistance(splash, fingerprintScene(['splash'], { gain: 0.1 })) + 2,
   );
 });
 
 test('describes the dominant sound of a capture without mixing in the others', () => {
-  const fingerprint = fingerprintScene(['whistle', 'bark', 'bark', 'bark', 'knock']);
+  const fingerprint = fingerprintScene(['hoot', 'bark', 'bark', 'bark', 'knock']);
 
   expect(measureDistance(bark, fingerprint)).toBeLessThan(2);
 });
 
 test('prefers a repeated sound to a single louder one', () => {
-  const whistleReadings = measureReadings(generateScene(['whistle'], { gain: 0.2 }));
-  const readings = [whistleReadings, ...new Array<TriggerReading[]>(30).fill(barkReadings)].flat();
+  const hootReadings = measureReadings(generateScene(['hoot'], { gain: 0.1 }));
+  const readings = [hootReadings, ...new Array<TriggerReading[]>(30).fill(barkReadings)].flat();
 
   expect(measureDistance(bark, buildFingerprint(readings))).toBeLessThan(2);
 });

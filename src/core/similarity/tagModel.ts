@@ -8,11 +8,11 @@ export const MIN_EXAMPLE_COUNT = 3;
 
 /** Up to this count every example is a prototype. Beyond it, a prototype within `PROTOTYPE_RADIUS` represents it. */
 const MIN_PROTOTYPE_COUNT = 6;
-const MAX_PROTOTYPE_COUNT = 32;
+const MAX_PROTOTYPE_COUNT = 24;
 const PROTOTYPE_RADIUS = 5;
 /** A tag whose examples are further apart than this on average is on unlike sounds. */
-const MAX_MEAN_DISTANCE = 8.5;
-/** An example that is further than this from the others on average is ignored, since it may be tagged by mistake. */
+const MAX_MEAN_DISTANCE = 9;
+/** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
 const OUTLIER_DISTANCE = 10;
 /** A sound with this many examples is suggested whatever else has the tag. */
 const FREQUENT_EXAMPLE_COUNT = 25;
@@ -64,16 +64,20 @@ function countRecordings(prototypes: readonly Prototype[]): number {
   return sumBy(prototypes, ({ recordingCount }) => recordingCount);
 }
 
-/** The mean distance from `prototype` to the tag's other examples, and the number of examples that match it. */
+/**
+ * Returns the number of examples that match `prototype`, and its mean distance to the tag's other examples. A match
+ * counts as `MATCH_DISTANCE`, so that near copies of one sound cannot offset the distance to unlike sounds.
+ */
 function measurePrototype(
   prototype: Prototype,
   prototypes: readonly Prototype[],
 ): Prototype & { meanDistance: number; matchCount: number } {
-  let distanceSum = 0;
+  // Cancels the term of `prototype` itself.
+  let distanceSum = -MATCH_DISTANCE;
   let matchCount = 0;
   for (const other of prototypes) {
-    const distance = other === prototype ? 0 : computeDistance(prototype.fingerprint, other.fingerprint);
-    distanceSum += distance * other.recordingCount;
+    const distance = computeDistance(prototype.fingerprint, other.fingerprint);
+    distanceSum += Math.max(distance, MATCH_DISTANCE) * other.recordingCount;
     if (distance < MATCH_DISTANCE) matchCount += other.recordingCount;
   }
   return { ...prototype, meanDistance: distanceSum / (countRecordings(prototypes) - 1), matchCount };
@@ -90,7 +94,7 @@ export async function trainTagModel(trainingSet: TrainingSet, yielder: Yielder):
   return {
     examples: candidates.filter(
       ({ meanDistance, matchCount }) =>
-        matchCount >= FREQUENT_EXAMPLE_COUNT || (!isMixed && meanDistance <= OUTLIER_DISTANCE),
+        isMixed ? matchCount >= FREQUENT_EXAMPLE_COUNT : matchCount >= MIN_EXAMPLE_COUNT || meanDistance <= OUTLIER_DISTANCE,
     ),
     refusals: await selectPrototypes(trainingSet.refusals, yielder),
     isMixed,

@@ -15,9 +15,9 @@ function createExamples(count: number, sourceIndex: number, ...tagIds: string[])
   return Array.from({ length: count }, () => createRow(sourceIndex, tagIds));
 }
 
-/** Differs from `DOG` in its modulation, its tonality and its lowest 8 bands, and still matches it. */
+/** Differs from `DOG` in its modulation, its tonality and its lowest 16 bands, and still matches it. */
 function createOtherDog(refusedTagIds: string[] = []): LabeledFingerprint {
-  const fingerprint = createRow(MUSIC).fingerprint!.slice(0, 12) + createRow(DOG).fingerprint!.slice(12);
+  const fingerprint = createRow(MUSIC).fingerprint!.slice(0, 20) + createRow(DOG).fingerprint!.slice(20);
   return { fingerprint, tagIds: [], refusedTagIds };
 }
 
@@ -66,6 +66,12 @@ test('ignores one example that was tagged by mistake', async () => {
   const examples = [...createExamples(5, DOG, 'dog'), createRow(DOOR, ['dog'])];
 
   expect(await suggestForEachSource(examples)).toEqual(['dog', null, null]);
+});
+
+test('learns a second source of an established tag from three examples', async () => {
+  const examples = [...createExamples(3, DOOR, 'neighbour'), ...createExamples(50, DOG, 'neighbour')];
+
+  expect(await suggestForEachSource(examples)).toEqual(['neighbour', 'neighbour', null]);
 });
 
 test('learns each source of a tag that has hundreds of examples', async () => {
