@@ -18,6 +18,7 @@ import { createIncidentService, type IncidentService } from './sessions/incident
 import { createSessionService, type SessionService } from './sessions/sessionService';
 import { createSettingsService, type SettingsService } from './settings/settingsService';
 import { followDeviceTimeZone } from './time/deviceTimeZone';
+import { createSimilarityService, type SimilarityService } from './similarity/similarityService';
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 
@@ -31,6 +32,7 @@ export interface Services extends SavingServices {
   library: LibraryIndex;
   recordings: RecordingService;
   tags: TagService;
+  similarity: SimilarityService;
   sharing: SharingService;
   sessions: SessionService;
   incidents: IncidentService;
@@ -57,6 +59,7 @@ export function createServices(adapters: Adapters): Services {
     recordings: createRecordingService({ ...adapters, ...state }),
     incidents: createIncidentService({ ...adapters, ...state }),
     tags: createTagService({ ...adapters, ...state }),
+    similarity: createSimilarityService({ ...adapters, ...state }),
     sharing: createSharingService({ ...adapters, ...state }),
   };
   const saving = createSavingServices({ ...adapters, ...state, ...operations });

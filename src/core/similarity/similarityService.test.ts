@@ -121,7 +121,12 @@ describe.each([
     await similarity[method](['bark-1', 'bark-2', 'deleted'], 'dog');
 
     const { recordings } = await loadStoredState();
-    const expected = { tagIds: [], refusedTagIds: [], [field]: ['dog'], updatedAtMs: { [field]: phone.clock.getEpochMs() } };
+    const expected = {
+      tagIds: [],
+      refusedTagIds: [],
+      [field]: ['dog'],
+      updatedAtMs: { [field]: phone.clock.getEpochMs() },
+    };
     expect(recordings.filter(({ id }) => id.startsWith('bark'))).toMatchObject([expected, expected]);
   });
 

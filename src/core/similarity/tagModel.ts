@@ -92,9 +92,10 @@ export async function trainTagModel(trainingSet: TrainingSet, yielder: Yielder):
   const distanceSum = sumBy(candidates, ({ meanDistance, recordingCount }) => meanDistance * recordingCount);
   const isMixed = distanceSum / exampleCount > MAX_MEAN_DISTANCE;
   return {
-    examples: candidates.filter(
-      ({ meanDistance, matchCount }) =>
-        isMixed ? matchCount >= FREQUENT_EXAMPLE_COUNT : matchCount >= MIN_EXAMPLE_COUNT || meanDistance <= OUTLIER_DISTANCE,
+    examples: candidates.filter(({ meanDistance, matchCount }) =>
+      isMixed
+        ? matchCount >= FREQUENT_EXAMPLE_COUNT
+        : matchCount >= MIN_EXAMPLE_COUNT || meanDistance <= OUTLIER_DISTANCE,
     ),
     refusals: await selectPrototypes(trainingSet.refusals, yielder),
     isMixed,
