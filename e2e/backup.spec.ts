@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { PreviewSetup } from '../dev/previewControls';
 import { pressButton } from './support/appActions';
-import { openApp, reloadApp } from './support/openApp';
+import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
 function expectHeading(page: Page, name: string) {

@@ -8,7 +8,8 @@ import {
   THUMBNAILS_DIRECTORY,
 } from '../storage/paths';
 import type { LibraryIndex } from './libraryIndex';
-import { getKindFromPath, type Recording } from './recording';
+import { groupMediaPathsById } from './mediaPaths';
+import type { Recording } from './recording';
 import { restoreRecording } from './restoreRecording';
 import { tombstoneTable } from './tombstone';
 
@@ -53,11 +54,7 @@ export async function reconcileLibrary(
   });
 
   await clock.yieldToEventLoop();
-  const orphanPathsById = new Map<string, string[]>();
-  for (const path of mediaPaths.filter(isOrphan).filter(getKindFromPath)) {
-    const id = getIdFromPath(path);
-    orphanPathsById.set(id, [...(orphanPathsById.get(id) ?? []), path]);
-  }
+  const orphanPathsById = groupMediaPathsById(mediaPaths.filter(isOrphan));
   const tombstoneIds = new Set((await tombstoneTable.loadRows(dependencies)).rows.map(({ id }) => id));
   const addedRecordings: Recording[] = [];
   const deletedPaths: string[] = [];
