@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/core/createEmitter';
 import { startInterval } from '../../src/core/time/timers';
 import type { NotificationAction } from '../../src/ports/backgroundListening';
 import type { CancelTimer } from '../../src/ports/clock';
@@ -15,6 +16,15 @@ import { createNoiseBuffer } from './signals';
 import { createSyntheticAudio } from './syntheticMedia';
 
 export type Stall = 'noBuffers' | 'zeros';
+
+/** What the microphone captured in the 100 ms before the monotonic time `endMs`. */
+export interface CapturedBuffer {
+  endMs: number;
+  /** The payload of this buffer's packet in the file. 0 if the input is silenced. */
+  level: number;
+  /** `null` if the callback drops this buffer. */
+  samples: Float32Array | null;
+}
 
 interface Run {
   outputPath: string | null;
@@ -42,6 +52,7 @@ export function createFakeMicrophone(
   const latencies = { startMs: 100, stopMs: 100, getDeliveryMs: () => 0 };
   const bufferListeners = new Set<(samples: Float32Array) => void>();
   const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
+  const capturedBuffers = createEmitter<CapturedBuffer>();
   const dropCounts = { file: 0, callback: 0 };
   let nextStall: { kind: Stall; runCount: number } | null = null;
   let run: Run | null = null;
@@ -86,8 +97,11 @@ export function createFakeMicrophone(
     const level = isSilenced(source) ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
-    if (dropCounts.callback-- > 0) return;
-    source.queuedBuffers.push(isSilenced(source) ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level));
+    const isDropped = dropCounts.callback-- > 0;
+    const samples = isSilenced(source) ? new Float32Array(BUFFER_SAMPLE_COUNT) : getSamples(level);
+    capturedBuffers.emit({ endMs: source.lastBufferMs, level, samples: isDropped ? null : samples });
+    if (isDropped) return;
+    source.queuedBuffers.push(samples);
     const delayMs = latencies.getDeliveryMs();
     if (delayMs > 0) clock.startTimer(delayMs, () => deliverBuffer(source));
     else deliverBuffer(source);
@@ -164,6 +178,7 @@ export function createFakeMicrophone(
     port: microphone,
     latencies,
     injectFault,
+    subscribeToCapturedBuffers: capturedBuffers.subscribe,
     /** Calls the listeners synchronously, whatever the microphone's state. */
     emitBuffer,
     clearFaults() {
