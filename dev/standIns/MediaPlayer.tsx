@@ -1,11 +1,14 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FRAME_TIME_MARGIN_SEC } from '../../src/ports/media';
 import type { MediaPlayerProps } from '../../src/ports/views';
 
 const TIME_UPDATE_INTERVAL_MS = 100;
 
 export function MediaPlayer({
-  ref,
   uri,
+  rate,
+  timeSec,
+  seekCount,
   isPlaying,
   isMuted,
   onTimeChange,
@@ -18,12 +21,10 @@ export function MediaPlayer({
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportTime = useEffectEvent(onTimeChange);
   const reportPause = useEffectEvent(onPause);
+  const seekVideo = useEffectEvent(() => void (videoRef.current!.currentTime = timeSec + FRAME_TIME_MARGIN_SEC));
 
-  useImperativeHandle(ref, () => ({
-    seekTo(timeSec) {
-      videoRef.current!.currentTime = timeSec;
-    },
-  }));
+  useEffect(() => seekVideo(), [seekCount]);
+  useEffect(() => void (videoRef.current!.playbackRate = rate), [rate]);
 
   useEffect(() => {
     if (!isPlaying) return;
@@ -46,6 +47,7 @@ export function MediaPlayer({
       muted={isMuted}
       playsInline
       preload="auto"
+      onPause={({ currentTarget }) => onTimeChange(currentTarget.currentTime)}
       onEnded={() => onEnd()}
       onError={() => onError()}
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%' }}

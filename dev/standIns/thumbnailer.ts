@@ -4,14 +4,24 @@ import type { BlobStore } from './blobStore';
 import { encodeJpeg } from './pictures';
 
 export function createThumbnailer(blobs: BlobStore): Thumbnailer {
+  async function writeVideoFrame(
+    videoPath: string,
+    timeSec: number,
+    outputPath: string,
+    sizePx?: number,
+  ): Promise<void> {
+    const input = new Input({ formats: [MP4], source: new BlobSource(blobs.getBlob(videoPath)) });
+    const track = await input.getPrimaryVideoTrack();
+    const frame = track && (await new CanvasSink(track).getCanvas(timeSec));
+    if (!frame) throw new Error(`${videoPath} has no frame at ${timeSec} s`);
+    const { canvas } = frame;
+    await blobs.writeBlobs([[outputPath, await encodeJpeg(canvas, sizePx ?? Math.max(canvas.width, canvas.height))]]);
+  }
+
   return {
-    async createVideoThumbnail(videoPath, timeSec, outputPath) {
-      const input = new Input({ formats: [MP4], source: new BlobSource(blobs.getBlob(videoPath)) });
-      const track = await input.getPrimaryVideoTrack();
-      const frame = track && (await new CanvasSink(track).getCanvas(timeSec));
-      if (!frame) throw new Error(`${videoPath} has no frame at ${timeSec} s`);
-      await blobs.writeBlobs([[outputPath, await encodeJpeg(frame.canvas, THUMBNAIL_SIZE_PX)]]);
-    },
+    writeVideoFrame,
+    createVideoThumbnail: (videoPath, timeSec, outputPath) =>
+      writeVideoFrame(videoPath, timeSec, outputPath, THUMBNAIL_SIZE_PX),
     async createPhotoThumbnail(photoPath, outputPath) {
       const photo = await createImageBitmap(blobs.getBlob(photoPath));
       await blobs.writeBlobs([[outputPath, await encodeJpeg(photo, THUMBNAIL_SIZE_PX)]]);

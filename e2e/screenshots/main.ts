@@ -2,11 +2,12 @@ import type { Browser } from '@playwright/test';
 import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
 import { runInPreview } from '../support/runInPreview';
 import { CAPTURE_FLOWS } from './captureFlows';
+import { DETAIL_FLOWS } from './detailFlows';
 import { createDriver, type Flow } from './driver';
 import { LIBRARY_FLOWS } from './libraryFlows';
 import { SETTINGS_FLOWS } from './settingsFlows';
 
-const FLOWS = [...CAPTURE_FLOWS, ...LIBRARY_FLOWS, ...SETTINGS_FLOWS];
+const FLOWS = [...CAPTURE_FLOWS, ...LIBRARY_FLOWS, ...DETAIL_FLOWS, ...SETTINGS_FLOWS];
 
 const DEVICES = [
   { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, attitude: 'portrait' },

@@ -3,17 +3,22 @@ import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveForm
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { decode as decodeJpeg } from 'jpeg-js';
 import { Platform } from 'react-native';
-import { PIXEL_GRID_SIZE_PX, THUMBNAIL_SIZE_PX, type Thumbnailer } from '../ports/media';
+import { FRAME_TIME_MARGIN_SEC, PIXEL_GRID_SIZE_PX, THUMBNAIL_SIZE_PX, type Thumbnailer } from '../ports/media';
 import { getStoreUri, storeTemporaryFile } from './files/fileStore';
 
 const JPEG_QUALITY = 0.7;
+const FRAME_JPEG_QUALITY = 0.95;
 /** expo-video emits no event when it fails to create the player item on iOS. */
 const SOURCE_LOAD_TIMEOUT_MS = 10_000;
 
 // Native images and players are released at once, because the garbage collector would let a night's worth pile up.
 export const thumbnailer: Thumbnailer = {
   async createVideoThumbnail(videoPath, timeSec, outputPath) {
-    await writeThumbnail(await extractFrame(videoPath, timeSec), outputPath);
+    await writeThumbnail(await extractFrame(videoPath, timeSec, THUMBNAIL_SIZE_PX), outputPath);
+  },
+  async writeVideoFrame(videoPath, timeSec, outputPath) {
+    const frame = await extractFrame(videoPath, timeSec + FRAME_TIME_MARGIN_SEC);
+    await storeTemporaryFile(await saveResizedImage(frame, { width: frame.width }, FRAME_JPEG_QUALITY), outputPath);
   },
   async createPhotoThumbnail(photoPath, outputPath) {
     await writeThumbnail(await loadImage(photoPath), outputPath);
@@ -31,16 +36,14 @@ export const thumbnailer: Thumbnailer = {
   },
 };
 
-async function extractFrame(videoPath: string, timeSec: number): Promise<VideoThumbnail> {
+async function extractFrame(videoPath: string, timeSec: number, maxSizePx?: number): Promise<VideoThumbnail> {
   // Never play, pause or mute this player: expo-video would set the iOS audio category and stop the microphone.
   const player = createVideoPlayer(getStoreUri(videoPath));
   try {
     // iOS returns no frames before `sourceLoad`. Android reads the file without the player.
     if (Platform.OS === 'ios') await waitForSourceLoad(player, videoPath);
-    const [frame] = await player.generateThumbnailsAsync([timeSec], {
-      maxWidth: THUMBNAIL_SIZE_PX,
-      maxHeight: THUMBNAIL_SIZE_PX,
-    });
+    const options = maxSizePx === undefined ? undefined : { maxWidth: maxSizePx, maxHeight: maxSizePx };
+    const [frame] = await player.generateThumbnailsAsync([timeSec], options);
     if (!frame) throw new Error(`${videoPath} has no frame at ${timeSec} s`);
     return frame;
   } finally {
@@ -82,11 +85,12 @@ function loadImage(path: string): Promise<ImageRef> {
 async function saveResizedImage(
   image: ImageRef | VideoThumbnail,
   size: { width?: number; height?: number },
+  quality = JPEG_QUALITY,
 ): Promise<string> {
   let resizedImage: ImageRef | undefined;
   try {
     resizedImage = await renderImage(ImageManipulator.manipulate(image).resize(size));
-    return (await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
   } finally {
     resizedImage?.release();
     image.release();

@@ -12,6 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   hint?: string;
   /** Replaces the hint. */
   error?: string;
+  onFocus?: () => void;
   onBlur?: () => void;
 }
 
@@ -20,6 +21,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -47,7 +49,10 @@ export function TextField({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={maxFontScale}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

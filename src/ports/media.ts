@@ -2,10 +2,14 @@
 export const THUMBNAIL_SIZE_PX = 360;
 /** Side of the square that `readPixels` scales an image to. */
 export const PIXEL_GRID_SIZE_PX = 32;
+/** Added to a frame's presentation time, so that a decoder's rounding does not select the frame before it. */
+export const FRAME_TIME_MARGIN_SEC = 0.0005;
 
 /** Writes JPEG thumbnails, replacing `outputPath`. Paths are `FileStore` paths. Safe while the microphone runs. */
 export interface Thumbnailer {
   createVideoThumbnail(videoPath: string, timeSec: number, outputPath: string): Promise<void>;
+  /** Writes the frame whose presentation time is `timeSec`, at full size. */
+  writeVideoFrame(videoPath: string, timeSec: number, outputPath: string): Promise<void>;
   createPhotoThumbnail(photoPath: string, outputPath: string): Promise<void>;
   /** Resolves with the image's RGBA bytes at `PIXEL_GRID_SIZE_PX`. Rejects if it cannot be decoded. */
   readPixels(imagePath: string): Promise<Uint8Array>;

@@ -1,18 +1,23 @@
-import type { ComponentType, ReactElement, Ref } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { Coordinates } from './location';
 
-export interface MediaPlayerHandle {
-  seekTo(timeSec: number): void;
-}
-
-/** Plays a video or audio file inside its parent, without controls. Never mount it while the microphone runs. */
+/**
+ * Plays a video or audio file inside its parent, without controls. On iOS, mounting it, playing and pausing can change
+ * the audio session, so a session must be paused meanwhile. A paused player leaves the audio session alone.
+ */
 export interface MediaPlayerProps {
-  ref: Ref<MediaPlayerHandle>;
   /** Constant for the lifetime of the view. */
   uri: string;
   isPlaying: boolean;
   isMuted: boolean;
-  /** Called about 10 times a second during playback. */
+  /** The speed as a factor, from 0.25 to 2. The pitch stays the same. */
+  rate: number;
+  /** Read on mount and when `seekCount` changes. A frame's presentation time shows exactly that frame. */
+  timeSec: number;
+  seekCount: number;
+  /** Many seeks follow each other. Set it only while `isPlaying` is false. */
+  isScrubbing: boolean;
+  /** Called about 10 times a second during playback, and with the exact position after a pause. */
   onTimeChange: (timeSec: number) => void;
   /** The system paused playback, for a call or on backgrounding. */
   onPause: () => void;

@@ -70,6 +70,11 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
   const thumbnailer = {
     createVideoThumbnail: (path: string, _timeSec: number, outputPath: string) => writeThumbnail(path, outputPath),
     createPhotoThumbnail: writeThumbnail,
+    writtenFrameTimesSec: [] as number[],
+    writeVideoFrame(path: string, timeSec: number, outputPath: string) {
+      thumbnailer.writtenFrameTimesSec.push(timeSec);
+      return writeThumbnail(path, outputPath);
+    },
     /** Of every pixel of every image, from 0 to 255. */
     luma: 128,
     async readPixels(imagePath: string) {

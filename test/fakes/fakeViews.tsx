@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { DateTimePickerProps, MapViewProps, MediaPlayerProps, NativeViews } from '../../src/ports/views';
 
@@ -15,6 +15,7 @@ function createPropsRegistry<Props>(viewName: string) {
       mountedProps.add(props);
       return () => void mountedProps.delete(props);
     },
+    getMountedCount: () => mountedProps.size,
     getProps() {
       const props = [...mountedProps].at(-1);
       if (!props) throw new Error(`${viewName} is not mounted`);
@@ -24,9 +25,10 @@ function createPropsRegistry<Props>(viewName: string) {
 }
 
 /** The native views. A test reads their props, and calls their callbacks to raise a native event. */
-export function createFakeViews(isMicrophoneOn: () => boolean) {
+export function createFakeViews() {
   const players = createPropsRegistry<MediaPlayerProps>('MediaPlayer');
   const maps = createPropsRegistry<MapViewProps>('MapView');
+  /** Includes the initial position of each player. */
   const seekTimesSec: number[] = [];
   let previewMountCount = 0;
 
@@ -40,12 +42,9 @@ export function createFakeViews(isMicrophoneOn: () => boolean) {
   }
 
   function MediaPlayer(props: MediaPlayerProps) {
-    const { ref } = props;
-    useImperativeHandle(ref, () => ({ seekTo: (timeSec) => seekTimesSec.push(timeSec) }));
-    useEffect(() => {
-      if (isMicrophoneOn()) throw new Error('MediaPlayer is mounted while the microphone runs');
-      return players.registerProps(props);
-    }, [props]);
+    const recordSeek = useEffectEvent(() => void seekTimesSec.push(props.timeSec));
+    useEffect(() => recordSeek(), [props.seekCount]);
+    useEffect(() => players.registerProps(props), [props]);
     return null;
   }
 
@@ -62,6 +61,7 @@ export function createFakeViews(isMicrophoneOn: () => boolean) {
   return {
     components,
     getPlayer: players.getProps,
+    getPlayerCount: players.getMountedCount,
     getMap: maps.getProps,
     seekTimesSec,
     getPreviewMountCount: () => previewMountCount,

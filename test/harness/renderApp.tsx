@@ -16,7 +16,7 @@ type Name = string | RegExp;
 
 /** A test phone with the fake views, whose user has seen the intro and chosen Fixed level. Call `renderApp` last. */
 export function createAppPhone(options: TestPhoneOptions & { isFreshInstall?: boolean } = {}) {
-  const views = createFakeViews((): boolean => phone.microphone.isOn());
+  const views = createFakeViews();
   const settings = options.isFreshInstall
     ? undefined
     : { introSeen: true, triggerMode: 'level' as const, ...options.settings };

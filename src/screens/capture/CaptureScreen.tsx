@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Scrim } from '../../components/Scrim';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS } from '../../theme/tokens';
 import { CaptureControls } from './CaptureControls';
 import { DimmedScreen } from './DimmedScreen';
-import { Scrim } from './Scrim';
+
+/** Darkens the image behind the status bar and the summary line. */
+const SCRIM_STOPS = [
+  { offset: 0, stopOpacity: 0.55 },
+  { offset: 0.16, stopOpacity: 0 },
+  { offset: 0.6, stopOpacity: 0 },
+  { offset: 0.84, stopOpacity: 0.68 },
+  { offset: 1, stopOpacity: 0.85 },
+];
 
 /** Larger text would push the controls over the whole picture. */
 const MAX_FONT_SCALE = 1.4;
@@ -31,7 +40,7 @@ export function CaptureScreen(): ReactElement {
           <CameraPreview />
         </View>
         <View aria-hidden={isDimmed} onStartShouldSetResponderCapture={postponeDimming} style={StyleSheet.absoluteFill}>
-          <Scrim />
+          <Scrim stops={SCRIM_STOPS} />
           <CaptureControls />
         </View>
         {isDimmed && sessionId !== null && <DimmedScreen sessionId={sessionId} />}

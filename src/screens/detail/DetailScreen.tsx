@@ -1,54 +1,39 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { ActionBar } from '../../components/ActionBar';
-import { IconButton } from '../../components/IconButton';
-import type { Recording } from '../../core/library/recording';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useContentInsets } from '../../hooks/useContentInsets';
-import { useRecordingTitle } from '../../hooks/useDateFormatter';
-import { useGoBackWhen } from '../../hooks/useGoBackWhen';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useEffect, type ReactElement } from 'react';
+import type { BarAction } from '../../components/ActionBar';
+import { PlayerSurface } from '../../components/PlayerSurface';
 import { useRecordingActions } from '../../components/useRecordingActions';
+import type { Recording } from '../../core/library/recording';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
-import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { MediaViewer } from './MediaViewer';
-import { NoteField } from './NoteField';
-import { Pager } from './Pager';
-import { RecordingFacts } from './RecordingFacts';
-import { TagChips } from './TagChips';
+import type { ScreenProps } from '../../navigation/routes';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { AudioLayout } from './AudioLayout';
+import { ImageLayout } from './ImageLayout';
+import { useAmplification } from './useAmplification';
+import { useDetailPlayback, type Playlist } from './useDetailPlayback';
 
-interface RecordingDetailProps {
-  recording: Recording;
-  /** The list that previous and next move through. */
-  siblings: readonly Recording[];
-  onShow: (recordingId: string) => void;
+/** Each action calls `onStart` first. The photo library takes no audio. */
+function useDetailActions(recording: Recording, onStart: () => void): BarAction[] {
+  const { share, saveToPhotos, findSimilar, showOnMap, delete: deleteRecording } = useRecordingActions([recording]);
+  return [share, ...(recording.kind === 'audio' ? [] : [saveToPhotos]), findSimilar, showOnMap, deleteRecording].map(
+    (action) => ({
+      ...action,
+      onPress() {
+        onStart();
+        action.onPress();
+      },
+    }),
+  );
 }
 
-function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps): ReactElement {
-  const navigation = useAppNavigation();
+function RecordingDetail({ playlist, ...screenProps }: ScreenProps<'Detail'> & { playlist: Playlist }): ReactElement {
   const { adapters, recordings } = useServices();
-  const { paddingHorizontal } = useContentInsets(Infinity);
-  const isLandscape = useIsLandscape();
-  const title = useRecordingTitle(recording);
-  const actions = useRecordingActions([recording]);
-  const [isFullScreen, setIsFullScreen] = useState(false);
-  const inlineLayout = isLandscape ? 'column' : 'fullWidth';
-  const hasColumns = isLandscape && !isFullScreen;
-  const { id, isWatched } = recording;
-  useAndroidBack(isFullScreen ? () => setIsFullScreen(false) : null);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerTitle: title,
-      headerShown: !isFullScreen,
-      gestureEnabled: !isFullScreen,
-      headerRight: () => <IconButton icon={Maximize2} label="Full screen" onPress={() => setIsFullScreen(true)} />,
-    });
-  }, [navigation, title, isFullScreen]);
+  const playback = useDetailPlayback(playlist, screenProps);
+  const amplification = useAmplification(playlist.recording);
+  const actions = useDetailActions(playlist.recording, playback.player.pause);
+  const layoutProps = { playlist, playback, amplification, actions };
+  const { id, kind, isWatched } = playlist.recording;
 
   useEffect(() => {
     if (isWatched) return;
@@ -58,67 +43,36 @@ function RecordingDetail({ recording, siblings, onShow }: RecordingDetailProps):
   }, [adapters, recordings, id, isWatched]);
 
   return (
-    <View style={styles.screen}>
-      <KeyboardAwareScrollView
-        bottomOffset={SPACING.xxl}
-        keyboardShouldPersistTaps="handled"
-        scrollEnabled={!isFullScreen}
-      >
-        <View style={hasColumns && [styles.columns, { paddingHorizontal }]}>
-          <MediaViewer
-            recording={recording}
-            layout={isFullScreen ? 'fullScreen' : inlineLayout}
-            onExitFullScreen={() => setIsFullScreen(false)}
-            overlay={
-              siblings.length > 1 && (
-                <Pager
-                  index={siblings.indexOf(recording)}
-                  count={siblings.length}
-                  isFullScreen={isFullScreen}
-                  onChange={(index) => onShow(siblings[index]!.id)}
-                />
-              )
-            }
-          />
-          {!isFullScreen && (
-            <View key={id} style={[styles.details, hasColumns ? styles.detailsColumn : { paddingHorizontal }]}>
-              <TagChips recording={recording} />
-              <NoteField recording={recording} />
-              <RecordingFacts recording={recording} onShowMap={actions.showOnMap.onPress} />
-            </View>
-          )}
-        </View>
-      </KeyboardAwareScrollView>
-      {!isFullScreen && (
-        <ActionBar actions={[actions.share, actions.saveToPhotos, actions.showOnMap, actions.delete]} />
+    <>
+      {kind !== 'video' && amplification.status !== 'preparing' && (
+        <PlayerSurface isHidden player={playback.player} recordingId={id} substitutePath={amplification.copyPath} />
       )}
-    </View>
+      {kind === 'audio' ? (
+        <AudioLayout {...layoutProps} />
+      ) : (
+        <ThemeProvider colorScheme="dark">
+          <ImageLayout {...layoutProps} />
+        </ThemeProvider>
+      )}
+    </>
   );
 }
 
-export function DetailScreen({ navigation, route: { params } }: ScreenProps<'Detail'>): ReactElement | null {
+export function DetailScreen({ navigation, route }: ScreenProps<'Detail'>): ReactElement | null {
   const { library } = useServices();
-  const siblings = useRecordings(params.orderedIds);
+  const { recordingId, orderedIds } = route.params;
+  const recordings = useRecordings(orderedIds);
   // After a deletion the next recording takes over, or the previous one at the end of the list.
-  const shownId = params.orderedIds
-    .slice(params.orderedIds.indexOf(params.recordingId))
-    .find((id) => library.getRecording(id));
-  const recording = siblings.find(({ id }) => id === shownId) ?? siblings.at(-1);
+  const shownId = orderedIds.slice(orderedIds.indexOf(recordingId)).find((id) => library.getRecording(id));
+  const recording = recordings.find(({ id }) => id === shownId) ?? recordings.at(-1);
   useGoBackWhen(!recording);
 
-  if (!recording) return null;
-  return (
-    <RecordingDetail
-      recording={recording}
-      siblings={siblings}
-      onShow={(recordingId) => navigation.setParams({ recordingId })}
-    />
-  );
-}
+  function showIndex(index: number): void {
+    const nextRecording = recordings[index];
+    if (nextRecording) navigation.setParams({ recordingId: nextRecording.id, startSec: undefined });
+  }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  columns: { flexDirection: 'row', gap: SPACING.xl },
-  detailsColumn: { ...EQUAL_COLUMN, paddingTop: 0 },
-  details: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-});
+  if (!recording) return null;
+  const playlist = { recordings, recording, index: recordings.indexOf(recording), showIndex };
+  return <RecordingDetail navigation={navigation} route={route} playlist={playlist} />;
+}

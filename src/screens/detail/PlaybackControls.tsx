@@ -1,136 +1,110 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useRef, type ReactElement } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
-import { getAdjustableProps } from '../../components/adjustableProps';
-import { IconButton } from '../../components/IconButton';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Text } from '../../components/Text';
-import { Envelope } from '../../components/Waveform';
-import { formatDuration, formatTimer } from '../../core/format/quantities';
-import { isSoundMissing, type Recording } from '../../core/library/recording';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { createThemedStyles } from '../../theme/ThemeProvider';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import type { Playback } from './usePlayback';
+import { Touchable } from '../../components/Touchable';
+import { getPlaybackPath, isSoundMissing } from '../../core/library/recording';
+import type { PlaybackRate, Player } from '../../core/playback/player';
+import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import type { Playlist } from './useDetailPlayback';
 
-const BAR_PITCH = 5;
-const SCREEN_READER_STEP_COUNT = 10;
+const PLAY_BUTTON_SIZE = 68;
+const SKIP_BUTTON_SIZE = 56;
+const MAX_FONT_SCALE = 1.2;
+const RATE_LABELS: Record<PlaybackRate, string> = { 0.25: '¼×', 0.5: '½×', 1: '1×', 2: '2×' };
 
 interface PlaybackControlsProps {
-  recording: Recording;
-  playback: Playback;
-  isMuted: boolean;
-  onToggleMute: () => void;
+  playlist: Playlist;
+  player: Player;
+  /** The file to play is not ready yet. */
+  isBusy: boolean;
 }
 
-function Scrubber({ recording, playback }: Pick<PlaybackControlsProps, 'recording' | 'playback'>): ReactElement {
+/** Speed, Previous, Play, Next and Mute. Each keeps its position when it does not apply. */
+export function PlaybackControls({ playlist, player, isBusy }: PlaybackControlsProps): ReactElement {
   const styles = useStyles();
-  const [{ width }, handleLayout] = useLayoutSize();
-  const leftEdgeRef = useRef(0);
-  const { timeSec, durationSec, seekTo } = playback;
-  const getOffset = (positionSec: number): number =>
-    durationSec > 0 ? Math.min(1, positionSec / durationSec) * width : 0;
-
-  function seekToTouch({ nativeEvent }: GestureResponderEvent): void {
-    seekTo(((nativeEvent.pageX - leftEdgeRef.current) / width) * durationSec);
-  }
-
-  /** Returns true, which keeps Android's scroll view from taking over the drag. */
-  function startDrag(event: GestureResponderEvent): boolean {
-    // During a move, Android reports `locationX` within whichever view is under the finger.
-    leftEdgeRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    seekToTouch(event);
-    return true;
-  }
-
-  return (
-    <View
-      {...getAdjustableProps({
-        label: 'Playback position',
-        value: Math.round(timeSec),
-        valueText: `${formatTimer(timeSec)} of ${formatTimer(durationSec)}`,
-        range: { min: 0, max: Math.round(durationSec) },
-        onStep: (direction) => seekTo(timeSec + (direction * durationSec) / SCREEN_READER_STEP_COUNT),
-      })}
-      onLayout={handleLayout}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startDrag}
-      onResponderMove={seekToTouch}
-      style={styles.scrubber}
-    >
-      {recording.trigger === 'sound' && <View style={[styles.preRoll, { width: getOffset(recording.preRollSec) }]} />}
-      <Envelope
-        recording={recording}
-        barCount={Math.floor(width / BAR_PITCH)}
-        height={TOUCH_TARGET_SIZE - SPACING.xs}
-      />
-      <View style={[styles.playhead, { transform: [{ translateX: getOffset(timeSec) }] }]} />
-    </View>
+  const { colors } = useTheme();
+  const { recordings, index, recording, showIndex } = playlist;
+  const { status, rate, isMuted } = useStore(
+    player.store,
+    useShallow((state) => ({ status: state.status, rate: state.rate, isMuted: state.isMuted })),
   );
-}
+  const isUnplayable = status === 'failed' || getPlaybackPath(recording) === null;
+  const PlayIcon = status === 'playing' ? Pause : Play;
+  const VolumeIcon = isMuted || isSoundMissing(recording) ? VolumeX : Volume2;
 
-function describeStart(recording: Recording): string {
-  const { trigger, preRollSec } = recording;
-  if (isSoundMissing(recording)) return 'No sound was recorded';
-  return trigger === 'sound' && preRollSec >= 0.5 ? `Starts ${formatDuration(preRollSec)} before the sound` : '';
-}
+  function renderSkipButton(Icon: LucideIcon, label: string, targetIndex: number): ReactElement {
+    return (
+      <Touchable
+        label={label}
+        disabled={recordings[targetIndex] === undefined}
+        onPress={() => showIndex(targetIndex)}
+        style={[styles.button, styles.skipButton]}
+      >
+        <Icon size={28} color={colors.text} fill={colors.text} />
+      </Touchable>
+    );
+  }
 
-export function PlaybackControls({ recording, playback, isMuted, onToggleMute }: PlaybackControlsProps): ReactElement {
-  const styles = useStyles();
-  const { isPlaying, timeSec, durationSec } = playback;
   return (
-    <View>
-      <View style={styles.controls}>
-        <IconButton
-          icon={isPlaying ? Pause : Play}
-          label={isPlaying ? 'Pause' : 'Play'}
-          color="text"
-          onPress={playback.togglePlayback}
-        />
-        <Scrubber recording={recording} playback={playback} />
-        <IconButton
-          icon={isMuted || isSoundMissing(recording) ? VolumeX : Volume2}
-          label={isMuted ? 'Unmute' : 'Mute'}
-          color="text"
-          isDisabled={isSoundMissing(recording)}
-          onPress={onToggleMute}
-        />
-      </View>
-      <View style={styles.captions}>
-        {[formatTimer(timeSec), describeStart(recording), formatTimer(durationSec)].map((caption, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            color="textSecondary"
-            isCentered
-            isTabular
-            style={index === 1 ? styles.startCaption : styles.timeCaption}
-          >
-            {caption}
-          </Text>
-        ))}
-      </View>
+    <View style={styles.row}>
+      <Touchable
+        label="Playback speed"
+        aria-valuetext={RATE_LABELS[rate]}
+        disabled={isUnplayable}
+        onPress={player.cycleRate}
+        style={[styles.button, styles.sideButton, rate !== 1 && styles.activeButton]}
+      >
+        <Text
+          variant="callout"
+          weight="semibold"
+          color={rate === 1 ? 'text' : 'background'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {RATE_LABELS[rate]}
+        </Text>
+      </Touchable>
+      {renderSkipButton(SkipBack, 'Previous recording', index - 1)}
+      <Touchable
+        label={status === 'playing' ? 'Pause' : 'Play'}
+        aria-busy={isBusy}
+        disabled={isUnplayable}
+        onPress={status === 'playing' ? player.pause : player.play}
+        style={[styles.button, styles.playButton]}
+      >
+        {isBusy ? (
+          <ActivityIndicator color={colors.onAccent} />
+        ) : (
+          <PlayIcon size={28} color={colors.onAccent} fill={colors.onAccent} />
+        )}
+      </Touchable>
+      {renderSkipButton(SkipForward, 'Next recording', index + 1)}
+      <Touchable
+        label={isMuted ? 'Unmute' : 'Mute'}
+        disabled={isUnplayable || isSoundMissing(recording)}
+        onPress={player.toggleMute}
+        style={[styles.button, styles.sideButton, isMuted && styles.activeButton]}
+      >
+        <VolumeIcon size={22} color={isMuted ? colors.background : colors.text} />
+      </Touchable>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.sm },
-  scrubber: { flex: 1, height: TOUCH_TARGET_SIZE, justifyContent: 'center', pointerEvents: 'box-only' },
-  preRoll: { position: 'absolute', top: 0, bottom: 0, borderRadius: SPACING.sm, backgroundColor: colors.fill },
-  playhead: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -1.5,
-    width: 3,
-    borderRadius: 2,
-    backgroundColor: colors.text,
-  },
-  captions: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
-  startCaption: { flex: 1 },
-  timeCaption: { flexShrink: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  button: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
+  sideButton: { width: TOUCH_TARGET_SIZE, backgroundColor: colors.fill },
+  activeButton: { backgroundColor: colors.text },
+  skipButton: { width: SKIP_BUTTON_SIZE },
+  playButton: { width: PLAY_BUTTON_SIZE, backgroundColor: colors.accent },
 }));

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
@@ -8,19 +9,32 @@ import type { Recording } from '../../core/library/recording';
 import type { Tag } from '../../core/library/tag';
 import { useServices } from '../../hooks/useServices';
 import { useTagging } from '../../hooks/useTagging';
+import { SPACING } from '../../theme/tokens';
 
-export function TagChips({ recording }: { recording: Recording }): ReactElement {
+interface TagChipsProps {
+  recording: Recording;
+  /** The chips scroll sideways and do not wrap. */
+  isSingleLine?: boolean;
+  onAddStart: () => void;
+}
+
+export function TagChips({ recording, isSingleLine, onAddStart }: TagChipsProps): ReactElement {
   const tags = useStore(useServices().library.store, (state) => state.tags);
   const setTagApplied = useTagging([recording]);
-  const [isAdding, setIsAdding] = useState(false);
+  const [formState, setFormState] = useState<'closed' | 'empty' | 'edited'>('closed');
+
+  function startAdding(): void {
+    onAddStart();
+    setFormState('empty');
+  }
 
   function applyNewTag(tag: Tag): void {
     setTagApplied(tag, true);
-    setIsAdding(false);
+    setFormState('closed');
   }
 
-  return (
-    <ChipGroup>
+  const chips = (
+    <>
       {tags.map((tag) => {
         const isApplied = recording.tagIds.includes(tag.id);
         return (
@@ -33,12 +47,36 @@ export function TagChips({ recording }: { recording: Recording }): ReactElement 
           />
         );
       })}
-      <Chip icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />
-      {isAdding && (
-        <Sheet title="New tag" closeLabel="Cancel" hasUnsavedInput onClose={() => setIsAdding(false)}>
-          <TagForm onSave={applyNewTag} />
+      <Chip icon={Plus} label="New tag" onPress={startAdding} />
+    </>
+  );
+
+  return (
+    <>
+      {isSingleLine ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.line}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        <ChipGroup>{chips}</ChipGroup>
+      )}
+      {formState !== 'closed' && (
+        <Sheet
+          title="New tag"
+          closeLabel="Cancel"
+          hasUnsavedInput={formState === 'edited'}
+          onClose={() => setFormState('closed')}
+        >
+          <TagForm onEdit={() => setFormState('edited')} onSave={applyNewTag} />
         </Sheet>
       )}
-    </ChipGroup>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ line: { gap: SPACING.sm, paddingHorizontal: SPACING.md } });

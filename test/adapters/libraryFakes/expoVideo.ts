@@ -19,9 +19,13 @@ export const fakeVideo = {
 class VideoPlayer extends SharedObject {
   status = fakeVideo.initialStatus;
   playing = false;
-  currentTime = 0;
+  preservesPitch = isIos;
+  scrubbingModeOptions = { scrubbingModeEnabled: false };
+  positionSec = 0;
   timeUpdateEventInterval = 0;
   private isMuted = false;
+  private rate = 1;
+  private chaseTimeSec = 0;
   private isSourceLoaded = false;
   private readonly subscriptions = new Set<{ name: string; listener: (event?: object) => void }>();
 
@@ -37,6 +41,34 @@ class VideoPlayer extends SharedObject {
   set muted(isMuted: boolean) {
     this.isMuted = isMuted;
     iosAudioSession.setCategory('playback', iosAudioSession.options);
+  }
+
+  get playbackRate() {
+    return this.rate;
+  }
+
+  /** iOS assigns `AVPlayer.rate`, which starts a paused player. */
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    if (isIos) this.setPlaying(true);
+  }
+
+  get currentTime() {
+    return this.positionSec;
+  }
+
+  /** Android rounds down to milliseconds. In scrubbing mode, iOS drops a seek to that mode's previous target. */
+  set currentTime(timeSec: number) {
+    if (isIos && this.scrubbingModeOptions.scrubbingModeEnabled) {
+      if (timeSec === this.chaseTimeSec) return;
+      this.chaseTimeSec = timeSec;
+    }
+    this.positionSec = isIos ? timeSec : Math.floor(timeSec * 1000) / 1000;
+  }
+
+  /** After a seek, AVPlayer shows the frame that contains the position, and ExoPlayer the first at or after it. */
+  getShownFrameIndex(frameRate: number) {
+    return isIos ? Math.floor(this.positionSec * frameRate) : Math.ceil(this.positionSec * frameRate);
   }
 
   play() {
@@ -68,8 +100,8 @@ class VideoPlayer extends SharedObject {
   }
 
   setPlaying(isPlaying: boolean) {
-    iosAudioSession.setCategory('playback', iosAudioSession.options);
     if (this.playing === isPlaying) return;
+    iosAudioSession.setCategory('playback', iosAudioSession.options);
     this.playing = isPlaying;
     this.emit('playingChange', { isPlaying });
   }

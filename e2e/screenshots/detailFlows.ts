@@ -1,0 +1,88 @@
+import { FORTNIGHT_SETUP, type Driver, type Flow } from './driver';
+
+const DOGS_ROW = /^Video, .*Both dogs/;
+
+async function openSearchResult({ pressControl, page }: Driver, searchText: string): Promise<void> {
+  await pressControl('Library');
+  await pressControl('Search');
+  await page.getByPlaceholder(/Search/).fill(searchText);
+  await pressControl(new RegExp(`^(Video|Photo|Sound), .*${searchText}`));
+}
+
+export const DETAIL_FLOWS: Flow[] = [
+  {
+    name: 'detail',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl(/^Video, .*dB/);
+      await waitForText('Recorded in the dark');
+      await takeScreenshot('detail-dark-video');
+      while (!(await page.getByLabel('Louder').isVisible())) await pressControl('Next recording');
+      await takeScreenshot('detail-audio-suggestion');
+    },
+  },
+  {
+    name: 'detail-video',
+    isMain: true,
+    setup: { sampleLibrary: 'lite' },
+    async runSteps({ page, pressControl, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl(DOGS_ROW);
+      await takeScreenshot('detail');
+      await pressControl('Pause');
+      await pressControl('Playback speed');
+      await pressControl('Next frame');
+      await takeScreenshot('detail-paused');
+      await pressControl('More');
+      await takeScreenshot('detail-menu');
+      await pressControl('Full screen');
+      await takeScreenshot('detail-full-screen');
+      await pressControl('Exit full screen');
+      await pressControl('Details');
+      await page.getByText('Loudest').waitFor();
+      await takeScreenshot('detail-expanded');
+    },
+  },
+  {
+    name: 'detail-audio',
+    setup: FORTNIGHT_SETUP,
+    async runSteps(driver) {
+      const { page, pressControl, fillField, setState, waitForText, takeScreenshot } = driver;
+      await openSearchResult(driver, 'Snoring');
+      await pressControl('Louder');
+      await pressControl('More');
+      await pressControl(/^Play all from here/);
+      await takeScreenshot('detail-audio-play-all');
+      await setState({ freeSpaceBytes: 50_000_000 });
+      await pressControl('Next recording');
+      await takeScreenshot('detail-louder-no-space');
+      await pressControl('OK');
+      await pressControl('More');
+      await pressControl('Stay on this recording');
+      await page.evaluate(async () => {
+        for (const name of await window.preview.files.listFileNames('recordings')) {
+          await window.preview.corruptFile(`recordings/${name}`);
+        }
+      });
+      await pressControl('Next recording');
+      await waitForText('can’t be played');
+      await takeScreenshot('detail-audio-unplayable');
+      await setState({ storageFault: 'failingWrites' });
+      await fillField('Note', 'On my back again');
+      await waitForText('Not saved');
+      await takeScreenshot('detail-note-failed');
+    },
+  },
+  {
+    name: 'detail-photo',
+    setup: FORTNIGHT_SETUP,
+    async runSteps(driver) {
+      await openSearchResult(driver, 'gate');
+      await driver.takeScreenshot('detail-photo');
+      await driver.page.getByRole('img', { name: 'Photo' }).dblclick({ delay: 30 });
+      await driver.takeScreenshot('detail-photo-zoomed');
+    },
+  },
+];

@@ -1,0 +1,146 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import Info from 'lucide-react-native/icons/info';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBar } from '../../components/ActionBar';
+import { Capsule } from '../../components/Capsule';
+import { IconButton } from '../../components/IconButton';
+import { Scrim } from '../../components/Scrim';
+import { Sheet } from '../../components/Sheet';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
+import { DetailHeader } from './DetailHeader';
+import { DetailsSheet, useCollapsedSheetHeight } from './DetailsSheet';
+import { ImageControls } from './ImageControls';
+import { PhotoPage, Poster, VideoPage } from './ImagePage';
+import type { LayoutProps } from './layoutProps';
+import { RecordingDetails } from './RecordingDetails';
+import { Pages, useSwipePager } from './SwipePager';
+
+const MAX_OVERLAY_FONT_SCALE = 1.2;
+const HEADER_SCRIM_STOPS = [
+  { offset: 0, stopOpacity: 0.7 },
+  { offset: 0.65, stopOpacity: 0.55 },
+  { offset: 1, stopOpacity: 0 },
+];
+
+/** What covers the image: nothing, the controls, or also all details. */
+type Overlay = 'none' | 'controls' | 'details';
+
+/** A video or photo. The image keeps its position in the tree in every state and orientation, so playback continues. */
+export function ImageLayout({ playlist, playback, amplification, actions }: LayoutProps): ReactElement {
+  const isFocused = useIsFocused();
+  const isLandscape = useIsLandscape();
+  const { top, right } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const collapsedSheetHeight = useCollapsedSheetHeight();
+  const [toolbarSize, handleToolbarLayout] = useLayoutSize();
+  const [overlay, setOverlay] = useState<Overlay>('controls');
+  const pager = useSwipePager(playlist);
+  const { recording } = playlist;
+  const hasBottomBars = overlay !== 'none' && !isLandscape;
+  useAndroidBack(isFocused && overlay !== 'controls' ? showControls : null);
+
+  function showControls(): void {
+    Keyboard.dismiss();
+    setOverlay('controls');
+  }
+
+  function showDetails(): void {
+    playback.pauseAutoPlay();
+    setOverlay('details');
+  }
+
+  function handleImageTap(): void {
+    if (overlay === 'controls') setOverlay('none');
+    else showControls();
+  }
+
+  const details = (
+    <RecordingDetails key={recording.id} recording={recording} isCompact={!isLandscape} onEditStart={showDetails} />
+  );
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="light" hidden={overlay === 'none'} />}
+      <View style={[styles.fill, hasBottomBars && { paddingBottom: collapsedSheetHeight }]}>
+        <ThemeProvider colorScheme="dark" maxFontScale={MAX_OVERLAY_FONT_SCALE}>
+          <View style={styles.fill}>
+            <GestureDetector gesture={pager.gesture}>
+              <View style={StyleSheet.absoluteFill}>
+                <Pages pager={pager} playlist={playlist} renderPreview={(neighbor) => <Poster recording={neighbor} />}>
+                  {recording.kind === 'video' ? (
+                    <VideoPage recording={recording} player={playback.player} onTap={handleImageTap} />
+                  ) : (
+                    <PhotoPage recording={recording} onTap={handleImageTap} />
+                  )}
+                </Pages>
+              </View>
+            </GestureDetector>
+            {overlay === 'none' ? (
+              <View style={[styles.exitButton, { top: top + SPACING.sm, right: right + SPACING.lg }]}>
+                <IconButton isOverMedia icon={Minimize2} label="Exit full screen" onPress={showControls} />
+              </View>
+            ) : (
+              <>
+                <View style={styles.header}>
+                  <Scrim stops={HEADER_SCRIM_STOPS} />
+                  <DetailHeader
+                    isOverMedia
+                    playlist={playlist}
+                    playback={playback}
+                    actions={isLandscape ? [{ icon: Info, label: 'Details', onPress: showDetails }, ...actions] : []}
+                    menuActions={[{ icon: Maximize2, label: 'Full screen', onPress: () => setOverlay('none') }]}
+                  />
+                </View>
+                <View style={styles.center}>
+                  {recording.kind !== 'audio' && recording.isDark && (
+                    <Capsule icon={Moon} label="Recorded in the dark" />
+                  )}
+                </View>
+                <ImageControls playlist={playlist} playback={playback} amplification={amplification} />
+              </>
+            )}
+          </View>
+        </ThemeProvider>
+        {hasBottomBars && (
+          <DetailsSheet
+            isExpanded={overlay === 'details'}
+            onChange={(isExpanded) => (isExpanded ? showDetails() : showControls())}
+            keyboardInset={Math.max(0, keyboardHeight - toolbarSize.height)}
+          >
+            {details}
+          </DetailsSheet>
+        )}
+      </View>
+      {hasBottomBars && (
+        <View onLayout={handleToolbarLayout}>
+          <ActionBar actions={actions} />
+        </View>
+      )}
+      {isLandscape && isFocused && overlay === 'details' && (
+        <Sheet title="Details" onClose={showControls}>
+          {details}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: MEDIA_COLORS.black },
+  fill: { flex: 1 },
+  header: { paddingBottom: SPACING.xxl, marginBottom: -SPACING.xxl, pointerEvents: 'box-none' },
+  center: { flex: 1, justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  exitButton: { position: 'absolute' },
+});
