@@ -60,7 +60,7 @@ test('acceptance check 3: trigger starts a recording within 0.5 s and stops it a
   expect(endMs! - callMs).toBe(5000);
   await app.press('Disarm');
   await app.press('Library');
-  expect(screen.getByText(/Sound · level 85/)).toBeOnTheScreen();
+  expect(screen.getByText(/dB above background/)).toBeOnTheScreen();
   expect(await app.loadStoredRecordings()).toMatchObject([{ trigger: 'sound' }]);
 });
 

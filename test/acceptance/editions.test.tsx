@@ -82,7 +82,7 @@ describe('the full edition', () => {
     await captureSound(app);
 
     expect(await app.loadStoredRecordings()).toMatchObject([
-      { kind: 'photo', audioPath: expect.stringMatching(/\.m4a$/) },
+      { kind: 'photo', audioPath: expect.stringMatching(/\.wav$/) },
     ]);
   });
 });

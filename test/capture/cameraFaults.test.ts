@@ -1,53 +1,82 @@
-import { createSyntheticVideo } from '../fakes/syntheticMedia';
+import { getDurationMs } from '../../src/core/sessions/period';
+import { MINUTE_MS } from '../../src/core/time/units';
 import {
   CLIP_LENGTH_MS,
   COOLDOWN_MS,
+  findSoundInRecordings,
   launchArmedApp,
   launchIdleApp,
   launchRecordingApp,
-  listTemporaryPaths,
-  relaunchApp,
   type CaptureDriver,
 } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
 
-async function attemptCaptures(app: CaptureDriver, attemptCount: number) {
-  for (let index = 0; index < attemptCount; index++) {
-    await app.captureSound();
-    await app.phone.advanceBy(CAPTURE_TIMEOUT_MS + COOLDOWN_MS);
-  }
+async function attemptCapture(app: CaptureDriver) {
+  await app.captureSound(80);
+  await app.phone.advanceBy(CAPTURE_TIMEOUT_MS + COOLDOWN_MS);
 }
 
-describe.each(['reject', 'hang'] as const)('open with the fault %s', (fault) => {
-  test('is retried', async () => {
-    const app = await launchArmedApp();
-    app.phone.camera.injectFault('open', fault, 2);
+/** Every `open` rejects until `clearFaults`. */
+async function disableCamera({ phone, capture }: CaptureDriver) {
+  phone.camera.injectFault('open', 'reject', Infinity);
+  capture.flipCamera();
+  await phone.advanceBy(SETTLE_MS);
+}
 
-    app.capture.flipCamera();
-    await app.phone.advanceBy(20_000);
+test.each(['reject', 'hang'] as const)('open with the fault %s is retried', async (fault) => {
+  const app = await launchArmedApp();
+  app.phone.camera.injectFault('open', fault, 3);
 
-    expect([app.capture.cameraStatus.getState(), app.getPhase()]).toEqual(['ready', 'armed']);
-  });
+  app.capture.flipCamera();
+  await app.phone.advanceBy(40_000);
 
-  test('ends the session the third time in a row', async () => {
-    const app = await launchArmedApp();
-    app.phone.camera.injectFault('open', fault, 3);
-
-    app.capture.flipCamera();
-    await app.phone.advanceBy(30_000);
-
-    expect(app.getStopReason()).toBe('cameraFailed');
-  });
+  expect([app.capture.cameraStatus.getState(), app.getPhase()]).toEqual(['ready', 'armed']);
 });
 
-test('arming opens a failed camera again', async () => {
-  const app = await launchIdleApp();
-  app.phone.camera.injectFault('open', 'reject', 3);
-  app.capture.flipCamera();
+test('3 s without a camera are logged, and the session then records video again', async () => {
+  const app = await launchArmedApp();
+  await disableCamera(app);
+  await app.phone.advanceBy(2000);
+  app.phone.camera.clearFaults();
+  await app.phone.advanceBy(SETTLE_MS);
+
+  await app.captureSound();
+  await app.disarmTrigger();
+
+  const { restrictions } = app.getSessions()[0]!;
+  expect(restrictions.map((period) => [period.reason, getDurationMs(period)])).toEqual([['cameraFailed', 3300]]);
+  expect(app.getRecordings()).toMatchObject([{ kind: 'video' }]);
+});
+
+test.each(['video', 'photo'] as const)('without a camera, %s mode records audio and says so', async (mode) => {
+  const app = await launchArmedApp({ settings: { mode } });
+  await disableCamera(app);
+
+  await app.captureSound();
+
+  expect(app.getRecordings()).toMatchObject([{ kind: 'audio', trigger: 'sound' }]);
+  expect(app.getState().restriction).toBe('cameraFailed');
+});
+
+test('a capture that began without the camera continues as a video when it returns', async () => {
+  const app = await launchArmedApp({ settings: { lengthMode: 'continuous' } });
+  await disableCamera(app);
+  await app.phone.makeSound();
+
+  app.phone.camera.clearFaults();
   await app.phone.advanceBy(5000);
-  expect(app.capture.cameraStatus.getState()).toBe('failed');
+  await app.disarmTrigger();
+
+  expect(app.getRecordings()).toMatchObject([{ kind: 'video', isSilent: false }, { kind: 'audio' }]);
+});
+
+test('arming opens a failed camera without waiting for the next retry', async () => {
+  const app = await launchIdleApp();
+  await disableCamera(app);
+  await app.phone.advanceBy(15_000);
+  app.phone.camera.clearFaults();
 
   await app.armTrigger();
 
@@ -71,33 +100,24 @@ describe.each([
   ['photo', 'takePhoto', 'reject'],
   ['photo', 'takePhoto', 'hang'],
 ] as const)('a %s whose %s has the fault %s', (mode, method, fault) => {
-  test('is reported in a notice and in the session', async () => {
+  test('keeps the whole sound in an audio recording, with a notice', async () => {
     const app = await launchArmedApp({ settings: { mode } });
     app.phone.camera.injectFault(method, fault);
 
-    await attemptCaptures(app, 1);
-    await app.disarmTrigger();
+    await attemptCapture(app);
 
-    expect(app.getNoticeKinds()).toEqual(['captureLost']);
-    expect(app.getSessions()).toMatchObject([{ failedCaptureCount: 1 }]);
+    expect((await findSoundInRecordings(app, 80))[0]).toEqual([1.8, 1.9, 2]);
+    expect(app.getNoticeKinds()).toEqual(['savedAsAudio']);
   });
 
   test('does not prevent the next capture', async () => {
     const app = await launchArmedApp({ settings: { mode } });
-    app.phone.camera.injectFault(method, fault, 2);
+    app.phone.camera.injectFault(method, fault);
+    await attemptCapture(app);
 
-    await attemptCaptures(app, 3);
+    await app.captureSound(90);
 
-    expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
-  });
-
-  test('ends the session the third time in a row', async () => {
-    const app = await launchArmedApp({ settings: { mode } });
-    app.phone.camera.injectFault(method, fault, 3);
-
-    await attemptCaptures(app, 3);
-
-    expect(app.getStopReason()).toBe('cameraFailed');
+    expect(app.getRecordings()[0]).toMatchObject({ kind: mode, triggerLevel: 90, isSilent: false });
   });
 });
 
@@ -110,14 +130,25 @@ test('the file of a rejected recording is found and saved', async () => {
   expect(app.getRecordings()).toMatchObject([{ durationSec: expect.closeTo(7), isSilent: false }]);
 });
 
-test('a recording that the system ends is saved and reported as cut short', async () => {
+test('a recording that the system ends is saved, reported, and continued in a new video', async () => {
   const app = await launchRecordingApp();
 
   app.phone.camera.endRecording();
-  await app.phone.advanceBy(SETTLE_MS);
+  await app.phone.advanceBy(CLIP_LENGTH_MS);
 
-  expect(app.getRecordings()).toMatchObject([{ durationSec: expect.closeTo(4) }]);
+  const videos = app.getRecordings().filter(({ kind }) => kind === 'video');
+  expect(videos).toMatchObject([{ isSilent: false }, { durationSec: expect.closeTo(4), isSilent: false }]);
   expect(app.getNoticeKinds()).toEqual(['captureCutShort']);
+});
+
+test('a camera that opens but never records is retried with backoff', async () => {
+  const app = await launchArmedApp({ settings: { lengthMode: 'continuous' } });
+  app.phone.camera.injectFault('recordVideo', 'reject', Infinity);
+
+  await app.phone.makeSound();
+  await app.phone.advanceBy(MINUTE_MS);
+
+  expect(app.phone.camera.captures).toHaveLength(5);
 });
 
 test('a stop request that iOS loses before the first frame is repeated', async () => {
@@ -128,20 +159,5 @@ test('a stop request that iOS loses before the first frame is repeated', async (
   app.capture.stopClip();
   await app.phone.advanceBy(3000);
 
-  expect(app.getRecordings()).toHaveLength(1);
-});
-
-test('a file that the camera finishes after the timeout is recovered at the next launch', async () => {
-  const { phone } = await launchRecordingApp({ platform: 'android' });
-  phone.camera.injectFault('stopRecording', 'hang');
-  await phone.advanceBy(CLIP_LENGTH_MS + CAPTURE_TIMEOUT_MS);
-  const videoPath = listTemporaryPaths(phone).find((path) => path.endsWith('.mp4'))!;
-  phone.files.writeFile(
-    videoPath,
-    await createSyntheticVideo({ durationSec: 4.7, container: 'mp4', isPortrait: true }),
-  );
-
-  const app = await relaunchApp(phone);
-
-  expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
+  expect(app.getRecordings()).toMatchObject([{ kind: 'video' }]);
 });

@@ -23,6 +23,37 @@ describe('flash signal', () => {
   );
 });
 
+test.each([
+  [CLIP_LENGTH_MS - 1, true],
+  [CLIP_LENGTH_MS, false],
+])('with lightWhileRecording, %i ms after the trigger the torch is on: %s', async (elapsedMs, expected) => {
+  const app = await launchRecordingApp({ settings: { lightWhileRecording: true, flashSignal: true } }, elapsedMs);
+
+  expect(app.phone.camera.isTorchOn()).toBe(expected);
+});
+
+describe('zoom', () => {
+  test('lasts through arming, a rotation and a capture', async () => {
+    const app = await launchIdleApp();
+    app.capture.setZoom(0.4);
+
+    await app.armTrigger();
+    app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
+    await app.captureSound();
+
+    expect(app.phone.camera.getZoom()).toBe(0.4);
+  });
+
+  test('is reset by a flip', async () => {
+    const app = await launchIdleApp();
+    app.capture.setZoom(0.4);
+
+    app.capture.flipCamera();
+
+    expect(app.phone.camera.getZoom()).toBe(0);
+  });
+});
+
 describe('flip', () => {
   test('the next capture uses the other camera', async () => {
     const app = await launchArmedApp();

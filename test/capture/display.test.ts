@@ -63,7 +63,6 @@ test.each<[string, (app: CaptureDriver) => void]>([
   ['Disarm', (app) => app.capture.disarmTrigger()],
   ['leaving Capture', (app) => app.capture.setFocusedScreen(null)],
   ['backgrounding', (app) => app.phone.setVisibility('background')],
-  ['a call', (app) => app.phone.microphone.beginInterruption()],
 ])('%s restores the brightness and releases keep-awake at once', async (_name, endSession) => {
   const app = await launchDimmedApp();
 

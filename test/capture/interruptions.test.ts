@@ -1,5 +1,6 @@
+import { INTERRUPTION_RETRY_DELAY_MS } from '../../src/core/capture/audioStream/watchdog';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { COOLDOWN_MS, launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
+import { launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
@@ -34,29 +35,64 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
     expect(app.getRecordings()).toMatchObject([{ isSilent: false, peakLevel: 95, lat: expect.any(Number) }]);
   });
-
-  test('a call saves a manual recording and leaves a notice', async () => {
-    const app = await launchIdleApp({ platform });
-    await app.requestStart('record');
-    await app.phone.advanceBy(2000);
-
-    app.phone.microphone.beginInterruption();
-    await app.phone.advanceBy(SETTLE_MS);
-
-    expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
-    expect(app.getNoticeKinds()).toEqual(['call']);
-  });
 });
 
 describe('on iOS', () => {
-  test('a call saves the clip and ends the session', async () => {
+  test('an interruption of 1 s is a gap, after which the session records again', async () => {
+    const app = await launchArmedApp();
+    const startMs = app.phone.clock.getEpochMs();
+
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(1000);
+    app.phone.microphone.endInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+    await app.captureSound();
+    await app.disarmTrigger();
+
+    expect(app.getSessions()[0]!.gaps).toEqual([{ reason: 'interruption', startMs, endMs: startMs + 1000 }]);
+    expect(app.getRecordings()).toMatchObject([{ kind: 'video', isSilent: false }]);
+  });
+
+  test('an interruption saves the running clip, and pauses with its cause and time', async () => {
     const app = await launchRecordingApp();
+    const startMs = app.phone.clock.getMonotonicMs();
 
     app.phone.microphone.beginInterruption();
     await app.phone.advanceBy(SETTLE_MS);
 
     expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
+    expect(app.getState()).toMatchObject({ phase: 'paused', gap: { reason: 'interruption', startMs } });
+  });
+
+  test('an answered call ends the session', async () => {
+    const app = await launchArmedApp();
+
+    app.phone.microphone.beginInterruption();
+    app.phone.setVisibility('background');
+    await app.phone.advanceBy(0);
+
     expect(app.getStopReason()).toBe('call');
+  });
+
+  test('neither the end of a clip, Disarm nor Arm cuts off a ringing alarm', async () => {
+    const app = await launchRecordingApp();
+
+    app.phone.microphone.beginInterruption();
+    await app.disarmTrigger();
+    await app.armTrigger();
+    await app.phone.advanceBy(MINUTE_MS);
+
+    expect(app.phone.microphone.getActivationCountDuringInterruption()).toBe(0);
+  });
+
+  test('a session resumes by itself after an interruption whose end was never reported', async () => {
+    const app = await launchArmedApp();
+
+    app.phone.microphone.beginInterruption();
+    app.phone.microphone.endInterruption({ isReported: false });
+    await app.phone.advanceBy(INTERRUPTION_RETRY_DELAY_MS + SETTLE_MS);
+
+    expect(app.getPhase()).toBe('armed');
   });
 
   test('the meter resumes when a call ends', async () => {
@@ -71,7 +107,7 @@ describe('on iOS', () => {
   });
 
   test('arming works after a call whose end was never reported', async () => {
-    const app = await launchArmedApp();
+    const app = await launchIdleApp();
     app.phone.microphone.beginInterruption();
     await app.phone.advanceBy(MINUTE_MS);
     app.phone.microphone.endInterruption({ isReported: false });
@@ -98,14 +134,19 @@ describe('on iOS', () => {
 describe('on Android', () => {
   const platform = 'android';
 
-  test('a loss of audio focus saves the clip, and the session listens on', async () => {
-    const app = await launchRecordingApp({ platform, settings: { lengthSec: 60 } });
+  test('a call is logged as a gap without a signal, and the session listens on', async () => {
+    const app = await launchArmedApp({ platform });
+    const startMs = app.phone.clock.getEpochMs();
 
     app.phone.microphone.beginInterruption();
-    await app.phone.advanceBy(SETTLE_MS + COOLDOWN_MS);
+    await app.phone.advanceBy(40_000);
+    app.phone.microphone.endInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+    await app.disarmTrigger();
 
-    expect(app.getRecordings()).toHaveLength(1);
-    expect(app.getPhase()).toBe('armed');
+    expect(app.getSessions()).toMatchObject([
+      { stopReason: 'user', gaps: [{ reason: 'noSignal', startMs, endMs: startMs + 40_000 }] },
+    ]);
   });
 
   test.each([400, 2000])('a clip of %i ms is saved in the background, where no timer fires', async (elapsedMs) => {
@@ -126,12 +167,13 @@ describe('on Android', () => {
     expect(app.phone.camera.isTorchOn()).toBe(false);
   });
 
-  test('backgrounding before the first frame reports the lost capture', async () => {
+  test('backgrounding before the first frame keeps the sound, and says so', async () => {
     const app = await launchRecordingApp({ platform }, 0);
 
     app.phone.setVisibility('background');
     await app.phone.advanceBy(SETTLE_MS);
 
-    expect(app.getNoticeKinds()).toEqual(['captureLost']);
+    expect(app.getRecordings()).toMatchObject([{ kind: 'audio' }]);
+    expect(app.getNoticeKinds()).toEqual(['savedAsAudio']);
   });
 });

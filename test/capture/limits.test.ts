@@ -1,13 +1,20 @@
 import { MINUTE_MS } from '../../src/core/time/units';
-import { failStorage, launchArmedApp, launchDriver, launchIdleApp, launchRecordingApp } from '../harness/captureDriver';
+import {
+  delaySaves,
+  failStorage,
+  launchArmedApp,
+  launchDriver,
+  launchIdleApp,
+  launchRecordingApp,
+} from '../harness/captureDriver';
 import { createTestPhone, SETTLE_MS } from '../harness/testPhone';
 
 const MEGABYTE = 1_000_000;
 
 describe('Lite', () => {
-  async function launchLite(videoCount: number, autoRearm = true) {
-    const phone = createTestPhone({ edition: 'lite', settings: { lengthSec: 5, autoRearm } });
-    for (let index = 0; index < videoCount; index++) await phone.storeRecording();
+  async function launchLite(recordingCount: number, kind: 'video' | 'audio' = 'video') {
+    const phone = createTestPhone({ edition: 'lite', settings: { triggerMode: 'level', lengthSec: 5, mode: kind } });
+    for (let index = 0; index < recordingCount; index++) await phone.storeRecording({ kind });
     return launchDriver(phone);
   }
 
@@ -43,15 +50,52 @@ describe('Lite', () => {
     expect(await app.requestStart('record')).toBe('liteLimit');
   });
 
-  test('disarms when a timed-out capture holds the last slot, also without automatic re-arming', async () => {
-    const app = await launchLite(4, false);
+  test('starts no sixth video while the fifth is still saving', async () => {
+    const app = await launchLite(4);
     await app.armTrigger();
-    app.phone.camera.injectFault('stopRecording', 'hang');
+    delaySaves(app.phone, () => 30_000);
+
+    await app.phone.makeSound(80, 20_000);
+
+    expect(app.phone.camera.captures).toHaveLength(1);
+  });
+
+  test('deleting a video removes the notice of the limit', async () => {
+    const app = await launchLite(4);
+    await app.armTrigger();
+    await app.captureSound();
+
+    await app.recordings.deleteRecordings(app.getRecordings().slice(0, 1), () => {});
+    await app.phone.advanceBy(0);
+
+    expect(app.getSessions()).toMatchObject([{ stopReason: 'liteLimit', isStopAcknowledged: true }]);
+  });
+
+  test('5 videos do not block Sound mode', async () => {
+    const app = await launchLite(5);
+    await app.settings.updateSettings({ mode: 'audio' });
+
+    expect(await app.requestStart('record')).toBeNull();
+  });
+
+  test('blocks Record at 5 audio recordings', async () => {
+    const app = await launchLite(5, 'audio');
+
+    expect(await app.requestStart('record')).toBe('liteAudioLimit');
+  });
+
+  test('records the fifth audio recording whole, and then only measures', async () => {
+    const app = await launchLite(4, 'audio');
+    await app.armTrigger();
 
     await app.captureSound();
-    await app.phone.advanceBy(10_000);
+    await app.captureSound();
+    await app.disarmTrigger();
 
-    expect(app.getStopReason()).toBe('liteLimit');
+    expect(app.getRecordings().filter(({ sessionId }) => sessionId)).toMatchObject([{ durationSec: 7 }]);
+    expect(app.getSessions()).toMatchObject([
+      { restrictions: [{ reason: 'liteLimit' }], incidents: [{ soundCount: 2 }] },
+    ]);
   });
 });
 
@@ -90,7 +134,32 @@ describe('storage', () => {
     app.phone.files.disk.freeSpaceBytes = 130 * MEGABYTE;
     await app.phone.advanceBy(2000 + SETTLE_MS);
 
-    expect(app.getStopReason()).toBe('storage');
+    expect(app.getRecordings()).toHaveLength(1);
+  });
+
+  test('a session without space keeps measuring', async () => {
+    const app = await launchArmedApp();
+    app.phone.files.disk.freeSpaceBytes = 100 * MEGABYTE;
+    await app.phone.advanceBy(2000);
+
+    await app.captureSound();
+    await app.disarmTrigger();
+
+    expect(app.getRecordings()).toEqual([]);
+    expect(app.getSessions()).toMatchObject([
+      { restrictions: [{ reason: 'storage' }], incidents: [{ soundCount: 1 }] },
+    ]);
+  });
+
+  test('a session records again when there is space', async () => {
+    const app = await launchArmedApp();
+    for (const freeMegabytes of [100, 500]) {
+      app.phone.files.disk.freeSpaceBytes = freeMegabytes * MEGABYTE;
+      await app.phone.advanceBy(2000);
+    }
+
+    await app.captureSound();
+
     expect(app.getRecordings()).toHaveLength(1);
   });
 

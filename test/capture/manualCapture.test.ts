@@ -76,6 +76,15 @@ describe('while armed', () => {
     expect(app.getRecordings().map(({ trigger }) => trigger)).toEqual(['sound', 'manual']);
   });
 
+  test('does not end a session that does not re-arm', async () => {
+    const app = await launchArmedApp({ settings: { autoRearm: false } });
+
+    await app.captureManually();
+    await app.phone.advanceBy(COOLDOWN_MS);
+
+    expect(app.getPhase()).toBe('armed');
+  });
+
   test('can start during the cooldown', async () => {
     const app = await launchArmedApp({ settings: { rearmCooldownSec: 60 } });
     await app.captureSound();

@@ -1,92 +1,129 @@
-import { getGapDurationMs } from '../../src/core/sessions/session';
+import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { CLIP_LENGTH_MS, launchArmedApp, launchIdleApp, launchRecordingApp } from '../harness/captureDriver';
-import { findSoundTimesSec } from '../harness/savedMedia';
+import {
+  CLIP_LENGTH_MS,
+  findSoundInRecordings,
+  launchArmedApp,
+  launchIdleApp,
+  launchRecordingApp,
+  measureSyncErrorMs,
+} from '../harness/captureDriver';
+import { SETTLE_MS } from '../harness/testPhone';
 
 const WATCHDOG_LIMIT_MS = 5000;
 
-describe.each(['noBuffers', 'zeros'] as const)('a microphone that delivers %s', (stall) => {
-  test('listens again within 5 s', async () => {
+describe('a microphone that delivers no buffers', () => {
+  test('leaves a gap until its restart, and the session listens on', async () => {
     const app = await launchArmedApp();
-    await app.phone.advanceBy(100);
+    const startMs = app.phone.clock.getEpochMs();
 
-    app.phone.microphone.stallInput(stall);
-    await app.phone.advanceBy(WATCHDOG_LIMIT_MS);
-    await app.phone.makeSound();
-
-    expect(app.getPhase()).toBe('recording');
-  });
-
-  test('leaves a gap in the session', async () => {
-    const app = await launchArmedApp();
-    const stallEpochMs = app.phone.clock.getEpochMs();
-
-    app.phone.microphone.stallInput(stall);
+    app.phone.microphone.stallInput('noBuffers');
     await app.phone.advanceBy(WATCHDOG_LIMIT_MS);
     await app.disarmTrigger();
 
-    expect(app.getSessions()[0]!.gaps).toMatchObject([{ startMs: stallEpochMs, endMs: stallEpochMs + 3300 }]);
+    expect(app.getSessions()).toMatchObject([
+      { stopReason: 'user', gaps: [{ reason: 'noBuffers', startMs, endMs: startMs + 3200 }] },
+    ]);
   });
 
-  test('ends the session when restarts do not help', async () => {
+  test('pauses the session for as long as restarts do not help', async () => {
+    const app = await launchArmedApp();
+    app.phone.microphone.stallInput('noBuffers', Infinity);
+    await app.phone.advanceBy(10 * MINUTE_MS);
+    expect(app.getState()).toMatchObject({ phase: 'paused', gap: { reason: 'noBuffers' } });
+
+    app.phone.microphone.clearFaults();
+    await app.phone.advanceBy(31_000);
+
+    expect(app.getState()).toMatchObject({ phase: 'armed', gap: null });
+  });
+
+  test('empties the meter', async () => {
+    const app = await launchIdleApp();
+
+    app.phone.microphone.stallInput('noBuffers');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.capture.recentReadings.getState()).toEqual([]);
+  });
+});
+
+describe('a microphone that delivers zeros', () => {
+  test.each([
+    [13_000, null],
+    [NO_SIGNAL_TIMEOUT_MS, { reason: 'noSignal' }],
+  ])('for %i ms leaves the session armed, with the gap %j', async (durationMs, expectedGap) => {
     const app = await launchArmedApp();
 
-    app.phone.microphone.stallInput(stall, Infinity);
-    await app.phone.advanceBy(20_000);
+    app.phone.microphone.stallInput('zeros');
+    await app.phone.advanceBy(durationMs);
 
-    expect(app.getStopReason()).toBe('microphoneFailed');
-    expect(getGapDurationMs(app.getSessions()[0]!)).toBeGreaterThan(10_000);
+    expect(app.getState()).toMatchObject({ phase: 'armed', gap: expectedGap });
   });
 
-  test('ends a running clip, which keeps the sound up to then', async () => {
-    const app = await launchRecordingApp({ settings: { lengthSec: 60 } });
+  test('is not a background below the scale of the meter', async () => {
+    const app = await launchArmedApp();
 
-    app.phone.microphone.stallInput(stall);
-    await app.phone.advanceBy(WATCHDOG_LIMIT_MS);
+    app.phone.room.setBackgroundLevel(-40);
+    await app.phone.advanceBy(NO_SIGNAL_TIMEOUT_MS);
 
-    expect(await findSoundTimesSec(app.phone, app.getRecordings()[0]!, 80)).toEqual([1.8, 1.9]);
-    expect(app.getNoticeKinds()).toEqual(['soundLost']);
+    expect(app.getState().gap).toBeNull();
   });
 });
 
-test('stalls that are a minute apart never end the session', async () => {
-  const app = await launchArmedApp();
-
-  for (let index = 0; index < 5; index++) {
-    app.phone.microphone.stallInput('noBuffers');
-    await app.phone.advanceBy(MINUTE_MS);
+describe.each([400, 2000, 5000])('a dropout of %i ms in a manual video', (dropoutMs) => {
+  async function recordAcrossDropout() {
+    const app = await launchIdleApp({ settings: { lengthSec: 20 } });
+    await app.requestStart('record');
+    await app.phone.advanceBy(2000);
+    const soundBefore = await app.phone.makeSound(90);
+    app.phone.microphone.startDropout(dropoutMs);
+    await app.phone.advanceBy(13_000);
+    const soundAfter = await app.phone.makeSound(95);
+    await app.disarmTrigger();
+    return { app, soundBefore, soundAfter };
   }
 
-  expect(app.getPhase()).toBe('armed');
+  test.each(['soundBefore', 'soundAfter'] as const)('keeps %s in sync', async (name) => {
+    const { app, [name]: sound } = await recordAcrossDropout();
+
+    expect(Math.abs(await measureSyncErrorMs(app, sound))).toBeLessThanOrEqual(50);
+  });
 });
 
-test('a room below the scale of the meter is not a stall', async () => {
-  const app = await launchArmedApp();
+test('an audio recording ends at a dropout and continues in a new one', async () => {
+  const app = await launchRecordingApp({ settings: { mode: 'audio' } });
 
-  app.phone.room.setBackgroundLevel(-40);
-  await app.phone.advanceBy(2 * WATCHDOG_LIMIT_MS);
+  app.phone.microphone.startDropout(500);
+  app.phone.room.startSound(90, 200, 500);
+  await app.phone.advanceBy(CLIP_LENGTH_MS);
 
-  expect(app.audioInput.store.getState().stallCount).toBe(0);
+  expect(app.getRecordings().map(({ durationSec }) => durationSec)).toEqual([2.5, 4]);
+  expect(await findSoundInRecordings(app, 90)).toEqual([[], [0, 0.1]]);
 });
 
-test("the adaptive trigger does not fire on the room's noise after a run of zeros", async () => {
-  const app = await launchArmedApp({ settings: { triggerMode: 'adaptive' } });
+test('buffers that a busy JS thread delays do not split a clip', async () => {
+  const app = await launchRecordingApp({ settings: { mode: 'audio' } });
 
-  app.phone.microphone.stallInput('zeros', 2);
-  await app.phone.advanceBy(20_000);
+  app.phone.microphone.delayDelivery(700);
+  await app.phone.advanceBy(CLIP_LENGTH_MS);
 
-  expect(app.phone.camera.captures).toEqual([]);
+  expect(app.getRecordings()).toMatchObject([{ durationSec: 7 }]);
 });
 
-test('a manual recording outlasts a dead microphone, with one notice', async () => {
+test('a manual video goes on without sound after the microphone has stalled for good, with a notice', async () => {
   const app = await launchIdleApp({ settings: { lengthSec: 30 } });
-  app.phone.microphone.stallInput('noBuffers', Infinity);
-
   await app.requestStart('record');
-  await app.phone.advanceBy(31_000);
+  await app.phone.advanceBy(3000);
 
-  expect(app.getRecordings()).toMatchObject([{ isSilent: true, durationSec: expect.closeTo(29.7) }]);
-  expect(app.notices.store.getState()).toEqual([{ kind: 'soundLost', count: 1 }]);
+  app.phone.microphone.stallInput('noBuffers', Infinity);
+  await app.phone.advanceBy(30_000);
+
+  expect(app.getRecordings()).toMatchObject([
+    { isSilent: true, durationSec: expect.closeTo(23, 0) },
+    { isSilent: false },
+  ]);
+  expect(app.getNoticeKinds()).toEqual(['recordingInterrupted']);
 });
 
 describe.each(['reject', 'hang'] as const)('with the fault %s', (fault) => {
@@ -95,29 +132,29 @@ describe.each(['reject', 'hang'] as const)('with the fault %s', (fault) => {
     app.phone.microphone.injectFault(method, fault);
 
     await app.requestStart('arm');
-    await app.phone.advanceBy(8000);
+    await app.phone.advanceBy(10_000);
     await app.captureSound();
 
     expect(app.getRecordings()).toMatchObject([{ isSilent: false }]);
   });
 
-  test('in every call of start, the session ends', async () => {
+  test('in every call of start, arming shows a pause', async () => {
     const app = await launchIdleApp();
     app.phone.microphone.injectFault('start', fault, Infinity);
 
     await app.requestStart('arm');
     await app.phone.advanceBy(30_000);
 
-    expect(app.getStopReason()).toBe('microphoneFailed');
+    expect(app.getState()).toMatchObject({ phase: 'paused', gap: { reason: 'noBuffers' } });
   });
 
-  test("in the stop that closes a clip's audio, the video is saved as silent", async () => {
+  test("in the stop that closes a video's soundtrack, the sound is kept in an audio recording", async () => {
     const app = await launchRecordingApp();
     app.phone.microphone.injectFault('stop', fault);
 
     await app.phone.advanceBy(CLIP_LENGTH_MS + 5000);
 
-    expect(app.getRecordings()).toMatchObject([{ isSilent: true }]);
+    expect(app.getRecordings()).toMatchObject([{ kind: 'video', isSilent: true }, { kind: 'audio' }]);
     expect(app.getNoticeKinds()).toEqual(['soundLost']);
   });
 });

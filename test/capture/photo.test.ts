@@ -9,7 +9,7 @@ test('a sound-triggered photo keeps the pre-roll and 2 s of sound', async () => 
   await app.captureSound();
 
   const [photo] = app.getRecordings();
-  expect(photo).toMatchObject({ kind: 'photo', audioPath: `recordings/${photo!.id}.m4a`, preRollSec: 2 });
+  expect(photo).toMatchObject({ kind: 'photo', audioPath: `recordings/${photo!.id}.wav`, preRollSec: 2 });
   expect(photo!.durationSec).toBeCloseTo(4);
 });
 

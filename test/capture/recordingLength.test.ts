@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../src/core/time/units';
-import { launchArmedApp, launchRecordingApp } from '../harness/captureDriver';
+import { launchArmedApp, launchIdleApp, launchRecordingApp } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 test('a fixed length counts from the trigger, and the pre-roll adds to it', async () => {
@@ -72,4 +72,13 @@ describe('until quiet', () => {
 
     expect(app.getRecordings()[0]!.durationSec).toBeCloseTo(602);
   });
+});
+
+test('without a microphone, Until quiet does not end a video after the quiet period', async () => {
+  const app = await launchIdleApp({ settings: { lengthMode: 'untilQuiet' }, permissions: { microphone: 'denied' } });
+
+  await app.requestStart('record');
+  await app.phone.advanceBy(MINUTE_MS);
+
+  expect(app.getPhase()).toBe('recording');
 });

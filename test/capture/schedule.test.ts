@@ -59,3 +59,31 @@ test('a stop time inside the start delay blocks arming', async () => {
 
   expect(await app.requestStart('arm')).toBe('stopTimeBeforeStart');
 });
+
+describe('a manual recording that reaches the stop time', () => {
+  async function recordUntilStopTime() {
+    const app = await launchIdleApp({
+      startEpochMs: Date.parse('2027-01-08T22:00:55Z'),
+      settings: { lengthMode: 'continuous', hasStopTime: true, stopMinuteOfDay: 22 * 60 + 1 },
+    });
+    await app.captureManually();
+    return app;
+  }
+
+  test('is saved, with a notice that has that time', async () => {
+    const app = await recordUntilStopTime();
+
+    expect(app.getRecordings()).toHaveLength(1);
+    expect(app.notices.store.getState()).toEqual([
+      { kind: 'stopTime', count: 1, epochMs: Date.parse('2027-01-08T22:01:00Z') },
+    ]);
+  });
+
+  test('leaves no notice over the next recording', async () => {
+    const app = await recordUntilStopTime();
+
+    await app.requestStart('record');
+
+    expect(app.getNoticeKinds()).toEqual([]);
+  });
+});

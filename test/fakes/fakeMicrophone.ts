@@ -57,8 +57,10 @@ export function createFakeMicrophone(
   let nextStall: { kind: Stall; runCount: number } | null = null;
   let run: Run | null = null;
   let pendingCall: Promise<void> | null = null;
+  let isSessionActive = false;
   let isInterrupted = false;
   let activationCountDuringInterruption = 0;
+  let dropoutEndMs = -Infinity;
   let bufferCount = 0;
 
   function isInBackground() {
@@ -92,8 +94,12 @@ export function createFakeMicrophone(
     if (samples) emitBuffer(samples);
   }
 
+  function isStalled({ stall, isSuspended }: Run) {
+    return stall === 'noBuffers' || isSuspended || clock.getMonotonicMs() <= dropoutEndMs;
+  }
+
   function captureBuffer(source: Run) {
-    if (source.stall === 'noBuffers' || source.isSuspended) return;
+    if (isStalled(source)) return;
     const level = isSilenced(source) ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
@@ -129,6 +135,7 @@ export function createFakeMicrophone(
       const stall = nextStall && nextStall.runCount-- > 0 ? nextStall.kind : null;
       const newRun: Run = { outputPath, fileLevels: [], queuedBuffers: [], stall };
       run = newRun;
+      isSessionActive = true;
       try {
         await callRecorder('start', latencies.startMs);
       } catch (error) {
@@ -146,6 +153,7 @@ export function createFakeMicrophone(
     },
     async releaseSession() {
       assertContract(hardware, run === null, 'releaseSession was called on a started microphone');
+      isSessionActive = false;
     },
     async stop() {
       assertContract(hardware, pendingCall === null, 'stop overlaps another microphone call');
@@ -154,10 +162,9 @@ export function createFakeMicrophone(
       run = null;
       stoppedRun.cancelInterval?.();
       stoppedRun.queuedBuffers.length = 0;
-      const tailMs =
-        stoppedRun.stall === 'noBuffers' || stoppedRun.isSuspended
-          ? 0
-          : clock.getMonotonicMs() - (stoppedRun.lastBufferMs ?? clock.getMonotonicMs());
+      const tailMs = isStalled(stoppedRun)
+        ? 0
+        : clock.getMonotonicMs() - (stoppedRun.lastBufferMs ?? clock.getMonotonicMs());
       await callRecorder('stop', latencies.stopMs);
       if (!stoppedRun.cancelInterval) return;
       if (stoppedRun.outputPath === null) return;
@@ -186,6 +193,7 @@ export function createFakeMicrophone(
       nextStall = null;
     },
     isOn: () => run !== null,
+    isSessionActive: () => isSessionActive,
     /** True while buffers with a signal are being captured. */
     isListening: () => run?.cancelInterval !== undefined && run.stall === null && !run.isSuspended && !isSilenced(run),
     getOutputPath: () => run?.outputPath ?? null,
@@ -193,6 +201,15 @@ export function createFakeMicrophone(
     stallInput(kind: Stall, restartCount = 0) {
       if (run) run.stall = kind;
       nextStall = { kind, runCount: restartCount };
+    },
+    /** A busy JS thread: the buffers of the next `durationMs` all arrive at its end. */
+    delayDelivery(durationMs: number) {
+      const endMs = clock.getMonotonicMs() + durationMs;
+      latencies.getDeliveryMs = () => endMs - clock.getMonotonicMs();
+    },
+    /** Neither the callback nor the file gets the next `durationMs`, whether or not the recorder restarts. */
+    startDropout(durationMs: number) {
+      dropoutEndMs = clock.getMonotonicMs() + durationMs;
     },
     dropBuffers(destination: 'file' | 'callback', bufferCount: number) {
       dropCounts[destination] = bufferCount;
@@ -207,6 +224,11 @@ export function createFakeMicrophone(
     endInterruption({ isReported = true } = {}) {
       isInterrupted = false;
       if (isReported && platform === 'ios') emitInterruption('ended');
+    },
+    /** Android delivers nothing more until a restart. */
+    changeInputDevice() {
+      if (run) run.stall = 'noBuffers';
+      emitInterruption('inputChanged');
     },
     /** Each of these calls of `start` or `resume` could cut off an alarm on iOS. */
     getActivationCountDuringInterruption: () => activationCountDuringInterruption,

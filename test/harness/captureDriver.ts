@@ -1,12 +1,19 @@
 import type { StartIntent, StartWarning } from '../../src/core/capture/limits/checkStart';
-import { PENDING_DIRECTORY } from '../../src/core/storage/paths';
+import { RETRY_DELAYS_MS } from '../../src/core/capture/saving/saveQueue';
+import { PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../src/core/storage/paths';
+import { sumBy } from '../../src/core/sumBy';
+import { waitForDelay } from '../../src/core/time/timers';
 import { CAMERA_DIRECTORY } from '../../src/ports/camera';
+import type { Sound } from '../fakes/fakeRoom';
+import { findSoundTimesSec } from './savedMedia';
 import { createTestPhone, SETTLE_MS, type TestPhone, type TestPhoneOptions } from './testPhone';
 
 export const CLIP_LENGTH_MS = 5000;
 export const COOLDOWN_MS = 3000;
 /** Longer than the default pre-roll. */
 export const LEAD_IN_MS = 3000;
+/** Until a failing save has used up its retries. */
+export const SAVE_RETRIES_MS = sumBy(RETRY_DELAYS_MS, (delayMs) => delayMs);
 
 /** Launches the core on `phone`, with the user's commands and what a screen would show. */
 export async function launchDriver(phone: TestPhone) {
@@ -96,4 +103,30 @@ export function failStorage(phone: TestPhone, methodName: string, text = '') {
       throw new Error(`Injected I/O error in ${methodName}`);
     }
   });
+}
+
+/** Oldest first: for each recording, the times in its file at which `level` sounds. */
+export function findSoundInRecordings({ phone, getRecordings }: CaptureDriver, level: number) {
+  return Promise.all([...getRecordings()].reverse().map((recording) => findSoundTimesSec(phone, recording, level)));
+}
+
+/** Positive if the video that filmed `sound` plays it later than it shows it. `NaN` if no video plays it. */
+export async function measureSyncErrorMs({ phone, getRecordings }: CaptureDriver, sound: Sound) {
+  const { endMs } = phone.camera.captures.findLast(({ callMs }) => callMs <= sound.startMs)!;
+  for (const recording of getRecordings().filter(({ kind }) => kind === 'video')) {
+    const [audioSec] = await findSoundTimesSec(phone, recording, sound.level);
+    // A clip ends at the camera's last frame.
+    if (audioSec !== undefined) return (audioSec - recording.durationSec!) * 1000 + endMs! - sound.startMs;
+  }
+  return NaN;
+}
+
+/** Delays each save's move of its output into the library. */
+export function delaySaves(phone: TestPhone, getDelayMs: () => number) {
+  const { moveFile } = phone.files;
+  phone.files.moveFile = async (sourcePath, destinationPath) => {
+    const isOutput = destinationPath.startsWith(RECORDINGS_DIRECTORY) && !destinationPath.endsWith('.jpg');
+    if (isOutput) await waitForDelay(phone.clock, getDelayMs());
+    await moveFile(sourcePath, destinationPath);
+  };
 }

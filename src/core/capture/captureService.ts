@@ -71,7 +71,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   const triggerStream = createTriggerStream(dependencies, audioStream);
   const cameraController = createCameraController(dependencies, dependencies.cameraFiles);
   const devices = { ...dependencies, audioStream, triggerStream, cameraController };
-  const { gap } = audioStream;
+  const { gap, retryInput } = audioStream;
   const { store: cameraStatus, retryCamera } = cameraController;
 
   const conditions = createConditions(editionLimits, { gap, cameraStatus, permissions, quota });
@@ -84,7 +84,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
     recordClip: (request, stopSignal) => recordClip(devices, request, stopSignal),
   });
   connectAudio(actor, { clock, gap, triggerStream, conditions });
-  connectSystem(actor, dependencies, permissions);
+  connectSystem(actor, dependencies, { gap, permissions });
   connectSaveQueue(actor, saveQueue.store, notices);
 
   const store = createCaptureStore(actor, conditions, gap);
@@ -104,7 +104,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
     retryCamera,
     disarmTrigger,
     recentReadings: createMeter(dependencies, triggerStream),
-    requestStart: createRequestStart(dependencies, { actor, conditions, view, retryCamera }),
+    requestStart: createRequestStart(dependencies, { actor, conditions, view, retryCamera, retryInput }),
     stopClip: () => actor.send({ type: 'stopCapture' }),
     reportAppError: () => actor.send({ type: 'end', reason: 'appError' }),
     resumeListening() {

@@ -12,6 +12,9 @@ import type { Conditions } from './session/conditions';
 import type { SessionActor } from './session/sessionActor';
 import { startSessionLog, type SessionLogDependencies } from './session/sessionLog';
 
+/** A younger gap may be a ringing alarm, which a retry can cut off. */
+const MIN_GAP_AGE_FOR_RETRY_MS = 45_000;
+
 /**
  * Arms the trigger or starts a manual capture, after `confirmWarning` has accepted each warning. Resolves with the
  * reason if a limit prevents it.
@@ -37,13 +40,14 @@ interface StartTarget {
   conditions: Conditions;
   view: Observable<CaptureView>;
   retryCamera: () => void;
+  retryInput: () => void;
 }
 
 export function createRequestStart(
   dependencies: StartDependencies,
-  { actor, conditions, view, retryCamera }: StartTarget,
+  { actor, conditions, view, retryCamera, retryInput }: StartTarget,
 ): RequestStart {
-  const { appVisibility, logError, editionLimits, permissionService, sharing, waitForLaunch } = dependencies;
+  const { clock, appVisibility, logError, editionLimits, permissionService, sharing, waitForLaunch } = dependencies;
 
   function waitForForeground(): Promise<void> {
     return new Promise((resolve) => {
@@ -79,6 +83,12 @@ export function createRequestStart(
     return isVisible && !lacksCamera && !lacksMicrophone && actor.getSnapshot().matches('idle');
   }
 
+  function retryDevices(): void {
+    retryCamera();
+    const gap = conditions.getGap();
+    if (gap !== null && clock.getMonotonicMs() - gap.startMs >= MIN_GAP_AGE_FOR_RETRY_MS) retryInput();
+  }
+
   function recordWhileArmed(): StartBlocker | null {
     const { context } = actor.getSnapshot();
     const blocker = context.isOutOfSpace ? 'storage' : findLiteBlocker('record', context.settings);
@@ -106,7 +116,7 @@ export function createRequestStart(
     const { limits } = decision;
     const trigger = getTriggerConfig(settings);
     const sessionLog = intent === 'arm' ? startSessionLog(dependencies, trigger, limits.stopEpochMs) : null;
-    retryCamera();
+    retryDevices();
     actor.send({ type: 'start', settings, limits, sessionLog });
     return null;
   };

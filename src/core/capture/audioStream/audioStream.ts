@@ -58,6 +58,7 @@ export function createAudioStream(
   let watchdog: Watchdog | null = null;
   let pauseReason: PauseReason | null = null;
   let isInterrupted = false;
+  let hasInputChanged = false;
   let lastSampleMs = 0;
   let constantMs = 0;
 
@@ -76,7 +77,7 @@ export function createAudioStream(
   }
 
   function handleRecorderBuffer(arrival: RecorderBuffer): void {
-    isInterrupted = false;
+    isInterrupted = hasInputChanged = false;
     watchdog?.reportBuffer();
     if (arrival.isFirst) timeline = createBufferTimeline();
     const result = timeline.addArrival(arrival);
@@ -92,7 +93,7 @@ export function createAudioStream(
     if (reason === undefined || pauseReason !== null) return;
     // iOS refuses a start in the background, and a resume is enough for a recorder that the system suspended.
     const mustResume = appVisibility.getState() === 'background' || reason === 'interruption' || reason === 'userPause';
-    if (mustResume) recorder.resume();
+    if (mustResume && !hasInputChanged) recorder.resume();
     else recorder.restart();
   }
 
@@ -119,13 +120,10 @@ export function createAudioStream(
 
   function handleInterruption(interruption: AudioInterruption): void {
     if (recorder.getMode() === 'off') return;
-    if (interruption !== 'inputChanged') {
-      isInterrupted = interruption === 'inputLost';
-      applySuspension();
-    } else if (pauseReason === null) {
-      recorder.restart();
-      openGap('noBuffers');
-    }
+    isInterrupted = interruption === 'inputLost';
+    hasInputChanged = interruption === 'inputChanged';
+    if (hasInputChanged && pauseReason === null) openGap('noBuffers');
+    applySuspension();
   }
 
   function changeMode(mode: RecorderMode): void {

@@ -10,7 +10,9 @@ import type { SessionContext } from './sessionContext';
 /** What the devices and the edition allow at this moment. */
 export interface Conditions {
   getGap(): AudioGap | null;
-  /** False for a manual photo, and while no reading can be expected. */
+  /** False for a manual photo, and without the microphone permission. */
+  expectsSound(context: SessionContext): boolean;
+  /** Like `expectsSound`, and also false while the input is paused. */
   recordsSound(context: SessionContext): boolean;
   isAtLimit(kind: RecordingKind): boolean;
   /** The kind of the next clip: that of the mode, or audio while the camera has failed. */
@@ -29,9 +31,13 @@ interface Sources {
 }
 
 export function createConditions(editionLimits: EditionLimits, sources: Sources): Conditions {
-  function recordsSound({ settings, trigger }: SessionContext): boolean {
+  function expectsSound({ settings, trigger }: SessionContext): boolean {
     if (settings.mode === 'photo' && trigger === 'manual') return false;
-    return sources.permissions.getState().microphone === 'granted' && !isInputPaused(sources.gap.getState());
+    return sources.permissions.getState().microphone === 'granted';
+  }
+
+  function recordsSound(context: SessionContext): boolean {
+    return expectsSound(context) && !isInputPaused(sources.gap.getState());
   }
 
   function isAtLimit(kind: RecordingKind): boolean {
@@ -43,6 +49,7 @@ export function createConditions(editionLimits: EditionLimits, sources: Sources)
   }
 
   return {
+    expectsSound,
     recordsSound,
     isAtLimit,
     getClipKind,

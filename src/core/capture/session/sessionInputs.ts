@@ -30,9 +30,9 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
     actor.send({ type: 'reading', reading });
   });
 
-  gap.subscribe((currentGap) => {
+  gap.subscribe((currentGap, previousGap) => {
     const { sessionLog, listeningStartMs } = actor.getSnapshot().context;
-    if (currentGap !== null && listeningStartMs !== null) sessionLog?.startGap(currentGap);
+    if (currentGap !== null && listeningStartMs !== null) sessionLog?.startGap(currentGap, previousGap !== null);
     if (isInputPaused(currentGap)) actor.send({ type: 'inputPaused' });
   });
 }
@@ -41,14 +41,15 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
 export function connectSystem(
   actor: SessionActor,
   { appVisibility, backgroundListening }: Pick<Adapters, 'appVisibility' | 'backgroundListening'>,
-  permissions: Observable<PermissionStatuses>,
+  { gap, permissions }: { gap: Observable<AudioGap | null>; permissions: Observable<PermissionStatuses> },
 ): void {
   function usesCamera(): boolean {
     return actor.getSnapshot().context.settings.mode !== 'audio';
   }
 
   appVisibility.subscribe((visibility) => {
-    if (visibility === 'background' && usesCamera()) actor.send({ type: 'end', reason: 'background' });
+    const reason = gap.getState()?.reason === 'interruption' ? 'call' : 'background';
+    if (visibility === 'background' && usesCamera()) actor.send({ type: 'end', reason });
   });
 
   backgroundListening.subscribeToActions((action) => {

@@ -29,8 +29,8 @@ export interface SessionLog {
   getPosition(monotonicMs: number): SessionPosition;
   /** Moves the session's start to now, after the countdown or start delay. Call it before any reading. */
   startListening(gap: AudioGap | null): void;
-  /** The next reading without a `gap` ends it. */
-  startGap(gap: AudioGap): void;
+  /** The next reading without a `gap` ends it. `isAfterGap` is true if it replaces a gap with another reason. */
+  startGap(gap: AudioGap, isAfterGap: boolean): void;
   addReading(reading: AudioReading, gap: AudioGap | null, restriction: Restriction['reason'] | null): void;
   countFailedCapture(): void;
   /** Writes the session now, ahead of the next interval. */
@@ -92,7 +92,8 @@ export function startSessionLog(
     return Math.max(session.startMs, timeline.convertTime(monotonicMs));
   }
 
-  function startGap({ reason, startMs }: AudioGap): void {
+  function startGap({ reason, startMs }: AudioGap, isAfterGap: boolean): void {
+    if (isAfterGap) timeline.synchronizeClocks(true);
     lastEventMs = Math.max(lastEventMs, convertTime(startMs));
     session.accumulator.startGap(reason, convertTime(startMs));
   }
@@ -100,7 +101,7 @@ export function startSessionLog(
   function replaceSession(id: string, startMs: number, gap: AudioGap | null): void {
     session = openSession(id, startMs);
     lastEventMs = startMs;
-    if (gap) startGap(gap);
+    if (gap) startGap(gap, false);
     flushSession();
   }
 

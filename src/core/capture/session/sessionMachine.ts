@@ -21,8 +21,8 @@ import {
 
 /** A capture with less time left does not continue in a new clip. */
 const MIN_CONTINUATION_MS = 1000;
-/** A manual video waits this long for the microphone, which allows one restart, and then continues without sound. */
-const SILENT_VIDEO_DELAY_MS = 5000;
+/** A manual video waits this long for a reading, which allows one restart, and then goes on without sound. */
+const MICROPHONE_TIMEOUT_MS = 3000;
 
 export interface MachineDependencies {
   clock: Clock;
@@ -159,7 +159,7 @@ export function createSessionMachine(dependencies: MachineDependencies) {
           },
         },
         after: {
-          [SILENT_VIDEO_DELAY_MS]: {
+          [MICROPHONE_TIMEOUT_MS]: {
             guard: and(['isManual', 'isVideoMode', 'canContinue']),
             target: 'startingClip',
             actions: 'startClipNow',
@@ -176,7 +176,8 @@ export function createSessionMachine(dependencies: MachineDependencies) {
     states: {
       // The recorder may be restarting, which would cut off the first beep and the start of a manual clip's sound.
       preparing: {
-        always: { guard: and(['isManual', 'usesCamera', not('recordsSound')]), target: 'countdown' },
+        always: { guard: ({ context }) => !conditions.expectsSound(context), target: 'countdown' },
+        after: { [MICROPHONE_TIMEOUT_MS]: { guard: and(['isManual', 'isVideoMode']), target: 'countdown' } },
         on: {
           reading: [
             { guard: 'isManual', target: 'countdown' },

@@ -1,0 +1,195 @@
+import type { Settings } from '../../src/core/settings/settings';
+import { MINUTE_MS } from '../../src/core/time/units';
+import {
+  findSoundInRecordings,
+  launchArmedApp,
+  launchIdleApp,
+  listTemporaryPaths,
+  type CaptureDriver,
+} from '../harness/captureDriver';
+import { SETTLE_MS, type TestPhoneOptions } from '../harness/testPhone';
+
+const settings = { mode: 'audio' } as const;
+
+async function launchLockedApp(platform: TestPhoneOptions['platform'], overrides: Partial<Settings> = {}) {
+  const app = await launchArmedApp({ platform, settings: { ...settings, ...overrides } });
+  app.phone.setVisibility('background');
+  return app;
+}
+
+async function listGapReasons(app: CaptureDriver) {
+  await app.disarmTrigger();
+  return app.getSessions()[0]!.gaps.map(({ reason }) => reason);
+}
+
+test('a sound is recorded without the camera permission', async () => {
+  const app = await launchArmedApp({ settings, permissions: { camera: 'denied' } });
+
+  await app.captureSound(80);
+
+  expect(app.getRecordings()).toMatchObject([{ kind: 'audio', trigger: 'sound', preRollSec: 2, durationSec: 7 }]);
+});
+
+test('listening opens no camera and writes no file', async () => {
+  const { phone } = await launchArmedApp({ settings });
+
+  expect([phone.camera.isOpen(), listTemporaryPaths(phone)]).toEqual([false, []]);
+});
+
+test.each([
+  ['fixed', 5],
+  ['untilQuiet', 10],
+  ['continuous', 20],
+] as const)(
+  'a manual recording with the length %s, stopped after 20 s, lasts %i s',
+  async (lengthMode, expectedSec) => {
+    const app = await launchIdleApp({ settings: { ...settings, lengthMode } });
+    await app.requestStart('record');
+    await app.phone.advanceBy(20_000);
+
+    app.capture.stopClip();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toMatchObject([{ trigger: 'manual', durationSec: expect.closeTo(expectedSec, 0) }]);
+  },
+);
+
+test('arming asks for notifications, and a refusal blocks nothing', async () => {
+  const app = await launchArmedApp({
+    settings,
+    permissions: { notifications: 'requestable' },
+    deviceInputs: { permissionAnswer: 'denied' },
+  });
+
+  expect([app.permissionService.store.getState().notifications, app.getPhase()]).toEqual(['denied', 'armed']);
+});
+
+test('a session records on another screen, which it does not dim', async () => {
+  const app = await launchArmedApp({ settings });
+  app.capture.setFocusedScreen(null);
+  await app.phone.advanceBy(30_000);
+
+  await app.captureSound();
+
+  expect(app.getRecordings()).toHaveLength(1);
+  expect(app.screenDimmer.isDimmed.getState()).toBe(false);
+});
+
+describe.each(['ios', 'android'] as const)('locked, on %s', (platform) => {
+  test('a sound after the start delay is recorded', async () => {
+    const app = await launchLockedApp(platform, { startDelayMinutes: 1 });
+    await app.phone.advanceBy(MINUTE_MS);
+
+    await app.captureSound(80);
+
+    expect(await findSoundInRecordings(app, 80)).toEqual([[1.8, 1.9, 2]]);
+  });
+
+  test('the end of a session turns off the microphone, its audio session and the background service', async () => {
+    const { phone, captureSound } = await launchLockedApp(platform, { autoRearm: false });
+
+    await captureSound();
+
+    expect([phone.microphone.isOn(), phone.microphone.isSessionActive()]).toEqual([false, false]);
+    expect(phone.backgroundListening.getStatus()).toBe('off');
+  });
+
+  test('the microphone is off in Idle', async () => {
+    const { phone } = await launchIdleApp({ platform, settings });
+
+    phone.setVisibility('background');
+    await phone.advanceBy(SETTLE_MS);
+
+    expect(phone.microphone.isOn()).toBe(false);
+  });
+
+  test('playback is a gap that is not recorded, and the session resumes although the lock ended it', async () => {
+    const app = await launchArmedApp({ platform, settings });
+    const resumeListening = app.capture.pauseForPlayback();
+    await app.phone.makeSound(95, 2000);
+
+    app.phone.setVisibility('background');
+    resumeListening();
+    await app.phone.advanceBy(SETTLE_MS);
+    await app.captureSound(80);
+
+    expect(app.getRecordings()).toMatchObject([{ peakLevel: 80 }]);
+    expect(await listGapReasons(app)).toEqual(['playback']);
+  });
+});
+
+test('listening stays paused until the last of two players has stopped', async () => {
+  const app = await launchArmedApp({ settings });
+  const resumeListening = app.capture.pauseForPlayback();
+  app.capture.pauseForPlayback();
+
+  resumeListening();
+  resumeListening();
+  await app.phone.advanceBy(SETTLE_MS);
+
+  expect(app.getPhase()).toBe('paused');
+});
+
+describe('locked, on iOS', () => {
+  test('a call pauses the session until it ends', async () => {
+    const app = await launchLockedApp('ios');
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(10 * MINUTE_MS);
+
+    app.phone.microphone.endInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getPhase()).toBe('armed');
+    expect(await listGapReasons(app)).toEqual(['interruption']);
+  });
+
+  test('a stalled recorder stays started, and is restarted on return', async () => {
+    const app = await launchLockedApp('ios');
+    app.phone.microphone.stallInput('noBuffers');
+    await app.phone.advanceBy(MINUTE_MS);
+    expect([app.getPhase(), app.phone.microphone.isOn()]).toEqual(['paused', true]);
+
+    app.phone.setVisibility('foreground');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getPhase()).toBe('armed');
+  });
+});
+
+describe('locked, on Android', () => {
+  test.each(['pause', 'stop'] as const)("the notification's %s saves the clip without a timer", async (action) => {
+    const app = await launchLockedApp('android');
+    await app.phone.makeSound();
+
+    app.phone.microphone.pressNotificationButton(action);
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getRecordings()).toHaveLength(1);
+    expect(app.phone.backgroundListening.getStatus()).toBe(action === 'pause' ? 'paused' : 'off');
+  });
+
+  test.each<[string, (app: CaptureDriver) => void]>([
+    ['the notification', ({ phone }) => phone.microphone.pressNotificationButton('resume')],
+    ['the app', ({ capture }) => capture.resumeListening()],
+  ])("Resume in %s ends the user's pause", async (_name, resumeListening) => {
+    const app = await launchLockedApp('android');
+    app.phone.microphone.pressNotificationButton('pause');
+    await app.phone.advanceBy(MINUTE_MS);
+
+    resumeListening(app);
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getPhase()).toBe('armed');
+    expect(await listGapReasons(app)).toEqual(['userPause']);
+  });
+
+  test('a change of the input device restarts the recorder without a timer', async () => {
+    const app = await launchLockedApp('android');
+
+    app.phone.microphone.changeInputDevice();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    expect(app.getPhase()).toBe('armed');
+    expect(await listGapReasons(app)).toEqual(['noBuffers']);
+  });
+});
