@@ -21,8 +21,12 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import type { RouteParameters } from '../navigation/routes';
+import { CleanupScreen } from '../screens/review/CleanupScreen';
+import { SimilarScreen } from '../screens/review/SimilarScreen';
+import { SuggestionsScreen } from '../screens/review/SuggestionsScreen';
 import { SessionReportScreen } from '../screens/sessionReport/SessionReportScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StorageUsageScreen } from '../screens/storageUsage/StorageUsageScreen';
 import { TagsScreen } from '../screens/tags/TagsScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { useTheme, type Theme } from '../theme/ThemeProvider';
@@ -92,6 +96,10 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Calibrate" component={CalibrateScreen} />
             <Stack.Screen name="Library" component={LibraryScreen} />
             <Stack.Screen name="Detail" component={DetailScreen} options={{ title: 'Recording' }} />
+            <Stack.Screen name="Similar" component={SimilarScreen} options={{ headerTitle: '' }} />
+            <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+            <Stack.Screen name="StorageUsage" component={StorageUsageScreen} options={{ title: 'Space used' }} />
+            <Stack.Screen name="Cleanup" component={CleanupScreen} options={{ title: 'Free up space' }} />
             <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="SessionReport" component={SessionReportScreen} options={{ title: 'Session' }} />
             <Stack.Screen name="Diary" component={DiaryScreen} options={{ title: 'Noise diary' }} />

@@ -3,14 +3,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { findVisibleThumbnailPath, type Recording, type RecordingKind } from '../core/library/recording';
 import type { Tag } from '../core/library/tag';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { getTintColor, RADIUS } from '../theme/tokens';
+import { getTintColor, MEDIA_COLORS, RADIUS } from '../theme/tokens';
 
 export const KIND_ICONS: Record<RecordingKind, LucideIcon> = { video: Video, photo: ImageIcon, audio: AudioLines };
 
@@ -23,10 +23,11 @@ interface ThumbnailProps {
   tag?: Tag;
   /** Shown if `recording` is undefined. */
   emptyIcon?: LucideIcon;
+  /** Shown in a corner. */
+  badgeIcon?: LucideIcon;
   /** The side of the square, in points. */
   size?: number;
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** A recording's image, over a tile that shows for audio and for a dark, missing or loading image. */
@@ -34,9 +35,9 @@ export function Thumbnail({
   recording,
   tag,
   emptyIcon,
+  badgeIcon: BadgeIcon,
   size = DEFAULT_SIZE,
   style,
-  children,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -65,7 +66,11 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {children}
+      {BadgeIcon && (
+        <View style={styles.badge}>
+          <BadgeIcon size={11} strokeWidth={2.5} color={MEDIA_COLORS.white} />
+        </View>
+      )}
     </View>
   );
 }
@@ -77,6 +82,14 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,
+  },
+  badge: {
+    position: 'absolute',
+    right: 3,
+    bottom: 3,
+    padding: 4,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: MEDIA_COLORS.capsule,
   },
   tintedTile: { backgroundColor: colors.surface },
 }));

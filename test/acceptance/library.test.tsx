@@ -4,14 +4,17 @@ import { MINUTE_MS } from '../../src/core/time/units';
 import { getTintColor } from '../../src/theme/tokens';
 import { createRecording } from '../fakes/factories';
 import { DEFAULT_START_MS } from '../fakes/fakeClock';
+import { CLIP_LENGTH_MS } from '../harness/captureDriver';
 import { createAppPhone, getHeaderTitle, renderApp } from '../harness/renderApp';
 import {
   BARKING_TAG,
+  EMPTY_LIBRARY_TEXT,
   GARDEN_TAG,
   getRow,
   listDotColors,
   listRowTimes,
   openLibrary,
+  openScreen,
   ROW_LABEL_PATTERN,
   type Scenario,
 } from './steps';
@@ -59,6 +62,18 @@ describe('rows', () => {
     });
 
     expect(screen.getByLabelText(/^Play/)).toHaveAccessibleName('Play all 2: Thursday night');
+  });
+
+  test('a clip that is still saving replaces the empty state', async () => {
+    const app = await openScreen({}, 'Record');
+    await app.advanceBy(CLIP_LENGTH_MS / 2);
+    app.phone.interceptStorage((methodName) => (methodName === 'openReader' ? new Promise(() => {}) : undefined));
+    await app.advanceBy(CLIP_LENGTH_MS);
+
+    await app.press('Library');
+
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_LIBRARY_TEXT)).toBeNull();
   });
 
   test('the empty state leads back to Capture', async () => {

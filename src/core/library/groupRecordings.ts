@@ -105,3 +105,8 @@ export function groupRecordings(
 export function listDistinctRecordings(groups: readonly RecordingGroup[]): Recording[] {
   return [...new Set(groups.flatMap((group) => group.recordings))];
 }
+
+/** One item for each heading and each recording, in list order. An item without `recording` is the heading of `group`. */
+export function listGroupItems(groups: readonly RecordingGroup[]): { group: RecordingGroup; recording?: Recording }[] {
+  return groups.flatMap((group) => [{ group }, ...group.recordings.map((recording) => ({ group, recording }))]);
+}

@@ -9,7 +9,7 @@ import type { Settings } from '../../core/settings/settings';
 import { startInterval } from '../../core/time/timers';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
-import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
+import { useQuotaText } from '../../hooks/useQuotaText';
 import { useSessionRecordings } from '../../hooks/useSessionRecordings';
 
 const FREE_SPACE_INTERVAL_MS = 5000;
@@ -67,7 +67,7 @@ export function SettingsSummary({ mode }: { mode: RecordingKind }): ReactElement
       parts={[
         describeCaptures(settings, mode),
         settings.autoRearm ? 'Re-arms' : 'Once',
-        useVideoQuotaText() ?? capacityText,
+        useQuotaText('video') ?? capacityText,
         settings.startDelayMinutes > 0 && `Starts after ${settings.startDelayMinutes} min`,
       ]}
     />
@@ -84,7 +84,7 @@ export function SessionSummary({ sessionId }: { sessionId: string }): ReactEleme
       parts={[
         latestRecording ? formatCount(recordings.length, 'recording') : 'Nothing saved yet',
         latestRecording && `Last at ${formatter.formatTime(getRecordingTime(latestRecording))}`,
-        useVideoQuotaText(),
+        useQuotaText('video'),
       ]}
     />
   );

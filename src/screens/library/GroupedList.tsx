@@ -1,22 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { RecordingFilter } from '../../core/library/filterRecordings';
-import type { RecordingGroup, SortOrder } from '../../core/library/groupRecordings';
-import type { Recording } from '../../core/library/recording';
+import { listGroupItems, type RecordingGroup, type SortOrder } from '../../core/library/groupRecordings';
 import { GroupHeadingRow } from './GroupHeadingRow';
 import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
 import { useListInsets } from './useListInsets';
 import type { Selection } from './useSelection';
-
-/** Without a `recording` it is the heading of `group`. */
-interface ListItem {
-  group: RecordingGroup;
-  recording?: Recording;
-}
-
-function listItems(group: RecordingGroup): ListItem[] {
-  return [{ group }, ...group.recordings.map((recording) => ({ group, recording }))];
-}
 
 interface GroupedListProps {
   groups: readonly RecordingGroup[];
@@ -41,7 +30,7 @@ export function GroupedList({
   onPress,
   onLongPress,
 }: GroupedListProps): ReactElement {
-  const items = useMemo(() => groups.flatMap(listItems), [groups]);
+  const items = useMemo(() => listGroupItems(groups), [groups]);
   const rowInputs = useMemo(() => ({ order, selection, onPress }), [order, selection, onPress]);
   const listRef = useRef<LegendListRef>(null);
 

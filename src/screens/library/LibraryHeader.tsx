@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { useStore } from 'zustand';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useQuotaText } from '../../hooks/useQuotaText';
+import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
 const TAB_OPTIONS = [
   { value: 'recordings', label: 'Recordings' },
@@ -14,6 +16,20 @@ const TAB_OPTIONS = [
 ] as const;
 
 export type LibraryTab = (typeof TAB_OPTIONS)[number]['value'];
+
+function QuotaChips(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const hasAudio = useStore(useServices().quota, ({ audio }) => audio > 0);
+  const videoText = useQuotaText('video');
+  const audioText = useQuotaText('audio');
+  if (videoText === null || audioText === null) return null;
+  return (
+    <ChipGroup>
+      <Chip label={videoText} onPress={() => navigation.navigate('Upgrade')} />
+      {hasAudio && <Chip label={audioText} onPress={() => navigation.navigate('Upgrade')} />}
+    </ChipGroup>
+  );
+}
 
 /** In landscape the title is in the navigation bar instead; see `PLAIN_HEADER_OPTIONS`. */
 export function LibraryHeader({
@@ -23,16 +39,13 @@ export function LibraryHeader({
   tab: LibraryTab;
   onTabChange: (tab: LibraryTab) => void;
 }): ReactElement {
-  const navigation = useAppNavigation();
-  const quotaText = useVideoQuotaText();
-  const quotaChip = quotaText !== null && <Chip label={quotaText} onPress={() => navigation.navigate('Upgrade')} />;
   const tabs = <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={onTabChange} />;
 
   if (useIsLandscape()) {
     return (
       <View style={styles.landscapeHeader}>
         <View style={styles.landscapeTabs}>{tabs}</View>
-        {quotaChip}
+        <QuotaChips />
       </View>
     );
   }
@@ -42,7 +55,7 @@ export function LibraryHeader({
         <Text variant="title" role="heading">
           Library
         </Text>
-        {quotaChip}
+        <QuotaChips />
       </View>
       {tabs}
     </View>

@@ -22,8 +22,9 @@ import type { Settings } from '../../core/settings/settings';
 import { useDateFormatter, useRecordingTitle } from '../../hooks/useDateFormatter';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
+import { useSuggestedTag } from '../../hooks/useSuggestedTag';
 import { useTheme } from '../../theme/ThemeProvider';
-import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 export const ROW_THUMBNAIL_SIZE = 64;
 export const RECORDING_ROW_HEIGHT = ROW_THUMBNAIL_SIZE + SPACING.md;
@@ -52,10 +53,13 @@ export const RecordingRow = memo(function RecordingRow({
   const isLandscape = useIsLandscape();
   const libraryTags = useStore(useServices().library.store, (state) => state.tags);
   const tags = selectTags(libraryTags, recording.tagIds);
+  const suggestedTag = useSuggestedTag(id);
+  // Without an image, the tile itself shows the photo icon.
+  const hasPhotoBadge = kind === 'photo' && findVisibleThumbnailPath(recording) !== null;
 
   const timeText = sortBy === 'date' ? formatter.formatTime(getRecordingTime(recording)) : dayAndTimeText;
   const { title, details } = getRowTexts(recording, tags, timeText);
-  const statusTexts = [isSoundMissing(recording) && 'No sound'];
+  const statusTexts = [isSoundMissing(recording) && 'No sound', suggestedTag && `Sounds like ${suggestedTag.name}`];
   const subtitleParts = [
     sortBy === 'loudness' && describePeak(recording),
     ...details,
@@ -82,13 +86,7 @@ export const RecordingRow = memo(function RecordingRow({
       style={rowStyles.row}
     >
       {isSelected !== undefined && <Checkbox isChecked={isSelected} />}
-      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE}>
-        {kind === 'photo' && findVisibleThumbnailPath(recording) !== null && (
-          <View style={rowStyles.photoBadge}>
-            <ImageIcon size={13} color={MEDIA_COLORS.white} />
-          </View>
-        )}
-      </Thumbnail>
+      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE} badgeIcon={hasPhotoBadge ? ImageIcon : undefined} />
       <View style={rowStyles.details}>
         <View style={rowStyles.titleLine}>
           <Text weight="semibold" numberOfLines={systemFontScale > 1 ? 2 : 1}>
@@ -117,14 +115,6 @@ export const RecordingRow = memo(function RecordingRow({
 
 export const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md / 2 },
-  photoBadge: {
-    position: 'absolute',
-    right: SPACING.xs,
-    bottom: SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.capsule,
-    backgroundColor: MEDIA_COLORS.capsule,
-  },
   details: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

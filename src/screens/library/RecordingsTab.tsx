@@ -18,6 +18,8 @@ import { NoResults } from './NoResults';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
 import { SortSheet } from './SortSheet';
+import { SuggestionBanner } from './SuggestionBanner';
+import { UnsavedCaptureRow } from './UnsavedCaptureRow';
 import { useSelection } from './useSelection';
 
 interface RecordingsTabProps {
@@ -29,8 +31,12 @@ interface RecordingsTabProps {
 export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabProps): ReactElement {
   const navigation = useAppNavigation();
   const isLandscape = useIsLandscape();
-  const { library, settings } = useServices();
+  const { library, saveQueue, settings } = useServices();
   const { isLoaded, recordings, tags } = useStore(library.store);
+  const unsavedCaptures = useStore(saveQueue.store)
+    .filter(({ row }) => !library.getRecording(row.id))
+    .reverse();
+  const isEmpty = recordings.length === 0;
   const order = useStore(
     settings.store,
     useShallow(({ sortBy, sortDir }) => ({ sortBy, sortDir })),
@@ -85,10 +91,10 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
         onSort: () => setIsSorting(true),
         onSelect: () => setIsSelecting(true),
       });
-  useLayoutEffect(() => navigation.setOptions(recordings.length === 0 ? PLAIN_HEADER_OPTIONS : headerOptions));
+  useLayoutEffect(() => navigation.setOptions(isEmpty ? PLAIN_HEADER_OPTIONS : headerOptions));
   useAndroidBack(useIsFocused() && isSelecting ? endSelection : null);
 
-  if (recordings.length === 0) {
+  if (!isLoaded || (isEmpty && unsavedCaptures.length === 0)) {
     return <EmptyTab header={header} isLoaded={isLoaded} title="No recordings yet — arm the trigger or tap Record." />;
   }
   return (
@@ -103,13 +109,17 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
         selection={isSelecting ? selection : null}
         onPress={isSelecting ? toggleRecording : openRecording}
         onLongPress={startSelection}
-        emptyView={<NoResults filter={deferredFilter} onClear={() => onFilterChange(EMPTY_FILTER)} />}
+        emptyView={isEmpty ? null : <NoResults filter={deferredFilter} onClear={() => onFilterChange(EMPTY_FILTER)} />}
         header={
           <View>
             <View style={isLandscape && styles.landscapeControls}>
               {!isSearching && header}
-              <FilterBar filter={filter} onChange={onFilterChange} />
+              {!isEmpty && <FilterBar filter={filter} onChange={onFilterChange} />}
             </View>
+            {!isSearching && <SuggestionBanner filterTagIds={filter.tagIds} />}
+            {unsavedCaptures.map((capture) => (
+              <UnsavedCaptureRow key={capture.row.id} {...capture} />
+            ))}
           </View>
         }
       />

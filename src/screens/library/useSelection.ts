@@ -57,3 +57,9 @@ export function createGroupSelectionAction(selection: Selection, recordings: rea
     onPress: () => selection.setSelected(recordings, !isAllSelected),
   };
 }
+
+/** Clears `selection`, or selects all of `listedRecordings` if it is empty. */
+export function createListSelectionAction(selection: Selection, listedRecordings: readonly Recording[]): Action {
+  if (selection.selectedRecordings.length > 0) return { label: 'Clear', onPress: selection.clearSelection };
+  return { label: 'Select all', onPress: () => selection.setSelected(listedRecordings, true) };
+}

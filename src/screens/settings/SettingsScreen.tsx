@@ -15,7 +15,7 @@ import { formatBytes, formatCount } from '../../core/format/quantities';
 import { sumSizeBytes } from '../../core/library/recording';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { useVideoQuotaText } from '../../hooks/useVideoQuotaText';
+import { useQuotaText } from '../../hooks/useQuotaText';
 import type { ScreenProps } from '../../navigation/routes';
 import { OvernightSection } from './OvernightSection';
 import { CameraSection, RecordingSection } from './RecordingSections';
@@ -32,7 +32,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { adapters, library } = useServices();
   const { isLoaded, recordings, tags } = useStore(library.store);
   const [{ appearance }, updateSettings] = useSettings();
-  const quotaText = useVideoQuotaText();
+  const quotaText = useQuotaText('video');
 
   return (
     <Screen largeTitle="Settings">
@@ -54,6 +54,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           label="Space used"
           value={isLoaded ? formatBytes(sumSizeBytes(recordings)) : '…'}
           description={isLoaded ? formatCount(recordings.length, 'recording') : undefined}
+          onPress={() => navigation.navigate('StorageUsage')}
         />
       </Section>
       <Section title="General" footnote={`Sound Trigger ${adapters.buildConfig.appVersion}`}>

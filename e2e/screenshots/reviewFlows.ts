@@ -1,0 +1,68 @@
+import { clickControl } from '../support/clickControl';
+import { FORTNIGHT_SETUP, type Flow } from './driver';
+
+export const REVIEW_FLOWS: Flow[] = [
+  {
+    name: 'suggestions',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Library');
+      await pressControl(/, review$/);
+      await waitForText('that you tagged');
+      await clickControl(page.getByRole('checkbox', { checked: true }).nth(1));
+      await pressControl(/^Play \w+, /);
+      await takeScreenshot('suggestions');
+      await pressControl('Clear');
+      await takeScreenshot('suggestions-none-selected');
+      await pressControl('Select all');
+      await pressControl(/^Tag \d+ as /);
+      await takeScreenshot('suggestions-confirmed');
+    },
+  },
+  {
+    name: 'similar',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, takeScreenshot }) {
+      for (const name of ['Library', /^Sound, .*Sounds like/, 'Similar']) await pressControl(name);
+      await takeScreenshot('similar');
+      await pressControl('Select: Very alike');
+      await takeScreenshot('similar-selection');
+    },
+  },
+  {
+    name: 'library-saving',
+    setup: { state: { edition: 'full' }, settings: { mode: 'photo' } },
+    async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
+      await waitForText('Idle');
+      await setState({ storageFault: 'slowFiles' });
+      await pressControl('Take photo');
+      await pressControl('Library');
+      await waitForText('Saving…');
+      await setState({ storageFault: 'stalledFiles' });
+      await takeScreenshot('library-saving');
+      await setState({ storageFault: 'none' });
+      await pressControl(/^Photo, /);
+      await pressControl('Similar');
+      await takeScreenshot('similar-no-fingerprint');
+    },
+  },
+  {
+    name: 'space-used',
+    isMain: true,
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Settings');
+      await pressControl(/^Space used/);
+      await takeScreenshot('space-used');
+      await pressControl(/^Review /);
+      await takeScreenshot('space-cleanup');
+      await pressControl(/^Delete /);
+      await takeScreenshot('space-cleanup-dialog');
+      await pressControl('Delete');
+      await waitForText('Nothing to review');
+      await takeScreenshot('space-nothing-to-review');
+    },
+  },
+];

@@ -1,0 +1,66 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { useRecordingActions } from '../../components/useRecordingActions';
+import { formatBytes, formatInteger } from '../../core/format/quantities';
+import { describeLength } from '../../core/format/recordingText';
+import { sumSizeBytes } from '../../core/library/recording';
+import { listCleanupCandidates } from '../../core/library/storageUsage';
+import { useContentInsets } from '../../hooks/useContentInsets';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
+import { createListSelectionAction, useSelection } from '../library/useSelection';
+import { OpenButton } from './OpenButton';
+import { ReviewList } from './ReviewList';
+import { useReviewHeader } from './useReviewHeader';
+
+/** A recording that gets a tag or a note in Detail leaves this list, and with it the selection. */
+export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
+  const { minAgeDays } = route.params;
+  const { adapters, library } = useServices();
+  const insets = useContentInsets();
+  const allRecordings = useStore(library.store, (state) => state.recordings);
+  const recordings = useMemo(
+    () => listCleanupCandidates(allRecordings, minAgeDays, adapters.clock.getEpochMs()),
+    [allRecordings, minAgeDays, adapters],
+  );
+  const sections = useMemo(() => [{ recordings }], [recordings]);
+  const selection = useSelection(recordings, 'all');
+  const { selectedRecordings } = selection;
+  const deleteAction = useRecordingActions(selectedRecordings, { offersLeaveOut: false }).delete;
+  const selectionText = `${formatInteger(selectedRecordings.length)} · ${formatBytes(sumSizeBytes(selectedRecordings))}`;
+
+  useReviewHeader('', createListSelectionAction(selection, recordings));
+  useGoBackWhen(recordings.length === 0);
+
+  return (
+    <View style={styles.screen}>
+      <ReviewList
+        title={`Older than ${minAgeDays} days`}
+        subtitle="These have no tag or note. Untick any that you want to keep."
+        sections={sections}
+        selection={selection}
+        renderLeading={(recording) => <OpenButton recording={recording} listedRecordings={recordings} />}
+        describeRecording={(recording) => `${describeLength(recording)} · ${formatBytes(recording.sizeBytes)}`}
+      />
+      <View style={[styles.footer, insets]}>
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={deleteAction.isDisabled ? 'Delete' : `Delete ${selectionText}`}
+          isDisabled={deleteAction.isDisabled}
+          onPress={deleteAction.onPress}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: { paddingTop: SPACING.sm },
+});
