@@ -1,34 +1,31 @@
 import type { Fingerprint } from './fingerprint';
 
-/** Fingerprints within this distance count as the same sound. Unrelated sounds are about 11 apart. */
-export const MATCH_DISTANCE = 6.5;
+/** Fingerprints within this distance count as the same sound. Unrelated sounds are about 12 apart. */
+export const MATCH_DISTANCE = 6.8;
 
 // Rounded coefficients of a logistic regression on whether two recordings have the same source.
-const SPECTRUM_WEIGHT_PER_DB = 0.4;
-const PEAK_WEIGHT = 5;
-const MODULATION_WEIGHT = 1.7;
-const TONALITY_WEIGHT = 2.5;
+const MODULATION_WEIGHT = 1.6;
+const TONALITY_WEIGHT = 2;
+const ENVELOPE_WEIGHT_PER_DB = 0.4;
+const PEAK_NORM_WEIGHT = 1.5;
+const PEAK_WEIGHT = 2.6;
+/** Negative, because the peaks of a tonal source move with its pitch, while those of a noisy one are resonances. */
+const PEAK_WEIGHT_PER_TONALITY = -2;
 
 /** Counts as one more band, so that agreement in only a few unmasked bands is weak evidence. */
 const PRIOR_DIFFERENCE_DB = 10;
 
-function computePeakCorrelation(first: readonly number[], second: readonly number[]): number {
-  let sum = 0;
-  for (let band = first.length - 1; band >= 0; band--) sum += first[band]! * second[band]!;
-  return sum;
-}
-
 /** The mean level difference after both backgrounds are applied to both sounds, over the bands that remain unmasked. */
-function computeSpectrumDifferenceDb(first: Fingerprint, second: Fingerprint): number {
-  const { levelsDb: firstLevelsDb, maskLevelsDb: firstMasksDb } = first;
-  const { levelsDb: secondLevelsDb, maskLevelsDb: secondMasksDb } = second;
+function computeEnvelopeDifferenceDb(first: Fingerprint, second: Fingerprint): number {
+  const { envelopeDb: firstEnvelopeDb, maskDb: firstMaskDb } = first;
+  const { envelopeDb: secondEnvelopeDb, maskDb: secondMaskDb } = second;
   let sumDb = PRIOR_DIFFERENCE_DB;
   let bandCount = 1;
-  // Hermes does not inline Math.max and Math.abs, and this loop dominates the run time.
-  for (let band = firstLevelsDb.length - 1; band >= 0; band--) {
-    const maskDb = firstMasksDb[band]! > secondMasksDb[band]! ? firstMasksDb[band]! : secondMasksDb[band]!;
-    const firstDb = firstLevelsDb[band]!;
-    const secondDb = secondLevelsDb[band]!;
+  // Hermes does not inline Math.max and Math.abs, and this loop runs for every pair of fingerprints.
+  for (let band = firstEnvelopeDb.length - 1; band >= 0; band--) {
+    const maskDb = firstMaskDb[band]! > secondMaskDb[band]! ? firstMaskDb[band]! : secondMaskDb[band]!;
+    const firstDb = firstEnvelopeDb[band]!;
+    const secondDb = secondEnvelopeDb[band]!;
     const higherDb = firstDb > secondDb ? firstDb : secondDb;
     if (higherDb <= maskDb) continue;
     const lowerDb = firstDb > secondDb ? secondDb : firstDb;
@@ -38,14 +35,26 @@ function computeSpectrumDifferenceDb(first: Fingerprint, second: Fingerprint): n
   return sumDb / bandCount;
 }
 
-/** How unlike two sounds are, from about 0 up. A result of `limit` or more is only a lower bound. */
+/** From -1 to 1. */
+function computePeakCorrelation(first: Fingerprint, second: Fingerprint): number {
+  const { peaksDb: firstPeaksDb } = first;
+  const { peaksDb: secondPeaksDb } = second;
+  let sum = 0;
+  for (let band = firstPeaksDb.length - 1; band >= 0; band--) sum += firstPeaksDb[band]! * secondPeaksDb[band]!;
+  return sum / (first.peakNormDb * second.peakNormDb);
+}
+
+/** How unlike two sounds are. It is positive without tolerances. A result of `limit` or more is only a lower bound. */
 export function computeDistance(first: Fingerprint, second: Fingerprint, limit = Infinity): number {
   const partialDistance =
     MODULATION_WEIGHT * Math.abs(first.modulation - second.modulation) +
     TONALITY_WEIGHT * Math.abs(first.tonality - second.tonality) +
-    PEAK_WEIGHT * (1 - computePeakCorrelation(first.peaks, second.peaks));
+    ENVELOPE_WEIGHT_PER_DB * computeEnvelopeDifferenceDb(first, second) +
+    PEAK_NORM_WEIGHT * Math.abs(Math.log(first.peakNormDb / second.peakNormDb)) -
+    (first.tolerance + second.tolerance);
   if (partialDistance >= limit) return partialDistance;
-  return partialDistance + SPECTRUM_WEIGHT_PER_DB * computeSpectrumDifferenceDb(first, second);
+  const peakWeight = PEAK_WEIGHT + PEAK_WEIGHT_PER_TONALITY * Math.min(first.tonality, second.tonality);
+  return partialDistance + peakWeight * (1 - computePeakCorrelation(first, second));
 }
 
 /** Returns the item nearest to `fingerprint`, or `null` if none is nearer than `maxDistance`. */

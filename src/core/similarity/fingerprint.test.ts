@@ -1,19 +1,21 @@
 import { createFingerprint } from '../../../test/fakes/fingerprints';
 import { BAND_COUNT, BAND_EDGES_HZ } from '../audio/bands';
-import { decodeFingerprint, encodeFingerprint } from './fingerprint';
+import { decodeFingerprint, encodeFingerprint, ENVELOPE_BAND_COUNT } from './fingerprint';
 
 const VALID_TEXT = createFingerprint(0);
 
-const fillBands = (levelDb: number) => new Array<number>(BAND_COUNT).fill(levelDb);
+const fillEnvelope = (levelDb: number) => new Array<number>(ENVELOPE_BAND_COUNT).fill(levelDb);
+const fillPeaks = (levelDb: number) => new Array<number>(BAND_COUNT).fill(levelDb);
 
 test('rounds levels to 1 dB and clamps them at -63 dB', () => {
-  const features = { modulation: -2, tonality: -1, levelsDb: fillBands(-20.4), maskLevelsDb: fillBands(-Infinity) };
+  const text = encodeFingerprint({ modulation: -2, tonality: -1, envelopeDb: fillEnvelope(-20.4), maskDb: fillEnvelope(-Infinity), peaksDb: fillPeaks(2.6) });
 
-  expect(decodeFingerprint(encodeFingerprint(features))).toMatchObject({
-    modulation: -2,
-    tonality: -1,
-    levelsDb: fillBands(-20),
-    maskLevelsDb: fillBands(-63),
+  expect(decodeFingerprint(text)).toMatchObject({
+    modulation: expect.closeTo(-2),
+    tonality: expect.closeTo(-1),
+    envelopeDb: fillEnvelope(-20),
+    maskDb: fillEnvelope(-63),
+    peaksDb: fillPeaks(3),
   });
 });
 

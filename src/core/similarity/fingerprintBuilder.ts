@@ -2,9 +2,10 @@ import { BAND_COUNT } from '../audio/bands';
 import { convertSecToBufferCount } from '../audio/bufferCount';
 import { getThresholdDb } from '../audio/meterScale';
 import type { TriggerReading } from '../audio/trigger';
+import { computeFeatures } from './computeFeatures';
 import { findNearest, MATCH_DISTANCE } from './distance';
 import { decodeFingerprint, encodeFingerprint, type Fingerprint } from './fingerprint';
-import { addReadingToSums, computeFeatures, createSoundSums, mergeSums, type SoundSums } from './soundSums';
+import { addReadingToSums, createSoundSums, mergeSums, type SoundSums } from './soundSums';
 
 /** A segment ends after this many buffers of background. */
 const SEGMENT_GAP_BUFFER_COUNT = convertSecToBufferCount(0.5);

@@ -3,12 +3,12 @@ import type { Yielder } from '../time/createYielder';
 import { computeDistance, MATCH_DISTANCE } from './distance';
 import { decodeFingerprint } from './fingerprint';
 
-const MEDIUM_SIMILARITY_DISTANCE = 8;
+const MEDIUM_SIMILARITY_DISTANCE = 8.5;
 const BUCKET_WIDTH = 0.02;
 
 export interface SimilarRecording {
   recordingId: string;
-  /** `high` is near enough for a tag suggestion. */
+  /** `high` is probably the same source. */
   similarity: 'high' | 'medium' | 'low';
 }
 

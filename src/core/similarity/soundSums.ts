@@ -1,12 +1,8 @@
 import { BAND_COUNT } from '../audio/bands';
 import type { TriggerReading } from '../audio/trigger';
-import { sumBy } from '../sumBy';
-import type { SoundFeatures } from './fingerprint';
 
 /** In a single frame, steady noise reaches this multiple of its background power by chance. */
 const OVERSUBTRACTION_FACTOR = 3;
-/** Averaged over a sound's frames, a band is measurable down to this multiple of its background power. */
-const MASK_FACTOR = 0.5;
 
 /**
  * Running sums over the frames of a sound, of constant size. A frame's amplitude is the sum of its band amplitudes above
@@ -40,7 +36,7 @@ export function createSoundSums(): SoundSums {
 }
 
 /** From 0, if the amplitude of `band` equals the mean of the adjacent bands, to 1. */
-function computeContrast(powers: ArrayLike<number>, band: number): number {
+function computeContrast(powers: readonly number[], band: number): number {
   const amplitude = Math.sqrt(powers[band]!);
   const lowerPower = powers[band === 0 ? 1 : band - 1]!;
   const upperPower = powers[band === BAND_COUNT - 1 ? band - 1 : band + 1]!;
@@ -48,7 +44,7 @@ function computeContrast(powers: ArrayLike<number>, band: number): number {
   return Math.abs(amplitude - adjacentAmplitude) / (amplitude + adjacentAmplitude);
 }
 
-function addFrame(sums: SoundSums, powers: ArrayLike<number>, backgroundPowers: readonly number[]): void {
+function addFrame(sums: SoundSums, powers: readonly number[], backgroundPowers: readonly number[]): void {
   let amplitude = 0;
   let contrast = 0;
   for (let band = 0; band < BAND_COUNT; band++) {
@@ -83,22 +79,5 @@ export function mergeSums(first: SoundSums, second: SoundSums): SoundSums {
     bandPowers: first.bandPowers.map((power, band) => power + second.bandPowers[band]!),
     backgroundPowers: first.backgroundPowers.map((power, band) => power + second.backgroundPowers[band]!),
     lastAmplitude: second.lastAmplitude,
-  };
-}
-
-/** Returns `null` if the background masks every band. */
-export function computeFeatures(sums: SoundSums): SoundFeatures | null {
-  const bands = sums.backgroundPowers.map((backgroundPower, band) => ({
-    power: sums.bandPowers[band]! - backgroundPower,
-    maskPower: MASK_FACTOR * backgroundPower,
-  }));
-  const referencePower = sumBy(bands, ({ power, maskPower }) => (power > maskPower ? Math.sqrt(power) : 0)) ** 2;
-  if (referencePower === 0) return null;
-  const convertToRelativeDb = (power: number): number => 10 * Math.log10(power / referencePower);
-  return {
-    modulation: Math.log(sums.amplitudeRise / sums.amplitude),
-    tonality: Math.log(sums.contrast / sums.energy),
-    levelsDb: bands.map(({ power, maskPower }) => convertToRelativeDb(Math.max(power, maskPower))),
-    maskLevelsDb: bands.map(({ maskPower }) => convertToRelativeDb(maskPower)),
   };
 }

@@ -1,5 +1,6 @@
 import { sumBy } from '../sumBy';
 import type { Yielder } from '../time/createYielder';
+import type { Cohort } from './cohort';
 import { computeDistance, findNearest, MATCH_DISTANCE } from './distance';
 import { decodeFingerprint, type Fingerprint } from './fingerprint';
 
@@ -11,9 +12,9 @@ const MIN_PROTOTYPE_COUNT = 6;
 const MAX_PROTOTYPE_COUNT = 24;
 const PROTOTYPE_RADIUS = 5;
 /** A tag whose examples are further apart than this on average is on unlike sounds. */
-const MAX_MEAN_DISTANCE = 9;
+const MAX_MEAN_DISTANCE = 9.8;
 /** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
-const OUTLIER_DISTANCE = 10;
+const OUTLIER_DISTANCE = 10.5;
 /** A sound with this many examples is suggested whatever else has the tag. */
 const FREQUENT_EXAMPLE_COUNT = 25;
 /** A refusal extends to the recordings that are nearer to the refused one than to any example by this much. */
@@ -40,7 +41,7 @@ export interface TagModel {
 }
 
 /** Reduces `texts` to at most `MAX_PROTOTYPE_COUNT` prototypes by leader clustering. Damaged ones are skipped. */
-async function selectPrototypes(texts: readonly string[], yielder: Yielder): Promise<Prototype[]> {
+async function selectPrototypes(texts: readonly string[], cohort: Cohort, yielder: Yielder): Promise<Prototype[]> {
   const prototypes: Prototype[] = [];
   for (const text of texts) {
     if (yielder.isDue()) await yielder.yieldToEventLoop();
@@ -57,7 +58,7 @@ async function selectPrototypes(texts: readonly string[], yielder: Yielder): Pro
     }
     prototypes.push({ fingerprint, recordingCount: 1 });
   }
-  return prototypes;
+  return prototypes.map((prototype) => ({ ...prototype, fingerprint: cohort.applyTolerance(prototype.fingerprint) }));
 }
 
 function countRecordings(prototypes: readonly Prototype[]): number {
@@ -83,8 +84,8 @@ function measurePrototype(
   return { ...prototype, meanDistance: distanceSum / (countRecordings(prototypes) - 1), matchCount };
 }
 
-export async function trainTagModel(trainingSet: TrainingSet, yielder: Yielder): Promise<TagModel> {
-  const prototypes = await selectPrototypes(trainingSet.examples, yielder);
+export async function trainTagModel(trainingSet: TrainingSet, cohort: Cohort, yielder: Yielder): Promise<TagModel> {
+  const prototypes = await selectPrototypes(trainingSet.examples, cohort, yielder);
   const exampleCount = countRecordings(prototypes);
   if (exampleCount < MIN_EXAMPLE_COUNT) return { examples: [], refusals: [], isMixed: false };
 
@@ -97,7 +98,7 @@ export async function trainTagModel(trainingSet: TrainingSet, yielder: Yielder):
         ? matchCount >= FREQUENT_EXAMPLE_COUNT
         : matchCount >= MIN_EXAMPLE_COUNT || meanDistance <= OUTLIER_DISTANCE,
     ),
-    refusals: await selectPrototypes(trainingSet.refusals, yielder),
+    refusals: await selectPrototypes(trainingSet.refusals, cohort, yielder),
     isMixed,
   };
 }

@@ -15,9 +15,9 @@ function createExamples(count: number, sourceIndex: number, ...tagIds: string[])
   return Array.from({ length: count }, () => createRow(sourceIndex, tagIds));
 }
 
-/** Differs from `DOG` in its modulation, its tonality and its lowest 16 bands, and still matches it. */
+/** Differs from `DOG` in the peaks of its upper 20 bands, and still matches it. */
 function createOtherDog(refusedTagIds: string[] = []): LabeledFingerprint {
-  const fingerprint = createRow(MUSIC).fingerprint!.slice(0, 20) + createRow(DOG).fingerprint!.slice(20);
+  const fingerprint = createRow(DOG).fingerprint!.slice(0, -20) + createRow(MUSIC).fingerprint!.slice(-20);
   return { fingerprint, tagIds: [], refusedTagIds };
 }
 

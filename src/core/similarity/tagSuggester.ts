@@ -1,8 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Recording } from '../library/recording';
 import type { Yielder } from '../time/createYielder';
+import { createCohort, selectCohortMembers, type Cohort } from './cohort';
 import { decodeFingerprint } from './fingerprint';
 import { getModelKey, matchTagModel, trainTagModel, type TagModel, type TrainingSet } from './tagModel';
+
+/** A new cohort invalidates every result, so it is selected only once the recording count has changed by this share. */
+const COHORT_RENEWAL_RATIO = 0.1;
 
 export type LabeledFingerprint = Pick<Recording, 'fingerprint' | 'tagIds' | 'refusedTagIds'>;
 
@@ -45,9 +49,10 @@ function collectTrainingSets(recordings: readonly LabeledFingerprint[]): Map<str
   return trainingSets;
 }
 
-function findMatches(text: string, tags: readonly TrainedTag[]): TagMatch[] {
-  const fingerprint = tags.length > 0 ? decodeFingerprint(text) : null;
-  if (!fingerprint) return [];
+function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort): TagMatch[] {
+  const decoded = tags.length > 0 ? decodeFingerprint(text) : null;
+  if (!decoded) return [];
+  const fingerprint = cohort.applyTolerance(decoded);
   return tags.flatMap((tag) => {
     const distance = matchTagModel(tag.model, fingerprint);
     return distance === null ? [] : { tag, distance };
@@ -67,6 +72,16 @@ export function createTagSuggester(): TagSuggester {
   const trainingCache = new Map<string, { trainingSet: TrainingSet; tag: TrainedTag }>();
   const matchCache = new Map<string, { comparedTags: readonly TrainedTag[]; matches: readonly TagMatch[] }>();
   let tags: readonly TrainedTag[] = [];
+  let cohort = createCohort([]);
+  let cohortRecordingCount = 0;
+
+  async function renewCohort(recordings: readonly LabeledFingerprint[], yielder: Yielder): Promise<void> {
+    const texts = recordings.map(({ fingerprint }) => fingerprint).filter((text) => text !== null);
+    if (Math.abs(texts.length - cohortRecordingCount) <= COHORT_RENEWAL_RATIO * cohortRecordingCount) return;
+    cohort = createCohort(await selectCohortMembers(texts, yielder));
+    cohortRecordingCount = texts.length;
+    trainingCache.clear();
+  }
 
   /** Returns the previous object if the model is unchanged, which keeps its entries in `matchCache` valid. */
   async function trainTag(tagId: string, trainingSet: TrainingSet, yielder: Yielder): Promise<TrainedTag> {
@@ -78,7 +93,7 @@ export function createTagSuggester(): TagSuggester {
     ) {
       return cached.tag;
     }
-    const model = await trainTagModel(trainingSet, yielder);
+    const model = await trainTagModel(trainingSet, cohort, yielder);
     const tag = cached && getModelKey(cached.tag.model) === getModelKey(model) ? cached.tag : { tagId, model };
     trainingCache.set(tagId, { trainingSet, tag });
     return tag;
@@ -86,6 +101,7 @@ export function createTagSuggester(): TagSuggester {
 
   return {
     async trainModels(recordings, yielder) {
+      await renewCohort(recordings, yielder);
       const nextTags: TrainedTag[] = [];
       for (const [tagId, trainingSet] of collectTrainingSets(recordings)) {
         const tag = await trainTag(tagId, trainingSet, yielder);
@@ -99,7 +115,7 @@ export function createTagSuggester(): TagSuggester {
       if (cached.comparedTags === tags) return;
       const validMatches = cached.matches.filter(({ tag }) => tags.includes(tag));
       const changedTags = tags.filter((tag) => !cached.comparedTags.includes(tag));
-      const matches = validMatches.concat(findMatches(fingerprint, changedTags)).sort(compareMatches);
+      const matches = validMatches.concat(findMatches(fingerprint, changedTags, cohort)).sort(compareMatches);
       matchCache.set(fingerprint, { comparedTags: tags, matches });
     },
     getSuggestedTagId({ fingerprint, tagIds, refusedTagIds }) {
