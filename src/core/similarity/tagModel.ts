@@ -12,9 +12,9 @@ const MIN_PROTOTYPE_COUNT = 6;
 const MAX_PROTOTYPE_COUNT = 24;
 const PROTOTYPE_RADIUS = 5;
 /** A tag whose examples are further apart than this on average is on unlike sounds. */
-const MAX_MEAN_DISTANCE = 9.8;
+const MAX_MEAN_DISTANCE = 10.2;
 /** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
-const OUTLIER_DISTANCE = 10.5;
+const OUTLIER_DISTANCE = 11;
 /** A sound with this many examples is suggested whatever else has the tag. */
 const FREQUENT_EXAMPLE_COUNT = 25;
 /** A refusal extends to the recordings that are nearer to the refused one than to any example by this much. */
