@@ -8,7 +8,13 @@ const fillEnvelope = (levelDb: number) => new Array<number>(ENVELOPE_BAND_COUNT)
 const fillPeaks = (levelDb: number) => new Array<number>(BAND_COUNT).fill(levelDb);
 
 test('rounds levels to 1 dB and clamps them at -63 dB', () => {
-  const text = encodeFingerprint({ modulation: -2, tonality: -1, envelopeDb: fillEnvelope(-20.4), maskDb: fillEnvelope(-Infinity), peaksDb: fillPeaks(2.6) });
+  const text = encodeFingerprint({
+    modulation: -2,
+    tonality: -1,
+    envelopeDb: fillEnvelope(-20.4),
+    maskDb: fillEnvelope(-Infinity),
+    peaksDb: fillPeaks(2.6),
+  });
 
   expect(decodeFingerprint(text)).toMatchObject({
     modulation: expect.closeTo(-2),

@@ -15,6 +15,7 @@ const PROTOTYPE_RADIUS = 5;
 const MAX_MEAN_DISTANCE = 10.2;
 /** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
 const OUTLIER_DISTANCE = 11;
+const UNRELATED_DISTANCE = 14;
 /** A sound with this many examples is suggested whatever else has the tag. */
 const FREQUENT_EXAMPLE_COUNT = 25;
 /** A refusal extends to the recordings that are nearer to the refused one than to any example by this much. */
@@ -66,8 +67,9 @@ function countRecordings(prototypes: readonly Prototype[]): number {
 }
 
 /**
- * Returns the number of examples that match `prototype`, and its mean distance to the tag's other examples. A match
- * counts as `MATCH_DISTANCE`, so that near copies of one sound cannot offset the distance to unlike sounds.
+ * Returns the number of examples that match `prototype`, and its mean distance to the tag's other examples.
+ * Distances are clamped to [`MATCH_DISTANCE`, `UNRELATED_DISTANCE`], so that neither near copies of one sound nor a
+ * single outlier decide the mean.
  */
 function measurePrototype(
   prototype: Prototype,
@@ -78,7 +80,7 @@ function measurePrototype(
   let matchCount = 0;
   for (const other of prototypes) {
     const distance = computeDistance(prototype.fingerprint, other.fingerprint);
-    distanceSum += Math.max(distance, MATCH_DISTANCE) * other.recordingCount;
+    distanceSum += Math.min(Math.max(distance, MATCH_DISTANCE), UNRELATED_DISTANCE) * other.recordingCount;
     if (distance < MATCH_DISTANCE) matchCount += other.recordingCount;
   }
   return { ...prototype, meanDistance: distanceSum / (countRecordings(prototypes) - 1), matchCount };
