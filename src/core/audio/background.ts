@@ -1,50 +1,42 @@
+import { sumPowers, type BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
-import { createRollingQuantile } from './rollingQuantile';
+import { WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
 
-/** Nothing is compared with a background before it has learned this many buffers. */
-export const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
-/** Steady noise exceeds its baseline by up to this much by chance. */
-export const TOLERANCE_DB = 3;
-/** Short enough to follow a rain shower as it starts. */
-const BASELINE_BUFFER_COUNT = convertSecToBufferCount(4);
-const PEAK_BUFFER_COUNT = convertSecToBufferCount(1);
-const PEAK_COUNT = 30;
-/** Leaves out the 3 highest of the 30 peaks, so that one sound does not hide the next. */
-const USUAL_RISE_QUANTILE = 0.9;
+/** Stands in for the background of a stream that has delivered only digital silence, as a noise gate does. */
+export const ASSUMED_BACKGROUND_DB = -50;
+/** Each buffer of sound extends the hold by this much, so music holds the background for longer than a raindrop. */
+const HOLD_STEP_BUFFER_COUNT = convertSecToBufferCount(0.5);
+const MAX_HOLD_BUFFER_COUNT = convertSecToBufferCount(6);
 
-/** What is normal for one level: where it lies now, and how far drops, chirps or gusts usually lift it. */
+/** The room without its sounds. */
 export interface Background {
-  /** Returns `levelDb` minus the baseline, or 0 before the first buffer. */
-  subtractBaseline(levelDb: number): number;
-  /** The rise that 9 in 10 of the last 30 seconds stayed within. */
-  getUsualRiseDb(): number;
-  learnBuffer(levelDb: number, riseDb: number): void;
+  /** Each band's median over the latest window that was steady or free of sounds. */
+  powers: BandPowers;
+  /** True if it was measured in a steady window. False in gusts, or beside a machine that rattles. */
+  isSteady: boolean;
+  /** For this many buffers, an unsteady window can lower the background but not raise it. */
+  holdBufferCount: number;
 }
 
-/** The baseline is the quantile at `baselineQuantile` (0 to 1) of the levels of the last 4 s. */
-export function createBackground(baselineQuantile: number): Background {
-  const levelsDb = createRollingQuantile(baselineQuantile, BASELINE_BUFFER_COUNT);
-  const peakRisesDb = createRollingQuantile(USUAL_RISE_QUANTILE, PEAK_COUNT);
-  let peakRiseDb = 0;
-  let bufferCount = 0;
-  return {
-    subtractBaseline: (levelDb) => levelDb - (levelsDb.getQuantile() ?? levelDb),
-    getUsualRiseDb: () => peakRisesDb.getQuantile() ?? 0,
-    learnBuffer(levelDb, riseDb) {
-      levelsDb.addValue(levelDb);
-      peakRiseDb = Math.max(peakRiseDb, riseDb);
-      bufferCount++;
-      if (bufferCount % PEAK_BUFFER_COUNT !== 0) return;
-      peakRisesDb.addValue(peakRiseDb);
-      peakRiseDb = 0;
-    },
-  };
+export function createAssumedBackground(bandCount: number): Background {
+  const powers = new Array<number>(bandCount).fill(10 ** (ASSUMED_BACKGROUND_DB / 10) / bandCount);
+  return { powers, isSteady: true, holdBufferCount: 0 };
 }
 
-/**
- * Returns the factor that raises a threshold while the background rests on few buffers. It falls as the error of an
- * estimate does, with the square root of `bufferCount`, and is 1 from `settledBufferCount` on.
- */
-export function computeStartUpFactor(bufferCount: number, settledBufferCount: number): number {
-  return Math.max(1, Math.sqrt(settledBufferCount / bufferCount));
+/** Returns the background after the buffer with which `window` ends. `hasSound` tells whether that buffer fired. */
+export function updateBackground(background: Background, window: SpectrumStatistics, hasSound: boolean): Background {
+  const { medianPowers } = window;
+  if (window.isSteady && !hasSound) {
+    // The hold covers the slow start of a sound such as a snore, which ends the steadiness before it fires.
+    return { powers: medianPowers, isSteady: true, holdBufferCount: WINDOW_BUFFER_COUNT };
+  }
+  const holdBufferCount = hasSound ? extendHold(background.holdBufferCount) : background.holdBufferCount - 1;
+  if (holdBufferCount <= 0) return { powers: medianPowers, isSteady: false, holdBufferCount: 0 };
+
+  const powers = sumPowers(medianPowers) < sumPowers(background.powers) ? medianPowers : background.powers;
+  return { ...background, powers, holdBufferCount };
+}
+
+function extendHold(holdBufferCount: number): number {
+  return Math.max(WINDOW_BUFFER_COUNT, Math.min(MAX_HOLD_BUFFER_COUNT, holdBufferCount + HOLD_STEP_BUFFER_COUNT));
 }

@@ -20,6 +20,10 @@ export interface BandAnalyzer {
   measureFrames(samples: Float32Array): number[][];
 }
 
+export function convertSecToFrameCount(durationSec: number): number {
+  return Math.round(durationSec / HOP_DURATION_SEC);
+}
+
 /** Averages each `factor` samples. The aliasing is harmless, because a band is only compared with its own past. */
 function decimateSamples(samples: Float32Array, factor: number): Float32Array {
   if (factor === 1) return samples;

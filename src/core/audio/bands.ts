@@ -10,3 +10,45 @@ export const BAND_EDGES_HZ: readonly number[] = Array.from(
   { length: BAND_COUNT + 1 },
   (_, index) => (MIN_FREQUENCY_HZ + MEL_CORNER_HZ) * MEL_RATIO ** (index / BAND_COUNT) - MEL_CORNER_HZ,
 );
+
+/** -110 dBFS: above the rounding noise of 16-bit audio in one band, and below the noise of any microphone. */
+export const MIN_POWER = 1e-11;
+
+/** The power of each band, from low to high. A power of 1 is 0 dBFS. */
+export type BandPowers = readonly number[];
+
+/** The power gain of the A-weighting curve of IEC 61672 at `frequencyHz`, which is 1 at 1 kHz. */
+function computeAWeight(frequencyHz: number): number {
+  const computePoleGain = (poleHz: number): number => frequencyHz ** 2 / (frequencyHz ** 2 + poleHz ** 2);
+  const highPassGain = computePoleGain(20.6) ** 2 * computePoleGain(107.7) * computePoleGain(737.9);
+  return 1.585 * highPassGain * (1 - computePoleGain(12_194)) ** 2;
+}
+
+const A_WEIGHTS = BAND_EDGES_HZ.slice(1).map((upperHz, band) => computeAWeight((BAND_EDGES_HZ[band]! + upperHz) / 2));
+
+export function convertPowerToDb(power: number): number {
+  return 10 * Math.log10(power + MIN_POWER);
+}
+
+export function sumPowers(powers: BandPowers): number {
+  let sum = 0;
+  for (let band = 0; band < powers.length; band++) sum += powers[band]!;
+  return sum;
+}
+
+/** Weights the bands as the ear does, so that rumble counts for little. */
+export function sumAWeightedPowers(powers: BandPowers): number {
+  let sum = 0;
+  for (let band = 0; band < powers.length; band++) sum += powers[band]! * A_WEIGHTS[band]!;
+  return sum;
+}
+
+/** Returns the mean of each band. `spectra` must not be empty. */
+export function averagePowers(spectra: readonly BandPowers[]): BandPowers {
+  const count = spectra.length;
+  return spectra[0]!.map((_, band) => {
+    let sum = 0;
+    for (let index = 0; index < count; index++) sum += spectra[index]![band]!;
+    return sum / count;
+  });
+}

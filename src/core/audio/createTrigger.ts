@@ -1,56 +1,72 @@
-import { sumBy } from '../sumBy';
-import { createAdaptiveTrigger } from './adaptiveTrigger';
-import { LEARNING_BUFFER_COUNT } from './background';
 import { createBandAnalyzer } from './bandAnalyzer';
-import { computeLevel } from './level';
+import { averagePowers, convertPowerToDb, MIN_POWER, sumPowers, type BandPowers } from './bands';
+import { convertSecToBufferCount } from './bufferCount';
+import { computePower, convertDbToLevel } from './level';
 import { convertDbToMeterLevel, getThresholdDb } from './meterScale';
-import { createRollingQuantile } from './rollingQuantile';
-import { ADAPTIVE_METER_THRESHOLD, type Trigger, type TriggerConfig, type TriggerReading } from './trigger';
+import { createSoundDetector, NO_DETECTION, scoreDetection, type Detection } from './soundDetector';
+import type { Sensitivity, Trigger, TriggerConfig, TriggerReading } from './trigger';
+import { computeRiseDb, measureLevelsDb } from './weightedLevels';
 
-const convertPowerToDb = (power: number): number => 10 * Math.log10(power + 1e-11);
-const sumLevelsDb = (levelsDb: readonly number[]): number =>
-  convertPowerToDb(sumBy(levelsDb, (levelDb) => 10 ** (levelDb / 10)));
+/** Covers the pop with which a recorder may start. */
+const START_TRANSIENT_BUFFER_COUNT = convertSecToBufferCount(0.2);
+
+type Decision = Pick<TriggerReading, 'aboveBackgroundDb' | 'meterLevel' | 'isTriggered' | 'isReady'>;
 
 export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number): Trigger {
   const analyzer = createBandAnalyzer(sampleRateHz);
-  const adaptiveTrigger = createAdaptiveTrigger(analyzer.bandCount);
-  const backgrounds = Array.from({ length: analyzer.bandCount }, () => createRollingQuantile(0.4, 80));
+  const detector = createSoundDetector(analyzer.bandCount);
   let config = initialConfig;
-  let bandPowers = new Array<number>(analyzer.bandCount).fill(0);
-  let bufferCount = 0;
-  let previousLevel = -1;
+  let remainingTransientBufferCount = 0;
+  /** `-Infinity` if the previous buffer was ignored. */
+  let previousLevel = -Infinity;
 
-  function createReading(samples: Float32Array, isIgnored: boolean): TriggerReading {
-    const level = computeLevel(samples);
-    const frameBandPowers = analyzer.measureFrames(samples);
-    if (frameBandPowers.length > 0)
-      bandPowers = bandPowers.map(
-        (_, band) => sumBy(frameBandPowers, (powers) => powers[band]!) / frameBandPowers.length,
-      );
-    const bandLevelsDb = bandPowers.map(convertPowerToDb);
-    if (!isIgnored) backgrounds.forEach((background, index) => background.addValue(bandLevelsDb[index]!));
-    const backgroundBandLevelsDb = backgrounds.map((background) => background.getQuantile() ?? -110);
-    const backgroundDb = sumLevelsDb(backgroundBandLevelsDb);
-    const riseDb = Math.max(0, sumLevelsDb(bandLevelsDb) - backgroundDb);
-    const sensitivity = config.mode === 'adaptive' ? config.sensitivity : 'medium';
-    const score = isIgnored ? 0 : adaptiveTrigger(bandPowers, level, sensitivity) / ADAPTIVE_METER_THRESHOLD;
-    const sustainedLevel = isIgnored ? -1 : Math.min(level, previousLevel);
-    previousLevel = isIgnored ? -1 : level;
-    bufferCount++;
+  function detectSound(power: number, frames: readonly BandPowers[], powers: BandPowers): Detection {
+    if (frames.length === 0) return NO_DETECTION;
+    return power > MIN_POWER ? detector.processSignal(frames, powers) : detector.processSilence();
+  }
 
-    const measurement = { level, backgroundDb, bandLevelsDb, backgroundBandLevelsDb, frameBandPowers };
-    if (config.mode === 'level') {
-      const isTriggered = sustainedLevel >= config.threshold;
-      return { ...measurement, aboveBackgroundDb: riseDb, meterLevel: level, isTriggered, isReady: true };
-    }
-    const thresholdDb = getThresholdDb(sensitivity);
-    const aboveBackgroundDb = score >= 1 ? Math.max(riseDb, thresholdDb) : score * thresholdDb;
+  function decideAdaptively(detection: Detection, sensitivity: Sensitivity): Decision {
+    const score = scoreDetection(detection, sensitivity);
+    const isTriggered = score >= 1;
+    // A gust is part of the background, so it reads below the line however far it lifts the level.
+    const aboveBackgroundDb = isTriggered ? detection.riseDb : score * getThresholdDb(sensitivity);
+    const meterLevel = convertDbToMeterLevel(aboveBackgroundDb, sensitivity);
+    return { aboveBackgroundDb, meterLevel, isTriggered, isReady: detector.isReady() };
+  }
+
+  function createReading(samples: Float32Array, isOwnSound: boolean): TriggerReading {
+    const isIgnored = isOwnSound || remainingTransientBufferCount > 0;
+    remainingTransientBufferCount = Math.max(0, remainingTransientBufferCount - 1);
+
+    const power = computePower(samples);
+    const level = convertDbToLevel(convertPowerToDb(power));
+    // The level trigger needs two consecutive buffers at its threshold, so that it ignores a click.
+    const sustainedLevel = isIgnored ? -Infinity : Math.min(previousLevel, level);
+    previousLevel = isIgnored ? -Infinity : level;
+
+    const frames = analyzer.measureFrames(samples);
+    const powers = frames.length > 0 ? averagePowers(frames) : detector.getBackgroundPowers();
+    const frameBandPowers = isIgnored ? [] : frames;
+    const detection = detectSound(power, frameBandPowers, powers);
+    const backgroundPowers = detector.getBackgroundPowers();
+    const decision: Decision =
+      config.mode === 'adaptive'
+        ? decideAdaptively(detection, config.sensitivity)
+        : {
+            aboveBackgroundDb: isIgnored
+              ? 0
+              : computeRiseDb(measureLevelsDb(powers), measureLevelsDb(backgroundPowers)),
+            meterLevel: level,
+            isTriggered: sustainedLevel >= config.threshold,
+            isReady: true,
+          };
     return {
-      ...measurement,
-      aboveBackgroundDb,
-      meterLevel: convertDbToMeterLevel(aboveBackgroundDb, sensitivity),
-      isTriggered: score >= 1,
-      isReady: bufferCount >= LEARNING_BUFFER_COUNT,
+      level,
+      backgroundDb: convertPowerToDb(sumPowers(backgroundPowers)),
+      bandLevelsDb: powers.map(convertPowerToDb),
+      backgroundBandLevelsDb: backgroundPowers.map(convertPowerToDb),
+      frameBandPowers,
+      ...decision,
     };
   }
 
@@ -61,7 +77,7 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
       config = nextConfig;
     },
     handleRecorderRestart() {
-      previousLevel = -1;
+      remainingTransientBufferCount = START_TRANSIENT_BUFFER_COUNT;
     },
   };
 }

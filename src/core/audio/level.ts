@@ -10,8 +10,8 @@ export function convertDbToLevel(levelDb: number): number {
   return clampLevel(((levelDb - FLOOR_DB) / -FLOOR_DB) * MAX_LEVEL);
 }
 
-/** Returns the RMS level of `samples` without their DC offset, from 0 to 100. Digital silence and an empty buffer read 0. */
-export function computeLevel(samples: Float32Array): number {
+/** Returns the mean square of `samples` without their DC offset. A power of 1 is 0 dBFS. */
+export function computePower(samples: Float32Array): number {
   const sampleCount = samples.length;
   if (sampleCount === 0) return 0;
   let sum = 0;
@@ -21,6 +21,10 @@ export function computeLevel(samples: Float32Array): number {
     sum += sample;
     sumOfSquares += sample * sample;
   }
-  const variance = sumOfSquares / sampleCount - (sum / sampleCount) ** 2;
-  return convertDbToLevel(10 * Math.log10(Math.max(0, variance)));
+  return Math.max(0, sumOfSquares / sampleCount - (sum / sampleCount) ** 2);
+}
+
+/** Returns the RMS level of `samples` without their DC offset, from 0 to 100. Digital silence and an empty buffer read 0. */
+export function computeLevel(samples: Float32Array): number {
+  return convertDbToLevel(10 * Math.log10(computePower(samples)));
 }

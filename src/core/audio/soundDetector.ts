@@ -1,0 +1,100 @@
+import { ASSUMED_BACKGROUND_DB, createAssumedBackground, updateBackground } from './background';
+import type { BandPowers } from './bands';
+import { createBeatDetector } from './beatDetector';
+import { convertSecToBufferCount } from './bufferCount';
+import { getThresholdDb } from './meterScale';
+import { createNoveltyDetector } from './noveltyDetector';
+import { createSpectrumWindow, WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
+import { createTickFilter } from './tickFilter';
+import type { Sensitivity } from './trigger';
+import { scoreVariation } from './variation';
+import { computeRiseDb, measureLevelsDb } from './weightedLevels';
+
+const MEDIUM_NOVELTY = 0.27;
+const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = {
+  low: { novelty: 0.9, variation: 1.5 },
+  medium: { novelty: MEDIUM_NOVELTY, variation: 1 },
+  high: { novelty: 0.16, variation: 0.75 },
+};
+/** Nothing is detected in this many buffers at the start of the stream. */
+const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
+/** The microphone may fade in during this many buffers of signal. Only a sound of `FADE_IN_LEVEL_DB` counts in them. */
+const FADE_IN_BUFFER_COUNT = convertSecToBufferCount(4);
+const FADE_IN_LEVEL_DB = ASSUMED_BACKGROUND_DB + getThresholdDb('medium');
+
+/** The evidence for a sound in one buffer. It does not depend on the sensitivity. */
+export interface Detection {
+  /** How far the buffer, without its ticks, lies above the background. */
+  riseDb: number;
+  novelty: number;
+  variation: number;
+}
+
+export const NO_DETECTION: Detection = { riseDb: 0, novelty: 0, variation: 0 };
+
+/** Tells sounds from the background. docs/triggers.md explains the rules. */
+export interface SoundDetector {
+  /** Takes a buffer's `frames` and their mean `powers`. */
+  processSignal(frames: readonly BandPowers[], powers: BandPowers): Detection;
+  /** Takes a buffer of digital silence. It is not learned, or the room's own noise would stand out from it. */
+  processSilence(): Detection;
+  getBackgroundPowers(): BandPowers;
+  isReady(): boolean;
+}
+
+/** Returns how close `detection` comes to firing at `sensitivity`: 0 for nothing, and at least 1 if it fires. */
+export function scoreDetection({ riseDb, novelty, variation }: Detection, sensitivity: Sensitivity): number {
+  const thresholds = THRESHOLDS[sensitivity];
+  const ruleScore = Math.max(novelty / thresholds.novelty, variation / thresholds.variation);
+  return Math.min(ruleScore, riseDb / getThresholdDb(sensitivity));
+}
+
+export function createSoundDetector(bandCount: number): SoundDetector {
+  const tickFilter = createTickFilter();
+  const noveltyDetector = createNoveltyDetector(bandCount);
+  const beatDetector = createBeatDetector();
+  const advanceWindow = createSpectrumWindow(bandCount);
+  let window: SpectrumStatistics | undefined;
+  let background = createAssumedBackground(bandCount);
+  let bufferCount = 0;
+  let signalBufferCount = 0;
+  let buffersSinceSilence = Infinity;
+
+  const isReady = (): boolean => bufferCount > LEARNING_BUFFER_COUNT;
+
+  function detectSound(powers: BandPowers, hasBeat: boolean): Detection {
+    const levelsDb = measureLevelsDb(powers);
+    const novelty = window ? noveltyDetector.measureNovelty(powers, window.upperPowers) : 0;
+    const isFadeIn = signalBufferCount <= FADE_IN_BUFFER_COUNT && levelsDb.unweighted < FADE_IN_LEVEL_DB;
+    if (!isReady() || isFadeIn) return NO_DETECTION;
+
+    // Behind a noise gate the window holds only sounds, so the silence before this one is its trough.
+    const troughPowers = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.troughPowers : background.powers;
+    return {
+      riseDb: computeRiseDb(levelsDb, measureLevelsDb(background.powers)),
+      novelty,
+      variation: scoreVariation(levelsDb, { background, troughPowers, hasBeat }),
+    };
+  }
+
+  return {
+    isReady,
+    getBackgroundPowers: () => background.powers,
+    processSignal(frames, powersWithTicks) {
+      bufferCount++;
+      signalBufferCount++;
+      buffersSinceSilence++;
+      const powers = tickFilter.removeTicks(frames, powersWithTicks, background.powers);
+      const detection = detectSound(powers, beatDetector.detectBeat(frames));
+      window = advanceWindow(powers);
+      // One sensitivity decides what the background leaves out, so that a sound reads the same dB under every config.
+      background = updateBackground(background, window, scoreDetection(detection, 'medium') >= 1);
+      return detection;
+    },
+    processSilence() {
+      bufferCount++;
+      buffersSinceSilence = 0;
+      return NO_DETECTION;
+    },
+  };
+}
