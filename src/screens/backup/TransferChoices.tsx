@@ -4,12 +4,13 @@ import FolderUp from 'lucide-react-native/icons/folder-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LoadingView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { getRemainingCount } from '../../core/edition';
+import { getRemainingCount, type EditionLimits, type QuotaCounts } from '../../core/edition';
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
 import { formatBytes, formatCount } from '../../core/format/quantities';
 import { sumSizeBytes } from '../../core/library/recording';
@@ -43,24 +44,34 @@ function CardHeading({ icon: Icon, title, subtitle }: CardHeadingProps): ReactEl
   );
 }
 
-function describeRemainingCapacity(remainingVideoCount: number): string {
-  if (remainingVideoCount === Infinity) return 'From Lite or another phone';
-  if (remainingVideoCount === 0) return 'Lite has no room for more videos';
-  return `Lite has room for ${formatCount(remainingVideoCount, 'more video')}`;
+function describeRemainingCapacity(limits: EditionLimits, counts: QuotaCounts): string {
+  const videoCount = getRemainingCount(limits, counts, 'video');
+  const audioCount = getRemainingCount(limits, counts, 'audio');
+  if (videoCount === Infinity) return 'From Lite or another phone';
+  return `Lite has room for ${formatCount(videoCount, 'video')} and ${formatCount(audioCount, 'sound')}`;
 }
 
 export function TransferChoices(): ReactElement {
   const styles = useStyles();
-  const { backup, library, sessions, editionLimits, quota } = useServices();
+  const { backup, capture, library, sessions, editionLimits, quota } = useServices();
   const { isLoaded, recordings } = useStore(library.store);
   const sessionCount = useStore(sessions.store, (state) => state.sessions.length);
-  const remainingVideoCount = getRemainingCount(editionLimits, useStore(quota), 'video');
+  const capacityText = describeRemainingCapacity(editionLimits, useStore(quota));
+  // On Android, hashing a file blocks the native calls of a capture.
+  const isListening = useStore(capture.store, ({ phase }) => phase !== 'idle');
   if (!isLoaded) return <LoadingView label="Opening your library" />;
 
   const isEmpty = recordings.length + sessionCount === 0;
   const contentText = `${formatCount(recordings.length, 'recording')} · ${formatBytes(sumSizeBytes(recordings))}`;
   return (
     <Screen>
+      {isListening && (
+        <Banner
+          title="Stop listening first"
+          description="Copying files now could make the app miss a sound."
+          actions={[{ label: 'Stop listening', onPress: capture.disarmTrigger }]}
+        />
+      )}
       <Card>
         <CardHeading icon={FolderUp} title="Export" subtitle={isEmpty ? 'Nothing to export yet' : contentText} />
         <Text variant="callout">
@@ -69,12 +80,12 @@ export function TransferChoices(): ReactElement {
         <Button
           label="Export library"
           variant={isEmpty ? 'secondary' : 'primary'}
-          isDisabled={isEmpty}
+          isDisabled={isEmpty || isListening}
           onPress={() => void backup.runTransfer('export')}
         />
       </Card>
       <Card>
-        <CardHeading icon={FolderDown} title="Import" subtitle={describeRemainingCapacity(remainingVideoCount)} />
+        <CardHeading icon={FolderDown} title="Import" subtitle={capacityText} />
         <Text variant="callout">
           Choose a “{EXPORT_DIRECTORY_NAME}” folder to add its recordings. Where a note or tag differs, the later edit
           is kept.
@@ -82,6 +93,7 @@ export function TransferChoices(): ReactElement {
         <Button
           label="Import library"
           variant={isEmpty ? 'primary' : 'secondary'}
+          isDisabled={isListening}
           onPress={() => void backup.runTransfer('import')}
         />
       </Card>

@@ -102,5 +102,7 @@ export async function importRecordings(
       await recordings.createThumbnail(row);
     }
   }
+  // Rows from export format 1 have no `isDark` yet.
+  void recordings.repairThumbnails();
   return { counts, repairedCount };
 }
