@@ -16,6 +16,7 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { ContactScreen } from '../screens/contact/ContactScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
+import { IncidentScreen } from '../screens/incident/IncidentScreen';
 import { IntroScreen } from '../screens/intro/IntroScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -102,6 +103,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Cleanup" component={CleanupScreen} options={{ title: 'Free up space' }} />
             <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="SessionReport" component={SessionReportScreen} options={{ title: 'Session' }} />
+            <Stack.Screen name="Incident" component={IncidentScreen} />
             <Stack.Screen name="Diary" component={DiaryScreen} options={{ title: 'Noise diary' }} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Tags" component={TagsScreen} />

@@ -21,34 +21,39 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
   const fontScale = useChartFontScale();
   const [{ width }, handleLayout] = useLayoutSize();
 
+  const labels = ticks.map(({ fraction, minuteOfDay }) => {
+    const text = formatter.formatAxisTime(minuteOfDay);
+    const labelWidth = text.length * CHARACTER_WIDTH * fontScale;
+    const centeredLeft = fraction * width - labelWidth / 2;
+    const left = Math.max(-MAX_OVERHANG, Math.min(width + MAX_OVERHANG - labelWidth, centeredLeft));
+    return { fraction, text, left, labelWidth };
+  });
+  const hasOverlap = labels.some(
+    ({ left, labelWidth }, index) => left + labelWidth > (labels[index + 1]?.left ?? Infinity),
+  );
+  const shownLabels = labels.filter((_, index) => width > 0 && (!hasOverlap || index % 2 === 0));
+
   return (
     <View
       aria-hidden
       onLayout={handleLayout}
       style={{ height: LABEL_TOP + TEXT_VARIANTS.caption.lineHeight * fontScale }}
     >
-      {width > 0 &&
-        ticks.map(({ fraction, minuteOfDay }) => {
-          const label = formatter.formatAxisTime(minuteOfDay);
-          const labelWidth = label.length * CHARACTER_WIDTH * fontScale;
-          const centeredLeft = fraction * width - labelWidth / 2;
-          const left = Math.max(-MAX_OVERHANG, Math.min(width + MAX_OVERHANG - labelWidth, centeredLeft));
-          return (
-            <View key={fraction}>
-              <View style={[styles.mark, { left: fraction * (width - 1) }]} />
-              <Text
-                variant="caption"
-                color="textSecondary"
-                isCentered
-                isTabular
-                maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
-                style={[styles.label, { left, width: labelWidth }]}
-              >
-                {label}
-              </Text>
-            </View>
-          );
-        })}
+      {shownLabels.map(({ fraction, text, left, labelWidth }) => (
+        <View key={fraction}>
+          <View style={[styles.mark, { left: fraction * (width - 1) }]} />
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            isTabular
+            maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
+            style={[styles.label, { left, width: labelWidth }]}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

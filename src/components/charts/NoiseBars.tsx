@@ -1,22 +1,31 @@
 import type { ReactElement } from 'react';
 import type { NoiseBar } from '../../core/sessions/noiseChart';
+import { useTheme } from '../../theme/ThemeProvider';
 import { LevelBars, type LevelBar } from '../LevelBars';
 
 /** In points. One short sound must differ from a quiet interval's dot in shape as well as in colour. */
 const MIN_NOISE_HEIGHT = 7;
+
+/** `color` is hexadecimal. The result has 45% opacity. */
+export function getAddedBarColor(color: string): string {
+  return `${color}73`;
+}
 
 interface NoiseBarsProps {
   bars: readonly NoiseBar[];
   height: number;
 }
 
-/** A bar in its type's colour for noise, a dot for a quiet interval, and nothing for an unheard one. */
+/** Noise is a bar in its type's colour, paler if the user added it. A quiet interval is a dot, an unheard one empty. */
 export function NoiseBars({ bars, height }: NoiseBarsProps): ReactElement {
+  const { colors } = useTheme();
   const minPercent = (100 * MIN_NOISE_HEIGHT) / height;
-  const levelBars = bars.map(({ state, noiseFraction, type }): LevelBar | null => {
+  const levelBars = bars.map(({ state, noiseFraction, type, isAdded }): LevelBar | null => {
     if (state === 'unheard') return null;
     if (state === 'quiet') return { heightPercent: 0, isHighlighted: false };
-    return { heightPercent: minPercent + (100 - minPercent) * noiseFraction, isHighlighted: true, color: type?.color };
+    const color = type?.color ?? colors.accent;
+    const heightPercent = minPercent + (100 - minPercent) * noiseFraction;
+    return { heightPercent, isHighlighted: true, color: isAdded ? getAddedBarColor(color) : color };
   });
   return <LevelBars bars={levelBars} height={height} alignment="bottom" />;
 }

@@ -16,7 +16,7 @@ const MIN_BAND_WIDTH = 2;
 const MIN_LABELED_BAND_WIDTH = 46;
 
 export function getBandColors(colors: Colors): { gap: string; raisedBackground: string } {
-  return { gap: getTintColor(colors.danger), raisedBackground: colors.fill };
+  return { gap: getTintColor(colors.danger), raisedBackground: getTintColor(colors.textSecondary) };
 }
 
 interface SessionTimelineProps {

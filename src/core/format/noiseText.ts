@@ -3,7 +3,7 @@ import { countNights, type Night } from '../sessions/nights';
 import type { NoiseTotals, TypeTotal } from '../sessions/noiseTotals';
 import { getDurationMs, sumDurationsMs } from '../sessions/period';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
-import { formatCount, formatDuration } from './quantities';
+import { formatCount, formatDb, formatDuration } from './quantities';
 import { isNightSession } from './sessionText';
 
 /** An incident of this length, with this share of noise time, is described by its length and not by its sound count. */
@@ -20,18 +20,29 @@ export function formatDurationMs(durationMs: number): string {
   return formatDuration(durationMs / SECOND_MS);
 }
 
+/** A `durationMs` under a minute stays as it is. */
+function roundToMinutes(durationMs: number): number {
+  return durationMs < MINUTE_MS ? durationMs : Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
+}
+
 /** `42 s`, `18 min`, `3 h 05`, for a narrow column. */
 export function formatShortDuration(durationMs: number): string {
-  if (durationMs < MINUTE_MS) return formatDurationMs(durationMs);
-  const roundedMs = Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
+  const roundedMs = roundToMinutes(durationMs);
   const minutes = (roundedMs % HOUR_MS) / MINUTE_MS;
   if (roundedMs < HOUR_MS || minutes === 0) return formatDurationMs(roundedMs);
   return `${Math.floor(roundedMs / HOUR_MS)} h ${String(minutes).padStart(2, '0')}`;
 }
 
+type NoiseTime = Pick<NoiseTotals, 'noiseMs' | 'isEstimated'>;
+
+/** `formatNoiseTime` without its `about`. */
+export function formatNoiseValue({ noiseMs, isEstimated }: NoiseTime): string {
+  return formatDurationMs(isEstimated ? roundToMinutes(noiseMs) : noiseMs);
+}
+
 /** `1 h 52 min`, or `about 1 h 52 min`. */
-export function formatNoiseTime({ noiseMs, isEstimated }: Pick<NoiseTotals, 'noiseMs' | 'isEstimated'>): string {
-  return (isEstimated ? 'about ' : '') + formatDurationMs(noiseMs);
+export function formatNoiseTime(noiseTime: NoiseTime): string {
+  return (noiseTime.isEstimated ? 'about ' : '') + formatNoiseValue(noiseTime);
 }
 
 /** The word for totals without a counted incident. Only time that was heard and had no sound is `Quiet`. */
@@ -73,8 +84,8 @@ export function describeIncident(incident: Incident): string {
 
   const noiseMs = sumDurationsMs(incident.noisePeriods);
   if (incident.soundCount === null) {
-    const noiseText = formatDurationMs(noiseMs);
-    return `About ${noiseText} of noise${noiseText === durationText ? '' : ` in ${durationText}`}`;
+    const [noiseText, spanText] = [noiseMs, durationMs].map(roundToMinutes).map(formatDurationMs);
+    return `About ${noiseText} of noise${noiseText === spanText ? '' : ` in ${spanText}`}`;
   }
   if (durationMs >= MIN_UNBROKEN_DURATION_MS && noiseMs >= MIN_UNBROKEN_NOISE_FRACTION * durationMs) {
     return `Almost without a break for ${durationText}`;
@@ -84,6 +95,6 @@ export function describeIncident(incident: Incident): string {
 
 /** `17 dB`. Storage format 1 has no dB, so its peaks read `level 72`, or `faint` below the level scale. */
 export function formatPeak({ aboveBackgroundDb, level }: Peak): string {
-  if (aboveBackgroundDb !== null) return `${Math.round(aboveBackgroundDb)} dB`;
+  if (aboveBackgroundDb !== null) return formatDb(aboveBackgroundDb);
   return level > 0 ? `level ${Math.round(level)}` : 'faint';
 }

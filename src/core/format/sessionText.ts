@@ -2,17 +2,10 @@ import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
 import { getDurationMs, type Period } from '../sessions/period';
-import {
-  getSessionNightIndex,
-  getSessionTime,
-  type Gap,
-  type Restriction,
-  type Session,
-  type StopReason,
-} from '../sessions/session';
+import { getSessionTime, type Gap, type Restriction, type Session, type StopReason } from '../sessions/session';
 import { getNightIndex } from '../time/night';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
-import { getWallClockMs, type ZonedTime } from '../time/zonedTime';
+import { getLocalDayIndex, getWallClockMs, type ZonedTime } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
 import { formatCount, formatDuration } from './quantities';
 
@@ -51,9 +44,9 @@ export const GAP_REASON_TEXTS: Record<Gap['reason'], string> = {
 };
 
 export const RESTRICTION_REASON_TEXTS: Record<Restriction['reason'], string> = {
-  cameraFailed: 'Sound only: the camera was not working.',
-  storage: 'No recordings: the phone was low on space.',
-  liteLimit: 'No recordings: Lite’s limit was reached.',
+  cameraFailed: 'The camera was not working, so only sound was recorded.',
+  storage: 'The phone was low on space, so nothing was recorded.',
+  liteLimit: 'Lite’s limit was reached, so nothing was recorded.',
 };
 
 export function describeTrigger(config: TriggerConfig): string {
@@ -96,6 +89,17 @@ export function isNightSession(session: Session): boolean {
 /** `2:10 am – 2:31 am`, in the session's own local time. */
 export function formatSessionPeriod(session: Session, period: Period, formatter: DateFormatter): string {
   return formatter.formatTimeRange(getSessionTime(session, period.startMs), getSessionTime(session, period.endMs));
+}
+
+/** `Thu 7 Jan · 10:40 pm – 6:42 am`. The date is that of the period's start. */
+export function formatSessionDateAndPeriod(
+  session: Session,
+  period: Period,
+  formatter: DateFormatter,
+  todayIndex: number,
+): string {
+  const dateText = formatter.formatDate(getLocalDayIndex(getSessionTime(session, period.startMs)), todayIndex);
+  return `${dateText} · ${formatSessionPeriod(session, period, formatter)}`;
 }
 
 /** The time at `fraction` (0 to 1) of the session. */

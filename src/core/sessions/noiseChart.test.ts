@@ -2,6 +2,7 @@ import { createIncident, createSession, createTag } from '../../../test/fakes/fa
 import { sumBy } from '../sumBy';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { createSessionAxis } from './chartAxis';
+import { createBlankIncident } from './incident';
 import { createLevelBars } from './levelChart';
 import { createNights } from './nights';
 import { createNightsChart, createSessionChart } from './noiseChart';
@@ -48,6 +49,19 @@ describe('createSessionChart', () => {
     const incidents = [createIncident({ ...parsePeriod('2027-01-07T23:00Z', 5), isExcluded: true })];
 
     expect(sumBy(createChart({ incidents }).bars, ({ noiseMs }) => noiseMs)).toBe(0);
+  });
+
+  test('marks the bars of an added incident', () => {
+    const incidents = [
+      createIncident(parsePeriod('2027-01-07T22:30Z', 5)),
+      createBlankIncident('added', 'manual', parsePeriod('2027-01-07T23:00Z', 5)),
+    ];
+
+    expect(
+      createChart({ incidents })
+        .bars.slice(0, 2)
+        .map(({ isAdded }) => isAdded),
+    ).toEqual([false, true]);
   });
 
   test('an interval in a gap is not quiet', () => {
@@ -101,7 +115,7 @@ describe('createLevelBars', () => {
   );
 
   test('keeps the peak of each bar', () => {
-    expect(bars.map(({ meterLevel }) => meterLevel)).toEqual([80, 70, 0]);
+    expect(bars.map(({ heightPercent }) => heightPercent)).toEqual([80, 70, 0]);
   });
 
   test('does not mark a click that never fired', () => {

@@ -1,11 +1,16 @@
 import type { Tag } from '../library/tag';
 import { maxBy } from '../maxBy';
 import { sumBy } from '../sumBy';
+import { HOUR_MS } from '../time/units';
 import { createChartAxis, createSessionAxis, sumPerIntervalMs, type ChartAxis, type ChartLimits } from './chartAxis';
+import { isMeasured } from './incident';
 import { convertToClockPeriods, NIGHT_HOURS, type Night } from './nights';
-import { getBoundingPeriod, type Period } from './period';
+import { getBoundingPeriod, getDurationMs, type Period } from './period';
 import { getListenedPeriods, type Session } from './session';
 import { getReportPeriod, type SessionReport } from './sessionReport';
+
+/** On a shorter axis, a trial of a few minutes would look like a whole night. */
+const MIN_NIGHTS_AXIS_MS = 6 * HOUR_MS;
 
 /** One interval of an axis. */
 export interface NoiseBar {
@@ -16,6 +21,8 @@ export interface NoiseBar {
   noiseFraction: number;
   /** The type with the most noise time in the interval. */
   type: Tag | null;
+  /** True if the user added most of the interval's noise time. */
+  isAdded: boolean;
 }
 
 export interface SessionChart {
@@ -35,25 +42,32 @@ function createNoiseBars(
   convertToAxisPeriods: (session: Session, period: Period) => Period[],
 ): NoiseBar[] {
   const listenedPeriods: Period[] = [];
+  const addedPeriods: Period[] = [];
   const noisePeriodsByType = new Map<Tag | null, Period[]>();
   for (const { session, incidents } of reports) {
     const convertPeriod = (period: Period): Period[] => convertToAxisPeriods(session, period);
     listenedPeriods.push(...getListenedPeriods(session).flatMap(convertPeriod));
-    for (const { type, countedPeriods } of incidents) {
-      noisePeriodsByType.set(type, (noisePeriodsByType.get(type) ?? []).concat(countedPeriods.flatMap(convertPeriod)));
+    for (const incident of incidents) {
+      const periods = incident.countedPeriods.flatMap(convertPeriod);
+      noisePeriodsByType.set(incident.type, (noisePeriodsByType.get(incident.type) ?? []).concat(periods));
+      if (!isMeasured(incident)) addedPeriods.push(...periods);
     }
   }
   const series = [...noisePeriodsByType].map(([type, periods]) => ({ type, sumsMs: sumPerIntervalMs(axis, periods) }));
+  const addedSumsMs = sumPerIntervalMs(axis, addedPeriods);
 
   return sumPerIntervalMs(axis, listenedPeriods).map((listenedMs, index): NoiseBar => {
     const getSumMs = ({ sumsMs }: { sumsMs: number[] }): number => sumsMs[index]!;
     const noiseMs = sumBy(series, getSumMs);
-    if (noiseMs === 0) {
-      return { state: listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard', noiseMs, noiseFraction: 0, type: null };
-    }
-    // On a clock axis, the hour that a daylight-saving change repeats can hold twice its length.
-    const noiseFraction = Math.min(1, noiseMs / axis.intervalMs);
-    return { state: 'noise', noiseMs, noiseFraction, type: maxBy(series, getSumMs)!.type };
+    const noiselessState = listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard';
+    return {
+      state: noiseMs > 0 ? 'noise' : noiselessState,
+      noiseMs,
+      // On a clock axis, the hour that a daylight-saving change repeats can hold twice its length.
+      noiseFraction: Math.min(1, noiseMs / axis.intervalMs),
+      type: noiseMs > 0 ? maxBy(series, getSumMs)!.type : null,
+      isAdded: addedSumsMs[index]! > noiseMs / 2,
+    };
   });
 }
 
@@ -73,7 +87,9 @@ export function createNightsChart(nights: readonly Night[], limits: ChartLimits)
     .flatMap(({ reports }) => reports)
     .flatMap((report) => convertToClockPeriods(report.session, getReportPeriod(report)));
   const period = clockPeriods.length > 0 ? getBoundingPeriod(clockPeriods) : NIGHT_HOURS;
-  const axis = createChartAxis(period, limits, (clockMs) => clockMs);
+  const marginMs = Math.max(0, MIN_NIGHTS_AXIS_MS - getDurationMs(period)) / 2;
+  const axisPeriod = { startMs: period.startMs - marginMs, endMs: period.endMs + marginMs };
+  const axis = createChartAxis(axisPeriod, limits, (clockMs) => clockMs);
   return {
     axis,
     rows: nights.map((night) => ({ night, bars: createNoiseBars(night.reports, axis, convertToClockPeriods) })),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RecordingIncidentRow } from '../../components/incidents/RecordingIncidentRow';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { formatBytes, formatDb, formatTimer, formatUtcOffset } from '../../core/format/quantities';
@@ -51,6 +52,7 @@ export function RecordingMetadata({ recording }: { recording: Recording }): Reac
       ) : (
         <Row label="Location" value="No location" />
       )}
+      <RecordingIncidentRow recording={recording} />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { LoadingView, MessageView } from '../../components/MessageView';
@@ -12,9 +12,11 @@ interface EmptyTabProps {
   title: string;
   description?: string;
   icon?: LucideIcon;
+  /** Further actions. */
+  children?: ReactNode;
 }
 
-export function EmptyTab({ header, isLoaded, icon, ...texts }: EmptyTabProps): ReactElement {
+export function EmptyTab({ header, isLoaded, icon, children, ...texts }: EmptyTabProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen>
@@ -22,6 +24,7 @@ export function EmptyTab({ header, isLoaded, icon, ...texts }: EmptyTabProps): R
       {isLoaded ? (
         <MessageView illustration={<BrandMark icon={icon} />} {...texts}>
           <Button variant="secondary" label="Open camera" onPress={() => navigation.popTo('Capture')} />
+          {children}
         </MessageView>
       ) : (
         <LoadingView label="Opening your library" />

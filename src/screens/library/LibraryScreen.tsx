@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { EMPTY_FILTER } from '../../core/library/filterRecordings';
 import { LibraryHeader, type LibraryTab } from './LibraryHeader';
 import { RecordingsTab } from './RecordingsTab';
-import { SessionsTab } from './SessionsTab';
+import { SessionsTab } from './sessions/SessionsTab';
 
 export function LibraryScreen(): ReactElement {
   const [tab, setTab] = useState<LibraryTab>('recordings');

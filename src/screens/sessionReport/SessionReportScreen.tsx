@@ -1,178 +1,127 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import MoonStar from 'lucide-react-native/icons/moon-star';
+import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import Video from 'lucide-react-native/icons/video';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { useFeedback } from '../../hooks/useFeedback';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { RecordingList } from '../../components/RecordingList';
+import { NoteField } from '../../components/NoteField';
+import { PagedSection } from '../../components/PagedSection';
+import { CompactRecordingRow } from '../../components/RecordingList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { Statistics } from '../../components/Statistics';
-import { formatDuration } from '../../core/format/quantities';
-import { formatSessionPeriod, getSessionTitle, STOP_REASON_TEXTS } from '../../core/format/sessionText';
-import type { Recording } from '../../core/library/recording';
-import { getDurationMs } from '../../core/sessions/period';
-import { getListenedMs, isUnplannedStop, type Session } from '../../core/sessions/session';
-import { createSessionReport, type IncidentReport } from '../../core/export/diary/diarySessionReport';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { formatDurationMs } from '../../core/format/noiseText';
+import { formatSessionDateAndPeriod, getSessionTitle, STOP_REASON_TEXTS } from '../../core/format/sessionText';
+import { isMeasured } from '../../core/sessions/incident';
+import { getGapDurationMs, isUnplannedStop } from '../../core/sessions/session';
+import type { SessionReport } from '../../core/sessions/sessionReport';
+import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
+import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { isPlayable, useIncidentActions } from '../../hooks/useIncidentActions';
+import { useSessionReport } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
-import { useSessionRecordings } from '../../hooks/useSessionRecordings';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { IncidentList } from './IncidentList';
-import { describeChart, describeClosestSound, describeCoverage } from './reportTexts';
-import { SessionChart } from './SessionChart';
-import { SessionFacts } from './SessionFacts';
-import { sumDurationsMs } from '../../core/sessions/period';
+import { NoIncidentsBanner } from './NoIncidentsBanner';
+import { NoiseCard } from './NoiseCard';
+import { PeriodSections } from './PeriodSections';
+import { SessionDetails } from './SessionDetails';
 
-/** A touch reaches an incident within this share of the chart's width, about half a fingertip. */
-const TOUCH_TOLERANCE_FRACTION = 0.08;
+const INITIAL_OTHER_RECORDING_COUNT = 4;
 
-function findNearestIncident(
-  incidents: readonly IncidentReport[],
-  epochMs: number,
-  toleranceMs: number,
-): IncidentReport | undefined {
-  const getDistanceMs = ({ startMs, endMs }: IncidentReport): number => Math.max(0, startMs - epochMs, epochMs - endMs);
-  return incidents
-    .filter((incident) => getDistanceMs(incident) <= toleranceMs)
-    .sort((a, b) => getDistanceMs(a) - getDistanceMs(b))[0];
-}
+const DELETE_DIALOG: DialogOptions = {
+  icon: Trash,
+  title: 'Delete this session?',
+  message: 'Its chart, incidents and note are deleted. Its recordings stay in your Library.',
+  confirmLabel: 'Delete',
+  isDestructive: true,
+};
 
-function SessionReport({ session }: { session: Session }): ReactElement {
+function ReportContent({ report }: { report: SessionReport }): ReactElement {
+  const { session, incidents, otherRecordings } = report;
   const navigation = useAppNavigation();
-  const { sessions } = useServices();
+  const services = useServices();
   const feedback = useFeedback();
   const formatter = useDateFormatter();
-  const recordings = useSessionRecordings(session.id);
-  const { incidents, otherRecordings } = useMemo(
-    () => createSessionReport(session, [...recordings].reverse()),
-    [session, recordings],
-  );
-  const [sheet, setSheet] = useState<{ title: string; recordings: readonly Recording[] } | null>(null);
+  const actions = useIncidentActions(session);
+  const isRunning = session.stopReason === null;
+  const gapDurationMs = getGapDurationMs(session);
+  const periodText = formatSessionDateAndPeriod(session, session, formatter, useTodayIndex());
 
   useLayoutEffect(() => {
+    const openDiary = (): void => navigation.navigate('Diary', { sessionId: session.id });
     navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          icon={Share}
-          label="Share noise diary"
-          onPress={() => navigation.navigate('Diary', { sessionId: session.id })}
-        />
-      ),
+      headerRight: isRunning
+        ? undefined
+        : () => <IconButton icon={Share} label="Share noise diary" onPress={openDiary} />,
     });
-  }, [navigation, session.id]);
-
-  function openIncident(incident: IncidentReport): void {
-    const title = formatSessionPeriod(session, incident, formatter);
-    const [firstRecording] = incident.recordings;
-    if (incident.recordings.length > 1) {
-      setSheet({ title, recordings: incident.recordings });
-    } else if (firstRecording) {
-      navigation.push('Detail', {
-        recordingId: firstRecording.id,
-        orderedIds: recordings.map(({ id }) => id).reverse(),
-      });
-    } else {
-      const message = 'This sound has no recording. It fell between two recordings, or its recording was deleted.';
-      void feedback.showDialog({ icon: AudioLines, title, message });
-    }
-  }
-
-  function handleChartPress(epochMs: number): void {
-    const incident = findNearestIncident(incidents, epochMs, getDurationMs(session) * TOUCH_TOLERANCE_FRACTION);
-    if (incident) openIncident(incident);
-  }
+  }, [navigation, session.id, isRunning]);
 
   async function deleteSession(): Promise<void> {
-    const isConfirmed = await feedback.showDialog({
-      icon: Trash,
-      title: 'Delete this session?',
-      message: 'Its chart and incidents are deleted. Its recordings stay in your Library.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await sessions.deleteSession(session.id);
-    navigation.goBack();
+    if (await feedback.showDialog(DELETE_DIALOG)) await services.sessions.deleteSession(session.id);
   }
 
   return (
     <Screen
       largeTitle={getSessionTitle(session, formatter)}
-      subtitle={`${formatSessionPeriod(session, session, formatter)} · ${describeCoverage(session)}`}
+      subtitle={gapDurationMs > 0 ? `${periodText} · Paused ${formatDurationMs(gapDurationMs)}` : periodText}
     >
+      {isRunning && (
+        <Banner icon={AudioLines} title="Still listening" description="This report grows until the session ends." />
+      )}
       {isUnplannedStop(session.stopReason) && (
         <Banner title="Stopped early" description={STOP_REASON_TEXTS[session.stopReason]} />
       )}
-      <Card>
-        <Statistics
-          statistics={[
-            { label: 'Listening', value: formatDuration(getListenedMs(session) / 1000) },
-            {
-              label: 'Above trigger',
-              value: formatDuration(
-                sumDurationsMs(session.incidents.flatMap(({ noisePeriods }) => noisePeriods)) / 1000,
-              ),
-            },
-            { label: 'Loudest', value: String(session.loudestMoment?.level ?? '–') },
-          ]}
-        />
-        {getDurationMs(session) > 0 && (
-          <SessionChart session={session} summary={describeChart(session, formatter)} onPress={handleChartPress} />
-        )}
-      </Card>
-      {incidents.length > 0 ? (
-        <IncidentList
-          session={session}
-          incidents={incidents}
-          recordingCount={recordings.length}
-          onPress={openIncident}
-        />
-      ) : (
-        <Banner
-          icon={MoonStar}
-          title="Nothing set off the trigger"
-          description={describeClosestSound(session, formatter)}
-        />
+      <NoiseCard report={report} />
+      {!isRunning && !session.isManual && !session.incidents.some(isMeasured) && (
+        <NoIncidentsBanner session={session} />
       )}
-      {otherRecordings.length > 0 && (
-        <Section>
-          <Row
-            icon={Video}
-            label="Other recordings"
-            value={String(otherRecordings.length)}
-            onPress={() => setSheet({ title: 'Other recordings', recordings: otherRecordings })}
-          />
-        </Section>
+      {incidents.some(({ recordings }) => recordings.some(isPlayable)) && (
+        <Button icon={Play} label="Play the loudest moments" onPress={() => actions.playHighlights(incidents)} />
       )}
-      <SessionFacts session={session} />
-      <Section>
-        <Row
-          isDestructive
-          icon={Trash}
-          label="Delete session"
-          onPress={() => feedback.reportFailure(deleteSession(), 'The session could not be deleted. Try again.')}
+      <IncidentList report={report} />
+      <Section title="Note">
+        <NoteField
+          key={session.id}
+          note={session.note}
+          label="Session note"
+          placeholder="Window open, guests…"
+          onSave={(note) => services.incidents.setSessionNote(session.id, note)}
         />
       </Section>
-      {sheet && (
-        <Sheet hasOwnScrolling title={sheet.title} onClose={() => setSheet(null)}>
-          <RecordingList recordings={sheet.recordings} onOpen={() => setSheet(null)} />
-        </Sheet>
+      <PagedSection
+        title="Other recordings"
+        items={otherRecordings}
+        initialRowCount={INITIAL_OTHER_RECORDING_COUNT}
+        renderRow={(recording) => (
+          <CompactRecordingRow
+            key={recording.id}
+            recording={recording}
+            onPress={() => actions.openRecording(recording, otherRecordings)}
+          />
+        )}
+      />
+      <PeriodSections session={session} />
+      {!session.isManual && <SessionDetails report={report} />}
+      {!isRunning && (
+        <Section>
+          <Row
+            isDestructive
+            icon={Trash}
+            label="Delete session"
+            onPress={() => feedback.reportFailure(deleteSession(), 'The session could not be deleted. Try again.')}
+          />
+        </Section>
       )}
     </Screen>
   );
 }
 
 export function SessionReportScreen({ route }: ScreenProps<'SessionReport'>): ReactElement | null {
-  const session = useStore(useServices().sessions.store, (state) =>
-    state.sessions.find(({ id }) => id === route.params.sessionId),
-  );
-  return session ? <SessionReport session={session} /> : null;
+  const report = useSessionReport(route.params.sessionId);
+  useGoBackWhen(report === undefined);
+  return report ? <ReportContent report={report} /> : null;
 }

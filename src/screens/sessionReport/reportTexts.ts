@@ -1,41 +1,52 @@
-import { getMeterThreshold } from '../../core/audio/trigger';
 import type { DateFormatter } from '../../core/format/dateFormatter';
+import { formatDurationMs } from '../../core/format/noiseText';
 import { formatCount } from '../../core/format/quantities';
-import { getDurationMs } from '../../core/sessions/period';
+import { isNightSession } from '../../core/format/sessionText';
+import type { NoiseTotals } from '../../core/sessions/noiseTotals';
 import { getSessionTime, type Session } from '../../core/sessions/session';
+import { HOUR_MS } from '../../core/time/units';
 
-export function describeCoverage(session: Session): string {
-  if (getDurationMs(session) === 0) return 'Never began listening';
-  return session.gaps.length === 0
-    ? 'Listened the whole time'
-    : `${formatCount(session.gaps.length, 'gap')} in listening`;
+/** The share of a shorter session is not a share "of the night". */
+const MIN_NIGHT_LISTENED_MS = 5 * HOUR_MS;
+
+/** `23% of the night`. It counts only measured noise, since an added incident can lie outside the listened time. */
+function describeNoiseShare(session: Session, { noiseMs, addedNoiseMs, listenedMs }: NoiseTotals): string {
+  const percent = Math.min(100, (100 * (noiseMs - addedNoiseMs)) / listenedMs);
+  const isNight = isNightSession(session) && listenedMs >= MIN_NIGHT_LISTENED_MS;
+  return `${percent < 1 ? 'Under 1' : Math.round(percent)}% of the ${isNight ? 'night' : 'time'}`;
 }
 
-/** `91 at 2:14 am`, or `null` if nothing was heard. */
-export function describeLoudestMoment(session: Session, formatter: DateFormatter): string | null {
-  const moment = session.loudestMoment;
-  return moment && `${moment.level} at ${formatter.formatTime(getSessionTime(session, moment.epochMs))}`;
+/** The line under a report's noise time. */
+export function describeTotals(session: Session, totals: NoiseTotals, averageNoiseMs: number | null): string {
+  const { noiseMs, addedNoiseMs, listenedMs, incidentCount, excludedCount } = totals;
+  const parts: string[] = [];
+  if (incidentCount === 0) {
+    parts.push(listenedMs > 0 ? `Listened for ${formatDurationMs(listenedMs)}` : 'The phone did not listen');
+  } else if (addedNoiseMs === noiseMs) {
+    parts.push('Added by you, not measured');
+  } else {
+    parts.push(
+      addedNoiseMs > 0 ? `${formatDurationMs(addedNoiseMs)} of it added by you` : describeNoiseShare(session, totals),
+    );
+  }
+  if (incidentCount === 0 && excludedCount > 0) parts.push(`${formatCount(excludedCount, 'incident')} left out`);
+  if (averageNoiseMs !== null && averageNoiseMs > 0) parts.push(`Your average is ${formatDurationMs(averageNoiseMs)}`);
+  return parts.join(' · ');
 }
 
-/** How close the loudest sound of a session without incidents came to firing. */
-export function describeClosestSound(session: Session, formatter: DateFormatter): string {
-  const loudestText = describeLoudestMoment(session, formatter);
-  if (loudestText === null) return 'The microphone heard nothing at all, so sounds may have been missed.';
-  const threshold = getMeterThreshold(session.trigger);
-  const margin = threshold - session.peakMeterLevel;
-  if (margin <= 0) return `The loudest sound was ${loudestText}, but it was too brief to start a recording.`;
-  return session.trigger.mode === 'level'
-    ? `The loudest sound was ${loudestText}, ${margin} below your trigger level of ${threshold}.`
-    : `The sound that stood out most came ${Math.round((100 * session.peakMeterLevel) / threshold)}% of the way to starting a recording.`;
-}
-
-/** The chart in words. */
-export function describeChart(session: Session, formatter: DateFormatter): string {
-  const loudestText = describeLoudestMoment(session, formatter);
-  const parts = [
-    `Level chart with ${formatCount(session.incidents.length, 'incident')}`,
-    loudestText && `Loudest ${loudestText}`,
-    describeCoverage(session),
-  ];
-  return parts.filter(Boolean).join('. ');
+/** Why a session has no measured incident. */
+export function explainNoIncidents(session: Session, listenedMs: number, formatter: DateFormatter): string {
+  const { loudestMoment, trigger } = session;
+  if (loudestMoment === null || listenedMs === 0)
+    return 'The microphone heard nothing, so sounds may have been missed.';
+  if (trigger.mode === 'adaptive') {
+    const hint =
+      trigger.sensitivity === 'high' ? '' : ' If you heard one, raise the sensitivity or move the phone closer.';
+    return `No sound stood out enough from the background.${hint}`;
+  }
+  const timeText = formatter.formatTime(getSessionTime(session, loudestMoment.epochMs));
+  const loudestText = `The loudest sound reached level ${loudestMoment.level} at ${timeText}`;
+  return loudestMoment.level >= trigger.threshold
+    ? `${loudestText}, but was too brief for a fixed level.`
+    : `${loudestText}, ${trigger.threshold - loudestMoment.level} below your fixed level of ${trigger.threshold}.`;
 }

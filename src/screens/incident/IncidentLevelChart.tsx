@@ -1,0 +1,67 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SessionTimeline } from '../../components/charts/SessionTimeline';
+import { useChartLimits } from '../../components/charts/useChartLimits';
+import { LevelBars } from '../../components/LevelBars';
+import { Text } from '../../components/Text';
+import { createSessionAxis } from '../../core/sessions/chartAxis';
+import { createLevelBars } from '../../core/sessions/levelChart';
+import type { Period } from '../../core/sessions/period';
+import type { Session } from '../../core/sessions/session';
+import { useServices } from '../../hooks/useServices';
+
+const CHART_HEIGHT = 88;
+const MIN_BAR_PITCH = 4;
+
+type History = readonly number[] | 'failed';
+
+/** Empty until it has loaded. It loads again when a running session has grown. */
+function useHistory({ id, endMs }: Session): History {
+  const { adapters, sessions } = useServices();
+  const [history, setHistory] = useState<History>([]);
+  useEffect(() => {
+    sessions.loadHistory(id).then(setHistory, (error: unknown) => {
+      adapters.logError(`Loading the history of ${id}`, error);
+      setHistory('failed');
+    });
+  }, [adapters, sessions, id, endMs]);
+  return history;
+}
+
+interface IncidentLevelChartProps {
+  session: Session;
+  period: Period;
+  /** Of the bars that reach the trigger. */
+  color?: string;
+  onPress?: (epochMs: number) => void;
+}
+
+export function IncidentLevelChart({ session, period, color, onPress }: IncidentLevelChartProps): ReactElement {
+  const history = useHistory(session);
+  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH);
+  const axis = useMemo(() => createSessionAxis(session, period, limits), [session, period, limits]);
+
+  if (history === 'failed') {
+    return (
+      <Text variant="callout" color="textSecondary">
+        The level chart could not be loaded. The figures are complete.
+      </Text>
+    );
+  }
+  const bars = createLevelBars(session, history, axis);
+  return (
+    <View onLayout={handleLayout}>
+      <SessionTimeline session={session} axis={axis} label="Chart of loudness during the incident" onPress={onPress}>
+        <LevelBars
+          bars={bars.map((bar) =>
+            bar.isHeard ? { heightPercent: bar.heightPercent, isHighlighted: bar.isTriggered } : null,
+          )}
+          height={CHART_HEIGHT}
+          alignment="bottom"
+          highlightColor={color}
+          thresholdPercent={session.trigger.mode === 'level' ? session.trigger.threshold : undefined}
+        />
+      </SessionTimeline>
+    </View>
+  );
+}
