@@ -44,6 +44,10 @@
       [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* The browser's drag and drop of an image would cancel a swipe that starts on it. */
+      img {
+        -webkit-user-drag: none;
+      }
     </style>
   </head>
   <body>

@@ -14,11 +14,13 @@ export const DETAIL_FLOWS: Flow[] = [
     name: 'detail',
     isMain: true,
     setup: FORTNIGHT_SETUP,
-    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+    async runSteps({ page, pressControl, takeScreenshot }) {
       await pressControl('Library');
       await pressControl(/^Video, .*dB/);
-      await waitForText('Recorded in the dark');
+      await page.getByLabel(/^Tag as/).waitFor();
       await takeScreenshot('detail-dark-video');
+      for (let count = 0; count < 7; count++) await pressControl('Next recording');
+      await takeScreenshot('detail-portrait-video');
       while (!(await page.getByLabel('Louder').isVisible())) await pressControl('Next recording');
       await takeScreenshot('detail-audio-suggestion');
     },

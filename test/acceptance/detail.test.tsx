@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { NOTE_SAVE_INTERVAL_MS } from '../../src/components/NoteField';
+import { createFingerprint } from '../fakes/fingerprints';
 import { failStorage } from '../harness/captureDriver';
 import { getHeaderTitle, type RenderedApp } from '../harness/renderApp';
 import { openDetail } from './detailSteps';
@@ -58,6 +59,29 @@ describe('metadata and tags', () => {
     await app.press('Garden');
 
     expect(await app.loadStoredRecordings()).toMatchObject([{ tagIds: expectedTagIds }]);
+  });
+});
+
+describe('suggestion', () => {
+  test.each([
+    ['Tag as Garden', { tagIds: ['garden'], refusedTagIds: [] }],
+    ['Not Garden', { tagIds: [], refusedTagIds: ['garden'] }],
+  ])('"%s" stores %j and removes the card', async (label, expectedFields) => {
+    const examples = [1, 2, 3].map((index) => [
+      `20:0${index}`,
+      { tagIds: ['garden'], fingerprint: createFingerprint(0, index) },
+    ]);
+    const app = await openDetail(
+      { fingerprint: createFingerprint(0, 0) },
+      { tags: [GARDEN_TAG], recordings: Object.fromEntries(examples) },
+    );
+
+    await app.press(label);
+
+    expect(await app.loadStoredRecordings()).toContainEqual(
+      expect.objectContaining({ id: 'shown', ...expectedFields }),
+    );
+    expect(screen.queryByText('Sounds like Garden')).toBeNull();
   });
 });
 

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { encodeLevels } from '../../src/core/audio/levelEncoding';
+import { LISTENING_RESUME_DELAY_MS } from '../../src/core/playback/player';
 import { PENDING_DIRECTORY } from '../../src/core/storage/paths';
+import { LEAD_IN_MS } from '../harness/captureDriver';
 import { getHeaderTitle, PORTRAIT_WINDOW, type RenderedApp } from '../harness/renderApp';
 import { openDetail } from './detailSteps';
-import { getButton, openScreen, THREE_VIDEOS, type Scenario } from './steps';
+import { captureSound, getButton, openArmedCapture, openScreen, THREE_VIDEOS, type Scenario } from './steps';
 
 function reportTime(app: RenderedApp, timeSec: number) {
   return app.performAction(() => app.phone.views.getPlayer().onTimeChange(timeSec));
@@ -149,6 +151,15 @@ describe('Louder', () => {
     expect(await app.phone.files.listFileNames(PENDING_DIRECTORY)).toEqual([]);
   });
 
+  test('the launch after a process kill deletes the copy and makes no recording of it', async () => {
+    const app = await openDetail({ kind: 'audio' });
+    await app.press('Louder');
+
+    await app.restartApp();
+
+    expect(app.phone.files.listPaths()).toEqual(['recordings/shown.wav']);
+  });
+
   test('on a full phone says so and plays the recording itself', async () => {
     const app = await openDetail({ kind: 'audio' });
     app.phone.files.disk.freeSpaceBytes = 50_000_000;
@@ -219,5 +230,48 @@ describe('Play all', () => {
     await reportEnd(app);
 
     expect(getHeaderTitle()).toBe('Today, 21:02');
+  });
+});
+
+describe.each(['ios', 'android'] as const)('during a Sound session on %s', (platform) => {
+  async function openDetailWhileListening() {
+    const app = await openArmedCapture({ platform, recordings: THREE_VIDEOS, settings: { mode: 'audio' } });
+    await app.press('Library');
+    await app.press(/^Video, .*21:02/);
+    return app;
+  }
+
+  /** Makes a sound, and resolves with the number of audio recordings once it would have been saved. */
+  async function countRecordedSounds(app: RenderedApp) {
+    await app.advanceBy(LISTENING_RESUME_DELAY_MS + LEAD_IN_MS);
+    await captureSound(app);
+    return (await app.loadStoredRecordings()).filter(({ kind }) => kind === 'audio').length;
+  }
+
+  test('opening Detail mounts no player, and listening continues', async () => {
+    const app = await openDetailWhileListening();
+
+    expect(app.phone.views.getPlayerCount()).toBe(0);
+    expect(await countRecordedSounds(app)).toBe(1);
+  });
+
+  test('the playback is not recorded', async () => {
+    const app = await openDetailWhileListening();
+
+    await app.press('Play');
+
+    expect(await countRecordedSounds(app)).toBe(0);
+  });
+
+  test.each<[string, (app: RenderedApp) => Promise<void>]>([
+    ['locking the phone', (app) => app.performAction(() => app.phone.setVisibility('background'))],
+    ['going back', (app) => app.press('Back')],
+  ])('%s during playback resumes listening', async (_, leavePlayer) => {
+    const app = await openDetailWhileListening();
+    await app.press('Play');
+
+    await leavePlayer(app);
+
+    expect(await countRecordedSounds(app)).toBe(1);
   });
 });

@@ -7,7 +7,7 @@ export async function saveFrame(
   videoPath: string,
   timeSec: number,
 ): Promise<void> {
-  const imagePath = `${PENDING_DIRECTORY}/${createId()}.jpg`;
+  const imagePath = `${PENDING_DIRECTORY}/${createId()}.frame.jpg`;
   try {
     await thumbnailer.writeVideoFrame(videoPath, timeSec, imagePath);
     await photoLibrary.saveFile(imagePath);

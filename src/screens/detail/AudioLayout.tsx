@@ -53,15 +53,10 @@ export function AudioLayout({ playlist, playback, amplification, actions }: Layo
                   <Pages
                     pager={pager}
                     playlist={playlist}
-                    renderPreview={(neighbor) => (
-                      <View style={styles.page}>
-                        <ScrubberWaveform recording={neighbor} height={height} />
-                      </View>
-                    )}
+                    getPageStyle={() => styles.page}
+                    renderPreview={(neighbor) => <ScrubberWaveform recording={neighbor} height={height} />}
                   >
-                    <View style={styles.page}>
-                      <Scrubber recording={recording} player={player} height={height} />
-                    </View>
+                    <Scrubber recording={recording} player={player} height={height} />
                   </Pages>
                 )}
               </View>

@@ -1,9 +1,15 @@
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Capsule } from '../../components/Capsule';
+import { IconButton } from '../../components/IconButton';
 import { Scrim } from '../../components/Scrim';
 import { Text } from '../../components/Text';
-import { getPlaybackPath } from '../../core/library/recording';
+import { getPlaybackPath, type Recording } from '../../core/library/recording';
+import type { Player, PlayerState } from '../../core/playback/player';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -23,6 +29,33 @@ const SCRIM_STOPS = [
   { offset: 1, stopOpacity: 0.9 },
 ];
 
+function selectIsPausedVideo({ recording, status }: PlayerState): boolean {
+  return recording?.kind === 'video' && (status === 'paused' || status === 'ended');
+}
+
+interface FullScreenControlsProps {
+  recording: Recording;
+  player: Player;
+  onExit: () => void;
+}
+
+/** The exit button, and the frame controls of a paused video, at the edges of the screen. */
+export function FullScreenControls({ recording, player, onExit }: FullScreenControlsProps): ReactElement {
+  const paddingTop = Math.max(useSafeAreaInsets().top, SPACING.sm) + SPACING.xs;
+  const insets = useContentInsets(Infinity);
+  const isPausedVideo = useStore(player.store, selectIsPausedVideo);
+  return (
+    <View style={[styles.fullScreen, insets, { paddingTop }]}>
+      <View style={styles.exitButton}>
+        <IconButton isOverMedia icon={Minimize2} label="Exit full screen" onPress={onExit} />
+      </View>
+      <View style={styles.accessories}>
+        {isPausedVideo && <FrameControls videoPath={recording.filePath} player={player} />}
+      </View>
+    </View>
+  );
+}
+
 /** The waveform and the buttons at the bottom of a video or photo. */
 export function ImageControls({
   playlist,
@@ -33,18 +66,18 @@ export function ImageControls({
   const { paddingHorizontal, paddingBottom } = useContentInsets(Infinity);
   const windowHeight = useWindowDimensions().height;
   const status = useStore(player.store, (state) => state.status);
+  const isPausedVideo = useStore(player.store, selectIsPausedVideo);
   const { recording } = playlist;
   const isPlayable = status !== 'failed' && getPlaybackPath(recording) !== null;
-  const isDark = recording.kind !== 'audio' && recording.isDark;
+  const isDark = status !== 'failed' && recording.kind !== 'audio' && recording.isDark;
   const waveformHeight = isDark ? windowHeight * LARGE_WAVEFORM_HEIGHT_FRACTION : TOUCH_TARGET_SIZE;
 
   return (
     <View style={[styles.controls, { paddingHorizontal }, isLandscape && { paddingBottom }]}>
       <Scrim stops={SCRIM_STOPS} />
       <View style={styles.accessories}>
-        {recording.kind === 'video' && (status === 'paused' || status === 'ended') && (
-          <FrameControls videoPath={recording.filePath} player={player} />
-        )}
+        {isPausedVideo && <FrameControls videoPath={recording.filePath} player={player} />}
+        {isDark && !isPausedVideo && <Capsule icon={Moon} label="Recorded in the dark" />}
         {isPlayable && <LouderChip {...amplification} />}
       </View>
       <View style={isLandscape && styles.columns}>
@@ -67,6 +100,8 @@ export function ImageControls({
 
 const styles = StyleSheet.create({
   controls: { paddingBottom: SPACING.md, pointerEvents: 'box-none' },
+  fullScreen: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  exitButton: { alignSelf: 'flex-end' },
   accessories: {
     flexDirection: 'row',
     justifyContent: 'center',

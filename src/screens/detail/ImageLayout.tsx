@@ -2,18 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Info from 'lucide-react-native/icons/info';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '../../components/ActionBar';
-import { Capsule } from '../../components/Capsule';
-import { IconButton } from '../../components/IconButton';
 import { Scrim } from '../../components/Scrim';
 import { Sheet } from '../../components/Sheet';
+import type { Recording } from '../../core/library/recording';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -21,7 +17,7 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
 import { DetailHeader } from './DetailHeader';
 import { DetailsSheet, useCollapsedSheetHeight } from './DetailsSheet';
-import { ImageControls } from './ImageControls';
+import { FullScreenControls, ImageControls } from './ImageControls';
 import { PhotoPage, Poster, VideoPage } from './ImagePage';
 import type { LayoutProps } from './layoutProps';
 import { RecordingDetails } from './RecordingDetails';
@@ -41,7 +37,6 @@ type Overlay = 'none' | 'controls' | 'details';
 export function ImageLayout({ playlist, playback, amplification, actions }: LayoutProps): ReactElement {
   const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
-  const { top, right } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const collapsedSheetHeight = useCollapsedSheetHeight();
   const [toolbarSize, handleToolbarLayout] = useLayoutSize();
@@ -66,6 +61,13 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
     else showControls();
   }
 
+  /** A wide image on an upright phone is centred above the controls, and not on the screen. */
+  function getPageStyle(pageRecording: Recording): StyleProp<ViewStyle> {
+    return (
+      hasBottomBars && pageRecording.kind !== 'audio' && pageRecording.orientation !== 'portrait' && styles.widePage
+    );
+  }
+
   const details = (
     <RecordingDetails key={recording.id} recording={recording} isCompact={!isLandscape} onEditStart={showDetails} />
   );
@@ -75,10 +77,15 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
       {isFocused && <StatusBar style="light" hidden={overlay === 'none'} />}
       <View style={[styles.fill, hasBottomBars && { paddingBottom: collapsedSheetHeight }]}>
         <ThemeProvider colorScheme="dark" maxFontScale={MAX_OVERLAY_FONT_SCALE}>
-          <View style={styles.fill}>
+          <View style={styles.stage}>
             <GestureDetector gesture={pager.gesture}>
               <View style={StyleSheet.absoluteFill}>
-                <Pages pager={pager} playlist={playlist} renderPreview={(neighbor) => <Poster recording={neighbor} />}>
+                <Pages
+                  pager={pager}
+                  playlist={playlist}
+                  getPageStyle={getPageStyle}
+                  renderPreview={(neighbor) => <Poster recording={neighbor} />}
+                >
                   {recording.kind === 'video' ? (
                     <VideoPage recording={recording} player={playback.player} onTap={handleImageTap} />
                   ) : (
@@ -88,9 +95,7 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
               </View>
             </GestureDetector>
             {overlay === 'none' ? (
-              <View style={[styles.exitButton, { top: top + SPACING.sm, right: right + SPACING.lg }]}>
-                <IconButton isOverMedia icon={Minimize2} label="Exit full screen" onPress={showControls} />
-              </View>
+              <FullScreenControls recording={recording} player={playback.player} onExit={showControls} />
             ) : (
               <>
                 <View style={styles.header}>
@@ -102,11 +107,6 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
                     actions={isLandscape ? [{ icon: Info, label: 'Details', onPress: showDetails }, ...actions] : []}
                     menuActions={[{ icon: Maximize2, label: 'Full screen', onPress: () => setOverlay('none') }]}
                   />
-                </View>
-                <View style={styles.center}>
-                  {recording.kind !== 'audio' && recording.isDark && (
-                    <Capsule icon={Moon} label="Recorded in the dark" />
-                  )}
                 </View>
                 <ImageControls playlist={playlist} playback={playback} amplification={amplification} />
               </>
@@ -140,7 +140,7 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: MEDIA_COLORS.black },
   fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'space-between' },
+  widePage: { bottom: 64 },
   header: { paddingBottom: SPACING.xxl, marginBottom: -SPACING.xxl, pointerEvents: 'box-none' },
-  center: { flex: 1, justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
-  exitButton: { position: 'absolute' },
 });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -65,13 +65,14 @@ interface PageProps {
   pager: SwipePager;
   index: number;
   isShown: boolean;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-function Page({ pager: { position, pagePitch }, index, isShown, children }: PageProps): ReactElement {
+function Page({ pager: { position, pagePitch }, index, isShown, style, children }: PageProps): ReactElement {
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (index - position.get()) * pagePitch }] }));
   return (
-    <Animated.View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, slideStyle]}>
+    <Animated.View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, style, slideStyle]}>
       {children}
     </Animated.View>
   );
@@ -82,19 +83,32 @@ interface PagesProps {
   playlist: Playlist;
   /** Draws the previous and the next recording, which a swipe uncovers. */
   renderPreview: (recording: Recording) => ReactNode;
+  getPageStyle: (recording: Recording) => StyleProp<ViewStyle>;
   /** The shown recording. It is mounted anew for each. */
   children: ReactNode;
 }
 
 /** Fills its parent. */
-export function Pages({ pager, playlist: { recordings, index }, renderPreview, children }: PagesProps): ReactElement {
+export function Pages({
+  pager,
+  playlist: { recordings, index },
+  renderPreview,
+  getPageStyle,
+  children,
+}: PagesProps): ReactElement {
   return (
     <View style={styles.pages}>
       {[index - 1, index, index + 1].map((pageIndex) => {
         const recording = recordings[pageIndex];
         return (
           recording && (
-            <Page key={recording.id} pager={pager} index={pageIndex} isShown={pageIndex === index}>
+            <Page
+              key={recording.id}
+              pager={pager}
+              index={pageIndex}
+              isShown={pageIndex === index}
+              style={getPageStyle(recording)}
+            >
               {pageIndex === index ? children : renderPreview(recording)}
             </Page>
           )

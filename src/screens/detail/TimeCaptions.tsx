@@ -5,6 +5,7 @@ import { Text, type TextProps } from '../../components/Text';
 import { formatDuration, formatTimer } from '../../core/format/quantities';
 import { isSoundMissing, type Recording } from '../../core/library/recording';
 import type { Player, PlayerState } from '../../core/playback/player';
+import { useServices } from '../../hooks/useServices';
 import { SPACING, type ColorName } from '../../theme/tokens';
 
 const MIN_DESCRIBED_PRE_ROLL_SEC = 0.5;
@@ -32,6 +33,7 @@ interface TimeCaptionsProps {
 /** The line under the scrubber. */
 export function TimeCaptions({ recording, player, color }: TimeCaptionsProps): ReactElement {
   const positionText = useStore(player.store, formatPosition);
+  const isListening = useStore(useServices().capture.store, ({ phase }) => phase !== 'idle');
   const textProps: TextProps = { variant: 'caption', color, isTabular: true };
   return (
     <View style={styles.row}>
@@ -39,7 +41,7 @@ export function TimeCaptions({ recording, player, color }: TimeCaptionsProps): R
         {positionText}
       </Text>
       <Text {...textProps} isCentered style={styles.description}>
-        {describeStart(recording)}
+        {isListening ? 'Listening pauses while this plays' : describeStart(recording)}
       </Text>
       <Text {...textProps} style={[styles.time, styles.duration]}>
         {formatTimer(recording.durationSec ?? 0)}

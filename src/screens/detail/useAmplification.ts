@@ -35,7 +35,7 @@ export function useAmplification(recording: Recording): Amplification {
     const { files, createId, logError } = adapters;
     const controller = new AbortController();
     const { signal } = controller;
-    const outputPath = `${PENDING_DIRECTORY}/${createId()}.wav`;
+    const outputPath = `${PENDING_DIRECTORY}/${createId()}.amplified.wav`;
     const completion = writeAmplifiedCopy(adapters, { inputPath, outputPath, signal })
       .catch((error: unknown) => {
         if (!signal.aborted) logError(`Amplifying ${inputPath}`, error);
