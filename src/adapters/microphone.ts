@@ -101,6 +101,8 @@ export function createMicrophone(clock: PhoneClock): Microphone {
 
   function resumeMicrophone(): void {
     if (!currentRun) return;
+    // The caller may have ignored the first event during a pause, and only a restart repairs this run.
+    if (currentRun.hasInputChanged) return emitInterruption('inputChanged');
     // An iOS engine that failed to restart after a route change still counts as running, and `resume` would skip it.
     const isStalled = clock.getMonotonicMs() - currentRun.lastBufferMs >= STALL_TIMEOUT_MS;
     if (Platform.OS === 'ios' && isStalled) recorder.pause();

@@ -11,7 +11,8 @@ export const BUFFER_SAMPLE_COUNT = (SAMPLE_RATE_HZ * BUFFER_DURATION_MS) / 1000;
  * - `inputLost`: iOS suspended the microphone for an alarm, a call or a voice assistant, without saying which. No
  *   buffer arrives until `resume`. Android reports none of these: it records an alarm, and delivers zeros in a call.
  * - `ended`: that interruption is over. iOS does not always send it.
- * - `inputChanged`: Android replaced or lost the input device. No buffer arrives until `stop`, then `start`.
+ * - `inputChanged`: Android replaced or lost the input device. No buffer arrives until `stop`, then `start`. `resume`
+ *   only reports it again.
  */
 export type AudioInterruption = 'inputLost' | 'ended' | 'inputChanged';
 

@@ -255,6 +255,12 @@ describeOn('android', () => {
       expect([interruptions, bufferLengths]).toEqual([['inputChanged'], []]);
     });
 
+    test('resume reports inputChanged again', async () => {
+      await microphone.resume();
+
+      expect(interruptions).toEqual(['inputChanged', 'inputChanged']);
+    });
+
     test('a restart delivers buffers again', async () => {
       await restartMicrophone(null);
       fakeAudio.emitBuffer(new Float32Array(1600));
