@@ -1,6 +1,6 @@
 import type { CameraRecording } from '../../src/core/library/recording';
 import { TAG_COLORS } from '../../src/core/library/tag';
-import type { SceneName } from '../standIns/pictures';
+import type { SceneName } from '../standIns/images';
 import type { SoundName } from '../synthesizeSound';
 
 export const SAMPLE_TAGS = [

@@ -1,7 +1,7 @@
 import { AudioBufferSource, BufferTarget, Output, WavOutputFormat } from 'mediabunny';
 import { THUMBNAIL_SIZE_PX } from '../../src/ports/media';
 import { addAudioTrack, addVideoTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from '../standIns/mp4Encoder';
-import { drawCoverImage, encodeJpeg, loadScene, setFrameSize } from '../standIns/pictures';
+import { drawCoverImage, encodeJpeg, loadScene, setFrameSize } from '../standIns/images';
 import type { CameraView, ClipTemplate } from './clipTemplates';
 import { renderSoundtrack } from './renderSoundtrack';
 

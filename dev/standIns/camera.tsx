@@ -4,7 +4,7 @@ import type { PreviewStore } from '../previewState';
 import { sleepMs } from '../sleep';
 import type { BlobStore } from './blobStore';
 import { addVideoTrack, createMp4Output, finalizeMp4 } from './mp4Encoder';
-import { drawCoverImage, encodeJpeg, loadScene, setFrameSize, type SourceImage, type SceneName } from './pictures';
+import { drawCoverImage, encodeJpeg, loadScene, setFrameSize, type SourceImage, type SceneName } from './images';
 
 /** Low enough for a software encoder on a busy machine. */
 const FRAME_INTERVAL_MS = 100;

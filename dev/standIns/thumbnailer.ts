@@ -1,7 +1,7 @@
 import { BlobSource, CanvasSink, Input, MP4 } from 'mediabunny';
 import { PIXEL_GRID_SIZE_PX, THUMBNAIL_SIZE_PX, type Thumbnailer } from '../../src/ports/media';
 import type { BlobStore } from './blobStore';
-import { encodeJpeg } from './pictures';
+import { encodeJpeg } from './images';
 
 export function createThumbnailer(blobs: BlobStore): Thumbnailer {
   async function writeVideoFrame(
