@@ -1,21 +1,23 @@
 import { BufferSource, Input, MP4, QTFF } from 'mediabunny';
-import { WaveFile } from 'wavefile';
 import { computeLevel } from '../../src/core/audio/level';
 import { findThumbnailPath, getMediaPaths, getPlaybackPath, type Recording } from '../../src/core/library/recording';
+import { WAV_HEADER_SIZE_BYTES } from '../../src/core/media/wav';
 import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
 import { readPackets } from '../fakes/readPackets';
 import { decodeLevel } from '../fakes/syntheticMedia';
 import type { TestPhone } from './testPhone';
 
-async function readSavedPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
+export async function readSavedPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
   const input = new Input({ formats: [MP4, QTFF], source: new BufferSource(files.contents.get(path)!) });
   return readPackets((await input.getTracks()).find(({ type }) => type === trackType) ?? null);
 }
 
 /** The samples of a 16-bit mono WAV file, in [-1, 1]. */
 export function readWavSamples({ files }: TestPhone, path: string) {
-  const pcm = new WaveFile(files.readFile(path)).getSamples();
-  return Float32Array.from(pcm, (value) => value / 2 ** 15);
+  const bytes = Buffer.from(files.readFile(path));
+  const dataSizeBytes = bytes.readUint32LE(WAV_HEADER_SIZE_BYTES - 4);
+  const pcm = new Int16Array(bytes.buffer, bytes.byteOffset + WAV_HEADER_SIZE_BYTES, dataSizeBytes / 2);
+  return new Float32Array(pcm).map((value) => value / 2 ** 15);
 }
 
 /** The rounded level of each AAC packet, or of each 100 ms of a WAV file, with its time in the file to 10 ms. */

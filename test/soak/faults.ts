@@ -1,80 +1,83 @@
 import type { StopReason } from '../../src/core/sessions/session';
+import type { Settings } from '../../src/core/settings/settings';
+import { MINUTE_MS } from '../../src/core/time/units';
 import type { CaptureDriver } from '../harness/captureDriver';
 import type { TestPhone } from '../harness/testPhone';
 import type { Random } from './random';
 
 /**
- * Damage that no app could prevent, which the oracle therefore tolerates.
- * - `missedSound`: a sound that follows the fault may not be heard.
- * - `lostVideo`: the camera may leave no playable file. The user must still be told.
- * - `lostSound`: the saved file may lack the sound.
+ * Damage that no app could prevent, which the checks therefore tolerate.
+ * - `lostVideo`: the camera's file or the soundtrack may be missing or short, so the sound may be an audio recording.
+ * - `timingError`: the app cannot know exactly when a buffer was captured.
+ * - `lostSound`: the recordings may lack input that the callback delivered.
  * - `deferredCleanup`: temporary files may stay until the next launch.
  */
-export type Damage = 'missedSound' | 'lostVideo' | 'lostSound' | 'deferredCleanup';
+export type Damage = 'lostVideo' | 'timingError' | 'lostSound' | 'deferredCleanup';
 
 export interface SoakFault {
   name: string;
+  /** Defaults to all. */
+  modes?: Settings['mode'][];
   toleratedDamage?: Damage[];
   /** The only reason for which the session may end. */
-  stopReason?: StopReason;
-  /** The least time for which it lasts. */
+  getStopReason?: (settings: Settings) => StopReason | undefined;
+  /** Defaults to the rest of the clip. */
   durationMs?: number;
-  injectFault(app: CaptureDriver, random: Random): void;
+  /** True if no recording may have the input of the fault's duration, and the report must call it a gap. */
+  isInputPrivate?: boolean;
+  /** May return a function that ends the fault, for what `prepareFaultReset` does not undo. */
+  injectFault(app: CaptureDriver, random: Random): unknown;
 }
 
-/** Runs `callback` before one of the next storage calls. A capture makes about 30. */
+/** Runs `callback` before one of the next storage calls. The journal's many writes count in one draw of five. */
 function interceptRandomStep(phone: TestPhone, random: Random, callback: () => void) {
-  let remainingCount = random.getInteger(0, 30);
-  phone.interceptStorage(() => {
-    if (remainingCount-- === 0) callback();
+  const countsWrites = random.drawChance(0.2);
+  let remainingCount = random.getInteger(0, 25);
+  phone.interceptStorage((methodName) => {
+    if ((countsWrites || methodName !== 'writeBytes') && remainingCount-- === 0) callback();
   });
 }
 
-export const DEVICE_FAULTS: SoakFault[] = [
+function interruptMicrophone({ phone }: CaptureDriver, random: Random) {
+  phone.microphone.beginInterruption();
+  return () => phone.microphone.endInterruption({ isReported: random.drawChance(0.8) });
+}
+
+const SYSTEM_FAULTS: SoakFault[] = [
+  { name: 'user disarms', getStopReason: () => 'user', injectFault: (app) => app.capture.disarmTrigger() },
   {
-    name: 'user disarms',
-    stopReason: 'user',
-    toleratedDamage: ['missedSound'],
-    injectFault: (app) => app.capture.disarmTrigger(),
+    name: 'user plays a recording',
+    modes: ['audio'],
+    isInputPrivate: true,
+    durationMs: 3000,
+    injectFault: (app) => app.capture.pauseForPlayback(),
   },
-  { name: 'user flips the camera', injectFault: (app) => app.capture.flipCamera() },
   {
-    name: 'phone rotates',
-    injectFault: ({ phone }, random) =>
-      phone.device.inputs.setState({
-        attitude: random.pickItem(['portrait', 'landscapeLeft', 'landscapeRight', 'flat']),
-      }),
-  },
-  {
-    name: 'call',
-    stopReason: 'call',
-    toleratedDamage: ['missedSound'],
-    injectFault: ({ phone }) => phone.microphone.beginInterruption(),
+    name: 'clock is set',
+    injectFault: ({ phone: { clock } }, random) =>
+      clock.setEpochMs(clock.getEpochMs() + random.pickItem([3, -10]) * MINUTE_MS),
   },
   {
     name: 'backgrounding',
-    stopReason: 'background',
-    toleratedDamage: ['missedSound', 'lostVideo'],
+    getStopReason: ({ mode }) => (mode === 'audio' ? undefined : 'background'),
+    toleratedDamage: ['lostVideo'],
     durationMs: 20_000,
     injectFault: ({ phone }) => phone.setVisibility('background'),
   },
   {
     name: 'storage runs low',
-    stopReason: 'storage',
-    toleratedDamage: ['missedSound'],
+    toleratedDamage: ['lostSound'],
     injectFault: ({ phone }) => (phone.files.disk.freeSpaceBytes = 90_000_000),
   },
   {
     name: 'battery runs low',
-    stopReason: 'battery',
-    toleratedDamage: ['missedSound'],
+    getStopReason: () => 'battery',
     durationMs: 20_000,
     injectFault: ({ phone }) =>
       phone.device.inputs.setState({ batteryStatus: { levelPercent: 5, isPluggedIn: false } }),
   },
   {
     name: 'I/O error',
-    stopReason: 'saveFailed',
     toleratedDamage: ['deferredCleanup'],
     injectFault: ({ phone }, random) =>
       interceptRandomStep(phone, random, () => {
@@ -82,27 +85,33 @@ export const DEVICE_FAULTS: SoakFault[] = [
       }),
   },
   { name: 'no location fix', injectFault: ({ phone }) => phone.device.inputs.setState({ currentFix: null }) },
+];
+
+const MICROPHONE_FAULTS: SoakFault[] = [
+  { name: 'alarm', durationMs: 1000, injectFault: interruptMicrophone },
+  { name: 'call', durationMs: 40_000, injectFault: interruptMicrophone },
   {
     name: 'jitter in buffer delivery',
-    injectFault: ({ phone }, random) => (phone.microphone.latencies.getDeliveryMs = () => random.getInteger(0, 300)),
+    toleratedDamage: ['timingError'],
+    injectFault({ phone }, random) {
+      phone.microphone.latencies.getDeliveryMs = () => random.getInteger(0, 300);
+    },
   },
   {
     name: 'callback drops buffers',
-    toleratedDamage: ['missedSound'],
+    toleratedDamage: ['timingError'],
     injectFault: ({ phone }, random) => phone.microphone.dropBuffers('callback', random.getInteger(1, 10)),
   },
-  { name: 'file drops buffers', injectFault: ({ phone }) => phone.microphone.dropBuffers('file', 2) },
   {
-    name: 'microphone stalls',
-    toleratedDamage: ['missedSound'],
-    injectFault: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros'])),
+    name: 'file drops buffers',
+    modes: ['video'],
+    toleratedDamage: ['timingError', 'lostSound'],
+    injectFault: ({ phone }) => phone.microphone.dropBuffers('file', 2),
   },
   {
-    name: 'microphone dies',
-    stopReason: 'microphoneFailed',
-    toleratedDamage: ['missedSound'],
-    durationMs: 20_000,
-    injectFault: ({ phone }, random) => phone.microphone.stallInput(random.pickItem(['noBuffers', 'zeros']), Infinity),
+    name: 'microphone stalls',
+    toleratedDamage: ['timingError'],
+    injectFault: ({ phone }, random) => phone.microphone.stallInput('noBuffers', random.getInteger(0, 2)),
   },
   {
     name: 'microphone fails to start',
@@ -110,8 +119,19 @@ export const DEVICE_FAULTS: SoakFault[] = [
   },
   {
     name: 'microphone fails to stop',
-    toleratedDamage: ['lostSound'],
+    toleratedDamage: ['lostVideo'],
     injectFault: ({ phone }, random) => phone.microphone.injectFault('stop', random.pickItem(['reject', 'hang'])),
+  },
+];
+
+const CAMERA_FAULTS: SoakFault[] = [
+  { name: 'user flips the camera', injectFault: (app) => app.capture.flipCamera() },
+  {
+    name: 'phone rotates',
+    injectFault: ({ phone }, random) =>
+      phone.device.inputs.setState({
+        attitude: random.pickItem(['portrait', 'landscapeLeft', 'landscapeRight', 'flat']),
+      }),
   },
   {
     name: 'camera starts late',
@@ -124,7 +144,7 @@ export const DEVICE_FAULTS: SoakFault[] = [
   },
   {
     name: 'system ends the recording',
-    toleratedDamage: ['lostVideo', 'lostSound'],
+    toleratedDamage: ['lostVideo'],
     injectFault: ({ phone }, random) => phone.camera.endRecording(random.pickItem([undefined, 'reject'])),
   },
   {
@@ -137,16 +157,15 @@ export const DEVICE_FAULTS: SoakFault[] = [
   },
   {
     name: 'capture never settles',
-    toleratedDamage: ['lostVideo', 'lostSound', 'deferredCleanup'],
+    toleratedDamage: ['lostVideo'],
     injectFault({ phone }) {
       phone.camera.injectFault('stopRecording', 'hang');
       phone.camera.injectFault('takePhoto', 'hang');
     },
   },
   {
-    name: 'camera dies',
-    stopReason: 'cameraFailed',
-    toleratedDamage: ['missedSound', 'lostVideo'],
+    name: 'camera cannot open',
+    toleratedDamage: ['lostVideo'],
     durationMs: 35_000,
     injectFault(app, random) {
       app.phone.camera.injectFault('open', random.pickItem(['reject', 'hang']), Infinity);
@@ -155,10 +174,13 @@ export const DEVICE_FAULTS: SoakFault[] = [
   },
 ];
 
-const KILL_EFFECTS = {
-  stopReason: 'processKilled',
-  toleratedDamage: ['missedSound', 'lostVideo', 'lostSound'],
-} satisfies Partial<SoakFault>;
+export const DEVICE_FAULTS: SoakFault[] = [
+  ...SYSTEM_FAULTS,
+  ...MICROPHONE_FAULTS,
+  ...CAMERA_FAULTS.map((fault): SoakFault => ({ ...fault, modes: ['video', 'photo'] })),
+];
+
+const KILL_EFFECTS = { getStopReason: () => 'processKilled', toleratedDamage: ['lostVideo'] } satisfies Partial<SoakFault>;
 
 export const KILL_FAULTS: SoakFault[] = [
   { name: 'process kill', ...KILL_EFFECTS, injectFault: ({ phone }) => phone.killProcess() },
@@ -170,7 +192,7 @@ export const KILL_FAULTS: SoakFault[] = [
 ];
 
 /** Returns a function that undoes every fault injected since this call. */
-export function prepareFaultReset(phone: TestPhone, random: Random) {
+export function prepareFaultReset(phone: TestPhone) {
   const { camera, microphone, device, files } = phone;
   const { batteryStatus, currentFix } = device.inputs.getState();
   const { freeSpaceBytes } = files.disk;
@@ -183,7 +205,6 @@ export function prepareFaultReset(phone: TestPhone, random: Random) {
     camera.latencies.firstFrameMs = firstFrameMs;
     microphone.clearFaults();
     microphone.latencies.getDeliveryMs = getDeliveryMs;
-    microphone.endInterruption({ isReported: random.drawChance(0.5) });
     files.disk.freeSpaceBytes = freeSpaceBytes;
     device.inputs.setState({ batteryStatus, currentFix });
     phone.setVisibility('foreground');

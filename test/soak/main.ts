@@ -1,65 +1,77 @@
+// Usage: npm run soak [-- --seed N --hours N]
 import { parseArgs } from 'node:util';
+import { sumBy } from '../../src/core/sumBy';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time/units';
 import type { Platform } from '../fakes/fakeHardware';
 import type { TestPhone } from '../harness/testPhone';
 import { DEVICE_FAULTS, KILL_FAULTS } from './faults';
-import { startNight } from './night';
-import { readStoredRecordings } from './oracle';
+import { FAILURE_KINDS, startNight } from './night';
 import { createSeededRandom, type Random } from './random';
 
 const MAX_SEED = 2_147_483_646;
-const MIN_CAPTURE_COUNT = 1000;
+const MAX_HOUR_COUNT = 100;
+const MIN_RECORDINGS_PER_HOUR = 125;
 const MAX_HEAP_GROWTH_BYTES = 10_000_000;
+/** The first captures make V8 compile the code, which is not growth. */
+const WARM_UP_MS = 10 * MINUTE_MS;
 
-function parseSeed() {
-  const { seed } = parseArgs({ options: { seed: { type: 'string', default: '1' } } }).values;
-  if (!/^[1-9]\d*$/.test(seed) || Number(seed) > MAX_SEED) {
-    throw new RangeError(`--seed must be an integer from 1 to ${MAX_SEED}, received ${seed}`);
+function parseInteger(name: string, text: string, max: number) {
+  if (!/^[1-9]\d*$/.test(text) || Number(text) > max) {
+    throw new RangeError(`--${name} must be an integer from 1 to ${max}, received ${text}`);
   }
-  return Number(seed);
+  return Number(text);
 }
 
-/** Excludes the content of the fake stores. It includes the logs of the fakes and the oracle, so it errs high. */
+function parseOptions() {
+  const options = { seed: { type: 'string', default: '1' }, hours: { type: 'string', default: '9' } } as const;
+  const { seed, hours } = parseArgs({ options }).values;
+  return { seed: parseInteger('seed', seed, MAX_SEED), hourCount: parseInteger('hours', hours, MAX_HOUR_COUNT) };
+}
+
+/** Excludes the content of the fake stores. It includes the logs of the fakes, so it errs high. */
 function measureHeapBytes({ files, keyValueStore }: TestPhone) {
   // The first collection leaves the sweeping of array buffers unfinished.
   globalThis.gc!();
   globalThis.gc!();
   const { heapUsed, arrayBuffers } = process.memoryUsage();
   const storedValues = [...files.contents.values(), ...keyValueStore.values.values()];
-  return heapUsed + arrayBuffers - storedValues.reduce((sum, { length }) => sum + length, 0);
+  return heapUsed + arrayBuffers - sumBy(storedValues, ({ length }) => length);
 }
 
-/** Half of the night in one process, because a restart would hide a leak. The process kills follow it. */
-async function soakPlatform(platform: Platform, random: Random) {
+/** The device faults run in one process, because a restart would hide a leak. The process kills follow them. */
+async function soakPlatform(platform: Platform, durationMs: number, random: Random) {
   const night = await startNight(platform, random);
-  // The first captures make V8 compile the muxer, which is not growth.
-  await night.runEpisodes(10 * MINUTE_MS, DEVICE_FAULTS);
+  const transientFaults = DEVICE_FAULTS.filter(({ getStopReason }) => !getStopReason);
+  await night.runSessions(WARM_UP_MS, DEVICE_FAULTS);
   const initialHeapBytes = measureHeapBytes(night.phone);
-  await night.runEpisodes(4 * HOUR_MS, DEVICE_FAULTS);
+  await night.runSessions(0.6 * durationMs, DEVICE_FAULTS);
+  // At the default duration, this one session outlasts the first chunk of its level history.
+  await night.runSession(0.25 * durationMs, transientFaults);
   const heapGrowthBytes = measureHeapBytes(night.phone) - initialHeapBytes;
-  await night.runEpisodes(30 * MINUTE_MS, KILL_FAULTS);
-  const failures = await night.collectFailures();
-  const { contractViolations } = night.phone;
-  return { captureCount: readStoredRecordings(night.phone).length, heapGrowthBytes, failures, contractViolations };
+  await night.runSessions(0.15 * durationMs, KILL_FAULTS);
+  return { ...(await night.finishNight()), heapGrowthBytes, contractViolations: night.phone.contractViolations };
 }
 
 async function runSoak() {
-  const random = createSeededRandom(parseSeed());
-  const results = [await soakPlatform('ios', random), await soakPlatform('android', random)];
+  const { seed, hourCount } = parseOptions();
+  const random = createSeededRandom(seed);
+  const durationMs = (hourCount * HOUR_MS) / 2;
+  const results = [await soakPlatform('ios', durationMs, random), await soakPlatform('android', durationMs, random)];
   const failures = results.flatMap((result) => result.failures);
-  const captureCount = results.reduce((sum, result) => sum + result.captureCount, 0);
-  const heapGrowthBytes = results.reduce((sum, result) => sum + result.heapGrowthBytes, 0);
+  const recordingCount = sumBy(results, (result) => result.recordingCount);
+  const minRecordingCount = MIN_RECORDINGS_PER_HOUR * hourCount;
+  const heapGrowthBytes = sumBy(results, (result) => result.heapGrowthBytes);
 
   const problems = [
     ...failures.map(({ kind, description }) => `${kind}: ${description}`),
     ...results.flatMap((result) => result.contractViolations),
   ];
-  if (captureCount < MIN_CAPTURE_COUNT) problems.push(`captureCount must be at least ${MIN_CAPTURE_COUNT}`);
+  if (recordingCount < minRecordingCount) problems.push(`recordingCount must be at least ${minRecordingCount}`);
   if (heapGrowthBytes >= MAX_HEAP_GROWTH_BYTES) problems.push(`heapGrowthBytes must be below ${MAX_HEAP_GROWTH_BYTES}`);
   problems.forEach((problem) => console.error(problem));
 
-  console.log(`captureCount: ${captureCount}`);
-  for (const kind of ['lostRecording', 'orphanFile', 'hang', 'unloggedStop']) {
+  console.log(`recordingCount: ${recordingCount}`);
+  for (const kind of FAILURE_KINDS) {
     console.log(`${kind}Count: ${failures.filter((failure) => failure.kind === kind).length}`);
   }
   console.log(`heapGrowthBytes: ${heapGrowthBytes}`);

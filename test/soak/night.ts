@@ -1,24 +1,38 @@
 import { SEGMENT_DURATION_MS } from '../../src/core/capture/camera/cameraController';
-import type { Session } from '../../src/core/sessions/session';
+import type { Recording } from '../../src/core/library/recording';
 import { PRE_ROLL_SEC_OPTIONS, type Settings } from '../../src/core/settings/settings';
 import { MINUTE_MS } from '../../src/core/time/units';
 import type { Platform } from '../fakes/fakeHardware';
+import type { CapturedBuffer } from '../fakes/fakeMicrophone';
 import { CLIP_LENGTH_MS, launchIdleApp, relaunchApp } from '../harness/captureDriver';
-import { SETTLE_MS } from '../harness/testPhone';
+import { listOrphanPaths } from '../harness/savedMedia';
+import { SETTLE_MS, type TestPhone } from '../harness/testPhone';
+import { findClipErrors } from './clipChecks';
 import { prepareFaultReset, type SoakFault } from './faults';
-import { checkRecordings, isTolerated, listUnusedPaths, type Episode, type Failure } from './oracle';
 import type { Random } from './random';
+import { findReportErrors } from './reportChecks';
+import { isTolerated, type Episode, type SessionRecord } from './sessionRecord';
 
 const FAULT_PROBABILITY = 0.6;
 const FAULT_LEAD_MS = 1500;
+const SOUND_LEVEL = 80;
 const SOUND_DURATION_MS = 300;
+/** Short sessions try more combinations of settings. */
+const MAX_SESSION_DURATION_MS = 3 * MINUTE_MS;
 /** An app that is neither listening nor idle this long after the last fault counts as hung. */
-const HANG_TIMEOUT_MS = MINUTE_MS;
+const HANG_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export const FAILURE_KINDS = ['wrongClip', 'wrongReport', 'orphanFile', 'hang'] as const;
+
+export interface Failure {
+  kind: (typeof FAILURE_KINDS)[number];
+  description: string;
+}
 
 function drawSettings(random: Random): Partial<Settings> {
   return {
-    mode: random.drawChance(0.2) ? 'photo' : 'video',
-    triggerMode: random.drawChance(0.3) ? 'adaptive' : 'level',
+    mode: random.pickItem(['video', 'video', 'video', 'audio', 'audio', 'photo']),
+    triggerMode: random.pickItem(['adaptive', 'level']),
     preRollVideo: random.drawChance(0.5),
     preRollSec: random.pickItem(PRE_ROLL_SEC_OPTIONS),
     lengthMode: random.pickItem(['fixed', 'untilQuiet']),
@@ -29,128 +43,155 @@ function drawSettings(random: Random): Partial<Settings> {
   };
 }
 
+/** Adds a different fraction to the level of each buffer, so that its content tells when it was captured. */
+function makeLevelsUnique({ room }: TestPhone) {
+  const { getLevel } = room;
+  room.getLevel = (timeMs) => getLevel(timeMs) + ((timeMs * Math.SQRT2) % 1);
+}
+
+function readStoredRecordings({ keyValueStore }: TestPhone) {
+  const entries = [...keyValueStore.values].filter(([key]) => key.startsWith('recording:'));
+  return entries.map(([, value]) => JSON.parse(value) as Recording);
+}
+
 /** One phone, and a user who arms it again after each stop. */
 export async function startNight(platform: Platform, random: Random) {
   let app = await launchIdleApp({ platform });
   const { phone } = app;
   const { clock, camera, microphone } = phone;
-  const episodes: Episode[] = [];
   const failures: Failure[] = [];
-  const knownPaths = new Set<string>();
-  let description = `${platform} launch`;
-  let armEpochMs = 0;
+  const deferredPaths = new Set<string>();
+  let recordingCount = 0;
+  makeLevelsUnique(phone);
 
-  function addFailure(kind: Failure['kind'], detail: string) {
-    failures.push({ kind, description: `${description}: ${detail}` });
+  function addFailures(kind: Failure['kind'], descriptions: string[]) {
+    failures.push(...descriptions.map((description) => ({ kind, description })));
   }
 
-  function checkFiles(isCleanupDeferred: boolean) {
-    for (const path of listUnusedPaths(phone)) {
-      if (!knownPaths.has(path) && !isCleanupDeferred) addFailure('orphanFile', path);
-      knownPaths.add(path);
-    }
+  /** The files that no row refers to and no device is writing. */
+  function listUnusedPaths() {
+    const openPaths = [microphone.getOutputPath(), camera.isRecording() && camera.captures.at(-1)!.path];
+    return listOrphanPaths(phone, app.getRecordings()).filter((path) => !openPaths.includes(path));
+  }
+
+  function reportUnusedPaths(episode: Pick<Episode, 'description' | 'fault'>) {
+    const paths = listUnusedPaths().filter((path) => !deferredPaths.has(path));
+    paths.forEach((path) => deferredPaths.add(path));
+    if (isTolerated(episode, 'deferredCleanup')) return;
+    addFailures('orphanFile', paths.map((path) => `${episode.description}: ${path}`));
   }
 
   async function restartApp() {
     app = await relaunchApp(phone);
-    knownPaths.clear();
-    checkFiles(false);
+    deferredPaths.clear();
   }
 
-  /** The screen says Armed, and both devices really are ready. */
-  function isListening() {
-    return app.getPhase() === 'armed' && microphone.isListening() && camera.getConfiguration() !== null;
+  /** The screen says Armed or Idle, the devices agree, and nothing is being saved. */
+  function hasSettled() {
+    if (app.saveQueue.store.getState().length > 0) return false;
+    if (app.getPhase() === 'idle') return !camera.isRecording() && microphone.getOutputPath() === null;
+    const isCameraReady = app.settings.store.getState().mode === 'audio' || camera.getConfiguration() !== null;
+    return app.getPhase() === 'armed' && app.getState().restriction === null && microphone.isListening() && isCameraReady;
   }
 
-  function isIdle() {
-    return app.getPhase() === 'idle' && !camera.isRecording() && microphone.getOutputPath() === null;
-  }
-
-  /** After a hang, restarts the app and resolves with `false`. */
-  async function waitUntil(isDone: () => boolean) {
+  /** After a hang, restarts the app. */
+  async function waitUntilSettled(description: string) {
     for (let elapsedMs = 0; elapsedMs < HANG_TIMEOUT_MS; elapsedMs += SETTLE_MS) {
       await phone.advanceBy(SETTLE_MS);
-      if (isDone()) return true;
+      if (hasSettled()) return;
     }
-    addFailure('hang', `stuck in the phase ${app.getPhase()}`);
+    addFailures('hang', [`${description}: stuck in the phase ${app.getPhase()}`]);
     await restartApp();
-    return false;
   }
 
-  async function armTrigger() {
-    await app.settings.updateSettings(drawSettings(random));
-    armEpochMs = clock.getEpochMs();
-    void app.requestStart('arm');
-    return waitUntil(isListening);
-  }
-
-  /** A stored session with no reason reads as a process kill, so both the row and the screen's value are checked. */
-  function checkStop(fault: SoakFault | null) {
-    const session = app.getSessions().find(({ startMs }) => startMs >= armEpochMs);
-    const row = JSON.parse(phone.keyValueStore.values.get(`session:${session?.id}`) ?? 'null') as Session | null;
-    const reasons = [session?.stopReason ?? 'none', row ? (row.stopReason ?? 'processKilled') : 'none'];
-    if (reasons.some((reason) => reason !== fault?.stopReason)) {
-      addFailure('unloggedStop', `the stop is shown as ${reasons[0]} and stored as ${reasons[1]}`);
-    }
-  }
-
-  /** Now and then the sound falls on the change of a segment, or after a rotation of the audio file. */
+  /** Some sounds fall on the change of a segment, and some start a new incident after a rotation of the audio file. */
   function drawQuietMs() {
-    if (random.drawChance(0.001)) return 31 * MINUTE_MS;
-    if (!camera.isRecording() || random.drawChance(0.95)) return random.getInteger(4000, 8000);
-    return camera.captures.at(-1)!.callMs + SEGMENT_DURATION_MS - clock.getMonotonicMs() + random.getInteger(-400, 200);
+    if (random.drawChance(0.003)) return 6 * MINUTE_MS;
+    if (!camera.isRecording() || random.drawChance(0.95)) return random.getInteger(2000, 6000);
+    const segmentEndMs = camera.captures.at(-1)!.callMs + SEGMENT_DURATION_MS;
+    return Math.max(2000, segmentEndMs - clock.getMonotonicMs() + random.getInteger(-400, 200));
   }
 
-  async function runEpisode(fault: SoakFault | null) {
-    const { mode, triggerMode } = app.settings.store.getState();
-    const hasPreRollVideo = camera.isRecording();
+  async function runEpisode(record: SessionRecord, fault: SoakFault | null) {
+    const startMs = clock.getMonotonicMs();
     const quietMs = drawQuietMs();
     const faultOffsetMs = random.getInteger(-FAULT_LEAD_MS, CLIP_LENGTH_MS + SETTLE_MS);
-    const sound = phone.room.startSound(80 + episodes.length / 1000, SOUND_DURATION_MS, quietMs);
-    const resetFaults = prepareFaultReset(phone, random);
-    const faultLabel = fault ? `${fault.name} at ${faultOffsetMs} ms` : 'no fault';
-    description = `${platform} episode ${episodes.length} (${hasPreRollVideo ? 'segment' : mode}, ${triggerMode}, ${faultLabel})`;
+    const sound = phone.room.startSound(SOUND_LEVEL, SOUND_DURATION_MS, quietMs);
+    const resetFaults = prepareFaultReset(phone);
+    const faultLabel = fault ? `${fault.name} at ${faultOffsetMs} ms` : `after ${record.episodes.at(-1)?.fault?.name ?? 'no fault'}`;
+    const description = `${record.description}, sound at ${sound.startMs} ms (${faultLabel})`;
 
     await phone.advanceBy(quietMs + faultOffsetMs);
-    fault?.injectFault(app, random);
+    const bufferCount = record.buffers.length;
+    const endFault = fault?.injectFault(app, random);
     await phone.advanceBy(fault?.durationMs ?? CLIP_LENGTH_MS + SETTLE_MS - faultOffsetMs);
+    if (fault?.isInputPrivate) record.buffers.length = bufferCount;
+    if (typeof endFault === 'function') endFault();
     resetFaults();
-    const wasKilled = phone.adapters !== app.adapters;
-    if (wasKilled) await restartApp();
-    const hasSettled = await waitUntil(() => isListening() || isIdle());
-    await phone.advanceBy(SETTLE_MS);
+    if (phone.adapters !== app.adapters) await restartApp();
+    await waitUntilSettled(description);
 
-    const hasStopped = app.getPhase() === 'idle';
-    if (hasSettled && hasStopped) checkStop(fault);
-    checkFiles(isTolerated(fault, 'deferredCleanup'));
-    episodes.push({
-      description,
-      endMs: clock.getMonotonicMs(),
-      sound,
-      fault,
-      faultMs: sound.startMs + faultOffsetMs,
-      hasPreRollVideo,
-      wasFailureShown: hasStopped || app.getNoticeKinds().includes('captureLost'),
+    const episode = { description, startMs, endMs: clock.getMonotonicMs(), sound, fault };
+    record.episodes.push(episode);
+    reportUnusedPaths(episode);
+  }
+
+  /** Arms, and logs the input until the returned function is called. */
+  async function startSession() {
+    await app.settings.updateSettings(drawSettings(random));
+    const settings = app.settings.store.getState();
+    const kind = settings.mode === 'video' && settings.preRollVideo ? 'pre-roll video' : settings.mode;
+    const description = `${platform} ${kind} session, ${settings.triggerMode}`;
+    const buffers: CapturedBuffer[] = [];
+    const record: SessionRecord = { id: '', description, settings, startMs: 0, endMs: 0, episodes: [], buffers, cameraCaptures: camera.captures };
+    const { capture, adapters } = app;
+    const stopLog = microphone.subscribeToCapturedBuffers((buffer) => {
+      if (phone.adapters !== adapters || capture.store.getState().phase === 'idle') return;
+      buffers.push(buffer);
+      record.endMs = buffer.endMs;
     });
-    app.notices.dismissNotice('captureLost');
+    const unsubscribe = capture.store.subscribe(({ phase }, previousState) => {
+      if (phase === 'idle' && previousState.phase !== 'idle') record.endMs = clock.getMonotonicMs();
+    });
+    void app.requestStart('arm');
+    await waitUntilSettled(description);
+    const { sessionId, listeningStartMs } = capture.store.getState();
+    Object.assign(record, { id: sessionId, startMs: listeningStartMs });
+    return { record, stopLogging: () => [stopLog, unsubscribe].forEach((stop) => stop()) };
+  }
+
+  /** No two episodes in a row have a fault, so that each failure has one possible cause. */
+  async function runSession(maxDurationMs: number, faults: readonly SoakFault[]) {
+    const endMs = clock.getMonotonicMs() + maxDurationMs;
+    const { record, stopLogging } = await startSession();
+    while (app.getPhase() !== 'idle' && clock.getMonotonicMs() < endMs) {
+      const hasFault = !record.episodes.at(-1)?.fault && random.drawChance(FAULT_PROBABILITY);
+      const applicableFaults = faults.filter(({ modes }) => modes?.includes(record.settings.mode) ?? true);
+      await runEpisode(record, hasFault ? random.pickItem(applicableFaults) : null);
+    }
+    if (app.getPhase() !== 'idle') {
+      await runEpisode(record, null);
+      await app.disarmTrigger();
+    }
+    stopLogging();
+    const rows = readStoredRecordings(phone);
+    addFailures('wrongClip', await findClipErrors(phone, record, rows));
+    addFailures('wrongReport', findReportErrors(phone, record));
+    recordingCount += rows.length;
+    await app.recordings.deleteRecordings(rows, () => {});
   }
 
   return {
     phone,
-    /** No two episodes in a row have a fault, so that each stop has one possible cause. */
-    async runEpisodes(durationMs: number, faults: readonly SoakFault[]) {
+    runSession,
+    async runSessions(durationMs: number, faults: readonly SoakFault[]) {
       const endMs = clock.getMonotonicMs() + durationMs;
-      while (clock.getMonotonicMs() < endMs) {
-        if (app.getPhase() === 'idle' && !(await armTrigger())) continue;
-        const hasFault = !episodes.at(-1)?.fault && random.drawChance(FAULT_PROBABILITY);
-        await runEpisode(hasFault ? random.pickItem(faults) : null);
-      }
+      while (clock.getMonotonicMs() < endMs) await runSession(MAX_SESSION_DURATION_MS, faults);
     },
-    async collectFailures() {
-      description = `${platform} final launch`;
-      await app.disarmTrigger();
+    async finishNight() {
       await restartApp();
-      return [...failures, ...(await checkRecordings(phone, episodes))];
+      reportUnusedPaths({ description: `${platform} final launch`, fault: null });
+      return { recordingCount, failures };
     },
   };
 }
