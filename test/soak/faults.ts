@@ -180,7 +180,10 @@ export const DEVICE_FAULTS: SoakFault[] = [
   ...CAMERA_FAULTS.map((fault): SoakFault => ({ ...fault, modes: ['video', 'photo'] })),
 ];
 
-const KILL_EFFECTS = { getStopReason: () => 'processKilled', toleratedDamage: ['lostVideo'] } satisfies Partial<SoakFault>;
+const KILL_EFFECTS = {
+  getStopReason: () => 'processKilled',
+  toleratedDamage: ['lostVideo'],
+} satisfies Partial<SoakFault>;
 
 export const KILL_FAULTS: SoakFault[] = [
   { name: 'process kill', ...KILL_EFFECTS, injectFault: ({ phone }) => phone.killProcess() },

@@ -78,7 +78,10 @@ export async function startNight(platform: Platform, random: Random) {
     const paths = listUnusedPaths().filter((path) => !deferredPaths.has(path));
     paths.forEach((path) => deferredPaths.add(path));
     if (isTolerated(episode, 'deferredCleanup')) return;
-    addFailures('orphanFile', paths.map((path) => `${episode.description}: ${path}`));
+    addFailures(
+      'orphanFile',
+      paths.map((path) => `${episode.description}: ${path}`),
+    );
   }
 
   async function restartApp() {
@@ -91,7 +94,9 @@ export async function startNight(platform: Platform, random: Random) {
     if (app.saveQueue.store.getState().length > 0) return false;
     if (app.getPhase() === 'idle') return !camera.isRecording() && microphone.getOutputPath() === null;
     const isCameraReady = app.settings.store.getState().mode === 'audio' || camera.getConfiguration() !== null;
-    return app.getPhase() === 'armed' && app.getState().restriction === null && microphone.isListening() && isCameraReady;
+    return (
+      app.getPhase() === 'armed' && app.getState().restriction === null && microphone.isListening() && isCameraReady
+    );
   }
 
   /** After a hang, restarts the app. */
@@ -118,7 +123,9 @@ export async function startNight(platform: Platform, random: Random) {
     const faultOffsetMs = random.getInteger(-FAULT_LEAD_MS, CLIP_LENGTH_MS + SETTLE_MS);
     const sound = phone.room.startSound(SOUND_LEVEL, SOUND_DURATION_MS, quietMs);
     const resetFaults = prepareFaultReset(phone);
-    const faultLabel = fault ? `${fault.name} at ${faultOffsetMs} ms` : `after ${record.episodes.at(-1)?.fault?.name ?? 'no fault'}`;
+    const faultLabel = fault
+      ? `${fault.name} at ${faultOffsetMs} ms`
+      : `after ${record.episodes.at(-1)?.fault?.name ?? 'no fault'}`;
     const description = `${record.description}, sound at ${sound.startMs} ms (${faultLabel})`;
 
     await phone.advanceBy(quietMs + faultOffsetMs);
@@ -143,7 +150,16 @@ export async function startNight(platform: Platform, random: Random) {
     const kind = settings.mode === 'video' && settings.preRollVideo ? 'pre-roll video' : settings.mode;
     const description = `${platform} ${kind} session, ${settings.triggerMode}`;
     const buffers: CapturedBuffer[] = [];
-    const record: SessionRecord = { id: '', description, settings, startMs: 0, endMs: 0, episodes: [], buffers, cameraCaptures: camera.captures };
+    const record: SessionRecord = {
+      id: '',
+      description,
+      settings,
+      startMs: 0,
+      endMs: 0,
+      episodes: [],
+      buffers,
+      cameraCaptures: camera.captures,
+    };
     const { capture, adapters } = app;
     const stopLog = microphone.subscribeToCapturedBuffers((buffer) => {
       if (phone.adapters !== adapters || capture.store.getState().phase === 'idle') return;

@@ -67,29 +67,39 @@ function* findGapErrors({ gaps }: Report, record: SessionRecord) {
   const signalRanges = findSignalRanges(record);
   for (const gap of gaps) {
     const signalMs = sumBy(signalRanges, (range) => getOverlapMs(range, gap));
-    if (signalMs > MAX_UNREPORTED_GAP_MS) yield `the gap at ${describeTime(record, gap.startMs)} has ${signalMs} ms of signal`;
+    if (signalMs > MAX_UNREPORTED_GAP_MS)
+      yield `the gap at ${describeTime(record, gap.startMs)} has ${signalMs} ms of signal`;
   }
   for (let index = 0; index <= signalRanges.length; index++) {
     const startMs = signalRanges[index - 1]?.endMs ?? record.startMs;
     const endMs = signalRanges[index]?.startMs ?? record.endMs;
     const unreportedMs = endMs - startMs - sumBy(gaps, (gap) => getOverlapMs(gap, { startMs, endMs }));
     if (unreportedMs <= MAX_UNREPORTED_GAP_MS) continue;
-    const hasZeros = record.buffers.some(({ level, ...buffer }) => level === 0 && buffer.endMs > startMs && buffer.endMs <= endMs);
-    if (!hasZeros || unreportedMs >= MIN_NO_SIGNAL_MS) yield `no gap covers ${unreportedMs} ms at ${describeTime(record, startMs)}`;
+    const hasZeros = record.buffers.some(
+      ({ level, ...buffer }) => level === 0 && buffer.endMs > startMs && buffer.endMs <= endMs,
+    );
+    if (!hasZeros || unreportedMs >= MIN_NO_SIGNAL_MS)
+      yield `no gap covers ${unreportedMs} ms at ${describeTime(record, startMs)}`;
   }
 }
 
 /** Each of `runs` must span sounds that are at most `separationMs` apart, and be further than that from the next. */
 function* findRunErrors(name: string, runs: TimeRange[], separationMs: number, record: SessionRecord) {
   for (const { description, sound } of findAudibleEpisodes(record)) {
-    if (!runs.some((run) => getOverlapMs(run, sound) > 0 || isNear(run.startMs, sound.startMs) || isNear(run.endMs, sound.endMs))) {
+    if (
+      !runs.some(
+        (run) => getOverlapMs(run, sound) > 0 || isNear(run.startMs, sound.startMs) || isNear(run.endMs, sound.endMs),
+      )
+    ) {
       yield `no ${name} has the sound of ${description}`;
     }
   }
   for (const [index, run] of runs.entries()) {
     const sounds = record.episodes
       .map(({ sound }) => sound)
-      .filter(({ startMs, endMs }) => startMs >= run.startMs - MAX_TIME_ERROR_MS && endMs <= run.endMs + MAX_TIME_ERROR_MS);
+      .filter(
+        ({ startMs, endMs }) => startMs >= run.startMs - MAX_TIME_ERROR_MS && endMs <= run.endMs + MAX_TIME_ERROR_MS,
+      );
     const pausesMs = sounds.slice(1).map(({ startMs }, soundIndex) => startMs - sounds[soundIndex]!.endMs);
     if (!isNear(sounds[0]?.startMs ?? NaN, run.startMs) || !isNear(sounds.at(-1)!.endMs, run.endMs)) {
       yield `the ${name} at ${describeTime(record, run.startMs)} does not start and end with a sound`;
