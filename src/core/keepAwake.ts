@@ -3,7 +3,7 @@ import type { Observable } from '../ports/observable';
 import type { CaptureState } from './capture/captureState';
 import type { BackupState } from './export/backup/backupService';
 
-/** Keeps the screen on during a session, a manual recording, an export and an import. */
+/** Keeps the screen on while locking it would end something: Video or Photo mode, an export or an import. */
 export function connectKeepAwake(
   { display, logError }: Pick<Adapters, 'display' | 'logError'>,
   captureStore: Observable<CaptureState>,
@@ -12,7 +12,8 @@ export function connectKeepAwake(
   let isEnabled = false;
 
   function updateKeepAwake(): void {
-    const isRequired = captureStore.getState().phase !== 'idle' || backupStore.getState().status === 'running';
+    const mode = captureStore.getState().activeSettings?.mode;
+    const isRequired = mode === 'video' || mode === 'photo' || backupStore.getState().status === 'running';
     if (isRequired === isEnabled) return;
     isEnabled = isRequired;
     display.setKeepAwake(isEnabled).catch((error: unknown) => logError(`Setting keep-awake to ${isRequired}`, error));

@@ -64,15 +64,21 @@ test('arming asks for notifications, and a refusal blocks nothing', async () => 
   expect([app.permissionService.store.getState().notifications, app.getPhase()]).toEqual(['denied', 'armed']);
 });
 
-test('a session records on another screen, which it does not dim', async () => {
+test('a session records on another screen', async () => {
   const app = await launchArmedApp({ settings });
   app.capture.setFocusedScreen(null);
-  await app.phone.advanceBy(30_000);
 
   await app.captureSound();
 
   expect(app.getRecordings()).toHaveLength(1);
-  expect(app.screenDimmer.isDimmed.getState()).toBe(false);
+});
+
+test('a session lets the phone lock by itself', async () => {
+  const { phone } = await launchArmedApp({ settings });
+
+  await phone.advanceBy(30_000);
+
+  expect(phone.device.outputs.getState()).toMatchObject({ isKeptAwake: false, isDimmed: false });
 });
 
 describe.each(['ios', 'android'] as const)('locked, on %s', (platform) => {

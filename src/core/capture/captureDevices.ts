@@ -59,7 +59,8 @@ function getPauseReason({ state, view }: DeviceInputs): PauseReason | null {
 
 function getDimmerMode({ state, view, settings }: DeviceInputs): DimmerMode {
   if (state.sessionId === null || view.screen !== 'capture') return 'off';
-  return settings.dimScreen ? 'automatic' : 'manual';
+  // In Sound mode the phone locks by itself.
+  return settings.dimScreen && settings.mode !== 'audio' ? 'automatic' : 'manual';
 }
 
 function getBackgroundStatus({ activeSettings, sessionId, isPausedByUser }: CaptureState): BackgroundStatus {
