@@ -19,14 +19,19 @@ export async function* resampleBuffers(
   chunks: AsyncIterable<Float32Array>,
   inputRateHz: number,
 ): AsyncGenerator<Float32Array> {
-  const cutoffRatio = Math.min(1, SAMPLE_RATE_HZ / inputRateHz);
-  // At equal rates the kernel is a unit impulse.
-  const radius = inputRateHz === SAMPLE_RATE_HZ ? 1 : Math.ceil(ZERO_CROSSING_COUNT / cutoffRatio);
+  if (inputRateHz === SAMPLE_RATE_HZ) {
+    for await (const chunk of chunks) if (chunk.length === BUFFER_SAMPLE_COUNT) yield chunk;
+    return;
+  }
+  // tsx compiles each read of an import to a getter call, which is too slow for a loop over samples.
+  const outputRateHz = SAMPLE_RATE_HZ;
+  const cutoffRatio = Math.min(1, outputRateHz / inputRateHz);
+  const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoffRatio);
   const kernelsByPhase: Float32Array[] = [];
   let input = new Float32Array(radius - 1);
   let buffer = new Float32Array(BUFFER_SAMPLE_COUNT);
   let sampleCount = 0;
-  /** The next output's position after input sample `radius - 1`, in units of 1 / `SAMPLE_RATE_HZ` input samples. */
+  /** The next output's position after input sample `radius - 1`, in units of 1 / `outputRateHz` input samples. */
   let phase = 0;
 
   function* processChunk(chunk: Float32Array): Generator<Float32Array> {
@@ -35,14 +40,14 @@ export async function* resampleBuffers(
     samples.set(chunk, input.length);
     let startIndex = 0;
     while (startIndex + 2 * radius <= samples.length) {
-      const kernel = (kernelsByPhase[phase] ??= createKernel(phase / SAMPLE_RATE_HZ, radius, cutoffRatio));
+      const kernel = (kernelsByPhase[phase] ??= createKernel(phase / outputRateHz, radius, cutoffRatio));
       let sum = 0;
       for (let tapIndex = 0; tapIndex < kernel.length; tapIndex++)
         sum += kernel[tapIndex]! * samples[startIndex + tapIndex]!;
       buffer[sampleCount++] = sum;
-      startIndex += Math.floor((phase + inputRateHz) / SAMPLE_RATE_HZ);
-      phase = (phase + inputRateHz) % SAMPLE_RATE_HZ;
-      if (sampleCount < BUFFER_SAMPLE_COUNT) continue;
+      startIndex += Math.floor((phase + inputRateHz) / outputRateHz);
+      phase = (phase + inputRateHz) % outputRateHz;
+      if (sampleCount < buffer.length) continue;
       yield buffer;
       buffer = new Float32Array(BUFFER_SAMPLE_COUNT);
       sampleCount = 0;

@@ -3,9 +3,10 @@ import { WaveFile } from 'wavefile';
 import { convertLevelToRms, createRandom } from '../../dev/signalMath';
 import { SAMPLE_RATE_HZ } from '../../src/ports/microphone';
 
-export const TONE = { startSec: 3, durationMs: 300, frequencyHz: 1000, level: 80 };
-const BACKGROUND_LEVEL = 30;
-/** Longer than any test, because the app treats the zeros after the file's end as a dead microphone. */
+/** As low and as faint as a knock: -30 dBFS, which is below the default of Fixed level. */
+export const TONE = { startSec: 3, durationMs: 300, frequencyHz: 200, level: 50 };
+export const BACKGROUND_LEVEL = 10;
+/** Longer than any test, because Chromium delivers zeros after the file's end. */
 const FILE_DURATION_SEC = 60;
 
 /** Writes a noise floor with one `TONE` in it. */

@@ -49,7 +49,7 @@ export function createTriggerStream(
   function handleDiscontinuity(): void {
     recentReadings = [];
     if (clock.getEpochMs() - lastBufferEpochMs > MAX_BACKGROUND_AGE_MS) trigger = createTrigger(config, SAMPLE_RATE_HZ);
-    else trigger.handleRecorderRestart();
+    trigger.handleRecorderRestart();
   }
 
   audioStream.subscribeToBuffers((buffer) => {
