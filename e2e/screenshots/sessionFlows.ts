@@ -93,6 +93,21 @@ export const SESSION_FLOWS: Flow[] = [
     },
   },
   {
+    name: 'session-running',
+    setup: { settings: { mode: 'audio', lengthSec: 5 } },
+    async runSteps(driver) {
+      const { makeSound, pressControl, takeScreenshot, waitForText } = driver;
+      await pressControl('Arm');
+      await waitForText(/^Armed/);
+      await makeSound(70);
+      await openSessions(driver);
+      await waitForText(/ of noise/);
+      await takeScreenshot('sessions-running');
+      await pressControl(/Listening now$/);
+      await takeScreenshot('session-running');
+    },
+  },
+  {
     name: 'sessions-empty',
     setup: {},
     async runSteps(driver) {

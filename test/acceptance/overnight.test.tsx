@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { UnplannedStopReason } from '../../src/core/sessions/session';
 import { MINUTE_MS } from '../../src/core/time/units';
 import { failStorage, SAVE_RETRIES_MS } from '../harness/captureDriver';
-import { type RenderedApp } from '../harness/renderApp';
+import type { RenderedApp } from '../harness/renderApp';
 import { SETTLE_MS } from '../harness/testPhone';
 import {
   backgroundAndResume,

@@ -123,5 +123,6 @@ export function describeIncident(durationSec: number, recordingCount: number, pe
 }
 
 export function describeIncidentCount({ incidents }: Session): string {
-  return incidents.length === 0 ? 'No incidents' : formatCount(incidents.length, 'incident');
+  const incidentCount = incidents.filter(({ isExcluded }) => !isExcluded).length;
+  return incidentCount === 0 ? 'No incidents' : formatCount(incidentCount, 'incident');
 }

@@ -1,5 +1,6 @@
 import { createIncident, createRecording, createSession } from '../../../test/fakes/factories';
 import { DEFAULT_START_MS } from '../../../test/fakes/fakeClock';
+import { failStorage } from '../../../test/harness/captureDriver';
 import { loadTestLibrary } from '../../../test/harness/testLibrary';
 import { describeNoise } from '../format/noiseText';
 import type { Recording } from '../library/recording';
@@ -63,6 +64,15 @@ describe('edits', () => {
     ]);
 
     expect((await loadReports())[0]!.session).toMatchObject({ note: 'Rain', incidents: [{ effect: 'Woke me' }] });
+  });
+
+  test('an edit whose write fails is rejected and not shown', async () => {
+    const { incidents, sessions, phone } = await loadNight();
+    failStorage(phone, 'writeBatch');
+
+    await expect(incidents.editIncidents([KEY], { isExcluded: true })).rejects.toThrow('Injected I/O error');
+
+    expect(sessions.store.getState().sessions).toEqual([NIGHT]);
   });
 
   test('a text over the limit is rejected', async () => {
