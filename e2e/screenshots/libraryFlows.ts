@@ -11,6 +11,10 @@ export const LIBRARY_FLOWS: Flow[] = [
       await pressControl('Library');
       await waitForText('Unwatched');
       await takeScreenshot('library');
+      await page.getByRole('heading', { name: /night$/ }).first().hover();
+      await page.mouse.wheel(0, 1100);
+      await takeScreenshot('library-scrolled');
+      await page.mouse.wheel(0, -1100);
       await pressControl('Select');
       for (const index of [0, 1]) await page.getByRole('checkbox', { name: VIDEO_ROW }).nth(index).click();
       await takeScreenshot('library-selection');
@@ -18,6 +22,9 @@ export const LIBRARY_FLOWS: Flow[] = [
       await pressControl('Tag');
       await takeScreenshot('library-tag-sheet');
       await pressControl('Done');
+      await pressControl('Save to Photos');
+      await takeScreenshot('library-save-omissions-dialog');
+      await pressControl('Cancel');
       await pressControl('Show on map');
       await pressControl(/^Pin, /);
       await takeScreenshot('map');
@@ -31,10 +38,17 @@ export const LIBRARY_FLOWS: Flow[] = [
       await pressControl('Sort');
       await pressControl('Tag');
       await takeScreenshot('library-sort-sheet');
+      await pressControl('Done');
+      await takeScreenshot('library-by-tag');
+      await pressControl('Sort');
       await pressControl('Loudness');
       await pressControl('Done');
       await takeScreenshot('library-by-loudness');
       await pressControl('Dates');
+      await pressControl('Last night');
+      await pressControl('Done');
+      await takeScreenshot('library-loudest-of-night');
+      await pressControl(/^\d+ \w+$|^\w+ \d+$/);
       await takeScreenshot('library-date-sheet');
       await pressControl('Show all dates');
       await pressControl('Search');
@@ -68,8 +82,17 @@ export const LIBRARY_FLOWS: Flow[] = [
       await takeScreenshot('library-progress');
       await page.evaluate(() => void Object.assign(window.preview.files, { deleteFile: undefined }));
       await setState({ storageFault: 'none' });
-      await waitForText('could not be deleted');
+      await waitForText('could not be removed');
       await takeScreenshot('library-delete-failed-dialog');
+    },
+  },
+  {
+    name: 'library-leave-out',
+    setup: FORTNIGHT_SETUP,
+    async runSteps({ pressControl, waitForText, takeScreenshot }) {
+      for (const name of ['Library', 'Select', /^Select: .* night$/, 'Delete', 'Delete']) await pressControl(name);
+      await waitForText('Keep counting');
+      await takeScreenshot('library-leave-out-dialog');
     },
   },
   {

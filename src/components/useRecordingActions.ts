@@ -14,6 +14,7 @@ import { MAX_SHARE_RECORDING_COUNT } from '../core/library/sharing';
 import type { IncidentKey } from '../core/sessions/incidentService';
 import { useDateFormatter, useTodayIndex } from '../hooks/useDateFormatter';
 import { useFeedback } from '../hooks/useFeedback';
+import { usePhotosAccessDialog } from '../hooks/usePhotosAccessDialog';
 import { useServices } from '../hooks/useServices';
 import { useAppNavigation } from '../navigation/routes';
 import type { BarAction } from './ActionBar';
@@ -37,6 +38,7 @@ export function useRecordingActions(
   const { adapters, editionLimits, incidents, recordings, sharing } = useServices();
   const navigation = useAppNavigation();
   const feedback = useFeedback();
+  const showPhotosAccessDialog = usePhotosAccessDialog();
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
   const count = selection.length;
@@ -92,13 +94,7 @@ export function useRecordingActions(
       sharing.saveToPhotos(cameraRecordings, onProgress),
     );
     if (result === 'permissionDenied') {
-      const isConfirmed = await feedback.showDialog({
-        icon: Images,
-        title: 'Photos access is off',
-        message: 'Allow Sound Trigger to add to your photo library, then save again.',
-        confirmLabel: 'Open Settings',
-      });
-      if (isConfirmed) await adapters.permissions.openSystemSettings();
+      await showPhotosAccessDialog();
     } else if (result.failed.length > 0) {
       await showSaveFailures(result.failed);
     } else {
