@@ -2,6 +2,7 @@ import interUri from '@fontsource-variable/inter/files/inter-latin-wght-normal.w
 import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import { createPreview } from './createPreview';
+import { ignoreNativePropWarnings } from './ignoreNativePropWarnings';
 import { DesktopPage } from './panel/DesktopPage';
 import { PREVIEW_READY_EVENT, SETUP_PARAMETER, type PreviewControls, type PreviewSetup } from './previewControls';
 
@@ -42,4 +43,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => <App adapters={adapters} />);
 }
 
+ignoreNativePropWarnings();
 void startPreview();

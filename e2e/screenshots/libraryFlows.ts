@@ -1,3 +1,4 @@
+import { clickControl } from '../support/clickControl';
 import { FORTNIGHT_SETUP, type Flow } from './driver';
 
 const VIDEO_ROW = /^Video, /;
@@ -11,12 +12,15 @@ export const LIBRARY_FLOWS: Flow[] = [
       await pressControl('Library');
       await waitForText('Unwatched');
       await takeScreenshot('library');
-      await page.getByRole('heading', { name: /night$/ }).first().hover();
+      await page
+        .getByRole('heading', { name: /night$/ })
+        .first()
+        .hover();
       await page.mouse.wheel(0, 1100);
       await takeScreenshot('library-scrolled');
       await page.mouse.wheel(0, -1100);
       await pressControl('Select');
-      for (const index of [0, 1]) await page.getByRole('checkbox', { name: VIDEO_ROW }).nth(index).click();
+      for (const index of [0, 1]) await clickControl(page.getByRole('checkbox', { name: VIDEO_ROW }).nth(index));
       await takeScreenshot('library-selection');
       await pressControl('Select all');
       await pressControl('Tag');

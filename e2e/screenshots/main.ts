@@ -9,7 +9,14 @@ import { REVIEW_FLOWS } from './reviewFlows';
 import { SESSION_FLOWS } from './sessionFlows';
 import { SETTINGS_FLOWS } from './settingsFlows';
 
-const FLOWS = [...CAPTURE_FLOWS, ...LIBRARY_FLOWS, ...DETAIL_FLOWS, ...SESSION_FLOWS, ...REVIEW_FLOWS, ...SETTINGS_FLOWS];
+const FLOWS = [
+  ...CAPTURE_FLOWS,
+  ...LIBRARY_FLOWS,
+  ...DETAIL_FLOWS,
+  ...SESSION_FLOWS,
+  ...REVIEW_FLOWS,
+  ...SETTINGS_FLOWS,
+];
 
 const DEVICES = [
   { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, attitude: 'portrait' },

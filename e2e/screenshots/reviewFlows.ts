@@ -33,17 +33,18 @@ export const REVIEW_FLOWS: Flow[] = [
   },
   {
     name: 'library-saving',
-    setup: { state: { edition: 'full' }, settings: { mode: 'photo' } },
+    setup: { settings: { mode: 'audio' } },
     async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
-      await waitForText('Idle');
+      await pressControl('Record');
+      await waitForText(/0:0[2-9]/);
       await setState({ storageFault: 'slowFiles' });
-      await pressControl('Take photo');
+      await pressControl('Stop');
       await pressControl('Library');
       await waitForText('Saving…');
       await setState({ storageFault: 'stalledFiles' });
       await takeScreenshot('library-saving');
       await setState({ storageFault: 'none' });
-      await pressControl(/^Photo, /);
+      await pressControl(/^Sound, /);
       await pressControl('Similar');
       await takeScreenshot('similar-no-fingerprint');
     },

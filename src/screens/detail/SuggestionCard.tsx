@@ -3,12 +3,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
+import { useSuggestedTag } from '../../hooks/useSuggestedTag';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
@@ -18,10 +18,9 @@ const FAILURE_MESSAGE = 'That could not be saved. Try again.';
 export function SuggestionCard({ recordingId }: { recordingId: string }): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { library, similarity } = useServices();
+  const { similarity } = useServices();
   const feedback = useFeedback();
-  const tagId = useStore(similarity.suggestions, (suggestions) => suggestions.get(recordingId));
-  const tag = useStore(library.store, ({ tags }) => tags.find(({ id }) => id === tagId));
+  const tag = useSuggestedTag(recordingId);
   if (!tag) return null;
 
   return (

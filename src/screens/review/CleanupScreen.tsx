@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useRecordingActions } from '../../components/useRecordingActions';
-import { formatBytes, formatInteger } from '../../core/format/quantities';
+import { formatBytes, formatCount } from '../../core/format/quantities';
 import { describeLength } from '../../core/format/recordingText';
-import { sumSizeBytes } from '../../core/library/recording';
 import { listCleanupCandidates } from '../../core/library/storageUsage';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
@@ -32,7 +31,6 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
   const selection = useSelection(recordings, 'all');
   const { selectedRecordings } = selection;
   const deleteAction = useRecordingActions(selectedRecordings, { offersLeaveOut: false }).delete;
-  const selectionText = `${formatInteger(selectedRecordings.length)} · ${formatBytes(sumSizeBytes(selectedRecordings))}`;
 
   useReviewHeader('', createListSelectionAction(selection, recordings));
   useGoBackWhen(recordings.length === 0);
@@ -51,7 +49,7 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
         <Button
           variant="danger"
           icon={Trash}
-          label={deleteAction.isDisabled ? 'Delete' : `Delete ${selectionText}`}
+          label={deleteAction.isDisabled ? 'Delete' : `Delete ${formatCount(selectedRecordings.length, 'recording')}`}
           isDisabled={deleteAction.isDisabled}
           onPress={deleteAction.onPress}
         />

@@ -23,7 +23,7 @@ export function OpenButton({ recording, listedRecordings }: OpenButtonProps): Re
         navigation.push('Detail', { recordingId: recording.id, orderedIds: listedRecordings.map(({ id }) => id) })
       }
     >
-      <Thumbnail recording={recording} size={56} badgeIcon={recording.kind === 'photo' ? undefined : Play} />
+      <Thumbnail recording={recording} size={48} badgeIcon={recording.kind === 'photo' ? undefined : Play} />
     </Touchable>
   );
 }
