@@ -12,7 +12,7 @@ const UPDATE_FRAME_COUNT = convertSecToFrameCount(1);
 /** From 214 down to 50 beats a minute. */
 const MIN_PERIOD_FRAME_COUNT = convertSecToFrameCount(0.28);
 const MAX_PERIOD_FRAME_COUNT = convertSecToFrameCount(1.2);
-const MIN_CORRELATION = 0.75;
+const MIN_CORRELATION = 0.8;
 /** The peak's height above the lowest correlation at a shorter lag. A swell correlates at every lag, and has none. */
 const MIN_PEAK_PROMINENCE = 1;
 

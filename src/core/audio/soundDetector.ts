@@ -1,5 +1,6 @@
 import { ASSUMED_BACKGROUND_DB, createAssumedBackground, updateBackground } from './background';
 import type { BandPowers } from './bands';
+import { createBassLineDetector } from './bassLineDetector';
 import { createBeatDetector } from './beatDetector';
 import { convertSecToBufferCount } from './bufferCount';
 import { getThresholdDb } from './meterScale';
@@ -53,6 +54,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
   const tickFilter = createTickFilter();
   const noveltyDetector = createNoveltyDetector(bandCount);
   const beatDetector = createBeatDetector();
+  const bassLineDetector = createBassLineDetector();
   const advanceWindow = createSpectrumWindow(bandCount);
   let window: SpectrumStatistics | undefined;
   let background = createAssumedBackground(bandCount);
@@ -62,7 +64,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
   const isReady = (): boolean => bufferCount > LEARNING_BUFFER_COUNT;
 
-  function detectSound(powers: BandPowers, hasBeat: boolean): Detection {
+  function detectSound(powers: BandPowers, hasBeat: boolean, hasBassLine: boolean): Detection {
     const levelsDb = measureLevelsDb(powers);
     const novelty = window ? noveltyDetector.measureNovelty(powers, window.upperPowers) : 0;
     const isFadeIn = signalBufferCount <= FADE_IN_BUFFER_COUNT && levelsDb.unweighted < FADE_IN_LEVEL_DB;
@@ -73,7 +75,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
     return {
       riseDb: computeRiseDb(levelsDb, measureLevelsDb(background.powers)),
       novelty,
-      variation: scoreVariation(levelsDb, { background, troughPowers, hasBeat }),
+      variation: scoreVariation(levelsDb, { background, troughPowers, hasBeat, hasBassLine }),
     };
   }
 
@@ -84,8 +86,9 @@ export function createSoundDetector(bandCount: number): SoundDetector {
       bufferCount++;
       signalBufferCount++;
       buffersSinceSilence++;
-      const powers = tickFilter.removeTicks(frames, powersWithTicks, background.powers);
-      const detection = detectSound(powers, beatDetector.detectBeat(frames));
+      const powers = tickFilter.removeTicks(frames, powersWithTicks);
+      const hasBassLine = bassLineDetector.detectBassLine(frames, powersWithTicks, window?.medianPowers ?? powers);
+      const detection = detectSound(powers, beatDetector.detectBeat(frames), hasBassLine);
       window = advanceWindow(powers);
       // One sensitivity decides what the background leaves out, so that a sound reads the same dB under every config.
       background = updateBackground(background, window, scoreDetection(detection, 'medium') >= 1);

@@ -5,14 +5,14 @@ import type { Click } from './clickDetector';
 const HISTORY_SEC = 40;
 /** Bounds the work in rain, whose drops are clicks too. */
 const MAX_CLICK_COUNT = 64;
-/** Clicks whose powers are within this factor, 5 dB, may come from one mechanism. */
-const MAX_POWER_RATIO = 3.2;
+/** Clicks whose powers are within this factor, 8 dB, may come from one mechanism. */
+const MAX_POWER_RATIO = 6.3;
 /** A click is periodic if it completes a series of this many at equal intervals. */
 const SERIES_LENGTH = 4;
 const MAX_PERIOD_SEC = 5.1;
 /** Intervals are equal within this share of the time between two clicks. A person's steps or blows vary by more. */
-const JITTER_RATIO = 0.025;
-const MIN_JITTER_SEC = 0.008;
+const JITTER_RATIO = 0.03;
+const MIN_JITTER_SEC = 0.012;
 
 interface ClassifiedClick extends Click {
   isPeriodic: boolean;
@@ -54,7 +54,8 @@ export function createTickRecognizer(): (click: Click) => BandPowers | null {
     clicks = [{ ...click, isPeriodic: series !== null }, ...clicks].slice(0, MAX_CLICK_COUNT);
     const periodicCount = similarClicks.filter(({ isPeriodic }) => isPeriodic).length;
     if (!series || periodicCount < similarClicks.length / 2) return null;
-    // The weakest tick is the least likely to have coincided with another sound.
-    return maxBy(series, ({ powers }) => -sumPowers(powers))!.powers;
+    // The tick with the least bass is the least likely to have coincided with another sound.
+    const { powers, totalPower } = maxBy(series, (tick) => tick.totalPower / sumPowers(tick.powers))!;
+    return powers.map((power) => (power * click.totalPower) / totalPower);
   };
 }

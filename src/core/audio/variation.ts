@@ -8,7 +8,9 @@ const STEADY_RISE_DB = 6;
 const UNSTEADY_RISE_DB = 12;
 /** The contrast that a sound needs grows with its rise, from `STEADY_RISE_DB` at that rise up to this. */
 const MAX_CONTRAST_DB = 9;
-/** A beat identifies music, which needs only this contrast, even if the room was never heard without it. */
+/** Dense music varies no more than wind does. Once it is recognized, it needs only these. */
+const BASS_LINE_RISE_DB = 5;
+const BASS_LINE_CONTRAST_DB = 3.5;
 const BEAT_CONTRAST_DB = 4.5;
 
 export interface VariationContext {
@@ -16,6 +18,15 @@ export interface VariationContext {
   /** `SpectrumStatistics.troughPowers` of the window before the buffer. */
   troughPowers: BandPowers;
   hasBeat: boolean;
+  hasBassLine: boolean;
+}
+
+function scoreWeighting(riseDb: number, contrastDb: number, { background, hasBassLine }: VariationContext): number {
+  // Some machines pass for a bass line, so it counts only in a sound that broke into a steady room.
+  if (hasBassLine && background.isSteady) return Math.min(riseDb / BASS_LINE_RISE_DB, contrastDb / BASS_LINE_CONTRAST_DB);
+  const minRiseDb = background.isSteady ? STEADY_RISE_DB : UNSTEADY_RISE_DB;
+  const minContrastDb = Math.min(MAX_CONTRAST_DB, (STEADY_RISE_DB + riseDb) / 2);
+  return Math.min(riseDb / minRiseDb, contrastDb / minContrastDb);
 }
 
 /**
@@ -25,13 +36,11 @@ export interface VariationContext {
 export function scoreVariation(levelsDb: WeightedLevelsDb, context: VariationContext): number {
   const backgroundLevelsDb = measureLevelsDb(context.background.powers);
   const troughLevelsDb = measureLevelsDb(context.troughPowers);
-  const minRiseDb = context.background.isSteady ? STEADY_RISE_DB : UNSTEADY_RISE_DB;
   const scores = WEIGHTINGS.map((weighting) => {
     const riseDb = Math.max(0, levelsDb[weighting] - backgroundLevelsDb[weighting]);
-    const contrastDb = levelsDb[weighting] - troughLevelsDb[weighting];
-    const minContrastDb = Math.min(MAX_CONTRAST_DB, (STEADY_RISE_DB + riseDb) / 2);
-    return Math.min(riseDb / minRiseDb, contrastDb / minContrastDb);
+    return scoreWeighting(riseDb, levelsDb[weighting] - troughLevelsDb[weighting], context);
   });
+  // A beat needs no rise, because the room may never have been heard without it.
   const beatScore = context.hasBeat ? (levelsDb.unweighted - troughLevelsDb.unweighted) / BEAT_CONTRAST_DB : 0;
   return Math.max(0, beatScore, ...scores);
 }
