@@ -5,9 +5,9 @@ import { pushBounded } from './pushBounded';
 
 /**
  * The highest power of each frame around a click's peak, as a share of the peak's. It allows a double click and a
- * reverberation time of 0.6 s, but not the slower attack and decay of a bark.
+ * reverberation time of 0.5 s, but not the slower attack and decay of a bark.
  */
-const MAX_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.6, 0.35, 0.22, 0.15];
+const MAX_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.8, 0.5, 0.33, 0.22];
 const PEAK_INDEX = 3;
 /** The peak's power as a multiple of the quietest frame's. */
 const MIN_PEAK_RATIO = 2.5;

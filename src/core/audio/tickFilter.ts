@@ -18,7 +18,7 @@ const MARGIN_RATIO = 3;
 /** The known ticks outlast a sound that masks the clock for this long. */
 const TICK_TIMEOUT_BUFFER_COUNT = convertSecToBufferCount(30);
 /** What lasts through this many buffers is no tick, however soft it is. */
-const SUSTAINED_BUFFER_COUNT = convertSecToBufferCount(0.4);
+const SUSTAINED_BUFFER_COUNT = convertSecToBufferCount(0.6);
 
 /**
  * Removes mechanical ticking. It subtracts a tick from every buffer, and not only when one is due, because a recorder
