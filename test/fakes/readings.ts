@@ -10,6 +10,7 @@ export function createReading(overrides: Partial<TriggerReading> = {}): TriggerR
     meterLevel: level,
     isTriggered: false,
     isReady: true,
+    isIgnored: false,
     bandLevelsDb: [],
     backgroundBandLevelsDb: [],
     frameBandPowers: [],

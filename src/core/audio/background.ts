@@ -4,8 +4,8 @@ import { WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
 
 /** Stands in for the background of a stream that has delivered only digital silence, as a noise gate does. */
 export const ASSUMED_BACKGROUND_DB = -50;
-/** Each buffer of sound extends the hold by this much, so music holds the background for longer than a raindrop. */
-const HOLD_STEP_BUFFER_COUNT = convertSecToBufferCount(0.5);
+/** Each buffer of a sound extends the hold by this many buffers per dB, so music outlasts its rests and a gust does not. */
+const HOLD_BUFFERS_PER_DB = 0.35;
 const MAX_HOLD_BUFFER_COUNT = convertSecToBufferCount(6);
 
 /** The room without its sounds. */
@@ -23,20 +23,25 @@ export function createAssumedBackground(bandCount: number): Background {
   return { powers, isSteady: true, holdBufferCount: 0 };
 }
 
-/** Returns the background after the buffer with which `window` ends. `hasSound` tells whether that buffer fired. */
-export function updateBackground(background: Background, window: SpectrumStatistics, hasSound: boolean): Background {
+/** Returns the background after the buffer with which `window` ends. `soundRiseDb` is `null` unless it fired. */
+export function updateBackground(
+  background: Background,
+  window: SpectrumStatistics,
+  soundRiseDb: number | null,
+): Background {
   const { medianPowers } = window;
-  if (window.isSteady && !hasSound) {
+  if (window.isSteady && soundRiseDb === null) {
     // The hold covers the slow start of a sound such as a snore, which ends the steadiness before it fires.
     return { powers: medianPowers, isSteady: true, holdBufferCount: WINDOW_BUFFER_COUNT };
   }
-  const holdBufferCount = hasSound ? extendHold(background.holdBufferCount) : background.holdBufferCount - 1;
+  const holdBufferCount =
+    soundRiseDb === null ? background.holdBufferCount - 1 : extendHold(background.holdBufferCount, soundRiseDb);
   if (holdBufferCount <= 0) return { powers: medianPowers, isSteady: false, holdBufferCount: 0 };
 
   const powers = sumPowers(medianPowers) < sumPowers(background.powers) ? medianPowers : background.powers;
   return { ...background, powers, holdBufferCount };
 }
 
-function extendHold(holdBufferCount: number): number {
-  return Math.max(WINDOW_BUFFER_COUNT, Math.min(MAX_HOLD_BUFFER_COUNT, holdBufferCount + HOLD_STEP_BUFFER_COUNT));
+function extendHold(holdBufferCount: number, riseDb: number): number {
+  return Math.max(WINDOW_BUFFER_COUNT, Math.min(MAX_HOLD_BUFFER_COUNT, holdBufferCount + HOLD_BUFFERS_PER_DB * riseDb));
 }

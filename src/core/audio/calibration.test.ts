@@ -1,10 +1,14 @@
+import { createReading } from '../../../test/fakes/readings';
 import {
   addCalibrationReading,
   EMPTY_CALIBRATION,
   findBackgroundProblem,
+  findFixedLevelProblem,
   getBackgroundLevel,
   getSuggestedThreshold,
+  hasBriefCrossing,
 } from './calibration';
+import { createSoundTracker } from './soundTracker';
 
 function repeatLevel(level: number, readingCount: number) {
   return Array<number>(readingCount).fill(level);
@@ -12,9 +16,11 @@ function repeatLevel(level: number, readingCount: number) {
 
 /** Each level is one 100 ms reading, which fires from 60. */
 function calibrateLevels(...levels: (number | number[])[]) {
+  const tracker = createSoundTracker();
   return levels
     .flat()
-    .map((level) => ({ level, meterLevel: level, isTriggered: level >= 60 }))
+    .map((level) => createReading({ level, aboveBackgroundDb: (level - 20) * 0.6, isTriggered: level >= 60 }))
+    .map((reading, index) => ({ ...reading, sound: tracker.addReading(reading, index * 100)?.sound ?? null }))
     .reduce(addCalibrationReading, EMPTY_CALIBRATION);
 }
 
@@ -35,12 +41,12 @@ test.each([
 });
 
 test('the peak outlasts the 5 s window', () => {
-  expect(calibrateLevels(90, repeatLevel(20, 100)).peakLevel).toBe(90);
+  expect(calibrateLevels(90, repeatLevel(20, 100))).toMatchObject({ peakLevel: 90, peakAboveBackgroundDb: 42 });
 });
 
 test.each([
-  [9, 1],
-  [10, 2],
+  [4, 1],
+  [5, 2],
 ])('two firings with %i quiet readings between them count as %i', (readingCount, expectedCount) => {
   expect(calibrateLevels(80, repeatLevel(20, readingCount), 80).wouldRecordCount).toBe(expectedCount);
 });
@@ -52,4 +58,27 @@ test.each([
   ['noise that rises and falls', [...repeatLevel(25, 25), ...repeatLevel(40, 25)], 'unsteady'],
 ])('the background problem of %s', (_, levels, expectedProblem) => {
   expect(findBackgroundProblem(calibrateLevels(levels))).toBe(expectedProblem);
+});
+
+test.each([3, 15, 35])(
+  'a test sound of %i readings just before Suggest does not raise the suggestion',
+  (readingCount) => {
+    expect(getSuggestedThreshold(calibrateLevels(repeatLevel(30, 50), repeatLevel(80, readingCount)))).toBe(40);
+  },
+);
+
+test.each([
+  ['a level under the background', [30, 30, 30], 25, 'belowBackground'],
+  ['a level at the background', [29.8, 29.8], 30, 'belowBackground'],
+  ['a knock of one buffer', [30, 70, 45], 60, 'tooBrief'],
+  ['a sound that has only just begun', [30, 70], 60, null],
+  ['a sound that fires', [30, 70, 70, 30], 60, null],
+])('the fixed level problem of %s', (_, levels, threshold, expectedProblem) => {
+  expect(findFixedLevelProblem(calibrateLevels(levels), threshold)).toBe(expectedProblem);
+});
+
+test("the app's beep is no brief crossing", () => {
+  const beep = createReading({ level: 80, isIgnored: true });
+
+  expect(hasBriefCrossing([createReading(), beep, createReading()], 60)).toBe(false);
 });

@@ -1,15 +1,17 @@
-import { BUFFER_DURATION_MS } from '../../ports/microphone';
-import { sumBy } from '../sumBy';
-import { SECOND_MS } from '../time/units';
-import { suggestThreshold } from './suggestThreshold';
+import { convertSecToBufferCount } from './bufferCount';
+import type { Sound } from './soundTracker';
+import { averageBackgroundLevel, findLevelQuantile, suggestThreshold } from './suggestThreshold';
 import type { TriggerReading } from './trigger';
 
 export const CALIBRATION_WINDOW_SEC = 5;
-export const CALIBRATION_READING_COUNT = (CALIBRATION_WINDOW_SEC * SECOND_MS) / BUFFER_DURATION_MS;
-/** Firings less than one second apart count as one sound. */
-const SOUND_SEPARATION_READING_COUNT = 10;
+export const CALIBRATION_READING_COUNT = convertSecToBufferCount(CALIBRATION_WINDOW_SEC);
 /** A background that spreads wider than this crosses the suggested level by itself. */
 const MAX_STEADY_INTERQUARTILE_RANGE = 6;
+
+/** A reading of the trigger that also serves a session, with the sound that its `SoundTracker` assigned. */
+export interface TrackedReading extends TriggerReading {
+  sound: Sound | null;
+}
 
 export interface CalibrationReading extends TriggerReading {
   /** True on the first firing of a sound. */
@@ -19,42 +21,74 @@ export interface CalibrationReading extends TriggerReading {
 export interface Calibration {
   /** The last `CALIBRATION_WINDOW_SEC`, oldest first. */
   readings: readonly CalibrationReading[];
+  latestSound: Sound | null;
   peakLevel: number;
   peakMeterLevel: number;
+  peakAboveBackgroundDb: number;
   wouldRecordCount: number;
 }
 
-/** Why a fixed level suits the room badly. */
+/** Why any fixed level suits the room badly. */
 export type BackgroundProblem = 'belowScale' | 'unsteady';
 
-export const EMPTY_CALIBRATION: Calibration = { readings: [], peakLevel: 0, peakMeterLevel: 0, wouldRecordCount: 0 };
+/** With `belowBackground` the trigger fires without end. With `tooBrief` a sound reached the level and did not fire. */
+export type FixedLevelProblem = 'belowBackground' | 'tooBrief' | BackgroundProblem;
 
-export function addCalibrationReading(calibration: Calibration, reading: TriggerReading): Calibration {
-  const recentReadings = calibration.readings.slice(-SOUND_SEPARATION_READING_COUNT);
-  const wouldRecord = reading.isTriggered && !recentReadings.some(({ isTriggered }) => isTriggered);
+export const EMPTY_CALIBRATION: Calibration = {
+  readings: [],
+  latestSound: null,
+  peakLevel: 0,
+  peakMeterLevel: 0,
+  peakAboveBackgroundDb: 0,
+  wouldRecordCount: 0,
+};
+
+export function addCalibrationReading(calibration: Calibration, reading: TrackedReading): Calibration {
+  const wouldRecord = reading.sound !== null && reading.sound.startMs !== calibration.latestSound?.startMs;
   return {
     readings: [...calibration.readings, { ...reading, wouldRecord }].slice(-CALIBRATION_READING_COUNT),
-    peakLevel: Math.max(calibration.peakLevel, reading.level),
-    peakMeterLevel: Math.max(calibration.peakMeterLevel, reading.meterLevel),
+    latestSound: reading.sound ?? calibration.latestSound,
+    peakLevel: Math.max(calibration.peakLevel, reading.isIgnored ? 0 : reading.level),
+    peakMeterLevel: Math.max(calibration.peakMeterLevel, reading.isIgnored ? 0 : reading.meterLevel),
+    peakAboveBackgroundDb: Math.max(calibration.peakAboveBackgroundDb, reading.aboveBackgroundDb),
     wouldRecordCount: calibration.wouldRecordCount + (wouldRecord ? 1 : 0),
   };
 }
 
-/** The rolling average, or `null` before the first reading. */
-export function getBackgroundLevel({ readings }: Calibration): number | null {
-  return readings.length === 0 ? null : sumBy(readings, ({ level }) => level) / readings.length;
+function getLevels({ readings }: Calibration): number[] {
+  return readings.map(({ level }) => level);
+}
+
+/** The rolling average without distinct sounds, or `null` before the first reading. */
+export function getBackgroundLevel(calibration: Calibration): number | null {
+  return calibration.readings.length === 0 ? null : averageBackgroundLevel(getLevels(calibration));
 }
 
 /** `null` before the first reading. */
-export function getSuggestedThreshold({ readings }: Calibration): number | null {
-  return readings.length === 0 ? null : suggestThreshold(readings.map(({ level }) => level));
+export function getSuggestedThreshold(calibration: Calibration): number | null {
+  return calibration.readings.length === 0 ? null : suggestThreshold(getLevels(calibration));
+}
+
+/** True if the level trigger's contiguous `readings` reached `threshold` for one buffer only, and so did not fire. */
+export function hasBriefCrossing(readings: readonly TriggerReading[], threshold: number): boolean {
+  const isBelow = (reading: TriggerReading | undefined): boolean => reading !== undefined && reading.level < threshold;
+  return readings.some(
+    ({ level, isIgnored }, index) =>
+      !isIgnored && level >= threshold && isBelow(readings[index - 1]) && isBelow(readings[index + 1]),
+  );
 }
 
 /** Judges a full window by its quartiles, so that a test clap does not count as background. */
-export function findBackgroundProblem({ readings }: Calibration): BackgroundProblem | null {
-  if (readings.length < CALIBRATION_READING_COUNT) return null;
-  const levels = readings.map(({ level }) => level).sort((a, b) => a - b);
-  const getQuantile = (fraction: number): number => levels[Math.floor(levels.length * fraction)]!;
+export function findBackgroundProblem(calibration: Calibration): BackgroundProblem | null {
+  if (calibration.readings.length < CALIBRATION_READING_COUNT) return null;
+  const getQuantile = (fraction: number): number => findLevelQuantile(getLevels(calibration), fraction);
   if (getQuantile(0.5) === 0) return 'belowScale';
   return getQuantile(0.75) - getQuantile(0.25) > MAX_STEADY_INTERQUARTILE_RANGE ? 'unsteady' : null;
+}
+
+/** Returns the most serious problem that the level trigger has with `threshold` in this room. */
+export function findFixedLevelProblem(calibration: Calibration, threshold: number): FixedLevelProblem | null {
+  const backgroundLevel = getBackgroundLevel(calibration);
+  if (backgroundLevel !== null && threshold <= Math.round(backgroundLevel)) return 'belowBackground';
+  return hasBriefCrossing(calibration.readings, threshold) ? 'tooBrief' : findBackgroundProblem(calibration);
 }

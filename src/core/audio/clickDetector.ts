@@ -4,15 +4,21 @@ import { sumAWeightedPowers, sumPowers, type BandPowers } from './bands';
 import { pushBounded } from './pushBounded';
 
 /**
- * The highest power of each frame around a click's peak, as a share of the peak's. It allows a double click and a
- * reverberation time of 0.5 s, but not the slower attack and decay of a bark.
+ * The highest power of each frame around a click's peak, as a share of the peak's. A high click may be double, and
+ * reverberate for 0.5 s. A lower one must be much shorter, because a bark fits the same envelope.
  */
-const MAX_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.8, 0.5, 0.33, 0.22];
+const HIGH_CLICK_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.8, 0.5, 0.33, 0.22];
+const LOW_CLICK_ENVELOPE = [0.03, 0.03, 1, 1, 0.7, 0.1, 0.05, 0.03, 0.03];
+/** A click is high if at least `MIN_HIGH_SHARE` of its A-weighted power lies above 1.8 kHz, from this band on. */
+const FIRST_HIGH_BAND = 24;
+const MIN_HIGH_SHARE = 0.35;
 const PEAK_INDEX = 3;
 /** The peak's power as a multiple of the quietest frame's. */
 const MIN_PEAK_RATIO = 2.5;
-/** A-weighting leaves less than this share of a thud below 200 Hz, such as a footstep or a kick drum. */
-const MIN_A_WEIGHTED_SHARE = 0.1;
+/** Noise lifts a frame above the quietest one by up to this share of its power. */
+const NOISE_SHARE = 0.5;
+/** A-weighting leaves less than this share of a thud below 300 Hz, such as a footstep or a kick drum. */
+const MIN_A_WEIGHTED_SHARE = 0.25;
 
 /** An impulse that is over within about 100 ms, and is not mainly bass. */
 export interface Click {
@@ -36,14 +42,24 @@ function findClick(frames: readonly Frame[]): Click | null {
   const peak = frames[PEAK_INDEX]!;
   if (peak.totalPower <= MIN_PEAK_RATIO * floor.totalPower) return null;
   const getExcess = ({ totalPower }: Frame): number => totalPower - floor.totalPower;
-  if (frames.some((frame, index) => getExcess(frame) > MAX_ENVELOPE[index]! * getExcess(peak))) return null;
+  const fitsEnvelope = (envelope: readonly number[]): boolean =>
+    frames.every(
+      (frame, index) => getExcess(frame) <= envelope[index]! * getExcess(peak) + NOISE_SHARE * floor.totalPower,
+    );
+  if (frames.some(({ totalPower }) => totalPower > peak.totalPower) || !fitsEnvelope(HIGH_CLICK_ENVELOPE)) return null;
 
   const coreFrames = frames.slice(PEAK_INDEX - 1, PEAK_INDEX + 2);
   const powers = floor.powers.map((floorPower, band) =>
-    Math.max(0, sumBy(coreFrames, (frame) => frame.powers[band]! - floorPower)),
+    Math.max(
+      0,
+      sumBy(coreFrames, (frame) => frame.powers[band]! - floorPower),
+    ),
   );
   const totalPower = sumAWeightedPowers(powers);
   if (totalPower <= MIN_A_WEIGHTED_SHARE * sumPowers(powers)) return null;
+  const isHigh = sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MIN_HIGH_SHARE * totalPower;
+  if (!isHigh && !fitsEnvelope(LOW_CLICK_ENVELOPE)) return null;
+
   const timeSec = sumBy(coreFrames, (frame) => frame.timeSec * getExcess(frame)) / sumBy(coreFrames, getExcess);
   return { timeSec, powers, totalPower };
 }
@@ -54,7 +70,7 @@ export function createClickDetector(): (powers: BandPowers) => Click | null {
   let frameCount = 0;
   return (powers) => {
     const frame = { powers, totalPower: sumAWeightedPowers(powers), timeSec: frameCount++ * HOP_DURATION_SEC };
-    pushBounded(frames, frame, MAX_ENVELOPE.length);
-    return frames.length === MAX_ENVELOPE.length ? findClick(frames) : null;
+    pushBounded(frames, frame, HIGH_CLICK_ENVELOPE.length);
+    return frames.length === HIGH_CLICK_ENVELOPE.length ? findClick(frames) : null;
   };
 }

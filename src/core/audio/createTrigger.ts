@@ -62,6 +62,7 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
           };
     return {
       level,
+      isIgnored,
       backgroundDb: convertPowerToDb(sumPowers(backgroundPowers)),
       bandLevelsDb: powers.map(convertPowerToDb),
       backgroundBandLevelsDb: backgroundPowers.map(convertPowerToDb),

@@ -22,7 +22,7 @@ const SETTLED_BUFFER_COUNT = convertSecToBufferCount(20);
 
 /** Finds a sound, however faint, that lifts some bands further than the background has lifted them in 30 s. */
 export interface NoveltyDetector {
-  /** Returns 0 for a buffer within the background's range. `upperPowers` is `Background.getUpperPowers`. */
+  /** Returns 0 for a buffer within the background's range. `upperPowers` describes the window before the buffer. */
   measureNovelty(powers: BandPowers, upperPowers: BandPowers): number;
 }
 

@@ -91,7 +91,8 @@ export function createSoundDetector(bandCount: number): SoundDetector {
       const detection = detectSound(powers, beatDetector.detectBeat(frames), hasBassLine);
       window = advanceWindow(powers);
       // One sensitivity decides what the background leaves out, so that a sound reads the same dB under every config.
-      background = updateBackground(background, window, scoreDetection(detection, 'medium') >= 1);
+      const soundRiseDb = scoreDetection(detection, 'medium') >= 1 ? detection.riseDb : null;
+      background = updateBackground(background, window, soundRiseDb);
       return detection;
     },
     processSilence() {

@@ -9,5 +9,5 @@ test('caps the suggestion at 100', () => {
 });
 
 test('rejects an empty list of levels', () => {
-  expect(() => suggestThreshold([])).toThrow('backgroundLevels must contain at least one level');
+  expect(() => suggestThreshold([])).toThrow('levels must contain at least one level');
 });

@@ -32,6 +32,8 @@ export interface TriggerReading {
   isTriggered: boolean;
   /** False at the start of the stream, while nothing can fire yet. A recorder restart leaves it true. */
   isReady: boolean;
+  /** True for the app's own sound and for a recorder's start transient. Such a reading has no `frameBandPowers`. */
+  isIgnored: boolean;
   /** The level in dBFS of each band of `BAND_EDGES_HZ`, from low to high. The array is never modified. */
   bandLevelsDb: readonly number[];
   /** The background's level in each of those bands. The array is never modified. */
@@ -48,7 +50,7 @@ export interface Trigger {
   processIgnoredBuffer(samples: Float32Array): TriggerReading;
   /** Applies from the next buffer on, and keeps the background. */
   setConfig(config: TriggerConfig): void;
-  /** Call before the first buffer of a restarted recorder. Its start transient is ignored, and the background kept. */
+  /** Call before the first buffer after each recorder start. The start transient is ignored, and the background kept. */
   handleRecorderRestart(): void;
 }
 
