@@ -1,7 +1,7 @@
 import type { Fingerprint } from './fingerprint';
 
 /** Fingerprints within this distance count as the same sound. Unrelated sounds are about 12 apart. */
-export const MATCH_DISTANCE = 7.1;
+export const MATCH_DISTANCE = 6.8;
 
 // Rounded coefficients of a logistic regression on whether two recordings have the same source.
 const MODULATION_WEIGHT = 1.6;

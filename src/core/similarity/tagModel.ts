@@ -12,7 +12,7 @@ const MIN_PROTOTYPE_COUNT = 6;
 const MAX_PROTOTYPE_COUNT = 24;
 const PROTOTYPE_RADIUS = 5;
 /** A tag whose examples are further apart than this on average is on unlike sounds. */
-const MAX_MEAN_DISTANCE = 10.2;
+const MAX_MEAN_DISTANCE = 10.1;
 /** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
 const OUTLIER_DISTANCE = 11;
 const UNRELATED_DISTANCE = 14;
