@@ -8,6 +8,8 @@ import { createTagSuggester } from './tagSuggester';
 
 /** The suggestions for this many of the newest recordings are published before the others are computed. */
 const FIRST_BATCH_RECORDING_COUNT = 200;
+/** Shorter than a frame, because this work runs while the user scrolls. */
+const YIELD_INTERVAL_MS = 12;
 
 /** The id of the suggested tag, by recording id. */
 export type Suggestions = ReadonlyMap<string, string>;
@@ -45,7 +47,7 @@ export function createSuggestionStore(
 
   /** Stops if `state` is superseded or no longer observed. The suggester keeps the finished work for the next call. */
   async function computeSuggestions(state: LibraryState): Promise<void> {
-    const yielder = createYielder(clock);
+    const yielder = createYielder(clock, YIELD_INTERVAL_MS);
     const shouldStop = (): boolean => !isObserved() || libraryStore.getState() !== state;
     const { recordings } = state;
     const batches = [recordings.slice(0, FIRST_BATCH_RECORDING_COUNT), recordings.slice(FIRST_BATCH_RECORDING_COUNT)];

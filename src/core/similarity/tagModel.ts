@@ -3,6 +3,7 @@ import type { Yielder } from '../time/createYielder';
 import type { Cohort } from './cohort';
 import { computeDistance, findNearest, MATCH_DISTANCE } from './distance';
 import { decodeFingerprint, type Fingerprint } from './fingerprint';
+import type { TrainingSet } from './trainingSet';
 
 /** A tag is suggested once this many of its recordings have a fingerprint. */
 export const MIN_EXAMPLE_COUNT = 3;
@@ -20,12 +21,6 @@ const UNRELATED_DISTANCE = 14;
 const FREQUENT_EXAMPLE_COUNT = 25;
 /** A refusal extends to the recordings that are nearer to the refused one than to any example by this much. */
 const REFUSAL_MARGIN = 1;
-
-/** Stored fingerprints, oldest first, so that a new recording seldom changes the prototypes. */
-export interface TrainingSet {
-  examples: string[];
-  refusals: string[];
-}
 
 interface Prototype {
   fingerprint: Fingerprint;

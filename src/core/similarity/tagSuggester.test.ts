@@ -1,5 +1,6 @@
 import { createFingerprint } from '../../../test/fakes/fingerprints';
-import { createTagSuggester, type LabeledFingerprint } from './tagSuggester';
+import { createTagSuggester } from './tagSuggester';
+import type { LabeledFingerprint } from './trainingSet';
 
 const DOG = 0;
 const DOOR = 1;
@@ -92,12 +93,25 @@ test('keeps a frequent source when 100 newer unlike sounds have the same tag', a
 
 test('prefers the tag of one sound to a mixed tag that includes it', async () => {
   const examples = [
-    ...createExamples(30, DOG, 'council', 'dog'),
-    ...createExamples(30, DOOR, 'council', 'door'),
-    ...createExamples(30, MUSIC, 'council', 'music'),
+    ...createExamples(30, DOG, 'neighbour', 'dog'),
+    ...createExamples(30, DOOR, 'neighbour', 'door'),
+    ...createExamples(30, MUSIC, 'neighbour'),
   ];
 
-  expect(await suggestForEachSource(examples)).toEqual(['dog', 'door', 'music']);
+  expect(await suggestForEachSource(examples)).toEqual(['dog', 'door', 'neighbour']);
+});
+
+test('suggests nothing from a tag that spans two other tags, even if it is mostly on one sound', async () => {
+  const examples = [...createExamples(5, MUSIC, 'council', 'music'), createRow(DOG, ['council', 'dog'])];
+
+  expect(await suggestTags(examples, [createRow(MUSIC), createRow(MUSIC, [], ['music'])])).toEqual(['music', null]);
+});
+
+test('prefers a tag to one that is only on some of its recordings', async () => {
+  const councilExamples = createExamples(3, MUSIC, 'council', 'music');
+  const query = { ...councilExamples[0]!, tagIds: [] };
+
+  expect(await suggestTags([...councilExamples, createRow(MUSIC, ['music'])], [query])).toEqual(['music']);
 });
 
 test('suggests a tag for a whole library of one sound', async () => {

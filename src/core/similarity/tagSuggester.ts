@@ -1,14 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Recording } from '../library/recording';
 import type { Yielder } from '../time/createYielder';
 import { createCohort, selectCohortMembers, type Cohort } from './cohort';
 import { decodeFingerprint } from './fingerprint';
-import { getModelKey, matchTagModel, trainTagModel, type TagModel, type TrainingSet } from './tagModel';
+import { getModelKey, matchTagModel, trainTagModel, type TagModel } from './tagModel';
+import { collectTrainingSets, type LabeledFingerprint, type TrainingSet } from './trainingSet';
 
 /** A new cohort invalidates every result, so it is selected only once the recording count has changed by this share. */
 const COHORT_RENEWAL_RATIO = 0.1;
-
-export type LabeledFingerprint = Pick<Recording, 'fingerprint' | 'tagIds' | 'refusedTagIds'>;
 
 /** Learns tags from examples. It caches its results, so each call repeats only the work that a change invalidated. */
 export interface TagSuggester {
@@ -23,30 +21,12 @@ export interface TagSuggester {
 interface TrainedTag {
   tagId: string;
   model: TagModel;
+  isSecondary: boolean;
 }
 
 interface TagMatch {
   tag: TrainedTag;
   distance: number;
-}
-
-function collectTrainingSets(recordings: readonly LabeledFingerprint[]): Map<string, TrainingSet> {
-  const trainingSets = new Map<string, TrainingSet>();
-  function getTrainingSet(tagId: string): TrainingSet {
-    const trainingSet = trainingSets.get(tagId) ?? { examples: [], refusals: [] };
-    trainingSets.set(tagId, trainingSet);
-    return trainingSet;
-  }
-
-  const labeledRecordings = recordings.filter(({ tagIds, refusedTagIds }) => tagIds.length + refusedTagIds.length > 0);
-  for (const { fingerprint, tagIds, refusedTagIds } of labeledRecordings.reverse()) {
-    if (fingerprint === null) continue;
-    for (const tagId of tagIds) getTrainingSet(tagId).examples.push(fingerprint);
-    for (const tagId of refusedTagIds) {
-      if (!tagIds.includes(tagId)) getTrainingSet(tagId).refusals.push(fingerprint);
-    }
-  }
-  return trainingSets;
 }
 
 function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort): TagMatch[] {
@@ -59,10 +39,11 @@ function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort):
   });
 }
 
-/** A tag for one kind of sound precedes a mixed tag that includes that sound. */
+/** A tag for one kind of sound precedes a mixed tag that includes that sound, and a primary tag a secondary one. */
 function compareMatches(a: TagMatch, b: TagMatch): number {
   return (
     Number(a.tag.model.isMixed) - Number(b.tag.model.isMixed) ||
+    Number(a.tag.isSecondary) - Number(b.tag.isSecondary) ||
     a.distance - b.distance ||
     (a.tag.tagId < b.tag.tagId ? -1 : 1)
   );
@@ -85,6 +66,8 @@ export function createTagSuggester(): TagSuggester {
 
   /** Returns the previous object if the model is unchanged, which keeps its entries in `matchCache` valid. */
   async function trainTag(tagId: string, trainingSet: TrainingSet, yielder: Yielder): Promise<TrainedTag> {
+    const { isSecondary } = trainingSet;
+    if (trainingCache.get(tagId)?.tag.isSecondary !== isSecondary) trainingCache.delete(tagId);
     const cached = trainingCache.get(tagId);
     if (
       cached &&
@@ -94,7 +77,8 @@ export function createTagSuggester(): TagSuggester {
       return cached.tag;
     }
     const model = await trainTagModel(trainingSet, cohort, yielder);
-    const tag = cached && getModelKey(cached.tag.model) === getModelKey(model) ? cached.tag : { tagId, model };
+    const tag =
+      cached && getModelKey(cached.tag.model) === getModelKey(model) ? cached.tag : { tagId, model, isSecondary };
     trainingCache.set(tagId, { trainingSet, tag });
     return tag;
   }

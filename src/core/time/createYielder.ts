@@ -11,10 +11,10 @@ export interface Yielder {
   yieldToEventLoop(): Promise<void>;
 }
 
-export function createYielder(clock: YieldClock): Yielder {
+export function createYielder(clock: YieldClock, intervalMs = YIELD_INTERVAL_MS): Yielder {
   let lastYieldMs = clock.getMonotonicMs();
   return {
-    isDue: () => clock.getMonotonicMs() - lastYieldMs >= YIELD_INTERVAL_MS,
+    isDue: () => clock.getMonotonicMs() - lastYieldMs >= intervalMs,
     async yieldToEventLoop() {
       await clock.yieldToEventLoop();
       lastYieldMs = clock.getMonotonicMs();
