@@ -17,9 +17,12 @@ export const DETAIL_FLOWS: Flow[] = [
     async runSteps({ page, pressControl, takeScreenshot }) {
       await pressControl('Library');
       await pressControl(/^Video, .*dB/);
-      await page.getByLabel(/^Tag as/).waitFor();
+      await page
+        .getByText(/^0:0[1-9]$/)
+        .first()
+        .waitFor();
       await takeScreenshot('detail-dark-video');
-      for (let count = 0; count < 7; count++) await pressControl('Next recording');
+      for (let count = 0; count < 8; count++) await pressControl('Next recording');
       await takeScreenshot('detail-portrait-video');
       while (!(await page.getByLabel('Louder').isVisible())) await pressControl('Next recording');
       await takeScreenshot('detail-audio-suggestion');
@@ -75,6 +78,19 @@ export const DETAIL_FLOWS: Flow[] = [
       await fillField('Note', 'On my back again');
       await waitForText('Not saved');
       await takeScreenshot('detail-note-failed');
+    },
+  },
+  {
+    name: 'detail-listening',
+    setup: { sampleLibrary: 'lite', settings: { mode: 'audio' } },
+    async runSteps({ pressControl, waitForText, takeScreenshot }) {
+      await pressControl('Arm');
+      await waitForText(/^Armed/);
+      await pressControl('Library');
+      await pressControl(DOGS_ROW);
+      await takeScreenshot('detail-listening');
+      await pressControl('Play');
+      await takeScreenshot('detail-listening-paused');
     },
   },
   {

@@ -20,6 +20,11 @@ interface TagChipsProps {
 
 export function TagChips({ recording, isSingleLine, onAddStart }: TagChipsProps): ReactElement {
   const tags = useStore(useServices().library.store, (state) => state.tags);
+  // In one line the applied tags come first, to be in view. The order is fixed at mount, so a tap moves no chip.
+  const [leadingTagIds] = useState(isSingleLine ? recording.tagIds : []);
+  const orderedTags = [...tags].sort(
+    (a, b) => Number(leadingTagIds.includes(b.id)) - Number(leadingTagIds.includes(a.id)),
+  );
   const setTagApplied = useTagging([recording]);
   const [formState, setFormState] = useState<'closed' | 'empty' | 'edited'>('closed');
 
@@ -35,7 +40,7 @@ export function TagChips({ recording, isSingleLine, onAddStart }: TagChipsProps)
 
   const chips = (
     <>
-      {tags.map((tag) => {
+      {orderedTags.map((tag) => {
         const isApplied = recording.tagIds.includes(tag.id);
         return (
           <Chip
