@@ -2,7 +2,13 @@ import { getDurationMs } from '../../src/core/sessions/period';
 import { createSessionReport } from '../../src/core/sessions/sessionReport';
 import { hasUnacknowledgedStop } from '../../src/core/sessions/sessionService';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time/units';
-import { failStorage, launchArmedApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
+import {
+  failStorage,
+  launchArmedApp,
+  launchRecordingApp,
+  relaunchApp,
+  SAVE_RETRIES_MS,
+} from '../harness/captureDriver';
 
 test('a session stores its period, trigger and stop reason', async () => {
   const app = await launchArmedApp({ settings: { threshold: 45 } });
@@ -110,5 +116,29 @@ describe('after a process kill', () => {
     await app.disarmTrigger();
 
     expect((await relaunchApp(app.phone)).getSessions().filter(hasUnacknowledgedStop)).toEqual([]);
+  });
+});
+
+describe('a failed write', () => {
+  test('is retried while the session listens on', async () => {
+    const app = await launchArmedApp();
+    failStorage(app.phone, 'writeBytes');
+    await app.captureSound();
+
+    app.phone.interceptStorage(null);
+    await app.phone.advanceBy(SAVE_RETRIES_MS);
+
+    expect(app.getPhase()).toBe('armed');
+    expect(app.getRecordings()).toMatchObject([{ kind: 'video', isSilent: false }]);
+  });
+
+  test('ends the session once its retries have failed too', async () => {
+    const app = await launchArmedApp();
+    failStorage(app.phone, 'writeBytes');
+
+    await app.captureSound();
+    await app.phone.advanceBy(SAVE_RETRIES_MS);
+
+    expect(app.getSessions()).toMatchObject([{ stopReason: 'saveFailed', failedCaptureCount: 1 }]);
   });
 });

@@ -63,7 +63,7 @@ type Dependencies = StartDependencies &
  * (readings), the session machine (capture requests), `recordClip` (pending captures) and `saveQueue` (recordings).
  */
 export function createCaptureService(dependencies: Dependencies): CaptureService {
-  const { clock, appVisibility, editionLimits, notices, quota, saveQueue } = dependencies;
+  const { clock, logError, appVisibility, editionLimits, notices, quota, saveQueue } = dependencies;
   const settings = dependencies.settings.store;
   const permissions = dependencies.permissionService.store;
 
@@ -77,6 +77,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   const conditions = createConditions(editionLimits, { gap, cameraStatus, permissions, quota });
   const actor = startSessionActor({
     clock,
+    logError,
     conditions,
     notices,
     triggerStream,

@@ -28,7 +28,7 @@ function findLoss({ kind, hasSound }: CaptureRequest, rows: readonly Recording[]
   return hasSound && rows.some(isSoundMissing) ? 'soundLost' : null;
 }
 
-/** Records one clip and hands it to the save queue, without waiting for the save. Never rejects. */
+/** Records one clip and hands it to the save queue, without waiting for the save. */
 export async function recordClip(
   dependencies: ClipDependencies,
   request: CaptureRequest,

@@ -35,7 +35,8 @@ export function createCaptureRequest(
   const { triggerMs } = clipStart;
   const preRollStartMs = triggerMs - clipStart.preRollSec * SECOND_MS;
   const pastReadings = recentReadings.filter(
-    (reading) => reading.endMs - BUFFER_DURATION_MS / 2 > preRollStartMs && isAfter(reading, listeningStartMs ?? 0),
+    (reading) =>
+      reading.endMs - BUFFER_DURATION_MS / 2 > preRollStartMs && isCapturedAfter(reading, listeningStartMs ?? 0),
   );
   const preRollReadings = pastReadings.filter(({ endMs }) => endMs <= triggerMs);
   const sound = preRollReadings.at(-1)?.sound;
@@ -53,6 +54,11 @@ export function createCaptureRequest(
 }
 
 /** True if the whole buffer of `reading` was captured after `timeMs`, whenever it arrived. */
-export function isAfter(reading: AudioReading, timeMs: number): boolean {
+export function isCapturedAfter(reading: AudioReading, timeMs: number): boolean {
   return reading.endMs - BUFFER_DURATION_MS >= timeMs;
+}
+
+/** The duration at `nowMs`, pre-roll included. 0 unless `request` is a video. */
+export function getVideoDurationSec(request: CaptureRequest | null, nowMs: number): number {
+  return request?.kind === 'video' ? request.preRollSec + (nowMs - request.triggerMs) / SECOND_MS : 0;
 }

@@ -5,25 +5,19 @@ const LOOK_BACK_MS = 5000;
 /** Covers the tap on Stop, and a sound that the recorder's restart split in two. */
 const STOP_MARGIN_MS = 1000;
 
-export interface CaptureEnd {
-  /** Monotonic. */
-  timeMs: number;
-  isByUser: boolean;
-}
-
 /**
- * The first firing of the last `LOOK_BACK_MS` of `readings` that needs a capture: one of a sound that followed
- * `captureEnd`, or that was still going on at it, unless the user's Stop cut it off.
+ * The first firing in the last `LOOK_BACK_MS` before `cooldown.endMs` that needs a capture. Its sound followed the
+ * previous clip, or was still going on at that clip's end, unless `isStoppedByUser`. Times are monotonic.
  */
 export function findLookBackReading(
   readings: readonly AudioReading[],
-  captureEnd: CaptureEnd,
+  cooldown: { startMs: number; endMs: number },
+  isStoppedByUser: boolean,
 ): AudioReading | undefined {
-  const windowStartMs = (readings.at(-1)?.endMs ?? 0) - LOOK_BACK_MS;
   return readings.find(({ sound }) => {
-    if (sound === null || sound.endMs <= windowStartMs) return false;
-    return captureEnd.isByUser
-      ? sound.startMs > captureEnd.timeMs + STOP_MARGIN_MS
-      : sound.endMs > captureEnd.timeMs - SOUND_SEPARATION_MS;
+    if (sound === null || sound.endMs <= cooldown.endMs - LOOK_BACK_MS) return false;
+    return isStoppedByUser
+      ? sound.startMs > cooldown.startMs + STOP_MARGIN_MS
+      : sound.endMs > cooldown.startMs - SOUND_SEPARATION_MS;
   });
 }

@@ -1,6 +1,7 @@
 import { createActor, type Actor, type SnapshotFrom } from 'xstate';
 import type { CancelTimer } from '../../../ports/clock';
-import { createSessionMachine, type MachineDependencies } from './sessionMachine';
+import type { MachineDependencies } from './machineSetup';
+import { createSessionMachine } from './sessionMachine';
 
 type SessionMachine = ReturnType<typeof createSessionMachine>;
 export type SessionActor = Pick<Actor<SessionMachine>, 'send' | 'getSnapshot' | 'subscribe'>;

@@ -6,7 +6,7 @@ import type { PermissionStatuses } from '../../permissionService';
 import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
 import type { UnsavedCapture } from '../saving/saveQueue';
 import type { TriggerStream } from '../triggerStream';
-import { isAfter } from './captureRequest';
+import { isCapturedAfter } from './captureRequest';
 import type { Conditions } from './conditions';
 import type { SessionActor } from './sessionActor';
 
@@ -24,7 +24,7 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
     if (value === 'idle') return;
     // The first reading after a sleep can precede the next poll of the stop time.
     if (clock.getEpochMs() >= context.limits.stopEpochMs) return actor.send({ type: 'end', reason: 'stopTime' });
-    if (context.listeningStartMs !== null && isAfter(reading, context.listeningStartMs)) {
+    if (context.listeningStartMs !== null && isCapturedAfter(reading, context.listeningStartMs)) {
       context.sessionLog?.addReading(reading, gap.getState(), conditions.findRestriction(context));
     }
     actor.send({ type: 'reading', reading });

@@ -1,0 +1,162 @@
+import { assertEvent, assign, enqueueActions, fromCallback, fromPromise, setup } from 'xstate';
+import type { Adapters } from '../../../ports/adapters';
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
+import type { Unsubscribe } from '../../../ports/observable';
+import type { Notices } from '../../notices';
+import { isUnplannedStop } from '../../sessions/session';
+import { MINUTE_MS, SECOND_MS } from '../../time/units';
+import { isOutOfSpace } from '../limits/freeSpace';
+import type { LimitEvent, Limits } from '../limits/monitorLimits';
+import type { AudioReading, TriggerStream } from '../triggerStream';
+import { createCaptureRequest, getVideoDurationSec, isCapturedAfter, type CaptureRequest } from './captureRequest';
+import type { Conditions } from './conditions';
+import { findLookBackReading } from './lookBack';
+import { getCaptureLengthMs, hasBecomeQuiet, type SessionContext, type SessionEvent } from './sessionContext';
+
+/** A capture with less time left does not continue in a new clip. */
+const MIN_CONTINUATION_MS = 1000;
+/** A manual video waits this long for a reading, which allows one restart, and then goes on without sound. */
+const MICROPHONE_TIMEOUT_MS = 3000;
+
+export interface MachineDependencies extends Pick<Adapters, 'clock' | 'logError'> {
+  conditions: Conditions;
+  notices: Notices;
+  triggerStream: Pick<TriggerStream, 'getRecentReadings' | 'playBeep'>;
+  monitorLimits: (limits: Limits, listener: (event: LimitEvent) => void) => Unsubscribe;
+  /** Records until `stopSignal`. Resolves before it if the capture must continue in a new clip. */
+  recordClip: (request: CaptureRequest, stopSignal: AbortSignal) => Promise<void>;
+}
+
+function getReading(event: SessionEvent): AudioReading {
+  assertEvent(event, 'reading');
+  return event.reading;
+}
+
+function getFiringStart({ settings }: SessionContext, firing: AudioReading): SessionContext['clipStart'] {
+  return { triggerMs: firing.endMs, preRollSec: settings.preRollSec };
+}
+
+function getCooldownEndMs({ phaseStartMs, settings }: SessionContext): number {
+  return phaseStartMs + settings.rearmCooldownSec * SECOND_MS;
+}
+
+/** Implements the actors, delays, guards and actions that `createSessionMachine` names. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- XState's setup type can only be inferred.
+export function createMachineSetup(dependencies: MachineDependencies) {
+  const { clock, logError, conditions, notices, triggerStream, monitorLimits, recordClip } = dependencies;
+
+  function findMissedFiring(context: SessionContext): AudioReading | undefined {
+    const cooldown = { startMs: context.phaseStartMs, endMs: getCooldownEndMs(context) };
+    return findLookBackReading(triggerStream.getRecentReadings(), cooldown, context.isStoppedByUser);
+  }
+
+  function runClip(request: CaptureRequest, stopSignal: AbortSignal): Promise<void> {
+    return recordClip(request, stopSignal).catch((error: unknown) =>
+      logError(`Recording a ${request.kind} clip`, error),
+    );
+  }
+
+  return setup({
+    types: { context: {} as SessionContext, events: {} as SessionEvent },
+    actors: {
+      recordClip: fromPromise<void, CaptureRequest>(({ input, signal }) => runClip(input, signal)),
+      monitorLimits: fromCallback<SessionEvent, Limits>(({ input, sendBack }) => monitorLimits(input, sendBack)),
+    },
+    delays: {
+      microphoneTimeout: MICROPHONE_TIMEOUT_MS,
+      countdownStep: SECOND_MS,
+      startDelay: ({ context }) => context.settings.startDelayMinutes * MINUTE_MS,
+      captureLength: ({ context }) => getCaptureLengthMs(context),
+    },
+    guards: {
+      isManual: ({ context }) => context.trigger === 'manual',
+      isManualVideo: ({ context }) => context.trigger === 'manual' && context.settings.mode === 'video',
+      isSoundMode: ({ context }) => context.settings.mode === 'audio',
+      hasStartDelay: ({ context }) => context.settings.startDelayMinutes > 0,
+      isTriggerReady: ({ event }) => getReading(event).isReady,
+      isCountdownOver: ({ context }) => context.countdownRemainingSec === 0,
+      hasFired: ({ context, event }) =>
+        getReading(event).isTriggered && isCapturedAfter(getReading(event), context.listeningStartMs ?? Infinity),
+      expectsSound: ({ context }) => conditions.expectsSound(context),
+      recordsSound: ({ context }) => conditions.recordsSound(context),
+      canRecord: ({ context }) => conditions.findClipBlocker(context) === null,
+      isOutOfSpace: ({ context }) => context.isOutOfSpace,
+      isAtVideoLimit: ({ context }) => context.settings.mode === 'video' && conditions.isAtLimit('video'),
+      hasBecomeQuiet: ({ context, event }) => hasBecomeQuiet(context, getReading(event)),
+      canContinue: ({ context }) =>
+        context.settings.mode !== 'photo' &&
+        context.phaseStartMs + getCaptureLengthMs(context) - clock.getMonotonicMs() >= MIN_CONTINUATION_MS,
+      isCooldownOver: ({ context }) => clock.getMonotonicMs() >= getCooldownEndMs(context),
+      hasMissedSound: ({ context }) => findMissedFiring(context) !== undefined,
+    },
+    actions: {
+      applyStart: assign(({ event }) => {
+        assertEvent(event, 'start');
+        const { settings, limits, sessionLog } = event;
+        return { settings, limits, sessionLog, trigger: sessionLog ? 'sound' : 'manual' };
+      }),
+      applyFreeSpace: assign(({ context: { request, settings }, event }) => {
+        assertEvent(event, 'freeSpaceMeasured');
+        const videoDurationSec = getVideoDurationSec(request, clock.getMonotonicMs());
+        return { isOutOfSpace: isOutOfSpace(event.freeSpaceBytes, videoDurationSec, settings) };
+      }),
+      markPhaseStart: assign({ phaseStartMs: () => clock.getMonotonicMs() }),
+      resetCountdown: assign({ countdownRemainingSec: ({ context }) => context.settings.countdownSec }),
+      decrementCountdown: assign({ countdownRemainingSec: ({ context }) => context.countdownRemainingSec - 1 }),
+      playCountdownBeep({ context }) {
+        if (context.countdownRemainingSec > 0 && context.settings.countdownBeep) triggerStream.playBeep();
+      },
+      startListeningOnce: enqueueActions(({ context, enqueue }) => {
+        if (context.listeningStartMs !== null) return;
+        enqueue(() => context.sessionLog?.startListening(conditions.getGap()));
+        enqueue.assign({ listeningStartMs: clock.getMonotonicMs() });
+      }),
+      /** After a process kill, the stored session then has the incident of a recovered clip. */
+      flushSession: ({ context }) => context.sessionLog?.flushSession(),
+
+      startClipNow: assign({ clipStart: () => ({ triggerMs: clock.getMonotonicMs(), preRollSec: 0 }) }),
+      startClipAtFiring: assign({ clipStart: ({ context, event }) => getFiringStart(context, getReading(event)) }),
+      startClipAtMissedFiring: assign({
+        clipStart: ({ context }) => getFiringStart(context, findMissedFiring(context)!),
+      }),
+      startClipAtReading: assign({
+        clipStart: ({ event }) => ({ triggerMs: getReading(event).endMs - BUFFER_DURATION_MS, preRollSec: 0 }),
+      }),
+      createRequest: assign(({ context }) => ({
+        request: createCaptureRequest(context, conditions, triggerStream.getRecentReadings()),
+        quietStartMs: clock.getMonotonicMs(),
+      })),
+      restartQuietPeriod: assign({ quietStartMs: ({ event }) => getReading(event).endMs }),
+      /** Records a clip of only the recent readings, which the end of the gap will discard. */
+      saveMissedSound({ context }) {
+        const clipStart = getFiringStart(context, findMissedFiring(context)!);
+        const request = createCaptureRequest({ ...context, clipStart }, conditions, triggerStream.getRecentReadings());
+        const stopController = new AbortController();
+        void runClip({ ...request, hasSound: true }, stopController.signal);
+        stopController.abort();
+      },
+
+      /** A session logs the gap instead. */
+      reportManualInterruption({ context }) {
+        if (context.sessionLog === null) notices.addNotice('recordingInterrupted');
+      },
+      /** A session goes on measuring instead. */
+      endBlockedManualRecording: enqueueActions(({ context, enqueue }) => {
+        const reason = conditions.findClipBlocker(context);
+        if (reason !== null && context.sessionLog === null) enqueue.raise({ type: 'end', reason });
+      }),
+      /** Ends a manual recording outside a session, and a session that does not re-arm after a sound. */
+      endIfComplete: enqueueActions(({ context: { sessionLog, trigger, settings }, enqueue }) => {
+        const isComplete = sessionLog === null || (trigger === 'sound' && !settings.autoRearm);
+        if (isComplete) enqueue.raise({ type: 'end', reason: 'completed' });
+      }),
+      reportEnd({ context: { sessionLog, listeningStartMs }, event }) {
+        assertEvent(event, 'end');
+        const { reason } = event;
+        if (sessionLog && listeningStartMs === null && reason === 'user') sessionLog.discardSession();
+        else if (sessionLog) sessionLog.endSession(reason);
+        else if (isUnplannedStop(reason) || reason === 'stopTime') notices.addNotice(reason);
+      },
+    },
+  });
+}
