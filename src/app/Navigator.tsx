@@ -13,6 +13,7 @@ import { useServices } from '../hooks/useServices';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CalibrateScreen } from '../screens/calibrate/CalibrateScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { ListeningBarLayout } from '../screens/capture/status/ListeningBar';
 import { ContactScreen } from '../screens/contact/ContactScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
@@ -81,6 +82,7 @@ export function Navigator(): ReactElement {
     >
       <StatusBar hidden={isDimmed} style={routeName === 'Capture' || theme.colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator
+        screenLayout={({ route, children }) => route.name === 'Capture' ? children : <ListeningBarLayout>{children}</ListeningBarLayout>}
         screenOptions={{
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',

@@ -20,10 +20,15 @@ export interface LevelBarsProps {
   bars: readonly (LevelBar | null)[];
   height: number;
   alignment: 'center' | 'bottom';
-  /** Draws the dashed trigger line at this height. */
+  /** Draws the dashed trigger line at this bar height, on both sides of centred bars. */
   thresholdPercent?: number;
   color?: string;
   highlightColor?: string;
+}
+
+/** The positions, from 0 at the top to 1, of the free ends of a bar that fills `heightFraction`. */
+function listLineFractions(heightFraction: number, alignment: LevelBarsProps['alignment']): number[] {
+  return alignment === 'center' ? [(1 - heightFraction) / 2, (1 + heightFraction) / 2] : [1 - heightFraction];
 }
 
 /** Rounded bars, drawn as one path for each colour, so that a chart costs few native views however many bars it has. */
@@ -51,24 +56,26 @@ export function LevelBars({
     pathsByColor.set(barColor, (pathsByColor.get(barColor) ?? '') + segment);
   });
 
-  const thresholdY = Math.min(height - 1, Math.max(1, height * (1 - (thresholdPercent ?? 0) / 100)));
+  const thresholdFractions = thresholdPercent === undefined ? [] : listLineFractions(thresholdPercent / 100, alignment);
+  const thresholdYs = thresholdFractions.map((fraction) => Math.min(height - 1, Math.max(1, height * fraction)));
   return (
     <View aria-hidden onLayout={handleLayout} style={[styles.container, { height }]}>
       <Svg width={width} height={height} style={styles.drawing}>
         {[...pathsByColor].map(([barColor, path]) => (
           <Path key={barColor} d={path} stroke={barColor} strokeWidth={barWidth} strokeLinecap="round" />
         ))}
-        {thresholdPercent !== undefined && (
+        {thresholdYs.map((y, index) => (
           <Line
+            key={index}
             x1={0}
             x2={width}
-            y1={thresholdY}
-            y2={thresholdY}
-            stroke={colors.accent}
-            strokeWidth={1.5}
+            y1={y}
+            y2={y}
+            stroke={highlightColor ?? colors.accent}
+            strokeWidth={alignment === 'center' ? 0.75 : 1.5}
             strokeDasharray="4 4"
           />
-        )}
+        ))}
       </Svg>
     </View>
   );

@@ -2,9 +2,11 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { isInputPaused } from '../core/capture/audioStream/audioStream';
+import { useCaptureSettings, useIsCaptureActive } from '../hooks/useCaptureSettings';
 import { usePermission } from '../hooks/usePermission';
 import { useServices } from '../hooks/useServices';
 import { Banner } from './Banner';
+import { CONDITION_TEXTS } from './captureCondition';
 
 /** False without the permission, and while no buffers arrive. */
 export function useHasMicrophone(): boolean {
@@ -12,21 +14,33 @@ export function useHasMicrophone(): boolean {
   return usePermission('microphone').isGranted && !isPaused;
 }
 
-/** Shown instead of a meter. A recording leaves out the action, because a permission dialog would interrupt it. */
-export function MicrophoneProblem({ hasAction }: { hasAction: boolean }): ReactElement {
+/** Says why nothing is heard. Renders nothing while the microphone delivers a signal. */
+export function MicrophoneProblem(): ReactElement | null {
   const { capture } = useServices();
   const { isGranted, grantAction } = usePermission('microphone');
-  const action = isGranted ? { label: 'Try again', onPress: capture.resumeListening } : grantAction;
-  return (
-    <Banner
-      icon={MicOff}
-      title={isGranted ? 'The microphone is not responding' : 'Microphone access is off'}
-      description={
-        isGranted
-          ? 'A call or another app may be using it.'
-          : 'You can’t arm the trigger, and videos are recorded without sound.'
-      }
-      actions={hasAction ? [action] : []}
-    />
-  );
+  const { mode } = useCaptureSettings();
+  const isActive = useIsCaptureActive();
+  const reason = useStore(capture.store, ({ gap }) => gap?.reason);
+
+  if (!isGranted) {
+    return (
+      <Banner
+        icon={MicOff}
+        title="Microphone access is off"
+        description={
+          mode === 'video'
+            ? 'You can’t arm the trigger, and videos are recorded without sound.'
+            : 'You can’t arm the trigger or record sound.'
+        }
+        // A permission dialog would interrupt a recording.
+        actions={isActive ? [] : [grantAction]}
+      />
+    );
+  }
+  if (!reason) return null;
+
+  // A session waits for an interruption's end, because a retry can cut off an alarm.
+  const canResume = reason === 'userPause' || reason === 'noBuffers' || (reason === 'interruption' && !isActive);
+  const resumeAction = { label: reason === 'userPause' ? 'Resume' : 'Try again', onPress: capture.resumeListening };
+  return <Banner {...CONDITION_TEXTS[reason]} actions={canResume ? [resumeAction] : []} />;
 }

@@ -44,6 +44,8 @@ export const settingsSchema = z.object({
   hasStopTime: z.boolean().catch(false),
   /** Local time as minutes since midnight. */
   stopMinuteOfDay: createIntegerSchema(MINUTE_OF_DAY_RANGE).catch(7 * 60),
+  /** The purpose that was applied last, or `null` before the first. It only labels Capture's chip. */
+  purposeId: z.enum(['neighbours', 'sleep', 'pet', 'wildlife', 'impact']).nullable().catch(null),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   introSeen: z.boolean().catch(false),
   sortBy: z.enum(['date', 'length', 'tag', 'loudness']).catch('date'),

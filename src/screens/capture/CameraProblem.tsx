@@ -1,25 +1,38 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CONDITION_TEXTS } from '../../components/captureCondition';
 import { MessageView } from '../../components/MessageView';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
 
-/** Shown instead of the picture. */
+/** In a lower window, the buttons of a full-size message would be out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
+const DENIED_TEXT = {
+  icon: CameraOff,
+  title: 'Camera access is off',
+  description: 'Allow the camera to record videos and photos. Sound mode works without it.',
+};
+
+/** Shown in Idle instead of the camera's image. */
 export function CameraProblem(): ReactElement {
   const { capture } = useServices();
+  const [, updateSettings] = useSettings();
   const { isGranted, grantAction } = usePermission('camera');
-  return isGranted ? (
-    <MessageView icon={CameraOff} title="The camera is not responding" description="Another app may be using it.">
-      <Button label="Try again" onPress={capture.retryCamera} />
-    </MessageView>
-  ) : (
-    <MessageView
-      icon={CameraOff}
-      title="Camera access is off"
-      description="Allow the camera to record videos and photos. They stay on this phone."
-    >
-      <Button {...grantAction} />
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const text = isGranted ? CONDITION_TEXTS.cameraFailed : DENIED_TEXT;
+  const cameraAction = isGranted ? { label: 'Try again', onPress: capture.retryCamera } : grantAction;
+  const soundAction = { label: 'Use Sound mode', onPress: () => updateSettings({ mode: 'audio' }) };
+
+  if (isCompact) return <Banner {...text} actions={[cameraAction, soundAction]} />;
+  return (
+    <MessageView {...text}>
+      <Button {...cameraAction} />
+      <Button variant="plain" {...soundAction} />
     </MessageView>
   );
 }

@@ -1,93 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
-import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
-import { applyEditionLimits } from '../../core/edition';
+import { useHasMicrophone } from '../../components/MicrophoneProblem';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useCaptureSettings } from '../../hooks/useCaptureSettings';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { COLORS } from '../../theme/tokens';
 import { CameraProblem } from './CameraProblem';
 import { CaptureLayout } from './CaptureLayout';
-import { CaptureNotice } from './CaptureNotice';
-import { getControlStates } from './controlStates';
+import { ChipRow } from './ChipRow';
+import { getControlStates, type DeviceStates } from './controlStates';
 import { CountdownDigit } from './CountdownDigit';
-import { LevelMeter } from './LevelMeter';
 import { MainButtons } from './MainButtons';
+import { LevelMeter } from './meter/LevelMeter';
+import { RecordingMeter } from './meter/RecordingMeter';
 import { ModeToggle } from './ModeToggle';
-import { RecordingMeter } from './RecordingMeter';
-import { StatusChip } from './StatusChip';
-import { SessionSummary, SettingsSummary } from './SummaryLine';
+import { CaptureNotices } from './notices/CaptureNotices';
+import { SoundView } from './sound/SoundView';
+import { TonightCard } from './sound/TonightCard';
+import { StatusChip } from './status/StatusChip';
+import { SessionSummary, SettingsSummary } from './status/SummaryLine';
 import { useCaptureActions } from './useCaptureActions';
 
+/** No API gives a display's corner radius. An outline is whole on every display whose radius is at most its own. */
+const OUTLINE_RADIUS = 62;
+
+function useDeviceStates(): DeviceStates {
+  const hasCameraFailed = useStore(useServices().capture.cameraStatus, (status) => status === 'failed');
+  const { isGranted } = usePermission('camera');
+  return { camera: !isGranted ? 'denied' : hasCameraFailed ? 'failed' : 'available', hasMicrophone: useHasMicrophone() };
+}
+
+/** Renders on a change of state, never on a reading. */
 export function CaptureControls(): ReactElement {
-  const { capture, screenDimmer, permissionService, settings, editionLimits } = useServices();
+  const { capture, screenDimmer } = useServices();
   const { openScreen, confirmLeaving } = useCaptureActions();
   const isLandscape = useIsLandscape();
+  const isFocused = useIsFocused();
   const state = useStore(capture.store);
   const isDimmed = useStore(screenDimmer.isDimmed);
-  const permissions = useStore(permissionService.store);
-  const mode = useStore(settings.store, (currentSettings) => applyEditionLimits(currentSettings, editionLimits).mode);
-  const hasCameraFailed = useStore(capture.cameraStatus, (status) => status === 'failed');
-  const hasCamera = mode === 'audio' || (permissions.camera === 'granted' && !hasCameraFailed);
-  const hasMicrophone = useHasMicrophone();
-  const controls = getControlStates(state, mode, { hasCamera, hasMicrophone });
+  const { mode } = useCaptureSettings();
+  const controls = getControlStates(state, mode, useDeviceStates());
 
   function handleBack(): void {
     screenDimmer.wakeScreen();
     if (!isDimmed) void confirmLeaving().then((isConfirmed) => isConfirmed && capture.disarmTrigger());
   }
-  useAndroidBack(controls.isArmed ? handleBack : null);
+  // A Sound session goes on when Back leaves the app.
+  useAndroidBack(isDimmed || (controls.isArmed && mode !== 'audio') ? handleBack : null);
 
-  function renderMeter(): ReactElement {
-    if (!hasMicrophone) return <MicrophoneProblem hasAction={controls.isIdle} />;
-    if (controls.isRecordingVideo) return <RecordingMeter state={state} />;
-    return <LevelMeter onCalibrate={controls.isIdle ? () => openScreen('Calibrate') : undefined} />;
+  function renderCenter(): ReactNode {
+    if (controls.center === 'countdown') return <CountdownDigit remainingSec={state.countdownRemainingSec} />;
+    if (controls.center === 'cameraProblem') return <CameraProblem />;
+    // A session's readings go on under other screens, where drawing them would be wasted.
+    return controls.center === 'sound' && !isDimmed && isFocused && <SoundView state={state} />;
   }
+
+  function renderCard(): ReactNode {
+    if (controls.card === 'recordingMeter') return <RecordingMeter state={state} />;
+    if (controls.card === 'levelMeter') {
+      return <LevelMeter onCalibrate={controls.isIdle ? () => openScreen('Calibrate') : undefined} />;
+    }
+    return controls.card === 'tonight' && state.sessionId !== null && <TonightCard sessionId={state.sessionId} />;
+  }
+
+  const settingsButton = controls.canOpenSettings && (
+    <IconButton isOverMedia icon={SettingsIcon} label="Settings" onPress={() => openScreen('Settings')} />
+  );
+  const dimButton = controls.isArmed && (
+    <IconButton isOverMedia icon={Moon} label="Dim the screen" onPress={screenDimmer.dimScreen} />
+  );
+  const flipButton = controls.canFlip && (
+    <IconButton isOverMedia icon={SwitchCamera} label="Flip camera" onPress={capture.flipCamera} />
+  );
 
   return (
     <>
-      {controls.isRecordingVideo && <View style={styles.recordingFrame} />}
+      {controls.isRecording && <View style={styles.recordingOutline} />}
       <CaptureLayout
         isLandscape={isLandscape}
-        leadingButton={
-          controls.isIdle ? (
-            <IconButton isOverMedia icon={SettingsIcon} label="Settings" onPress={() => openScreen('Settings')} />
-          ) : (
-            controls.isArmed && (
-              <IconButton isOverMedia icon={Moon} label="Dim the screen" onPress={screenDimmer.dimScreen} />
-            )
-          )
-        }
-        flipButton={
-          controls.canFlip && (
-            <IconButton isOverMedia icon={SwitchCamera} label="Flip camera" onPress={capture.flipCamera} />
-          )
-        }
+        leadingButton={settingsButton || dimButton}
+        trailingButton={mode === 'audio' ? dimButton : flipButton}
         status={<StatusChip />}
-        center={
-          hasCamera ? (
-            state.phase === 'countdown' && <CountdownDigit remainingSec={state.countdownRemainingSec} />
-          ) : (
-            <CameraProblem />
-          )
-        }
-        notice={<CaptureNotice isIdle={controls.isIdle} canArm={controls.canArm} />}
-        meter={hasCamera && !isDimmed && renderMeter()}
-        modeToggle={controls.isIdle && hasCamera && <ModeToggle mode={mode} />}
+        center={renderCenter()}
+        notices={<CaptureNotices controls={controls} />}
+        chips={<ChipRow controls={controls} />}
+        card={!isDimmed && renderCard()}
+        modeToggle={controls.isIdle && <ModeToggle mode={mode} />}
         mainButtons={<MainButtons controls={controls} isLandscape={isLandscape} />}
-        summary={
-          state.sessionId === null ? <SettingsSummary mode={mode} /> : <SessionSummary sessionId={state.sessionId} />
-        }
+        summary={state.sessionId === null ? <SettingsSummary /> : <SessionSummary sessionId={state.sessionId} />}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  recordingFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: COLORS.dark.danger },
+  recordingOutline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 3,
+    borderRadius: OUTLINE_RADIUS,
+    borderCurve: 'continuous',
+    borderColor: COLORS.dark.danger,
+  },
 });

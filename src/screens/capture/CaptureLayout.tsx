@@ -1,23 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
 interface CaptureLayoutProps {
   isLandscape: boolean;
-  /** Settings, or Dim while armed. */
   leadingButton: ReactNode;
-  flipButton: ReactNode;
+  trailingButton: ReactNode;
   status: ReactNode;
   center: ReactNode;
-  notice: ReactNode;
-  meter: ReactNode;
+  notices: ReactNode;
+  chips: ReactNode;
+  card: ReactNode;
   modeToggle: ReactNode;
   mainButtons: ReactNode;
   summary: ReactNode;
 }
 
-/** Arranges the controls over the picture. */
+/** Arranges the controls over the camera's image. */
 export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const padding = {
@@ -29,7 +29,7 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
   const messages = (
     <ScrollView alwaysBounceVertical={false} style={styles.messages} contentContainerStyle={styles.messagesContent}>
       {slots.center}
-      {slots.notice}
+      {slots.notices}
     </ScrollView>
   );
 
@@ -37,19 +37,23 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
   if (isLandscape) {
     return (
       <View key="landscape" style={[styles.landscape, padding]}>
-        <View style={styles.cornerColumn}>
-          <View style={styles.cornerButton}>{slots.leadingButton}</View>
-          {slots.flipButton}
+        <View style={styles.topBar}>
+          <View style={styles.topBarSide}>
+            <View style={styles.cornerButton}>{slots.leadingButton}</View>
+            {slots.trailingButton}
+          </View>
+          {slots.status}
+          <View style={[styles.topBarSide, styles.topBarEnd]}>{slots.modeToggle}</View>
         </View>
-        <View style={styles.centerColumn}>
-          <View style={styles.statusLine}>{slots.status}</View>
-          {messages}
-          {slots.meter}
-          <View>{slots.summary}</View>
-        </View>
-        <View style={styles.mainColumn}>
-          <View>{slots.modeToggle}</View>
-          {slots.mainButtons}
+        <View style={styles.columns}>
+          <View style={styles.spacerColumn} />
+          <View style={styles.centerColumn}>
+            {messages}
+            {slots.chips}
+            {slots.card}
+            <View>{slots.summary}</View>
+          </View>
+          <View style={styles.mainColumn}>{slots.mainButtons}</View>
         </View>
       </View>
     );
@@ -59,10 +63,11 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
       <View style={styles.topBar}>
         <View style={styles.cornerButton}>{slots.leadingButton}</View>
         {slots.status}
-        <View style={styles.cornerButton}>{slots.flipButton}</View>
+        <View style={styles.cornerButton}>{slots.trailingButton}</View>
       </View>
       {messages}
-      {slots.meter}
+      {slots.chips}
+      {slots.card}
       {slots.modeToggle}
       <View>
         {slots.mainButtons}
@@ -72,23 +77,25 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
   );
 }
 
-const SIDE_COLUMN_WIDTH = 172;
+const SIDE_COLUMN_WIDTH = 152;
 
 const styles = StyleSheet.create({
   portrait: { flex: 1, gap: SPACING.md },
   topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
   cornerButton: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
   messages: { flex: 1 },
-  messagesContent: { flexGrow: 1, justifyContent: 'flex-end' },
-  // Room for two lines, so that a longer summary does not move the buttons.
+  messagesContent: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  // Two lines high, so that a longer summary does not move the buttons.
   summary: {
     minHeight: 2 * TEXT_VARIANTS.caption.lineHeight + SPACING.sm,
     justifyContent: 'center',
     paddingTop: SPACING.sm,
   },
-  landscape: { flex: 1, flexDirection: 'row', gap: SPACING.md },
-  cornerColumn: { flexBasis: SIDE_COLUMN_WIDTH, flexShrink: 100, minWidth: TOUCH_TARGET_SIZE, gap: SPACING.md },
-  centerColumn: { flexBasis: 340, flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
-  statusLine: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  mainColumn: { minWidth: SIDE_COLUMN_WIDTH, justifyContent: 'space-between', paddingBottom: SPACING.xl },
+  landscape: { flex: 1, gap: SPACING.sm },
+  topBarSide: { ...EQUAL_COLUMN, flexDirection: 'row', gap: SPACING.md },
+  topBarEnd: { justifyContent: 'flex-end' },
+  columns: { flex: 1, flexDirection: 'row', gap: SPACING.md },
+  spacerColumn: { flexBasis: SIDE_COLUMN_WIDTH, flexShrink: 100 },
+  centerColumn: { flexBasis: 360, flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
+  mainColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'center' },
 });

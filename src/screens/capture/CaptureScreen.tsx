@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Scrim } from '../../components/Scrim';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { Scrim } from '../../components/Scrim';
+import { useCaptureSettings } from '../../hooks/useCaptureSettings';
 import { useServices } from '../../hooks/useServices';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS } from '../../theme/tokens';
 import { CaptureControls } from './CaptureControls';
 import { DimmedScreen } from './DimmedScreen';
+import { useZoomGesture } from './ZoomControl';
 
 /** Darkens the image behind the status bar and the summary line. */
 const SCRIM_STOPS = [
@@ -17,7 +20,7 @@ const SCRIM_STOPS = [
   { offset: 1, stopOpacity: 0.85 },
 ];
 
-/** Larger text would push the controls over the whole picture. */
+/** Larger text would push the controls over the whole image. */
 const MAX_FONT_SCALE = 1.4;
 
 export function CaptureScreen(): ReactElement {
@@ -25,6 +28,8 @@ export function CaptureScreen(): ReactElement {
   const { CameraPreview } = adapters.views;
   const sessionId = useStore(capture.store, (state) => state.sessionId);
   const isDimmed = useStore(screenDimmer.isDimmed);
+  const usesCamera = useCaptureSettings().mode !== 'audio';
+  const zoomGesture = useZoomGesture(usesCamera && !isDimmed);
 
   /** Sees every touch without taking it. */
   function postponeDimming(): boolean {
@@ -39,10 +44,16 @@ export function CaptureScreen(): ReactElement {
         <View style={StyleSheet.absoluteFill}>
           <CameraPreview />
         </View>
-        <View aria-hidden={isDimmed} onStartShouldSetResponderCapture={postponeDimming} style={StyleSheet.absoluteFill}>
-          <Scrim stops={SCRIM_STOPS} />
-          <CaptureControls />
-        </View>
+        <GestureDetector gesture={zoomGesture}>
+          <View
+            aria-hidden={isDimmed}
+            onStartShouldSetResponderCapture={postponeDimming}
+            style={[StyleSheet.absoluteFill, !usesCamera && styles.screen]}
+          >
+            {usesCamera && <Scrim stops={SCRIM_STOPS} />}
+            <CaptureControls />
+          </View>
+        </GestureDetector>
         {isDimmed && sessionId !== null && <DimmedScreen sessionId={sessionId} />}
       </View>
     </ThemeProvider>

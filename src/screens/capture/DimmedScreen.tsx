@@ -1,40 +1,20 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
-import { Waveform } from '../../components/Waveform';
-import { getMeterThreshold } from '../../core/audio/trigger';
 import { formatCount } from '../../core/format/quantities';
-import { getTriggerConfig } from '../../core/settings/settings';
 import { getDeviceTime } from '../../core/time/zonedTime';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useServices } from '../../hooks/useServices';
-import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
-import { useCaptureStatus } from './StatusChip';
 import { useSessionRecordings } from '../../hooks/useSessionRecordings';
-
-const BAR_COUNT = 30;
-
-function RecentLevels(): ReactElement {
-  const { capture, settings } = useServices();
-  const threshold = useStore(settings.store, (state) => getMeterThreshold(getTriggerConfig(state)));
-  const readings = useStore(capture.recentReadings);
-  const levels = Array.from({ length: BAR_COUNT }, (_, index) => readings.at(index - BAR_COUNT)?.meterLevel ?? 0);
-  return (
-    <Waveform
-      levels={levels}
-      threshold={threshold}
-      height={28}
-      color={MEDIA_COLORS.dimmedBar}
-      highlightColor={MEDIA_COLORS.dimmedAccent}
-    />
-  );
-}
+import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
+import { TriggerWaveform } from './meter/TriggerWaveform';
+import { useCaptureStatus, useConditionTitle } from './status/useCaptureStatus';
 
 function TimeAndStatus({ recordingCount }: { recordingCount: number }): ReactElement {
   const { clock } = useServices().adapters;
   const { name, icon: Icon } = useCaptureStatus();
+  const conditionTitle = useConditionTitle();
   return (
     <>
       <Text variant="display" isTabular style={styles.time}>
@@ -46,6 +26,11 @@ function TimeAndStatus({ recordingCount }: { recordingCount: number }): ReactEle
           {name} · {formatCount(recordingCount, 'recording')}
         </Text>
       </View>
+      {conditionTitle && (
+        <Text variant="callout" isCentered style={styles.statusText}>
+          {conditionTitle}
+        </Text>
+      )}
     </>
   );
 }
@@ -63,7 +48,7 @@ export function DimmedScreen({ sessionId }: { sessionId: string }): ReactElement
       <View style={styles.content}>
         <TimeAndStatus recordingCount={useSessionRecordings(sessionId).length} />
         <View style={styles.levels}>
-          <RecentLevels />
+          <TriggerWaveform height={44} color={MEDIA_COLORS.dimmedBar} highlightColor={MEDIA_COLORS.dimmedAccent} />
         </View>
       </View>
       <Text variant="caption" style={styles.hint}>

@@ -6,36 +6,68 @@ const MANUAL_CAPTURE_PHASES: readonly CapturePhase[] = ['idle', 'armed', 'cooldo
 export interface ControlStates {
   isIdle: boolean;
   isArmed: boolean;
-  isRecordingVideo: boolean;
+  /** True during a video or an audio recording. */
+  isRecording: boolean;
+  /** What fills the middle of the screen. `null` leaves it to the camera's image or a notice. */
+  center: 'countdown' | 'sound' | 'cameraProblem' | null;
+  /** The card above the buttons. */
+  card: 'levelMeter' | 'recordingMeter' | 'tonight' | null;
   shutter: 'record' | 'photo' | 'stop';
   canArm: boolean;
   canPressShutter: boolean;
   canFlip: boolean;
+  canZoom: boolean;
   canOpenLibrary: boolean;
+  canOpenSettings: boolean;
 }
 
-interface AvailableDevices {
-  hasCamera: boolean;
+export interface DeviceStates {
+  camera: 'available' | 'failed' | 'denied';
   hasMicrophone: boolean;
 }
 
-export function getControlStates(
-  { phase, sessionId, trigger }: CaptureState,
-  mode: RecordingKind,
-  { hasCamera, hasMicrophone }: AvailableDevices,
-): ControlStates {
+function getCenter({ phase, gap }: CaptureState, mode: RecordingKind, devices: DeviceStates): ControlStates['center'] {
+  if (phase === 'countdown') return 'countdown';
+  if (mode === 'audio') return phase !== 'idle' || (devices.hasMicrophone && gap === null) ? 'sound' : null;
+  return phase === 'idle' && devices.camera !== 'available' ? 'cameraProblem' : null;
+}
+
+function getCard(state: CaptureState, mode: RecordingKind, devices: DeviceStates): ControlStates['card'] {
+  if (mode === 'audio') return state.listeningStartMs === null ? null : 'tonight';
+  if (!devices.hasMicrophone || getCenter(state, mode, devices) === 'cameraProblem') return null;
+  return isRecordingClip(state, mode) ? 'recordingMeter' : 'levelMeter';
+}
+
+/** Photo mode records audio while its camera has failed, so the clip's kind decides. */
+function isRecordingClip({ phase, clip }: CaptureState, mode: RecordingKind): boolean {
+  return phase === 'recording' && (clip?.kind ?? mode) !== 'photo';
+}
+
+function canCaptureManually(mode: RecordingKind, { camera, hasMicrophone }: DeviceStates): boolean {
+  if (mode === 'audio' || (mode === 'video' && camera === 'failed')) return hasMicrophone;
+  return camera === 'available';
+}
+
+export function getControlStates(state: CaptureState, mode: RecordingKind, devices: DeviceStates): ControlStates {
+  const { phase, sessionId, trigger } = state;
   const isIdle = phase === 'idle';
   const isArmed = sessionId !== null;
-  const isRecordingVideo = phase === 'recording' && mode !== 'photo';
-  const canStop = isRecordingVideo || (phase === 'countdown' && trigger === 'manual');
+  const isRecording = isRecordingClip(state, mode);
+  const isSoundMode = mode === 'audio';
+  const hasImage = !isSoundMode && devices.camera === 'available';
+  const canStop = isRecording || (trigger === 'manual' && (phase === 'countdown' || phase === 'paused'));
   return {
     isIdle,
     isArmed,
-    isRecordingVideo,
+    isRecording,
+    center: getCenter(state, mode, devices),
+    card: getCard(state, mode, devices),
     shutter: canStop ? 'stop' : mode === 'photo' ? 'photo' : 'record',
-    canArm: isIdle && hasCamera && hasMicrophone,
-    canPressShutter: canStop || (hasCamera && MANUAL_CAPTURE_PHASES.includes(phase)),
-    canFlip: hasCamera && phase !== 'recording' && mode !== 'audio',
-    canOpenLibrary: isIdle || isArmed,
+    canArm: isIdle && devices.hasMicrophone && (isSoundMode || devices.camera !== 'denied'),
+    canPressShutter: canStop || (canCaptureManually(mode, devices) && MANUAL_CAPTURE_PHASES.includes(phase)),
+    canFlip: hasImage && phase !== 'recording',
+    canZoom: hasImage && phase !== 'paused',
+    canOpenLibrary: isIdle || isArmed || isSoundMode,
+    canOpenSettings: isIdle || isSoundMode,
   };
 }

@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Bell from 'lucide-react-native/icons/bell';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Lock from 'lucide-react-native/icons/lock';
 import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
@@ -57,9 +58,16 @@ function createWarningDialog(warning: StartWarning): DialogOptions {
 const LEAVE_DIALOG: DialogOptions = {
   icon: AudioLines,
   title: 'Disarm the trigger?',
-  message: 'The app listens only on this screen. A recording in progress is saved first.',
+  message: 'Video and Photo listen only on this screen. A recording in progress is saved first.',
   confirmLabel: 'Disarm and leave',
   cancelLabel: 'Keep listening',
+};
+
+const NOTIFICATIONS_DIALOG: DialogOptions = {
+  icon: Bell,
+  title: 'It listens with the screen locked',
+  message: 'A notification tells you whether it is still listening. Your phone asks about that next. It records either way.',
+  cancelLabel: 'Continue',
 };
 
 export interface CaptureActions {
@@ -67,15 +75,21 @@ export interface CaptureActions {
   /** Resolves with `false` if the trigger is armed and the user wants to keep it so. */
   confirmLeaving: () => Promise<boolean>;
   /** Asks first if leaving would disarm the trigger. */
-  openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade') => void;
+  openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade' | 'StorageUsage') => void;
 }
 
 export function useCaptureActions(): CaptureActions {
-  const { capture, screenDimmer } = useServices();
+  const { capture, screenDimmer, settings, permissionService } = useServices();
   const navigation = useAppNavigation();
   const feedback = useFeedback();
 
+  function willRequestNotifications(): boolean {
+    const isSoundModeStart = capture.store.getState().phase === 'idle' && settings.store.getState().mode === 'audio';
+    return isSoundModeStart && permissionService.store.getState().notifications === 'requestable';
+  }
+
   async function startCapture(intent: StartIntent): Promise<void> {
+    if (willRequestNotifications()) await feedback.showDialog(NOTIFICATIONS_DIALOG);
     const blocker = await capture.requestStart(intent, (warning) => feedback.showDialog(createWarningDialog(warning)));
     if (blocker && (await feedback.showDialog(BLOCKER_DIALOGS[blocker]))) navigation.navigate('Upgrade');
   }

@@ -38,16 +38,16 @@ const PAGES: readonly IntroPage[] = [
     Illustration: TriggerIllustration,
     title: 'It listens, so you don’t have to wait',
     description:
-      'Set a level and arm the trigger. Anything louder starts a recording. What it hears stays on this phone.',
+      'Tap Arm. It learns how your room sounds, and records whatever stands out. What it hears stays on this phone.',
     permission: 'microphone',
     permissionHint: 'Next, your phone asks for the microphone.',
   },
   {
     Illustration: RecordingIllustration,
     title: 'The clip starts before the sound',
-    description: 'So the first bark or knock is always in it. Plug in and leave the app open.',
+    description: 'So the first bark or knock is in it. Film with the app open, or record sound only with your phone locked.',
     permission: 'camera',
-    permissionHint: 'Next, your phone asks for the camera.',
+    permissionHint: 'Next, your phone asks for the camera (optional).',
   },
   {
     Illustration: LibraryIllustration,

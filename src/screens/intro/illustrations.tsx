@@ -38,7 +38,7 @@ export function TriggerIllustration({ height }: IllustrationProps): ReactElement
           thresholdPercent={THRESHOLD}
         />
         <Text variant="caption" weight="semibold" color="accentText" style={styles.thresholdLabel}>
-          Your level
+          Stands out
         </Text>
       </View>
     </View>
@@ -50,7 +50,7 @@ export function RecordingIllustration({ height }: IllustrationProps): ReactEleme
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
-      <View style={[styles.picture, { height: height * 0.68 }]}>
+      <View style={[styles.image, { height: height * 0.68 }]}>
         <NightScene subject="dog" />
       </View>
       <View style={[styles.line, styles.scrubber]}>
@@ -88,7 +88,7 @@ export function LibraryIllustration({ height }: IllustrationProps): ReactElement
     <View style={styles.stack}>
       {LIBRARY_ROWS.slice(0, Math.ceil(height / LIBRARY_ROW_HEIGHT)).map(({ subject, label, color, levels }) => (
         <Card key={label} style={[styles.card, styles.line]}>
-          <View style={[styles.picture, styles.thumbnail]}>
+          <View style={[styles.image, styles.thumbnail]}>
             <NightScene subject={subject} />
           </View>
           <View style={[styles.flexible, styles.details]}>
@@ -111,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
   stack: { gap: SPACING.md },
   thresholdLabel: { position: 'absolute', bottom: `${THRESHOLD + 3}%` },
   card: { padding: SPACING.sm },
-  picture: { overflow: 'hidden', borderRadius: RADIUS.control },
+  image: { overflow: 'hidden', borderRadius: RADIUS.control },
   thumbnail: { width: 92, height: 64 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

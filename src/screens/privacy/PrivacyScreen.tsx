@@ -1,9 +1,12 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import TagIcon from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { Explanation } from '../../components/Explanation';
 import { Screen } from '../../components/Screen';
@@ -18,8 +21,17 @@ export function PrivacyScreen(): ReactElement {
           Export them before you change phones or remove the app.
         </Explanation>
         <Explanation icon={AudioLines} title="What it hears while armed">
+          Sound and Photo mode store only the sound that is in a recording. A report keeps how loud it was, not what was said.
+        </Explanation>
+        <Explanation icon={Video} title="In Video mode">
           Sound goes to a temporary file, so that a clip can start before its trigger. What no clip needs is deleted
-          about every half hour and when you disarm. Video before the sound is deleted every two minutes.
+          every few minutes and when you disarm. So is video from before the sound.
+        </Explanation>
+        <Explanation icon={Lock} title="With the screen locked">
+          Only Sound mode listens in the background, and only while it is armed or recording. Your phone shows its microphone sign for that time.
+        </Explanation>
+        <Explanation icon={TagIcon} title="Tag suggestions">
+          They come from comparing your own recordings, on this phone.
         </Explanation>
       </Section>
       <Section title="What leaves it">

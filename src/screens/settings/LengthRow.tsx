@@ -1,4 +1,4 @@
-import Video from 'lucide-react-native/icons/video';
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { OptionList } from '../../components/OptionList';
 import type { Option } from '../../components/SegmentedControl';
@@ -18,7 +18,7 @@ export function LengthRow(): ReactElement {
   const [{ lengthMode, lengthSec, quietSec }, updateSettings] = useSettings();
   const modeLabel = LENGTH_MODE_OPTIONS.find(({ value }) => value === lengthMode)!.label;
   return (
-    <SheetRow icon={Video} label="Length" valueText={lengthMode === 'fixed' ? formatDuration(lengthSec) : modeLabel}>
+    <SheetRow icon={Ruler} label="Length" valueText={lengthMode === 'fixed' ? formatDuration(lengthSec) : modeLabel}>
       <OptionList
         options={LENGTH_MODE_OPTIONS}
         value={lengthMode}

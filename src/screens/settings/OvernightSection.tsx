@@ -1,5 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { DateTimeRow } from '../../components/DateTimeRow';
@@ -9,7 +10,9 @@ import { DIM_DELAY_SEC } from '../../core/capture/screenDimmer';
 import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
 import { DAY_MS, MINUTE_MS } from '../../core/time/units';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePermission } from '../../hooks/usePermission';
 import { useSettings } from '../../hooks/useSettings';
+import { CaptureSection } from './CaptureSection';
 import { NumberPicker } from './NumberPicker';
 import { SheetRow } from './SheetRow';
 
@@ -19,11 +22,12 @@ function formatDelay(minutes: number): string {
 
 export function OvernightSection(): ReactElement {
   const formatter = useDateFormatter();
-  const [{ startDelayMinutes, hasStopTime, stopMinuteOfDay, dimScreen }, updateSettings] = useSettings();
+  const [{ startDelayMinutes, hasStopTime, stopMinuteOfDay, dimScreen, mode }, updateSettings] = useSettings();
+  const notifications = usePermission('notifications');
   const stopTimeText = hasStopTime ? formatter.formatMinuteOfDay(stopMinuteOfDay) : 'Off';
 
   return (
-    <Section title="Overnight" footnote="Plug in and leave the app open. It can’t listen while the phone is locked.">
+    <CaptureSection title="Overnight" footnote="Plug in a charger. Sound mode keeps listening with the phone locked. For Video and Photo, leave the app open.">
       <SheetRow icon={BedDouble} label="Start delay" valueText={formatDelay(startDelayMinutes)}>
         <NumberPicker
           label="Delay"
@@ -58,10 +62,13 @@ export function OvernightSection(): ReactElement {
       <SwitchRow
         icon={Moon}
         label="Dim the screen"
-        description={`After ${DIM_DELAY_SEC} s armed without a touch.`}
+        description={`In Video and Photo, after ${DIM_DELAY_SEC} s armed without a touch.`}
         isOn={dimScreen}
         onChange={(value) => updateSettings({ dimScreen: value })}
       />
-    </Section>
+      {mode === 'audio' && !notifications.isGranted && (
+        <Row icon={BellOff} description="Notifications are off, so nothing tells you if listening stops." {...notifications.grantAction} />
+      )}
+    </CaptureSection>
   );
 }

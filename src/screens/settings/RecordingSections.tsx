@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Film from 'lucide-react-native/icons/film';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -7,12 +8,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { Row, SwitchRow } from '../../components/Row';
-import { Section } from '../../components/Section';
 import { formatBytes, formatDuration } from '../../core/format/quantities';
 import { PRE_ROLL_SEC_OPTIONS } from '../../core/settings/settings';
 import { usePermission } from '../../hooks/usePermission';
 import { useSettings } from '../../hooks/useSettings';
 import { VIDEO_BITS_PER_SEC } from '../../ports/camera';
+import { CaptureSection } from './CaptureSection';
 import { LengthRow } from './LengthRow';
 import { ChoiceRow } from './SheetRow';
 
@@ -29,10 +30,11 @@ const CAMERA_OPTIONS = [
 
 export function RecordingSection(): ReactElement {
   const [settings, updateSettings] = useSettings();
+  const { isGranted, grantAction } = usePermission('location');
   return (
-    <Section
+    <CaptureSection
       title="Recording"
-      footnote="Each recording includes the sound that started it. Without video before the sound, its first seconds show a still picture."
+      footnote="Each recording includes the sound that started it. Without video before the sound, a video’s first seconds show a still picture."
     >
       <LengthRow />
       <ChoiceRow
@@ -46,19 +48,27 @@ export function RecordingSection(): ReactElement {
       <SwitchRow
         icon={Film}
         label="Video before the sound"
-        description="Uses more battery."
+        description="In Video mode. Uses more battery."
         isOn={settings.preRollVideo}
         onChange={(preRollVideo) => updateSettings({ preRollVideo })}
       />
-    </Section>
+      <SwitchRow
+        icon={MapPin}
+        label="Save location"
+        isOn={settings.saveLocation}
+        onChange={(saveLocation) => updateSettings({ saveLocation })}
+      />
+      {settings.saveLocation && !isGranted && (
+        <Row icon={MapPinOff} description="Location access is off, so none is saved." {...grantAction} />
+      )}
+    </CaptureSection>
   );
 }
 
 export function CameraSection(): ReactElement {
   const [settings, updateSettings] = useSettings();
-  const { isGranted, grantAction } = usePermission('location');
   return (
-    <Section title="Camera">
+    <CaptureSection title="Camera" footnote="For Video and Photo. Sound mode does not use the camera.">
       <ChoiceRow
         icon={Camera}
         label="Default camera"
@@ -76,18 +86,17 @@ export function CameraSection(): ReactElement {
       <SwitchRow
         icon={Zap}
         label="Flash signal"
+        description="One blink at the start. Needs the rear camera."
         isOn={settings.flashSignal}
         onChange={(flashSignal) => updateSettings({ flashSignal })}
       />
       <SwitchRow
-        icon={MapPin}
-        label="Save location"
-        isOn={settings.saveLocation}
-        onChange={(saveLocation) => updateSettings({ saveLocation })}
+        icon={Flashlight}
+        label="Light while recording"
+        description="For a picture in the dark. Needs the rear camera."
+        isOn={settings.lightWhileRecording}
+        onChange={(lightWhileRecording) => updateSettings({ lightWhileRecording })}
       />
-      {settings.saveLocation && !isGranted && (
-        <Row icon={MapPinOff} description="Location access is off, so none is saved." {...grantAction} />
-      )}
-    </Section>
+    </CaptureSection>
   );
 }

@@ -32,7 +32,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { adapters, library } = useServices();
   const { isLoaded, recordings, tags } = useStore(library.store);
   const [{ appearance }, updateSettings] = useSettings();
-  const quotaText = useQuotaText('video');
+  const videoQuotaText = useQuotaText('video');
+  const audioQuotaText = useQuotaText('audio');
 
   return (
     <Screen largeTitle="Settings">
@@ -67,13 +68,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
         <Row icon={ShieldCheck} label="Privacy" onPress={() => navigation.navigate('Privacy')} />
         <Row icon={Mail} label="Contact developer" onPress={() => navigation.navigate('Contact')} />
-        {quotaText === null ? (
+        {videoQuotaText === null ? (
           <Row icon={BadgeCheck} label="Edition" value="Full" />
         ) : (
           <Row
             icon={BadgeCheck}
             label="Edition"
-            value={`Lite · ${quotaText}`}
+            value="Lite"
+            description={`${videoQuotaText} · ${audioQuotaText}`}
             onPress={() => navigation.navigate('Upgrade')}
           />
         )}

@@ -5,11 +5,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { Row, SwitchRow } from '../../components/Row';
-import { Section } from '../../components/Section';
 import { formatDuration } from '../../core/format/quantities';
 import { COOLDOWN_SEC_RANGE, COUNTDOWN_SEC_OPTIONS } from '../../core/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useAppNavigation } from '../../navigation/routes';
+import { CaptureSection } from './CaptureSection';
 import { NumberPicker } from './NumberPicker';
 import { ChoiceRow, SheetRow } from './SheetRow';
 
@@ -22,7 +22,7 @@ export function TriggerSection(): ReactElement {
   const navigation = useAppNavigation();
   const [settings, updateSettings] = useSettings();
   return (
-    <Section title="Trigger">
+    <CaptureSection title="Trigger">
       <Row
         icon={AudioLines}
         label="Trigger level"
@@ -53,7 +53,7 @@ export function TriggerSection(): ReactElement {
         <SheetRow icon={Hourglass} label="Wait before re-arming" valueText={formatDuration(settings.rearmCooldownSec)}>
           <NumberPicker
             label="Wait"
-            footnote="Sounds during the wait start no recording, but still appear in the session report."
+            footnote="A sound in the last 5 s of the wait is still recorded. Earlier ones count only in the report."
             range={COOLDOWN_SEC_RANGE}
             presets={[0, 3, 10, 30, 60]}
             formatValue={formatDuration}
@@ -62,6 +62,6 @@ export function TriggerSection(): ReactElement {
           />
         </SheetRow>
       )}
-    </Section>
+    </CaptureSection>
   );
 }

@@ -11,7 +11,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { LITE_MAX_VIDEO_COUNT } from '../../core/edition';
+import { LITE_MAX_AUDIO_COUNT, LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -51,13 +51,13 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
       </Text>
       <Section>
         <Explanation icon={InfinityIcon} title="Unlimited recordings">
-          {`Lite stops listening at ${LITE_MAX_VIDEO_COUNT} videos.`}
+          {`Lite stops at ${LITE_MAX_VIDEO_COUNT} videos. After ${LITE_MAX_AUDIO_COUNT} sound recordings it only measures for the report.`}
         </Explanation>
         <Explanation icon={Camera} title="Photos on a sound">
-          Lite records video only.
+          Lite records video and sound only.
         </Explanation>
         <Explanation icon={Share} title="Share several at once">
-          Lite shares one at a time.
+          Also a noise diary with its clips. Lite shares one at a time.
         </Explanation>
       </Section>
       <Section

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import { EQUAL_COLUMN, MEDIA_COLORS, RADIUS, SPACING } from '../../../theme/tokens';
 
 /** The card that `LevelMeter` and `RecordingMeter` take turns in. */
 export const meterStyles = StyleSheet.create({
@@ -17,5 +17,7 @@ export const meterStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  // It takes the remaining width, so that a longer number never wraps the header.
+  readout: EQUAL_COLUMN,
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

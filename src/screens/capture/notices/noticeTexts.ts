@@ -1,26 +1,24 @@
-import { formatCount } from '../../core/format/quantities';
-import { STOP_REASON_TEXTS } from '../../core/format/sessionText';
-import type { Notice } from '../../core/notices';
-import type { StopReason } from '../../core/sessions/session';
+import { LITE_MAX_AUDIO_COUNT, LITE_MAX_VIDEO_COUNT } from '../../../core/edition';
+import type { DateFormatter } from '../../../core/format/dateFormatter';
+import { formatCount } from '../../../core/format/quantities';
+import { STOP_REASON_TEXTS } from '../../../core/format/sessionText';
+import type { Notice } from '../../../core/notices';
+import { getLocalDayIndex, type ZonedTime } from '../../../core/time/zonedTime';
 
 export interface NoticeText {
   title: string;
   description: string;
 }
 
-const SAVE_FAILED_TEXT: NoticeText = {
+export const SAVE_FAILED_TEXT: NoticeText = {
   title: 'Recording could not be saved',
   description: 'Check your free space. The app tries again the next time it starts.',
 };
 
-/** `stopTimeText` is such as `at 2:47 am`. */
-export function getSessionStopText(reason: StopReason, stopTimeText: string): NoticeText {
-  const stopText = `Stopped listening ${stopTimeText}`;
-  if (reason === 'saveFailed')
-    return { ...SAVE_FAILED_TEXT, description: `${stopText}. ${SAVE_FAILED_TEXT.description}` };
-  if (reason === 'liteLimit')
-    return { title: 'Storage limit reached', description: `${stopText}. ${STOP_REASON_TEXTS.liteLimit}` };
-  return { title: stopText, description: STOP_REASON_TEXTS[reason] };
+/** `2:47 am`, or `2:47 am on Thu 7 Jan` unless `time` is on the day `todayIndex`. */
+export function formatEventTime(time: ZonedTime, formatter: DateFormatter, todayIndex: number): string {
+  const dayIndex = getLocalDayIndex(time);
+  return formatter.formatTime(time) + (dayIndex === todayIndex ? '' : ` on ${formatter.formatDate(dayIndex, todayIndex)}`);
 }
 
 export function getNoticeText({ kind, count }: Notice): NoticeText {
@@ -61,12 +59,17 @@ export function getNoticeText({ kind, count }: Notice): NoticeText {
     case 'fileMissing':
       return {
         title: `${recordingsText} left the Library`,
-        description: 'The video or photo is no longer on this phone.',
+        description: count === 1 ? 'Its file is no longer on this phone.' : 'Their files are no longer on this phone.',
       };
     case 'rowDamaged':
       return {
         title: 'Some saved details were damaged',
-        description: 'A note, tag, session or setting may be missing. No video or photo was deleted.',
+        description: 'A note, tag, session or setting may be missing. No recording was deleted.',
+      };
+    case 'liteLimit':
+      return {
+        title: 'Storage limit reached',
+        description: `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos and ${LITE_MAX_AUDIO_COUNT} sound recordings.`,
       };
     default:
       return { title: 'Recording stopped', description: STOP_REASON_TEXTS[kind] };

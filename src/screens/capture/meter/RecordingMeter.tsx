@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { Text } from '../../components/Text';
-import { Waveform } from '../../components/Waveform';
-import { getMeterThreshold } from '../../core/audio/trigger';
-import type { CaptureState } from '../../core/capture/captureState';
-import { formatDuration } from '../../core/format/quantities';
-import { getTriggerConfig, type Settings } from '../../core/settings/settings';
-import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../../../components/Text';
+import { Waveform } from '../../../components/Waveform';
+import { getMeterThreshold } from '../../../core/audio/trigger';
+import type { CaptureState } from '../../../core/capture/captureState';
+import { getTriggerConfig } from '../../../core/settings/settings';
+import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
+import { useServices } from '../../../hooks/useServices';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { describeClipEnd, describeClipStart } from '../clipTexts';
 import { METER_BAR_HEIGHT } from './MeterBar';
 import { meterStyles } from './meterStyles';
-import { useElapsedSec } from './useElapsedSec';
+import { useElapsedSec } from '../useElapsedSec';
 
 const BAR_COUNT = 48;
 /** The waveform of a clip without a fixed length scrolls after this long. */
@@ -47,23 +47,18 @@ function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): Rea
   );
 }
 
-function describeEnd({ lengthMode, lengthSec }: Settings, elapsedSec: number): string {
-  if (lengthMode === 'fixed') return `${formatDuration(Math.max(0, lengthSec - elapsedSec))} left`;
-  return lengthMode === 'untilQuiet' ? 'Until quiet' : 'Until stopped';
-}
-
-export function RecordingMeter({ state: { clip, phaseStartMs } }: { state: CaptureState }): ReactElement {
-  const settings = useStore(useServices().settings.store);
+export function RecordingMeter({ state }: { state: CaptureState }): ReactElement {
+  const { clip, phaseStartMs } = state;
+  const settings = useCaptureSettings();
   const elapsedSec = useElapsedSec(phaseStartMs);
   const preRollSec = clip?.preRollSec ?? 0;
-  const levelText = settings.triggerMode === 'level' ? ` at ${clip?.triggerLevel}` : '';
 
   return (
     <View style={meterStyles.card}>
       <View style={meterStyles.header}>
-        <Text variant="callout">{clip?.trigger === 'sound' ? `Started by a sound${levelText}` : 'Started by you'}</Text>
+        <Text variant="callout">{describeClipStart(state, settings)}</Text>
         <Text variant="callout" color="textSecondary" isTabular>
-          {describeEnd(settings, elapsedSec)}
+          {describeClipEnd(settings, elapsedSec)}
         </Text>
       </View>
       <LiveWaveform

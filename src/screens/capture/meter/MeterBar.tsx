@@ -1,10 +1,10 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { LevelBars } from '../../components/LevelBars';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useServices } from '../../hooks/useServices';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { LevelBars } from '../../../components/LevelBars';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useServices } from '../../../hooks/useServices';
+import { createThemedStyles, useTheme } from '../../../theme/ThemeProvider';
 
 const SEGMENT_COUNT = 50;
 const LEVELS_PER_SEGMENT = 100 / SEGMENT_COUNT;
@@ -24,16 +24,17 @@ export const MeterBar = memo(function MeterBar({ threshold }: { threshold: numbe
   const peakLevel = useSharedValue(0);
   const pitch = width / SEGMENT_COUNT;
 
-  useEffect(() => {
-    let recentLevels: number[] = [];
-    return capture.recentReadings.subscribe((readings) => {
-      const meterLevel = readings.at(-1)?.meterLevel ?? 0;
-      const duration = meterLevel > (recentLevels.at(-1) ?? 0) ? ATTACK_MS : RELEASE_MS;
-      recentLevels = [...recentLevels, meterLevel].slice(-PEAK_HOLD_READING_COUNT);
-      level.set(withTiming(meterLevel, { duration, easing: Easing.out(Easing.quad) }));
-      peakLevel.set(Math.max(...recentLevels));
-    });
-  }, [capture, level, peakLevel]);
+  useEffect(
+    () =>
+      capture.recentReadings.subscribe((readings) => {
+        const levels = readings.slice(-PEAK_HOLD_READING_COUNT).map(({ meterLevel }) => meterLevel);
+        const latestLevel = levels.at(-1) ?? 0;
+        const duration = latestLevel > (levels.at(-2) ?? 0) ? ATTACK_MS : RELEASE_MS;
+        level.set(withTiming(latestLevel, { duration, easing: Easing.out(Easing.quad) }));
+        peakLevel.set(Math.max(0, ...levels));
+      }),
+    [capture, level, peakLevel],
+  );
 
   const fillStyle = useAnimatedStyle(() => ({ width: Math.round(level.get() / LEVELS_PER_SEGMENT) * pitch }));
   const peakStyle = useAnimatedStyle(() => {

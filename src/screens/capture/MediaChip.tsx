@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../theme/ThemeProvider';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName } from '../../theme/tokens';
+
+interface MediaChipProps {
+  text: string;
+  /** What a screen reader says. */
+  label: string;
+  leadingIcon?: LucideIcon;
+  trailingIcon: LucideIcon;
+  color?: ColorName;
+  /** Lets a narrow row shorten `text`. */
+  canTruncate?: boolean;
+  onPress: () => void;
+}
+
+/** A chip that stays readable over the camera's image. */
+export function MediaChip(props: MediaChipProps): ReactElement {
+  const { text, label, leadingIcon: LeadingIcon, trailingIcon: TrailingIcon, color = 'text', onPress } = props;
+  const iconColor = useTheme().colors[color];
+  return (
+    <Touchable label={label} onPress={onPress} style={[styles.target, props.canTruncate && styles.truncatedTarget]}>
+      <View style={styles.chip}>
+        {LeadingIcon && (
+          <View>
+            <LeadingIcon size={16} color={iconColor} />
+          </View>
+        )}
+        <Text variant="callout" weight="semibold" color={color} numberOfLines={1}>
+          {text}
+        </Text>
+        <View>
+          <TrailingIcon size={16} color={iconColor} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  truncatedTarget: { flexShrink: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 14,
+    paddingRight: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: MEDIA_COLORS.capsule,
+  },
+});

@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bed from 'lucide-react-native/icons/bed';
+import Bird from 'lucide-react-native/icons/bird';
+import Dog from 'lucide-react-native/icons/dog';
+import House from 'lucide-react-native/icons/house';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { OptionRow } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { getPurposeChanges, PURPOSES, type Purpose, type PurposeId } from '../../core/settings/purposes';
+import { useSettings } from '../../hooks/useSettings';
+import { useTheme } from '../../theme/ThemeProvider';
+import { getTintColor, RADIUS, SPACING } from '../../theme/tokens';
+
+export const PURPOSE_ICONS: Record<PurposeId, LucideIcon> = {
+  neighbours: House,
+  sleep: Bed,
+  pet: Dog,
+  wildlife: Bird,
+  impact: Zap,
+};
+
+function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.tile, { backgroundColor: getTintColor(colors.accent) }]}>
+      <Icon size={22} color={colors.accentText} />
+    </View>
+  );
+}
+
+interface PurposeSheetProps {
+  initialPurpose: Purpose | null;
+  onClose: () => void;
+}
+
+/** No setting changes before "Use these settings". */
+export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): ReactElement {
+  const [, updateSettings] = useSettings();
+  const [selectedPurpose, setSelectedPurpose] = useState(initialPurpose);
+
+  function applySelection(): void {
+    if (selectedPurpose) updateSettings(getPurposeChanges(selectedPurpose));
+    onClose();
+  }
+
+  return (
+    <Sheet title="What do you want to catch?" closeLabel={null} onClose={onClose}>
+      <Section>
+        {PURPOSES.map((purpose) => (
+          <OptionRow
+            key={purpose.id}
+            label={purpose.name}
+            description={purpose.description}
+            leading={<IconTile icon={PURPOSE_ICONS[purpose.id]} />}
+            trailing={<Checkbox isChecked={purpose === selectedPurpose} />}
+            isChecked={purpose === selectedPurpose}
+            onPress={() => setSelectedPurpose(purpose)}
+          />
+        ))}
+      </Section>
+      <Button label="Use these settings" isDisabled={selectedPurpose === null} onPress={applySelection} />
+      <Text variant="caption" color="textSecondary" isCentered>
+        You can change each one in Settings.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { marginVertical: SPACING.xs, padding: 11, borderRadius: RADIUS.control },
+});

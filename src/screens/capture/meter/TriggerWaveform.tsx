@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { LevelBars, type LevelBarsProps } from '../../../components/LevelBars';
+import { MAX_LEVEL } from '../../../core/audio/level';
+import { getMeterThreshold } from '../../../core/audio/trigger';
+import { getTriggerConfig } from '../../../core/settings/settings';
+import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
+import { useServices } from '../../../hooks/useServices';
+
+/** One bar for each reading. */
+export const WAVEFORM_READING_COUNT = 36;
+/** The distance between the two trigger lines, as a share of the height. */
+const THRESHOLD_PERCENT = 36;
+
+/** Puts every `threshold` on the lines. The square root lets a sound that is just over it visibly cross them. */
+function getHeightPercent(meterLevel: number, threshold: number): number {
+  if (meterLevel < threshold) return (THRESHOLD_PERCENT * meterLevel) / threshold;
+  const excessFraction = (meterLevel - threshold) / Math.max(1, MAX_LEVEL - threshold);
+  return THRESHOLD_PERCENT + (100 - THRESHOLD_PERCENT) * Math.sqrt(excessFraction);
+}
+
+/** The latest readings between the trigger lines, newest on the right. It renders on every reading. */
+export function TriggerWaveform(barProps: Pick<LevelBarsProps, 'height' | 'color' | 'highlightColor'>): ReactElement {
+  const threshold = getMeterThreshold(getTriggerConfig(useCaptureSettings()));
+  const readings = useStore(useServices().capture.recentReadings);
+  const bars = Array.from({ length: WAVEFORM_READING_COUNT }, (_, index) => {
+    const reading = readings.at(index - WAVEFORM_READING_COUNT);
+    if (!reading) return { heightPercent: 0, isHighlighted: false };
+    const { meterLevel } = reading;
+    return { heightPercent: getHeightPercent(meterLevel, threshold), isHighlighted: meterLevel >= threshold };
+  });
+  return <LevelBars bars={bars} alignment="center" thresholdPercent={THRESHOLD_PERCENT} {...barProps} />;
+}

@@ -1,0 +1,63 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '../../../components/Banner';
+import type { Action } from '../../../components/Button';
+import { CONDITION_TEXTS } from '../../../components/captureCondition';
+import { MicrophoneProblem } from '../../../components/MicrophoneProblem';
+import type { Notice } from '../../../core/notices';
+import type { Restriction } from '../../../core/sessions/session';
+import { hasUnacknowledgedStop } from '../../../core/sessions/sessionService';
+import { getDeviceTime } from '../../../core/time/zonedTime';
+import { useDateFormatter, useTodayIndex } from '../../../hooks/useDateFormatter';
+import { useServices } from '../../../hooks/useServices';
+import type { ControlStates } from '../controlStates';
+import { useCaptureActions } from '../useCaptureActions';
+import { BriefSoundBanner } from './BriefSoundBanner';
+import { formatEventTime, getNoticeText } from './noticeTexts';
+import { SessionEndBanner } from './SessionEndBanner';
+
+function RestrictionBanner({ reason }: { reason: Restriction['reason'] }): ReactElement {
+  const { capture } = useServices();
+  const { openScreen } = useCaptureActions();
+  const actions: Record<Restriction['reason'], Action> = {
+    cameraFailed: { label: 'Try again', onPress: capture.retryCamera },
+    storage: { label: 'Free up space', onPress: () => openScreen('StorageUsage') },
+    liteLimit: { label: 'Upgrade', onPress: () => openScreen('Upgrade') },
+  };
+  return <Banner {...CONDITION_TEXTS[reason]} actions={[actions[reason]]} />;
+}
+
+function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
+  const { notices } = useServices();
+  const { title, description } = getNoticeText(notice);
+  const timeText = formatEventTime(getDeviceTime(notice.epochMs), useDateFormatter(), useTodayIndex());
+  return (
+    <Banner
+      title={title}
+      description={`${timeText} · ${description}`}
+      icon={notice.kind === 'recordingRecovered' ? CircleCheck : undefined}
+      onDismiss={() => notices.dismissNotice(notice.kind)}
+    />
+  );
+}
+
+/** What is wrong now, how the last session ended, and the latest event. Dismissing an event shows the one before. */
+export function CaptureNotices({ controls }: { controls: ControlStates }): ReactElement {
+  const { capture, notices, sessions } = useServices();
+  const restriction = useStore(capture.store, (state) => (state.gap ? null : state.restriction));
+  const endedSession = useStore(sessions.store, (state) =>
+    controls.isIdle ? state.sessions.find(hasUnacknowledgedStop) : undefined,
+  );
+  const notice = useStore(notices.store).find(({ kind }) => kind !== endedSession?.stopReason);
+
+  return (
+    <>
+      <MicrophoneProblem />
+      {restriction && <RestrictionBanner reason={restriction} />}
+      {endedSession && <SessionEndBanner sessionId={endedSession.id} canArm={controls.canArm} />}
+      {notice && <NoticeBanner notice={notice} />}
+      <BriefSoundBanner isHidden={endedSession !== undefined} />
+    </>
+  );
+}

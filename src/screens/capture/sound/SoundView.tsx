@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { Text } from '../../../components/Text';
+import type { SoundPeak } from '../../../core/audio/soundTracker';
+import type { CaptureState } from '../../../core/capture/captureState';
+import type { AudioReading } from '../../../core/capture/triggerStream';
+import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useServices } from '../../../hooks/useServices';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+import { TriggerWaveform, WAVEFORM_READING_COUNT } from '../meter/TriggerWaveform';
+import { useElapsedSec } from '../useElapsedSec';
+import { getActiveHeadline, getIdleHeadline, type Headline } from './soundHeadline';
+
+const WAVEFORM_HEIGHT_RANGE = { min: 36, max: 160 };
+/** In points, at a font scale of 1. */
+const HEADLINE_HEIGHT = 68;
+
+function HeadlineText({ title, description }: Headline): ReactElement {
+  return (
+    <>
+      <Text variant="title" role="heading" isCentered isTabular numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+      <Text variant="callout" color="textSecondary" isCentered isTabular style={styles.description}>
+        {description}
+      </Text>
+    </>
+  );
+}
+
+function findLatestPeak(readings: readonly AudioReading[]): SoundPeak | undefined {
+  return readings.slice(-WAVEFORM_READING_COUNT).flatMap(({ sound }) => sound?.peak ?? []).at(-1);
+}
+
+function IdleHeadline(): ReactElement {
+  const peak = useStore(useServices().capture.recentReadings, useShallow(findLatestPeak));
+  return <HeadlineText {...getIdleHeadline(peak, useCaptureSettings())} />;
+}
+
+function ActiveHeadline({ state }: { state: CaptureState }): ReactElement {
+  return <HeadlineText {...getActiveHeadline(state, useCaptureSettings(), useElapsedSec(state.phaseStartMs))} />;
+}
+
+/** Sound mode's counterpart of the camera's image. It takes the height that notices leave, and omits what does not fit. */
+export function SoundView({ state }: { state: CaptureState }): ReactElement {
+  const { colors, systemFontScale, maxFontScale } = useTheme();
+  const [{ height }, handleLayout] = useLayoutSize();
+  const headlineHeight = HEADLINE_HEIGHT * Math.min(systemFontScale, maxFontScale);
+  const waveformHeight = Math.min(WAVEFORM_HEIGHT_RANGE.max, height - headlineHeight - SPACING.xxl);
+
+  return (
+    <View onLayout={handleLayout} style={styles.container}>
+      <View style={styles.content}>
+        {waveformHeight >= WAVEFORM_HEIGHT_RANGE.min && (
+          <TriggerWaveform
+            height={waveformHeight}
+            highlightColor={state.phase === 'recording' ? colors.danger : colors.accent}
+          />
+        )}
+        {height >= headlineHeight && (
+          <View style={{ minHeight: headlineHeight }}>
+            {state.phase === 'idle' ? <IdleHeadline /> : <ActiveHeadline state={state} />}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { ...StyleSheet.absoluteFill, justifyContent: 'center', gap: SPACING.md },
+  description: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,87 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Text } from '../../../components/Text';
+import { getRemainingRecordingSec } from '../../../core/capture/limits/freeSpace';
+import { getRecordingTime } from '../../../core/library/recording';
+import { startInterval } from '../../../core/time/timers';
+import { useCaptureSettings, useIsCaptureActive } from '../../../hooks/useCaptureSettings';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useQuotaText } from '../../../hooks/useQuotaText';
+import { useServices } from '../../../hooks/useServices';
+import { useSessionRecordings } from '../../../hooks/useSessionRecordings';
+import { describeCaptures, describeRemainingCapacity, describeSessionRecordings } from './summaryTexts';
+
+const FREE_SPACE_INTERVAL_MS = 5000;
+
+function useFreeSpaceBytes(): number | null {
+  const { clock, files, logError } = useServices().adapters;
+  const [freeSpaceBytes, setFreeSpaceBytes] = useState<number | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      function readFreeSpace(): void {
+        files.getFreeSpaceBytes().then(setFreeSpaceBytes, (error: unknown) => logError('Reading free space', error));
+      }
+      readFreeSpace();
+      return startInterval(clock, FREE_SPACE_INTERVAL_MS, readFreeSpace);
+    }, [clock, files, logError]),
+  );
+  return freeSpaceBytes;
+}
+
+/** Lite's count for the current mode. `null` in the full edition. */
+function useModeQuotaText(): string | null {
+  return useQuotaText(useCaptureSettings().mode === 'audio' ? 'audio' : 'video');
+}
+
+function Summary({ parts }: { parts: readonly (string | false | null | undefined)[] }): ReactElement {
+  const { hasStopTime, stopMinuteOfDay } = useCaptureSettings();
+  const formatter = useDateFormatter();
+  const stopText = hasStopTime && `Stops at ${formatter.formatMinuteOfDay(stopMinuteOfDay)}`;
+  return (
+    <Text variant="caption" isCentered>
+      {[...parts, stopText].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+/** What arming would do, or what applies to the running manual recording. */
+export function SettingsSummary(): ReactElement {
+  const settings = useCaptureSettings();
+  const isIdle = !useIsCaptureActive();
+  const freeSpaceBytes = useFreeSpaceBytes();
+  const capacityText =
+    freeSpaceBytes !== null &&
+    settings.mode !== 'photo' &&
+    describeRemainingCapacity(getRemainingRecordingSec(freeSpaceBytes, settings));
+  return (
+    <Summary
+      parts={[
+        describeCaptures(settings),
+        isIdle && (settings.autoRearm ? 'Re-arms' : 'Once'),
+        useModeQuotaText() ?? capacityText,
+        isIdle && settings.startDelayMinutes > 0 && `Starts after ${settings.startDelayMinutes} min`,
+      ]}
+    />
+  );
+}
+
+/** What the running session has recorded. */
+export function SessionSummary({ sessionId }: { sessionId: string }): ReactElement {
+  const formatter = useDateFormatter();
+  const recordings = useSessionRecordings(sessionId);
+  const unsavedCaptures = useStore(useServices().saveQueue.store).filter(
+    ({ row }) => row.sessionId === sessionId && !recordings.some(({ id }) => id === row.id),
+  );
+  const [latestRecording] = recordings;
+  return (
+    <Summary
+      parts={[
+        describeSessionRecordings(recordings.length, unsavedCaptures),
+        latestRecording && `Last at ${formatter.formatTime(getRecordingTime(latestRecording))}`,
+        useModeQuotaText(),
+      ]}
+    />
+  );
+}
