@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useRef, useState, type ReactEleme
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { useFeedback, type DialogOptions } from '../hooks/useFeedback';
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -128,7 +128,8 @@ export function Sheet(props: SheetProps): ReactElement {
     >
       {/* On Android a `Modal` is outside the app's root view, and gestures need one. */}
       <GestureHandlerRootView>
-        <ThemeProvider colorScheme={rootColorScheme}>
+        {/* A sheet covers the Listening bar, so it needs the window's insets and not its screen's. */}
+<SafeAreaProvider><ThemeProvider colorScheme={rootColorScheme}>
           <FeedbackLayer>
             <Pressable accessible={false} focusable={false} onPress={handleBackdropPress} style={styles.backdrop} />
             <KeyboardAvoidingView
@@ -139,7 +140,7 @@ export function Sheet(props: SheetProps): ReactElement {
               <SheetPanel {...props} onDismiss={handleDismiss} />
             </KeyboardAvoidingView>
           </FeedbackLayer>
-        </ThemeProvider>
+        </ThemeProvider></SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -80,7 +80,11 @@ export async function renderApp(phone = createAppPhone()) {
         fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } }),
       ),
     /** The native header's back button. */
-    goBack: () => performAction(() => getTopScreen().props.onDismissed({ nativeEvent: { dismissCount: 1 } })),
+    goBack() {
+      const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = getTopScreen().props;
+      const handleDismiss = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+      return performAction(() => handleDismiss({ nativeEvent: { dismissCount: 1 } }));
+    },
     advanceBy: (durationMs: number) => performAction(() => phone.advanceBy(durationMs)),
     makeSound: (level?: number, durationMs?: number) => performAction(() => phone.makeSound(level, durationMs)),
     /** Kills the process and launches the app again. */

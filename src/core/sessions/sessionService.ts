@@ -51,11 +51,16 @@ export interface SessionService {
 
 /** A shorter session that the user ended was a trial, whose report needs no notice. */
 const MIN_ANNOUNCED_DURATION_MS = 5 * MINUTE_MS;
+/** From this duration on, a trial in which the level trigger never fired is announced, with the likely cause. */
+const MIN_ANNOUNCED_MISS_DURATION_MS = 20_000;
 
 /** True while Capture should say that the session has ended. */
 export function hasUnacknowledgedStop(session: Session): boolean {
   if (session.isStopAcknowledged || session.stopReason === 'continued') return false;
-  return session.stopReason !== 'user' || getDurationMs(session) >= MIN_ANNOUNCED_DURATION_MS;
+  if (session.stopReason !== 'user') return true;
+  // Storage format 1 (`isEstimated`) left every trial unacknowledged.
+  const hasLevelTriggerMissed = session.trigger.mode === 'level' && session.incidents.length === 0 && !session.isEstimated;
+  return getDurationMs(session) >= (hasLevelTriggerMissed ? MIN_ANNOUNCED_MISS_DURATION_MS : MIN_ANNOUNCED_DURATION_MS);
 }
 
 /** The running session and the ended ones, newest first. */

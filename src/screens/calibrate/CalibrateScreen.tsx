@@ -1,6 +1,9 @@
+import Info from 'lucide-react-native/icons/info';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MicrophoneProblem, useHasMicrophone } from '../../components/MicrophoneProblem';
@@ -9,16 +12,18 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
 import { getSuggestedThreshold } from '../../core/audio/calibration';
-import { getMeterThreshold, sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
+import { sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
 import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
-import { getTriggerConfig, THRESHOLD_RANGE, type TriggerSettings } from '../../core/settings/settings';
+import { getTriggerConfig, THRESHOLD_RANGE } from '../../core/settings/settings';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../navigation/routes';
 import { CalibrationChart } from './CalibrationChart';
 import { LiveLevel } from './LiveLevel';
 import { useCalibration } from './useCalibration';
+import { useTriggerDraft } from './useTriggerDraft';
 
 /** Below this window height the number and the chart shrink, so that the control stays in view. */
 const MIN_FULL_SIZE_HEIGHT = 760;
@@ -35,21 +40,28 @@ const SENSITIVITY_DESCRIPTIONS: Record<Sensitivity, string> = {
 };
 
 export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): ReactElement {
-  const [{ triggerMode, threshold, sensitivity }, updateSettings] = useSettings();
-  const [draft, setDraft] = useState<TriggerSettings>({ triggerMode, threshold, sensitivity });
-  const store = useCalibration(draft);
+  const [, updateSettings] = useSettings();
+  const [draft, editDraft] = useTriggerDraft();
+  const activeSettings = useStore(useServices().capture.store, (state) => state.activeSettings);
+  // A running session has the app's one trigger, so the meter then shows the session's and not the draft.
+  const meteredSettings = activeSettings ?? draft;
+  const config = getTriggerConfig(meteredSettings);
+  const store = useCalibration(meteredSettings);
+  const canSuggest = useStore(store, ({ readings }) => readings.length > 0);
   const hasMicrophone = useHasMicrophone();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT || activeSettings !== null;
   const isLandscape = useIsLandscape();
-  const isFixed = draft.triggerMode === 'level';
-  const liveLevel = hasMicrophone ? (
-    <LiveLevel store={store} triggerMode={draft.triggerMode} isCompact={isCompact} />
-  ) : (
-    <MicrophoneProblem hasAction />
+  const liveLevel = hasMicrophone && (
+    <LiveLevel
+      store={store}
+      config={config}
+      isCompact={isCompact}
+      onSelectAutomatic={() => editDraft({ triggerMode: 'adaptive' })}
+    />
   );
 
-  function editDraft(changes: Partial<TriggerSettings>): void {
-    setDraft({ ...draft, ...changes });
+  function suggestFixedLevel(): void {
+    editDraft({ triggerMode: 'level', threshold: getSuggestedThreshold(store.getState()) ?? draft.threshold });
   }
 
   function saveDraft(): void {
@@ -61,16 +73,7 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
     <Screen
       footer={
         <View style={styles.buttons}>
-          {isFixed && (
-            <Button
-              variant="secondary"
-              icon={WandSparkles}
-              label="Suggest"
-              isDisabled={!hasMicrophone}
-              onPress={() => editDraft({ threshold: getSuggestedThreshold(store.getState()) ?? draft.threshold })}
-              style={styles.button}
-            />
-          )}
+          <Button variant="secondary" icon={WandSparkles} label="Suggest" isDisabled={!canSuggest} onPress={suggestFixedLevel} style={styles.button} />
           <Button label="Save" onPress={saveDraft} style={styles.button} />
         </View>
       }
@@ -80,18 +83,22 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
         value={draft.triggerMode}
         onChange={(value) => editDraft({ triggerMode: value })}
       />
+      {activeSettings && (
+        <Banner icon={Info} title="A change applies next time" description="The chart shows the trigger that is listening now." />
+      )}
+      <MicrophoneProblem />
       {!isLandscape && liveLevel}
       <View style={[styles.cards, isLandscape && styles.cardRow]}>
         <View style={isLandscape && styles.cardColumn}>
           <CalibrationChart
             store={store}
-            threshold={getMeterThreshold(getTriggerConfig(draft))}
+            config={config}
             isCompact={isCompact}
           />
         </View>
         <View style={isLandscape && styles.cardColumn}>
           {isLandscape && liveLevel}
-          {isFixed ? (
+          {draft.triggerMode === 'level' ? (
             <Slider
               label="Trigger level"
               value={draft.threshold}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
 import { LevelBars } from '../../components/LevelBars';
-import { Statistics } from '../../components/Statistics';
+import { Statistics, type Statistic } from '../../components/Statistics';
 import { Text } from '../../components/Text';
 import {
   CALIBRATION_READING_COUNT,
@@ -11,6 +11,9 @@ import {
   getBackgroundLevel,
   type Calibration,
 } from '../../core/audio/calibration';
+import { getThresholdDb } from '../../core/audio/meterScale';
+import { getMeterThreshold, type TriggerConfig } from '../../core/audio/trigger';
+import { formatDb } from '../../core/format/quantities';
 import type { Observable } from '../../ports/observable';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -19,13 +22,33 @@ const MARK_SIZE = 8;
 
 interface CalibrationChartProps {
   store: Observable<Calibration>;
-  threshold: number;
+  config: TriggerConfig;
   isCompact: boolean;
 }
 
-export function CalibrationChart({ store, threshold, isCompact }: CalibrationChartProps): ReactElement {
+/** In the unit of the chart: the level for the level trigger, dB above the background for the adaptive one. */
+function listScaleStatistics(calibration: Calibration, config: TriggerConfig): Statistic[] {
+  if (config.mode === 'adaptive') {
+    return [
+      { label: 'Trigger line', value: formatDb(getThresholdDb(config.sensitivity)) },
+      { label: 'Peak', value: formatDb(calibration.peakAboveBackgroundDb) },
+    ];
+  }
+  return [
+    { label: 'Background', value: String(Math.round(getBackgroundLevel(calibration) ?? 0)) },
+    { label: 'Peak', value: String(Math.round(calibration.peakLevel)) },
+  ];
+}
+
+function describeRecordCount(calibration: Calibration, config: TriggerConfig): string {
+  const problem = config.mode === 'level' ? findFixedLevelProblem(calibration, config.threshold) : null;
+  return problem === 'belowBackground' ? 'Always' : `${calibration.wouldRecordCount}×`;
+}
+
+export function CalibrationChart({ store, config, isCompact }: CalibrationChartProps): ReactElement {
   const styles = useStyles();
   const calibration = useStore(store);
+  const threshold = getMeterThreshold(config);
   const slots = Array.from({ length: CALIBRATION_READING_COUNT }, (_, index) =>
     calibration.readings.at(index - CALIBRATION_READING_COUNT),
   );
@@ -66,11 +89,7 @@ export function CalibrationChart({ store, threshold, isCompact }: CalibrationCha
       </View>
       <Statistics
         isCentered
-        statistics={[
-          { label: 'Background', value: String(Math.round(getBackgroundLevel(calibration) ?? 0)) },
-          { label: 'Peak', value: String(Math.round(calibration.peakLevel)) },
-          { label: 'Would record', value: `${calibration.wouldRecordCount}×` },
-        ]}
+        statistics={[...listScaleStatistics(calibration, config), { label: 'Would record', value: describeRecordCount(calibration, config) }]}
       />
     </Card>
   );

@@ -1,46 +1,80 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
-import { findBackgroundProblem, type BackgroundProblem, type Calibration } from '../../core/audio/calibration';
-import type { Settings } from '../../core/settings/settings';
+import { findFixedLevelProblem, type Calibration, type FixedLevelProblem } from '../../core/audio/calibration';
+import type { TriggerConfig } from '../../core/audio/trigger';
+import { describeMeterValue, getMeterValue } from '../../core/format/meterText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Observable } from '../../ports/observable';
+import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
-const HINTS: Record<Settings['triggerMode'], string> = {
+const HINTS: Record<TriggerConfig['mode'], string> = {
   level: 'Stay quiet for a moment, then tap Suggest',
-  adaptive: 'Records whatever stands out. Try a knock.',
+  adaptive: 'above the background. Try a knock.',
 };
 
-const RECOMMENDATIONS: Record<BackgroundProblem, string> = {
-  belowScale: 'Very quiet here. Automatic works better.',
-  unsteady: 'Uneven noise. Automatic works better.',
+const PROBLEM_TEXTS: Record<FixedLevelProblem, string> = {
+  belowBackground: 'The background is over this level, so it would record without end. Raise it, or tap Suggest.',
+  tooBrief: 'That sound was too brief for a fixed level.',
+  belowScale: 'It is too quiet here for a fixed level.',
+  unsteady: 'The noise is too uneven for a fixed level.',
 };
 
 interface LiveLevelProps {
   store: Observable<Calibration>;
-  triggerMode: Settings['triggerMode'];
+  config: TriggerConfig;
   isCompact: boolean;
+  onSelectAutomatic: () => void;
 }
 
-/** The current level above a hint, which a recommendation replaces so that the layout never moves. */
-export function LiveLevel({ store, triggerMode, isCompact }: LiveLevelProps): ReactElement {
-  const level = useStore(store, ({ readings }) => Math.round(readings.at(-1)?.level ?? 0));
+/** The current reading above a hint, which a problem replaces so that the slider never moves under a finger. */
+export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveLevelProps): ReactElement {
+  const value = useStore(store, ({ readings }) => getMeterValue(readings.at(-1), config.mode));
   const problem = useStore(store, (calibration) =>
-    triggerMode === 'level' ? findBackgroundProblem(calibration) : null,
+    config.mode === 'level' ? findFixedLevelProblem(calibration, config.threshold) : null,
   );
+  useAnnouncement(problem && PROBLEM_TEXTS[problem]);
+  const offersAutomatic = problem !== null && problem !== 'belowBackground';
+
   return (
     <View>
-      <Text variant={isCompact ? 'title' : 'display'} aria-label={`Level ${level}`} isCentered isTabular>
-        {level}
-      </Text>
-      <Text
-        variant={isCompact ? 'caption' : 'callout'}
-        color={problem ? 'accentText' : 'textSecondary'}
-        weight={problem ? 'semibold' : undefined}
-        isCentered
-      >
-        {problem ? RECOMMENDATIONS[problem] : HINTS[triggerMode]}
-      </Text>
+      <View accessible aria-label={describeMeterValue(value, config.mode)} style={styles.readout}>
+        <View style={EQUAL_COLUMN} />
+        <Text variant={isCompact ? 'title' : 'display'} isTabular>
+          {value}
+        </Text>
+        <Text variant="heading" color="textSecondary" style={EQUAL_COLUMN}>
+          {config.mode === 'adaptive' && 'dB'}
+        </Text>
+      </View>
+      <View style={styles.hint}>
+        <Text
+          variant={isCompact ? 'caption' : 'callout'}
+          color={problem ? 'accentText' : 'textSecondary'}
+          weight={problem ? 'semibold' : undefined}
+          isCentered={!offersAutomatic}
+        >
+          {problem ? PROBLEM_TEXTS[problem] : HINTS[config.mode]}
+        </Text>
+        {offersAutomatic && (
+          <View>
+            <Chip label="Use Automatic" onPress={onSelectAutomatic} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+});

@@ -5,28 +5,37 @@ import { getTriggerConfig, type TriggerSettings } from '../../core/settings/sett
 import { useServices } from '../../hooks/useServices';
 import type { Observable } from '../../ports/observable';
 
-/** Runs the unsaved trigger on the microphone. The result is a store, so that only its readers render on a level. */
-export function useCalibration(draft: TriggerSettings): Observable<Calibration> {
+/** Drops what the previous trigger decided. Each `level` holds for every trigger, so the background stays. */
+function clearDecisions(calibration: Calibration, triggerMode: TriggerSettings['triggerMode']): Calibration {
+  const { readings, peakLevel } = calibration;
+  const getMeterLevel = (level: number): number => (triggerMode === 'level' ? level : 0);
+  return {
+    ...EMPTY_CALIBRATION,
+    readings: readings.map((reading) => ({ ...reading, meterLevel: getMeterLevel(reading.level), wouldRecord: false })),
+    peakLevel,
+    peakMeterLevel: getMeterLevel(peakLevel),
+  };
+}
+
+/** Runs the given trigger on the microphone. The result is a store, so that only its readers render on a reading. */
+export function useCalibration({ triggerMode, threshold, sensitivity }: TriggerSettings): Observable<Calibration> {
   const { capture } = useServices();
   const [store] = useState(() => createStore(() => EMPTY_CALIBRATION));
 
   useEffect(
     () =>
-      capture.recentReadings.subscribe((readings) =>
-        store.setState((calibration) => readings.slice(-1).reduce(addCalibrationReading, calibration)),
-      ),
+      capture.recentReadings.subscribe((readings) => {
+        const reading = readings.at(-1);
+        store.setState(reading ? addCalibrationReading(store.getState(), reading) : { readings: [] });
+      }),
     [capture, store],
   );
 
-  // The two modes use different meter scales.
-  useEffect(() => store.setState(EMPTY_CALIBRATION), [store, draft.triggerMode]);
-
   useEffect(() => {
-    capture.previewTrigger(getTriggerConfig(draft));
-    store.setState({ wouldRecordCount: 0 });
-  }, [capture, store, draft]);
-
-  useEffect(() => () => capture.previewTrigger(null), [capture]);
+    capture.previewTrigger(getTriggerConfig({ triggerMode, threshold, sensitivity }));
+    store.setState(clearDecisions(store.getState(), triggerMode));
+    return () => capture.previewTrigger(null);
+  }, [capture, store, triggerMode, threshold, sensitivity]);
 
   return store;
 }
