@@ -82,7 +82,9 @@ export function Navigator(): ReactElement {
     >
       <StatusBar hidden={isDimmed} style={routeName === 'Capture' || theme.colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator
-        screenLayout={({ route, children }) => route.name === 'Capture' ? children : <ListeningBarLayout>{children}</ListeningBarLayout>}
+        screenLayout={({ route, children }) =>
+          route.name === 'Capture' ? children : <ListeningBarLayout>{children}</ListeningBarLayout>
+        }
         screenOptions={{
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',

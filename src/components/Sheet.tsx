@@ -129,18 +129,20 @@ export function Sheet(props: SheetProps): ReactElement {
       {/* On Android a `Modal` is outside the app's root view, and gestures need one. */}
       <GestureHandlerRootView>
         {/* A sheet covers the Listening bar, so it needs the window's insets and not its screen's. */}
-<SafeAreaProvider><ThemeProvider colorScheme={rootColorScheme}>
-          <FeedbackLayer>
-            <Pressable accessible={false} focusable={false} onPress={handleBackdropPress} style={styles.backdrop} />
-            <KeyboardAvoidingView
-              behavior="padding"
-              pointerEvents="box-none"
-              style={[styles.window, { paddingTop: top }]}
-            >
-              <SheetPanel {...props} onDismiss={handleDismiss} />
-            </KeyboardAvoidingView>
-          </FeedbackLayer>
-        </ThemeProvider></SafeAreaProvider>
+        <SafeAreaProvider>
+          <ThemeProvider colorScheme={rootColorScheme}>
+            <FeedbackLayer>
+              <Pressable accessible={false} focusable={false} onPress={handleBackdropPress} style={styles.backdrop} />
+              <KeyboardAvoidingView
+                behavior="padding"
+                pointerEvents="box-none"
+                style={[styles.window, { paddingTop: top }]}
+              >
+                <SheetPanel {...props} onDismiss={handleDismiss} />
+              </KeyboardAvoidingView>
+            </FeedbackLayer>
+          </ThemeProvider>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

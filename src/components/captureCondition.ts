@@ -22,7 +22,11 @@ export const CONDITION_TEXTS: Record<CaptureCondition, { icon: LucideIcon; title
     description: 'Listening goes on by itself as soon as the alarm or call ends.',
   },
   playback: { icon: Play, title: 'A recording is playing', description: 'Listening goes on by itself when it ends.' },
-  userPause: { icon: Pause, title: 'You paused from the notification', description: 'Nothing is heard until you resume.' },
+  userPause: {
+    icon: Pause,
+    title: 'You paused from the notification',
+    description: 'Nothing is heard until you resume.',
+  },
   noBuffers: {
     icon: MicOff,
     title: 'The microphone is not responding',

@@ -136,7 +136,7 @@ describe('storage errors', () => {
     app.phone.files.disk.freeSpaceBytes = 110_000_000;
     await app.advanceBy(2000 + SETTLE_MS);
 
-    expect(screen.getByText('The phone ran out of space.')).toBeOnTheScreen();
+    expect(screen.getByText(/The phone ran out of space/)).toBeOnTheScreen();
     expect(await app.loadStoredRecordings()).toHaveLength(1);
   });
 

@@ -55,7 +55,7 @@ describe('intro', () => {
     await backgroundAndResume(app);
 
     expect(getButton('Arm')).toBeEnabled();
-    expect(screen.getByText('Level 20')).toBeOnTheScreen();
+    expect(screen.getByText(/dB above background/)).toBeOnTheScreen();
   });
 
   test('Capture asks again after a refusal that the system lets it repeat', async () => {

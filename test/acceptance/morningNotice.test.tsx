@@ -5,7 +5,7 @@ const UNSEEN_NIGHT = { sessions: [{ stopReason: 'stopTime' as const, isStopAckno
 
 test('Capture offers the report of a night that ended as planned', async () => {
   const app = await openCapture(UNSEEN_NIGHT);
-  expect(screen.getByText('Listened for 8 h')).toBeOnTheScreen();
+  expect(screen.getByText(/^Listened for 8 h/)).toBeOnTheScreen();
 
   await app.press('See the report');
 

@@ -59,7 +59,8 @@ export function hasUnacknowledgedStop(session: Session): boolean {
   if (session.isStopAcknowledged || session.stopReason === 'continued') return false;
   if (session.stopReason !== 'user') return true;
   // Storage format 1 (`isEstimated`) left every trial unacknowledged.
-  const hasLevelTriggerMissed = session.trigger.mode === 'level' && session.incidents.length === 0 && !session.isEstimated;
+  const hasLevelTriggerMissed =
+    session.trigger.mode === 'level' && session.incidents.length === 0 && !session.isEstimated;
   return getDurationMs(session) >= (hasLevelTriggerMissed ? MIN_ANNOUNCED_MISS_DURATION_MS : MIN_ANNOUNCED_DURATION_MS);
 }
 

@@ -40,7 +40,14 @@ export const PURPOSES: readonly Purpose[] = [
     id: 'impact',
     name: 'A swing or an impact',
     description: '5 s videos from before the sound, low sensitivity, no dimming',
-    settings: { mode: 'video', lengthMode: 'fixed', lengthSec: 5, preRollVideo: true, sensitivity: 'low', dimScreen: false },
+    settings: {
+      mode: 'video',
+      lengthMode: 'fixed',
+      lengthSec: 5,
+      preRollVideo: true,
+      sensitivity: 'low',
+      dimScreen: false,
+    },
   },
 ];
 

@@ -73,7 +73,14 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
     <Screen
       footer={
         <View style={styles.buttons}>
-          <Button variant="secondary" icon={WandSparkles} label="Suggest" isDisabled={!canSuggest} onPress={suggestFixedLevel} style={styles.button} />
+          <Button
+            variant="secondary"
+            icon={WandSparkles}
+            label="Suggest"
+            isDisabled={!canSuggest}
+            onPress={suggestFixedLevel}
+            style={styles.button}
+          />
           <Button label="Save" onPress={saveDraft} style={styles.button} />
         </View>
       }
@@ -84,17 +91,17 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
         onChange={(value) => editDraft({ triggerMode: value })}
       />
       {activeSettings && (
-        <Banner icon={Info} title="A change applies next time" description="The chart shows the trigger that is listening now." />
+        <Banner
+          icon={Info}
+          title="A change applies next time"
+          description="The chart shows the trigger that is listening now."
+        />
       )}
       <MicrophoneProblem />
       {!isLandscape && liveLevel}
       <View style={[styles.cards, isLandscape && styles.cardRow]}>
         <View style={isLandscape && styles.cardColumn}>
-          <CalibrationChart
-            store={store}
-            config={config}
-            isCompact={isCompact}
-          />
+          <CalibrationChart store={store} config={config} isCompact={isCompact} />
         </View>
         <View style={isLandscape && styles.cardColumn}>
           {isLandscape && liveLevel}

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import {
   CALIBRATION_READING_COUNT,
   CALIBRATION_WINDOW_SEC,
+  findFixedLevelProblem,
   getBackgroundLevel,
   type Calibration,
 } from '../../core/audio/calibration';
@@ -89,7 +90,10 @@ export function CalibrationChart({ store, config, isCompact }: CalibrationChartP
       </View>
       <Statistics
         isCentered
-        statistics={[...listScaleStatistics(calibration, config), { label: 'Would record', value: describeRecordCount(calibration, config) }]}
+        statistics={[
+          ...listScaleStatistics(calibration, config),
+          { label: 'Would record', value: describeRecordCount(calibration, config) },
+        ]}
       />
     </Card>
   );

@@ -35,7 +35,10 @@ const OUTLINE_RADIUS = 62;
 function useDeviceStates(): DeviceStates {
   const hasCameraFailed = useStore(useServices().capture.cameraStatus, (status) => status === 'failed');
   const { isGranted } = usePermission('camera');
-  return { camera: !isGranted ? 'denied' : hasCameraFailed ? 'failed' : 'available', hasMicrophone: useHasMicrophone() };
+  return {
+    camera: !isGranted ? 'denied' : hasCameraFailed ? 'failed' : 'available',
+    hasMicrophone: useHasMicrophone(),
+  };
 }
 
 /** Renders on a change of state, never on a reading. */

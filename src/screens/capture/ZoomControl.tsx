@@ -39,7 +39,13 @@ export function ZoomControl(): ReactElement {
   return (
     <View style={styles.control}>
       <View style={styles.background} />
-      <IconButton icon={ZoomOut} label="Zoom out" color="text" isDisabled={zoomPercent === 0} onPress={() => stepZoom(-1)} />
+      <IconButton
+        icon={ZoomOut}
+        label="Zoom out"
+        color="text"
+        isDisabled={zoomPercent === 0}
+        onPress={() => stepZoom(-1)}
+      />
       <View
         accessible
         role="progressbar"
@@ -51,7 +57,13 @@ export function ZoomControl(): ReactElement {
       >
         <View style={[styles.fill, { width: `${zoomPercent}%` }]} />
       </View>
-      <IconButton icon={ZoomIn} label="Zoom in" color="text" isDisabled={zoomPercent === 100} onPress={() => stepZoom(1)} />
+      <IconButton
+        icon={ZoomIn}
+        label="Zoom in"
+        color="text"
+        isDisabled={zoomPercent === 100}
+        onPress={() => stepZoom(1)}
+      />
     </View>
   );
 }

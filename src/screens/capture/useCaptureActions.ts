@@ -66,7 +66,8 @@ const LEAVE_DIALOG: DialogOptions = {
 const NOTIFICATIONS_DIALOG: DialogOptions = {
   icon: Bell,
   title: 'It listens with the screen locked',
-  message: 'A notification tells you whether it is still listening. Your phone asks about that next. It records either way.',
+  message:
+    'A notification tells you whether it is still listening. Your phone asks about that next. It records either way.',
   cancelLabel: 'Continue',
 };
 

@@ -45,7 +45,8 @@ const PAGES: readonly IntroPage[] = [
   {
     Illustration: RecordingIllustration,
     title: 'The clip starts before the sound',
-    description: 'So the first bark or knock is in it. Film with the app open, or record sound only with your phone locked.',
+    description:
+      'So the first bark or knock is in it. Film with the app open, or record sound only with your phone locked.',
     permission: 'camera',
     permissionHint: 'Next, your phone asks for the camera (optional).',
   },

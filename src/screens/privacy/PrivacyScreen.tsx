@@ -21,14 +21,16 @@ export function PrivacyScreen(): ReactElement {
           Export them before you change phones or remove the app.
         </Explanation>
         <Explanation icon={AudioLines} title="What it hears while armed">
-          Sound and Photo mode store only the sound that is in a recording. A report keeps how loud it was, not what was said.
+          Sound and Photo mode store only the sound that is in a recording. A report keeps how loud it was, not what was
+          said.
         </Explanation>
         <Explanation icon={Video} title="In Video mode">
           Sound goes to a temporary file, so that a clip can start before its trigger. What no clip needs is deleted
           every few minutes and when you disarm. So is video from before the sound.
         </Explanation>
         <Explanation icon={Lock} title="With the screen locked">
-          Only Sound mode listens in the background, and only while it is armed or recording. Your phone shows its microphone sign for that time.
+          Only Sound mode listens in the background, and only while it is armed or recording. Your phone shows its
+          microphone sign for that time.
         </Explanation>
         <Explanation icon={TagIcon} title="Tag suggestions">
           They come from comparing your own recordings, on this phone.

@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { DateTimeRow } from '../../components/DateTimeRow';
-import { SwitchRow } from '../../components/Row';
+import { Row, SwitchRow } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { DIM_DELAY_SEC } from '../../core/capture/screenDimmer';
 import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
@@ -27,7 +27,10 @@ export function OvernightSection(): ReactElement {
   const stopTimeText = hasStopTime ? formatter.formatMinuteOfDay(stopMinuteOfDay) : 'Off';
 
   return (
-    <CaptureSection title="Overnight" footnote="Plug in a charger. Sound mode keeps listening with the phone locked. For Video and Photo, leave the app open.">
+    <CaptureSection
+      title="Overnight"
+      footnote="Plug in a charger. Sound mode keeps listening with the phone locked. For Video and Photo, leave the app open."
+    >
       <SheetRow icon={BedDouble} label="Start delay" valueText={formatDelay(startDelayMinutes)}>
         <NumberPicker
           label="Delay"
@@ -67,7 +70,11 @@ export function OvernightSection(): ReactElement {
         onChange={(value) => updateSettings({ dimScreen: value })}
       />
       {mode === 'audio' && !notifications.isGranted && (
-        <Row icon={BellOff} description="Notifications are off, so nothing tells you if listening stops." {...notifications.grantAction} />
+        <Row
+          icon={BellOff}
+          description="Notifications are off, so nothing tells you if listening stops."
+          {...notifications.grantAction}
+        />
       )}
     </CaptureSection>
   );

@@ -18,7 +18,9 @@ export const SAVE_FAILED_TEXT: NoticeText = {
 /** `2:47 am`, or `2:47 am on Thu 7 Jan` unless `time` is on the day `todayIndex`. */
 export function formatEventTime(time: ZonedTime, formatter: DateFormatter, todayIndex: number): string {
   const dayIndex = getLocalDayIndex(time);
-  return formatter.formatTime(time) + (dayIndex === todayIndex ? '' : ` on ${formatter.formatDate(dayIndex, todayIndex)}`);
+  return (
+    formatter.formatTime(time) + (dayIndex === todayIndex ? '' : ` on ${formatter.formatDate(dayIndex, todayIndex)}`)
+  );
 }
 
 export function getNoticeText({ kind, count }: Notice): NoticeText {

@@ -33,7 +33,10 @@ function HeadlineText({ title, description }: Headline): ReactElement {
 }
 
 function findLatestPeak(readings: readonly AudioReading[]): SoundPeak | undefined {
-  return readings.slice(-WAVEFORM_READING_COUNT).flatMap(({ sound }) => sound?.peak ?? []).at(-1);
+  return readings
+    .slice(-WAVEFORM_READING_COUNT)
+    .flatMap(({ sound }) => sound?.peak ?? [])
+    .at(-1);
 }
 
 function IdleHeadline(): ReactElement {
@@ -72,7 +75,7 @@ export function SoundView({ state }: { state: CaptureState }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  container: { flex: 1 },
   content: { ...StyleSheet.absoluteFill, justifyContent: 'center', gap: SPACING.md },
   description: { marginTop: SPACING.xs },
 });

@@ -55,7 +55,9 @@ export function getCaptureStatus(state: CaptureState, settings: Settings, elapse
       return { name: 'Countdown', suffix: ` ${state.countdownRemainingSec}`, icon: Timer, tone: 'neutral' };
     case 'armed': {
       const isSoundOnly = state.restriction === 'cameraFailed';
-      const label = isSoundOnly ? { name: 'Armed · sound only' } : { name: 'Armed', suffix: ` · ${formatTimer(elapsedSec)}` };
+      const label = isSoundOnly
+        ? { name: 'Armed · sound only' }
+        : { name: 'Armed', suffix: ` · ${formatTimer(elapsedSec)}` };
       return findDegradedStatus(state) ?? { ...label, icon: AudioLines, tone: 'accent' };
     }
     case 'recording':

@@ -1,0 +1,49 @@
+import type { Driver, Flow } from './driver';
+
+/** Repeats a click until one lies within a single buffer, which is too brief for the level trigger. */
+async function makeBriefSound({ page }: Driver): Promise<void> {
+  const hint = page.getByText('too brief').filter({ visible: true });
+  for (let attemptCount = 0; attemptCount < 5 && (await hint.count()) === 0; attemptCount++) {
+    await page.evaluate(() => window.preview.makeSound({ level: 75, durationMs: 20 }));
+    await page.waitForTimeout(730);
+  }
+}
+
+export const CALIBRATE_FLOWS: Flow[] = [
+  {
+    name: 'calibrate',
+    isMain: true,
+    setup: {},
+    async runSteps(driver) {
+      const { page, pressControl, waitForText, makeSound, setState, takeScreenshot } = driver;
+      await pressControl(/^Calibrate/);
+      await page.waitForTimeout(3500);
+      await makeSound(62);
+      await takeScreenshot('calibrate-automatic');
+      await pressControl('Fixed level');
+      await takeScreenshot('calibrate-fixed');
+      await makeBriefSound(driver);
+      await takeScreenshot('calibrate-too-brief');
+      await pressControl('Suggest');
+      await setState({ backgroundLevel: 55 });
+      await waitForText('without end');
+      await takeScreenshot('calibrate-under-background');
+      await pressControl(/back$/);
+      await takeScreenshot('calibrate-discard-dialog');
+    },
+  },
+  {
+    name: 'fixed-level',
+    setup: { settings: { triggerMode: 'level', dimScreen: false } },
+    async runSteps(driver) {
+      const { pressControl, waitForText, takeScreenshot } = driver;
+      await pressControl('Arm');
+      await waitForText(/^Armed/);
+      await makeBriefSound(driver);
+      await takeScreenshot('capture-too-brief');
+      await waitForText(/^Armed · 0:[2-5][1-9]/);
+      await pressControl('Disarm');
+      await takeScreenshot('capture-nothing-caught');
+    },
+  },
+];
