@@ -12,7 +12,7 @@ import { CHART_MAX_FONT_SCALE, useChartFontScale } from './useChartLimits';
 const CHARACTER_WIDTH = 9;
 /** How far a label may reach past either end of the axis, into its card's padding. */
 const MAX_OVERHANG = SPACING.sm;
-const LABEL_TOP = SPACING.sm;
+const LABEL_TOP = 6;
 
 /** The clock times under a chart, each centred on its tick mark. */
 export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactElement {
@@ -59,6 +59,6 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  mark: { position: 'absolute', top: 3, width: 1, height: 4, backgroundColor: colors.chartBar },
+  mark: { position: 'absolute', top: 0, width: 1, height: 4, backgroundColor: colors.chartBar },
   label: { position: 'absolute', top: LABEL_TOP },
 }));

@@ -31,11 +31,13 @@ interface SessionTimelineProps {
 
 /** The frame of a chart on a session's timeline: bands for gaps and raised backgrounds, clock times, and taps. */
 export function SessionTimeline({ session, axis, label, onPress, children }: SessionTimelineProps): ReactElement {
-  const bandColors = getBandColors(useTheme().colors);
+  const { colors } = useTheme();
+  const bandColors = getBandColors(colors);
   const [{ width }, handleLayout] = useLayoutSize();
   // A press counts where it began, since a finger slides a little before it lifts.
   const pressFractionRef = useRef(0);
   const isVisible = (period: Period): boolean => getOverlapMs(period, axis) > 0;
+  const backgrounds = session.raisedBackgrounds.filter(isVisible);
   const getBandWidth = (period: Period): number => (width * getOverlapMs(period, axis)) / getDurationMs(axis);
 
   function getBandStyle(period: Period, backgroundColor: string): ViewStyle {
@@ -49,8 +51,11 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
 
   return (
     <View accessible role="img" aria-label={label}>
-      <View onLayout={handleLayout}>
-        {session.raisedBackgrounds.filter(isVisible).map((background) => (
+      <View
+        onLayout={handleLayout}
+        style={[styles.plot, { borderColor: colors.separator }, backgrounds.length > 0 && styles.labeledPlot]}
+      >
+        {backgrounds.map((background) => (
           <View key={background.startMs} style={getBandStyle(background, bandColors.raisedBackground)}>
             {getBandWidth(background) >= MIN_LABELED_BAND_WIDTH && (
               <Text variant="caption" color="textSecondary" isCentered allowFontScaling={false}>
@@ -79,5 +84,8 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
 }
 
 const styles = StyleSheet.create({
+  plot: { paddingBottom: 2, borderBottomWidth: 1 },
+  // Keeps the bars below the dB of a band.
+  labeledPlot: { paddingTop: SPACING.xl },
   band: { position: 'absolute', top: 0, bottom: 0, paddingTop: SPACING.xs, borderRadius: SPACING.xs },
 });

@@ -40,11 +40,10 @@ export function createChartAxis(
   const roundUp = (timeMs: number, stepMs: number): number =>
     Math.ceil((timeMs + clockOffsetMs) / stepMs) * stepMs - clockOffsetMs;
 
-  /** The result spans whole minutes, so that the shortest chart still has a tick. */
-  function alignPeriod(intervalMs: number): Period {
-    const stepMs = Math.max(intervalMs, MINUTE_MS);
+  /** The result lasts at least a minute, so that the shortest chart still has a tick. */
+  function alignPeriod(stepMs: number): Period {
     const startMs = roundDown(period.startMs, stepMs);
-    return { startMs, endMs: Math.max(startMs + stepMs, roundUp(period.endMs, stepMs)) };
+    return { startMs, endMs: roundUp(Math.max(startMs + MINUTE_MS, period.endMs), stepMs) };
   }
 
   const intervalMs =

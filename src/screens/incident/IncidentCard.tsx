@@ -28,9 +28,8 @@ export function IncidentCard({ session, incident }: { session: Session; incident
   const sharedMs = isMeasured(incident) ? 0 : getDurationMs(incident) - incident.noiseMs;
   const sharedText = sharedMs > 0 ? ` · ${formatDurationMs(sharedMs)} of it counts in other incidents` : '';
   const isEstimated = session.isEstimated && isMeasured(incident);
-  // The history is relative to the background, so a raised background would be a flat line.
   const hasLevelChart =
-    incident.origin !== 'raisedBackground' &&
+    (isMeasured(incident) || incident.recordings.length > 0) &&
     getListenedPeriods(session).some((period) => getOverlapMs(period, incident) > 0);
 
   return (

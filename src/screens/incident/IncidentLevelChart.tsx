@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SessionTimeline } from '../../components/charts/SessionTimeline';
 import { useChartLimits } from '../../components/charts/useChartLimits';
@@ -8,10 +8,13 @@ import { createSessionAxis } from '../../core/sessions/chartAxis';
 import { createLevelBars } from '../../core/sessions/levelChart';
 import type { Period } from '../../core/sessions/period';
 import type { Session } from '../../core/sessions/session';
+import { SECOND_MS } from '../../core/time/units';
 import { useServices } from '../../hooks/useServices';
 
 const CHART_HEIGHT = 88;
 const MIN_BAR_PITCH = 4;
+/** Of background, shown before and after the incident. */
+const MARGIN_MS = 10 * SECOND_MS;
 
 type History = readonly number[] | 'failed';
 
@@ -39,7 +42,11 @@ interface IncidentLevelChartProps {
 export function IncidentLevelChart({ session, period, color, onPress }: IncidentLevelChartProps): ReactElement {
   const history = useHistory(session);
   const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH);
-  const axis = useMemo(() => createSessionAxis(session, period, limits), [session, period, limits]);
+  const axis = createSessionAxis(
+    session,
+    { startMs: period.startMs - MARGIN_MS, endMs: period.endMs + MARGIN_MS },
+    limits,
+  );
 
   if (history === 'failed') {
     return (

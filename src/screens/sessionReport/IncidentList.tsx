@@ -76,7 +76,9 @@ export function IncidentList({ report }: { report: SessionReport }): ReactElemen
 
   function renderRow(incident: IncidentReport): ReactElement {
     const IncidentRow = incident.isExcluded ? ExcludedRow : CountedRow;
-    const periodText = formatSessionPeriod(session, incident, formatter);
+    // Undo leaves space for the start time only.
+    const period = incident.isExcluded ? { ...incident, endMs: incident.startMs } : incident;
+    const periodText = formatSessionPeriod(session, period, formatter);
     return <IncidentRow key={incident.id} incident={incident} periodText={periodText} actions={actions} />;
   }
 
