@@ -100,7 +100,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Capture" component={CaptureScreen} options={{ headerShown: false }} />
             <Stack.Screen name="Calibrate" component={CalibrateScreen} />
             <Stack.Screen name="Library" component={LibraryScreen} />
-            <Stack.Screen name="Detail" component={DetailScreen} options={{ title: 'Recording' }} />
+            <Stack.Screen name="Detail" component={DetailScreen} options={{ headerShown: false }} />
             <Stack.Screen name="Similar" component={SimilarScreen} options={{ headerTitle: '' }} />
             <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
             <Stack.Screen name="StorageUsage" component={StorageUsageScreen} options={{ title: 'Space used' }} />

@@ -114,3 +114,12 @@ describeOn('ios', () => {
     await Promise.all([expect(createVideoThumbnail()).rejects.toThrow('did not load'), jest.runAllTimersAsync()]);
   });
 });
+
+test('writeVideoFrame keeps the size of the video', async () => {
+  fakeFileSystem.writeText(MEDIA_URI, JSON.stringify({ width: 640, height: 360 }));
+
+  await thumbnailer.writeVideoFrame('recordings/a', 2, 'thumbs/a.jpg');
+
+  const { width, height } = decodeJpeg(await new File(THUMBNAIL_URI).bytes());
+  expect({ width, height }).toEqual({ width: 640, height: 360 });
+});

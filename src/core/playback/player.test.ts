@@ -42,6 +42,10 @@ describe('position', () => {
     expect(player.store.getState().timeSec).toBe(expectedSec);
   });
 
+  test('starts a highlight 1 s before the peak', () => {
+    expect(loadPlayer({ selection: 'highlight' }).player.store.getState().timeSec).toBe(11);
+  });
+
   test('seeks over a quiet part', () => {
     const { player } = loadPlayer({ selection: 'sounds' });
     const { seekCount } = player.store.getState();
@@ -125,7 +129,7 @@ describe('listening', () => {
     expect(loadPlayer({ shouldPlay: false }).session.gapCount).toBe(0);
   });
 
-  test('stays paused until the sound has died away', async () => {
+  test('stays paused for LISTENING_RESUME_DELAY_MS after a pause', async () => {
     const { player, clock, session } = loadPlayer();
 
     player.pause();

@@ -17,9 +17,9 @@ import { useContentInsets } from '../../hooks/useContentInsets';
 import { useRecordingTitle } from '../../hooks/useDateFormatter';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 import type { LayoutProps } from './layoutProps';
 
-const MAX_FONT_SCALE = 1.2;
 const AUTO_PLAY_LABELS = { all: 'Playing all', highlights: 'Loudest moments' };
 
 interface DetailHeaderProps extends Pick<LayoutProps, 'playlist' | 'playback'> {
@@ -47,12 +47,16 @@ export function DetailHeader({
   const title = useRecordingTitle(recording);
   const positionText = recordings.length > 1 && `${formatInteger(index + 1)} of ${formatInteger(recordings.length)}`;
   const subtitle = [autoPlay && AUTO_PLAY_LABELS[autoPlay], positionText].filter(Boolean).join(' · ');
-  const textProps = { isCentered: actions.length === 0, numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = {
+    isCentered: actions.length === 0,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+  };
   const autoPlayAction = autoPlay
     ? { icon: CircleStop, label: 'Stay on this recording' }
     : { icon: ListVideo, label: 'Play all from here', description: 'Skips the quiet parts' };
   useAnnouncement(autoPlay ? null : title);
-  useLayoutEffect(() => navigation.setOptions({ title, headerShown: false }), [navigation, title]);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <View style={{ paddingTop: Math.max(top, SPACING.sm), paddingHorizontal }}>

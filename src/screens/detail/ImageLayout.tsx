@@ -15,6 +15,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 import { DetailHeader } from './DetailHeader';
 import { DetailsSheet, useCollapsedSheetHeight } from './DetailsSheet';
 import { FullScreenControls, ImageControls } from './ImageControls';
@@ -23,7 +24,6 @@ import type { LayoutProps } from './layoutProps';
 import { RecordingDetails } from './RecordingDetails';
 import { Pages, useSwipePager } from './SwipePager';
 
-const MAX_OVERLAY_FONT_SCALE = 1.2;
 const HEADER_SCRIM_STOPS = [
   { offset: 0, stopOpacity: 0.7 },
   { offset: 0.65, stopOpacity: 0.55 },
@@ -76,7 +76,7 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" hidden={overlay === 'none'} />}
       <View style={[styles.fill, hasBottomBars && { paddingBottom: collapsedSheetHeight }]}>
-        <ThemeProvider colorScheme="dark" maxFontScale={MAX_OVERLAY_FONT_SCALE}>
+        <ThemeProvider colorScheme="dark" maxFontScale={MAX_CONTROL_FONT_SCALE}>
           <View style={styles.stage}>
             <GestureDetector gesture={pager.gesture}>
               <View style={StyleSheet.absoluteFill}>

@@ -15,11 +15,11 @@ import { getPlaybackPath, isSoundMissing } from '../../core/library/recording';
 import type { PlaybackRate, Player } from '../../core/playback/player';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 import type { Playlist } from './useDetailPlayback';
 
 const PLAY_BUTTON_SIZE = 68;
 const SKIP_BUTTON_SIZE = 56;
-const MAX_FONT_SCALE = 1.2;
 const RATE_LABELS: Record<PlaybackRate, string> = { 0.25: '¼×', 0.5: '½×', 1: '1×', 2: '2×' };
 
 interface PlaybackControlsProps {
@@ -68,7 +68,7 @@ export function PlaybackControls({ playlist, player, isBusy }: PlaybackControlsP
           variant="callout"
           weight="semibold"
           color={rate === 1 ? 'text' : 'background'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {RATE_LABELS[rate]}
         </Text>

@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSuggestedTag } from '../../hooks/useSuggestedTag';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 
 const FAILURE_MESSAGE = 'That could not be saved. Try again.';
 
@@ -28,7 +29,7 @@ export function SuggestionCard({ recordingId }: { recordingId: string }): ReactE
       <View>
         <Sparkles size={22} color={colors.accentText} />
       </View>
-      <Text weight="semibold" style={styles.title}>
+      <Text weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.title}>
         Sounds like {tag.name}
       </Text>
       <Touchable

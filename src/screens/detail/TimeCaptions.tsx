@@ -7,6 +7,7 @@ import { isSoundMissing, type Recording } from '../../core/library/recording';
 import type { Player, PlayerState } from '../../core/playback/player';
 import { useServices } from '../../hooks/useServices';
 import { SPACING, type ColorName } from '../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 
 const MIN_DESCRIBED_PRE_ROLL_SEC = 0.5;
 
@@ -34,7 +35,12 @@ interface TimeCaptionsProps {
 export function TimeCaptions({ recording, player, color }: TimeCaptionsProps): ReactElement {
   const positionText = useStore(player.store, formatPosition);
   const isListening = useStore(useServices().capture.store, ({ phase }) => phase !== 'idle');
-  const textProps: TextProps = { variant: 'caption', color, isTabular: true };
+  const textProps: TextProps = {
+    variant: 'caption',
+    color,
+    isTabular: true,
+    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+  };
   return (
     <View style={styles.row}>
       <Text {...textProps} style={styles.time}>

@@ -85,9 +85,13 @@ class VideoPlayer extends SharedObject {
     return { remove: () => this.subscriptions.delete(subscription) };
   }
 
-  async generateThumbnailsAsync() {
+  async generateThumbnailsAsync(_timesSec: number[], { maxWidth = Infinity, maxHeight = Infinity } = {}) {
     this.assertLive();
-    return isIos && !this.isSourceLoaded ? [] : [ImageRef.load(this.uri)];
+    if (isIos && !this.isSourceLoaded) return [];
+    const frame = ImageRef.load(this.uri);
+    frame.release();
+    const scale = Math.min(1, maxWidth / frame.width, maxHeight / frame.height);
+    return [new ImageRef(frame.width * scale, frame.height * scale, frame.luma)];
   }
 
   emit(eventName: string, event?: object) {
