@@ -22,6 +22,7 @@ import { MapView } from './standIns/MapView';
 import { MediaPlayer } from './standIns/MediaPlayer';
 import { createMicrophoneStandIn } from './standIns/microphone';
 import { createThumbnailer } from './standIns/thumbnailer';
+import { createZipWriter } from './standIns/zipWriter';
 
 const FILES_DATABASE = 'files';
 const INDEX_DATABASE = 'index';
@@ -86,6 +87,7 @@ export async function createPreview(
     files,
     keyValueStore,
     thumbnailer: createThumbnailer(blobs),
+    zipWriter: createZipWriter(files),
     regionalSettings: createStore(readRegionalSettings),
     directoryPicker: { pickDirectory: async () => pickedDirectory },
     contactClient: contactServerUrl ? createContactClient(contactServerUrl) : null,

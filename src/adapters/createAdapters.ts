@@ -31,6 +31,7 @@ import { thumbnailer } from './thumbnailer';
 import { DateTimePicker } from './views/DateTimePicker';
 import { MapView } from './views/MapView';
 import { MediaPlayer } from './views/MediaPlayer';
+import { deleteZipWorkDirectory, zipWriter } from './zipWriter';
 
 /** Call it once: the adapters' native listeners last as long as the process. */
 export function createAdapters(): Adapters {
@@ -42,6 +43,7 @@ export function createAdapters(): Adapters {
 
   excludeDocumentsFromBackups().catch((error: unknown) => logError('Excluding documents from backups failed', error));
   deleteLocalDocumentCopies().catch((error: unknown) => logError('Deleting copies of picked files failed', error));
+  deleteZipWorkDirectory().catch((error: unknown) => logError('Deleting an unfinished ZIP failed', error));
 
   return {
     buildConfig,
@@ -67,6 +69,7 @@ export function createAdapters(): Adapters {
     shareSheet,
     photoLibrary,
     pdfRenderer,
+    zipWriter,
     directoryPicker,
     contactClient: contactServerUrl === null ? null : createContactClient(contactServerUrl),
     mailComposer,

@@ -12,8 +12,10 @@ export const shareSheet: ShareSheet = {
     const copiesByName = new Map<string, File>();
     for (const { path, fileName } of files) {
       if (copiesByName.has(fileName)) throw new Error(`fileName must be unique, received ${fileName} twice`);
-      const copy = prepareOutputFile(`${SHARE_DIRECTORY}/${fileName}`);
-      await new File(getStoreUri(path)).copy(copy, { overwrite: true });
+      const copyPath = `${SHARE_DIRECTORY}/${fileName}`;
+      const copy = prepareOutputFile(copyPath);
+      // With `overwrite`, expo-file-system deletes a file that is copied onto itself.
+      if (path !== copyPath) await new File(getStoreUri(path)).copy(copy, { overwrite: true });
       copiesByName.set(fileName, copy);
       onProgress(copiesByName.size);
     }

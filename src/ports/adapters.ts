@@ -6,7 +6,7 @@ import type { AppVisibility, Battery, Display, Haptics, MotionSensor, RegionalSe
 import type { DirectoryPicker, FileStore } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationProvider } from './location';
-import type { PdfRenderer, PhotoLibrary, ShareSheet, Thumbnailer } from './media';
+import type { PdfRenderer, PhotoLibrary, ShareSheet, Thumbnailer, ZipWriter } from './media';
 import type { Beeper, Microphone } from './microphone';
 import type { Observable } from './observable';
 import type { Permissions } from './permissions';
@@ -51,6 +51,7 @@ export interface Adapters {
   shareSheet: ShareSheet;
   photoLibrary: PhotoLibrary;
   pdfRenderer: PdfRenderer;
+  zipWriter: ZipWriter;
   directoryPicker: DirectoryPicker;
   /** `null` in a build without a server URL. */
   contactClient: ContactClient | null;

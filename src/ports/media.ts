@@ -18,7 +18,7 @@ export interface Thumbnailer {
 export interface SharedFile {
   /** A `FileStore` path. */
   path: string;
-  /** The name that the recipient sees. Its extension gives the type: mp4, mov, m4a, wav, jpg, pdf or csv. */
+  /** The name that the recipient sees. Its extension gives the type: mp4, mov, m4a, wav, jpg, pdf, csv or zip. */
   fileName: string;
 }
 
@@ -27,7 +27,8 @@ export interface ShareSheet {
   readonly needsSpaceForCopies: boolean;
   /**
    * Copies `files` under their `fileName`, reporting each copy, then opens the system's share sheet. Resolves when the
-   * sheet closes, also if the user cancels. The originals are not needed after that.
+   * sheet closes, also if the user cancels. The originals are not needed after that. A file that is already in
+   * `SHARE_DIRECTORY` under its `fileName` is shared without a copy.
    */
   shareFiles(files: readonly SharedFile[], onProgress: (copiedCount: number) => void): Promise<void>;
 }
@@ -50,4 +51,21 @@ export interface PageLayout {
 export interface PdfRenderer {
   /** Renders self-contained `html`, whose `@page` rule states the same layout, replacing a `FileStore` path. */
   renderPdf(html: string, pageLayout: PageLayout, outputPath: string): Promise<void>;
+}
+
+/** `fraction` is from 0 to 1. */
+export type FractionListener = (fraction: number) => void;
+
+export interface TaskOptions {
+  signal: AbortSignal;
+  onProgress: FractionListener;
+}
+
+export interface ZipWriter {
+  /**
+   * Writes `entries`, uncompressed and without directories, to a `FileStore` path. Calls must not overlap. It copies
+   * the entries first, which takes space if `ShareSheet.needsSpaceForCopies`. Rejects on an I/O error, and within one
+   * entry of an abort. Nothing that it wrote remains after a rejection, or after the launch that follows a kill.
+   */
+  writeZip(entries: readonly SharedFile[], outputPath: string, options: TaskOptions): Promise<void>;
 }

@@ -39,6 +39,14 @@ test('replaces the copy from an earlier share', async () => {
   expect(fakeShareSheet.receivedFiles).toEqual({ [VIDEO.fileName]: 'photo' });
 });
 
+test('shares a file that is already in the share directory', async () => {
+  fakeFileSystem.writeText('file:///app/Caches/share/diary.zip', 'archive');
+
+  await shareSheet.shareFiles([{ path: 'cache/share/diary.zip', fileName: 'diary.zip' }], ignoreProgress);
+
+  expect(fakeShareSheet.receivedFiles).toEqual({ 'diary.zip': 'archive' });
+});
+
 test('reports each copy', async () => {
   const copiedCounts: number[] = [];
 

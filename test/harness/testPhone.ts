@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createPermissionStatuses, createSimulatedDevice, type DeviceInputs } from '../../dev/standIns/simulatedDevice';
+import { createZipWriter } from '../../dev/standIns/zipWriter';
 import { createServices } from '../../src/core/createServices';
 import type { Settings } from '../../src/core/settings/settings';
 import { createSettingsService } from '../../src/core/settings/settingsService';
@@ -81,6 +82,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     files,
     keyValueStore,
     views,
+    zipWriter: createZipWriter(files),
     camera: camera.port,
     microphone: microphone.port,
     backgroundListening: backgroundListening.port,

@@ -117,7 +117,8 @@ export class File extends Path {
     writeAtOffset(this.uri, bytes, append ? getBytes(this.uri).length : 0);
   }
 
-  async copy(destination: File, options = {}) {
+  async copy(destination: File, options: { overwrite?: boolean } = {}) {
+    if (options.overwrite && destination.exists) destination.delete();
     destination.createEntry(getBytes(this.uri).slice(), options);
   }
 
