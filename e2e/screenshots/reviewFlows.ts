@@ -37,11 +37,10 @@ export const REVIEW_FLOWS: Flow[] = [
     async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
       await pressControl('Record');
       await waitForText(/0:0[2-9]/);
-      await setState({ storageFault: 'slowFiles' });
+      await setState({ storageFault: 'stalledFiles' });
       await pressControl('Stop');
       await pressControl('Library');
       await waitForText('Saving…');
-      await setState({ storageFault: 'stalledFiles' });
       await takeScreenshot('library-saving');
       await setState({ storageFault: 'none' });
       await pressControl(/^Sound, /);

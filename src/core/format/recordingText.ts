@@ -21,6 +21,12 @@ export function describePeak({ peakAboveBackgroundDb, peakLevel }: Recording): s
   return peakLevel === null ? '' : `Peak ${Math.round(peakLevel)}`;
 }
 
+/** `+27 dB`, else as `describePeak`. */
+export function describePeakBriefly(recording: Recording): string {
+  const { peakAboveBackgroundDb } = recording;
+  return peakAboveBackgroundDb === null ? describePeak(recording) : `+${formatDb(Math.max(0, peakAboveBackgroundDb))}`;
+}
+
 /** `0:32`, or `Photo`. */
 export function describeLength({ kind, durationSec }: Recording): string {
   return kind === 'photo' ? KIND_LABELS.photo : formatTimer(durationSec ?? 0);

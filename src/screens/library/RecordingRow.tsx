@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Envelope } from '../../components/Waveform';
-import { describeKindAndLength, describeOrigin, describePeak, getRowTexts } from '../../core/format/recordingText';
+import { describeKindAndLength, describeOrigin, describePeak, describePeakBriefly, getRowTexts } from '../../core/format/recordingText';
 import {
   findVisibleThumbnailPath,
   getRecordingTime,
@@ -61,7 +61,6 @@ export const RecordingRow = memo(function RecordingRow({
   const { title, details } = getRowTexts(recording, tags, timeText);
   const statusTexts = [isSoundMissing(recording) && 'No sound', suggestedTag && `Sounds like ${suggestedTag.name}`];
   const subtitleParts = [
-    sortBy === 'loudness' && describePeak(recording),
     ...details,
     trigger !== 'sound' && describeOrigin(recording),
     ...statusTexts,
@@ -97,6 +96,11 @@ export const RecordingRow = memo(function RecordingRow({
             {tags.slice(0, MAX_DOT_COUNT).map((tag) => (
               <TagDot key={tag.id} tag={tag} />
             ))}
+            {sortBy === 'loudness' && (
+              <Text variant="callout" weight="semibold" color="textSecondary" isTabular>
+                {describePeakBriefly(recording)}
+              </Text>
+            )}
           </View>
         </View>
         <Text variant="caption" color="textSecondary">

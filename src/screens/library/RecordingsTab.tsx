@@ -41,7 +41,7 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
     settings.store,
     useShallow(({ sortBy, sortDir }) => ({ sortBy, sortDir })),
   );
-  const [isSearching, setIsSearching] = useState(filter.searchText !== '');
+  const [isSearching, setIsSearching] = useState(false);
   const [isSorting, setIsSorting] = useState(false);
   const [isSelecting, setIsSelecting] = useState(false);
 

@@ -64,6 +64,8 @@ export function MapCard({ title, recordings, mapSize, pin = { x: 0, y: 0 }, onCl
 const useStyles = createThemedStyles((colors) => ({
   card: {
     position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.separator,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     boxShadow: '0 2px 16px rgba(0, 0, 0, 0.2)',
