@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS } from '../theme/tokens';
 
-/** Only the picture of a checkbox; the row around it carries the role and the state. */
+/** Draws `isChecked` only. The parent control sets `role` and `aria-checked`. */
 export function Checkbox({ isChecked }: { isChecked: boolean | 'mixed' }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../core/format/quantities';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import type { Action } from './Button';
@@ -17,12 +16,11 @@ interface ListHeadingProps {
   title: string;
   /** Follows `title`, such as a date. */
   caption?: string;
-  recordingCount?: number;
   leading?: ReactNode;
   action?: HeadingAction;
 }
 
-export function ListHeading({ title, caption, recordingCount, leading, action }: ListHeadingProps): ReactElement {
+export function ListHeading({ title, caption, leading, action }: ListHeadingProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.heading}>
@@ -37,11 +35,6 @@ export function ListHeading({ title, caption, recordingCount, leading, action }:
           </Text>
         )}
       </View>
-      {recordingCount !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {formatCount(recordingCount, 'recording')}
-        </Text>
-      )}
       {action && (
         <Touchable label={`${action.label}: ${title}`} onPress={action.onPress} style={styles.action}>
           {action.icon && <action.icon size={13} color={colors.accentText} fill={colors.accentText} />}

@@ -27,19 +27,12 @@ export function CompactRecordingRow({
   );
 }
 
-interface RecordingListProps {
-  recordings: readonly Recording[];
-  /** Called before a recording opens. */
-  onOpen?: () => void;
-}
-
 /** A compact list for a card or a sheet, whose rows open Detail. It is as tall as its rows, up to the space it has. */
-export function RecordingList({ recordings, onOpen }: RecordingListProps): ReactElement {
+export function RecordingList({ recordings }: { recordings: readonly Recording[] }): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
 
   function openRecording(recordingId: string): void {
-    onOpen?.();
     navigation.push('Detail', { recordingId, orderedIds: recordings.map(({ id }) => id) });
   }
 

@@ -167,10 +167,6 @@ export function compareNewestFirst(a: Recording, b: Recording): number {
   return a.createdAt > b.createdAt ? -1 : 1;
 }
 
-export function countVideos(recordings: readonly Recording[]): number {
-  return recordings.reduce((count, recording) => count + (recording.kind === 'video' ? 1 : 0), 0);
-}
-
 export function sumSizeBytes(recordings: readonly Recording[]): number {
   return sumBy(recordings, ({ sizeBytes }) => sizeBytes);
 }

@@ -5,7 +5,7 @@ import { getSharedFiles, MAX_SHARE_RECORDING_COUNT } from './sharing';
 
 const ignoreProgress = () => {};
 
-test('a shared file is named by its local time at the place of recording', () => {
+test('a shared file is named by the time in its own UTC offset', () => {
   const recording = createRecording({ createdAt: '2027-01-07T18:42:07.250Z', utcOffsetMinutes: 660 });
 
   expect(getSharedFiles(recording)).toEqual([{ path: recording.filePath, fileName: '2027-01-08_05-42-07_250.mp4' }]);

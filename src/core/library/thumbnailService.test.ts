@@ -1,5 +1,5 @@
 import { failStorage } from '../../../test/harness/captureDriver';
-import { listIds, loadTestLibrary } from '../../../test/harness/testLibrary';
+import { loadTestLibrary } from '../../../test/harness/testLibrary';
 
 const ignoreProgress = () => {};
 

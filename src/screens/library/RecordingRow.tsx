@@ -9,7 +9,13 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Envelope } from '../../components/Waveform';
-import { describeKindAndLength, describeOrigin, describePeak, describePeakBriefly, getRowTexts } from '../../core/format/recordingText';
+import {
+  describeKindAndLength,
+  describeOrigin,
+  describePeak,
+  describePeakBriefly,
+  getRowTexts,
+} from '../../core/format/recordingText';
 import {
   findVisibleThumbnailPath,
   getRecordingTime,
@@ -60,9 +66,10 @@ export const RecordingRow = memo(function RecordingRow({
   const timeText = sortBy === 'date' ? formatter.formatTime(getRecordingTime(recording)) : dayAndTimeText;
   const { title, details } = getRowTexts(recording, tags, timeText);
   const statusTexts = [isSoundMissing(recording) && 'No sound', suggestedTag && `Sounds like ${suggestedTag.name}`];
+  const hasSpaceForPeak = title === timeText && !suggestedTag && sortBy !== 'loudness';
   const subtitleParts = [
     ...details,
-    trigger !== 'sound' && describeOrigin(recording),
+    (trigger !== 'sound' || hasSpaceForPeak) && describeOrigin(recording),
     ...statusTexts,
   ];
   const labelParts = [
