@@ -20,6 +20,8 @@ export interface SyntheticVideoOptions {
   isPortrait: boolean;
   /** An integer. Each second starts with a key frame. */
   frameRate?: number;
+  /** Added to the presentation time of the frame at `index` in decode order. */
+  getFrameShiftSec?: (index: number) => number;
 }
 
 const AUDIO_PACKET_DURATION_SEC = 0.1;
@@ -54,6 +56,7 @@ export async function createSyntheticVideo({
   container,
   isPortrait,
   frameRate = 5,
+  getFrameShiftSec = () => 0,
 }: SyntheticVideoOptions): Promise<Uint8Array> {
   const format =
     container === 'mov' ? new MovOutputFormat({ fastStart: false }) : new Mp4OutputFormat({ fastStart: false });
@@ -65,7 +68,7 @@ export async function createSyntheticVideo({
   const frameCount = Math.ceil((durationSec - ROUNDING_TOLERANCE_SEC) * frameRate);
   for (let index = 0; index < frameCount; index++) {
     const type = index % frameRate === 0 ? 'key' : 'delta';
-    const timestampSec = index / frameRate;
+    const timestampSec = index / frameRate + getFrameShiftSec(index);
     const frameDurationSec = Math.min(1 / frameRate, durationSec - timestampSec);
     await source.add(new EncodedPacket(FRAME_PAYLOADS[type], type, timestampSec, frameDurationSec), VIDEO_METADATA);
   }

@@ -189,6 +189,14 @@ describe('failure', () => {
     expect(dependencies.files.listPaths()).toEqual(['audio', 'video']);
   });
 
+  test('reports the video file as unreadable when a frame is timed after the next key frame', async () => {
+    const video = Buffer.from(PORTRAIT_VIDEO);
+    const secondEntryOffset = video.indexOf('ctts') + 24;
+    video.writeInt32BE(20_000, secondEntryOffset);
+
+    await expect(createClip({}, { video })).rejects.toMatchObject({ name: 'UnreadableMediaError', path: 'video' });
+  });
+
   test.each([7, -4])('reports the audio file as unreadable when a clip at %d s is outside it', async (startSec) => {
     await expect(createClip({ videoStartSec: startSec, clipStartSec: startSec })).rejects.toMatchObject({
       name: 'UnreadableMediaError',

@@ -16,20 +16,25 @@ export interface MuxRequest {
   outputPath: string;
 }
 
+export interface MuxResult {
+  clipStartSec: number;
+  clipEndSec: number;
+}
+
 /**
  * Copies the packets of a video and an audio file into one MP4 that ends where the video ends, and resolves with the
- * clip's actual start. A clip that starts before the video holds its first frame, and starts no earlier than the
+ * clip's actual range. A clip that starts before the video holds its first frame, and starts no earlier than the
  * audio. A clip that starts inside the video starts at the key frame at or before `clipStartSec`.
  *
  * Rejects with `UnreadableMediaError` if the video is not playable or the audio has no packet inside the clip. An I/O
  * error passes through unchanged. No failure leaves a partial output.
  */
-export async function muxClip(dependencies: MuxDependencies, request: MuxRequest): Promise<{ clipStartSec: number }> {
+export async function muxClip(dependencies: MuxDependencies, request: MuxRequest): Promise<MuxResult> {
   validateRequest(request);
   return deleteFileOnFailure(dependencies.files, request.outputPath, () => writeClip(dependencies, request));
 }
 
-function writeClip(dependencies: MuxDependencies, request: MuxRequest): Promise<{ clipStartSec: number }> {
+function writeClip(dependencies: MuxDependencies, request: MuxRequest): Promise<MuxResult> {
   const { videoPath, audioPath, videoStartSec, outputPath } = request;
 
   return readMediaFile(dependencies.files, videoPath, async ({ video }) => {
@@ -41,17 +46,18 @@ function writeClip(dependencies: MuxDependencies, request: MuxRequest): Promise<
     const keyPacket = (await video.packetSink.getKeyPacket(clampedStartSec - videoStartSec)) ?? video.firstKeyPacket;
     const keyFrameSec = videoStartSec + keyPacket.timestamp;
     const clipStartSec = Math.min(clampedStartSec, keyFrameSec);
-    const videoSegment = createVideoSegment(video, keyPacket, keyFrameSec - clipStartSec);
+    const clipEndSec = videoStartSec + video.endSec;
+    const videoSegment = createVideoSegment(videoPath, video, keyPacket, keyFrameSec - clipStartSec);
 
     if (audioPath === null) {
       await writeMp4(dependencies, [videoSegment], outputPath);
     } else {
-      const audioRange = { audioPath, startSec: clipStartSec, endSec: videoStartSec + video.endSec };
+      const audioRange = { audioPath, startSec: clipStartSec, endSec: clipEndSec };
       await readAudioSegment(dependencies.files, audioRange, (audioSegment) =>
         writeMp4(dependencies, [videoSegment, audioSegment], outputPath),
       );
     }
-    return { clipStartSec };
+    return { clipStartSec, clipEndSec };
   });
 }
 

@@ -52,5 +52,7 @@ test('does not report a short read as unreadable', async () => {
   const reader = { sizeBytes: 1000, readBytes: async () => new Uint8Array(10), close: async () => {} };
   const files = { ...createMuxDependencies({}).files, openReader: async () => reader };
 
-  await expect(probeMedia(files, 'file')).rejects.toThrow(new Error('Read of range [0, 1000) returned only 10 bytes'));
+  await expect(probeMedia(files, 'file')).rejects.toThrow(
+    new Error('Read of range [0, 1000) of file returned only 10 bytes'),
+  );
 });

@@ -45,12 +45,13 @@ export function readAudioSegment(
 function createAudioSegment(
   audio: AudioTrack,
   firstPacket: EncodedPacket,
-  { startSec, endSec }: AudioRange,
+  { audioPath, startSec, endSec }: AudioRange,
 ): TrackSegment {
   const source = new EncodedAudioPacketSource(audio.codec);
   const metadata = { decoderConfig: audio.decoderConfig };
 
   return {
+    inputPath: audioPath,
     firstPacket,
     async readNextPacket(packet) {
       const nextPacket = await audio.packetSink.getNextPacket(packet);

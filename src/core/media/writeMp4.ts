@@ -2,6 +2,7 @@ import { Mp4OutputFormat, Output, StreamTarget, type EncodedPacket, type StreamT
 
 import type { FileTree, FileWriter } from '../../ports/files';
 import { createYielder, type YieldClock } from '../time/createYielder';
+import { UnreadableMediaError } from './UnreadableMediaError';
 
 export interface MuxDependencies {
   files: FileTree;
@@ -10,6 +11,7 @@ export interface MuxDependencies {
 
 /** The part of one input track that goes into the output, as a sequence of input packets in decode order. */
 export interface TrackSegment {
+  inputPath: string;
   firstPacket: EncodedPacket;
   /** Resolves with `null` after the segment's last packet. */
   readNextPacket(packet: EncodedPacket): Promise<EncodedPacket | null>;
@@ -24,22 +26,31 @@ interface Cursor {
   packet: EncodedPacket;
 }
 
-const WRITE_CHUNK_SIZE_BYTES = 256 * 1024;
-
-/** Streams `segments` to `outputPath`, interleaved by time. */
+/**
+ * Streams `segments` to `outputPath`, interleaved by time. Rejects with `UnreadableMediaError` if mediabunny refuses a
+ * packet. An I/O error passes through unchanged.
+ */
 export async function writeMp4(
   { files, clock }: MuxDependencies,
   segments: readonly TrackSegment[],
   outputPath: string,
 ): Promise<void> {
   const writer = await files.openWriter(outputPath);
-  const output = createOutput(writer);
+  const writeErrors: unknown[] = [];
+  const output = createOutput(writer, (error) => writeErrors.push(error));
+
+  function convertPacketError({ inputPath }: TrackSegment, cause: unknown): unknown {
+    return (
+      writeErrors[0] ?? new UnreadableMediaError(inputPath, 'a packet cannot be written to an MP4 file', { cause })
+    );
+  }
+
   try {
     for (const segment of segments) segment.addTrack(output);
     await output.start();
     // mediabunny parses and writes an index in one synchronous step, so no packet is copied in the same turn as either.
     await clock.yieldToEventLoop();
-    await interleavePackets(clock, segments);
+    await interleavePackets(clock, segments, convertPacketError);
     await clock.yieldToEventLoop();
     await output.finalize();
   } catch (error) {
@@ -50,24 +61,37 @@ export async function writeMp4(
   }
 }
 
-function createOutput(writer: FileWriter): Output {
+function createOutput(writer: FileWriter, onWriteError: (error: unknown) => void): Output {
   const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ data, position }) => writer.writeBytes(data, position),
+    write: ({ data, position }) =>
+      writer.writeBytes(data, position).catch((error: unknown) => {
+        onWriteError(error);
+        throw error;
+      }),
   });
   return new Output({
-    // An index at the start of the file would keep every packet in memory until the end.
+    // An index at the start would keep every packet in memory, and ExoPlayer cannot seek in a fragmented file.
     format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_SIZE_BYTES }),
+    // mediabunny already writes 0.5 s of a track at a time, so `chunked` would only add a copy.
+    target: new StreamTarget(stream),
   });
 }
 
-async function interleavePackets(clock: YieldClock, segments: readonly TrackSegment[]): Promise<void> {
+async function interleavePackets(
+  clock: YieldClock,
+  segments: readonly TrackSegment[],
+  convertPacketError: (segment: TrackSegment, cause: unknown) => unknown,
+): Promise<void> {
   let cursors: Cursor[] = segments.map((segment) => ({ segment, packet: segment.firstPacket }));
   const yielder = createYielder(clock);
 
   while (cursors.length > 0) {
     const cursor = cursors.reduce((left, right) => (getOutputTimeSec(right) < getOutputTimeSec(left) ? right : left));
-    await cursor.segment.writePacket(cursor.packet);
+    try {
+      await cursor.segment.writePacket(cursor.packet);
+    } catch (error) {
+      throw convertPacketError(cursor.segment, error);
+    }
 
     const nextPacket = await cursor.segment.readNextPacket(cursor.packet);
     if (nextPacket) cursor.packet = nextPacket;

@@ -1,3 +1,4 @@
+import type { Adapters } from '../../../ports/adapters';
 import type { FileStore } from '../../../ports/files';
 import { probeMedia, type DisplaySize, type MediaInfo } from '../../media/probeMedia';
 import { readImageSize } from '../../media/readImageSize';
@@ -50,14 +51,20 @@ async function readPhoto(files: FileStore, path: string): Promise<CaptureInputs[
 }
 
 /** Probes the files of `capture` in `PENDING_DIRECTORY`. Rejects on an I/O error. */
-export async function findCaptureInputs(files: FileStore, capture: PendingCapture): Promise<CaptureInputs> {
+export async function findCaptureInputs(
+  { files, clock }: Pick<Adapters, 'files' | 'clock'>,
+  capture: PendingCapture,
+): Promise<CaptureInputs> {
   const { id, draft, audio } = capture;
   const paths = await listFilePaths(files, PENDING_DIRECTORY);
   const inputs: CaptureInputs = { video: null, photo: null, recorderFile: null, journal: null };
 
+  // mediabunny parses an index in one synchronous step, so each file gets its own turn of the event loop.
+  await clock.yieldToEventLoop();
   const cameraPath = findCameraInputPath(paths, id);
   if (cameraPath !== undefined && draft.kind === 'video') inputs.video = await readVideo(files, capture, cameraPath);
   if (cameraPath !== undefined && draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
+  await clock.yieldToEventLoop();
   if (audio && paths.includes(audio.path)) {
     const info = await probeIfPlayable(files, audio.path);
     inputs.recorderFile = info && {
@@ -66,6 +73,7 @@ export async function findCaptureInputs(files: FileStore, capture: PendingCaptur
       startOffsetSec: -getTriggerPositionSec(audio, info.durationSec),
     };
   }
+  await clock.yieldToEventLoop();
   if (paths.includes(getJournalPath(id))) {
     const info = await probeIfPlayable(files, getJournalPath(id));
     inputs.journal = info && { ...info, path: getJournalPath(id), startOffsetSec: -draft.preRollSec };

@@ -2,7 +2,9 @@ import type { Adapters } from '../../../ports/adapters';
 import { cutAudio } from '../../media/cutAudio';
 import { muxClip } from '../../media/muxClip';
 import { probeMedia } from '../../media/probeMedia';
+import { readMediaHeader } from '../../media/readMediaFile';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
+import { SECOND_MS } from '../../time/units';
 import { getEndOffsetSec, type CaptureInputs, type TimedFile } from './captureInputs';
 import { getOutputPath, type PendingCapture } from './pendingCapture';
 
@@ -19,6 +21,10 @@ export interface CaptureOutputs {
   photo: CaptureInputs['photo'];
   /** The capture's sound, unless `video` has all of it. */
   sound: TimedFile | null;
+}
+
+function roundToMs(timeSec: number): number {
+  return Math.round(timeSec * SECOND_MS) / SECOND_MS;
 }
 
 /** Leaves out a `soundtrack` that is unreadable, and resolves with the camera's own `video` if that cannot be muxed. */
@@ -38,7 +44,7 @@ async function muxVideo(
   const clipOffsetSec = draft.trigger === 'sound' ? -draft.preRollSec : Math.max(0, video.startOffsetSec);
   const path = getOutputPath(id, 'mp4');
   try {
-    const { clipStartSec } = await muxClip(
+    const { clipStartSec, clipEndSec } = await muxClip(
       { files, clock },
       {
         videoPath: video.path,
@@ -48,14 +54,16 @@ async function muxVideo(
         outputPath: path,
       },
     );
-    return { ...(await probeMedia(files, path)), path, startOffsetSec: clipStartSec - triggerSec };
+    await clock.yieldToEventLoop();
+    const timing = { startOffsetSec: clipStartSec - triggerSec, durationSec: roundToMs(clipEndSec - clipStartSec) };
+    return { ...video, ...(await readMediaHeader(files, path)), ...timing, path };
   } catch (error) {
     if (!(error instanceof UnreadableMediaError)) throw error;
     return error.path === soundtrack?.path ? muxVideo({ files, clock }, capture, video, null) : video;
   }
 }
 
-/** The sound of a capture without a journal. The recorder's file starts up to 30 minutes before the pre-roll. */
+/** The sound of a capture without a journal. The recorder's file starts minutes before the pre-roll. */
 async function cutRecorderFile(
   { files, clock }: Dependencies,
   { id, draft }: PendingCapture,

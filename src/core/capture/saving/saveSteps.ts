@@ -56,7 +56,7 @@ export function createSaveSteps({
   let startLatencySec = DEFAULT_START_LATENCY_SEC;
 
   async function commitCapture(capture: PendingCapture): Promise<Recording[]> {
-    const inputs = await findCaptureInputs(files, capture);
+    const inputs = await findCaptureInputs({ files, clock }, capture);
     if (capture.video && inputs.video) startLatencySec = inputs.video.startLatencySec;
     const rows = createRows(capture, await createOutputs({ files, clock }, capture, inputs));
     for (const { row, sourcePaths } of rows) {

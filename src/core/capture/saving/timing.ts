@@ -19,7 +19,7 @@ export const audioTimingSchema = z.object({
   path: z.string(),
   /** Negative. The file holds no audio from before it. */
   startCallOffsetSec: z.number(),
-  /** When the last sample was captured. `null` until the file is closed. */
+  /** When the last sample was captured. `null` until the clip ends. */
   endOffsetSec: z.number().nullable(),
 });
 
@@ -35,8 +35,8 @@ export function getStartLatencySec(timing: VideoTiming, videoDurationSec: number
 }
 
 /**
- * The trigger's position in the audio file, measured back from the file's end. Buffers that were dropped in the up to
- * 30 minutes before the trigger, and the drift of the audio clock, then have no effect.
+ * The trigger's position in the audio file, measured back from the file's end. Buffers that were dropped before the
+ * trigger, and the drift of the audio clock, then have no effect.
  */
 export function getTriggerPositionSec(timing: AudioTiming, fileDurationSec: number): number {
   const maxPositionSec = -timing.startCallOffsetSec;
