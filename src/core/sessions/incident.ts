@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createEditTimesSchema } from '../storage/edits';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time/units';
-import { epochMsSchema, periodSchema, type Period } from './period';
+import { epochMsSchema, periodListSchema, periodSchema, type Period } from './period';
 
 /** Sounds at most this far apart belong to one noise period. */
 export const NOISE_SEPARATION_MS = 10 * SECOND_MS;
@@ -29,7 +29,7 @@ export const incidentSchema = periodSchema.extend({
   /** `null` in an estimated session, and in an incident that the user added. */
   soundCount: z.int().min(0).nullable(),
   /** Disjoint, in time order. Empty in an incident that the user added. */
-  noisePeriods: z.array(periodSchema),
+  noisePeriods: periodListSchema,
   peak: peakSchema.nullable(),
   isExcluded: z.boolean(),
   /** The type that the user chose. */

@@ -1,10 +1,24 @@
 import { z } from 'zod';
 import { sumBy } from '../sumBy';
 
-export const epochMsSchema = z.number().min(0).max(Date.UTC(9999, 0));
+const MAX_EPOCH_MS = Date.UTC(9999, 0);
+
+export const epochMsSchema = z.number().min(0).max(MAX_EPOCH_MS);
 
 export const periodSchema = z.object({ startMs: epochMsSchema, endMs: epochMsSchema });
 export type Period = z.infer<typeof periodSchema>;
+
+function isEpochMs(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value <= MAX_EPOCH_MS;
+}
+
+/** Accepts what `z.array(periodSchema)` accepts, but faster: a launch validates every noise period of every session. */
+export const periodListSchema = z.custom<Period[]>(
+  (value) =>
+    Array.isArray(value) &&
+    value.every((period: Partial<Period> | null) => isEpochMs(period?.startMs) && isEpochMs(period?.endMs)),
+  'Expected an array of objects whose startMs and endMs are epoch times',
+);
 
 export function getDurationMs(period: Period): number {
   return period.endMs - period.startMs;
