@@ -1,5 +1,5 @@
 import { AudioSample, AudioSampleSource, BufferTarget, Output, WavOutputFormat, type AudioCodec } from 'mediabunny';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createToneBuffer } from '../test/fakes/signals';
@@ -82,4 +82,11 @@ test('rejects a file that is not a WAV file', async () => {
 
 test('rejects a missing file', async () => {
   await expect(replayFile(join(directory, 'missing.wav'), LEVEL_60)).rejects.toThrow('no such file');
+});
+
+test('rejects a big-endian file', async () => {
+  await writeWav([70, 70]);
+  writeFileSync(path, readFileSync(path).fill('RIFX', 0, 4));
+
+  await expect(replayFile(path, LEVEL_60)).rejects.toThrow('Big-endian WAV (RIFX) is not supported');
 });

@@ -28,3 +28,15 @@ test('stays triggered until the level falls', () => {
 test('shows the level on the meter', () => {
   expect(createLevelTrigger(60).processBuffer(createNoiseBuffer(42)).meterLevel).toBeCloseTo(42);
 });
+
+test('does not count a DC offset as sound', () => {
+  expect(createLevelTrigger(60).processBuffer(createNoiseBuffer(20).map((sample) => sample + 0.3)).level).toBeCloseTo(20);
+});
+
+test("does not fire on a recorder's start transient", () => {
+  const trigger = createLevelTrigger(60);
+
+  trigger.handleRecorderRestart();
+
+  expect([90, 75, 60, 20].map((level) => trigger.processBuffer(createNoiseBuffer(level)).isTriggered)).not.toContain(true);
+});

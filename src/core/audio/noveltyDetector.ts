@@ -65,8 +65,9 @@ export function createNoveltyDetector(bandCount: number): NoveltyDetector {
     pushBounded(recentExcesses, blockExcess, RECENT_BLOCK_COUNT);
     const isDistinct = isDistinctBlock();
     for (const band of bands) {
+      // A block takes effect one block late, so that the start of a sound does not hide its peak.
+      band.maxLearnedRiseDb = band.learnedRisesDb.getQuantile(1) ?? 0;
       band.learnedRisesDb.addValue(isDistinct ? 0 : band.blockRiseDb);
-      band.maxLearnedRiseDb = band.learnedRisesDb.getQuantile(1)!;
       band.blockRiseDb = 0;
     }
     learnedExcesses.addValue(isDistinct ? 0 : blockExcess);

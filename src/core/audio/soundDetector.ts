@@ -11,10 +11,9 @@ import type { Sensitivity } from './trigger';
 import { scoreVariation } from './variation';
 import { computeRiseDb, measureLevelsDb } from './weightedLevels';
 
-const MEDIUM_NOVELTY = 0.27;
 const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = {
   low: { novelty: 0.9, variation: 1.5 },
-  medium: { novelty: MEDIUM_NOVELTY, variation: 1 },
+  medium: { novelty: 0.27, variation: 1 },
   high: { novelty: 0.16, variation: 0.75 },
 };
 /** Nothing is detected in this many buffers at the start of the stream. */

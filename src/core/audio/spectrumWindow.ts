@@ -8,7 +8,7 @@ import { computeRiseDb, measureLevelsDb, WEIGHTINGS, type WeightedLevelsDb } fro
 export const WINDOW_BUFFER_COUNT = convertSecToBufferCount(2);
 /** Steady noise varies from buffer to buffer by less than this standard deviation. Rumble varies most. */
 const MAX_STEADY_DEVIATION_DB: WeightedLevelsDb = { unweighted: 1.3, aWeighted: 0.42 };
-/** A melody or a siren can keep its level, but its bands spread further than this between their two percentiles. */
+/** A melody or a siren can keep its level, but its bands spread further than this from trough to upper power. */
 const MAX_STEADY_SPREAD_DB = 4.5;
 
 /** Describes the last 2 s, sounds included. */

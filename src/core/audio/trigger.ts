@@ -18,10 +18,10 @@ export interface TriggerReading {
   level: number;
   /**
    * How far the sound lifts the level above the background, unweighted or A-weighted, whichever is larger. At least 0.
-   * The adaptive trigger fires exactly when it reaches `getThresholdDb`.
+   * Under the adaptive trigger, a buffer that does not fire reads below `getThresholdDb`, by how close it came.
    */
   aboveBackgroundDb: number;
-  /** The level of the steady background in dBFS. It is meaningful once `isReady`. */
+  /** The background's unweighted level in dBFS. It is `ASSUMED_BACKGROUND_DB` until the stream has had a signal. */
   backgroundDb: number;
   /**
    * The height to draw, from 0 to 100, with the trigger line at `getMeterThreshold`: `level` for the level trigger, and

@@ -9,9 +9,8 @@ const UNSTEADY_RISE_DB = 12;
 /** The contrast that a sound needs grows with its rise, from `STEADY_RISE_DB` at that rise up to this. */
 const MAX_CONTRAST_DB = 9;
 /** Dense music varies no more than wind does. Once it is recognized, it needs only these. */
-const BASS_LINE_RISE_DB = 5;
-const BASS_LINE_CONTRAST_DB = 3.5;
-const BEAT_CONTRAST_DB = 4.5;
+const MUSIC_RISE_DB = 5;
+const MUSIC_CONTRAST_DB = 3.5;
 
 export interface VariationContext {
   background: Background;
@@ -24,7 +23,7 @@ export interface VariationContext {
 function scoreWeighting(riseDb: number, contrastDb: number, { background, hasBassLine }: VariationContext): number {
   // Some machines pass for a bass line, so it counts only in a sound that broke into a steady room.
   if (hasBassLine && background.isSteady)
-    return Math.min(riseDb / BASS_LINE_RISE_DB, contrastDb / BASS_LINE_CONTRAST_DB);
+    return Math.min(riseDb / MUSIC_RISE_DB, contrastDb / MUSIC_CONTRAST_DB);
   const minRiseDb = background.isSteady ? STEADY_RISE_DB : UNSTEADY_RISE_DB;
   const minContrastDb = Math.min(MAX_CONTRAST_DB, (STEADY_RISE_DB + riseDb) / 2);
   return Math.min(riseDb / minRiseDb, contrastDb / minContrastDb);
@@ -42,6 +41,6 @@ export function scoreVariation(levelsDb: WeightedLevelsDb, context: VariationCon
     return scoreWeighting(riseDb, levelsDb[weighting] - troughLevelsDb[weighting], context);
   });
   // A beat needs no rise, because the room may never have been heard without it.
-  const beatScore = context.hasBeat ? (levelsDb.unweighted - troughLevelsDb.unweighted) / BEAT_CONTRAST_DB : 0;
+  const beatScore = context.hasBeat ? (levelsDb.unweighted - troughLevelsDb.unweighted) / MUSIC_CONTRAST_DB : 0;
   return Math.max(0, beatScore, ...scores);
 }

@@ -1,0 +1,140 @@
+import {
+  createBassLine, createBassMusic, createImpulse, createNoise, createRoom, createSnoring, createTone, limitSignal,
+  mixSignals, renderBuffers, repeatSignal, ROOM_DB, type Signal,
+} from '../../../test/fakes/nightSignals';
+import { BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../ports/microphone';
+import { convertSecToBufferCount } from './bufferCount';
+import { createTrigger } from './createTrigger';
+import { createSoundTracker } from './soundTracker';
+
+/** Runs the default trigger over `signal` until `endSec`, and describes what it found from `startSec` on. */
+function replaySignal(signal: Signal, startSec: number, endSec: number) {
+  const trigger = createTrigger({ mode: 'adaptive', sensitivity: 'medium' }, SAMPLE_RATE_HZ);
+  const readings = renderBuffers(signal, endSec).map(trigger.processBuffer).slice(convertSecToBufferCount(startSec));
+  const tracker = createSoundTracker();
+  const pauses = readings.map(({ isTriggered }) => (isTriggered ? '|' : '.')).join('').split('|');
+  return {
+    soundCount: readings.filter((reading, index) => tracker.addReading(reading, index * BUFFER_DURATION_MS)?.isNew).length,
+    longestPauseMs: Math.max(...pauses.map(({ length }) => length)) * BUFFER_DURATION_MS,
+    peakDb: Math.max(...readings.map(({ aboveBackgroundDb }) => aboveBackgroundDb)),
+    backgroundRiseDb: readings[readings.length - 1]!.backgroundDb - ROOM_DB,
+  };
+}
+
+const createClock = (periodSec: number, frequencyHz = 2600, levelDb = 15) =>
+  repeatSignal(createImpulse(levelDb, frequencyHz, 0.008), periodSec);
+
+describe('a varying sound that began before the stream', () => {
+  test.each<[string, number, Signal]>([
+    ['barking in strict rhythm', 20, repeatSignal(createTone(15, 700), 1, 0.25)],
+    ['soft snoring', 5, createSnoring(7)],
+    ['even footsteps', 25, repeatSignal(createImpulse(14, 70, 0.04), 0.8)],
+    ['snoring beside a louder clock', 5, mixSignals(createSnoring(9), createClock(1.0003))],
+  ])('%s gives %i sounds in 20 s, after 40 s of it', (_, expectedCount, sound) => {
+    expect(replaySignal(createRoom(sound), 40, 60).soundCount).toBe(expectedCount);
+  });
+
+  test.each([
+    [75, [37, 41, 49, 37]],
+    [126, [58, 41, 73, 82]],
+    [170, [50, 55, 65, 49]],
+  ])('soft bass at %i beats a minute keeps firing', (beatsPerMinute, notesHz) => {
+    const music = createBassMusic(10, beatsPerMinute, notesHz);
+
+    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(4000);
+  });
+});
+
+describe('music that starts in a quiet room', () => {
+  test.each([10, 20])('still reads about %i dB above the background after 40 s', (levelDb) => {
+    const music = limitSignal(createBassMusic(levelDb, 120, [58, 41, 73, 82]), 10);
+
+    expect(Math.abs(replaySignal(createRoom(music), 50, 60).peakDb - levelDb)).toBeLessThan(2);
+  });
+
+  test('keeps firing if only its pitch varies', () => {
+    expect(replaySignal(createRoom(limitSignal(createBassLine(20), 10)), 10, 60).longestPauseMs).toBeLessThan(4000);
+  });
+});
+
+describe.each<[string, () => Signal]>([
+  ['a freezer', () => mixSignals(createTone(12, 50), createTone(12, 441))],
+  ['rain', () => createNoise(15, 0.3)],
+])('%s, starting at 10 s', (_, createSound) => {
+  const createNight = () => createRoom(limitSignal(createSound(), 10));
+
+  test('is one sound', () => {
+    expect(replaySignal(createNight(), 0, 15).soundCount).toBe(1);
+  });
+
+  test('is a background of 15 dB after 3 s', () => {
+    const { soundCount, backgroundRiseDb } = replaySignal(createNight(), 13, 25);
+
+    expect(soundCount).toBe(0);
+    expect(Math.abs(backgroundRiseDb - 15)).toBeLessThan(1);
+  });
+});
+
+describe('ticking', () => {
+  test.each<[string, Signal]>([
+    ['a quartz clock', createClock(1.0003)],
+    ['a watch', createClock(0.2083, 4000)],
+    ['an uneven tick-tock', mixSignals(createClock(1.002), limitSignal(createClock(1.002, 1500, 11), 0.47))],
+    ['two clocks', mixSignals(createClock(1.002), createClock(0.731, 3400, 20))],
+    ['a dripping tap', repeatSignal(createImpulse(18, 1300, 0.012), 1.707)],
+  ])('of %s is background after 15 s', (_, ticking) => {
+    expect(replaySignal(createRoom(ticking), 15, 45).soundCount).toBe(0);
+  });
+
+  test('does not hide a softer knock', () => {
+    const knock = limitSignal(createImpulse(10, 200, 0.03), 20.4);
+
+    expect(replaySignal(createRoom(createClock(1.0003), knock), 15, 25).soundCount).toBe(1);
+  });
+
+  test('stays background when a recorder restart shifts its phase', () => {
+    const clock = mixSignals(limitSignal(createClock(1), 0, 20), limitSignal(createClock(1), 20.37));
+
+    expect(replaySignal(createRoom(clock), 15, 30).soundCount).toBe(0);
+  });
+});
+
+describe('a changing background', () => {
+  test('that swells by 20 dB in 20 s fires nothing, and is reported', () => {
+    const room = createRoom();
+    const { soundCount, backgroundRiseDb } = replaySignal(
+      (timeSec) => room(timeSec) * 10 ** (timeSec < 20 ? timeSec / 20 : 1), 0, 25);
+
+    expect(soundCount).toBe(0);
+    expect(Math.abs(backgroundRiseDb - 20)).toBeLessThan(1);
+  });
+
+  test('that pauses for 3 s is one sound when it returns', () => {
+    const noise = createNoise(15, 0);
+
+    expect(replaySignal(createRoom(limitSignal(noise, 0, 10), limitSignal(noise, 13)), 0, 30).soundCount).toBe(1);
+  });
+});
+
+describe('a microphone', () => {
+  const { exp } = Math;
+
+  test.each<[string, (sample: number, timeSec: number) => number]>([
+    ['fades in', (sample, timeSec) => sample * (timeSec < 2 ? (timeSec / 2) ** 2 : 1)],
+    ['starts 34 dB too low', (sample, timeSec) => sample * (timeSec < 1.5 ? 0.02 : 1)],
+    ['pops at the start', (sample, timeSec) => sample + 0.5 * exp(-timeSec / 0.05)],
+    ['has a DC offset', (sample) => sample + 0.2],
+    ['drops out for 5 s', (sample, timeSec) => (timeSec > 6.03 && timeSec < 11.07 ? 0 : sample)],
+    ['starts with 5 s of zeros', (sample, timeSec) => (timeSec < 5 ? 0 : sample)],
+  ])('that %s fires nothing', (_, distortSample) => {
+    const room = createRoom();
+
+    expect(replaySignal((timeSec) => distortSample(room(timeSec), timeSec), 0, 15).soundCount).toBe(0);
+  });
+
+  test('with a noise gate fires on each sound, also a soft one after a loud one', () => {
+    const sounds = [35, 35, 20].map((levelDb, index) => limitSignal(createTone(levelDb, 500), 5 + 8 * index, 6.5 + 8 * index));
+
+    expect(replaySignal(mixSignals(...sounds), 0, 30).soundCount).toBe(3);
+  });
+});
