@@ -70,7 +70,9 @@ export function createBassMusic(levelDb: number, beatsPerMinute: number, notesHz
   const notes = notesHz.map((frequencyHz) => createTone(levelDb - 3, frequencyHz));
   return (timeSec) => {
     const phaseSec = timeSec % beatSec;
-    return kickDrum(phaseSec) + notes[floor(timeSec / beatSec) % notes.length]!(phaseSec) * sin((PI * phaseSec) / beatSec);
+    return (
+      kickDrum(phaseSec) + notes[floor(timeSec / beatSec) % notes.length]!(phaseSec) * sin((PI * phaseSec) / beatSec)
+    );
   };
 }
 

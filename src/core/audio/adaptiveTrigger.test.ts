@@ -1,8 +1,22 @@
-import { createImpulse, createNoise, createRoom, createTone, mixSignals, renderBuffers, type Signal } from '../../../test/fakes/nightSignals';
+import {
+  createImpulse,
+  createNoise,
+  createRoom,
+  createTone,
+  mixSignals,
+  renderBuffers,
+  type Signal,
+} from '../../../test/fakes/nightSignals';
 import { SAMPLE_RATE_HZ } from '../../ports/microphone';
 import { createTrigger } from './createTrigger';
 import { getThresholdDb } from './meterScale';
-import { ADAPTIVE_METER_THRESHOLD, sensitivitySchema, type Sensitivity, type Trigger, type TriggerConfig } from './trigger';
+import {
+  ADAPTIVE_METER_THRESHOLD,
+  sensitivitySchema,
+  type Sensitivity,
+  type Trigger,
+  type TriggerConfig,
+} from './trigger';
 
 const MEDIUM: TriggerConfig = { mode: 'adaptive', sensitivity: 'medium' };
 const roomBuffers = renderBuffers(createRoom(), 20);
@@ -35,7 +49,9 @@ test.each<[Sensitivity, number, boolean]>([
   ['low', -3, false],
   ['low', 6, true],
 ])('at %s sensitivity, a tone at %d dB fires: %s', (sensitivity, levelDb, isExpectedToFire) => {
-  expect(playTone(createSettledTrigger({ mode: 'adaptive', sensitivity }), levelDb).includes(true)).toBe(isExpectedToFire);
+  expect(playTone(createSettledTrigger({ mode: 'adaptive', sensitivity }), levelDb).includes(true)).toBe(
+    isExpectedToFire,
+  );
 });
 
 test.each(sensitivitySchema.options)('at %s sensitivity, exactly the readings at the line fire', (sensitivity) => {

@@ -30,7 +30,9 @@ test('shows the level on the meter', () => {
 });
 
 test('does not count a DC offset as sound', () => {
-  expect(createLevelTrigger(60).processBuffer(createNoiseBuffer(20).map((sample) => sample + 0.3)).level).toBeCloseTo(20);
+  expect(createLevelTrigger(60).processBuffer(createNoiseBuffer(20).map((sample) => sample + 0.3)).level).toBeCloseTo(
+    20,
+  );
 });
 
 test("does not fire on a recorder's start transient", () => {
@@ -38,5 +40,7 @@ test("does not fire on a recorder's start transient", () => {
 
   trigger.handleRecorderRestart();
 
-  expect([90, 75, 60, 20].map((level) => trigger.processBuffer(createNoiseBuffer(level)).isTriggered)).not.toContain(true);
+  expect([90, 75, 60, 20].map((level) => trigger.processBuffer(createNoiseBuffer(level)).isTriggered)).not.toContain(
+    true,
+  );
 });

@@ -9,12 +9,12 @@ import { createSpectrumWindow, WINDOW_BUFFER_COUNT, type SpectrumStatistics } fr
 import { createTickFilter } from './tickFilter';
 import type { Sensitivity } from './trigger';
 import { scoreVariation } from './variation';
-import { computeRiseDb, measureLevelsDb } from './weightedLevels';
+import { computeRiseDb, measureLevelsDb, type WeightedLevelsDb } from './weightedLevels';
 
 const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = {
-  low: { novelty: 0.9, variation: 1.5 },
-  medium: { novelty: 0.27, variation: 1 },
-  high: { novelty: 0.16, variation: 0.75 },
+  low: { novelty: 0.7, variation: 1.5 },
+  medium: { novelty: 0.23, variation: 1 },
+  high: { novelty: 0.14, variation: 0.75 },
 };
 /** Nothing is detected in this many buffers at the start of the stream. */
 const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
@@ -63,9 +63,17 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
   const isReady = (): boolean => bufferCount > LEARNING_BUFFER_COUNT;
 
+  function measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb): number {
+    if (!window) return 0;
+    const novelty = noveltyDetector.measureNovelty(powers, window.upperPowers);
+    // A held background lags behind a swell, so the sound must lift the level above the window's median as well.
+    const windowRiseDb = computeRiseDb(levelsDb, measureLevelsDb(window.medianPowers));
+    return Math.min(novelty, (THRESHOLDS.medium.novelty * windowRiseDb) / getThresholdDb('medium'));
+  }
+
   function detectSound(powers: BandPowers, hasBeat: boolean, hasBassLine: boolean): Detection {
     const levelsDb = measureLevelsDb(powers);
-    const novelty = window ? noveltyDetector.measureNovelty(powers, window.upperPowers) : 0;
+    const novelty = measureNovelty(powers, levelsDb);
     const isFadeIn = signalBufferCount <= FADE_IN_BUFFER_COUNT && levelsDb.unweighted < FADE_IN_LEVEL_DB;
     if (!isReady() || isFadeIn) return NO_DETECTION;
 

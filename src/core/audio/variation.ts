@@ -22,8 +22,7 @@ export interface VariationContext {
 
 function scoreWeighting(riseDb: number, contrastDb: number, { background, hasBassLine }: VariationContext): number {
   // Some machines pass for a bass line, so it counts only in a sound that broke into a steady room.
-  if (hasBassLine && background.isSteady)
-    return Math.min(riseDb / MUSIC_RISE_DB, contrastDb / MUSIC_CONTRAST_DB);
+  if (hasBassLine && background.isSteady) return Math.min(riseDb / MUSIC_RISE_DB, contrastDb / MUSIC_CONTRAST_DB);
   const minRiseDb = background.isSteady ? STEADY_RISE_DB : UNSTEADY_RISE_DB;
   const minContrastDb = Math.min(MAX_CONTRAST_DB, (STEADY_RISE_DB + riseDb) / 2);
   return Math.min(riseDb / minRiseDb, contrastDb / minContrastDb);
