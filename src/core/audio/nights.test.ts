@@ -14,6 +14,7 @@ import {
   type Signal,
 } from '../../../test/fakes/nightSignals';
 import { BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../ports/microphone';
+import { NOISE_SEPARATION_MS } from '../sessions/incident';
 import { convertSecToBufferCount } from './bufferCount';
 import { createTrigger } from './createTrigger';
 import { createSoundTracker } from './soundTracker';
@@ -53,10 +54,10 @@ describe('a varying sound that began before the stream', () => {
     [75, [37, 41, 49, 37]],
     [126, [58, 41, 73, 82]],
     [150, [50, 55, 65, 49]],
-  ])('soft bass at %i beats a minute keeps firing', (beatsPerMinute, notesHz) => {
+  ])('soft bass at %i beats a minute is unbroken noise time', (beatsPerMinute, notesHz) => {
     const music = createBassMusic(10, beatsPerMinute, notesHz);
 
-    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(4000);
+    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(NOISE_SEPARATION_MS);
   });
 });
 

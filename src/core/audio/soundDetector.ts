@@ -79,8 +79,10 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
     // Behind a noise gate the window holds only sounds, so the silence before this one is its trough.
     const troughPowers = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.troughPowers : background.powers;
+    // An unsteady background under a beat contains the music, and the room is no louder than the troughs.
+    const roomPowers = hasBeat && !background.isSteady ? troughPowers : background.powers;
     return {
-      riseDb: computeRiseDb(levelsDb, measureLevelsDb(background.powers)),
+      riseDb: computeRiseDb(levelsDb, measureLevelsDb(roomPowers)),
       novelty,
       variation: scoreVariation(levelsDb, { background, troughPowers, hasBeat, hasBassLine }),
     };
