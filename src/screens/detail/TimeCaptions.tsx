@@ -5,7 +5,7 @@ import { Text, type TextProps } from '../../components/Text';
 import { formatDuration, formatTimer } from '../../core/format/quantities';
 import { isSoundMissing, type Recording } from '../../core/library/recording';
 import type { Player, PlayerState } from '../../core/playback/player';
-import { useServices } from '../../hooks/useServices';
+import { useIsCaptureActive } from '../../hooks/useCaptureSettings';
 import { SPACING, type ColorName } from '../../theme/tokens';
 import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 
@@ -34,7 +34,7 @@ interface TimeCaptionsProps {
 /** The line under the scrubber. */
 export function TimeCaptions({ recording, player, color }: TimeCaptionsProps): ReactElement {
   const positionText = useStore(player.store, formatPosition);
-  const isListening = useStore(useServices().capture.store, ({ phase }) => phase !== 'idle');
+  const isListening = useIsCaptureActive();
   const textProps: TextProps = {
     variant: 'caption',
     color,
