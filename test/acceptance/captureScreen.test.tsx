@@ -5,6 +5,7 @@ import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
 import { COOLDOWN_MS } from '../harness/captureDriver';
 import { createAppPhone, PORTRAIT_WINDOW, renderApp, type AppPhone } from '../harness/renderApp';
 import { SETTLE_MS } from '../harness/testPhone';
+import { SOUND_MODE } from './captureSteps';
 import {
   backgroundAndResume,
   captureManually,
@@ -37,6 +38,18 @@ describe('rendering', () => {
 
     expect(screen.getByText('Level 42')).toBeOnTheScreen();
     expect(viewTypes).toEqual([]);
+  });
+
+  test.each([
+    ['idle', openCapture],
+    ['armed', openArmedCapture],
+  ])('in Sound mode a level update re-renders the waveform and no text while %s', async (_, openApp) => {
+    const app = await openApp(SOUND_MODE);
+
+    const viewTypes = await listRerenderedViewTypes(() => app.makeSound(42, BUFFER_DURATION_MS));
+
+    expect(viewTypes).toContain('RNSVGPath');
+    expect(viewTypes).not.toContain('Text');
   });
 
   test('the same check detects a render of the controls', async () => {

@@ -13,7 +13,14 @@ import {
   openLibrary,
   openScreen,
   selectRows,
+  type Scenario,
 } from './steps';
+
+const FULL_SOUND_QUOTA: Scenario = {
+  edition: 'lite',
+  settings: { mode: 'audio' },
+  recordings: Object.fromEntries(Object.keys(FIVE_VIDEOS).map((timeOfDay) => [timeOfDay, { kind: 'audio' }])),
+};
 
 describe('Lite limits', () => {
   test.each(['Arm', 'Record'])('with 5 videos %s is blocked by a notice that opens Upgrade', async (label) => {
@@ -34,6 +41,38 @@ describe('Lite limits', () => {
 
     expect(screen.getByText('Storage limit reached')).toBeOnTheScreen();
     expect(screen.getByText('Idle')).toBeOnTheScreen();
+  });
+
+  test('the notice at the limit offers the report, and not "Arm again"', async () => {
+    await openCapture({ edition: 'lite', recordings: FIVE_VIDEOS, sessions: [{ stopReason: 'liteLimit' }] });
+
+    expect(getButton('See the report')).toBeOnTheScreen();
+    expect(screen.queryByText('Arm again')).toBeNull();
+  });
+
+  test('the notice at the limit goes when a video is deleted', async () => {
+    const app = await openLibrary({ edition: 'lite', recordings: FIVE_VIDEOS, sessions: [{ stopReason: 'liteLimit' }] });
+
+    await selectRows(app, '21:01');
+    await deleteAndConfirm(app);
+    await app.goBack();
+
+    expect(screen.getByText(/4\/5 videos/)).toBeOnTheScreen();
+    expect(screen.queryByText('Storage limit reached')).toBeNull();
+  });
+
+  test('with 5 sound recordings Record is blocked in Sound mode', async () => {
+    await openScreen(FULL_SOUND_QUOTA, 'Record');
+
+    expect(screen.getByText(/Lite keeps up to 5 sound recordings/)).toBeOnTheScreen();
+  });
+
+  test('with 5 sound recordings a Sound session says that it only measures', async () => {
+    await openArmedCapture(FULL_SOUND_QUOTA);
+
+    expect(screen.getByRole('heading', { name: 'Measuring only' })).toBeOnTheScreen();
+    expect(screen.getByText('Lite keeps 5 sound recordings')).toBeOnTheScreen();
+    expect(screen.getByText(/5\/5 sounds/)).toBeOnTheScreen();
   });
 
   test('a stored photo mode does not get around the lock', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openArmedCapture, openCapture, openScreen } from './steps';
+import { MINUTE_MS } from '../../src/core/time/units';
+import { captureSound, openArmedCapture, openCapture, openScreen } from './steps';
 
 const UNSEEN_NIGHT = { sessions: [{ stopReason: 'stopTime' as const, isStopAcknowledged: false }] };
 
@@ -26,4 +27,32 @@ test('a brief trial ends without a notice', async () => {
   await app.press('Disarm');
 
   expect(screen.queryByText(/^Listened for/)).not.toBeOnTheScreen();
+});
+
+test('a stop time says why it ended even a session of under a minute', async () => {
+  const app = await openArmedCapture({ settings: { hasStopTime: true, stopMinuteOfDay: 22 * 60 + 1 } });
+
+  await app.advanceBy(MINUTE_MS);
+
+  expect(screen.getByText(/until 22:01\. The stop time was reached\./)).toBeOnTheScreen();
+});
+
+test('a session without re-arming says why it ended', async () => {
+  const app = await openArmedCapture({ settings: { autoRearm: false } });
+
+  await captureSound(app);
+
+  expect(screen.getByText(/One recording was made, and re-arming was off/)).toBeOnTheScreen();
+});
+
+test('a trial in which a fixed level caught nothing says why, and offers Automatic with one tap', async () => {
+  const app = await openArmedCapture();
+  await app.makeSound(45);
+  await app.advanceBy(20_000);
+
+  await app.press('Disarm');
+  expect(screen.getByText(/15 below your fixed level of 60/)).toBeOnTheScreen();
+  await app.press('Use Automatic');
+
+  expect(await app.loadStoredSettings()).toMatchObject({ triggerMode: 'adaptive' });
 });

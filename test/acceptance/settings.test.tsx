@@ -75,6 +75,27 @@ test('a picked stop time shows on Capture', async () => {
   expect(screen.getByText(/Stops at 06:45/)).toBeOnTheScreen();
 });
 
+test('turning Stop time off and on keeps the time', async () => {
+  const app = await openScreen({ settings: { hasStopTime: true, stopMinuteOfDay: 5 * 60 + 15 } }, 'Settings', /^Stop time/);
+
+  await app.toggleSwitch('Stop at a set time');
+  await app.toggleSwitch('Stop at a set time');
+
+  expect(screen.getByLabelText('Stop time, 05:15')).toBeOnTheScreen();
+});
+
+test('Flash signal and the light each say that they need the rear camera', async () => {
+  await openSettings();
+
+  expect(screen.getAllByText(/Needs the rear camera/)).toHaveLength(2);
+});
+
+test('in Sound mode, says what denied notifications mean', async () => {
+  await openSettings({ settings: { mode: 'audio' }, permissions: { notifications: 'denied' } });
+
+  expect(screen.getByText(/nothing tells you if listening stops/)).toBeOnTheScreen();
+});
+
 test('with "Save location" off the next recording has no coordinates', async () => {
   const app = await openSettings();
 
@@ -113,10 +134,10 @@ test('says when a change could not be stored', async () => {
   expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
 });
 
-test('Privacy covers temporary sound, map tiles, contact mail and consent', async () => {
+test('Privacy covers temporary sound, the locked screen, map tiles, contact mail and consent', async () => {
   await openScreen({}, 'Settings', 'Privacy');
 
-  for (const text of [/temporary file/, 'Map tiles', /contact form/, /may need their consent/]) {
+  for (const text of [/temporary file/, 'With the screen locked', 'Map tiles', /contact form/, /may need their consent/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

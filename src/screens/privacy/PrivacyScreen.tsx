@@ -1,4 +1,5 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -34,6 +35,9 @@ export function PrivacyScreen(): ReactElement {
         </Explanation>
         <Explanation icon={TagIcon} title="Tag suggestions">
           They come from comparing your own recordings, on this phone.
+        </Explanation>
+        <Explanation icon={FileText} title="Names and addresses for a diary">
+          They are printed only in a diary that you share, and are in no export.
         </Explanation>
       </Section>
       <Section title="What leaves it">

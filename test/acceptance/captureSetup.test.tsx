@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { CLIP_LENGTH_MS } from '../harness/captureDriver';
+import { SETTLE_MS } from '../harness/testPhone';
+import { captureSound, getButton, openArmedCapture, openCapture, openScreen } from './steps';
+
+describe('setup by purpose', () => {
+  function applyPurpose(name: string) {
+    return openScreen({ settings: { lengthSec: 30 } }, 'Set up for…', name, 'Use these settings');
+  }
+
+  test('a purpose sets its settings and names the chip, also after a restart', async () => {
+    const app = await applyPurpose('Snoring and sleep talk');
+
+    await app.restartApp();
+
+    expect(getButton('Set up for: Snoring and sleep talk')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Sound' })).toBeChecked();
+    expect(screen.getByText('Until quiet · Re-arms · Room for 5 days · Starts after 20 min')).toBeOnTheScreen();
+  });
+
+  test('the chip reads "Custom" after a change', async () => {
+    const app = await applyPurpose('Noisy neighbours');
+
+    await app.press('Video');
+
+    expect(getButton('Set up for: Custom')).toBeOnTheScreen();
+  });
+
+  test('closing the sheet applies nothing', async () => {
+    const app = await openScreen({ settings: { lengthSec: 30 } }, 'Set up for…', 'Noisy neighbours', 'Close');
+
+    expect(await app.loadStoredSettings()).toMatchObject({ mode: 'video', purposeId: null });
+  });
+});
+
+describe('zoom', () => {
+  test('a pinch zooms the camera', async () => {
+    const app = await openCapture();
+
+    await app.performAction(() => fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale: 4 }]));
+
+    expect(app.phone.camera.getZoom()).toBeCloseTo(0.4);
+  });
+
+  test('the buttons zoom in steps, and a recording keeps the zoom', async () => {
+    const app = await openArmedCapture();
+
+    for (const label of ['Zoom in', 'Zoom in', 'Zoom in', 'Zoom out']) await app.press(label);
+    await captureSound(app);
+
+    expect(app.phone.camera.getZoom()).toBeCloseTo(0.2);
+    expect(screen.getByLabelText('Zoom')).toHaveAccessibilityValue({ now: 20 });
+  });
+});
+
+test('"Light while recording" holds the torch on for the clip', async () => {
+  const app = await openScreen({}, 'Settings');
+  await app.toggleSwitch('Light while recording');
+  await app.goBack();
+  await app.advanceBy(SETTLE_MS);
+
+  await app.press('Record');
+  await app.advanceBy(CLIP_LENGTH_MS - SETTLE_MS);
+  expect(app.phone.camera.isTorchOn()).toBe(true);
+
+  await app.advanceBy(2 * SETTLE_MS);
+  expect(app.phone.camera.isTorchOn()).toBe(false);
+});
