@@ -17,11 +17,11 @@ export const SOUND_FLOWS: Flow[] = [
         },
       },
     },
-    async runSteps({ pressControl, waitForText, makeSound, setState, takeScreenshot }) {
+    async runSteps({ page, pressControl, waitForText, makeSound, setState, takeScreenshot }) {
       await pressControl('Set up for…');
-      await pressControl('Noisy neighbours');
       await takeScreenshot('purpose-sheet');
-      await pressControl('Use these settings');
+      await pressControl('Noisy neighbours');
+      if (await page.getByLabel('Use these settings').isVisible()) await pressControl('Use these settings');
       await takeScreenshot('sound-idle');
       await makeSound(62);
       await waitForText('That would record');

@@ -46,8 +46,8 @@ export const COLORS: Record<ColorScheme, Colors> = {
 export const MEDIA_COLORS = {
   black: '#000000',
   white: '#ffffff',
-  /** Dark enough for 4.5:1 text over a white picture. */
-  capsule: 'rgba(18, 19, 23, 0.84)',
+  /** Dark enough for 4.5:1 text over a white image, and light enough to show on a black one. */
+  capsule: 'rgba(33, 36, 42, 0.9)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   /** A red that carries white text. */
   recording: '#d92d20',

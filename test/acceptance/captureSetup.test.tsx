@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CLIP_LENGTH_MS } from '../harness/captureDriver';
+import { PORTRAIT_WINDOW } from '../harness/renderApp';
 import { SETTLE_MS } from '../harness/testPhone';
 import { captureSound, getButton, openArmedCapture, openCapture, openScreen } from './steps';
 
@@ -27,6 +29,15 @@ describe('setup by purpose', () => {
     expect(getButton('Set up for: Custom')).toBeOnTheScreen();
   });
 
+  test('on a phone too small for the button, a tap on a purpose applies it', async () => {
+    const app = await openScreen({}, /^Set up for/);
+    await app.performAction(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 320, height: 568 } }));
+
+    await app.press('A pet at home');
+
+    expect(getButton('Set up for: A pet at home')).toBeOnTheScreen();
+  });
+
   test('closing the sheet applies nothing', async () => {
     const app = await openScreen({ settings: { lengthSec: 30 } }, 'Set up for…', 'Noisy neighbours', 'Close');
 
@@ -38,7 +49,9 @@ describe('zoom', () => {
   test('a pinch zooms the camera', async () => {
     const app = await openCapture();
 
-    await app.performAction(() => fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale: 4 }]));
+    await app.performAction(() =>
+      fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale: 4 }]),
+    );
 
     expect(app.phone.camera.getZoom()).toBeCloseTo(0.4);
   });

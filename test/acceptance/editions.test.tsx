@@ -46,12 +46,16 @@ describe('Lite limits', () => {
   test('the notice at the limit offers the report, and not "Arm again"', async () => {
     await openCapture({ edition: 'lite', recordings: FIVE_VIDEOS, sessions: [{ stopReason: 'liteLimit' }] });
 
-    expect(getButton('See the report')).toBeOnTheScreen();
+    expect(getButton('Report')).toBeOnTheScreen();
     expect(screen.queryByText('Arm again')).toBeNull();
   });
 
   test('the notice at the limit goes when a video is deleted', async () => {
-    const app = await openLibrary({ edition: 'lite', recordings: FIVE_VIDEOS, sessions: [{ stopReason: 'liteLimit' }] });
+    const app = await openLibrary({
+      edition: 'lite',
+      recordings: FIVE_VIDEOS,
+      sessions: [{ stopReason: 'liteLimit' }],
+    });
 
     await selectRows(app, '21:01');
     await deleteAndConfirm(app);
@@ -65,6 +69,14 @@ describe('Lite limits', () => {
     await openScreen(FULL_SOUND_QUOTA, 'Record');
 
     expect(screen.getByText(/Lite keeps up to 5 sound recordings/)).toBeOnTheScreen();
+  });
+
+  test('with 5 sound recordings Sound mode does not say that a sound would record', async () => {
+    const app = await openCapture(FULL_SOUND_QUOTA);
+
+    await app.makeSound();
+
+    expect(screen.getByText('That would count')).toBeOnTheScreen();
   });
 
   test('with 5 sound recordings a Sound session says that it only measures', async () => {

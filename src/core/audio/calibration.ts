@@ -23,7 +23,6 @@ export interface Calibration {
   readings: readonly CalibrationReading[];
   latestSound: Sound | null;
   peakLevel: number;
-  peakMeterLevel: number;
   peakAboveBackgroundDb: number;
   wouldRecordCount: number;
 }
@@ -38,7 +37,6 @@ export const EMPTY_CALIBRATION: Calibration = {
   readings: [],
   latestSound: null,
   peakLevel: 0,
-  peakMeterLevel: 0,
   peakAboveBackgroundDb: 0,
   wouldRecordCount: 0,
 };
@@ -49,7 +47,6 @@ export function addCalibrationReading(calibration: Calibration, reading: Tracked
     readings: [...calibration.readings, { ...reading, wouldRecord }].slice(-CALIBRATION_READING_COUNT),
     latestSound: reading.sound ?? calibration.latestSound,
     peakLevel: Math.max(calibration.peakLevel, reading.isIgnored ? 0 : reading.level),
-    peakMeterLevel: Math.max(calibration.peakMeterLevel, reading.isIgnored ? 0 : reading.meterLevel),
     peakAboveBackgroundDb: Math.max(calibration.peakAboveBackgroundDb, reading.aboveBackgroundDb),
     wouldRecordCount: calibration.wouldRecordCount + (wouldRecord ? 1 : 0),
   };

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -16,6 +16,7 @@ import { sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
 import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
 import { getTriggerConfig, THRESHOLD_RANGE } from '../../core/settings/settings';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
@@ -49,7 +50,7 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
   const store = useCalibration(meteredSettings);
   const canSuggest = useStore(store, ({ readings }) => readings.length > 0);
   const hasMicrophone = useHasMicrophone();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT || activeSettings !== null;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT || activeSettings !== null;
   const isLandscape = useIsLandscape();
   const liveLevel = hasMicrophone && (
     <LiveLevel

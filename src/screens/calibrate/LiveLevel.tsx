@@ -7,6 +7,7 @@ import { findFixedLevelProblem, type Calibration, type FixedLevelProblem } from 
 import type { TriggerConfig } from '../../core/audio/trigger';
 import { describeMeterValue, getMeterValue } from '../../core/format/meterText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import type { Observable } from '../../ports/observable';
 import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
@@ -21,6 +22,9 @@ const PROBLEM_TEXTS: Record<FixedLevelProblem, string> = {
   belowScale: 'It is too quiet here for a fixed level.',
   unsteady: 'The noise is too uneven for a fixed level.',
 };
+
+/** In a narrower window, the button is under the problem's text. */
+const MIN_ROW_WIDTH = 300;
 
 interface LiveLevelProps {
   store: Observable<Calibration>;
@@ -37,6 +41,7 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
   );
   useAnnouncement(problem && PROBLEM_TEXTS[problem]);
   const offersAutomatic = problem !== null && problem !== 'belowBackground';
+  const isRow = useScaledWindowSize().width >= MIN_ROW_WIDTH && offersAutomatic;
 
   return (
     <View>
@@ -49,12 +54,12 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
           {config.mode === 'adaptive' && 'dB'}
         </Text>
       </View>
-      <View style={styles.hint}>
+      <View style={[config.mode === 'level' && styles.problemArea, isRow && styles.row]}>
         <Text
           variant={isCompact ? 'caption' : 'callout'}
           color={problem ? 'accentText' : 'textSecondary'}
           weight={problem ? 'semibold' : undefined}
-          isCentered={!offersAutomatic}
+          isCentered={!isRow}
         >
           {problem ? PROBLEM_TEXTS[problem] : HINTS[config.mode]}
         </Text>
@@ -70,8 +75,8 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
 
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  hint: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row' },
+  problemArea: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,

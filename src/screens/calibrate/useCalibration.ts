@@ -6,15 +6,9 @@ import { useServices } from '../../hooks/useServices';
 import type { Observable } from '../../ports/observable';
 
 /** Drops what the previous trigger decided. Each `level` holds for every trigger, so the background stays. */
-function clearDecisions(calibration: Calibration, triggerMode: TriggerSettings['triggerMode']): Calibration {
-  const { readings, peakLevel } = calibration;
-  const getMeterLevel = (level: number): number => (triggerMode === 'level' ? level : 0);
-  return {
-    ...EMPTY_CALIBRATION,
-    readings: readings.map((reading) => ({ ...reading, meterLevel: getMeterLevel(reading.level), wouldRecord: false })),
-    peakLevel,
-    peakMeterLevel: getMeterLevel(peakLevel),
-  };
+function clearDecisions({ readings, peakLevel }: Calibration): Calibration {
+  const noDecision = { aboveBackgroundDb: 0, isTriggered: false, wouldRecord: false };
+  return { ...EMPTY_CALIBRATION, peakLevel, readings: readings.map((reading) => ({ ...reading, ...noDecision })) };
 }
 
 /** Runs the given trigger on the microphone. The result is a store, so that only its readers render on a reading. */
@@ -33,7 +27,7 @@ export function useCalibration({ triggerMode, threshold, sensitivity }: TriggerS
 
   useEffect(() => {
     capture.previewTrigger(getTriggerConfig({ triggerMode, threshold, sensitivity }));
-    store.setState(clearDecisions(store.getState(), triggerMode));
+    store.setState(clearDecisions);
     return () => capture.previewTrigger(null);
   }, [capture, store, triggerMode, threshold, sensitivity]);
 

@@ -1,11 +1,11 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CONDITION_TEXTS } from '../../components/captureCondition';
 import { MessageView } from '../../components/MessageView';
 import { usePermission } from '../../hooks/usePermission';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -23,7 +23,7 @@ export function CameraProblem(): ReactElement {
   const { capture } = useServices();
   const [, updateSettings] = useSettings();
   const { isGranted, grantAction } = usePermission('camera');
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT;
   const text = isGranted ? CONDITION_TEXTS.cameraFailed : DENIED_TEXT;
   const cameraAction = isGranted ? { label: 'Try again', onPress: capture.retryCamera } : grantAction;
   const soundAction = { label: 'Use Sound mode', onPress: () => updateSettings({ mode: 'audio' }) };

@@ -26,10 +26,13 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
     paddingLeft: Math.max(insets.left, SPACING.lg),
     paddingRight: Math.max(insets.right, SPACING.lg),
   };
-  const messages = (
-    <ScrollView alwaysBounceVertical={false} style={styles.messages} contentContainerStyle={styles.messagesContent}>
+  // On a small phone a notice stays whole and pushes the card out of view, never the main buttons.
+  const scrollArea = (
+    <ScrollView alwaysBounceVertical={false} style={styles.scrollArea} contentContainerStyle={styles.scrollContent}>
       {slots.center}
       {slots.notices}
+      {slots.chips}
+      {slots.card}
     </ScrollView>
   );
 
@@ -48,9 +51,7 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
         <View style={styles.columns}>
           <View style={styles.spacerColumn} />
           <View style={styles.centerColumn}>
-            {messages}
-            {slots.chips}
-            {slots.card}
+            {scrollArea}
             <View>{slots.summary}</View>
           </View>
           <View style={styles.mainColumn}>{slots.mainButtons}</View>
@@ -65,9 +66,7 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
         {slots.status}
         <View style={styles.cornerButton}>{slots.trailingButton}</View>
       </View>
-      {messages}
-      {slots.chips}
-      {slots.card}
+      {scrollArea}
       {slots.modeToggle}
       <View>
         {slots.mainButtons}
@@ -83,8 +82,8 @@ const styles = StyleSheet.create({
   portrait: { flex: 1, gap: SPACING.md },
   topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
   cornerButton: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
-  messages: { flex: 1 },
-  messagesContent: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  scrollArea: { flex: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   // Two lines high, so that a longer summary does not move the buttons.
   summary: {
     minHeight: 2 * TEXT_VARIANTS.caption.lineHeight + SPACING.sm,

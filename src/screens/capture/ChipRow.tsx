@@ -36,6 +36,5 @@ export function ChipRow({ controls: { isIdle, canZoom } }: { controls: ControlSt
 }
 
 const styles = StyleSheet.create({
-  // The chips are lower than their touch targets.
-  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm, marginVertical: -SPACING.xs },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
 });

@@ -48,7 +48,7 @@ export function DimmedScreen({ sessionId }: { sessionId: string }): ReactElement
       <View style={styles.content}>
         <TimeAndStatus recordingCount={useSessionRecordings(sessionId).length} />
         <View style={styles.levels}>
-          <TriggerWaveform height={44} color={MEDIA_COLORS.dimmedBar} highlightColor={MEDIA_COLORS.dimmedAccent} />
+          <TriggerWaveform height={72} color={MEDIA_COLORS.dimmedBar} highlightColor={MEDIA_COLORS.dimmedAccent} />
         </View>
       </View>
       <Text variant="caption" style={styles.hint}>
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   time: { fontSize: 56, color: MEDIA_COLORS.dimmedAccent },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   statusText: { color: MEDIA_COLORS.dimmedAccent },
-  levels: { width: 170, marginTop: SPACING.xl },
+  levels: { width: 220, marginTop: SPACING.md },
   hint: { marginBottom: SPACING.lg, color: MEDIA_COLORS.dimmedText },
 });

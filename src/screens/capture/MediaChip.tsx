@@ -3,8 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName } from '../../theme/tokens';
+
+/** In a narrower window, the text takes the icons' width. */
+const MIN_WIDTH_WITH_ICONS = 350;
 
 interface MediaChipProps {
   text: string;
@@ -22,10 +26,11 @@ interface MediaChipProps {
 export function MediaChip(props: MediaChipProps): ReactElement {
   const { text, label, leadingIcon: LeadingIcon, trailingIcon: TrailingIcon, color = 'text', onPress } = props;
   const iconColor = useTheme().colors[color];
+  const hasIcons = useScaledWindowSize().width >= MIN_WIDTH_WITH_ICONS;
   return (
     <Touchable label={label} onPress={onPress} style={[styles.target, props.canTruncate && styles.truncatedTarget]}>
       <View style={styles.chip}>
-        {LeadingIcon && (
+        {hasIcons && LeadingIcon && (
           <View>
             <LeadingIcon size={16} color={iconColor} />
           </View>
@@ -33,9 +38,11 @@ export function MediaChip(props: MediaChipProps): ReactElement {
         <Text variant="callout" weight="semibold" color={color} numberOfLines={1}>
           {text}
         </Text>
-        <View>
-          <TrailingIcon size={16} color={iconColor} />
-        </View>
+        {hasIcons && (
+          <View>
+            <TrailingIcon size={16} color={iconColor} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -48,8 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: 14,
-    paddingRight: 10,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.capsule,
     backgroundColor: MEDIA_COLORS.capsule,

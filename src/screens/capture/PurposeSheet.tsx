@@ -13,6 +13,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { getPurposeChanges, PURPOSES, type Purpose, type PurposeId } from '../../core/settings/purposes';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getTintColor, RADIUS, SPACING } from '../../theme/tokens';
@@ -24,6 +25,10 @@ export const PURPOSE_ICONS: Record<PurposeId, LucideIcon> = {
   wildlife: Bird,
   impact: Zap,
 };
+
+/** In a lower window, a button under the list would be out of view. */
+const MIN_HEIGHT_WITH_BUTTON = 700;
+const MIN_WIDTH_WITH_ICONS = 350;
 
 function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactElement {
   const { colors } = useTheme();
@@ -39,13 +44,15 @@ interface PurposeSheetProps {
   onClose: () => void;
 }
 
-/** No setting changes before "Use these settings". */
+/** "Use these settings" applies the selection. Where that button does not fit, a tap on a purpose does. */
 export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): ReactElement {
   const [, updateSettings] = useSettings();
   const [selectedPurpose, setSelectedPurpose] = useState(initialPurpose);
+  const { width, height } = useScaledWindowSize();
+  const hasButton = height >= MIN_HEIGHT_WITH_BUTTON;
 
-  function applySelection(): void {
-    if (selectedPurpose) updateSettings(getPurposeChanges(selectedPurpose));
+  function applyPurpose(purpose: Purpose): void {
+    updateSettings(getPurposeChanges(purpose));
     onClose();
   }
 
@@ -57,14 +64,20 @@ export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): Re
             key={purpose.id}
             label={purpose.name}
             description={purpose.description}
-            leading={<IconTile icon={PURPOSE_ICONS[purpose.id]} />}
+            leading={width >= MIN_WIDTH_WITH_ICONS && <IconTile icon={PURPOSE_ICONS[purpose.id]} />}
             trailing={<Checkbox isChecked={purpose === selectedPurpose} />}
             isChecked={purpose === selectedPurpose}
-            onPress={() => setSelectedPurpose(purpose)}
+            onPress={() => (hasButton ? setSelectedPurpose(purpose) : applyPurpose(purpose))}
           />
         ))}
       </Section>
-      <Button label="Use these settings" isDisabled={selectedPurpose === null} onPress={applySelection} />
+      {hasButton && (
+        <Button
+          label="Use these settings"
+          isDisabled={selectedPurpose === null}
+          onPress={() => selectedPurpose && applyPurpose(selectedPurpose)}
+        />
+      )}
       <Text variant="caption" color="textSecondary" isCentered>
         You can change each one in Settings.
       </Text>

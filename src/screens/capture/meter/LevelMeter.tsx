@@ -9,6 +9,7 @@ import { describeMeterValue, getMeterValue } from '../../../core/format/meterTex
 import { formatDb } from '../../../core/format/quantities';
 import { getTriggerConfig } from '../../../core/settings/settings';
 import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
+import { useScaledWindowSize } from '../../../hooks/useScaledWindowSize';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MeterBar } from './MeterBar';
@@ -16,6 +17,8 @@ import { meterStyles } from './meterStyles';
 
 /** A sound within this distance of the threshold is called close. */
 const CLOSE_MARGIN_LEVEL = 10;
+/** In a narrower window, a plus sign replaces the words after the dB. */
+const MIN_FULL_TEXT_WIDTH = 350;
 
 export function getTriggerLabel(config: TriggerConfig): string {
   return config.mode === 'level' ? `Trigger at ${config.threshold}` : 'Automatic';
@@ -23,13 +26,14 @@ export function getTriggerLabel(config: TriggerConfig): string {
 
 /** `value` is on the scale of `getMeterValue`. */
 function LevelReadout({ config, value }: { config: TriggerConfig; value: number }): ReactElement {
+  const isNarrow = useScaledWindowSize().width < MIN_FULL_TEXT_WIDTH;
   if (config.mode === 'adaptive') {
     return (
       <Text variant="callout" numberOfLines={1} style={meterStyles.readout}>
         <Text variant="callout" weight="bold" isTabular>
-          {formatDb(value)}
-        </Text>{' '}
-        above background
+          {(isNarrow ? '+' : '') + formatDb(value)}
+        </Text>
+        {!isNarrow && ' above background'}
       </Text>
     );
   }

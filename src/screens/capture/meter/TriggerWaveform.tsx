@@ -12,9 +12,9 @@ export const WAVEFORM_READING_COUNT = 36;
 /** The distance between the two trigger lines, as a share of the height. */
 const THRESHOLD_PERCENT = 36;
 
-/** Puts every `threshold` on the lines. The square root lets a sound that is just over it visibly cross them. */
+/** Puts every `threshold` on the lines. The square roots enlarge a quiet room's changes and a small excess. */
 function getHeightPercent(meterLevel: number, threshold: number): number {
-  if (meterLevel < threshold) return (THRESHOLD_PERCENT * meterLevel) / threshold;
+  if (meterLevel < threshold) return THRESHOLD_PERCENT * Math.sqrt(meterLevel / threshold);
   const excessFraction = (meterLevel - threshold) / Math.max(1, MAX_LEVEL - threshold);
   return THRESHOLD_PERCENT + (100 - THRESHOLD_PERCENT) * Math.sqrt(excessFraction);
 }

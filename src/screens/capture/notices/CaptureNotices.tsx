@@ -9,10 +9,12 @@ import type { Notice } from '../../../core/notices';
 import type { Restriction } from '../../../core/sessions/session';
 import { hasUnacknowledgedStop } from '../../../core/sessions/sessionService';
 import { getDeviceTime } from '../../../core/time/zonedTime';
+import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useDateFormatter, useTodayIndex } from '../../../hooks/useDateFormatter';
 import { useServices } from '../../../hooks/useServices';
 import type { ControlStates } from '../controlStates';
 import { useCaptureActions } from '../useCaptureActions';
+import { useIsAtLimit } from '../useIsAtLimit';
 import { BriefSoundBanner } from './BriefSoundBanner';
 import { formatEventTime, getNoticeText } from './noticeTexts';
 import { SessionEndBanner } from './SessionEndBanner';
@@ -46,6 +48,8 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
 export function CaptureNotices({ controls }: { controls: ControlStates }): ReactElement {
   const { capture, notices, sessions } = useServices();
   const restriction = useStore(capture.store, (state) => (state.gap ? null : state.restriction));
+  const isSoundMode = useCaptureSettings().mode === 'audio';
+  const wouldOnlyMeasure = useIsAtLimit('audio') && isSoundMode && controls.isIdle;
   const endedSession = useStore(sessions.store, (state) =>
     controls.isIdle ? state.sessions.find(hasUnacknowledgedStop) : undefined,
   );
@@ -57,6 +61,7 @@ export function CaptureNotices({ controls }: { controls: ControlStates }): React
       {restriction && <RestrictionBanner reason={restriction} />}
       {endedSession && <SessionEndBanner sessionId={endedSession.id} canArm={controls.canArm} />}
       {notice && <NoticeBanner notice={notice} />}
+      {wouldOnlyMeasure && <RestrictionBanner reason="liteLimit" />}
       <BriefSoundBanner isHidden={endedSession !== undefined} />
     </>
   );

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Banner } from '../../../components/Banner';
 import type { Action } from '../../../components/Button';
-import { getRemainingCount } from '../../../core/edition';
 import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useDateFormatter, useTodayIndex } from '../../../hooks/useDateFormatter';
 import { useSessionReport } from '../../../hooks/useReports';
@@ -10,18 +8,19 @@ import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useCaptureActions } from '../useCaptureActions';
+import { useIsAtLimit } from '../useIsAtLimit';
 import { getSessionEndText, listSessionEndActions, type SessionEndAction } from './sessionEnd';
 
 /** Says when and why a session ended, and offers the next step. */
 export function SessionEndBanner({ sessionId, canArm }: { sessionId: string; canArm: boolean }): ReactElement | null {
-  const { sessions, quota, editionLimits } = useServices();
+  const { sessions } = useServices();
   const navigation = useAppNavigation();
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
   const { startCapture } = useCaptureActions();
   const { mode, triggerMode } = useCaptureSettings();
   const [, updateSettings] = useSettings();
-  const isAtVideoLimit = useStore(quota, (counts) => getRemainingCount(editionLimits, counts, 'video') === 0);
+  const isAtVideoLimit = useIsAtLimit('video');
   const report = useSessionReport(sessionId);
   if (!report) return null;
 
@@ -30,16 +29,16 @@ export function SessionEndBanner({ sessionId, canArm }: { sessionId: string; can
     navigation.navigate('SessionReport', { sessionId });
   }
 
-  const actions: Record<SessionEndAction, Action> = {
-    upgrade: { label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') },
-    armAgain: { label: 'Arm again', onPress: () => startCapture('arm') },
-    selectAutomatic: { label: 'Use Automatic', onPress: () => updateSettings({ triggerMode: 'adaptive' }) },
-    openReport: { label: 'See the report', onPress: openReport },
-  };
   const actionNames = listSessionEndActions(report.session, {
     canArm: canArm && !(mode === 'video' && isAtVideoLimit),
     triggerMode,
   });
+  const actions: Record<SessionEndAction, Action> = {
+    upgrade: { label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') },
+    armAgain: { label: 'Arm again', onPress: () => startCapture('arm') },
+    selectAutomatic: { label: 'Use Automatic', onPress: () => updateSettings({ triggerMode: 'adaptive' }) },
+    openReport: { label: actionNames.length > 1 ? 'Report' : 'See the report', onPress: openReport },
+  };
   return (
     <Banner
       {...getSessionEndText(report, formatter, todayIndex)}

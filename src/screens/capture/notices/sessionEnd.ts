@@ -28,7 +28,7 @@ function getUnplannedStopText(reason: UnplannedStopReason, timeText: string): No
     case 'liteLimit':
       return { title: 'Storage limit reached', description: `${stopText}. ${STOP_REASON_TEXTS.liteLimit}` };
     case 'background':
-      return { title: stopText, description: `${STOP_REASON_TEXTS.background} Only Sound mode goes on then.` };
+      return { title: stopText, description: `${STOP_REASON_TEXTS.background} Sound mode would have kept listening.` };
     default:
       return { title: stopText, description: STOP_REASON_TEXTS[reason] };
   }

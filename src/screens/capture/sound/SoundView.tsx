@@ -13,6 +13,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { TriggerWaveform, WAVEFORM_READING_COUNT } from '../meter/TriggerWaveform';
 import { useElapsedSec } from '../useElapsedSec';
+import { useIsAtLimit } from '../useIsAtLimit';
 import { getActiveHeadline, getIdleHeadline, type Headline } from './soundHeadline';
 
 const WAVEFORM_HEIGHT_RANGE = { min: 36, max: 160 };
@@ -22,7 +23,7 @@ const HEADLINE_HEIGHT = 68;
 function HeadlineText({ title, description }: Headline): ReactElement {
   return (
     <>
-      <Text variant="title" role="heading" isCentered isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" role="heading" isCentered isTabular allowFontScaling={false}>
         {title}
       </Text>
       <Text variant="callout" color="textSecondary" isCentered isTabular style={styles.description}>
@@ -41,7 +42,7 @@ function findLatestPeak(readings: readonly AudioReading[]): SoundPeak | undefine
 
 function IdleHeadline(): ReactElement {
   const peak = useStore(useServices().capture.recentReadings, useShallow(findLatestPeak));
-  return <HeadlineText {...getIdleHeadline(peak, useCaptureSettings())} />;
+  return <HeadlineText {...getIdleHeadline(peak, useCaptureSettings(), useIsAtLimit('audio'))} />;
 }
 
 function ActiveHeadline({ state }: { state: CaptureState }): ReactElement {

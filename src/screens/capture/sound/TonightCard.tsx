@@ -1,12 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SessionNoiseChart } from '../../../components/charts/SessionNoiseChart';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useSessionReport } from '../../../hooks/useReports';
+import { useScaledWindowSize } from '../../../hooks/useScaledWindowSize';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
@@ -21,7 +22,7 @@ export function TonightCard({ sessionId }: { sessionId: string }): ReactElement 
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const settings = useCaptureSettings();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT;
   const report = useSessionReport(sessionId);
   if (!report) return null;
 

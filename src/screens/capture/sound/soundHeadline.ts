@@ -13,11 +13,12 @@ export interface Headline {
 
 const LOCK_HINT = 'You can lock your phone or use other apps.';
 
-/** `peak` is that of the latest sound in the waveform, if it shows one. */
-export function getIdleHeadline(peak: SoundPeak | undefined, { triggerMode }: Settings): Headline {
+/** `peak` is that of the latest sound in the waveform, if it shows one. With `isAtLimit` a session only measures. */
+export function getIdleHeadline(peak: SoundPeak | undefined, { triggerMode }: Settings, isAtLimit: boolean): Headline {
   if (!peak) return { title: 'Try a sound', description: 'Knock or clap to see what would record.' };
   const value = getMeterValue({ ...peak, isTriggered: true }, triggerMode);
-  return { title: 'That would record', description: describeMeterValue(value, triggerMode) };
+  const title = isAtLimit ? 'That would count' : 'That would record';
+  return { title, description: describeMeterValue(value, triggerMode) };
 }
 
 /** `elapsedSec` counts from `state.phaseStartMs`. */
