@@ -37,7 +37,8 @@ export function MicrophoneProblem(): ReactElement | null {
       />
     );
   }
-  if (!reason) return null;
+  // A player's screen is on top during `playback`, and a screen reader would speak the banner over the recording.
+  if (!reason || reason === 'playback') return null;
 
   // A session waits for an interruption's end, because a retry can cut off an alarm.
   const canResume = reason === 'userPause' || reason === 'noBuffers' || (reason === 'interruption' && !isActive);

@@ -3,7 +3,13 @@ import { MINUTE_MS } from '../../src/core/time/units';
 import { captureSound, openArmedCapture, openCapture, openScreen } from './steps';
 
 const UNSEEN_NIGHT = {
-  sessions: [{ stopReason: 'stopTime' as const, isStopAcknowledged: false, trigger: { mode: 'adaptive', sensitivity: 'medium' } as const }],
+  sessions: [
+    {
+      stopReason: 'stopTime' as const,
+      isStopAcknowledged: false,
+      trigger: { mode: 'adaptive', sensitivity: 'medium' } as const,
+    },
+  ],
 };
 
 test('Capture offers the report of a night that ended as planned', async () => {

@@ -76,7 +76,11 @@ test('a picked stop time shows on Capture', async () => {
 });
 
 test('turning Stop time off and on keeps the time', async () => {
-  const app = await openScreen({ settings: { hasStopTime: true, stopMinuteOfDay: 5 * 60 + 15 } }, 'Settings', /^Stop time/);
+  const app = await openScreen(
+    { settings: { hasStopTime: true, stopMinuteOfDay: 5 * 60 + 15 } },
+    'Settings',
+    /^Stop time/,
+  );
 
   await app.toggleSwitch('Stop at a set time');
   await app.toggleSwitch('Stop at a set time');
@@ -137,7 +141,13 @@ test('says when a change could not be stored', async () => {
 test('Privacy covers temporary sound, the locked screen, map tiles, contact mail and consent', async () => {
   await openScreen({}, 'Settings', 'Privacy');
 
-  for (const text of [/temporary file/, 'With the screen locked', 'Map tiles', /contact form/, /may need their consent/]) {
+  for (const text of [
+    /temporary file/,
+    'With the screen locked',
+    'Map tiles',
+    /contact form/,
+    /may need their consent/,
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

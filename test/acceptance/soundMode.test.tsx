@@ -26,6 +26,13 @@ describe('in Idle', () => {
     expect(screen.queryByText('That would record')).toBeNull();
   });
 
+  test('without the microphone it says so, and can neither arm nor record', async () => {
+    await openCapture({ ...SOUND_MODE, permissions: { microphone: 'denied' } });
+
+    expect(screen.getByText('No microphone')).toBeOnTheScreen();
+    for (const label of ['Arm', 'Record']) expect(getButton(label)).toBeDisabled();
+  });
+
   test('a denied camera offers Sound mode, which records', async () => {
     const app = await openScreen({ permissions: { camera: 'denied' } }, 'Use Sound mode', 'Arm');
     await app.advanceBy(SETTLE_MS);

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
@@ -46,7 +45,6 @@ export function CaptureControls(): ReactElement {
   const { capture, screenDimmer } = useServices();
   const { openScreen, confirmLeaving } = useCaptureActions();
   const isLandscape = useIsLandscape();
-  const isFocused = useIsFocused();
   const state = useStore(capture.store);
   const isDimmed = useStore(screenDimmer.isDimmed);
   const { mode } = useCaptureSettings();
@@ -62,8 +60,7 @@ export function CaptureControls(): ReactElement {
   function renderCenter(): ReactNode {
     if (controls.center === 'countdown') return <CountdownDigit remainingSec={state.countdownRemainingSec} />;
     if (controls.center === 'cameraProblem') return <CameraProblem />;
-    // A session's readings go on under other screens, where drawing them would be wasted.
-    return controls.center === 'sound' && !isDimmed && isFocused && <SoundView state={state} />;
+    return controls.center === 'sound' && !isDimmed && <SoundView state={state} />;
   }
 
   function renderCard(): ReactNode {

@@ -26,9 +26,9 @@ export interface DeviceStates {
   hasMicrophone: boolean;
 }
 
-function getCenter({ phase, gap }: CaptureState, mode: RecordingKind, devices: DeviceStates): ControlStates['center'] {
+function getCenter({ phase }: CaptureState, mode: RecordingKind, devices: DeviceStates): ControlStates['center'] {
   if (phase === 'countdown') return 'countdown';
-  if (mode === 'audio') return phase !== 'idle' || (devices.hasMicrophone && gap === null) ? 'sound' : null;
+  if (mode === 'audio') return 'sound';
   return phase === 'idle' && devices.camera !== 'available' ? 'cameraProblem' : null;
 }
 

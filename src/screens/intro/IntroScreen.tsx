@@ -48,7 +48,7 @@ const PAGES: readonly IntroPage[] = [
     description:
       'So the first bark or knock is in it. Film with the app open, or record sound only with your phone locked.',
     permission: 'camera',
-    permissionHint: 'Next, your phone asks for the camera (optional).',
+    permissionHint: 'Next, your phone asks for the camera.',
   },
   {
     Illustration: LibraryIllustration,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { LevelBars, type LevelBarsProps } from '../../../components/LevelBars';
@@ -22,9 +23,11 @@ function getHeightPercent(meterLevel: number, threshold: number): number {
 /** The latest readings between the trigger lines, newest on the right. It renders on every reading. */
 export function TriggerWaveform(barProps: Pick<LevelBarsProps, 'height' | 'color' | 'highlightColor'>): ReactElement {
   const threshold = getMeterThreshold(getTriggerConfig(useCaptureSettings()));
-  const readings = useStore(useServices().capture.recentReadings);
+  // A session's readings go on under other screens, where nothing needs to render.
+  const isFocused = useIsFocused();
+  const readings = useStore(useServices().capture.recentReadings, (state) => (isFocused ? state : undefined));
   const bars = Array.from({ length: WAVEFORM_READING_COUNT }, (_, index) => {
-    const reading = readings.at(index - WAVEFORM_READING_COUNT);
+    const reading = readings?.at(index - WAVEFORM_READING_COUNT);
     if (!reading) return { heightPercent: 0, isHighlighted: false };
     const { meterLevel } = reading;
     return { heightPercent: getHeightPercent(meterLevel, threshold), isHighlighted: meterLevel >= threshold };

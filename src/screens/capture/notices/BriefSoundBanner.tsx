@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -16,7 +17,8 @@ export function BriefSoundBanner({ isHidden }: { isHidden: boolean }): ReactElem
   const { triggerMode, threshold } = useCaptureSettings();
   const [isDismissed, setIsDismissed] = useState(false);
   const phase = useStore(capture.store, (state) => state.phase);
-  const isEnabled = triggerMode === 'level' && (phase === 'idle' || phase === 'armed') && !isHidden && !isDismissed;
+  const canShow = useIsFocused() && !isHidden && !isDismissed;
+  const isEnabled = canShow && triggerMode === 'level' && (phase === 'idle' || phase === 'armed');
   const isShown = useStore(capture.recentReadings, (readings) => isEnabled && hasBriefCrossing(readings, threshold));
 
   function selectAutomatic(): void {

@@ -8,13 +8,14 @@ import type { CaptureState } from '../../../core/capture/captureState';
 import type { AudioReading } from '../../../core/capture/triggerStream';
 import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { TriggerWaveform, WAVEFORM_READING_COUNT } from '../meter/TriggerWaveform';
 import { useElapsedSec } from '../useElapsedSec';
 import { useIsAtLimit } from '../useIsAtLimit';
-import { getActiveHeadline, getIdleHeadline, type Headline } from './soundHeadline';
+import { getActiveHeadline, getIdleHeadline, NO_INPUT_HEADLINE, type Headline } from './soundHeadline';
 
 const WAVEFORM_HEIGHT_RANGE = { min: 36, max: 160 };
 /** In points, at a font scale of 1. */
@@ -40,9 +41,11 @@ function findLatestPeak(readings: readonly AudioReading[]): SoundPeak | undefine
     .at(-1);
 }
 
-function IdleHeadline(): ReactElement {
+function IdleHeadline({ state }: { state: CaptureState }): ReactElement {
+  const hasInput = usePermission('microphone').isGranted && state.gap === null;
   const peak = useStore(useServices().capture.recentReadings, useShallow(findLatestPeak));
-  return <HeadlineText {...getIdleHeadline(peak, useCaptureSettings(), useIsAtLimit('audio'))} />;
+  const headline = getIdleHeadline(peak, useCaptureSettings(), useIsAtLimit('audio'));
+  return <HeadlineText {...(hasInput ? headline : NO_INPUT_HEADLINE)} />;
 }
 
 function ActiveHeadline({ state }: { state: CaptureState }): ReactElement {
@@ -67,7 +70,7 @@ export function SoundView({ state }: { state: CaptureState }): ReactElement {
         )}
         {height >= headlineHeight && (
           <View style={{ minHeight: headlineHeight }}>
-            {state.phase === 'idle' ? <IdleHeadline /> : <ActiveHeadline state={state} />}
+            {state.phase === 'idle' ? <IdleHeadline state={state} /> : <ActiveHeadline state={state} />}
           </View>
         )}
       </View>

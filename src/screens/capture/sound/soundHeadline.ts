@@ -13,6 +13,8 @@ export interface Headline {
 
 const LOCK_HINT = 'You can lock your phone or use other apps.';
 
+export const NO_INPUT_HEADLINE: Headline = { title: 'No microphone', description: 'Nothing is heard at the moment.' };
+
 /** `peak` is that of the latest sound in the waveform, if it shows one. With `isAtLimit` a session only measures. */
 export function getIdleHeadline(peak: SoundPeak | undefined, { triggerMode }: Settings, isAtLimit: boolean): Headline {
   if (!peak) return { title: 'Try a sound', description: 'Knock or clap to see what would record.' };
@@ -34,6 +36,6 @@ export function getActiveHeadline(state: CaptureState, settings: Settings, elaps
   }
   return {
     title: isAwaitingSound(state) ? 'Listening' : getCaptureStatus(state, settings, elapsedSec).name,
-    description: state.gap ? 'Nothing is heard at the moment.' : LOCK_HINT,
+    description: state.gap ? NO_INPUT_HEADLINE.description : LOCK_HINT,
   };
 }

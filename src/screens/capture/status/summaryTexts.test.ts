@@ -18,5 +18,10 @@ test.each<[number, UnsavedCapture['status'][], string]>([
   [3, ['capturing'], '3 recordings'],
   [3, ['saving'], '3 recordings · 1 saving'],
 ])('%d saved recordings and the unsaved %j read "%s"', (savedCount, statuses, expectedText) => {
-  expect(describeSessionRecordings(savedCount, statuses.map((status) => ({ status })))).toBe(expectedText);
+  expect(
+    describeSessionRecordings(
+      savedCount,
+      statuses.map((status) => ({ status })),
+    ),
+  ).toBe(expectedText);
 });
