@@ -3,6 +3,7 @@ import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
 import { runInPreview } from '../support/runInPreview';
 import { CAPTURE_FLOWS } from './captureFlows';
 import { DETAIL_FLOWS } from './detailFlows';
+import { DIARY_FLOWS } from './diaryFlows';
 import { createDriver, type Flow } from './driver';
 import { LIBRARY_FLOWS } from './libraryFlows';
 import { REVIEW_FLOWS } from './reviewFlows';
@@ -14,6 +15,7 @@ const FLOWS = [
   ...LIBRARY_FLOWS,
   ...DETAIL_FLOWS,
   ...SESSION_FLOWS,
+  ...DIARY_FLOWS,
   ...REVIEW_FLOWS,
   ...SETTINGS_FLOWS,
 ];

@@ -16,6 +16,8 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { ListeningBarLayout } from '../screens/capture/status/ListeningBar';
 import { ContactScreen } from '../screens/contact/ContactScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
+import { DiaryArchiveScreen } from '../screens/diary/DiaryArchiveScreen';
+import { DiaryDetailsScreen } from '../screens/diary/DiaryDetailsScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { IncidentScreen } from '../screens/incident/IncidentScreen';
 import { IntroScreen } from '../screens/intro/IntroScreen';
@@ -109,6 +111,12 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="SessionReport" component={SessionReportScreen} options={{ title: 'Session' }} />
             <Stack.Screen name="Incident" component={IncidentScreen} />
             <Stack.Screen name="Diary" component={DiaryScreen} options={{ title: 'Noise diary' }} />
+            <Stack.Screen
+              name="DiaryDetails"
+              component={DiaryDetailsScreen}
+              options={{ title: 'Names and addresses' }}
+            />
+            <Stack.Screen name="DiaryArchive" component={DiaryArchiveScreen} options={{ title: 'Diary and clips' }} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} options={{ title: 'Export and import' }} />

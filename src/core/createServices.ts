@@ -6,6 +6,7 @@ import { createContactService, type ContactService } from './contact/contactServ
 import { EDITION_LIMITS, type EditionLimits, type QuotaCounts } from './edition';
 import { createBackupService, type BackupService } from './export/backup/backupService';
 import { createDiaryService, type DiaryService } from './export/diary/diaryService';
+import { createPersonalDetailsService, type PersonalDetailsService } from './export/diary/personalDetails';
 import { connectKeepAwake } from './keepAwake';
 import { createLauncher, type Launcher } from './launcher';
 import { createLibraryIndex, type LibraryIndex } from './library/libraryIndex';
@@ -40,6 +41,7 @@ export interface Services extends SavingServices {
   screenDimmer: ScreenDimmer;
   capture: CaptureService;
   diary: DiaryService;
+  personalDetails: PersonalDetailsService;
   backup: BackupService;
   contact: ContactService;
 }
@@ -54,6 +56,7 @@ export function createServices(adapters: Adapters): Services {
     permissionService: createPermissionService(adapters),
     library: createLibraryIndex(adapters),
     sessions: createSessionService(adapters),
+    personalDetails: createPersonalDetailsService(adapters),
   };
   const operations = {
     recordings: createRecordingService({ ...adapters, ...state }),
@@ -77,7 +80,8 @@ export function createServices(adapters: Adapters): Services {
   };
   const capture = createCaptureService(dependencies);
   const backup = createBackupService(dependencies);
-  connectKeepAwake(adapters, capture.store, backup.store);
+  const diary = createDiaryService({ ...dependencies, captureStore: capture.store });
+  connectKeepAwake(adapters, capture.store, backup.store, diary.isArchiving);
 
   return {
     adapters,
@@ -88,7 +92,7 @@ export function createServices(adapters: Adapters): Services {
     quota,
     launcher,
     capture,
-    diary: createDiaryService(dependencies),
+    diary,
     backup,
     contact: createContactService(adapters),
   };

@@ -4,6 +4,7 @@ import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 import type { CaptureRecovery } from './capture/saving/captureRecovery';
 import { getSeparateAudioId, type PendingCapture } from './capture/saving/pendingCapture';
+import type { PersonalDetailsService } from './export/diary/personalDetails';
 import type { LibraryIndex } from './library/libraryIndex';
 import { reconcileLibrary } from './library/reconcileLibrary';
 import type { RecordingService } from './library/recordingService';
@@ -34,6 +35,7 @@ type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'logErr
   captureRecovery: CaptureRecovery;
   settings: SettingsService;
   permissionService: PermissionService;
+  personalDetails: PersonalDetailsService;
   sessions: SessionService;
   recordings: RecordingService;
   sharing: SharingService;
@@ -53,6 +55,7 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     await Promise.all([migrateDatabase(dependencies), permissionService.refreshStatuses()]);
     reportDamage(await settings.loadSettings());
     store.setState('loadingLibrary');
+    reportDamage(await dependencies.personalDetails.loadDetails());
     reportDamage(await sessions.loadSessions());
     reportDamage(await library.loadRows());
     return captureRecovery.loadCaptures();

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DiaryOptions } from '../core/export/diary/diaryDocuments';
+import type { DiaryScope, TypeIds } from '../core/export/diary/diaryScope';
+import type { DayRange } from '../core/time/zonedTime';
 
 export type RouteParameters = {
   Intro: undefined;
@@ -20,8 +23,10 @@ export type RouteParameters = {
   Suggestions: { tagId: string };
   SessionReport: { sessionId: string };
   Incident: { sessionId: string; incidentId: string };
-  /** Without parameters the user picks a date range. */
-  Diary: { sessionId: string } | { recordingIds: readonly string[] } | undefined;
+  /** With `range`, or without parameters, the user can change the dates. */
+  Diary: { sessionId: string } | { recordingIds: readonly string[] } | { range: DayRange } | undefined;
+  DiaryDetails: undefined;
+  DiaryArchive: { scope: DiaryScope; typeIds: TypeIds; options: DiaryOptions };
   Settings: undefined;
   Tags: undefined;
   StorageUsage: undefined;

@@ -1,4 +1,4 @@
-// The core's sharing, diary and backup services over the real file, share, Photos, PDF and picker adapters.
+// The core's sharing, diary and backup services over the real file, share, Photos, PDF, ZIP and picker adapters.
 import { Platform } from 'react-native';
 import { directoryPicker } from '../../src/adapters/files/directoryPicker';
 import { fileStore } from '../../src/adapters/files/fileStore';
@@ -6,8 +6,9 @@ import { pdfRenderer } from '../../src/adapters/pdfRenderer';
 import { permissions } from '../../src/adapters/permissions';
 import { photoLibrary } from '../../src/adapters/photoLibrary';
 import { shareSheet } from '../../src/adapters/shareSheet';
+import { zipWriter } from '../../src/adapters/zipWriter';
 import type { Recording } from '../../src/core/library/recording';
-import { createDiaryFile } from '../export/diaryHarness';
+import { createArchiveFile, createDiaryFile } from '../export/diaryHarness';
 import { launchTestApp } from '../export/testApp';
 import { fakeFileSystem, DOWNLOADS_TREE_URI, EXTERNAL_STORAGE_TREE_URI, Paths } from './libraryFakes/expoFileSystem';
 import { fakePhotoLibrary } from './libraryFakes/expoMediaLibrary';
@@ -26,6 +27,7 @@ jest.mock('expo-notifications', () => jest.requireActual('./libraryFakes/expoNot
 jest.mock('expo-print', () => jest.requireActual('./libraryFakes/expoPrint'));
 jest.mock('expo-sharing', () => jest.requireActual('./libraryFakes/shareLibraries'));
 jest.mock('react-native-share', () => jest.requireActual('./libraryFakes/shareLibraries'));
+jest.mock('react-native-zip-archive', () => jest.requireActual('./libraryFakes/reactNativeZipArchive'));
 
 const ANDROID_10_API_LEVEL = 29;
 const IOS_DIRECTORY_URI = 'file:///File%20Provider%20Storage/My%20Backup';
@@ -52,6 +54,7 @@ async function launchApp(storedRecordings: Partial<Recording>[] = TWO_VIDEOS) {
       permissions,
       photoLibrary,
       shareSheet,
+      zipWriter,
     });
   });
   expect(app.phone.loggedErrors).toEqual([]);
@@ -96,6 +99,16 @@ test('a printed diary reaches the share sheet', async () => {
   await shareSheet.shareFiles([diaryFile], ignoreProgress);
 
   expect(fakeShareSheet.receivedFiles).toEqual({ [diaryFile.fileName]: expect.stringContaining('Barking again') });
+});
+
+test('a diary and its clips reach the share sheet as one ZIP', async () => {
+  const zipFile = await createArchiveFile(await launchApp(), { selection: 'all', isSoundOnly: false });
+
+  await shareSheet.shareFiles([zipFile], ignoreProgress);
+
+  expect(fakeShareSheet.receivedFiles).toEqual({
+    'Noise-diary_2027-01-07.zip': expect.stringMatching(/[0-9a-f]{64} {2}R2_2027-01-08_05-42-07_250\.mp4/),
+  });
 });
 
 test.each(isIos ? [IOS_DIRECTORY_URI] : [EXTERNAL_STORAGE_TREE_URI, DOWNLOADS_TREE_URI])(

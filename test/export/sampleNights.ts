@@ -8,7 +8,7 @@ import { createIncident, createRecording, createSession, createTag } from '../fa
 const FIRST_NIGHT_START_MS = Date.parse('2026-11-02T23:00:00Z');
 const NIGHT_MS = 8 * HOUR_MS;
 
-export const HOSTILE_NOTES = [
+export const SPECIAL_CHARACTER_NOTES = [
   '<script>document.title = "injected"</script><img src=x onerror="document.title = 1"> &amp; </td></table>',
   'She said "turn it down", twice; he didn\'t.',
   'First line\nSecond line\n\nFourth line',

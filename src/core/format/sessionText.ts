@@ -1,16 +1,12 @@
 import type { Sensitivity, TriggerConfig } from '../audio/trigger';
 import { CRITICAL_BATTERY_PERCENT } from '../capture/limits/battery';
 import { LITE_MAX_VIDEO_COUNT } from '../edition';
-import { getDurationMs, type Period } from '../sessions/period';
+import type { Period } from '../sessions/period';
 import { getSessionTime, type Gap, type Restriction, type Session, type StopReason } from '../sessions/session';
 import { getNightIndex } from '../time/night';
-import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { HOUR_MS } from '../time/units';
 import { getLocalDayIndex, getWallClockMs, type ZonedTime } from '../time/zonedTime';
 import type { DateFormatter } from './dateFormatter';
-import { formatCount, formatDuration } from './quantities';
-
-/** A shorter session would repeat a minute along its chart's axis. */
-const MIN_DURATION_WITHOUT_SECONDS_MS = 5 * MINUTE_MS;
 
 const MIN_DAYTIME_DURATION_MS = 5 * HOUR_MS;
 const MIN_DAY_AND_NIGHT_DURATION_MS = 20 * HOUR_MS;
@@ -100,29 +96,4 @@ export function formatSessionDateAndPeriod(
 ): string {
   const dateText = formatter.formatDate(getLocalDayIndex(getSessionTime(session, period.startMs)), todayIndex);
   return `${dateText} · ${formatSessionPeriod(session, period, formatter)}`;
-}
-
-/** The time at `fraction` (0 to 1) of the session. */
-export function formatAxisTime(session: Session, fraction: number, formatter: DateFormatter): string {
-  const durationMs = getDurationMs(session);
-  const time = getSessionTime(session, session.startMs + fraction * durationMs);
-  return durationMs < MIN_DURATION_WITHOUT_SECONDS_MS
-    ? formatter.formatTimeWithSeconds(time)
-    : formatter.formatTime(time);
-}
-
-/** `21 min · 6 recordings · peak 91`. A `recordingCount` of 1 is omitted. */
-export function describeIncident(durationSec: number, recordingCount: number, peakLevel: number | null): string {
-  const parts = [
-    formatDuration(durationSec),
-    recordingCount === 0 && 'no recording',
-    recordingCount > 1 && formatCount(recordingCount, 'recording'),
-    peakLevel !== null && (peakLevel > 0 ? `peak ${Math.round(peakLevel)}` : 'faint'),
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function describeIncidentCount({ incidents }: Session): string {
-  const incidentCount = incidents.filter(({ isExcluded }) => !isExcluded).length;
-  return incidentCount === 0 ? 'No incidents' : formatCount(incidentCount, 'incident');
 }

@@ -5,11 +5,14 @@ import { createEditTimesSchema } from '../storage/edits';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
 import { getNightIndex } from '../time/night';
-import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
+import { MINUTE_MS } from '../time/units';
+import { getDeviceTime, utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 import { incidentSchema, peakSchema } from './incident';
 import { epochMsSchema, periodSchema, subtractPeriods, sumDurationsMs, type Period } from './period';
 
 export const SESSION_EDIT_FIELDS = ['note'] as const;
+/** Every zone changes its UTC offset on a multiple of this. */
+const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
 
 /**
  * `completed` ends a session after its one capture when automatic re-arming is off. `continued` ends a long session at
@@ -120,6 +123,17 @@ export function createBlankSession(id: string, trigger: TriggerConfig, startTime
   };
 }
 
+/** The daylight-saving change of the phone's zone within `period`, if that zone has `utcOffsetMinutes` at its start. */
+function listDeviceOffsetChanges({ startMs, endMs }: Period, utcOffsetMinutes: number): ZonedTime[] {
+  if (getDeviceTime(startMs).utcOffsetMinutes !== utcOffsetMinutes) return [];
+  const firstMs = Math.ceil(startMs / OFFSET_CHANGE_STEP_MS) * OFFSET_CHANGE_STEP_MS;
+  for (let epochMs = firstMs; epochMs <= endMs; epochMs += OFFSET_CHANGE_STEP_MS) {
+    const time = getDeviceTime(epochMs);
+    if (time.utcOffsetMinutes !== utcOffsetMinutes) return [time];
+  }
+  return [];
+}
+
 /** An ended session with `isManual`, whose `trigger` means nothing. */
 export function createManualSession(id: string, { startMs, endMs }: Period, utcOffsetMinutes: number): Session {
   const session = createBlankSession(
@@ -127,7 +141,8 @@ export function createManualSession(id: string, { startMs, endMs }: Period, utcO
     { mode: 'adaptive', sensitivity: 'medium' },
     { epochMs: startMs, utcOffsetMinutes },
   );
-  return { ...session, endMs, stopReason: 'user', isStopAcknowledged: true, isManual: true };
+  const utcOffsetChanges = listDeviceOffsetChanges({ startMs, endMs }, utcOffsetMinutes);
+  return { ...session, endMs, utcOffsetChanges, stopReason: 'user', isStopAcknowledged: true, isManual: true };
 }
 
 export function isUnplannedStop(reason: StopReason | null): reason is UnplannedStopReason {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from './units';
 import { getLocalDayIndex, type ZonedTime } from './zonedTime';
 
-const NIGHT_OFFSET_MS = 6 * HOUR_MS;
+export const NIGHT_OFFSET_MS = 6 * HOUR_MS;
 
 /** The night of a session, or of a recording without one: the local day index six hours before `startTime`. */
 export function getNightIndex(startTime: ZonedTime): number {

@@ -45,8 +45,3 @@ export function listOccurrencesMs(wallClockMs: number, getTime: (epochMs: number
 export function getLocalDayIndex(time: ZonedTime): number {
   return Math.floor(getWallClockMs(time) / DAY_MS);
 }
-
-export function isInDayRange(time: ZonedTime, range: DayRange): boolean {
-  const dayIndex = getLocalDayIndex(time);
-  return dayIndex >= range.firstDayIndex && dayIndex <= range.lastDayIndex;
-}

@@ -1,39 +1,38 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
+import { PagedSection } from '../../components/PagedSection';
 import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
 import { Thumbnail } from '../../components/Thumbnail';
-import { findCoverRecording, getEntryDurationSec, type DiaryEntry } from '../../core/export/diary/diary';
-import { formatInteger } from '../../core/format/quantities';
-import { formatDayAndTime } from '../../core/format/recordingText';
-import { describeIncident } from '../../core/format/sessionText';
+import { findCoverRecording, type DiaryEntry } from '../../core/export/diary/diaryEntry';
+import { describeIncident } from '../../core/format/noiseText';
+import { describeKindAndLength, formatDayAndTime } from '../../core/format/recordingText';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 
-const MAX_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
 
 function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
-  const { start, recordings, peakLevel } = entry;
-  const startText = formatDayAndTime(start, useDateFormatter(), useTodayIndex());
+  const { incident, recordings, start } = entry;
+  const texts = incident
+    ? [incident.type?.name, describeIncident(incident)]
+    : [describeKindAndLength(recordings[0]!), 'Outside any incident'];
   return (
     <Row
-      leading={<Thumbnail recording={findCoverRecording(entry) ?? recordings[0]} emptyIcon={AudioLines} />}
-      label={startText}
-      description={describeIncident(getEntryDurationSec(entry), recordings.length, peakLevel)}
+      leading={
+        <Thumbnail recording={findCoverRecording(entry)} tag={incident?.type ?? undefined} emptyIcon={AudioLines} />
+      }
+      label={formatDayAndTime(start, useDateFormatter(), useTodayIndex())}
+      description={texts.filter(Boolean).join(' · ')}
     />
   );
 }
 
-/** The diary's first entries. */
 export function DiaryExcerpt({ entries }: { entries: readonly DiaryEntry[] }): ReactElement {
-  const remainingCount = entries.length - MAX_ROW_COUNT;
   return (
-    <Section
+    <PagedSection
       title="In this diary"
-      footnote={remainingCount > 0 ? `And ${formatInteger(remainingCount)} more.` : undefined}
-    >
-      {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-        <EntryRow key={entry.reference} entry={entry} />
-      ))}
-    </Section>
+      items={entries}
+      initialRowCount={INITIAL_ROW_COUNT}
+      renderRow={(entry) => <EntryRow key={entry.reference} entry={entry} />}
+    />
   );
 }

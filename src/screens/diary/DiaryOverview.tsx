@@ -1,64 +1,77 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Statistics } from '../../components/Statistics';
 import { Text } from '../../components/Text';
-import { getDiaryTotals, type Diary } from '../../core/export/diary/diary';
-import { formatCount, formatDuration, formatInteger } from '../../core/format/quantities';
-import type { DayRange } from '../../core/time/zonedTime';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { listClips, type Diary } from '../../core/export/diary/diary';
+import type { TypeIds } from '../../core/export/diary/diaryScope';
+import { describeFinding, describeNoiseBreakdown, describeOmissions } from '../../core/export/diary/diaryText';
+import { formatDurationMs, getTypeName } from '../../core/format/noiseText';
+import { formatCount, formatInteger } from '../../core/format/quantities';
+import type { Tag } from '../../core/library/tag';
+import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 
 interface DiaryOverviewProps {
   diary: Diary;
-  /** `null` for a session or a selection. */
-  requestedRange: DayRange | null;
+  typeIds: TypeIds;
+  onTypeIdsChange: (typeIds: TypeIds) => void;
 }
 
-function listRemarks({ diary, requestedRange }: DiaryOverviewProps): string[] {
-  const { dayRange, incidents, isSelection, otherEntries, sessions } = diary;
-  const remarks: string[] = [];
-  if (isSelection && incidents.length > 0) remarks.push('Lists the incidents that hold the recordings you selected.');
-  if (!isSelection && incidents.length === 0 && sessions.length > 0) {
-    remarks.push('Nothing set off the trigger. The PDF still shows when you listened.');
+function TypeChips({ diary, typeIds, onTypeIdsChange }: DiaryOverviewProps): ReactElement | null {
+  if (typeIds.length === 0 && diary.availableTypes.every((type) => type === null)) return null;
+
+  function renderChip(type: Tag | null): ReactElement {
+    const typeId = type?.id ?? null;
+    const isSelected = typeIds.includes(typeId);
+    return (
+      <Chip
+        key={typeId ?? ''}
+        label={getTypeName({ type })}
+        tag={type ?? undefined}
+        isSelected={isSelected}
+        onPress={() => onTypeIdsChange(isSelected ? typeIds.filter((id) => id !== typeId) : [...typeIds, typeId])}
+      />
+    );
   }
-  if (
-    requestedRange &&
-    (dayRange.firstDayIndex < requestedRange.firstDayIndex || dayRange.lastDayIndex > requestedRange.lastDayIndex)
-  ) {
-    remarks.push('A night that crosses your dates is included whole.');
-  }
-  if (otherEntries.length > 0) {
-    remarks.push(`Also lists ${formatCount(otherEntries.length, 'recording')} outside any incident.`);
-  }
-  return remarks;
+
+  return (
+    <ChipGroup>
+      <Chip label="All types" isSelected={typeIds.length === 0} onPress={() => onTypeIdsChange([])} />
+      {diary.availableTypes.map(renderChip)}
+    </ChipGroup>
+  );
 }
 
-/** The totals that the diary's first page will show. */
+/** The finding of the diary's first page, and the types that it covers. */
 export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
   const { diary } = props;
+  const { dayRange, reports, totals } = diary;
   const formatter = useDateFormatter();
-  const { incidentDurationSec, listenedSec } = getDiaryTotals(diary);
-  const remarks = listRemarks(props);
+  const datesText = formatter.formatDayRange(dayRange, useTodayIndex());
+  const sentences = [...describeNoiseBreakdown(diary, formatter), ...describeOmissions(diary)];
+  if (totals.incidentCount === 0 && totals.listenedMs > 0) sentences.push('The PDF still shows when you listened.');
   return (
     <Card>
       <View>
-        <Text variant="title" role="heading">
-          {diary.incidents.length > 0 ? formatCount(diary.incidents.length, 'incident') : 'No incidents'}
+        <Text variant="caption" color="textSecondary">
+          {reports.length > 0 ? `${datesText} · ${formatCount(reports.length, 'session')}` : datesText}
         </Text>
-        <Text variant="callout" color="textSecondary">
-          {formatter.formatDayRange(diary.dayRange)} · {formatCount(diary.sessions.length, 'session')}
+        <Text variant="heading" weight="bold" role="heading">
+          {describeFinding(diary)}
         </Text>
       </View>
       <Statistics
         statistics={[
-          { label: 'Duration', value: formatDuration(incidentDurationSec) },
-          { label: 'Listening', value: formatDuration(listenedSec) },
-          { label: 'Recordings', value: formatInteger(diary.recordingCount) },
+          { label: 'Incidents', value: formatInteger(totals.incidentCount) },
+          { label: 'Listened', value: formatDurationMs(totals.listenedMs) },
+          { label: 'Clips', value: formatInteger(listClips(diary).length) },
         ]}
       />
-      {remarks.length > 0 && (
+      <TypeChips {...props} />
+      {sentences.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {remarks.join(' ')}
+          {sentences.join(' ')}
         </Text>
       )}
     </Card>

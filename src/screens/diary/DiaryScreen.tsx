@@ -8,85 +8,110 @@ import { DayRangePicker, getRecentDayRange } from '../../components/DayRangePick
 import { LoadingView, MessageView } from '../../components/MessageView';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { createDiary, findCoordinates, listEntries, type Diary } from '../../core/export/diary/diary';
-import { findLatestDayIndex, type DiaryScope } from '../../core/export/diary/diaryScope';
-import { countEntries, MAX_PDF_ENTRY_COUNT, type DiaryOptions } from '../../core/export/diary/diaryService';
+import { createDiary, listEntries, type Diary } from '../../core/export/diary/diary';
+import {
+  countEntries,
+  DEFAULT_DIARY_OPTIONS,
+  MAX_PDF_ENTRY_COUNT,
+  type DiaryOptions,
+  type DocumentFormat,
+} from '../../core/export/diary/diaryDocuments';
+import { findLatestNightIndex, type DiaryScope, type TypeIds } from '../../core/export/diary/diaryScope';
+import { describeDateRule } from '../../core/export/diary/diaryText';
 import { formatInteger } from '../../core/format/quantities';
 import type { DayRange } from '../../core/time/zonedTime';
-import { useTodayIndex } from '../../hooks/useDateFormatter';
+import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
+import { useReportSource } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import type { RouteParameters, ScreenProps } from '../../navigation/routes';
 import { DiaryExcerpt } from './DiaryExcerpt';
-import { DiaryOptionsForm } from './DiaryOptionsForm';
 import { DiaryOverview } from './DiaryOverview';
+import { ContentSection, FormatSection, type DiaryFormat } from './OptionSections';
 import { useDiarySharing } from './useDiarySharing';
 
 const DEFAULT_DAY_COUNT = 14;
 
-function getScope(parameters: RouteParameters['Diary'], range: DayRange): DiaryScope {
-  if (!parameters) return { type: 'dayRange', range };
+function getInitialScope(parameters: RouteParameters['Diary'], todayIndex: number): DiaryScope {
+  if (!parameters) return { type: 'dayRange', range: getRecentDayRange(todayIndex, DEFAULT_DAY_COUNT) };
+  if ('range' in parameters) return { type: 'dayRange', ...parameters };
   return 'sessionId' in parameters ? { type: 'session', ...parameters } : { type: 'selection', ...parameters };
 }
 
-function isOverPdfLimit(diary: Diary, { format }: DiaryOptions): boolean {
-  return format === 'pdf' && countEntries(diary) > MAX_PDF_ENTRY_COUNT;
+interface ShareFooterProps {
+  diary: Diary;
+  format: DocumentFormat;
+  options: DiaryOptions;
+  isDisabled: boolean;
 }
 
-function ShareFooter({ diary, options }: { diary: Diary; options: DiaryOptions }): ReactElement {
-  const { progressFraction, shareDiary } = useDiarySharing();
-  const isBusy = progressFraction !== null;
+function ShareFooter({ diary, format, options, isDisabled }: ShareFooterProps): ReactElement {
+  const diaryService = useServices().diary;
+  const { status, progressFraction, shareFile } = useDiarySharing();
+  const isBusy = status !== 'idle';
   return (
     <>
       {isBusy && <ProgressBar label="Making the diary" fraction={progressFraction} />}
       <Button
         icon={Share}
-        label={isBusy ? 'Making the diary…' : `Share ${options.format.toUpperCase()}`}
+        label={isBusy ? 'Making the diary…' : `Share ${format.toUpperCase()}`}
         isBusy={isBusy}
-        isDisabled={isOverPdfLimit(diary, options)}
-        onPress={() => void shareDiary(diary, options)}
+        isDisabled={isDisabled}
+        onPress={() =>
+          void shareFile(({ onProgress }) => diaryService.createDocument(diary, format, options, onProgress))
+        }
       />
     </>
   );
 }
 
-export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diary'>): ReactElement {
-  const services = useServices();
-  const { isLoaded, recordings, tags } = useStore(services.library.store);
-  const { sessions } = useStore(services.sessions.store);
-  const [range, setRange] = useState(getRecentDayRange(useTodayIndex(), DEFAULT_DAY_COUNT));
-  const [options, setOptions] = useState<DiaryOptions>({ format: 'pdf', includesCoordinates: false });
-  const diary = useMemo(
-    () => createDiary(getScope(params, range), { sessions, recordings }, tags),
-    [params, range, sessions, recordings, tags],
-  );
+export function DiaryScreen({ route, navigation }: ScreenProps<'Diary'>): ReactElement {
+  const isLoaded = useStore(useServices().library.store, (state) => state.isLoaded);
+  const source = useReportSource();
+  const formatter = useDateFormatter();
+  const [scope, setScope] = useState(getInitialScope(route.params, useTodayIndex()));
+  const [typeIds, setTypeIds] = useState<TypeIds>([]);
+  const [format, setFormat] = useState<DiaryFormat>('pdf');
+  const [options, setOptions] = useState(DEFAULT_DIARY_OPTIONS);
+  const diary = useMemo(() => createDiary(scope, source, typeIds), [scope, source, typeIds]);
   if (!isLoaded) return <LoadingView label="Opening your library" />;
 
-  const rangePicker = !params && <DayRangePicker range={range} onChange={setRange} />;
+  const setRange = (range: DayRange): void => setScope({ type: 'dayRange', range });
+  const rangePicker = scope.type === 'dayRange' && (
+    <DayRangePicker range={scope.range} footnote={describeDateRule(formatter)} onChange={setRange} />
+  );
   if (diary) {
     const entries = listEntries(diary);
+    const isOverPdfLimit = format !== 'csv' && countEntries(diary) > MAX_PDF_ENTRY_COUNT;
+    const footer =
+      format === 'zip' ? (
+        <Button
+          label="Choose clips"
+          isDisabled={isOverPdfLimit}
+          onPress={() => navigation.navigate('DiaryArchive', { scope, typeIds, options })}
+        />
+      ) : (
+        <ShareFooter diary={diary} format={format} options={options} isDisabled={isOverPdfLimit} />
+      );
     return (
-      <Screen footer={<ShareFooter diary={diary} options={options} />}>
+      <Screen footer={footer}>
         {rangePicker}
-        {isOverPdfLimit(diary, options) && (
+        {isOverPdfLimit && (
           <Banner
             title="Too long for one PDF"
             description={`A PDF holds up to ${formatInteger(MAX_PDF_ENTRY_COUNT)} entries, and this diary has ${formatInteger(countEntries(diary))}. Make a shorter one, or use CSV.`}
-            actions={[{ label: 'Use CSV', onPress: () => setOptions({ ...options, format: 'csv' }) }]}
+            actions={[{ label: 'Use CSV', onPress: () => setFormat('csv') }]}
           />
         )}
-        <DiaryOverview diary={diary} requestedRange={params ? null : range} />
-        <DiaryOptionsForm
-          options={options}
-          hasCoordinates={entries.some((entry) => findCoordinates(entry.recordings) !== null)}
-          onChange={setOptions}
-        />
-        {entries.length > 0 && <DiaryExcerpt entries={entries} />}
+        <DiaryOverview diary={diary} typeIds={typeIds} onTypeIdsChange={setTypeIds} />
+        <FormatSection format={format} onChange={setFormat} />
+        <ContentSection format={format} entries={entries} options={options} onChange={setOptions} />
+        <DiaryExcerpt entries={entries} />
       </Screen>
     );
   }
 
-  const latestDayIndex = params ? null : findLatestDayIndex({ sessions, recordings });
-  if (latestDayIndex === null) {
+  const latestNightIndex = rangePicker ? findLatestNightIndex(source) : null;
+  if (latestNightIndex === null) {
     return (
       <Screen>
         <MessageView
@@ -110,7 +135,7 @@ export function DiaryScreen({ route: { params }, navigation }: ScreenProps<'Diar
         <Button
           label="Show the latest"
           variant="secondary"
-          onPress={() => setRange(getRecentDayRange(latestDayIndex, DEFAULT_DAY_COUNT))}
+          onPress={() => setRange(getRecentDayRange(latestNightIndex, DEFAULT_DAY_COUNT))}
         />
       </MessageView>
     </Screen>

@@ -1,47 +1,65 @@
-import { useState } from 'react';
-import type { Diary } from '../../core/export/diary/diary';
-import type { DiaryOptions } from '../../core/export/diary/diaryService';
+import { useEffect, useRef, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
+import type { SharedFile, TaskOptions } from '../../ports/media';
+
+/** Resolves with `null` if there is nothing to share. */
+type FileFactory = (task: TaskOptions) => Promise<SharedFile | null>;
 
 export interface DiarySharing {
-  /** From 0 to 1 while the file is being made, and otherwise `null`. */
-  progressFraction: number | null;
-  shareDiary: (diary: Diary, options: DiaryOptions) => Promise<void>;
+  status: 'idle' | 'running' | 'cancelling';
+  progressFraction: number;
+  /** Creates a file and opens the share sheet. A failure offers a retry. */
+  shareFile: (createFile: FileFactory) => Promise<void>;
+  cancelSharing: () => void;
 }
 
+/** Leaving the screen cancels, so no file is hashed or shared once the user can arm. */
 export function useDiarySharing(): DiarySharing {
-  const { diary: diaryService, adapters } = useServices();
+  const { logError, shareSheet } = useServices().adapters;
   const navigation = useAppNavigation();
   const feedback = useFeedback();
-  const [progressFraction, setProgressFraction] = useState<number | null>(null);
+  const [status, setStatus] = useState<DiarySharing['status']>('idle');
+  const [progressFraction, setProgressFraction] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
 
-  async function createAndShareFile(diary: Diary, options: DiaryOptions): Promise<void> {
+  useEffect(() => navigation.addListener('blur', () => controllerRef.current?.abort()), [navigation]);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  /** Resolves with false after a failure that the user must be told of. */
+  async function attemptSharing(createFile: FileFactory): Promise<boolean> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setProgressFraction(0);
+    setStatus('running');
     try {
-      const file = await diaryService.createFile(diary, options, setProgressFraction);
-      // A share sheet that opened over another screen would end an armed session on Android.
-      if (navigation.isFocused()) await adapters.shareSheet.shareFiles([file], () => setProgressFraction(null));
+      const file = await createFile({ signal, onProgress: setProgressFraction });
+      if (file && !signal.aborted) await shareSheet.shareFiles([file], () => setStatus('idle'));
+      return true;
+    } catch (error) {
+      logError('Sharing the diary', error);
+      return signal.aborted;
     } finally {
-      setProgressFraction(null);
+      setStatus('idle');
     }
   }
 
-  async function shareDiary(diary: Diary, options: DiaryOptions): Promise<void> {
-    try {
-      await createAndShareFile(diary, options);
-    } catch (error) {
-      adapters.logError(`Sharing the diary as ${options.format}`, error);
-      if (!navigation.isFocused()) return;
+  async function shareFile(createFile: FileFactory): Promise<void> {
+    while (!(await attemptSharing(createFile))) {
       const isRetryConfirmed = await feedback.showDialog({
         title: 'The diary couldn’t be shared',
-        message: 'Check that your phone has free space. If it fails again, try fewer days or the other format.',
+        message: 'Check that your phone has free space. If it fails again, try fewer days or another format.',
         confirmLabel: 'Try again',
       });
-      if (isRetryConfirmed) await shareDiary(diary, options);
+      if (!isRetryConfirmed) return;
     }
   }
 
-  return { progressFraction, shareDiary };
+  function cancelSharing(): void {
+    controllerRef.current?.abort();
+    setStatus('cancelling');
+  }
+
+  return { status, progressFraction, shareFile, cancelSharing };
 }

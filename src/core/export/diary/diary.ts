@@ -1,147 +1,96 @@
-import type { Coordinates } from '../../../ports/location';
-import { findThumbnailPath, hasLocation, type Recording } from '../../library/recording';
-import { getSharedFiles } from '../../library/sharing';
-import { selectTags, type Tag } from '../../library/tag';
-import { getListenedMs, getSessionTime, type Session } from '../../sessions/session';
-import { createSessionReport, getRecordingPeriod, groupRecordingsBySession } from './diarySessionReport';
-import { sumBy } from '../../sumBy';
-import { SECOND_MS } from '../../time/units';
-import { getLocalDayIndex, type DayRange, type ZonedTime } from '../../time/zonedTime';
-import { getSessionDayRange, selectScope, type DiaryScope, type DiarySource } from './diaryScope';
+import type { Tag } from '../../library/tag';
+import type { Night } from '../../sessions/nights';
+import { getNoiseTotals, type NoiseTotals } from '../../sessions/noiseTotals';
+import { getSessionNightIndex } from '../../sessions/session';
+import type { ReportSource, SessionReport } from '../../sessions/sessionReport';
+import type { DayRange } from '../../time/zonedTime';
+import type { DiaryClip } from './diaryClip';
+import { createIncidentEntries, createOtherEntries, type DiaryEntry, type IncidentEntry } from './diaryEntry';
+import { selectScope, selectTypes, type DiaryContent, type DiaryScope, type TypeIds } from './diaryScope';
 
-/** One incident, or one recording that belongs to none. */
-export interface DiaryEntry {
-  /** `12` for an incident, `R3` for another recording. */
-  reference: string;
-  start: ZonedTime;
-  end: ZonedTime;
-  peakLevel: number | null;
-  /** Oldest first. */
-  recordings: readonly Recording[];
-  tagNames: string[];
-}
-
-export interface DiarySession {
-  session: Session;
-  incidents: DiaryEntry[];
-}
-
-/** Every list is oldest first. */
+/** Every list of times is oldest first. */
 export interface Diary {
-  isSelection: boolean;
-  /** From the first to the last day with any content. */
+  scopeType: DiaryScope['type'];
+  /** Night indexes: those of the scope, else from the first to the last with any content. */
   dayRange: DayRange;
-  sessions: DiarySession[];
-  incidents: DiaryEntry[];
+  /** The types that the scope's incidents have, longest noise time first, and any other member of `chosenTypes`. */
+  availableTypes: (Tag | null)[];
+  /** Empty if the diary is not limited to types. */
+  chosenTypes: (Tag | null)[];
+  /** Their `excludedIncidents` also hold the incidents outside the chosen types or the selection. */
+  reports: SessionReport[];
+  /** Only those with a session. */
+  nights: Night[];
+  totals: NoiseTotals;
+  incidents: IncidentEntry[];
   otherEntries: DiaryEntry[];
-  /** A recording that covers two incidents counts once. */
-  recordingCount: number;
+  /** True for the diary inside an archive. */
+  hasAttachedClips: boolean;
 }
 
-export interface DiaryTotals {
-  incidentDurationSec: number;
-  listenedSec: number;
-  /** The highest of any incident, or `null` without one. */
-  peakLevel: number | null;
+function groupByNight(reports: readonly SessionReport[]): Night[] {
+  const reportsByNightIndex = new Map<number, SessionReport[]>();
+  for (const report of reports) {
+    const nightIndex = getSessionNightIndex(report.session);
+    reportsByNightIndex.set(nightIndex, [...(reportsByNightIndex.get(nightIndex) ?? []), report]);
+  }
+  return [...reportsByNightIndex]
+    .map(([nightIndex, nightReports]) => ({ nightIndex, reports: nightReports, totals: getNoiseTotals(nightReports) }))
+    .sort((a, b) => a.nightIndex - b.nightIndex);
 }
 
-function getTagNames(tags: readonly Tag[], recordings: readonly Recording[]): string[] {
-  const tagIds = new Set(recordings.flatMap((recording) => recording.tagIds));
-  return selectTags(tags, [...tagIds]).map(({ name }) => name);
-}
-
-function createOtherEntry(recording: Recording, index: number, tags: readonly Tag[]): DiaryEntry {
-  const { startMs, endMs } = getRecordingPeriod(recording);
-  const { utcOffsetMinutes, peakLevel } = recording;
-  return {
-    reference: `R${index + 1}`,
-    start: { epochMs: startMs, utcOffsetMinutes },
-    end: { epochMs: endMs, utcOffsetMinutes },
-    peakLevel,
-    recordings: [recording],
-    tagNames: getTagNames(tags, [recording]),
-  };
-}
-
-function createDiarySessions(content: DiarySource, tags: readonly Tag[], isSelection: boolean): DiarySession[] {
-  const recordingsBySessionId = groupRecordingsBySession(content.recordings);
-  let incidentCount = 0;
-  return [...content.sessions].reverse().map((session) => {
-    const report = createSessionReport(session, recordingsBySessionId.get(session.id) ?? []);
-    const incidents = report.incidents
-      .filter(({ recordings }) => !isSelection || recordings.length > 0)
-      .map(({ startMs, endMs, peak, recordings }) => ({
-        reference: String(++incidentCount),
-        start: getSessionTime(session, startMs),
-        end: getSessionTime(session, endMs),
-        peakLevel: peak?.level ?? null,
-        recordings,
-        tagNames: getTagNames(tags, recordings),
-      }));
-    return { session, incidents };
-  });
-}
-
-function mergeDayRanges(a: DayRange, b: DayRange): DayRange {
-  return {
-    firstDayIndex: Math.min(a.firstDayIndex, b.firstDayIndex),
-    lastDayIndex: Math.max(a.lastDayIndex, b.lastDayIndex),
-  };
+function getContentRange({ reports, sessionlessRecordings }: DiaryContent): DayRange {
+  const nightIndexes = new Set([
+    ...reports.map(({ session }) => getSessionNightIndex(session)),
+    ...sessionlessRecordings.map(({ nightIndex }) => nightIndex),
+  ]);
+  return { firstDayIndex: Math.min(...nightIndexes), lastDayIndex: Math.max(...nightIndexes) };
 }
 
 /** Returns `null` if `scope` holds neither a session nor a recording. */
-export function createDiary(scope: DiaryScope, source: DiarySource, tags: readonly Tag[]): Diary | null {
-  const content = selectScope(scope, source);
-  if (content.sessions.length + content.recordings.length === 0) return null;
+export function createDiary(scope: DiaryScope, source: ReportSource, typeIds: TypeIds = []): Diary | null {
+  const scopeContent = selectScope(scope, source);
+  if (scopeContent.reports.length + scopeContent.sessionlessRecordings.length === 0) return null;
 
-  const isSelection = scope.type === 'selection';
-  const sessions = createDiarySessions(content, tags, isSelection);
-  const incidents = sessions.flatMap((diarySession) => diarySession.incidents);
-  const incidentRecordings = new Set(incidents.flatMap(({ recordings }) => recordings));
-  const otherEntries = content.recordings
-    .filter((recording) => !incidentRecordings.has(recording))
-    .reverse()
-    .map((recording, index) => createOtherEntry(recording, index, tags));
-  const dayRange = otherEntries
-    .map(({ start, end }) => ({ firstDayIndex: getLocalDayIndex(start), lastDayIndex: getLocalDayIndex(end) }))
-    .concat(content.sessions.map(getSessionDayRange))
-    .reduce(mergeDayRanges);
-  return { isSelection, dayRange, sessions, incidents, otherEntries, recordingCount: content.recordings.length };
-}
-
-export function listEntries({ incidents, otherEntries }: Diary): DiaryEntry[] {
-  return incidents.concat(otherEntries);
-}
-
-export function getEntryDurationSec({ start, end }: DiaryEntry): number {
-  return (end.epochMs - start.epochMs) / SECOND_MS;
-}
-
-export function getDiaryTotals({ incidents, sessions }: Diary): DiaryTotals {
+  const content = selectTypes(scopeContent, typeIds);
+  const { reports } = content;
+  const scopeTypes = getNoiseTotals(scopeContent.reports).typeTotals.map(({ type }) => type);
+  const chosenTypes = [...source.tags, null].filter((type) => typeIds.includes(type?.id ?? null));
   return {
-    incidentDurationSec: sumBy(incidents, getEntryDurationSec),
-    listenedSec: sumBy(sessions, ({ session }) => getListenedMs(session)) / SECOND_MS,
-    peakLevel: incidents.length > 0 ? incidents.reduce((max, { peakLevel }) => Math.max(max, peakLevel ?? 0), 0) : null,
+    scopeType: scope.type,
+    dayRange: scope.type === 'dayRange' ? scope.range : getContentRange(scopeContent),
+    availableTypes: [...new Set([...scopeTypes, ...chosenTypes])],
+    chosenTypes,
+    reports,
+    nights: groupByNight(reports),
+    totals: getNoiseTotals(reports),
+    incidents: createIncidentEntries(reports, source.tags),
+    otherEntries: createOtherEntries(content, source.tags),
+    hasAttachedClips: false,
   };
 }
 
-/** The recording whose picture stands for the entry: its loudest one that has a thumbnail. */
-export function findCoverRecording({ recordings }: DiaryEntry): Recording | undefined {
-  const candidates = recordings.filter(findThumbnailPath);
-  return candidates.sort((a, b) => (b.peakLevel ?? 0) - (a.peakLevel ?? 0))[0];
+export function listEntries({ incidents, otherEntries }: Diary): DiaryEntry[] {
+  return [...incidents, ...otherEntries];
 }
 
-/** Distinct, non-empty notes. */
-export function listNotes(recordings: readonly Recording[]): string[] {
-  return [...new Set(recordings.map(({ note }) => note.trim()))].filter((note) => note !== '');
+/** A clip that covers several incidents appears once. */
+export function listClips(diary: Diary): DiaryClip[] {
+  return [...new Set(listEntries(diary).flatMap(({ clips }) => clips))];
 }
 
-export function listFileNames(recordings: readonly Recording[]): string[] {
-  return recordings.flatMap(getSharedFiles).map(({ fileName }) => fileName);
-}
+/** The diary for an archive that holds exactly `attachedClips`, which replace the clips with the same labels. */
+export function attachClips(diary: Diary, attachedClips: readonly DiaryClip[]): Diary {
+  const clipsByLabel = new Map(attachedClips.map((clip) => [clip.label, clip]));
 
-/** The first position that any of `recordings` has. */
-export function findCoordinates(recordings: readonly Recording[]): Coordinates | null {
-  const recording = recordings.find(hasLocation);
-  return recording ? { lat: recording.lat, lon: recording.lon } : null;
+  function replaceClips<Entry extends DiaryEntry>(entry: Entry): Entry {
+    return { ...entry, clips: entry.clips.flatMap(({ label }) => clipsByLabel.get(label) ?? []) };
+  }
+
+  return {
+    ...diary,
+    incidents: diary.incidents.map(replaceClips),
+    otherEntries: diary.otherEntries.map(replaceClips),
+    hasAttachedClips: true,
+  };
 }

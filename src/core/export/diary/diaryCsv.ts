@@ -1,15 +1,19 @@
 import Papa from 'papaparse';
+import { ADDED_ORIGIN_TEXTS } from '../../format/noiseText';
 import { formatUtcOffset } from '../../format/quantities';
 import type { Recording } from '../../library/recording';
-import { DAY_MS } from '../../time/units';
+import type { Incident } from '../../sessions/incident';
+import { DAY_MS, SECOND_MS } from '../../time/units';
 import { getLocalDayIndex, getWallClockMs, type ZonedTime } from '../../time/zonedTime';
 import { splitByWeight } from '../splitByWeight';
-import { findCoordinates, getEntryDurationSec, listFileNames, listNotes, type Diary, type DiaryEntry } from './diary';
+import { listEntries, type Diary } from './diary';
+import { listFileNames } from './diaryClip';
+import { findCoordinates, getEntryDurationMs, listNotes, type DiaryEntry } from './diaryEntry';
 
 /** Excel spills a longer cell into the rows below it. */
 const MAX_CELL_LENGTH = 32_767;
 /** At least the length of one recording's file names with their separators. */
-const FILE_NAMES_LENGTH = 60;
+const FILE_NAMES_LENGTH = 80;
 /**
  * Papa Parse's default pattern misses a formula that has a line break. This one exempts only a negative number with a
  * decimal comma, which is passed as a string.
@@ -32,6 +36,17 @@ const COLUMNS = [
   'Files',
 ];
 const COORDINATE_COLUMNS = ['Latitude', 'Longitude'];
+/** These come last, so that a spreadsheet which refers to the others by position keeps working. */
+const INCIDENT_COLUMNS = [
+  'Night',
+  'Noise type',
+  'Origin',
+  'Noise time (seconds)',
+  'Sounds',
+  'Peak above background (uncalibrated dB)',
+  'Room',
+  'Effect',
+];
 
 type Cell = string | number | null;
 
@@ -50,6 +65,11 @@ function createTimeCells(time: ZonedTime): Cell[] {
   return [formatIsoDate(getLocalDayIndex(time)), timeText, formatUtcOffset(time.utcOffsetMinutes)];
 }
 
+function describeOrigin({ origin, soundCount }: Incident): string {
+  if (origin !== 'trigger') return ADDED_ORIGIN_TEXTS[origin];
+  return soundCount === null ? 'Estimated' : 'Measured';
+}
+
 /** UTF-8 text with a byte order mark and CRLF line ends. */
 export function createDiaryCsv(diary: Diary, { includesCoordinates, languageTag }: CsvOptions): string {
   // Where the decimal separator is a comma, Excel splits a CSV at semicolons.
@@ -61,36 +81,47 @@ export function createDiaryCsv(diary: Diary, { includesCoordinates, languageTag 
     return hasDecimalComma && !Number.isInteger(rounded) ? String(rounded).replace('.', ',') : rounded;
   }
 
-  /** Only an entry's first row has its figures, so that a column's sum stays right. */
-  function createRow(entry: DiaryEntry, type: string, recordings: readonly Recording[], isFirstRow: boolean): Cell[] {
+  /** Only an entry's first row has its measurements, so that a column's sum stays right. */
+  function createRow(entry: DiaryEntry, recordings: readonly Recording[], isFirstRow: boolean): Cell[] {
+    const { incident, peak } = entry;
     const coordinates = findCoordinates(recordings);
+    const typeText = incident ? 'Incident' : 'Other recording';
+    const createMeasurementCell = isFirstRow ? createNumberCell : () => null;
     return [
       entry.reference,
-      isFirstRow ? type : 'Continued',
+      isFirstRow ? typeText : 'Continued',
       ...createTimeCells(entry.start),
       ...createTimeCells(entry.end),
-      isFirstRow ? createNumberCell(getEntryDurationSec(entry), 1) : null,
-      isFirstRow ? createNumberCell(entry.peakLevel, 0) : null,
-      entry.tagNames.join(', '),
+      createMeasurementCell(getEntryDurationMs(entry) / SECOND_MS, 1),
+      // An incident from a raised background has only its rise in dB.
+      createMeasurementCell(incident?.origin === 'raisedBackground' ? null : peak?.level, 0),
+      entry.tags.map(({ name }) => name).join(', '),
       listNotes(recordings).join('\n'),
-      listFileNames(recordings).join(', '),
+      listFileNames(entry.clips.filter(({ recording }) => recordings.includes(recording))).join(', '),
       ...(includesCoordinates ? [createNumberCell(coordinates?.lat, 5), createNumberCell(coordinates?.lon, 5)] : []),
+      formatIsoDate(entry.nightIndex),
+      incident?.type?.name ?? null,
+      incident && describeOrigin(incident),
+      createMeasurementCell(incident && incident.noiseMs / SECOND_MS, 1),
+      createMeasurementCell(incident?.soundCount, 0),
+      createMeasurementCell(peak?.aboveBackgroundDb, 0),
+      incident?.room.trim() ?? null,
+      incident?.effect.trim() ?? null,
     ];
   }
 
-  function createRows(entry: DiaryEntry, type: string): Cell[][] {
+  function createRows(entry: DiaryEntry): Cell[][] {
     const [firstGroup = [], ...otherGroups] = splitByWeight(
       entry.recordings,
       ({ note }) => Math.max(note.length + 1, FILE_NAMES_LENGTH),
       MAX_CELL_LENGTH,
     );
-    return [firstGroup, ...otherGroups].map((recordings, index) => createRow(entry, type, recordings, index === 0));
+    return [firstGroup, ...otherGroups].map((recordings, index) => createRow(entry, recordings, index === 0));
   }
 
   const rows = [
-    includesCoordinates ? [...COLUMNS, ...COORDINATE_COLUMNS] : COLUMNS,
-    ...diary.incidents.flatMap((entry) => createRows(entry, 'Incident')),
-    ...diary.otherEntries.flatMap((entry) => createRows(entry, 'Other recording')),
+    [...COLUMNS, ...(includesCoordinates ? COORDINATE_COLUMNS : []), ...INCIDENT_COLUMNS],
+    ...listEntries(diary).flatMap(createRows),
   ];
   const csv = Papa.unparse(rows, { delimiter: hasDecimalComma ? ';' : ',', escapeFormulae: FORMULA_PATTERN });
   return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;

@@ -1,64 +1,124 @@
-import { getRecordingTime, type Recording } from '../../library/recording';
-import { getSessionTime, type Session } from '../../sessions/session';
-import { getLocalDayIndex, isInDayRange, type DayRange } from '../../time/zonedTime';
+import type { Recording } from '../../library/recording';
+import { getSessionNightIndex, type Session } from '../../sessions/session';
+import {
+  createSessionReports,
+  findRecordingSessions,
+  type IncidentReport,
+  type ReportSource,
+  type SessionReport,
+} from '../../sessions/sessionReport';
+import type { DayRange } from '../../time/zonedTime';
 
 export type DiaryScope =
   | { type: 'session'; sessionId: string }
   | { type: 'selection'; recordingIds: readonly string[] }
+  /** `range` holds night indexes. */
   | { type: 'dayRange'; range: DayRange };
 
-/** Both lists are newest first. */
-export interface DiarySource {
-  sessions: readonly Session[];
-  recordings: readonly Recording[];
+/** Tag ids, with `null` for no type. An empty list does not limit the diary. */
+export type TypeIds = readonly (string | null)[];
+
+/** Both lists are oldest first. */
+export interface DiaryContent {
+  reports: SessionReport[];
+  /** Recordings that are in no session's report. */
+  sessionlessRecordings: Recording[];
 }
 
-export function getSessionDayRange(session: Session): DayRange {
+type RecordingPredicate = (recording: Recording) => boolean;
+
+/**
+ * Adds the incidents that fail `isIncidentKept` to `excludedIncidents`, so that their night does not count as quiet.
+ * A recording that covers an excluded incident is removed from every other incident too, since it holds that sound.
+ */
+function filterContent(
+  content: DiaryContent,
+  isIncidentKept: (incident: IncidentReport) => boolean,
+  isOtherRecordingKept: RecordingPredicate,
+  isIncidentRecordingKept: RecordingPredicate = () => true,
+): DiaryContent {
+  const reports = content.reports.map((report) => {
+    const excludedIncidents = report.excludedIncidents.concat(
+      report.incidents.filter((other) => !isIncidentKept(other)),
+    );
+    const excludedRecordings = new Set(excludedIncidents.flatMap(({ recordings }) => recordings));
+    const isKept: RecordingPredicate = (recording) =>
+      !excludedRecordings.has(recording) && isIncidentRecordingKept(recording);
+    return {
+      session: report.session,
+      incidents: report.incidents
+        .filter(isIncidentKept)
+        .map((incident) => ({ ...incident, recordings: incident.recordings.filter(isKept) })),
+      excludedIncidents,
+      otherRecordings: report.otherRecordings.filter(isOtherRecordingKept),
+    };
+  });
+  return { reports, sessionlessRecordings: content.sessionlessRecordings.filter(isOtherRecordingKept) };
+}
+
+/** `sessions` and `recordings` are newest first. Members of `recordings` that belong to any session are ignored. */
+function createContent(
+  sessions: readonly Session[],
+  recordings: readonly Recording[],
+  source: ReportSource,
+): DiaryContent {
+  const sessionIds = new Set<string | null>(source.sessions.map(({ id }) => id));
+  const sourceRecordingIds = new Set(
+    source.sessions.flatMap(({ incidents }) => incidents.map(({ sourceRecordingId }) => sourceRecordingId)),
+  );
   return {
-    firstDayIndex: getLocalDayIndex(getSessionTime(session, session.startMs)),
-    lastDayIndex: getLocalDayIndex(getSessionTime(session, session.endMs)),
+    reports: createSessionReports([...sessions].reverse(), source),
+    sessionlessRecordings: recordings
+      .filter(({ id, sessionId }) => !sessionIds.has(sessionId) && !sourceRecordingIds.has(id))
+      .reverse(),
   };
 }
 
-function selectRecordings(recordingIds: readonly string[], source: DiarySource): DiarySource {
+function selectRecordings(recordingIds: readonly string[], source: ReportSource): DiaryContent {
   const selectedIds = new Set(recordingIds);
-  const recordings = source.recordings.filter(({ id }) => selectedIds.has(id));
-  const sessionIds = new Set(recordings.map(({ sessionId }) => sessionId));
-  return { recordings, sessions: source.sessions.filter(({ id }) => sessionIds.has(id)) };
+  const isSelected: RecordingPredicate = ({ id }) => selectedIds.has(id);
+  const recordings = source.recordings.filter(isSelected);
+  const content = createContent(findRecordingSessions(recordings, source.sessions), recordings, source);
+  return filterContent(content, (incident) => incident.recordings.some(isSelected), isSelected, isSelected);
 }
 
-/** A session that touches `range` is taken whole, so that its figures equal those of its report. */
-function selectDayRange(range: DayRange, source: DiarySource): DiarySource {
-  const sessions = source.sessions.filter((session) => {
-    const { firstDayIndex, lastDayIndex } = getSessionDayRange(session);
-    return firstDayIndex <= range.lastDayIndex && lastDayIndex >= range.firstDayIndex;
-  });
-  const sessionIds = new Set<string | null>(sessions.map(({ id }) => id));
-  const recordings = source.recordings.filter(
-    (recording) => sessionIds.has(recording.sessionId) || isInDayRange(getRecordingTime(recording), range),
-  );
-  return { sessions, recordings };
+function selectNights({ firstDayIndex, lastDayIndex }: DayRange, source: ReportSource): DiaryContent {
+  const isInRange = (nightIndex: number): boolean => nightIndex >= firstDayIndex && nightIndex <= lastDayIndex;
+  const sessions = source.sessions.filter((session) => isInRange(getSessionNightIndex(session)));
+  const recordings = source.recordings.filter(({ nightIndex }) => isInRange(nightIndex));
+  return createContent(sessions, recordings, source);
 }
 
-export function selectScope(scope: DiaryScope, source: DiarySource): DiarySource {
+export function selectScope(scope: DiaryScope, source: ReportSource): DiaryContent {
   switch (scope.type) {
     case 'session':
-      return {
-        sessions: source.sessions.filter(({ id }) => id === scope.sessionId),
-        recordings: source.recordings.filter(({ sessionId }) => sessionId === scope.sessionId),
-      };
+      return createContent(
+        source.sessions.filter(({ id }) => id === scope.sessionId),
+        [],
+        source,
+      );
     case 'selection':
       return selectRecordings(scope.recordingIds, source);
     case 'dayRange':
-      return selectDayRange(scope.range, source);
+      return selectNights(scope.range, source);
   }
 }
 
-/** The last day with a session or a recording, or `null` if `source` is empty. */
-export function findLatestDayIndex({ sessions: [session], recordings: [recording] }: DiarySource): number | null {
-  const dayIndexes = [
-    ...(session ? [getSessionDayRange(session).lastDayIndex] : []),
-    ...(recording ? [getLocalDayIndex(getRecordingTime(recording))] : []),
+/** Also removes the recordings of excluded incidents. A recording outside any incident has each of its tags as a type. */
+export function selectTypes(content: DiaryContent, typeIds: TypeIds): DiaryContent {
+  const isChosen = (typeId: string | null): boolean => typeIds.length === 0 || typeIds.includes(typeId);
+  return filterContent(
+    content,
+    ({ type }) => isChosen(type?.id ?? null),
+    ({ tagIds }) => (tagIds.length > 0 ? tagIds.some(isChosen) : isChosen(null)),
+  );
+}
+
+/** The last night with a session or a recording, or `null` if `source` is empty. */
+export function findLatestNightIndex({ sessions: [session], recordings: [recording] }: ReportSource): number | null {
+  const nightIndexes = [
+    ...(session ? [getSessionNightIndex(session)] : []),
+    ...(recording ? [recording.nightIndex] : []),
   ];
-  return dayIndexes.length > 0 ? Math.max(...dayIndexes) : null;
+  return nightIndexes.length > 0 ? Math.max(...nightIndexes) : null;
 }

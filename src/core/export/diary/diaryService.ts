@@ -1,99 +1,101 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../../ports/adapters';
-import { SHARE_DIRECTORY, type SharedFile } from '../../../ports/media';
-import { createDateFormatter } from '../../format/dateFormatter';
+import type { FractionListener, SharedFile, TaskOptions } from '../../../ports/media';
+import type { Observable } from '../../../ports/observable';
+import type { CaptureState } from '../../capture/captureState';
+import type { EditionLimits } from '../../edition';
 import type { SharingService } from '../../library/sharing';
-import { applyTimeout } from '../../time/timers';
-import { MINUTE_MS } from '../../time/units';
-import { getDeviceTime } from '../../time/zonedTime';
-import { writeTextFile } from '../fileAccess';
+import { sumClipSizeBytes, type ArchiveClip } from './archiveClips';
+import { createArchiveWriter, type Archive, type ArchiveDependencies, type ArchiveRequest } from './archiveWriter';
 import type { Diary } from './diary';
-import { createDiaryCsv, formatIsoDate } from './diaryCsv';
-import { createDiaryHtml } from './pdf/diaryHtml';
-import { loadChartBars, loadPictures, type AssetDependencies, type FractionListener } from './pdf/loadDocumentAssets';
-import { getPaperSize, PAGE_LAYOUTS } from './pdf/pageLayout';
+import {
+  createDocumentWriter,
+  type DiaryOptions,
+  type DocumentDependencies,
+  type DocumentFormat,
+} from './diaryDocuments';
 
-/** About 150 pages. iOS builds the whole PDF in memory. */
-export const MAX_PDF_ENTRY_COUNT = 2000;
-/** expo-print never settles if the system ends its web view's process. */
-export const PDF_TIMEOUT_MS = 3 * MINUTE_MS;
-/** Charts and pictures each take this share of the progress. Printing, the remainder, reports none. */
-const LOAD_PROGRESS_FRACTION = 0.4;
+/** For the PDF, the CSV and their copies. */
+const DOCUMENT_SPACE_BYTES = 30_000_000;
 
-export type DiaryFormat = 'pdf' | 'csv';
+export type ArchiveOutcome =
+  | ({ type: 'created' } & Archive)
+  | { type: 'noSpace'; missingBytes: number }
+  | { type: 'fullEditionOnly' | 'listening' | 'cancelled' };
 
-export interface DiaryOptions {
-  format: DiaryFormat;
-  includesCoordinates: boolean;
-}
-
+/** Writes temporary files for the share sheet, one call at a time. The next share, arming or launch deletes them. */
 export interface DiaryService {
-  /** Writes a temporary file for the share sheet. The next share, arming or launch deletes it. */
-  createFile(diary: Diary, options: DiaryOptions, onProgress: FractionListener): Promise<SharedFile>;
+  isArchiving: Observable<boolean>;
+  createDocument(
+    diary: Diary,
+    format: DocumentFormat,
+    options: DiaryOptions,
+    onProgress: FractionListener,
+  ): Promise<SharedFile>;
+  /** Rejects on an I/O error. Only the outcome `created` leaves files. */
+  createArchive(request: ArchiveRequest, task: TaskOptions): Promise<ArchiveOutcome>;
 }
 
-type Dependencies = AssetDependencies &
-  Pick<Adapters, 'createId' | 'pdfRenderer' | 'regionalSettings'> & {
+type Dependencies = DocumentDependencies &
+  ArchiveDependencies &
+  Pick<Adapters, 'shareSheet'> & {
+    captureStore: Observable<CaptureState>;
+    editionLimits: EditionLimits;
     sharing: SharingService;
     /** Launch empties `SHARE_DIRECTORY`. */
     waitForLaunch: () => Promise<void>;
   };
 
-export function countEntries({ sessions, incidents, otherEntries }: Diary): number {
-  return sessions.length + incidents.length + otherEntries.length;
-}
-
-/** `Noise-diary_2027-01-01_to_2027-01-14.pdf`. */
-function getDiaryFileName({ dayRange }: Diary, format: DiaryFormat): string {
-  const dates = new Set([dayRange.firstDayIndex, dayRange.lastDayIndex].map(formatIsoDate));
-  return `Noise-diary_${[...dates].join('_to_')}.${format}`;
-}
-
 export function createDiaryService(dependencies: Dependencies): DiaryService {
-  const { clock, createId, files, pdfRenderer, regionalSettings, sharing, waitForLaunch } = dependencies;
+  const { captureStore, editionLimits, files, shareSheet, sharing, waitForLaunch } = dependencies;
+  const documentWriter = createDocumentWriter(dependencies);
+  const archiveWriter = createArchiveWriter(dependencies, documentWriter);
+  const isArchiving = createStore<boolean>(() => false);
+  const mutex = new Mutex();
 
-  async function writeCsv(diary: Diary, includesCoordinates: boolean, path: string): Promise<void> {
-    const csv = createDiaryCsv(diary, { includesCoordinates, languageTag: regionalSettings.getState().languageTag });
-    await writeTextFile(files, path, csv);
+  function runInEmptyDirectory<Result>(writeFiles: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      await waitForLaunch();
+      await sharing.deleteSharedCopies();
+      return writeFiles();
+    });
   }
 
-  async function writePdf(
-    diary: Diary,
-    includesCoordinates: boolean,
-    path: string,
-    onProgress: FractionListener,
-  ): Promise<void> {
-    const entryCount = countEntries(diary);
-    if (entryCount > MAX_PDF_ENTRY_COUNT) {
-      throw new RangeError(`diary must have at most ${MAX_PDF_ENTRY_COUNT} entries for a PDF, received ${entryCount}`);
-    }
-    const chartBarsBySessionId = await loadChartBars(dependencies, diary, (fraction) =>
-      onProgress(fraction * LOAD_PROGRESS_FRACTION),
-    );
-    const pictures = await loadPictures(dependencies, diary, (fraction) =>
-      onProgress((1 + fraction) * LOAD_PROGRESS_FRACTION),
-    );
-    onProgress(2 * LOAD_PROGRESS_FRACTION);
+  /** The archive, the ZIP writer's copies of its entries, and the extracted soundtracks exist at the same time. */
+  function getRequiredBytes(clips: readonly ArchiveClip[]): number {
+    const copyCount = shareSheet.needsSpaceForCopies ? 2 : 1;
+    const soundtrackBytes = sumClipSizeBytes(clips.filter(({ isSoundtrack }) => isSoundtrack));
+    return copyCount * sumClipSizeBytes(clips) + soundtrackBytes + DOCUMENT_SPACE_BYTES;
+  }
 
-    const layout = PAGE_LAYOUTS[getPaperSize(regionalSettings.getState().regionCode)];
-    const html = createDiaryHtml(diary, {
-      layout,
-      formatter: createDateFormatter(regionalSettings.getState()),
-      createdAt: getDeviceTime(clock.getEpochMs()),
-      includesCoordinates,
-      pictures,
-      chartBarsBySessionId,
-    });
-    await applyTimeout(clock, 'renderPdf', PDF_TIMEOUT_MS, pdfRenderer.renderPdf(html, layout, path));
+  async function createArchive(request: ArchiveRequest, task: TaskOptions): Promise<ArchiveOutcome> {
+    if (!editionLimits.canShareMultiple) return { type: 'fullEditionOnly' };
+    // On Android, `computeSha256` would delay the recorder's native calls.
+    if (captureStore.getState().phase !== 'idle') return { type: 'listening' };
+    const missingBytes = getRequiredBytes(request.clips) - (await files.getFreeSpaceBytes());
+    if (missingBytes > 0) return { type: 'noSpace', missingBytes };
+
+    isArchiving.setState(true);
+    try {
+      return { type: 'created', ...(await archiveWriter.writeArchive(request, task)) };
+    } catch (error) {
+      await sharing.deleteSharedCopies();
+      if (task.signal.aborted) return { type: 'cancelled' };
+      throw error;
+    } finally {
+      isArchiving.setState(false);
+    }
   }
 
   return {
-    async createFile(diary, { format, includesCoordinates }, onProgress) {
-      await waitForLaunch();
-      await sharing.deleteSharedCopies();
-      const path = `${SHARE_DIRECTORY}/${createId()}.${format}`;
-      if (format === 'csv') await writeCsv(diary, includesCoordinates, path);
-      else await writePdf(diary, includesCoordinates, path, onProgress);
-      return { path, fileName: getDiaryFileName(diary, format) };
-    },
+    isArchiving,
+    createDocument: (diary, format, options, onProgress) =>
+      runInEmptyDirectory(() =>
+        format === 'pdf'
+          ? documentWriter.writePdf(diary, options, onProgress)
+          : documentWriter.writeCsv(diary, options),
+      ),
+    createArchive: (request, task) => runInEmptyDirectory(() => createArchive(request, task)),
   };
 }

@@ -1,20 +1,26 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Sheet } from '../../../components/Sheet';
-import { createNights, listWeeks, type Night } from '../../../core/sessions/nights';
+import { createNights, type Night } from '../../../core/sessions/nights';
 import type { Session } from '../../../core/sessions/session';
+import type { DayRange } from '../../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../../hooks/useDateFormatter';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SessionList } from './SessionList';
 import { WeekCard } from './WeekCard';
 
+interface SessionWeeksProps {
+  sessions: readonly Session[];
+  /** The `listWeeks` of `sessions`. */
+  weeks: readonly DayRange[];
+  weekIndex: number;
+  onWeekIndexChange: (weekIndex: number) => void;
+}
+
 /** One week of `sessions`, which must not be empty, as a chart and as a list. */
-export function SessionWeeks({ sessions }: { sessions: readonly Session[] }): ReactElement {
+export function SessionWeeks({ sessions, weeks, weekIndex, onWeekIndexChange }: SessionWeeksProps): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useDateFormatter();
   const todayIndex = useTodayIndex();
-  const weeks = useMemo(() => listWeeks(sessions), [sessions]);
-  const [selectedWeekIndex, setSelectedWeekIndex] = useState(0);
-  const weekIndex = Math.min(selectedWeekIndex, weeks.length - 1);
   const week = weeks[weekIndex]!;
   // A week shows no recordings and no types, so it is not computed again when those change.
   const nights = useMemo(() => createNights(week, { sessions, recordings: [], tags: [] }), [week, sessions]);
@@ -37,7 +43,7 @@ export function SessionWeeks({ sessions }: { sessions: readonly Session[] }): Re
         nights={nights}
         hasEarlierWeek={weekIndex < weeks.length - 1}
         hasLaterWeek={weekIndex > 0}
-        onPage={(step) => setSelectedWeekIndex(weekIndex + step)}
+        onPage={(step) => onWeekIndexChange(weekIndex + step)}
         onPressNight={openNight}
       />
       <SessionList reports={nights.flatMap(({ reports }) => reports)} onPress={openSession} />

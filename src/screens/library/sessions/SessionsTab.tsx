@@ -1,11 +1,12 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Plus from 'lucide-react-native/icons/plus';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { AddIncidentSheet } from '../../../components/incidents/AddIncidentSheet';
 import { Screen } from '../../../components/Screen';
+import { listWeeks } from '../../../core/sessions/nights';
 import { useAllSessions } from '../../../hooks/useReports';
 import { useServices } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -28,15 +29,24 @@ export function SessionsTab({ header }: { header: ReactElement }): ReactElement 
   const navigation = useAppNavigation();
   const isLoaded = useStore(useServices().sessions.store, (state) => state.isLoaded);
   const sessions = useAllSessions();
+  const weeks = useMemo(() => listWeeks(sessions), [sessions]);
+  const [selectedWeekIndex, setSelectedWeekIndex] = useState(0);
+  const weekIndex = Math.min(selectedWeekIndex, weeks.length - 1);
+  const week = weeks[weekIndex];
 
   useLayoutEffect(() => {
     navigation.setOptions({
       ...PLAIN_HEADER_OPTIONS,
       headerRight: () => (
-        <Button variant="plain" isInHeader label="Noise diary" onPress={() => navigation.navigate('Diary')} />
+        <Button
+          variant="plain"
+          isInHeader
+          label="Noise diary"
+          onPress={() => navigation.navigate('Diary', week && { range: week })}
+        />
       ),
     });
-  }, [navigation]);
+  }, [navigation, week]);
 
   if (sessions.length === 0) {
     return (
@@ -54,7 +64,7 @@ export function SessionsTab({ header }: { header: ReactElement }): ReactElement 
   return (
     <Screen>
       <View style={styles.header}>{header}</View>
-      <SessionWeeks sessions={sessions} />
+      <SessionWeeks sessions={sessions} weeks={weeks} weekIndex={weekIndex} onWeekIndexChange={setSelectedWeekIndex} />
       <AddIncidentButton />
     </Screen>
   );

@@ -1,35 +1,45 @@
 import escapeHtml from 'escape-html';
 import type { Diary } from '../diary';
+import { createDeclarationPart, createMethodPart } from './closingParts';
 import type { DocumentContext } from './documentContext';
-import { createIncidentPart, createOtherRecordingPart } from './entryTable';
+import { createClipPart, createIncidentPart, createOtherRecordingPart } from './entryTables';
+import { createNightsBlocks } from './nightsChart';
 import { getContentHeightPt, SIZES_PT } from './pageLayout';
-import { paginateParts } from './pagination';
-import { createSessionPart } from './sessionPart';
+import { joinBlocks, paginateParts, SECTION_GAP } from './pagination';
+import { createSessionParts } from './sessionTables';
 import { createStyleSheet } from './styleSheet';
 import { createSummaryBlock } from './summary';
 
 /** A self-contained document for `PdfRenderer`, with one `section` for each page. */
 export function createDiaryHtml(diary: Diary, context: DocumentContext): string {
-  const { layout, formatter } = context;
+  const { layout, formatter, periodFormatter } = context;
   const dayIndexes = new Set([diary.dayRange.firstDayIndex, diary.dayRange.lastDayIndex]);
-  const periodText = [...dayIndexes].map((dayIndex) => formatter.formatFullDate(dayIndex)).join(' to ');
-  const titleHtml = escapeHtml(`Noise diary, ${periodText}`);
+  const datesText = [...dayIndexes].map((dayIndex) => formatter.formatFullDate(dayIndex)).join(' – ');
+  const title = `Noise diary, ${datesText}`;
 
+  const nightsBlocks = createNightsBlocks(diary, context).map((block) => joinBlocks([SECTION_GAP, block]));
+  const firstBlock = joinBlocks([createSummaryBlock(diary, datesText, context), ...nightsBlocks.slice(0, 1)]);
   const parts = [
-    createSessionPart(diary.sessions, context),
-    createIncidentPart(diary.incidents, context),
-    createOtherRecordingPart(diary.otherEntries, context),
+    createIncidentPart(diary, context),
+    createOtherRecordingPart(diary, context),
+    { title: 'Later dates at a glance', blocks: nightsBlocks.slice(1) },
+    ...createSessionParts(diary, context),
+    createMethodPart(diary, context),
+    createDeclarationPart(context),
+    createClipPart(diary, context),
   ];
-  const summary = createSummaryBlock(diary, periodText, context);
-  const pages = paginateParts(summary, parts, getContentHeightPt(layout) - SIZES_PT.footer);
+  const pages = paginateParts(firstBlock, parts, getContentHeightPt(layout) - SIZES_PT.footer);
+
+  function createFooterHtml(pageIndex: number): string {
+    const firstPageText = `${periodFormatter.timeZoneText} Decibels are not calibrated. Gaps, method and signature follow.`;
+    const textHtml = escapeHtml(pageIndex === 0 && pages.length > 1 ? firstPageText : title);
+    return `<footer class="caption"><span>${textHtml}</span><span>Page ${pageIndex + 1} of ${pages.length}</span></footer>`;
+  }
 
   return [
-    `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${titleHtml}</title>`,
+    `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${escapeHtml(title)}</title>`,
     `<style>${createStyleSheet(layout)}</style></head><body>`,
-    ...pages.map((html, index) => {
-      const footerHtml = `<footer><span>${titleHtml}</span><span>Page ${index + 1} of ${pages.length}</span></footer>`;
-      return `<section class="page">${html}${footerHtml}</section>`;
-    }),
+    ...pages.map((html, index) => `<section class="page">${html}${createFooterHtml(index)}</section>`),
     '</body></html>',
   ].join('\n');
 }

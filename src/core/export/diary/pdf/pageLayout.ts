@@ -12,23 +12,34 @@ export const PAGE_LAYOUTS: Record<PaperSize, PageLayout> = {
 
 /** Sizes that the style sheet and the pagination share. Those within a row are whole CSS pixels of 0.75 pt. */
 export const SIZES_PT = {
-  font: 9,
-  line: 12,
-  fileLine: 10.5,
   paragraphGap: 1.5,
-  rowPadding: 5.25,
+  sectionGap: 10.5,
+  rowPadding: 4.5,
+  columnGap: 6,
   rule: 0.75,
-  documentHeader: 58,
-  totals: 58,
-  partHeading: 38,
-  tableHeader: 18,
-  footer: 26,
-  pictureWidth: 56,
-  pictureHeight: 37.5,
-  chart: 72,
-  /** The tallest content that fits a Letter page below a heading and a table header. */
-  maxBlock: 580,
+  titleRule: 1.5,
+  partHeading: 36,
+  footer: 24,
+  imageHeight: 60,
+  signature: 54,
+  /** The tallest content that fits a Letter page below a heading, a table header and a row's cells. */
+  maxBlock: 420,
 };
+
+/** The key is the paragraph's class. */
+export const TEXT_STYLES = {
+  title: { fontPt: 24, linePt: 28.5, isBold: true, isSecondary: false },
+  finding: { fontPt: 15, linePt: 19.5, isBold: true, isSecondary: false },
+  dates: { fontPt: 11, linePt: 15, isBold: false, isSecondary: false },
+  body: { fontPt: 9, linePt: 12, isBold: false, isSecondary: false },
+  label: { fontPt: 8.5, linePt: 10.5, isBold: true, isSecondary: false },
+  cell: { fontPt: 8.5, linePt: 10.5, isBold: false, isSecondary: false },
+  note: { fontPt: 8.5, linePt: 11.25, isBold: false, isSecondary: false },
+  caption: { fontPt: 8, linePt: 10.5, isBold: false, isSecondary: true },
+  columnTitle: { fontPt: 7.5, linePt: 9, isBold: true, isSecondary: true },
+};
+
+export type TextStyleName = keyof typeof TEXT_STYLES;
 
 /** Keeps a rounding error in the print engine from adding a blank page. */
 const PAGE_HEIGHT_TOLERANCE_PT = 8;

@@ -5,19 +5,22 @@ const PAGE_HEIGHT_PT = 700;
 
 function paginateRows(firstBlockHeightPt: number, rowHeightsPt: number[]) {
   const blocks = rowHeightsPt.map((heightPt, index) => ({ html: `[${index}]`, heightPt }));
-  const part = { title: 'Title', tableHeaderHtml: '[header]', blocks };
+  const part = { title: 'Title', header: { html: '[header]', heightPt: 18 }, blocks };
   return paginateParts({ html: '[first]', heightPt: firstBlockHeightPt }, [part], PAGE_HEIGHT_PT);
 }
 
 test('repeats the heading and the table header on each page', () => {
   expect(paginateRows(100, [300, 300, 300])).toEqual([
-    '[first]<h2>Title</h2><table>[header][0]</table>',
-    '<h2>Title <span>(continued)</span></h2><table>[header][1][2]</table>',
+    '[first]<h2>Title</h2><div role="table" aria-label="Title">[header][0]</div>',
+    '<h2>Title <span>(continued)</span></h2><div role="table" aria-label="Title">[header][1][2]</div>',
   ]);
 });
 
 test('moves a heading to the page of its first row', () => {
-  expect(paginateRows(600, [60])).toEqual(['[first]', '<h2>Title</h2><table>[header][0]</table>']);
+  expect(paginateRows(600, [60])).toEqual([
+    '[first]',
+    '<h2>Title</h2><div role="table" aria-label="Title">[header][0]</div>',
+  ]);
 });
 
 test('leaves out a part without rows', () => {

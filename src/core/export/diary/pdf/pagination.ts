@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { sumBy } from '../../../sumBy';
 import { splitByWeight } from '../../splitByWeight';
-import { SIZES_PT } from './pageLayout';
+import { SIZES_PT, TEXT_STYLES, type TextStyleName } from './pageLayout';
 import { wrapText } from './wrapText';
 
 /** Content that stays on one page. */
@@ -14,10 +14,15 @@ export interface Block {
 /** Blocks under a heading, which is repeated on each page. */
 export interface Part {
   title: string;
-  /** If set, the blocks are the bodies of a table with this header. */
-  tableHeaderHtml: string | null;
+  /** Repeated under the heading, as a table's column titles are. */
+  header?: Block;
   blocks: Block[];
 }
+
+/** An upper bound for the width of bold text relative to regular text. */
+const BOLD_WIDTH_FACTOR = 1.2;
+
+export const SECTION_GAP: Block = { html: '<div class="sectionGap"></div>', heightPt: SIZES_PT.sectionGap };
 
 export function joinBlocks(blocks: readonly Block[]): Block {
   return { html: blocks.map(({ html }) => html).join(''), heightPt: sumBy(blocks, ({ heightPt }) => heightPt) };
@@ -29,19 +34,20 @@ export function packBlocks(blocks: readonly Block[]): Block[] {
 }
 
 /** Escapes `text` into one paragraph, or into several if it is taller than a page. */
-export function createTextBlocks(text: string, className: string, widthPt: number): Block[] {
-  const lines = wrapText(text.replace(/\r\n?/g, '\n'), widthPt / SIZES_PT.font);
-  return splitByWeight(lines, () => SIZES_PT.line, SIZES_PT.maxBlock - SIZES_PT.paragraphGap).map((group) => ({
-    html: `<p class="${className}" dir="auto">${escapeHtml(group.join(''))}</p>`,
-    heightPt: SIZES_PT.paragraphGap + group.length * SIZES_PT.line,
+export function createTextBlocks(text: string, styleName: TextStyleName, widthPt: number): Block[] {
+  const { fontPt, linePt, isBold } = TEXT_STYLES[styleName];
+  const lines = wrapText(text.replace(/\r\n?/g, '\n'), widthPt / fontPt / (isBold ? BOLD_WIDTH_FACTOR : 1));
+  return splitByWeight(lines, () => linePt, SIZES_PT.maxBlock - SIZES_PT.paragraphGap).map((group) => ({
+    html: `<p class="${styleName}" dir="auto">${escapeHtml(group.join(''))}</p>`,
+    heightPt: SIZES_PT.paragraphGap + group.length * linePt,
   }));
 }
 
-function createPartHtml({ title, tableHeaderHtml }: Part, blocks: readonly Block[], isContinued: boolean): string {
+function createPartHtml({ title, header }: Part, blocks: readonly Block[], isContinued: boolean): string {
   if (blocks.length === 0) return '';
   const { html } = joinBlocks(blocks);
   const headingHtml = `<h2>${title}${isContinued ? ' <span>(continued)</span>' : ''}</h2>`;
-  return headingHtml + (tableHeaderHtml === null ? html : `<table>${tableHeaderHtml}${html}</table>`);
+  return headingHtml + (header ? `<div role="table" aria-label="${title}">${header.html}${html}</div>` : html);
 }
 
 /**
@@ -53,7 +59,7 @@ export function paginateParts(firstBlock: Block, parts: readonly Part[], pageHei
   let page = { ...firstBlock };
 
   for (const part of parts) {
-    const headingHeightPt = SIZES_PT.partHeading + (part.tableHeaderHtml === null ? 0 : SIZES_PT.tableHeader);
+    const headingHeightPt = SIZES_PT.partHeading + (part.header?.heightPt ?? 0);
     let firstIndex = 0;
     for (const [index, { heightPt }] of part.blocks.entries()) {
       page.heightPt += heightPt + (index === 0 ? headingHeightPt : 0);

@@ -1,58 +1,60 @@
-import escapeHtml from 'escape-html';
-import { formatCount, formatDuration, formatInteger } from '../../../format/quantities';
-import { INCIDENT_SEPARATION_MS } from '../../../sessions/incident';
-import { MINUTE_MS } from '../../../time/units';
-import { getDiaryTotals, type Diary } from '../diary';
-import { formatZonedTime, type DocumentContext } from './documentContext';
+import type { Diary } from '../diary';
+import {
+  describeDateRule,
+  describeFinding,
+  describeListening,
+  describeNoiseBreakdown,
+  describeOmissions,
+} from '../diaryText';
+import type { PersonalDetails } from '../personalDetails';
+import type { DocumentContext } from './documentContext';
 import { getContentWidthPt, SIZES_PT } from './pageLayout';
-import { createTextBlocks, joinBlocks, type Block } from './pagination';
+import { joinBlocks, SECTION_GAP, type Block } from './pagination';
+import { createCellBlock, createColumnsBlock } from './table';
 
-const LEVEL_NOTICE =
-  'Levels run from 0 to 100 and are relative to the phone’s microphone. They are not calibrated decibels.';
+const TITLE_RULE: Block = { html: '<hr>', heightPt: SIZES_PT.sectionGap };
 
-function createTotalsHtml(diary: Diary): string {
-  const { incidentDurationSec, listenedSec, peakLevel } = getDiaryTotals(diary);
-  const totals = {
-    Incidents: formatInteger(diary.incidents.length),
-    'Total duration': formatDuration(incidentDurationSec),
-    'Highest peak': peakLevel ?? '–',
-    Recordings: formatInteger(diary.recordingCount),
-    'Periods listened': formatInteger(diary.sessions.length),
-    'Time listened': formatDuration(listenedSec),
-  };
-  const items = Object.entries(totals).map(([label, value]) => `<div><dt>${label}</dt><dd>${value}</dd></div>`);
-  return `<dl>${items.join('')}</dl>`;
+/** Joins the non-empty lines of `text` with commas. */
+function joinLines(text: string): string {
+  return text
+    .split(/[\r\n]/)
+    .map((line) => line.trim().replace(/,$/, ''))
+    .filter(Boolean)
+    .join(', ');
 }
 
-function describeMethod(diary: Diary, { pictures }: DocumentContext): string {
-  const sentences = ['Times are local to where they were recorded.'];
-  if (diary.sessions.length > 0) {
-    sentences.push(
-      `An incident is a run of sounds that set off the trigger less than ${INCIDENT_SEPARATION_MS / MINUTE_MS} minutes apart, and its duration includes the pauses between them.`,
-      'In the charts, the dashed line is the trigger, darker bars are incidents and shaded bands are gaps in listening.',
-    );
-  }
-  if (diary.isSelection) sentences.push('This diary lists only selected recordings and the incidents that hold them.');
-  if (diary.otherEntries.length > 0) {
-    const countText = formatCount(diary.otherEntries.length, 'recording');
-    sentences.push(`“Other recordings” lists ${countText} outside any incident.`);
-  }
-  if (pictures.isLimited) sentences.push('To keep this file small, only the loudest entries have a picture.');
-  return sentences.join(' ');
+/** Omits the details that were not given. */
+function createPersonalDetailBlocks(details: PersonalDetails, widthPt: number): Block[] {
+  const cells = [
+    { label: 'Kept by', body: joinLines(details.authorName), cell: joinLines(details.authorAddress) },
+    { label: 'Noise from', body: joinLines(details.sourceName), cell: joinLines(details.sourceAddress) },
+    { label: 'Reference', body: joinLines(details.reference), cell: '' },
+  ].filter(({ body, cell }) => body !== '' || cell !== '');
+  if (cells.length === 0) return [];
+  return [
+    SECTION_GAP,
+    createColumnsBlock(
+      cells,
+      cells.map(() => widthPt / cells.length),
+    ),
+  ];
 }
 
-/** The top of the first page. */
-export function createSummaryBlock(diary: Diary, periodText: string, context: DocumentContext): Block {
-  const widthPt = getContentWidthPt(context.layout);
-  const createdText = escapeHtml(formatZonedTime(context.createdAt, context.formatter));
-  const headerHtml = [
-    `<header><div><h1>Noise diary</h1><div class="dates">${escapeHtml(periodText)}</div></div>`,
-    `<div class="origin">Logged with the Sound Trigger app<br>Created ${createdText}</div></header>`,
-  ].join('');
+/** The title, the personal details and the finding. */
+export function createSummaryBlock(diary: Diary, datesText: string, context: DocumentContext): Block {
+  const { formatter, layout, personalDetails } = context;
+  const widthPt = getContentWidthPt(layout);
+  const sentences = [
+    ...describeNoiseBreakdown(diary, formatter),
+    describeListening(diary),
+    ...describeOmissions(diary),
+  ];
+  const scopeTexts = { dayRange: describeDateRule(formatter), session: 'One session of listening.', selection: '' };
   return joinBlocks([
-    { html: headerHtml, heightPt: SIZES_PT.documentHeader },
-    { html: createTotalsHtml(diary), heightPt: SIZES_PT.totals },
-    ...createTextBlocks(LEVEL_NOTICE, 'notice', widthPt),
-    ...createTextBlocks(describeMethod(diary, context), 'secondary', widthPt),
+    createCellBlock({ title: 'Noise diary', dates: datesText, caption: scopeTexts[diary.scopeType] }, widthPt),
+    TITLE_RULE,
+    ...createPersonalDetailBlocks(personalDetails, widthPt),
+    SECTION_GAP,
+    createCellBlock({ finding: describeFinding(diary), body: sentences.join(' ') }, widthPt),
   ]);
 }

@@ -1,18 +1,33 @@
-/** Upper bounds for Helvetica and Roboto and their fallback fonts. The first match applies. */
+import { sumBy } from '../../../sumBy';
+
+/** Upper bounds for Helvetica, Roboto, DejaVu Sans and their fallback fonts. The first match applies. */
 const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
-  [/[ fijltr.,:;'!|I()’]/, 0.35],
-  [/[mw]/, 0.88],
-  [/[a-z0-9_-]/, 0.58],
+  [/[ \u00a0ijl.,'I’·]/, 0.32],
+  [/[frt:;!|()/-]/, 0.42],
+  [/[mw]/, 0.98],
+  [/[a-z0-9_–]/, 0.64],
   [/[MW@%]/, 1.02],
-  [/[!-~]/, 0.78],
+  [/[A-Z]/, 0.79],
+  [/[!-~]/, 0.84],
   // Alphabetic scripts, punctuation, and Chinese, Japanese and Korean.
-  [/[\u00a0-\u07ff\u2000-\u206f\u3000-\ud7ff]/, 1.02],
+  [/[\u00a1-\u07ff\u2000-\u206f\u3000-\ud7ff]/, 1.02],
 ];
 /** Emoji, symbols, tabs and the remaining scripts. */
 const DEFAULT_WIDTH_EM = 1.5;
 
-function getWidthEm(character: string): number {
+function findCharacterWidthEm(character: string): number {
   return CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM;
+}
+
+const ASCII_WIDTHS_EM = Array.from({ length: 128 }, (_, code) => findCharacterWidthEm(String.fromCharCode(code)));
+
+function getWidthEm(character: string): number {
+  return ASCII_WIDTHS_EM[character.charCodeAt(0)] ?? findCharacterWidthEm(character);
+}
+
+/** An upper bound for the width of `text` on one line. */
+export function measureTextEm(text: string): number {
+  return sumBy([...text], getWidthEm);
 }
 
 /**

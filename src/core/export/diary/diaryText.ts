@@ -1,0 +1,77 @@
+import type { DateFormatter } from '../../format/dateFormatter';
+import { describeNights, formatDurationMs, formatNoiseTime, getTypeName } from '../../format/noiseText';
+import { formatCount, formatInteger } from '../../format/quantities';
+import { getNightHoursNoiseMs, NIGHT_HOURS } from '../../sessions/nights';
+import { NIGHT_OFFSET_MS } from '../../time/night';
+import { MINUTE_MS } from '../../time/units';
+import type { Diary } from './diary';
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** `1 incident was`, `3 incidents were`. */
+function formatIncidentSubject(count: number): string {
+  return `${formatCount(count, 'incident')} ${count === 1 ? 'was' : 'were'}`;
+}
+
+/** `Noise on 6 of 7 nights, 8 h 8 min in all`. */
+export function describeFinding({ nights, totals, otherEntries }: Diary): string {
+  if (totals.incidentCount > 0) return `${describeNights(nights)}, ${formatNoiseTime(totals)} in all`;
+  if (totals.listenedMs > 0 && totals.excludedCount === 0) return describeNights(nights);
+  return otherEntries.length > 0 ? formatCount(otherEntries.length, 'recording') : 'No incidents listed';
+}
+
+/** Sentences that split the noise time by hour, type and origin. */
+export function describeNoiseBreakdown({ reports, totals }: Diary, formatter: DateFormatter): string[] {
+  if (totals.incidentCount === 0) return [];
+  const { addedNoiseMs, isEstimated, typeTotals } = totals;
+  const formatShare = (noiseMs: number): string => formatNoiseTime({ noiseMs, isEstimated });
+  const [startText, endText] = [NIGHT_HOURS.startMs, NIGHT_HOURS.endMs].map((clockMs) =>
+    formatter.formatAxisTime(clockMs / MINUTE_MS),
+  );
+  const nightHoursMs = getNightHoursNoiseMs(reports);
+  const nightHoursText = nightHoursMs > 0 ? capitalizeText(formatShare(nightHoursMs)) : 'None';
+
+  const sentences = [`${nightHoursText} of it between ${startText} and ${endText}.`];
+  if (typeTotals.some(({ type }) => type !== null)) {
+    sentences.push(`${typeTotals.map((total) => `${getTypeName(total)} ${formatShare(total.noiseMs)}`).join(', ')}.`);
+  }
+  if (addedNoiseMs > 0) {
+    sentences.push(`${formatDurationMs(addedNoiseMs)} of the total was added by the author, not counted by the app.`);
+  }
+  return sentences;
+}
+
+/** How long the phone listened, and on how many of the diary's dates. */
+export function describeListening({ dayRange, nights, scopeType, totals }: Diary): string {
+  if (totals.listenedMs === 0) return 'This diary has no period of listening.';
+  const dateCount = dayRange.lastDayIndex - dayRange.firstDayIndex + 1;
+  const listenedCount = nights.filter((night) => night.totals.listenedMs > 0).length;
+  const hasUnheardDates = scopeType === 'dayRange' && listenedCount < dateCount;
+  const datesText = hasUnheardDates
+    ? `, on ${formatInteger(listenedCount)} of the ${formatCount(dateCount, 'date')}`
+    : '';
+  return `The phone listened for ${formatDurationMs(totals.listenedMs)}${datesText}.`;
+}
+
+/** Sentences that count the incidents which the diary does not list. */
+export function describeOmissions({ chosenTypes, reports, scopeType, totals }: Diary): string[] {
+  const leftOutCount = reports
+    .flatMap((report) => report.excludedIncidents)
+    .filter(({ isExcluded }) => isExcluded).length;
+  const unlistedCount = totals.excludedCount - leftOutCount;
+  const sentences: string[] = [];
+  if (scopeType === 'selection') sentences.push('Limited to selected recordings and the incidents that hold them.');
+  if (chosenTypes.length > 0)
+    sentences.push(`Limited to: ${chosenTypes.map((type) => getTypeName({ type })).join(', ')}.`);
+  if (unlistedCount > 0) sentences.push(`${formatIncidentSubject(unlistedCount)} outside that limit.`);
+  if (leftOutCount > 0) sentences.push(`${formatIncidentSubject(leftOutCount)} left out by the author.`);
+  return sentences;
+}
+
+/** What a date of the diary includes. */
+export function describeDateRule(formatter: DateFormatter): string {
+  const timeText = formatter.formatAxisTime(NIGHT_OFFSET_MS / MINUTE_MS);
+  return `A date includes the whole of each session that began between ${timeText} that day and ${timeText} the next.`;
+}

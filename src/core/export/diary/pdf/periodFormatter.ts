@@ -1,0 +1,57 @@
+import type { DateFormatter } from '../../../format/dateFormatter';
+import { formatUtcOffset } from '../../../format/quantities';
+import { DAY_MS } from '../../../time/units';
+import { getLocalDayIndex } from '../../../time/zonedTime';
+import type { Diary } from '../diary';
+import type { ZonedPeriod } from '../diaryEntry';
+import type { Cell, Column } from './table';
+
+export const PERIOD_COLUMNS: Column[] = [
+  { title: 'Date', widthPt: 64 },
+  { title: 'Time', widthPt: 68 },
+];
+
+/** Adds years and UTC offsets only where they differ within one diary. */
+export interface PeriodFormatter {
+  /** `Times are UTC+00:00.` */
+  timeZoneText: string;
+  formatDay: (dayIndex: number) => string;
+  /** The cells of `PERIOD_COLUMNS`. */
+  createPeriodCells: (period: ZonedPeriod) => Cell[];
+}
+
+function listUtcOffsets({ reports, otherEntries }: Diary): number[] {
+  const times = [
+    ...reports.flatMap(({ session }) => [session, ...session.utcOffsetChanges]),
+    ...otherEntries.flatMap(({ start, end }) => [start, end]),
+  ];
+  return [...new Set(times.map(({ utcOffsetMinutes }) => utcOffsetMinutes))];
+}
+
+function formatUtcOffsets({ start, end }: ZonedPeriod): string {
+  return [...new Set([start.utcOffsetMinutes, end.utcOffsetMinutes])].map(formatUtcOffset).join(' to ');
+}
+
+export function createPeriodFormatter(diary: Diary, formatter: DateFormatter): PeriodFormatter {
+  const utcOffsets = listUtcOffsets(diary);
+  const hasOneUtcOffset = utcOffsets.length === 1;
+  // The last night ends on the following date.
+  const outerDayIndexes = [diary.dayRange.firstDayIndex, diary.dayRange.lastDayIndex + 1];
+  const hasOneYear = new Set(outerDayIndexes.map((index) => new Date(index * DAY_MS).getUTCFullYear())).size === 1;
+
+  function formatDay(dayIndex: number): string {
+    return hasOneYear ? formatter.formatDate(dayIndex, dayIndex) : formatter.formatFullDate(dayIndex);
+  }
+
+  return {
+    timeZoneText: hasOneUtcOffset ? `Times are ${formatUtcOffset(utcOffsets[0]!)}.` : 'Times are local.',
+    formatDay,
+    createPeriodCells: (period) => [
+      { cell: formatDay(getLocalDayIndex(period.start)) },
+      {
+        cell: formatter.formatTimeRange(period.start, period.end),
+        caption: hasOneUtcOffset ? '' : formatUtcOffsets(period),
+      },
+    ],
+  };
+}
