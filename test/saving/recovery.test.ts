@@ -76,6 +76,17 @@ test('launch does not wait for a recovery', async () => {
   expect([app.launcher.store.getState(), app.getStatuses()]).toEqual(['ready', ['saving']]);
 });
 
+test('a deleted recording does not return from inputs whose deletion had failed', async () => {
+  const { phone, recordCapture, recordings, getRecordings } = await launchSaving();
+  failStorage(phone, 'deleteFile', 'pending/');
+  await (await recordCapture('video')).saveCapture();
+  await recordings.deleteRecordings(getRecordings(), () => {});
+
+  const app = await relaunchSaving(phone);
+
+  expect([phone.files.listPaths(), app.getNoticeKinds()]).toEqual([[], []]);
+});
+
 test('a damaged entry costs neither the video nor the sound', async () => {
   const { phone, recordCapture } = await launchSaving();
   await (await recordCapture('video')).writer.collectCameraFile(VIDEO_PATH);

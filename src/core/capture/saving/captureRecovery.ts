@@ -91,11 +91,11 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
     async collectInputs(storedCaptures) {
       const captures: PendingCapture[] = [];
       for (const capture of storedCaptures) {
-        if (library.getRecording(capture.id)) await saveSteps.deleteInputs(capture);
+        if (capture.isCommitted || library.getRecording(capture.id)) await saveSteps.deleteInputs(capture);
         else captures.push(await collectCameraFile(capture));
       }
       await emptyCameraDirectory(captures);
-      captures.push(...(await rebuildCaptures(await listUnnamedPaths(captures))));
+      captures.push(...(await rebuildCaptures(await listUnnamedPaths(storedCaptures))));
       await deleteFiles(files, await listUnnamedPaths(captures));
       return captures.sort((a, b) => compareNewestFirst(b.draft, a.draft));
     },

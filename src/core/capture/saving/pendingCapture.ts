@@ -19,6 +19,8 @@ const pendingCaptureSchema = z.object({
   levelTrace: levelTraceSchema.nullable(),
   /** How many launches began to save it and ended before the attempt settled. */
   recoveryCount: z.int(),
+  /** True if only the deletion of the inputs failed. The user may have deleted the recording since. */
+  isCommitted: z.boolean(),
 });
 
 export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
@@ -27,7 +29,16 @@ export const pendingCaptureTable = defineTable('pendingCapture', pendingCaptureS
 
 export function createPendingCapture(draft: PendingCapture['draft']): PendingCapture {
   const cameraFile = { status: 'none' } as const;
-  return { id: draft.id, draft, cameraFile, video: null, audio: null, levelTrace: null, recoveryCount: 0 };
+  return {
+    id: draft.id,
+    draft,
+    cameraFile,
+    video: null,
+    audio: null,
+    levelTrace: null,
+    recoveryCount: 0,
+    isCommitted: false,
+  };
 }
 
 /** Never rejects: a save needs no stored entry, and launch rebuilds a missing one from the capture's files. */

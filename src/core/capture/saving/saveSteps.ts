@@ -22,6 +22,7 @@ import {
   getSeparateAudioId,
   isCapturePath,
   pendingCaptureTable,
+  storePendingCapture,
   type PendingCapture,
 } from './pendingCapture';
 import { DEFAULT_START_LATENCY_SEC } from './timing';
@@ -36,7 +37,7 @@ export interface SaveSteps {
   commitCapture(capture: PendingCapture): Promise<Recording[]>;
   /** Undoes an unfinished `commitCapture`: the inputs are in `PENDING_DIRECTORY` again, and no output remains. */
   rollBackCapture(capture: PendingCapture): Promise<void>;
-  /** Deletes the inputs, then the entry. Never rejects: launch repeats it for an entry that has its row. */
+  /** Deletes the inputs, then the entry. Never rejects: the next launch repeats it. */
   deleteInputs(capture: PendingCapture): Promise<void>;
 }
 
@@ -105,6 +106,7 @@ export function createSaveSteps({
         await keyValueStore.writeBatch([pendingCaptureTable.createDelete(capture.id)]);
       } catch (error) {
         logError(`Deleting the inputs of capture ${capture.id}`, error);
+        await storePendingCapture({ keyValueStore, logError }, { ...capture, isCommitted: true });
       }
     },
   };

@@ -90,6 +90,7 @@ function convertPendingCapture(
     ...unchangedFields,
     draft: convertRecording(draft, sessionsById),
     cameraFile: isCameraFileCollected ? { status: 'none' } : { status: 'started', foreignPaths: [] },
+    isCommitted: false,
   };
 }
 
