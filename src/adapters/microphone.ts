@@ -37,7 +37,7 @@ interface RecorderRun {
 }
 
 export function createMicrophone(clock: PhoneClock): Microphone {
-  const recorder = new AudioRecorder();
+  let recorder = new AudioRecorder();
   // A call can outlive its caller's timeout. Configuring the recorder during a native start would block the JS thread.
   const mutex = new Mutex();
   const bufferListeners = new Set<(samples: Float32Array) => void>();
@@ -84,6 +84,24 @@ export function createMicrophone(clock: PhoneClock): Microphone {
       throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
     }
     await activateRecordingSession();
+    try {
+      await startRun(outputPath);
+    } catch (error) {
+      if (Platform.OS === 'ios') throw error;
+      // The caller's own retry needs a timer, which Android does not fire in the background without buffers.
+      replaceRecorder();
+      await startRun(outputPath);
+    }
+  }
+
+  /** On Android a recorder whose stream failed to start keeps that stream for every later `start`, and its file open. */
+  function replaceRecorder(): void {
+    recorder.disableFileOutput();
+    recorder.clearOnAudioReady();
+    recorder = new AudioRecorder();
+  }
+
+  async function startRun(outputPath: string | null): Promise<void> {
     const run: RecorderRun = {
       hasFile: outputPath !== null,
       inputDeviceIds: await readInputDeviceIds(),

@@ -239,6 +239,15 @@ describeOn('android', () => {
     expect([interruptions, fakeAudio.wasAlarmCutOff]).toEqual([[], false]);
   });
 
+  test('start delivers buffers although a route change disconnects its first stream', async () => {
+    fakeAudio.isNextStreamDisconnected = true;
+
+    await microphone.start(null);
+    fakeAudio.emitBuffer(new Float32Array(1600));
+
+    expect(bufferLengths).toEqual([1600]);
+  });
+
   describe('after a headset is connected', () => {
     beforeEach(async () => {
       await microphone.start(null);

@@ -21,6 +21,8 @@ export class AudioRecorder {
   /** Changes only on iOS. A `failed` engine has stopped, but the library still counts it as running. */
   engineState: 'running' | 'suspended' | 'failed' = 'running';
   hasStaleConverter = false;
+  /** Android: only a successful `stop` closes the stream, so this never resets. */
+  private hasDisconnectedStream = false;
   private fileOptions: AudioRecorderFileOptions | null = null;
   private openFile: RecordedFile | null = null;
   private callback: BufferCallback | null = null;
@@ -44,6 +46,10 @@ export class AudioRecorder {
     return SUCCESS;
   }
 
+  clearOnAudioReady() {
+    this.callback = null;
+  }
+
   enableFileOutput(options: AudioRecorderFileOptions) {
     if (this.state !== 'idle') return createError('File output cannot be changed while a recording session is active');
     this.fileOptions = options;
@@ -63,6 +69,9 @@ export class AudioRecorder {
     }
 
     if (this.fileOptions) this.openFile = createFile(this.fileOptions, fileNameOverride);
+    this.hasDisconnectedStream ||= fakeAudio.isNextStreamDisconnected;
+    fakeAudio.isNextStreamDisconnected = false;
+    if (this.hasDisconnectedStream) return createError('Failed to start stream: ErrorDisconnected');
     this.state = 'recording';
     this.hasStaleConverter = false;
     fakeAudio.handleStart();

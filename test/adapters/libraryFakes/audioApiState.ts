@@ -34,6 +34,8 @@ function createInitialState() {
     isServiceRunning: false,
     /** Every `start` resolves with this error. */
     startErrorMessage: null as string | null,
+    /** Android: the route changes between the opening of the next stream and its start. */
+    isNextStreamDisconnected: false,
     /** Hook: the recorder has started, so `emitBuffer` reaches it. */
     handleStart: () => {},
     /** Hook: stores the bytes of a closed file. */
