@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../src/core/time/units';
 import { failStorage, SAVE_RETRIES_MS } from '../harness/captureDriver';
 import type { RenderedApp } from '../harness/renderApp';
 import { SETTLE_MS } from '../harness/testPhone';
+import { SOUND_MODE } from './captureSteps';
 import {
   backgroundAndResume,
   captureSound,
@@ -144,4 +145,16 @@ describe('a session that ends without the user', () => {
 
     expect(screen.queryByText(/Stopped listening/)).toBeNull();
   });
+});
+
+test('the timer of a sound recording does not render in the background', async () => {
+  const app = await openScreen({ settings: { ...SOUND_MODE.settings, lengthMode: 'continuous' } }, 'Record');
+  await app.performAction(() => app.phone.setVisibility('background'));
+
+  await app.advanceBy(20_000);
+  expect(screen.queryAllByText(/00:20/)).toEqual([]);
+
+  await app.performAction(() => app.phone.setVisibility('foreground'));
+  await app.advanceBy(500);
+  expect(screen.queryAllByText(/00:20/)).not.toEqual([]);
 });

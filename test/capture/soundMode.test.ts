@@ -30,6 +30,18 @@ test('a sound is recorded without the camera permission', async () => {
   expect(app.getRecordings()).toMatchObject([{ kind: 'audio', trigger: 'sound', preRollSec: 2, durationSec: 7 }]);
 });
 
+test.each([
+  ['background', 'portrait'],
+  ['foreground', 'landscapeLeft'],
+] as const)('a phone that turns while locked has, in the %s, the orientation %s', async (visibility, expected) => {
+  const app = await launchLockedApp('ios');
+  app.phone.device.inputs.setState({ attitude: 'landscapeLeft' });
+
+  app.phone.setVisibility(visibility);
+
+  expect(app.capture.view.getState().orientation).toBe(expected);
+});
+
 test('listening opens no camera and writes no file', async () => {
   const { phone } = await launchArmedApp({ settings });
 

@@ -22,7 +22,7 @@ export interface CaptureView {
 }
 
 export function createCaptureView(
-  { camera, motionSensor }: Pick<Adapters, 'camera' | 'motionSensor'>,
+  { camera, motionSensor, appVisibility }: Pick<Adapters, 'camera' | 'motionSensor' | 'appVisibility'>,
   settings: Observable<Settings>,
 ): StoreApi<CaptureView> {
   const view = createStore<CaptureView>(() => ({
@@ -35,14 +35,20 @@ export function createCaptureView(
   }));
   let unsubscribeFromGravity: Unsubscribe | undefined;
 
-  view.subscribe(({ screen }, previous) => {
-    if (screen === previous.screen) return;
+  function updateGravitySubscription(): void {
     unsubscribeFromGravity?.();
-    if (screen !== 'capture') return;
+    unsubscribeFromGravity = undefined;
+    // iOS would keep the sensor running for as long as a session keeps the app running in the background.
+    if (view.getState().screen !== 'capture' || appVisibility.getState() === 'background') return;
     unsubscribeFromGravity = motionSensor.subscribeToGravity((gravity) => {
       const orientation = resolveOrientation(gravity, view.getState().orientation);
       if (orientation !== view.getState().orientation) view.setState({ orientation });
     });
+  }
+
+  appVisibility.subscribe(updateGravitySubscription);
+  view.subscribe(({ screen }, previous) => {
+    if (screen !== previous.screen) updateGravitySubscription();
   });
   view.subscribe(({ zoom }, previous) => {
     if (zoom !== previous.zoom) camera.setZoom(zoom);

@@ -1,3 +1,4 @@
+import type { Adapters } from '../../ports/adapters';
 import type { CancelTimer, Clock } from '../../ports/clock';
 
 export class TimeoutError extends Error {
@@ -34,4 +35,18 @@ export function startInterval(clock: Clock, intervalMs: number, callback: () => 
   }
 
   return () => cancelTimer();
+}
+
+/**
+ * Like `startInterval`, but skips `callback` in the background. Use it for whatever renders: Android queues the view
+ * updates of a background session, and applies them all in the first frame after it.
+ */
+export function startForegroundInterval(
+  { clock, appVisibility }: Pick<Adapters, 'clock' | 'appVisibility'>,
+  intervalMs: number,
+  callback: () => void,
+): CancelTimer {
+  return startInterval(clock, intervalMs, () => {
+    if (appVisibility.getState() === 'foreground') callback();
+  });
 }

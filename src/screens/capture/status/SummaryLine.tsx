@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Text } from '../../../components/Text';
 import { getRemainingRecordingSec } from '../../../core/capture/limits/freeSpace';
 import { getRecordingTime } from '../../../core/library/recording';
-import { startInterval } from '../../../core/time/timers';
+import { startForegroundInterval } from '../../../core/time/timers';
 import { useCaptureSettings, useIsCaptureActive } from '../../../hooks/useCaptureSettings';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useQuotaText } from '../../../hooks/useQuotaText';
@@ -15,7 +15,7 @@ import { describeCaptures, describeRemainingCapacity, describeSessionRecordings 
 const FREE_SPACE_INTERVAL_MS = 5000;
 
 function useFreeSpaceBytes(): number | null {
-  const { clock, files, logError } = useServices().adapters;
+  const { clock, appVisibility, files, logError } = useServices().adapters;
   const [freeSpaceBytes, setFreeSpaceBytes] = useState<number | null>(null);
 
   useFocusEffect(
@@ -24,8 +24,8 @@ function useFreeSpaceBytes(): number | null {
         files.getFreeSpaceBytes().then(setFreeSpaceBytes, (error: unknown) => logError('Reading free space', error));
       }
       readFreeSpace();
-      return startInterval(clock, FREE_SPACE_INTERVAL_MS, readFreeSpace);
-    }, [clock, files, logError]),
+      return startForegroundInterval({ clock, appVisibility }, FREE_SPACE_INTERVAL_MS, readFreeSpace);
+    }, [clock, appVisibility, files, logError]),
   );
   return freeSpaceBytes;
 }
