@@ -72,7 +72,10 @@ export function createSimulatedDevice(overrides: Partial<DeviceInputs> = {}): Si
     openedUrl: null,
   }));
 
+  const appVisibility = createStore<AppVisibility>(() => 'foreground');
+
   function assertLocationPermission(): void {
+    if (appVisibility.getState() === 'background') throw new Error('Location permission covers only the foreground');
     if (inputs.getState().permissions.location !== 'granted') throw new Error('Location permission is not granted');
   }
 
@@ -80,7 +83,7 @@ export function createSimulatedDevice(overrides: Partial<DeviceInputs> = {}): Si
     inputs,
     outputs,
     adapters: {
-      appVisibility: createStore<AppVisibility>(() => 'foreground'),
+      appVisibility,
       isOnline: createStore<boolean>(() => true),
       permissions: {
         getStatus: async (name) => inputs.getState().permissions[name],

@@ -42,3 +42,12 @@ test.each([
 
   expect(app.getRecordings()).toMatchObject([{ lat: expectedLat }]);
 });
+
+test('a sound that is recorded in the background stores the fix from Arm', async () => {
+  const app = await launchArmedApp({ settings: { mode: 'audio' }, deviceInputs: { currentFix: CURRENT_FIX } });
+  app.phone.setVisibility('background');
+
+  await app.captureSound();
+
+  expect(app.getRecordings()).toMatchObject([CURRENT_FIX]);
+});

@@ -9,6 +9,7 @@ import { createCameraController } from './camera/cameraController';
 import { connectCaptureDevices } from './captureDevices';
 import { createCaptureStore, type CaptureState } from './captureState';
 import { createCaptureView, type CaptureView } from './captureView';
+import { createFindLocation } from './clips/findLocation';
 import { recordClip, type ClipDependencies } from './clips/recordClip';
 import { connectFileRotation } from './fileRotation';
 import { monitorLimits } from './limits/monitorLimits';
@@ -51,8 +52,8 @@ export interface CaptureService {
 }
 
 type Dependencies = StartDependencies &
-  Omit<ClipDependencies, 'audioStream' | 'triggerStream' | 'cameraController'> &
-  Pick<Adapters, 'microphone' | 'beeper' | 'display' | 'motionSensor' | 'backgroundListening'> & {
+  Omit<ClipDependencies, 'audioStream' | 'triggerStream' | 'cameraController' | 'findLocation'> &
+  Pick<Adapters, 'microphone' | 'beeper' | 'display' | 'motionSensor' | 'location' | 'backgroundListening'> & {
     quota: Observable<QuotaCounts>;
     cameraFiles: CameraFiles;
     screenDimmer: ScreenDimmer;
@@ -70,7 +71,8 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   const audioStream = createAudioStream(dependencies, createRecorder(dependencies));
   const triggerStream = createTriggerStream(dependencies, audioStream);
   const cameraController = createCameraController(dependencies, dependencies.cameraFiles);
-  const devices = { ...dependencies, audioStream, triggerStream, cameraController };
+  const findLocation = createFindLocation(dependencies, permissions);
+  const devices = { ...dependencies, audioStream, triggerStream, cameraController, findLocation };
   const { gap, retryInput } = audioStream;
   const { store: cameraStatus, retryCamera } = cameraController;
 
@@ -93,6 +95,10 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   connectCaptureDevices(devices, { state: store, view, settings, permissions, appVisibility }, editionLimits);
   connectFileRotation(audioStream, triggerStream, store);
   connectNoticeExpiry(dependencies, store, quota);
+  // Sound mode starts in the foreground, and its clips in the background take this fix.
+  store.subscribe(({ activeSettings }, previous) => {
+    if (activeSettings?.mode === 'audio' && previous.activeSettings === null) void findLocation(activeSettings);
+  });
 
   function disarmTrigger(): void {
     actor.send({ type: 'end', reason: 'user' });

@@ -3,7 +3,6 @@ import type { LocationFix } from '../../../ports/location';
 import { isSoundMissing, type Recording } from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
 import type { NoticeKind } from '../../notices';
-import type { PermissionService } from '../../permissionService';
 import type { SaveQueue } from '../saving/saveQueue';
 import type { CaptureRequest } from '../session/captureRequest';
 import { captureAudio } from './captureAudio';
@@ -11,13 +10,13 @@ import { capturePhoto } from './capturePhoto';
 import { captureVideo, type VideoDependencies } from './captureVideo';
 import { runOnStop, type Clip } from './clip';
 import { createDraftRow } from './draftRow';
-import { findLocation } from './findLocation';
+import type { FindLocation } from './findLocation';
 
 export type ClipDependencies = VideoDependencies &
-  Pick<Adapters, 'createId' | 'location'> & {
+  Pick<Adapters, 'createId'> & {
     saveQueue: SaveQueue;
     recordings: RecordingService;
-    permissionService: PermissionService;
+    findLocation: FindLocation;
   };
 
 /** What the saved `rows` lack of `request`. */
@@ -34,7 +33,7 @@ export async function recordClip(
   request: CaptureRequest,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  const { triggerStream, cameraController, saveQueue, recordings, permissionService, notices, logError } = dependencies;
+  const { triggerStream, cameraController, saveQueue, recordings, findLocation, notices, logError } = dependencies;
   const row = createDraftRow(dependencies, request, cameraController.getConfiguration());
   const clip: Clip = { request, row, writer: saveQueue.openCapture(row), stopController: new AbortController() };
   stopSignal.addEventListener('abort', () => clip.stopController.abort());
@@ -59,8 +58,7 @@ export async function recordClip(
   }
 
   async function addLocation(): Promise<LocationFix | null> {
-    const isAllowed = request.settings.saveLocation && permissionService.store.getState().location === 'granted';
-    const fix = isAllowed ? await findLocation(dependencies) : null;
+    const fix = await findLocation(request.settings);
     if (fix) clip.writer.updateRow(fix);
     return fix;
   }
