@@ -91,7 +91,10 @@ function SheetPanel({ hasOwnScrolling, children, ...headerProps }: SheetProps & 
   );
 }
 
-/** A modal bottom sheet, open for as long as it is mounted. It has the app's appearance, also over a dark screen. */
+/**
+ * A modal bottom sheet, open for as long as it is mounted. It has the app's appearance, also over a dark screen. Never
+ * unmount it while a `Sheet` inside it is open: iOS dismisses only the inner `Modal`, and the outer one blocks the app.
+ */
 export function Sheet(props: SheetProps): ReactElement {
   const feedback = useFeedback();
   const { rootColorScheme } = useTheme();

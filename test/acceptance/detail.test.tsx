@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Modal } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { NOTE_SAVE_INTERVAL_MS } from '../../src/components/NoteField';
 import { createFingerprint } from '../fakes/fingerprints';
 import { failStorage } from '../harness/captureDriver';
-import { getHeaderTitle, type RenderedApp } from '../harness/renderApp';
+import { getHeaderTitle, PORTRAIT_WINDOW, type RenderedApp } from '../harness/renderApp';
 import { openDetail } from './detailSteps';
 import {
   deleteAndConfirm,
@@ -250,4 +251,15 @@ describe('actions', () => {
     expect(screen.getByText(EMPTY_LIBRARY_TEXT)).toBeOnTheScreen();
     expect(await app.loadStoredRecordings()).toEqual([]);
   });
+});
+
+test('a rotation leaves "New tag" open over the details sheet of landscape', async () => {
+  const app = await openDetail();
+  await app.performAction(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 844, height: 390 } }));
+  await app.press('Details');
+  await app.press('New tag');
+
+  await app.performAction(() => Dimensions.set({ window: PORTRAIT_WINDOW }));
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(2);
 });

@@ -30,8 +30,11 @@ const HEADER_SCRIM_STOPS = [
   { offset: 1, stopOpacity: 0 },
 ];
 
-/** What covers the image: nothing, the controls, or also all details. */
-type Overlay = 'none' | 'controls' | 'details';
+/**
+ * What covers the image: nothing, the controls, or also all details. `modalDetails` opens in landscape and outlasts a
+ * rotation, because another `Sheet` can be open inside it.
+ */
+type Overlay = 'none' | 'controls' | 'details' | 'modalDetails';
 
 /** A video or photo. The image keeps its position in the tree in every state and orientation, so playback continues. */
 export function ImageLayout({ playlist, playback, amplification, actions }: LayoutProps): ReactElement {
@@ -43,7 +46,9 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
   const [overlay, setOverlay] = useState<Overlay>('controls');
   const pager = useSwipePager(playlist);
   const { recording } = playlist;
-  const hasBottomBars = overlay !== 'none' && !isLandscape;
+  const hasBottomBars = !isLandscape && (overlay === 'controls' || overlay === 'details');
+  // Not `modalDetails`: the rotation may also close a `Sheet`, and iOS presents no `Modal` while it dismisses another.
+  if (isLandscape && overlay === 'details') setOverlay('controls');
   useAndroidBack(isFocused && overlay !== 'controls' ? showControls : null);
 
   function showControls(): void {
@@ -53,7 +58,7 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
 
   function showDetails(): void {
     playback.pauseAutoPlay();
-    setOverlay('details');
+    setOverlay(isLandscape ? 'modalDetails' : 'details');
   }
 
   function handleImageTap(): void {
@@ -67,10 +72,6 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
       hasBottomBars && pageRecording.kind !== 'audio' && pageRecording.orientation !== 'portrait' && styles.widePage
     );
   }
-
-  const details = (
-    <RecordingDetails key={recording.id} recording={recording} isCompact={!isLandscape} onEditStart={showDetails} />
-  );
 
   return (
     <View style={styles.screen}>
@@ -119,7 +120,7 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
             onChange={(isExpanded) => (isExpanded ? showDetails() : showControls())}
             keyboardInset={Math.max(0, keyboardHeight - toolbarSize.height)}
           >
-            {details}
+            <RecordingDetails key={recording.id} recording={recording} isCompact onEditStart={showDetails} />
           </DetailsSheet>
         )}
       </View>
@@ -128,9 +129,9 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
           <ActionBar actions={actions} />
         </View>
       )}
-      {isLandscape && isFocused && overlay === 'details' && (
+      {isFocused && overlay === 'modalDetails' && (
         <Sheet title="Details" onClose={showControls}>
-          {details}
+          <RecordingDetails key={recording.id} recording={recording} onEditStart={playback.pauseAutoPlay} />
         </Sheet>
       )}
     </View>
