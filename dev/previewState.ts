@@ -58,7 +58,9 @@ export function createPreviewState(): { store: PreviewStore; device: SimulatedDe
   function updateDevice(state: PreviewState): void {
     device.inputs.setState(state);
     device.adapters.isOnline.setState(state.isOnline);
-    device.adapters.appVisibility.setState(state.isInBackground || state.isInCall ? 'background' : 'foreground');
+    const visibility = state.isInBackground || state.isInCall ? 'background' : 'foreground';
+    // As on a phone, this follows the interruption that the microphone's stand-in emits for the same call.
+    queueMicrotask(() => device.adapters.appVisibility.setState(visibility));
   }
   updateDevice(store.getState());
   store.subscribe(updateDevice);

@@ -18,6 +18,17 @@ test('starts a recording with a sound from the panel', async ({ page }) => {
   await expect(app.getByText(/^Recording \d/)).toBeVisible();
 });
 
+test('ends a Video session as a call when the panel answers one', async ({ page }) => {
+  const app = page.frameLocator('iframe').locator('body');
+  await pressButton(app, 'Arm');
+  await expect(app.getByText(/^Armed/)).toBeVisible();
+
+  await page.getByLabel('Answered call').check();
+  await page.getByLabel('Answered call').uncheck();
+
+  await expect(app.getByText(/A call or another app took the microphone/)).toBeVisible();
+});
+
 test('keeps the frame in landscape when the turned phone is laid flat', async ({ page }) => {
   await expect(page.frameLocator('iframe').getByText('4/5 videos')).toBeVisible();
 
