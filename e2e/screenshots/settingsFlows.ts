@@ -26,6 +26,8 @@ export const SETTINGS_FLOWS: Flow[] = [
       await pressControl('Until quiet');
       await takeScreenshot('settings-until-quiet-sheet');
       await pressControl('Done');
+      await page.getByText('Start delay').scrollIntoViewIfNeeded();
+      await takeScreenshot('settings-camera');
       await page.getByText(/^Sound Trigger \d/).scrollIntoViewIfNeeded();
       await takeScreenshot('settings-end');
       await pressControl(/^Edition/);
