@@ -36,7 +36,7 @@ test('acceptance check 1: fresh install leads through the intro to Capture and a
 
 test('acceptance check 2: calibrate suggests the background average plus 10', async () => {
   const app = await openCapture(AUTOMATIC);
-  app.phone.room.setBackgroundLevel(27);
+  app.phone.acousticScene.setBackgroundLevel(27);
 
   await app.press(/^Calibrate/);
   await app.advanceBy(5000);
@@ -51,7 +51,7 @@ test('acceptance check 2: calibrate suggests the background average plus 10', as
 test('acceptance check 3: trigger starts a recording within 0.5 s and stops it at 5 s', async () => {
   const app = await openArmedCapture({ settings: { threshold: 60, lengthSec: 5, countdownSec: 0 } });
 
-  const clap = app.phone.room.startSound(85, 300);
+  const clap = app.phone.acousticScene.startSound(85, 300);
   await app.advanceBy(500);
   expect(screen.getByText('Recording 00:00')).toBeOnTheScreen();
   await app.advanceBy(5000 + SETTLE_MS);

@@ -55,7 +55,7 @@ describe('Fixed level', () => {
   test('recommends Automatic when the background is below the scale', async () => {
     const app = await openCalibrate();
 
-    app.phone.room.setBackgroundLevel(-10);
+    app.phone.acousticScene.setBackgroundLevel(-10);
     await app.advanceBy(5000);
 
     expect(screen.getByText(/too quiet here/)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('Automatic', () => {
 test.each(['level', 'adaptive'] as const)('the %s trigger marks each sound that would record', async (triggerMode) => {
   const app = await openCalibrate({ settings: { triggerMode } });
 
-  for (const delayMs of [0, 2000]) app.phone.room.startSound(80, 300, delayMs);
+  for (const delayMs of [0, 2000]) app.phone.acousticScene.startSound(80, 300, delayMs);
   await app.advanceBy(4000);
 
   expect(screen.getByLabelText('Would record: 2×')).toBeOnTheScreen();

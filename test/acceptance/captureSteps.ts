@@ -7,6 +7,6 @@ export const SOUND_MODE: Scenario = { settings: { mode: 'audio' } };
 
 /** Makes a sound that reaches the default fixed level in one buffer only. */
 export async function makeBriefSound(app: RenderedApp) {
-  app.phone.room.startSound(64, BUFFER_DURATION_MS);
+  app.phone.acousticScene.startSound(64, BUFFER_DURATION_MS);
   await app.advanceBy(1000);
 }

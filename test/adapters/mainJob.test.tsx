@@ -24,8 +24,8 @@ function convertUriToPath(uri: string) {
   return uri.replace(`${DOCUMENT_DIRECTORY_URI}/`, '').replace(CACHE_DIRECTORY_URI, 'cache');
 }
 
-/** Replaces the phone's camera and microphone with the real adapters, whose libraries hear its room and use its disk. */
-function installRealAdapters({ adapters, clock, files, room }: AppPhone) {
+/** Replaces the phone's camera and microphone with the real adapters, whose libraries hear its scene and use its disk. */
+function installRealAdapters({ adapters, clock, files, acousticScene }: AppPhone) {
   fakeCamera.reset();
   fakeCamera.getTimeMs = clock.getMonotonicMs;
   fakeCamera.writeFile = async ({ uri, durationMs = 0, orientation }) => {
@@ -50,7 +50,7 @@ function installRealAdapters({ adapters, clock, files, room }: AppPhone) {
     cancelBuffers();
     cancelBuffers = startInterval(clock, BUFFER_DURATION_MS, () => {
       lastBufferMs = clock.getMonotonicMs();
-      fakeAudio.emitBuffer(createNoiseBuffer(room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2)));
+      fakeAudio.emitBuffer(createNoiseBuffer(acousticScene.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2)));
     });
   };
 

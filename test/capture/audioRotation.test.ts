@@ -16,7 +16,7 @@ test('after 5 minutes a new temporary audio file replaces the old one', async ()
 test('clicks postpone the rotation, but not beyond 7 minutes', async () => {
   const { phone } = await launchArmedApp();
   const firstPath = phone.microphone.getOutputPath();
-  startInterval(phone.clock, 5000, () => phone.room.startSound(80, 100));
+  startInterval(phone.clock, 5000, () => phone.acousticScene.startSound(80, 100));
 
   await phone.advanceBy(6 * MINUTE_MS);
   expect(phone.microphone.getOutputPath()).toBe(firstPath);
@@ -30,7 +30,7 @@ test('a clip that runs across the fifth minute keeps its sound', async () => {
   await app.phone.advanceBy(4 * MINUTE_MS);
   await app.phone.makeSound(80);
 
-  app.phone.room.startSound(95, 300, 110_000);
+  app.phone.acousticScene.startSound(95, 300, 110_000);
   await app.phone.advanceBy(121_000);
 
   expect(await findSoundTimesSec(app.phone, app.getRecordings()[0]!, 95)).toHaveLength(3);

@@ -27,8 +27,8 @@ async function measureCoverage(settings: Partial<Settings>, barkCount: number) {
     await phone.advanceBy(getRandomMs(2000, 20_000));
     const level = MIN_ONSET_LEVEL + (index % ONSET_LEVEL_COUNT);
     barks.push({ level, epochMs: phone.clock.getEpochMs() });
-    phone.room.startSound(level, 100);
-    phone.room.startSound(DECAY_LEVEL, 400);
+    phone.acousticScene.startSound(level, 100);
+    phone.acousticScene.startSound(DECAY_LEVEL, 400);
   }
   await phone.advanceBy(6000);
   await app.disarmTrigger();

@@ -8,7 +8,7 @@ const KNOCK_LEVEL = Math.round(convertDbToLevel(-35));
 /** A fresh install whose meter has heard a background of -60 dBFS for 10 s. */
 async function launchFreshInstall() {
   const phone = createTestPhone();
-  phone.room.setBackgroundLevel(0);
+  phone.acousticScene.setBackgroundLevel(0);
   const app = await launchDriver(phone);
   await phone.advanceBy(10_000);
   return app;

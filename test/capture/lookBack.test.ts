@@ -28,7 +28,7 @@ describe.each(['video', 'audio'] as const)('in %s mode', (mode) => {
 
   test('a sound that Stop cut off starts nothing', async () => {
     const app = await launchRecordingApp({ settings: { mode } });
-    app.phone.room.startSound(CLAP_LEVEL, 2500);
+    app.phone.acousticScene.startSound(CLAP_LEVEL, 2500);
     await app.phone.advanceBy(500);
 
     app.capture.stopClip();

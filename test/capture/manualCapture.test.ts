@@ -15,7 +15,7 @@ describe('from Idle', () => {
 
   test('records sound', async () => {
     const app = await launchIdleApp();
-    app.phone.room.startSound(45, 300, 2000);
+    app.phone.acousticScene.startSound(45, 300, 2000);
 
     await app.captureManually();
 

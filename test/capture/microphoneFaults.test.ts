@@ -64,7 +64,7 @@ describe('a microphone that delivers zeros', () => {
   test('is not a background below the scale of the meter', async () => {
     const app = await launchArmedApp();
 
-    app.phone.room.setBackgroundLevel(-40);
+    app.phone.acousticScene.setBackgroundLevel(-40);
     await app.phone.advanceBy(NO_SIGNAL_TIMEOUT_MS);
 
     expect(app.getState().gap).toBeNull();
@@ -95,7 +95,7 @@ test('an audio recording ends at a dropout and continues in a new one', async ()
   const app = await launchRecordingApp({ settings: { mode: 'audio' } });
 
   app.phone.microphone.startDropout(500);
-  app.phone.room.startSound(90, 200, 500);
+  app.phone.acousticScene.startSound(90, 200, 500);
   await app.phone.advanceBy(CLIP_LENGTH_MS);
 
   expect(app.getRecordings().map(({ durationSec }) => durationSec)).toEqual([2.5, 4]);

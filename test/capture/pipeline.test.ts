@@ -110,8 +110,8 @@ describe('timing', () => {
     async function recordClap() {
       const app = await launchArmedApp();
       app.phone.clock.startTimer(5000 + faultOffsetMs, () => injectFault(app.phone));
-      app.phone.room.startSound(80, 300, 5000);
-      const clap = app.phone.room.startSound(CLAP_LEVEL, 100, 7000);
+      app.phone.acousticScene.startSound(80, 300, 5000);
+      const clap = app.phone.acousticScene.startSound(CLAP_LEVEL, 100, 7000);
       await app.phone.advanceBy(5000 + CLIP_LENGTH_MS + 2 * SETTLE_MS);
       return { app, clap };
     }

@@ -59,7 +59,7 @@ test("a recording after a sleep has the wall clock's time and its session's nigh
 
 test('a session that slept through its stop time ends at that time, and records nothing after it', async () => {
   const app = await launchSoundSession({ hasStopTime: true, stopMinuteOfDay: 23 * 60 });
-  app.phone.room.startSound(80, MINUTE_MS);
+  app.phone.acousticScene.startSound(80, MINUTE_MS);
 
   await sleepDuringGap(app, 2 * HOUR_MS);
 

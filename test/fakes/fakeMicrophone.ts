@@ -10,7 +10,7 @@ import {
 } from '../../src/ports/microphone';
 import type { FakeBackgroundListening } from './fakeBackgroundListening';
 import { assertContract, UNFINALIZED_MEDIA, type FakeHardware } from './fakeHardware';
-import { NOISE_FLOOR_LEVEL, type FakeRoom } from './fakeRoom';
+import { NOISE_FLOOR_LEVEL, type FakeAcousticScene } from './fakeAcousticScene';
 import { createFaultQueue, simulateNativeCall } from './faultQueue';
 import { createNoiseBuffer } from './signals';
 import { createSyntheticAudio } from './syntheticMedia';
@@ -44,7 +44,7 @@ const noiseFloorBuffers = Array.from({ length: 61 }, () => createNoiseBuffer(NOI
 
 export function createFakeMicrophone(
   hardware: FakeHardware,
-  room: FakeRoom,
+  acousticScene: FakeAcousticScene,
   backgroundListening: FakeBackgroundListening,
 ) {
   const { platform, clock, files, appVisibility } = hardware;
@@ -100,7 +100,7 @@ export function createFakeMicrophone(
 
   function captureBuffer(source: Run) {
     if (isStalled(source)) return;
-    const level = isSilenced(source) ? 0 : room.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
+    const level = isSilenced(source) ? 0 : acousticScene.getLevel(clock.getMonotonicMs() - BUFFER_DURATION_MS / 2);
     source.lastBufferMs = clock.getMonotonicMs();
     if (dropCounts.file-- <= 0) source.fileLevels.push(level);
     const isDropped = dropCounts.callback-- > 0;

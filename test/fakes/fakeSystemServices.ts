@@ -3,7 +3,7 @@ import type { FileTree } from '../../src/ports/files';
 import { PIXEL_GRID_SIZE_PX, SHARE_DIRECTORY, type PageLayout, type SharedFile } from '../../src/ports/media';
 import { BEEP_DURATION_MS } from '../../src/ports/microphone';
 import { createSyntheticPhoto } from './fakeCamera';
-import type { FakeRoom } from './fakeRoom';
+import type { FakeAcousticScene } from './fakeAcousticScene';
 import type { MemoryFileStore } from './memoryFileStore';
 
 const BEEP_LEVEL = 90;
@@ -11,7 +11,7 @@ const BEEP_LATENCY_MS = 150;
 const BEEP_ECHO_MS = 200;
 
 /** Fakes that keep what they were given. Each one's `result`, `isAvailable` or `directory` sets its answer. */
-export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom) {
+export function createFakeSystemServices(files: MemoryFileStore, acousticScene: FakeAcousticScene) {
   async function writeThumbnail(sourcePath: string, outputPath: string) {
     files.readFile(sourcePath);
     files.writeFile(outputPath, createSyntheticPhoto());
@@ -87,7 +87,7 @@ export function createFakeSystemServices(files: MemoryFileStore, room: FakeRoom)
     /** The microphone hears it. */
     playBeep() {
       beeper.beepCount++;
-      room.startSound(BEEP_LEVEL, BEEP_DURATION_MS + BEEP_ECHO_MS, BEEP_LATENCY_MS);
+      acousticScene.startSound(BEEP_LEVEL, BEEP_DURATION_MS + BEEP_ECHO_MS, BEEP_LATENCY_MS);
     },
   };
 

@@ -4,7 +4,7 @@ import { PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../src/core/storage/
 import { sumBy } from '../../src/core/sumBy';
 import { waitForDelay } from '../../src/core/time/timers';
 import { CAMERA_DIRECTORY } from '../../src/ports/camera';
-import type { Sound } from '../fakes/fakeRoom';
+import type { Sound } from '../fakes/fakeAcousticScene';
 import { findSoundTimesSec } from './savedMedia';
 import { createTestPhone, SETTLE_MS, type TestPhone, type TestPhoneOptions } from './testPhone';
 

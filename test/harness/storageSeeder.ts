@@ -5,7 +5,7 @@ import { createHistoryPuts } from '../../src/core/sessions/levelHistory';
 import { sessionTable, type Session } from '../../src/core/sessions/session';
 import { createRecording, createSession, createTag } from '../fakes/factories';
 import { createSyntheticPhoto } from '../fakes/fakeCamera';
-import { NOISE_FLOOR_LEVEL } from '../fakes/fakeRoom';
+import { NOISE_FLOOR_LEVEL } from '../fakes/fakeAcousticScene';
 import type { MemoryFileStore } from '../fakes/memoryFileStore';
 import type { MemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
 import { createSyntheticAudio, createSyntheticVideo } from '../fakes/syntheticMedia';

@@ -12,7 +12,7 @@ import { createFakeCamera } from '../fakes/fakeCamera';
 import { createFakeClock } from '../fakes/fakeClock';
 import type { FakeHardware, Platform } from '../fakes/fakeHardware';
 import { createFakeMicrophone } from '../fakes/fakeMicrophone';
-import { createFakeRoom } from '../fakes/fakeRoom';
+import { createFakeAcousticScene } from '../fakes/fakeAcousticScene';
 import { createFakeSystemServices } from '../fakes/fakeSystemServices';
 import { createMemoryFileStore } from '../fakes/memoryFileStore';
 import { createMemoryKeyValueStore } from '../fakes/memoryKeyValueStore';
@@ -66,11 +66,11 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
   });
   const { appVisibility } = device.adapters;
   const hardware: FakeHardware = { platform, clock, files, appVisibility, contractViolations: [] };
-  const room = createFakeRoom(clock);
+  const acousticScene = createFakeAcousticScene(clock);
   const camera = createFakeCamera(hardware);
   const backgroundListening = createFakeBackgroundListening(hardware);
-  const microphone = createFakeMicrophone(hardware, room, backgroundListening);
-  const systemServices = createFakeSystemServices(files, room);
+  const microphone = createFakeMicrophone(hardware, acousticScene, backgroundListening);
+  const systemServices = createFakeSystemServices(files, acousticScene);
   const loggedErrors: { context: string; error: unknown }[] = [];
   let idCount = 0;
 
@@ -110,7 +110,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     files,
     keyValueStore,
     device,
-    room,
+    acousticScene,
     camera,
     microphone,
     backgroundListening,
@@ -121,7 +121,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     advanceBy: clock.advanceBy,
     /** Advances the clock to the end of the sound. */
     async makeSound(level = 80, durationMs = 300) {
-      const sound = room.startSound(level, durationMs);
+      const sound = acousticScene.startSound(level, durationMs);
       await clock.advanceBy(durationMs);
       return sound;
     },

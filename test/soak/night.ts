@@ -44,9 +44,9 @@ function drawSettings(random: Random): Partial<Settings> {
 }
 
 /** Adds a different fraction to the level of each buffer, so that its content tells when it was captured. */
-function makeLevelsUnique({ room }: TestPhone) {
-  const { getLevel } = room;
-  room.getLevel = (timeMs) => getLevel(timeMs) + ((timeMs * Math.SQRT2) % 1);
+function makeLevelsUnique({ acousticScene }: TestPhone) {
+  const { getLevel } = acousticScene;
+  acousticScene.getLevel = (timeMs) => getLevel(timeMs) + ((timeMs * Math.SQRT2) % 1);
 }
 
 function readStoredRecordings({ keyValueStore }: TestPhone) {
@@ -121,7 +121,7 @@ export async function startNight(platform: Platform, random: Random) {
     const startMs = clock.getMonotonicMs();
     const quietMs = drawQuietMs();
     const faultOffsetMs = random.getInteger(-FAULT_LEAD_MS, CLIP_LENGTH_MS + SETTLE_MS);
-    const sound = phone.room.startSound(SOUND_LEVEL, SOUND_DURATION_MS, quietMs);
+    const sound = phone.acousticScene.startSound(SOUND_LEVEL, SOUND_DURATION_MS, quietMs);
     const resetFaults = prepareFaultReset(phone);
     const faultLabel = fault
       ? `${fault.name} at ${faultOffsetMs} ms`

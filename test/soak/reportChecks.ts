@@ -2,7 +2,7 @@ import { decodeLevels } from '../../src/core/audio/levelEncoding';
 import type { Session } from '../../src/core/sessions/session';
 import { sumBy } from '../../src/core/sumBy';
 import { MINUTE_MS, SECOND_MS } from '../../src/core/time/units';
-import { NOISE_FLOOR_LEVEL } from '../fakes/fakeRoom';
+import { NOISE_FLOOR_LEVEL } from '../fakes/fakeAcousticScene';
 import type { TestPhone } from '../harness/testPhone';
 import {
   findAudibleEpisodes,

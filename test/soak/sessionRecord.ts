@@ -3,7 +3,7 @@ import type { Settings } from '../../src/core/settings/settings';
 import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
 import type { CameraCapture } from '../fakes/fakeCamera';
 import type { CapturedBuffer } from '../fakes/fakeMicrophone';
-import type { Sound } from '../fakes/fakeRoom';
+import type { Sound } from '../fakes/fakeAcousticScene';
 import type { Damage, SoakFault } from './faults';
 
 /** Every sound is above this level, and the background is below it. */

@@ -17,7 +17,7 @@ const ENDING_NOTICE_KINDS: readonly NoticeKind[] = [
   'recordingInterrupted',
 ];
 
-/** Removes the notice of an ending when it stops being true: at the next start, or when Lite has room again. */
+/** Removes the notice of an ending when it stops being true: at the next start, or when `quota` falls. */
 export function connectNoticeExpiry(
   { notices, sessions }: { notices: Notices; sessions: SessionService },
   captureStore: Observable<CaptureState>,

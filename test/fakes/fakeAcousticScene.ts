@@ -10,7 +10,7 @@ export interface Sound {
 export const NOISE_FLOOR_LEVEL = 20;
 
 /** The sound around the phone. */
-export function createFakeRoom(clock: Clock) {
+export function createFakeAcousticScene(clock: Clock) {
   let backgroundLevel = NOISE_FLOOR_LEVEL;
   let sounds: Sound[] = [];
 
@@ -33,4 +33,4 @@ export function createFakeRoom(clock: Clock) {
   };
 }
 
-export type FakeRoom = ReturnType<typeof createFakeRoom>;
+export type FakeAcousticScene = ReturnType<typeof createFakeAcousticScene>;
