@@ -96,6 +96,25 @@ test("a sound that the clip's length cut off is whole in the next recording", as
   expect((await findSoundInRecordings(app, SPEECH_LEVEL))[1]).toEqual([2.1, 2.2]);
 });
 
+test("a sound that decays below the trigger across the clip's end is whole in the next recording", async () => {
+  const app = await launchRecordingApp({ settings: { mode: 'audio' } }, CLIP_LENGTH_MS - 1500);
+
+  await app.phone.makeSound(CLAP_LEVEL, 300);
+  await app.phone.makeSound(SPEECH_LEVEL, 1700);
+  await app.phone.advanceBy(CYCLE_MS);
+
+  expect((await findSoundInRecordings(app, SPEECH_LEVEL))[1]).toHaveLength(17);
+});
+
+test('a sound of 1 s takes one photo', async () => {
+  const app = await launchArmedApp({ settings: { mode: 'photo' } });
+
+  await app.phone.makeSound(CLAP_LEVEL, 1000);
+  await app.phone.advanceBy(CYCLE_MS);
+
+  expect(app.getRecordings()).toHaveLength(1);
+});
+
 test.each([
   [4000, 2],
   [6000, 1],

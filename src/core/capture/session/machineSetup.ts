@@ -11,7 +11,13 @@ import type { AudioReading, TriggerStream } from '../triggerStream';
 import { createCaptureRequest, getVideoDurationSec, isCapturedAfter, type CaptureRequest } from './captureRequest';
 import type { Conditions } from './conditions';
 import { findLookBackReading } from './lookBack';
-import { getCaptureLengthMs, hasBecomeQuiet, type SessionContext, type SessionEvent } from './sessionContext';
+import {
+  getCaptureLengthMs,
+  getCooldownEndMs,
+  hasBecomeQuiet,
+  type SessionContext,
+  type SessionEvent,
+} from './sessionContext';
 
 /** A capture with less time left does not continue in a new clip. */
 const MIN_CONTINUATION_MS = 1000;
@@ -36,18 +42,13 @@ function getFiringStart({ settings }: SessionContext, firing: AudioReading): Ses
   return { triggerMs: firing.endMs, preRollSec: settings.preRollSec };
 }
 
-function getCooldownEndMs({ phaseStartMs, settings }: SessionContext): number {
-  return phaseStartMs + settings.rearmCooldownSec * SECOND_MS;
-}
-
 /** Implements the actors, delays, guards and actions that `createSessionMachine` names. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- XState's setup type can only be inferred.
 export function createMachineSetup(dependencies: MachineDependencies) {
   const { clock, logError, conditions, notices, triggerStream, monitorLimits, recordClip } = dependencies;
 
   function findMissedFiring(context: SessionContext): AudioReading | undefined {
-    const cooldown = { startMs: context.phaseStartMs, endMs: getCooldownEndMs(context) };
-    return findLookBackReading(triggerStream.getRecentReadings(), cooldown, context.isStoppedByUser);
+    return findLookBackReading(triggerStream.getRecentReadings(), context);
   }
 
   function runClip(request: CaptureRequest, stopSignal: AbortSignal): Promise<void> {

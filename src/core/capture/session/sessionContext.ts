@@ -84,3 +84,7 @@ export function hasBecomeQuiet({ settings, quietStartMs }: SessionContext, readi
   const isUntilQuiet = settings.lengthMode === 'untilQuiet' && settings.mode !== 'photo';
   return isUntilQuiet && reading.endMs - quietStartMs >= settings.quietSec * SECOND_MS;
 }
+
+export function getCooldownEndMs({ phaseStartMs, settings }: SessionContext): number {
+  return phaseStartMs + settings.rearmCooldownSec * SECOND_MS;
+}
