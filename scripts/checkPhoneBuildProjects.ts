@@ -44,8 +44,8 @@ const EXPECTED_ANDROID_SERVICES = [
 ];
 /** Linked on one platform only, where the app needs them. */
 const REQUIRED_LIBRARIES: Record<PhonePlatform, string[]> = {
-  ios: ['expo-notifications'],
-  android: ['document-listing'],
+  ios: ['@dr.pogodin/react-native-fs', 'react-native-zip-archive', 'expo-notifications'],
+  android: ['@dr.pogodin/react-native-fs', 'react-native-zip-archive', 'document-listing'],
 };
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'react-native.config.js'];
