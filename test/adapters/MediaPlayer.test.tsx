@@ -80,6 +80,14 @@ test('starts at timeSec', () => {
   expect(renderPlayer({ timeSec: 4.5 }).player.currentTime).toBeCloseTo(4.5);
 });
 
+test('a replay leaves the end of the file before it starts the player', () => {
+  const { player, setProps } = renderPlayer({ isPlaying: false, timeSec: 30 });
+
+  setProps({ isPlaying: true, timeSec: 0, seekCount: 1 });
+
+  expect(player.startPositionSec).toBeCloseTo(0);
+});
+
 test('does not seek while seekCount stays the same', () => {
   const { player, setProps } = renderPlayer();
 

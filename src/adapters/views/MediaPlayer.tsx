@@ -55,12 +55,18 @@ export function MediaPlayer({
   const readInitialStatus = useEffectEvent(() => handleStatus(player.status));
   useEffect(() => readInitialStatus(), []);
 
+  // The end of a drag seeks again, because scrubbing mode on iOS drops a seek to the previous drag's last target.
+  const seekPlayer = useEffectEvent(() => void (player.currentTime = timeSec + SEEK_OFFSET_SEC));
+  useEffect(() => void (player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing }), [player, isScrubbing]);
+  useEffect(() => seekPlayer(), [seekCount, isScrubbing]);
+
   const pausePlayer = useEffectEvent(() => {
     const wasPlaying = player.playing;
     hasStartedRef.current = false;
     player.pause();
     if (wasPlaying) onTimeChange(player.currentTime);
   });
+  // After the seek's effect, so that a replay does not start at the end of the file.
   useEffect(() => {
     if (!isPlaying) return pausePlayer();
     // Only during playback: on iOS, `muted` sets the audio session's category and `playbackRate` starts the player.
@@ -68,11 +74,6 @@ export function MediaPlayer({
     player.playbackRate = rate;
     player.play();
   }, [player, isPlaying, isMuted, rate]);
-
-  // The end of a drag seeks again, because scrubbing mode on iOS drops a seek to the previous drag's last target.
-  const seekPlayer = useEffectEvent(() => void (player.currentTime = timeSec + SEEK_OFFSET_SEC));
-  useEffect(() => void (player.scrubbingModeOptions = { scrubbingModeEnabled: isScrubbing }), [player, isScrubbing]);
-  useEffect(() => seekPlayer(), [seekCount, isScrubbing]);
 
   return (
     <VideoView

@@ -22,6 +22,8 @@ class VideoPlayer extends SharedObject {
   preservesPitch = isIos;
   scrubbingModeOptions = { scrubbingModeEnabled: false };
   positionSec = 0;
+  /** Where playback last started. */
+  startPositionSec = 0;
   timeUpdateEventInterval = 0;
   private isMuted = false;
   private rate = 1;
@@ -107,6 +109,7 @@ class VideoPlayer extends SharedObject {
     if (this.playing === isPlaying) return;
     iosAudioSession.setCategory('playback', iosAudioSession.options);
     this.playing = isPlaying;
+    if (isPlaying) this.startPositionSec = this.positionSec;
     this.emit('playingChange', { isPlaying });
   }
 
