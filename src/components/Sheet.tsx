@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -25,8 +25,6 @@ const DISCARD_DIALOG: DialogOptions = {
 interface SheetProps extends Omit<SheetHeaderProps, 'onDismiss'> {
   /** A drag, a tap outside the sheet and the system's back gesture then ask before they call `onClose`. */
   hasUnsavedInput?: boolean;
-  /** Set it when the content is a list that scrolls by itself. Only the header then drags the sheet. */
-  hasOwnScrolling?: boolean;
   children: ReactNode;
 }
 
@@ -37,10 +35,9 @@ function SheetHandle(): ReactNode {
   return useContext(HeaderContext);
 }
 
-function SheetPanel({ hasOwnScrolling, children, ...headerProps }: SheetProps & SheetHeaderProps): ReactElement {
+function SheetPanel({ children, ...headerProps }: SheetProps & SheetHeaderProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const [containerSize, handleContainerLayout] = useLayoutSize();
-  const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [dismissCount, setDismissCount] = useState(0);
   const contentStyle = [styles.content, { paddingBottom: useContentInsets().paddingBottom }];
   // The margin is required: after the container resizes, @gorhom/bottom-sheet ignores a move to position 0.
@@ -56,34 +53,21 @@ function SheetPanel({ hasOwnScrolling, children, ...headerProps }: SheetProps & 
     if (dismissCount > 0) sheetRef.current?.expand();
   }, [dismissCount]);
 
-  const header = (
-    <View onLayout={handleHeaderLayout}>
-      <SheetHeader {...headerProps} />
-    </View>
-  );
-
   return (
     <View onLayout={handleContainerLayout} onAccessibilityEscape={headerProps.onDismiss} style={styles.container}>
       {maxHeight > 0 && (
-        <HeaderContext value={header}>
+        <HeaderContext value={<SheetHeader {...headerProps} />}>
           <BottomSheet
             {...COMMON_SHEET_PROPS}
             ref={sheetRef}
             handleComponent={SheetHandle}
             maxDynamicContentSize={maxHeight}
-            enableContentPanningGesture={!hasOwnScrolling}
             enablePanDownToClose
             onClose={handleDragDismiss}
           >
-            {hasOwnScrolling ? (
-              <BottomSheetView style={[...contentStyle, { maxHeight: maxHeight - headerSize.height }]}>
-                {children}
-              </BottomSheetView>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                <View style={contentStyle}>{children}</View>
-              </BottomSheetScrollView>
-            )}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <View style={contentStyle}>{children}</View>
+            </BottomSheetScrollView>
           </BottomSheet>
         </HeaderContext>
       )}
