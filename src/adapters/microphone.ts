@@ -60,6 +60,8 @@ export function createMicrophone(clock: PhoneClock): Microphone {
   }
 
   function handleBuffer(run: RecorderRun, samples: Float32Array): void {
+    // A native stop, such as the notification's, flushes a short buffer just before it unregisters this callback.
+    if (samples.length !== BUFFER_SAMPLE_COUNT) return;
     run.lastBufferMs = clock.getMonotonicMs();
     if (++run.bufferCount % INPUT_DEVICE_POLL_BUFFER_COUNT === 0) {
       detectInputChange(run).catch((error: unknown) => logError('Listing the input devices failed', error));

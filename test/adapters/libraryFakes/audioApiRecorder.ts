@@ -81,7 +81,8 @@ export class AudioRecorder {
   async stop() {
     if (this.state === 'idle') return createError('Recorder is not in recording state.');
     this.state = 'idle';
-    // The destructor of the native callback unregisters both handlers, before the event of its last samples arrives.
+    // The event of the last samples races the destructor of the native callback, which unregisters both handlers.
+    if (this.bufferedSampleCount > 0) this.deliverBuffer();
     this.callback = null;
     this.errorCallback = null;
     await this.closeFile();
@@ -130,9 +131,10 @@ export class AudioRecorder {
   }
 
   private deliverBuffer() {
+    const samples = this.callbackBuffer.subarray(0, this.bufferedSampleCount);
     this.bufferedSampleCount = 0;
     try {
-      this.callback?.({ buffer: { getChannelData: () => this.callbackBuffer } });
+      this.callback?.({ buffer: { getChannelData: () => samples } });
     } catch {
       // AudioEventHandlerRegistry.cpp discards a handler's exception.
     }
