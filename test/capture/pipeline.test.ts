@@ -85,6 +85,16 @@ describe('timing', () => {
     microphone.latencies.getDeliveryMs = () => delaysMs[index++ % delaysMs.length]!;
   }
 
+  test("audio and video agree within 50 ms if the callback misses the first buffers of the recorder's file", async () => {
+    const app = await launchIdleApp();
+    app.phone.microphone.dropBuffers('callback', 10);
+    await app.armTrigger();
+
+    const clap = await app.captureSound(CLAP_LEVEL);
+
+    expect(Math.abs(await measureSyncErrorMs(app, clap))).toBeLessThanOrEqual(50);
+  });
+
   /** `faultOffsetMs` counts from the triggering sound, which the clap follows by 2 s. */
   describe.each<[name: string, faultOffsetMs: number, injectFault: (phone: TestPhone) => void]>([
     ['no fault', 0, () => {}],

@@ -21,10 +21,7 @@ function getClipLengthMs({ mode, lengthMode, lengthSec, quietSec }: Settings) {
 }
 
 function findAudioError({ row, buffers, startMs, endMs }: Clip, record: SessionRecord, episode: Episode) {
-  // A video's recorder file starts during the previous episode.
-  const previousEpisode = row.kind === 'video' ? record.episodes[record.episodes.indexOf(episode) - 1] : undefined;
-  const isTimingUncertain = [episode, previousEpisode ?? episode].some((source) => isTolerated(source, 'timingError'));
-  const maxErrorMs = isTimingUncertain ? MAX_TOLERATED_TIMING_ERROR_MS : MAX_TIMING_ERROR_MS;
+  const maxErrorMs = isTolerated(episode, 'timingError') ? MAX_TOLERATED_TIMING_ERROR_MS : MAX_TIMING_ERROR_MS;
   for (const { statedEndMs, source } of buffers) {
     if (!source) return `has audio at ${statedEndMs - startMs} ms that is not the session's input`;
     // Silenced buffers are all alike.

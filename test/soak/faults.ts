@@ -19,6 +19,8 @@ export interface SoakFault {
   /** Defaults to all. */
   modes?: Settings['mode'][];
   toleratedDamage?: Damage[];
+  /** True if `toleratedDamage` also holds for the next video, whose recorder file starts at this clip's end. */
+  affectsNextRecorderFile?: boolean;
   /** The only reason for which the session may end. */
   getStopReason?: (settings: Settings) => StopReason | undefined;
   /** Defaults to the rest of the clip. */
@@ -106,6 +108,7 @@ const MICROPHONE_FAULTS: SoakFault[] = [
     name: 'file drops buffers',
     modes: ['video'],
     toleratedDamage: ['timingError', 'lostSound'],
+    affectsNextRecorderFile: true,
     injectFault: ({ phone }) => phone.microphone.dropBuffers('file', 2),
   },
   {

@@ -74,7 +74,7 @@ export async function startNight(platform: Platform, random: Random) {
     return listOrphanPaths(phone, app.getRecordings()).filter((path) => !openPaths.includes(path));
   }
 
-  function reportUnusedPaths(episode: Pick<Episode, 'description' | 'fault'>) {
+  function reportUnusedPaths(episode: Pick<Episode, 'description' | 'toleratedDamage'>) {
     const paths = listUnusedPaths().filter((path) => !deferredPaths.has(path));
     paths.forEach((path) => deferredPaths.add(path));
     if (isTolerated(episode, 'deferredCleanup')) return;
@@ -138,7 +138,10 @@ export async function startNight(platform: Platform, random: Random) {
     if (phone.adapters !== app.adapters) await restartApp();
     await waitUntilSettled(description);
 
-    const episode = { description, startMs, endMs: clock.getMonotonicMs(), sound, fault };
+    const previousFault = record.episodes.at(-1)?.fault;
+    const isFileAffected = record.settings.mode === 'video' && previousFault?.affectsNextRecorderFile;
+    const toleratedDamage = (isFileAffected ? previousFault : fault)?.toleratedDamage ?? [];
+    const episode = { description, startMs, endMs: clock.getMonotonicMs(), sound, fault, toleratedDamage };
     record.episodes.push(episode);
     reportUnusedPaths(episode);
   }
@@ -206,7 +209,7 @@ export async function startNight(platform: Platform, random: Random) {
     },
     async finishNight() {
       await restartApp();
-      reportUnusedPaths({ description: `${platform} final launch`, fault: null });
+      reportUnusedPaths({ description: `${platform} final launch`, toleratedDamage: [] });
       return { recordingCount, failures };
     },
   };

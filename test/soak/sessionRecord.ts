@@ -24,6 +24,7 @@ export interface Episode extends TimeRange {
   description: string;
   sound: Sound;
   fault: SoakFault | null;
+  toleratedDamage: Damage[];
 }
 
 /** From the start of listening to the session's end or the process kill. */
@@ -37,8 +38,8 @@ export interface SessionRecord extends TimeRange {
   cameraCaptures: CameraCapture[];
 }
 
-export function isTolerated({ fault }: Pick<Episode, 'fault'>, damage: Damage) {
-  return fault?.toleratedDamage?.includes(damage) ?? false;
+export function isTolerated({ toleratedDamage }: Pick<Episode, 'toleratedDamage'>, damage: Damage) {
+  return toleratedDamage.includes(damage);
 }
 
 export function getOverlapMs(first: TimeRange, second: TimeRange) {

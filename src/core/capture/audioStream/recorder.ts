@@ -82,6 +82,8 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
     run = newRun;
     isNextBufferFirst = true;
     const hasStarted = await awaitCall('start', microphone.start(path));
+    // The file has begun by now, also if the callback drops its first buffers.
+    newRun.firstSampleMs = clock.getMonotonicMs();
     if (newRun.status === 'starting') newRun.status = hasStarted ? 'running' : 'obsolete';
   }
 
