@@ -89,8 +89,9 @@ describe('timing', () => {
     const app = await launchIdleApp();
     app.phone.microphone.dropBuffers('callback', 10);
     await app.armTrigger();
+    const clap = app.phone.acousticScene.startSound(CLAP_LEVEL, 100, 2000);
 
-    const clap = await app.captureSound(CLAP_LEVEL);
+    await app.captureSound();
 
     expect(Math.abs(await measureSyncErrorMs(app, clap))).toBeLessThanOrEqual(50);
   });
