@@ -90,6 +90,12 @@ test('a faint knock has its rise above the background, and no level of 0', async
   expect(text).toContain('|1 sound of 1 s|14 dB|');
 });
 
+test('an incident after midnight names its night', async () => {
+  const text = await createText(await launchWithSounds([{ offsetMs: 3 * HOUR_MS, durationMs: 300 }]));
+
+  expect(text).toContain('|1|Tue 5 Jan|Night of Mon 4|01:00|');
+});
+
 test('says that decibels are not calibrated', async () => {
   expect(await createText(await launchWithNights(1, 1))).toContain('These are not calibrated decibels');
 });

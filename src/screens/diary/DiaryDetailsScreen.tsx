@@ -16,9 +16,9 @@ const FIELDS: ({ name: keyof PersonalDetails; label: string } & Pick<
 >)[] = [
   { name: 'authorName', label: 'Your name', autoComplete: 'name' },
   { name: 'authorAddress', label: 'Your address', autoComplete: 'street-address', multiline: true },
-  { name: 'sourceName', label: 'Who makes the noise', placeholder: 'A name or a business, if you know it' },
+  { name: 'sourceName', label: 'Who makes the noise', placeholder: 'Name or business' },
   { name: 'sourceAddress', label: 'Their address', multiline: true },
-  { name: 'reference', label: 'Reference', placeholder: 'Your case number, if you have one' },
+  { name: 'reference', label: 'Reference', placeholder: 'Case number' },
 ];
 
 export function DiaryDetailsScreen({ navigation }: ScreenProps<'DiaryDetails'>): ReactElement {

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { NoiseHeadline } from '../../components/incidents/NoiseHeadline';
 import { Statistics } from '../../components/Statistics';
 import { Text } from '../../components/Text';
 import { listClips, type Diary } from '../../core/export/diary/diary';
 import type { TypeIds } from '../../core/export/diary/diaryScope';
-import { describeFinding, describeNoiseBreakdown, describeOmissions } from '../../core/export/diary/diaryText';
-import { formatDurationMs, getTypeName } from '../../core/format/noiseText';
+import { describeFinding, describeOmissions } from '../../core/export/diary/diaryText';
+import { describeNights, formatDurationMs, formatNoiseValue, getTypeName } from '../../core/format/noiseText';
 import { formatCount, formatInteger } from '../../core/format/quantities';
 import type { Tag } from '../../core/library/tag';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
@@ -43,13 +44,28 @@ function TypeChips({ diary, typeIds, onTypeIdsChange }: DiaryOverviewProps): Rea
   );
 }
 
+function Finding({ diary }: { diary: Diary }): ReactElement {
+  const { nights, totals } = diary;
+  return totals.incidentCount > 0 ? (
+    <NoiseHeadline
+      prefix={totals.isEstimated ? 'about' : undefined}
+      value={formatNoiseValue(totals)}
+      suffix="in all"
+      description={describeNights(nights)}
+    />
+  ) : (
+    <Text variant="heading" weight="bold" role="heading">
+      {describeFinding(diary)}
+    </Text>
+  );
+}
+
 /** The finding of the diary's first page, and the types that it covers. */
 export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
   const { diary } = props;
   const { dayRange, reports, totals } = diary;
-  const formatter = useDateFormatter();
-  const datesText = formatter.formatDayRange(dayRange, useTodayIndex());
-  const sentences = [...describeNoiseBreakdown(diary, formatter), ...describeOmissions(diary)];
+  const datesText = useDateFormatter().formatDayRange(dayRange, useTodayIndex());
+  const sentences = describeOmissions(diary);
   if (totals.incidentCount === 0 && totals.listenedMs > 0) sentences.push('The PDF still shows when you listened.');
   return (
     <Card>
@@ -57,9 +73,7 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {reports.length > 0 ? `${datesText} · ${formatCount(reports.length, 'session')}` : datesText}
         </Text>
-        <Text variant="heading" weight="bold" role="heading">
-          {describeFinding(diary)}
-        </Text>
+        <Finding diary={diary} />
       </View>
       <Statistics
         statistics={[

@@ -119,7 +119,7 @@ export function DiaryScreen({ route, navigation }: ScreenProps<'Diary'>): ReactE
           title="Nothing for a diary yet"
           description="Arm the trigger and leave it listening. Each noise it hears becomes an entry that you can send to a council or landlord."
         >
-          <Button label="Open camera" variant="secondary" onPress={() => navigation.popTo('Capture')} />
+          <Button label="Go to Capture" variant="secondary" onPress={() => navigation.popTo('Capture')} />
         </MessageView>
       </Screen>
     );

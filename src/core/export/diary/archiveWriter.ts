@@ -112,6 +112,7 @@ export function createArchiveWriter(
       const checksumFile = await writeChecksums(entries, createStepTask(task, 'checksums'));
       const file = getDiaryFile(diary, 'zip');
       await zipWriter.writeZip([...entries, checksumFile], file.path, createStepTask(task, 'zip'));
+      assertNotAborted(task.signal);
       return { file, unreadableClips: clips.filter((_, index) => preparedClips[index] === null) };
     },
   };

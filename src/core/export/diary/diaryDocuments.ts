@@ -1,6 +1,7 @@
 import type { Adapters } from '../../../ports/adapters';
 import { SHARE_DIRECTORY, type FractionListener, type SharedFile } from '../../../ports/media';
 import { createDateFormatter } from '../../format/dateFormatter';
+import { createYielder } from '../../time/createYielder';
 import { applyTimeout } from '../../time/timers';
 import { MINUTE_MS } from '../../time/units';
 import { getDeviceTime } from '../../time/zonedTime';
@@ -81,12 +82,10 @@ export function createDocumentWriter(dependencies: DocumentDependencies): Docume
         (fraction) => onProgress(fraction * IMAGES_PROGRESS_FRACTION),
       );
       onProgress(IMAGES_PROGRESS_FRACTION);
-      // `createDiaryHtml` is synchronous, so the progress renders before it.
-      await clock.yieldToEventLoop();
 
       const layout = PAGE_LAYOUTS[getPaperSize(regionalSettings.getState().regionCode)];
       const formatter = createDateFormatter(regionalSettings.getState());
-      const html = createDiaryHtml(diary, {
+      const html = await createDiaryHtml(diary, {
         layout,
         formatter,
         periodFormatter: createPeriodFormatter(diary, formatter),
@@ -94,6 +93,7 @@ export function createDocumentWriter(dependencies: DocumentDependencies): Docume
         personalDetails: personalDetails.store.getState(),
         includesCoordinates,
         images,
+        yielder: createYielder(clock),
       });
       const file = getDiaryFile(diary, 'pdf');
       await applyTimeout(clock, 'renderPdf', PDF_TIMEOUT_MS, pdfRenderer.renderPdf(html, layout, file.path));

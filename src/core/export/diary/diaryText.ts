@@ -1,13 +1,23 @@
 import type { DateFormatter } from '../../format/dateFormatter';
-import { describeNights, formatDurationMs, formatNoiseTime, getTypeName } from '../../format/noiseText';
+import {
+  describeNights,
+  formatDurationMs,
+  formatNoiseTime,
+  formatNoiseValue,
+  getTypeName,
+} from '../../format/noiseText';
 import { formatCount, formatInteger } from '../../format/quantities';
 import { getNightHoursNoiseMs, NIGHT_HOURS } from '../../sessions/nights';
+import type { NoiseTotals } from '../../sessions/noiseTotals';
 import { NIGHT_OFFSET_MS } from '../../time/night';
 import { MINUTE_MS } from '../../time/units';
 import type { Diary } from './diary';
 
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+/** `None`, `All`, `12 min` or `About 12 min`, for the start of a sentence. */
+function describeShare(noiseMs: number, totals: NoiseTotals): string {
+  if (noiseMs === 0) return 'None';
+  if (noiseMs === totals.noiseMs) return 'All';
+  return (totals.isEstimated ? 'About ' : '') + formatNoiseValue({ ...totals, noiseMs });
 }
 
 /** `1 incident was`, `3 incidents were`. */
@@ -30,8 +40,7 @@ export function describeNoiseBreakdown({ reports, totals }: Diary, formatter: Da
   const [startText, endText] = [NIGHT_HOURS.startMs, NIGHT_HOURS.endMs].map((clockMs) =>
     formatter.formatAxisTime(clockMs / MINUTE_MS),
   );
-  const nightHoursMs = getNightHoursNoiseMs(reports);
-  const nightHoursText = nightHoursMs > 0 ? capitalizeText(formatShare(nightHoursMs)) : 'None';
+  const nightHoursText = describeShare(getNightHoursNoiseMs(reports), totals);
 
   const sentences = [`${nightHoursText} of it between ${startText} and ${endText}.`];
   if (typeTotals.some(({ type }) => type !== null)) {

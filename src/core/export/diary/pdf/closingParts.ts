@@ -36,8 +36,15 @@ function getMethodTexts(
   const gapText = sessions.some(({ gaps }) => gaps.length > 0)
     ? 'in a gap or between sessions'
     : 'between sessions. No session had a gap';
+  const exclusionText =
+    totals.excludedCount > 0
+      ? 'Such incidents, for example the household’s own noise, are in no total or chart, and their recordings are not listed.'
+      : 'No incident of these sessions was left out.';
   return {
     Source: `Made on ${createdText} with the Sound Trigger app on the author’s phone. During a session the app logs each sound that sets off its trigger. It cannot tell where a sound came from: types, rooms, effects and notes (in italics) are the author’s.`,
+    Trigger:
+      totals.listenedMs > 0 &&
+      'Automatic logs sounds that stand out from the background. A fixed level logs only sounds that reach it, so it can miss quieter noise.',
     'Noise time': `The summed length of runs of sounds at most ${NOISE_SEPARATION_MS / SECOND_MS} s apart. Longer pauses do not count. Figures are rounded, so they may not add up exactly.`,
     Incident: `A run of sounds less than ${INCIDENT_SEPARATION_MS / MINUTE_MS} minutes apart. It counts even if it has no clip.`,
     'Above background':
@@ -59,7 +66,7 @@ function getMethodTexts(
     Times: `${periodFormatter.timeZoneText} They follow the phone’s clock. Tables give the calendar date, and the chart the date on which a night began. Lengths are elapsed time.`,
     Clips: describeClips(diary),
     Pictures: images.isLimited && 'To keep this file small, only the loudest entries have a picture.',
-    'Left out': describeOmissions(diary).join(' ') || 'No incident of these sessions was left out.',
+    'Left out': [...describeOmissions(diary), exclusionText].join(' '),
   };
 }
 

@@ -11,7 +11,7 @@ import { createStyleSheet } from './styleSheet';
 import { createSummaryBlock } from './summary';
 
 /** A self-contained document for `PdfRenderer`, with one `section` for each page. */
-export function createDiaryHtml(diary: Diary, context: DocumentContext): string {
+export async function createDiaryHtml(diary: Diary, context: DocumentContext): Promise<string> {
   const { layout, formatter, periodFormatter } = context;
   const dayIndexes = new Set([diary.dayRange.firstDayIndex, diary.dayRange.lastDayIndex]);
   const datesText = [...dayIndexes].map((dayIndex) => formatter.formatFullDate(dayIndex)).join(' – ');
@@ -20,13 +20,13 @@ export function createDiaryHtml(diary: Diary, context: DocumentContext): string 
   const nightsBlocks = createNightsBlocks(diary, context).map((block) => joinBlocks([SECTION_GAP, block]));
   const firstBlock = joinBlocks([createSummaryBlock(diary, datesText, context), ...nightsBlocks.slice(0, 1)]);
   const parts = [
-    createIncidentPart(diary, context),
-    createOtherRecordingPart(diary, context),
+    await createIncidentPart(diary, context),
+    await createOtherRecordingPart(diary, context),
     { title: 'Later dates at a glance', blocks: nightsBlocks.slice(1) },
     ...createSessionParts(diary, context),
     createMethodPart(diary, context),
     createDeclarationPart(context),
-    createClipPart(diary, context),
+    await createClipPart(diary, context),
   ];
   const pages = paginateParts(firstBlock, parts, getContentHeightPt(layout) - SIZES_PT.footer);
 

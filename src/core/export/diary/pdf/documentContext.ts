@@ -1,5 +1,6 @@
 import type { PageLayout } from '../../../../ports/media';
 import type { DateFormatter } from '../../../format/dateFormatter';
+import type { Yielder } from '../../../time/createYielder';
 import type { ZonedTime } from '../../../time/zonedTime';
 import type { PersonalDetails } from '../personalDetails';
 import type { DiaryImages } from './loadImages';
@@ -14,4 +15,5 @@ export interface DocumentContext {
   personalDetails: PersonalDetails;
   includesCoordinates: boolean;
   images: DiaryImages;
+  yielder: Yielder;
 }

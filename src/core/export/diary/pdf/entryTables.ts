@@ -5,24 +5,25 @@ import type { Recording } from '../../../library/recording';
 import { isMeasured } from '../../../sessions/incident';
 import { getDurationMs } from '../../../sessions/period';
 import type { IncidentReport } from '../../../sessions/sessionReport';
+import type { Yielder } from '../../../time/createYielder';
 import { splitByWeight } from '../../splitByWeight';
 import { listClips, type Diary } from '../diary';
-import { formatClipLabels, listFileNames } from '../diaryClip';
+import { formatClipLabels } from '../diaryClip';
 import { findCoordinates, listNotes, type DiaryEntry, type IncidentEntry } from '../diaryEntry';
 import type { DocumentContext } from './documentContext';
 import { getContentWidthPt, SIZES_PT, TEXT_STYLES } from './pageLayout';
 import { createTextBlocks, type Block, type Part } from './pagination';
 import { PERIOD_COLUMNS } from './periodFormatter';
-import { createCellBlock, createTable, type Cell, type Column, type Table } from './table';
+import { createCellBlock, createColumnsBlock, createTable, type Cell, type Column, type Table } from './table';
 
 const NO_VALUE = '–';
-const ROOM_WIDTH_PT = 54;
-const EFFECT_WIDTH_PT = 76;
+const ROOM_WIDTH_PT = 50;
+const EFFECT_WIDTH_PT = 72;
 /** A taller room or effect moves below its row, where it has the table's width. */
 const MAX_ANSWER_HEIGHT_PT = 6 * TEXT_STYLES.cell.linePt;
-const CLIPS_PER_ROW = 2;
+const FILE_NAMES_PER_ROW = 3;
 
-const REFERENCE_COLUMN: Column = { title: 'No.', widthPt: 33 };
+const REFERENCE_COLUMN: Column = { title: 'No.', widthPt: 30 };
 const PEAK_COLUMN: Column = { title: 'Above background', widthPt: 62 };
 const INCIDENT_COLUMNS: Column[] = [
   REFERENCE_COLUMN,
@@ -40,13 +41,26 @@ const OTHER_RECORDING_COLUMNS: Column[] = [
   PEAK_COLUMN,
   { title: 'Clip', widthPt: 48 },
 ];
-const CLIP_COLUMNS: Column[] = [{ title: 'Clip', widthPt: 48 }, { title: 'File' }];
 
 const TRIGGER_TEXTS: Record<Recording['trigger'], string> = {
   manual: 'Started by hand',
   sound: 'Started by a sound',
   unknown: 'Recovered file. Its time may be approximate.',
 };
+
+/** The rows of a long diary take seconds on Hermes, and a Sound session can run meanwhile. */
+async function collectBlocks<Item>(
+  items: readonly Item[],
+  yielder: Yielder,
+  createBlocks: (item: Item) => Block[],
+): Promise<Block[]> {
+  const blocks: Block[] = [];
+  for (const item of items) {
+    blocks.push(...createBlocks(item));
+    if (yielder.isDue()) await yielder.yieldToEventLoop();
+  }
+  return blocks;
+}
 
 function createDetailBlocks(entry: DiaryEntry, { detailsWidthPt }: Table, context: DocumentContext): Block[] {
   const { start, end, incident, recordings } = entry;
@@ -94,7 +108,7 @@ function layOutAnswer(title: string, answer: string, widthPt: number, table: Tab
     : { cell: { caption: 'See below' }, details: createTextBlocks(`${title}: ${text}`, 'cell', table.detailsWidthPt) };
 }
 
-export function createIncidentPart({ incidents }: Diary, context: DocumentContext): Part {
+export async function createIncidentPart({ incidents }: Diary, context: DocumentContext): Promise<Part> {
   const table = createTable(INCIDENT_COLUMNS, getContentWidthPt(context.layout));
 
   function createRows(entry: IncidentEntry): Block[] {
@@ -102,7 +116,7 @@ export function createIncidentPart({ incidents }: Diary, context: DocumentContex
     const effect = layOutAnswer('Effect', entry.incident.effect, EFFECT_WIDTH_PT, table);
     const cells = [
       { label: entry.reference },
-      ...context.periodFormatter.createPeriodCells(entry),
+      ...context.periodFormatter.createPeriodCells(entry, entry.nightIndex),
       createNoiseCell(entry.incident),
       createPeakCell(entry),
       room.cell,
@@ -112,16 +126,20 @@ export function createIncidentPart({ incidents }: Diary, context: DocumentContex
     return table.createRows(cells, [...room.details, ...effect.details, ...createDetailBlocks(entry, table, context)]);
   }
 
-  return { title: 'Incidents', header: table.header, blocks: incidents.flatMap(createRows) };
+  return {
+    title: 'Incidents',
+    header: table.header,
+    blocks: await collectBlocks(incidents, context.yielder, createRows),
+  };
 }
 
-export function createOtherRecordingPart({ otherEntries }: Diary, context: DocumentContext): Part {
+export async function createOtherRecordingPart({ otherEntries }: Diary, context: DocumentContext): Promise<Part> {
   const table = createTable(OTHER_RECORDING_COLUMNS, getContentWidthPt(context.layout));
-  const blocks = otherEntries.flatMap((entry) => {
+  const blocks = await collectBlocks(otherEntries, context.yielder, (entry) => {
     const recording = entry.recordings[0]!;
     const cells = [
       { label: entry.reference },
-      ...context.periodFormatter.createPeriodCells(entry),
+      ...context.periodFormatter.createPeriodCells(entry, entry.nightIndex),
       { cell: describeKindAndLength(recording), caption: TRIGGER_TEXTS[recording.trigger] },
       createPeakCell(entry),
       createClipsCell(entry),
@@ -132,17 +150,16 @@ export function createOtherRecordingPart({ otherEntries }: Diary, context: Docum
 }
 
 /** The file names that the labels in the Clips column stand for. */
-export function createClipPart(diary: Diary, { layout }: DocumentContext): Part {
-  const table = createTable(
-    Array.from({ length: CLIPS_PER_ROW }, () => CLIP_COLUMNS).flat(),
-    getContentWidthPt(layout),
+export async function createClipPart(diary: Diary, { layout, yielder }: DocumentContext): Promise<Part> {
+  const { hasAttachedClips } = diary;
+  const widthsPt = new Array<number>(FILE_NAMES_PER_ROW).fill(getContentWidthPt(layout) / FILE_NAMES_PER_ROW);
+  // The name of an attached file starts with its label.
+  const cells = listClips(diary).flatMap(({ label, files }) =>
+    files.map(({ fileName }): Cell => ({ fileName: hasAttachedClips ? fileName : `${label}: ${fileName}` })),
   );
-  const blocks = splitByWeight(listClips(diary), () => 1, CLIPS_PER_ROW).flatMap((clips) =>
-    table.createRows(clips.flatMap((clip) => [{ cell: clip.label }, { caption: listFileNames([clip]).join('\n') }])),
-  );
+  const rows = splitByWeight(cells, () => 1, FILE_NAMES_PER_ROW);
   return {
-    title: diary.hasAttachedClips ? 'Attached clips' : 'Clips kept by the author',
-    header: table.header,
-    blocks,
+    title: hasAttachedClips ? 'Attached clips' : 'Clips kept by the author',
+    blocks: await collectBlocks(rows, yielder, (rowCells) => [createColumnsBlock(rowCells, widthsPt)]),
   };
 }

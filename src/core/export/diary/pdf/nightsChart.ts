@@ -12,10 +12,12 @@ import { measureTextEm } from './wrapText';
 
 /** A month fits on the first page. */
 const MAX_ROWS_PER_BLOCK = 31;
-const MAX_ROWS_HEIGHT_PT = 300;
+const MAX_ROWS_HEIGHT_PT = 285;
 const MAX_ROW_HEIGHT_PT = 16;
 const HEADER_HEIGHT_PT = 12;
+const HEADER_BASELINE_PT = 8;
 const AXIS_HEIGHT_PT = 15;
+const AXIS_BOTTOM_MARGIN_PT = 5;
 const LISTENED_WIDTH_PT = 66;
 const NOISE_TIME_WIDTH_PT = 92;
 const MIN_BAR_PITCH_PT = 4;
@@ -134,11 +136,18 @@ export function createNightsBlocks(diary: Diary, context: DocumentContext): Bloc
     const heightPt = Math.ceil(HEADER_HEIGHT_PT + blockRows.length * rowHeightPt + AXIS_HEIGHT_PT);
     const svg = [
       `<svg viewBox="0 0 ${widthPt} ${heightPt}" style="height:${heightPt}pt">`,
-      createTextSvg('Listened', 'columnTitle', widthPt - NOISE_TIME_WIDTH_PT, HEADER_HEIGHT_PT - 4, 'end'),
-      createTextSvg('Noise time', 'columnTitle', widthPt, HEADER_HEIGHT_PT - 4, 'end'),
+      createTextSvg('Starting on', 'columnTitle', 0, HEADER_BASELINE_PT),
+      createTextSvg('Listened', 'columnTitle', widthPt - NOISE_TIME_WIDTH_PT, HEADER_BASELINE_PT, 'end'),
+      createTextSvg('Noise time', 'columnTitle', widthPt, HEADER_BASELINE_PT, 'end'),
       ...blockRows.map(createRowSvg),
       ...chart.axis.ticks.map(({ fraction, minuteOfDay }) =>
-        createTextSvg(formatter.formatAxisTime(minuteOfDay), 'caption', getPlotX(fraction), heightPt - 5, 'middle'),
+        createTextSvg(
+          formatter.formatAxisTime(minuteOfDay),
+          'caption',
+          getPlotX(fraction),
+          heightPt - AXIS_BOTTOM_MARGIN_PT,
+          'middle',
+        ),
       ),
       '</svg>',
     ].join('');

@@ -36,6 +36,7 @@ export const TEXT_STYLES = {
   cell: { fontPt: 8.5, linePt: 10.5, isBold: false, isSecondary: false },
   note: { fontPt: 8.5, linePt: 11.25, isBold: false, isSecondary: false },
   caption: { fontPt: 8, linePt: 10.5, isBold: false, isSecondary: true },
+  fileName: { fontPt: 7, linePt: 9, isBold: false, isSecondary: false },
   columnTitle: { fontPt: 7.5, linePt: 9, isBold: true, isSecondary: true },
 };
 

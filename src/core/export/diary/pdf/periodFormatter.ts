@@ -7,7 +7,7 @@ import type { ZonedPeriod } from '../diaryEntry';
 import type { Cell, Column } from './table';
 
 export const PERIOD_COLUMNS: Column[] = [
-  { title: 'Date', widthPt: 64 },
+  { title: 'Date', widthPt: 78 },
   { title: 'Time', widthPt: 68 },
 ];
 
@@ -16,8 +16,8 @@ export interface PeriodFormatter {
   /** `Times are UTC+00:00.` */
   timeZoneText: string;
   formatDay: (dayIndex: number) => string;
-  /** The cells of `PERIOD_COLUMNS`. */
-  createPeriodCells: (period: ZonedPeriod) => Cell[];
+  /** The cells of `PERIOD_COLUMNS`. A date other than that of `nightIndex` also names the night, as the chart does. */
+  createPeriodCells: (period: ZonedPeriod, nightIndex?: number) => Cell[];
 }
 
 function listUtcOffsets({ reports, otherEntries }: Diary): number[] {
@@ -43,11 +43,16 @@ export function createPeriodFormatter(diary: Diary, formatter: DateFormatter): P
     return hasOneYear ? formatter.formatDate(dayIndex, dayIndex) : formatter.formatFullDate(dayIndex);
   }
 
+  function createDateCell(dayIndex: number, nightIndex = dayIndex): Cell {
+    const nightText = nightIndex === dayIndex ? '' : `Night of ${formatter.formatWeekdayAndDay(nightIndex)}`;
+    return { cell: formatDay(dayIndex), caption: nightText };
+  }
+
   return {
     timeZoneText: hasOneUtcOffset ? `Times are ${formatUtcOffset(utcOffsets[0]!)}.` : 'Times are local.',
     formatDay,
-    createPeriodCells: (period) => [
-      { cell: formatDay(getLocalDayIndex(period.start)) },
+    createPeriodCells: (period, nightIndex) => [
+      createDateCell(getLocalDayIndex(period.start), nightIndex),
       {
         cell: formatter.formatTimeRange(period.start, period.end),
         caption: hasOneUtcOffset ? '' : formatUtcOffsets(period),
