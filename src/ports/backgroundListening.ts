@@ -1,7 +1,10 @@
 import type { Unsubscribe } from './observable';
 
-/** `listening` is a session and `recording` a manual recording. `paused` follows only a `pause` action. */
-export type BackgroundStatus = 'off' | 'listening' | 'recording' | 'paused';
+/**
+ * `listening` is a session, `measuring` one that cannot record, and `recording` a manual recording. `paused` follows only
+ * a `pause` action, and `interrupted` is any other gap in the input.
+ */
+export type BackgroundStatus = 'off' | 'listening' | 'measuring' | 'recording' | 'paused' | 'interrupted';
 
 /**
  * A button of Android's notification. The system has already paused, resumed or stopped the microphone. After `pause`,

@@ -106,6 +106,15 @@ describeOn('ios', () => {
     expect(fakeNotifications.listPostedEpochTimesMs()).toEqual([]);
   });
 
+  test('posts the notification also after the status has become interrupted', async () => {
+    fakeAudio.stopSilently();
+    await backgroundListening.setStatus('interrupted');
+
+    await emitBuffers(5 * MINUTE_MS);
+
+    expect(fakeNotifications.listShownTitles()).toEqual(['Sound Trigger isn’t listening']);
+  });
+
   test('posts a notification within 5 minutes of a silent stop', async () => {
     await emitBuffers(2 * MINUTE_MS);
 

@@ -201,6 +201,25 @@ describe('locked, on Android', () => {
     expect(await listGapReasons(app)).toEqual(['userPause']);
   });
 
+  test('the notification stops claiming to listen when a restart has failed', async () => {
+    const { phone } = await launchLockedApp('android');
+    phone.microphone.injectFault('start', 'reject');
+
+    phone.microphone.changeInputDevice();
+    await phone.advanceBy(SETTLE_MS);
+
+    expect(phone.backgroundListening.getStatus()).toBe('interrupted');
+  });
+
+  test('the notification says when the session only measures', async () => {
+    const { phone } = await launchLockedApp('android');
+
+    phone.files.disk.freeSpaceBytes = 0;
+    await phone.advanceBy(3000);
+
+    expect(phone.backgroundListening.getStatus()).toBe('measuring');
+  });
+
   test('a change of the input device restarts the recorder without a timer', async () => {
     const app = await launchLockedApp('android');
 

@@ -3,6 +3,12 @@ import type { BackgroundListening } from '../../ports/backgroundListening';
 
 const NOTIFICATIONS_BY_STATUS = {
   listening: { title: 'Listening', contentText: 'Sound Trigger records when it hears a sound.', paused: false },
+  measuring: { title: 'Measuring only', contentText: 'There is no room for more recordings.', paused: false },
+  interrupted: {
+    title: 'Not listening',
+    contentText: 'Nothing is being recorded. Open Sound Trigger to see why.',
+    paused: false,
+  },
   recording: { title: 'Recording', contentText: 'Sound Trigger is recording sound.', paused: false },
   paused: { title: 'Paused', contentText: 'Nothing is recorded until you resume.', paused: true },
 };

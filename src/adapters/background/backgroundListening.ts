@@ -46,7 +46,7 @@ export function createBackgroundListening(microphone: Microphone, clock: Clock):
 
   return {
     setStatus(status) {
-      isEnabled = status === 'listening' || status === 'recording';
+      isEnabled = status !== 'off' && status !== 'paused';
       return updateNotification();
     },
     subscribeToActions: () => () => {},

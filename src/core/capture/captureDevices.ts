@@ -63,10 +63,18 @@ function getDimmerMode({ state, view, settings }: DeviceInputs): DimmerMode {
   return settings.dimScreen && settings.mode !== 'audio' ? 'automatic' : 'manual';
 }
 
-function getBackgroundStatus({ activeSettings, sessionId, isPausedByUser }: CaptureState): BackgroundStatus {
+function getBackgroundStatus({
+  activeSettings,
+  sessionId,
+  isPausedByUser,
+  gap,
+  restriction,
+}: CaptureState): BackgroundStatus {
   if (activeSettings?.mode !== 'audio') return 'off';
   if (isPausedByUser) return 'paused';
-  return sessionId === null ? 'recording' : 'listening';
+  if (gap !== null) return 'interrupted';
+  if (sessionId === null) return 'recording';
+  return restriction === null ? 'listening' : 'measuring';
 }
 
 /** Derives each device's state from `sources` on every change, so that no transition has to release a device. */
