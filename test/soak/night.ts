@@ -196,6 +196,8 @@ export async function startNight(platform: Platform, random: Random) {
     const rows = readStoredRecordings(phone);
     addFailures('wrongClip', await findClipErrors(phone, record, rows));
     addFailures('wrongReport', findReportErrors(phone, record));
+    // V8 can keep `record` reachable after this call, and its samples would count as heap growth.
+    record.buffers.length = 0;
     recordingCount += rows.length;
     await app.recordings.deleteRecordings(rows, () => {});
   }
