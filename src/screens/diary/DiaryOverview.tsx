@@ -65,7 +65,7 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
   const { diary } = props;
   const { dayRange, reports, totals } = diary;
   const datesText = useDateFormatter().formatDayRange(dayRange, useTodayIndex());
-  const sentences = describeOmissions(diary);
+  const sentences = describeOmissions(diary, 'you');
   if (totals.incidentCount === 0 && totals.listenedMs > 0) sentences.push('The PDF still shows when you listened.');
   return (
     <Card>

@@ -65,7 +65,10 @@ export function describeListening({ dayRange, nights, scopeType, totals }: Diary
 }
 
 /** Sentences that count the incidents which the diary does not list. */
-export function describeOmissions({ chosenTypes, reports, scopeType, totals }: Diary): string[] {
+export function describeOmissions(
+  { chosenTypes, reports, scopeType, totals }: Diary,
+  authorText = 'the author',
+): string[] {
   const leftOutCount = reports
     .flatMap((report) => report.excludedIncidents)
     .filter(({ isExcluded }) => isExcluded).length;
@@ -75,7 +78,7 @@ export function describeOmissions({ chosenTypes, reports, scopeType, totals }: D
   if (chosenTypes.length > 0)
     sentences.push(`Limited to: ${chosenTypes.map((type) => getTypeName({ type })).join(', ')}.`);
   if (unlistedCount > 0) sentences.push(`${formatIncidentSubject(unlistedCount)} outside that limit.`);
-  if (leftOutCount > 0) sentences.push(`${formatIncidentSubject(leftOutCount)} left out by the author.`);
+  if (leftOutCount > 0) sentences.push(`${formatIncidentSubject(leftOutCount)} left out by ${authorText}.`);
   return sentences;
 }
 

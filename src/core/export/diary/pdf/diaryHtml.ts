@@ -31,7 +31,7 @@ export async function createDiaryHtml(diary: Diary, context: DocumentContext): P
   const pages = paginateParts(firstBlock, parts, getContentHeightPt(layout) - SIZES_PT.footer);
 
   function createFooterHtml(pageIndex: number): string {
-    const firstPageText = `${periodFormatter.timeZoneText} Decibels are not calibrated. Gaps, method and signature follow.`;
+    const firstPageText = `${periodFormatter.timeZoneText} Decibels are not calibrated. Any gaps and the method follow the table.`;
     const textHtml = escapeHtml(pageIndex === 0 && pages.length > 1 ? firstPageText : title);
     return `<footer class="caption"><span>${textHtml}</span><span>Page ${pageIndex + 1} of ${pages.length}</span></footer>`;
   }
