@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { armTrigger, pressButton } from './support/appActions';
+import { armTrigger, openOnlyRecording, pressButton } from './support/appActions';
 import { openApp, openFreshInstall } from './support/openApp';
 import { expect, test } from './support/test';
 
@@ -73,4 +73,17 @@ test('a double tap that wakes the dimmed screen does not disarm', async ({ page 
   await doubleTapPoint(page, disarmPoint);
 
   await expect(page.getByRole('button', { name: 'Disarm' })).toBeVisible();
+});
+
+test('a double tap on "Save tag" adds one tag and stays on the recording', async ({ page }) => {
+  await openApp(page, { settings: { mode: 'audio' } });
+  for (const name of ['Record', 'Stop']) await pressButton(page, name);
+  await openOnlyRecording(page);
+  await pressButton(page, 'New tag');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Drums');
+
+  await doubleTapButton(page, 'Save tag');
+
+  await expect(page.getByRole('checkbox', { name: 'Drums' })).toBeChecked();
+  await expect(page.getByText('could not be saved')).toHaveCount(0);
 });

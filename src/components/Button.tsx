@@ -15,6 +15,7 @@ export interface Action {
 interface ButtonProps extends Action {
   variant?: 'primary' | 'secondary' | 'danger' | 'plain';
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   /** The header's height is fixed, so its text keeps its size, as the system's own does. */
@@ -27,6 +28,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isIconFilled,
   isDisabled,
   isBusy,
   isInHeader,
@@ -50,7 +52,11 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[variant], style]}
     >
-      {isBusy ? <ActivityIndicator color={color} /> : Icon && <Icon size={20} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        Icon && <Icon size={20} color={color} fill={isIconFilled ? color : 'none'} />
+      )}
       <Text weight="semibold" isCentered allowFontScaling={!isInHeader} style={{ color }}>
         {label}
       </Text>

@@ -38,6 +38,15 @@ describe('setup by purpose', () => {
     expect(getButton('Set up for: A pet at home')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['adaptive', /low sensitivity/],
+    ['level', /at your fixed level/],
+  ] as const)('with the %s trigger, the impact purpose says %s', async (triggerMode, expectedText) => {
+    await openScreen({ settings: { triggerMode } }, /^Set up for/);
+
+    expect(screen.getByText(/^5 s videos/)).toHaveTextContent(expectedText);
+  });
+
   test('closing the sheet applies nothing', async () => {
     const app = await openScreen({ settings: { lengthSec: 30 } }, 'Set up for…', 'Noisy neighbours', 'Close');
 

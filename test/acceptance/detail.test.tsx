@@ -17,6 +17,8 @@ import {
   THREE_VIDEOS,
 } from './steps';
 
+const LANDSCAPE_WINDOW = { ...PORTRAIT_WINDOW, width: 844, height: 390 };
+
 function blurNote(app: RenderedApp) {
   return app.performAction(() => fireEvent(screen.getByLabelText('Note'), 'blur'));
 }
@@ -255,11 +257,21 @@ describe('actions', () => {
 
 test('a rotation leaves "New tag" open over the details sheet of landscape', async () => {
   const app = await openDetail();
-  await app.performAction(() => Dimensions.set({ window: { ...PORTRAIT_WINDOW, width: 844, height: 390 } }));
+  await app.performAction(() => Dimensions.set({ window: LANDSCAPE_WINDOW }));
   await app.press('Details');
   await app.press('New tag');
 
   await app.performAction(() => Dimensions.set({ window: PORTRAIT_WINDOW }));
 
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(2);
+});
+
+test('a rotation to landscape keeps the name typed into "New tag"', async () => {
+  const app = await openDetail();
+  await app.press('New tag');
+  await app.enterText('Name', 'Drums');
+
+  await app.performAction(() => Dimensions.set({ window: LANDSCAPE_WINDOW }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drums');
 });

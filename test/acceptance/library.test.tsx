@@ -76,10 +76,13 @@ describe('rows', () => {
     expect(screen.queryByText(EMPTY_LIBRARY_TEXT)).toBeNull();
   });
 
-  test('the empty state leads back to Capture', async () => {
-    const app = await openLibrary();
+  test.each([
+    ['video', 'Open camera'],
+    ['audio', 'Open recorder'],
+  ] as const)('in %s mode, "%s" leads from the empty state to Capture', async (mode, label) => {
+    const app = await openLibrary({ settings: { mode } });
 
-    await app.press('Open camera');
+    await app.press(label);
 
     expect(getHeaderTitle()).toBe('Capture');
   });

@@ -224,6 +224,16 @@ describe('Play all', () => {
     expect(app.phone.views.getPlayer().isPlaying).toBe(false);
   });
 
+  test('stays on an unplayable recording once the user starts a note', async () => {
+    const app = await playAll();
+    await app.performAction(app.phone.views.getPlayer().onError);
+
+    await app.performAction(() => screen.getByLabelText('Note').props.onFocus());
+    await app.advanceBy(2000);
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  });
+
   test('is off for a recording that was opened from its row', async () => {
     const app = await openDetail({}, { recordings: THREE_VIDEOS });
 

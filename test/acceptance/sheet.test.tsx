@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { RenderedApp } from '../harness/renderApp';
+import { NOISY_NIGHT, openReport } from './reportSteps';
 import { GARDEN_TAG, openScreen } from './steps';
 
 function pressAndroidBack(app: RenderedApp) {
@@ -21,6 +22,14 @@ test('Android back closes a sheet', async () => {
   const app = await openScreen({}, 'Settings', /^Countdown,/);
 
   await pressAndroidBack(app);
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a blank "New tag" of an incident closes without a question', async () => {
+  const app = await openReport(NOISY_NIGHT, /^02:00 – 02:04/, 'New tag');
+
+  await dragSheetDown(app);
 
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

@@ -63,10 +63,10 @@ describe('armed', () => {
     expect(screen.getByText('Listening')).toBeOnTheScreen();
   });
 
-  test('the Tonight card gives the noise so far, and opens the report', async () => {
+  test('the Tonight card gives the noise within 2 s, and opens the report', async () => {
     const app = await openArmedCapture(SOUND_MODE);
     await app.makeSound(80, 4000);
-    await app.advanceBy(30_000);
+    await app.advanceBy(2000);
 
     await app.press('Tonight, 4 s of noise');
 

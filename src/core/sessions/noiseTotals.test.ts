@@ -104,6 +104,18 @@ describe('findAverageNoiseMs', () => {
     expect(findAverageNoiseMs(sessions[0]!, [...sessions, trial])).toBe(20 * MINUTE_MS);
   });
 
+  test('leaves a daytime session out of the average of a night', () => {
+    const daytimeSession = createSession({ startMs: 9 * HOUR_MS, utcOffsetMinutes: 0 });
+
+    expect(findAverageNoiseMs(sessions[0]!, [...sessions, daytimeSession])).toBe(20 * MINUTE_MS);
+  });
+
+  test('does not compare a daytime session with nights', () => {
+    const daytimeSession = createSession({ startMs: 10 * DAY_MS + 9 * HOUR_MS, utcOffsetMinutes: 0 });
+
+    expect(findAverageNoiseMs(daytimeSession, [daytimeSession, ...sessions])).toBeNull();
+  });
+
   test('returns null with fewer than three earlier sessions', () => {
     expect(findAverageNoiseMs(sessions[1]!, sessions)).toBeNull();
   });

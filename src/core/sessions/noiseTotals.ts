@@ -1,3 +1,4 @@
+import { isNightSession } from '../format/sessionText';
 import type { Tag } from '../library/tag';
 import { sumBy } from '../sumBy';
 import { HOUR_MS } from '../time/units';
@@ -46,9 +47,13 @@ export function getNoiseTotals(reports: readonly SessionReport[]): NoiseTotals {
   };
 }
 
-/** The mean noise time of the sessions before `session` in `sessions` (newest first). `null` if too few compare. */
+/**
+ * The mean noise time of the sessions before `session` in `sessions` (newest first): of the nights for a night, and
+ * otherwise of the others. `null` if too few compare.
+ */
 export function findAverageNoiseMs(session: Session, sessions: readonly Session[]): number | null {
-  const isComparable = (candidate: Session): boolean => getListenedMs(candidate) >= MIN_AVERAGED_LISTENED_MS;
+  const isComparable = (candidate: Session): boolean =>
+    getListenedMs(candidate) >= MIN_AVERAGED_LISTENED_MS && isNightSession(candidate) === isNightSession(session);
   const earlierSessions = sessions
     .filter((other) => other.startMs < session.startMs && isComparable(other))
     .slice(0, MAX_AVERAGED_SESSION_COUNT);

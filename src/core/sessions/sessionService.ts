@@ -11,7 +11,7 @@ export interface SessionsState {
   isLoaded: boolean;
   /** Ended sessions, newest first. */
   sessions: readonly Session[];
-  /** As of its last `saveSession`. */
+  /** As of its last `saveSession` or `publishProgress`. */
   runningSession: Session | null;
 }
 
@@ -36,6 +36,8 @@ export interface SessionService {
    * on. The row is published even if the write fails, so that the user still learns why the session stopped.
    */
   saveSession(entry: SessionWithHistory, firstChangedIndex: number): Promise<void>;
+  /** Publishes an accumulator's row as `saveSession` does, without a write. */
+  publishProgress(session: Session): Promise<void>;
   /**
    * Adds or replaces sessions in one transaction, then publishes them. Calls run one at a time, so `createWrites` sees
    * the result of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
@@ -94,6 +96,15 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
     });
   }
 
+  /** Returns the published row, which has the user's edits. */
+  function publishMeasurements(measuredSession: Session): Session {
+    const { runningSession } = store.getState();
+    const session =
+      runningSession?.id === measuredSession.id ? keepEdits(measuredSession, runningSession) : measuredSession;
+    publishSessions([session]);
+    return session;
+  }
+
   function writeSessions(writes: readonly SessionWrite[], firstChangedIndex = 0): Promise<void> {
     return keyValueStore.writeBatch(
       writes.flatMap(({ session, history = [] }) => [
@@ -124,14 +135,9 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
       return { damagedRowCount };
     },
     loadHistory: (sessionId) => readHistory(keyValueStore, sessionId),
-    saveSession: (entry, firstChangedIndex) =>
-      mutex.runExclusive(() => {
-        const { runningSession } = store.getState();
-        const session =
-          runningSession?.id === entry.session.id ? keepEdits(entry.session, runningSession) : entry.session;
-        publishSessions([session]);
-        return writeSessions([{ session, history: entry.history }], firstChangedIndex);
-      }),
+    saveSession: ({ session, history }, firstChangedIndex) =>
+      mutex.runExclusive(() => writeSessions([{ session: publishMeasurements(session), history }], firstChangedIndex)),
+    publishProgress: (session) => mutex.runExclusive(() => void publishMeasurements(session)),
     acknowledgeStops: () =>
       mutex.runExclusive(async () => {
         const unacknowledgedSessions = store.getState().sessions.filter(hasUnacknowledgedStop);

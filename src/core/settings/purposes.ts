@@ -8,6 +8,8 @@ export interface Purpose {
   name: string;
   /** States `settings` in the user's words. */
   description: string;
+  /** Replaces `description` while `triggerMode` is `level`, which ignores `sensitivity`. */
+  fixedLevelDescription?: string;
   settings: Partial<Settings>;
 }
 
@@ -40,6 +42,7 @@ export const PURPOSES: readonly Purpose[] = [
     id: 'impact',
     name: 'A swing or an impact',
     description: '5 s videos from before the sound, low sensitivity, no dimming',
+    fixedLevelDescription: '5 s videos from before the sound, at your fixed level, no dimming',
     settings: {
       mode: 'video',
       lengthMode: 'fixed',

@@ -46,7 +46,7 @@ interface PurposeSheetProps {
 
 /** "Use these settings" applies the selection. Where that button does not fit, a tap on a purpose does. */
 export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): ReactElement {
-  const [, updateSettings] = useSettings();
+  const [{ triggerMode }, updateSettings] = useSettings();
   const [selectedPurpose, setSelectedPurpose] = useState(initialPurpose);
   const { width, height } = useScaledWindowSize();
   const hasButton = height >= MIN_HEIGHT_WITH_BUTTON;
@@ -63,7 +63,7 @@ export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): Re
           <OptionRow
             key={purpose.id}
             label={purpose.name}
-            description={purpose.description}
+            description={(triggerMode === 'level' && purpose.fixedLevelDescription) || purpose.description}
             leading={width >= MIN_WIDTH_WITH_ICONS && <IconTile icon={PURPOSE_ICONS[purpose.id]} />}
             trailing={<Checkbox isChecked={purpose === selectedPurpose} />}
             isChecked={purpose === selectedPurpose}

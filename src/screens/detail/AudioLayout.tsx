@@ -21,7 +21,14 @@ import { UnplayableMessage } from './UnplayableMessage';
 const WAVEFORM_HEIGHT_FRACTIONS = { portrait: 0.19, landscape: 0.32 };
 
 /** An audio recording: its waveform and controls, and under or beside them its details. */
-export function AudioLayout({ playlist, playback, amplification, actions }: LayoutProps): ReactElement {
+export function AudioLayout({
+  playlist,
+  playback,
+  amplification,
+  actions,
+  onAddTag,
+  newTagSheet,
+}: LayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
   const { paddingHorizontal, paddingBottom } = useContentInsets(Infinity);
   const height = useWindowDimensions().height * WAVEFORM_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
@@ -64,12 +71,18 @@ export function AudioLayout({ playlist, playback, amplification, actions }: Layo
               <PlaybackControls playlist={playlist} player={player} isBusy={amplification.status === 'preparing'} />
             </View>
             <View style={isLandscape && EQUAL_COLUMN}>
-              <RecordingDetails key={recording.id} recording={recording} onEditStart={playback.pauseAutoPlay} />
+              <RecordingDetails
+                key={recording.id}
+                recording={recording}
+                onAddTag={onAddTag}
+                onNoteFocus={playback.pauseAutoPlay}
+              />
             </View>
           </View>
         </GestureDetector>
       </KeyboardAwareScrollView>
       {!isLandscape && <ActionBar actions={actions} />}
+      {newTagSheet}
     </View>
   );
 }

@@ -1,15 +1,18 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { BarAction } from '../../components/ActionBar';
 import { PlayerSurface } from '../../components/PlayerSurface';
+import { TagSheet } from '../../components/TagSheet';
 import { useRecordingActions } from '../../components/useRecordingActions';
 import type { Recording } from '../../core/library/recording';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
+import { useTagging } from '../../hooks/useTagging';
 import type { ScreenProps } from '../../navigation/routes';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { AudioLayout } from './AudioLayout';
 import { ImageLayout } from './ImageLayout';
+import type { LayoutProps } from './layoutProps';
 import { useAmplification } from './useAmplification';
 import { useDetailPlayback, type Playlist } from './useDetailPlayback';
 
@@ -31,8 +34,22 @@ function RecordingDetail({ playlist, ...screenProps }: ScreenProps<'Detail'> & {
   const { adapters, recordings } = useServices();
   const playback = useDetailPlayback(playlist, screenProps);
   const amplification = useAmplification(playlist.recording);
-  const actions = useDetailActions(playlist.recording, playback.player.pause);
-  const layoutProps = { playlist, playback, amplification, actions };
+  const actions = useDetailActions(playlist.recording, playback.pausePlayback);
+  const setTagApplied = useTagging([playlist.recording]);
+  const [isAddingTag, setIsAddingTag] = useState(false);
+  const layoutProps: LayoutProps = {
+    playlist,
+    playback,
+    amplification,
+    actions,
+    onAddTag() {
+      playback.pauseAutoPlay();
+      setIsAddingTag(true);
+    },
+    newTagSheet: isAddingTag && (
+      <TagSheet onSave={(tag) => setTagApplied(tag, true)} onClose={() => setIsAddingTag(false)} />
+    ),
+  };
   const { id, kind, isWatched } = playlist.recording;
 
   useEffect(() => {

@@ -61,7 +61,7 @@ export function ImageControls({
   playlist,
   playback: { player },
   amplification,
-}: Omit<LayoutProps, 'actions'>): ReactElement {
+}: Pick<LayoutProps, 'playlist' | 'playback' | 'amplification'>): ReactElement {
   const isLandscape = useIsLandscape();
   const { paddingHorizontal, paddingBottom } = useContentInsets(Infinity);
   const windowHeight = useWindowDimensions().height;

@@ -37,7 +37,14 @@ const HEADER_SCRIM_STOPS = [
 type Overlay = 'none' | 'controls' | 'details' | 'modalDetails';
 
 /** A video or photo. The image keeps its position in the tree in every state and orientation, so playback continues. */
-export function ImageLayout({ playlist, playback, amplification, actions }: LayoutProps): ReactElement {
+export function ImageLayout({
+  playlist,
+  playback,
+  amplification,
+  actions,
+  onAddTag,
+  newTagSheet,
+}: LayoutProps): ReactElement {
   const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -120,7 +127,13 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
             onChange={(isExpanded) => (isExpanded ? showDetails() : showControls())}
             keyboardInset={Math.max(0, keyboardHeight - toolbarSize.height)}
           >
-            <RecordingDetails key={recording.id} recording={recording} isCompact onEditStart={showDetails} />
+            <RecordingDetails
+              key={recording.id}
+              recording={recording}
+              isCompact
+              onAddTag={onAddTag}
+              onNoteFocus={showDetails}
+            />
           </DetailsSheet>
         )}
       </View>
@@ -129,10 +142,19 @@ export function ImageLayout({ playlist, playback, amplification, actions }: Layo
           <ActionBar actions={actions} />
         </View>
       )}
-      {isFocused && overlay === 'modalDetails' && (
+      {isFocused && overlay === 'modalDetails' ? (
         <Sheet title="Details" onClose={showControls}>
-          <RecordingDetails key={recording.id} recording={recording} onEditStart={playback.pauseAutoPlay} />
+          <RecordingDetails
+            key={recording.id}
+            recording={recording}
+            onAddTag={onAddTag}
+            onNoteFocus={playback.pauseAutoPlay}
+          />
+          {/* iOS presents a second `Modal` only from inside the first. */}
+          {newTagSheet}
         </Sheet>
+      ) : (
+        newTagSheet
       )}
     </View>
   );

@@ -13,22 +13,22 @@ interface RecordingDetailsProps {
   recording: Recording;
   /** For the sheet over an image, of which only the first two rows show at first. The tags then take one line. */
   isCompact?: boolean;
-  /** The user starts to type a note or a new tag. */
-  onEditStart: () => void;
+  onAddTag: () => void;
+  onNoteFocus: () => void;
 }
 
 /** The tags, the suggested tag, the note and the metadata. */
-export function RecordingDetails({ recording, isCompact, onEditStart }: RecordingDetailsProps): ReactElement {
+export function RecordingDetails({ recording, isCompact, onAddTag, onNoteFocus }: RecordingDetailsProps): ReactElement {
   const { recordings } = useServices();
   return (
     <View style={isCompact ? styles.compactRows : styles.rows}>
       {/* Above the suggestion, so that no chip moves under the finger when a tap on one removes the suggestion. */}
-      <TagChips recording={recording} isSingleLine={isCompact} onAddStart={onEditStart} />
+      <TagChips recording={recording} isSingleLine={isCompact} onAddTag={onAddTag} />
       <SuggestionCard recordingId={recording.id} />
       <NoteField
         note={recording.note}
         onSave={(note) => recordings.setNote(recording.id, note)}
-        onFocus={onEditStart}
+        onFocus={onNoteFocus}
       />
       <RecordingMetadata recording={recording} />
     </View>

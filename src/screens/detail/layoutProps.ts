@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { BarAction } from '../../components/ActionBar';
 import type { Amplification } from './useAmplification';
 import type { DetailPlayback, Playlist } from './useDetailPlayback';
@@ -9,4 +10,8 @@ export interface LayoutProps {
   amplification: Amplification;
   /** In the toolbar, or in landscape in the header. */
   actions: readonly BarAction[];
+  /** Opens `newTagSheet`. */
+  onAddTag: () => void;
+  /** Must keep its position in the tree through a rotation, or it loses the typed name. */
+  newTagSheet: ReactNode;
 }

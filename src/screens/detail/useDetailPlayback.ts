@@ -25,7 +25,9 @@ export interface DetailPlayback {
   player: Player;
   autoPlay: RouteParameters['Detail']['autoPlay'];
   toggleAutoPlay: () => void;
-  /** Pauses `autoPlay`, so that the recording that the user edits stays on the screen. */
+  /** Pauses, and keeps the shown recording on the screen. */
+  pausePlayback: () => void;
+  /** `pausePlayback` if `autoPlay` is set. A single recording plays on while the user edits it. */
   pauseAutoPlay: () => void;
 }
 
@@ -62,16 +64,23 @@ export function useDetailPlayback(playlist: Playlist, { navigation, route }: Scr
     return adapters.clock.startTimer(status === 'ended' ? 0 : STILL_DURATION_MS, () => advancePlaylist());
   }, [adapters, shouldAdvance, status, recording.id]);
 
+  function pausePlayback(): void {
+    // A recording that does not play advances on a timer, which only ending `autoPlay` cancels.
+    if (shouldAdvance) navigation.setParams({ autoPlay: undefined });
+    else player.pause();
+  }
+
   return {
     player,
     autoPlay,
+    pausePlayback,
     toggleAutoPlay() {
       navigation.setParams({ autoPlay: autoPlay ? undefined : 'all' });
       if (autoPlay) player.cancelSelection();
       else player.load(recording, { selection: SELECTION_BY_AUTO_PLAY.all, shouldPlay: true });
     },
     pauseAutoPlay() {
-      if (autoPlay) player.pause();
+      if (autoPlay) pausePlayback();
     },
   };
 }

@@ -69,6 +69,7 @@ function Footer({ session, incident }: IncidentProps): ReactElement {
       {recordings.some(isPlayable) && (
         <Button
           icon={Play}
+          isIconFilled
           label={recordings.length > 1 ? 'Play all' : 'Play'}
           onPress={() => actions.playAll(recordings)}
           style={styles.footerButton}

@@ -2,9 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Chip } from '../../components/Chip';
-import { Sheet } from '../../components/Sheet';
-import { TagForm } from '../../components/TagForm';
-import type { Tag } from '../../core/library/tag';
+import { TagSheet } from '../../components/TagSheet';
 import type { IncidentReport } from '../../core/sessions/sessionReport';
 import { useServices } from '../../hooks/useServices';
 import { ChipField } from './ChipField';
@@ -20,11 +18,6 @@ export function TypeField({ incident, onChange }: TypeFieldProps): ReactElement 
   const [isAdding, setIsAdding] = useState(false);
   const isFromRecordings = incident.type !== null && incident.type.id !== incident.chosenTagId;
 
-  function chooseNewTag(tag: Tag): void {
-    onChange(tag.id);
-    setIsAdding(false);
-  }
-
   return (
     <ChipField label={isFromRecordings ? 'Type of noise, from its recordings’ tags' : 'Type of noise'}>
       {tags.map((tag) => (
@@ -37,11 +30,7 @@ export function TypeField({ incident, onChange }: TypeFieldProps): ReactElement 
         />
       ))}
       <Chip icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />
-      {isAdding && (
-        <Sheet title="New tag" closeLabel="Cancel" hasUnsavedInput onClose={() => setIsAdding(false)}>
-          <TagForm onSave={chooseNewTag} />
-        </Sheet>
-      )}
+      {isAdding && <TagSheet onSave={({ id }) => onChange(id)} onClose={() => setIsAdding(false)} />}
     </ChipField>
   );
 }

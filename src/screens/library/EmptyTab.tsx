@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement, ReactNode } from 'react';
 import { BrandMark } from '../../components/BrandMark';
-import { Button } from '../../components/Button';
 import { LoadingView, MessageView } from '../../components/MessageView';
+import { OpenCaptureButton } from '../../components/OpenCaptureButton';
 import { Screen } from '../../components/Screen';
-import { useAppNavigation } from '../../navigation/routes';
+import { useCaptureSettings } from '../../hooks/useCaptureSettings';
 
 interface EmptyTabProps {
   header: ReactElement;
@@ -17,13 +19,13 @@ interface EmptyTabProps {
 }
 
 export function EmptyTab({ header, isLoaded, icon, children, ...texts }: EmptyTabProps): ReactElement {
-  const navigation = useAppNavigation();
+  const modeIcon = useCaptureSettings().mode === 'audio' ? Mic : Video;
   return (
     <Screen>
       {header}
       {isLoaded ? (
-        <MessageView illustration={<BrandMark icon={icon} />} {...texts}>
-          <Button variant="secondary" label="Open camera" onPress={() => navigation.popTo('Capture')} />
+        <MessageView illustration={<BrandMark icon={icon ?? modeIcon} />} {...texts}>
+          <OpenCaptureButton />
           {children}
         </MessageView>
       ) : (

@@ -3,17 +3,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Touchable } from '../../components/Touchable';
+import { RoundButton } from '../../components/RoundButton';
 import type { Recording } from '../../core/library/recording';
 import type { Player } from '../../core/playback/player';
 import { useRecordingTitle } from '../../hooks/useDateFormatter';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
 /** Plays the sounds of `recording` on `player`, without its quiet parts. */
 export function PlayButton({ player, recording }: { player: Player; recording: Recording }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const title = useRecordingTitle(recording);
   const status = useStore(player.store, (state) => (state.recording?.id === recording.id ? state.status : 'idle'));
 
@@ -23,34 +19,11 @@ export function PlayButton({ player, recording }: { player: Player; recording: R
   }
 
   if (status === 'playing') {
-    return (
-      <Touchable label={`Pause ${title}`} onPress={player.pause} style={[styles.button, styles.playingButton]}>
-        <Pause size={18} color={colors.onAccent} fill={colors.onAccent} />
-      </Touchable>
-    );
+    return <RoundButton variant="primary" icon={Pause} isIconFilled label={`Pause ${title}`} onPress={player.pause} />;
   }
   if (status === 'failed') {
-    return (
-      <Touchable label={`${title} can’t be played. Try again`} onPress={startPlayback} style={styles.button}>
-        <CircleAlert size={20} color={colors.danger} />
-      </Touchable>
-    );
+    const label = `${title} can’t be played. Try again`;
+    return <RoundButton variant="error" icon={CircleAlert} label={label} onPress={startPlayback} />;
   }
-  return (
-    <Touchable label={`Play ${title}`} onPress={startPlayback} style={styles.button}>
-      <Play size={16} color={colors.text} fill={colors.text} />
-    </Touchable>
-  );
+  return <RoundButton icon={Play} isIconFilled label={`Play ${title}`} onPress={startPlayback} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.capsule,
-    backgroundColor: colors.fill,
-  },
-  playingButton: { backgroundColor: colors.accent },
-}));

@@ -80,7 +80,12 @@ function ReportContent({ report }: { report: SessionReport }): ReactElement {
         <NoIncidentsBanner session={session} />
       )}
       {incidents.some(({ recordings }) => recordings.some(isPlayable)) && (
-        <Button icon={Play} label="Play the loudest moments" onPress={() => actions.playHighlights(incidents)} />
+        <Button
+          icon={Play}
+          isIconFilled
+          label="Play the loudest moments"
+          onPress={() => actions.playHighlights(incidents)}
+        />
       )}
       <IncidentList report={report} />
       <Section title="Note">

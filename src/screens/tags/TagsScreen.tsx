@@ -9,9 +9,8 @@ import { LoadingView, MessageView } from '../../components/MessageView';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
 import { TagDot } from '../../components/TagDot';
-import { TagForm } from '../../components/TagForm';
+import { TagSheet } from '../../components/TagSheet';
 import { formatCount, formatInteger } from '../../core/format/quantities';
 import type { Tag } from '../../core/library/tag';
 import { useServices } from '../../hooks/useServices';
@@ -20,7 +19,7 @@ export function TagsScreen(): ReactElement {
   const { adapters, library, tags: tagService } = useServices();
   const feedback = useFeedback();
   const { isLoaded, recordings, tags } = useStore(library.store);
-  const [editor, setEditor] = useState<{ tag?: Tag; isEdited?: boolean } | null>(null);
+  const [editor, setEditor] = useState<{ tag?: Tag } | null>(null);
   const editedTag = editor?.tag;
 
   function countRecordings(tag: Tag): number {
@@ -68,17 +67,7 @@ export function TagsScreen(): ReactElement {
         </Section>
       )}
       {editor && (
-        <Sheet
-          title={editedTag ? 'Edit tag' : 'New tag'}
-          closeLabel="Cancel"
-          hasUnsavedInput={editor.isEdited}
-          onClose={() => setEditor(null)}
-        >
-          <TagForm
-            tag={editedTag}
-            onEdit={() => setEditor({ ...editor, isEdited: true })}
-            onSave={() => setEditor(null)}
-          />
+        <TagSheet tag={editedTag} onClose={() => setEditor(null)}>
           {editedTag && (
             <Section>
               <Row
@@ -89,7 +78,7 @@ export function TagsScreen(): ReactElement {
               />
             </Section>
           )}
-        </Sheet>
+        </TagSheet>
       )}
     </Screen>
   );

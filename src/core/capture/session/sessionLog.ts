@@ -12,6 +12,8 @@ import type { AudioReading } from '../triggerStream';
 import { createSessionTimeline } from './sessionTimeline';
 
 const FLUSH_INTERVAL_MS = 30_000;
+/** In the foreground, screens show a sound at most this long after it fired, without waiting for the next flush. */
+const PUBLISH_DELAY_MS = 2000;
 /** At the first noon after this duration, a session continues as a new one, so that each night has its own. */
 const MIN_ROLLOVER_DURATION_MS = 12 * HOUR_MS;
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -48,11 +50,13 @@ interface OpenSession {
   firstChangedIndex: number;
 }
 
-export type SessionLogDependencies = Pick<Adapters, 'clock' | 'createId' | 'logError'> & { sessions: SessionService };
+export type SessionLogDependencies = Pick<Adapters, 'appVisibility' | 'clock' | 'createId' | 'logError'> & {
+  sessions: SessionService;
+};
 
 /** Stores the session at once, so that a process kill during the start delay is reported too. */
 export function startSessionLog(
-  { clock, createId, logError, sessions }: SessionLogDependencies,
+  { appVisibility, clock, createId, logError, sessions }: SessionLogDependencies,
   trigger: TriggerConfig,
   stopEpochMs: number,
 ): SessionLog {
@@ -60,6 +64,7 @@ export function startSessionLog(
   let timeline = createSessionTimeline(clock);
   let session = openSession(createId(), timeline.getCurrentMs());
   let lastEventMs = session.startMs;
+  let publishDueMs = Infinity;
 
   function openSession(id: string, startMs: number): OpenSession {
     const rolloverMs = getNextStopEpochMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
@@ -86,6 +91,12 @@ export function startSessionLog(
 
   function flushSession(): void {
     void writeSession(session, timeline.getCurrentMs(), null);
+  }
+
+  function publishIfDue(): void {
+    if (lastEventMs < publishDueMs || appVisibility.getState() === 'background') return;
+    publishDueMs = Infinity;
+    void sessions.publishProgress(session.accumulator.getSession(timeline.getCurrentMs(), null));
   }
 
   function convertTime(monotonicMs: number): number {
@@ -131,6 +142,8 @@ export function startSessionLog(
       lastEventMs = convertTime(reading.endMs);
       session.accumulator.setRestriction(restriction, startMs);
       session.accumulator.addReading(reading, lastEventMs);
+      if (reading.isTriggered) publishDueMs = Math.min(publishDueMs, lastEventMs + PUBLISH_DELAY_MS);
+      publishIfDue();
     },
     countFailedCapture: () => session.accumulator.countFailedCapture(),
     endSession(reason) {
