@@ -23,7 +23,7 @@ function TimeAndStatus({ recordingCount }: { recordingCount: number }): ReactEle
       <View style={styles.status}>
         <Icon size={15} color={MEDIA_COLORS.dimmedAccent} />
         <Text variant="callout" style={styles.statusText}>
-          {name} · {formatCount(recordingCount, 'recording')}
+          {recordingCount > 0 ? `${name} · ${formatCount(recordingCount, 'recording')}` : name}
         </Text>
       </View>
       {conditionTitle && (

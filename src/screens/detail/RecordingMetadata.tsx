@@ -4,18 +4,18 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { formatBytes, formatDb, formatTimer, formatUtcOffset } from '../../core/format/quantities';
 import { describeOrigin } from '../../core/format/recordingText';
+import { describeTrigger } from '../../core/format/sessionText';
 import { getRecordingTime, hasLocation, type Recording } from '../../core/library/recording';
 import { getDeviceTime, getLocalDayIndex } from '../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useAppNavigation } from '../../navigation/routes';
 
-function describeTrigger(recording: Recording): string {
-  const { trigger, triggerLevel, thresholdAtCapture } = recording;
+function describeRecordingTrigger(recording: Recording): string {
+  const { trigger, triggerLevel, thresholdAtCapture, sensitivityAtCapture } = recording;
   if (trigger !== 'sound') return describeOrigin(recording);
-  // The adaptive trigger also fires below level 1.
-  return thresholdAtCapture === null
-    ? `${triggerLevel || 'Faint'} (automatic)`
-    : `${triggerLevel} (set to ${thresholdAtCapture})`;
+  if (thresholdAtCapture !== null) return `${triggerLevel} (set to ${thresholdAtCapture})`;
+  // The adaptive trigger's scale is the dB of "Loudest", so `triggerLevel` is left out.
+  return sensitivityAtCapture ? describeTrigger({ mode: 'adaptive', sensitivity: sensitivityAtCapture }) : 'Automatic';
 }
 
 /** A row from storage format 1 has a level and no decibels. */
@@ -42,7 +42,7 @@ export function RecordingMetadata({ recording }: { recording: Recording }): Reac
         <Row label="Length" value={`${formatTimer(durationSec)} · ${formatBytes(sizeBytes)}`} />
       )}
       <Row label="Date" value={isFromOtherZone ? `${dateText} ${formatUtcOffset(time.utcOffsetMinutes)}` : dateText} />
-      <Row label={trigger === 'sound' ? 'Trigger level' : 'Trigger'} value={describeTrigger(recording)} />
+      <Row label={trigger === 'sound' ? 'Trigger level' : 'Trigger'} value={describeRecordingTrigger(recording)} />
       {hasLocation(recording) ? (
         <Row
           label="Location"

@@ -34,7 +34,7 @@ export function SuggestionBanner({ filterTagIds }: { filterTagIds: readonly stri
   if (!tag) return null;
 
   const count = counts.get(tag.id)!;
-  const title = `${formatInteger(count)} ${count === 1 ? 'sounds' : 'sound'} like ${tag.name}`;
+  const title = `${formatInteger(count)} ${count === 1 ? 'recording sounds' : 'sound'} like ${tag.name}`;
   return (
     <Touchable label={`${title}, review`} onPress={() => navigation.navigate('Suggestions', { tagId: tag.id })}>
       <Card style={styles.card}>

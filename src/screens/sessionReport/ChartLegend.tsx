@@ -16,7 +16,7 @@ export function ChartLegend({ session, totals }: { session: Session; totals: Noi
   const typeTotals = totals.typeTotals.some(({ type }) => type !== null) ? totals.typeTotals : [];
   const marks = [
     {
-      label: 'Paler: added by you',
+      label: 'Added by you',
       color: getAddedBarColor(colors.accent),
       isShown: totals.addedNoiseMs > 0 && !session.isManual,
     },
