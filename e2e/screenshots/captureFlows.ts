@@ -1,9 +1,7 @@
 import type { PreviewState } from '../../dev/previewState';
 import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
 import { reloadApp } from '../support/openApp';
-import { CALIBRATE_FLOWS } from './calibrateFlows';
 import { FORTNIGHT_SETUP, type Flow } from './driver';
-import { SOUND_FLOWS } from './soundFlows';
 
 /** Its amplitude rounds to 0 in a 32-bit sample. */
 const DIGITAL_SILENCE_LEVEL = -2000;
@@ -40,7 +38,7 @@ export const CAPTURE_FLOWS: Flow[] = [
     isMain: true,
     setup: { state: { edition: 'full' }, sampleLibrary: 'lite' },
     async runSteps({ pressControl, waitForText, makeSound, setState, takeScreenshot }) {
-      await waitForText('above background');
+      await waitForText(/\d dB/);
       await takeScreenshot('capture-idle');
       await pressControl('Arm');
       await waitForText(/^Armed/);
@@ -149,6 +147,9 @@ export const CAPTURE_FLOWS: Flow[] = [
       await setState({ storageFault: 'failingWrites' });
       await waitForText('Recording could not be saved');
       await takeScreenshot('capture-save-failed');
+      await pressControl('Library');
+      await waitForText('Not saved yet');
+      await takeScreenshot('library-save-failed');
       await setState({ storageFault: 'none' });
       await reloadApp(page);
       await waitForText('recovered');
@@ -203,7 +204,9 @@ export const CAPTURE_FLOWS: Flow[] = [
       await pressControl('Arm');
       await waitForText('Armed · sound only');
       await takeScreenshot('capture-sound-only');
-      await setState({ isCameraUnavailable: false, isAlarmRinging: true });
+      await setState({ isCameraUnavailable: false });
+      await waitForText(/^Armed · 0:/);
+      await setState({ isAlarmRinging: true });
       await waitForText(/^Paused/);
       await takeScreenshot('capture-paused');
       await pressControl('Dim the screen');
@@ -224,6 +227,4 @@ export const CAPTURE_FLOWS: Flow[] = [
       await takeScreenshot('capture-no-signal');
     },
   },
-  ...SOUND_FLOWS,
-  ...CALIBRATE_FLOWS,
 ];

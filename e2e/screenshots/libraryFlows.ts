@@ -84,17 +84,18 @@ export const LIBRARY_FLOWS: Flow[] = [
       await setState({ storageFault: 'stalledFiles' });
       await pressControl('Delete');
       await takeScreenshot('library-progress');
-      await page.evaluate(() => void Object.assign(window.preview.files, { deleteFile: undefined }));
-      await setState({ storageFault: 'none' });
-      await waitForText('could not be removed');
-      await takeScreenshot('library-delete-failed-dialog');
     },
   },
   {
     name: 'library-leave-out',
     setup: FORTNIGHT_SETUP,
-    async runSteps({ pressControl, waitForText, takeScreenshot }) {
-      for (const name of ['Library', 'Select', /^Select: .* night$/, 'Delete', 'Delete']) await pressControl(name);
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+      for (const name of ['Library', 'Select', /^Select: .* night$/, 'Delete']) await pressControl(name);
+      await page.evaluate(() => void Object.assign(window.preview.files, { deleteFile: undefined }));
+      await pressControl('Delete');
+      await waitForText('could not be removed');
+      await takeScreenshot('library-delete-failed-dialog');
+      await pressControl('OK');
       await waitForText('Keep counting');
       await takeScreenshot('library-leave-out-dialog');
     },

@@ -1,6 +1,9 @@
+import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
 import { runInPreview } from '../support/runInPreview';
+import { BACKUP_FLOWS } from './backupFlows';
+import { CALIBRATE_FLOWS } from './calibrateFlows';
 import { CAPTURE_FLOWS } from './captureFlows';
 import { DETAIL_FLOWS } from './detailFlows';
 import { DIARY_FLOWS } from './diaryFlows';
@@ -9,15 +12,19 @@ import { LIBRARY_FLOWS } from './libraryFlows';
 import { REVIEW_FLOWS } from './reviewFlows';
 import { SESSION_FLOWS } from './sessionFlows';
 import { SETTINGS_FLOWS } from './settingsFlows';
+import { SOUND_FLOWS } from './soundFlows';
 
 const FLOWS = [
   ...CAPTURE_FLOWS,
+  ...SOUND_FLOWS,
+  ...CALIBRATE_FLOWS,
   ...LIBRARY_FLOWS,
   ...DETAIL_FLOWS,
   ...SESSION_FLOWS,
   ...DIARY_FLOWS,
   ...REVIEW_FLOWS,
   ...SETTINGS_FLOWS,
+  ...BACKUP_FLOWS,
 ];
 
 const DEVICES = [
@@ -58,6 +65,7 @@ async function runFlow(
   } catch (error) {
     console.error(`${flow.name} (${device.name}) failed:`, error);
     process.exitCode = 1;
+    await page.screenshot({ path: path.join(outputDirectory, `failed-${flow.name}.${device.name}.png`) });
   } finally {
     await page.close();
   }

@@ -35,8 +35,12 @@ export const REVIEW_FLOWS: Flow[] = [
     name: 'library-saving',
     setup: { settings: { mode: 'audio' } },
     async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
-      await pressControl('Record');
-      await waitForText(/0:0[2-9]/);
+      await pressControl('Library');
+      await takeScreenshot('library-empty-sound-mode');
+      for (const name of ['Open recorder', 'Record', 'Library']) await pressControl(name);
+      await waitForText('Recording…');
+      await takeScreenshot('library-recording');
+      await pressControl(/back to Capture$/);
       await setState({ storageFault: 'stalledFiles' });
       await pressControl('Stop');
       await pressControl('Library');
@@ -49,10 +53,26 @@ export const REVIEW_FLOWS: Flow[] = [
     },
   },
   {
+    name: 'first-sound',
+    setup: { settings: { mode: 'audio' } },
+    async runSteps({ pressControl, waitForText, makeSound, takeScreenshot }) {
+      await pressControl('Arm');
+      await waitForText(/^Armed · 0:(?!00)/);
+      await makeSound(70);
+      await waitForText(/^Recording 00:(?!0[01])/);
+      for (const name of ['Disarm', 'Library', 'Select', 'Select all', 'Save to Photos']) await pressControl(name);
+      await waitForText('Photos takes only videos and photos');
+      await takeScreenshot('library-save-audio-dialog');
+      for (const name of ['OK', 'Cancel', /^Sound, /, 'Similar']) await pressControl(name);
+      await waitForText('Nothing to compare');
+      await takeScreenshot('similar-nothing-to-compare');
+    },
+  },
+  {
     name: 'space-used',
     isMain: true,
     setup: FORTNIGHT_SETUP,
-    async runSteps({ pressControl, waitForText, takeScreenshot }) {
+    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
       await pressControl('Settings');
       await pressControl(/^Space used/);
       await takeScreenshot('space-used');
@@ -62,6 +82,7 @@ export const REVIEW_FLOWS: Flow[] = [
       await takeScreenshot('space-cleanup-dialog');
       await pressControl('Delete');
       await waitForText('Nothing to review');
+      await page.getByText('Deleting').waitFor({ state: 'hidden' });
       await takeScreenshot('space-nothing-to-review');
     },
   },

@@ -32,6 +32,21 @@ export const SESSION_FLOWS: Flow[] = [
     },
   },
   {
+    name: 'session-playback',
+    setup: FORTNIGHT_SETUP,
+    async runSteps(driver) {
+      const { pressControl, takeScreenshot, waitForText } = driver;
+      await openSessions(driver);
+      await pressControl(/ night, /);
+      await pressControl('Play the loudest moments');
+      await waitForText('Loudest moments · 2 of');
+      await takeScreenshot('detail-loudest-moments');
+      await pressControl('Back');
+      await pressControl(/^Loudest/);
+      await takeScreenshot('detail-at-peak');
+    },
+  },
+  {
     name: 'session-states',
     setup: { ...FORTNIGHT_SETUP, settings: { triggerMode: 'level' } },
     async runSteps(driver) {
