@@ -5,7 +5,12 @@ import { text } from 'node:stream/consumers';
 
 import { startSmtpServer } from '../test/fakes/smtpServer';
 
-const ENVIRONMENT = { PORT: '0', CONTACT_FROM: 'app@example.com', CONTACT_TO: 'developer@example.com' };
+const ENVIRONMENT = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  CONTACT_FROM: 'app@example.com',
+  CONTACT_TO: 'developer@example.com',
+};
 
 let serverProcess: ChildProcessWithoutNullStreams;
 let smtpServer: Awaited<ReturnType<typeof startSmtpServer>> | undefined;

@@ -4,9 +4,9 @@ import { createSmtpMailer } from './smtpMailer';
 import { startServer } from './startServer';
 
 async function runServer(): Promise<void> {
-  const { port, smtp, trustedProxies } = readSettings(process.env);
+  const { host, port, smtp, trustedProxies } = readSettings(process.env);
   const server = await createServer({ mailer: createSmtpMailer(smtp), logger: true, trustedProxies });
-  await startServer(server, port);
+  await startServer(server, port, host);
 }
 
 runServer().catch((error: Error) => {

@@ -9,9 +9,14 @@ const ENVIRONMENT = {
 
 test('reads the required settings', () => {
   expect(readSettings(ENVIRONMENT)).toEqual({
+    host: '0.0.0.0',
     port: 8080,
     smtp: { url: ENVIRONMENT.SMTP_URL, from: ENVIRONMENT.CONTACT_FROM, to: ENVIRONMENT.CONTACT_TO },
   });
+});
+
+test('reads HOST', () => {
+  expect(readSettings({ ...ENVIRONMENT, HOST: '127.0.0.1' }).host).toBe('127.0.0.1');
 });
 
 test('reads TRUST_PROXY as a list', () => {
@@ -31,6 +36,7 @@ test('treats a blank variable as missing', () => {
 });
 
 test.each([
+  ['HOST', 'http://localhost'],
   ['PORT', 'http'],
   ['PORT', '65536'],
   ['SMTP_URL', 'smtp.example.com'],

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import type { SmtpSettings } from './smtpMailer';
+import { ALL_IPV4_INTERFACES } from './startServer';
 
 export interface ServerSettings {
+  host: string;
   port: number;
   smtp: SmtpSettings;
   trustedProxies?: string[];
@@ -18,6 +20,7 @@ const proxySchema = z.union(
 );
 
 const environmentSchema = z.object({
+  HOST: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').default(ALL_IPV4_INTERFACES),
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
   CONTACT_FROM: mailboxSchema,
@@ -40,6 +43,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
     throw new Error(problems.join('; '));
   }
 
-  const { PORT, SMTP_URL, CONTACT_FROM, CONTACT_TO, TRUST_PROXY } = result.data;
-  return { port: PORT, smtp: { url: SMTP_URL, from: CONTACT_FROM, to: CONTACT_TO }, trustedProxies: TRUST_PROXY };
+  const { HOST, PORT, SMTP_URL, CONTACT_FROM, CONTACT_TO, TRUST_PROXY } = result.data;
+  return {
+    host: HOST,
+    port: PORT,
+    smtp: { url: SMTP_URL, from: CONTACT_FROM, to: CONTACT_TO },
+    trustedProxies: TRUST_PROXY,
+  };
 }

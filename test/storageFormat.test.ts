@@ -1,7 +1,7 @@
 import { FORMAT_VERSION } from '../src/core/storage/migrations/migrateRows';
 import STORED_VALUES from './fixtures/storageFormat1.json';
 import { failStorage } from './harness/captureDriver';
-import { createTestPhone } from './harness/testPhone';
+import { createTestPhone, type TestPhone } from './harness/testPhone';
 
 // The fixture is what version 1 stores on users' phones. Never regenerate it; add a migration instead.
 
@@ -144,4 +144,37 @@ test('a new database gets the current format version', async () => {
   await phone.launchApp();
 
   expect(phone.keyValueStore.values.get('formatVersion')).toBe(String(FORMAT_VERSION));
+});
+
+describe.each([null, '', 'x', '0', '1.5'])('with the format version %j', (value) => {
+  async function launchWithVersion(phone: TestPhone) {
+    await phone.keyValueStore.writeBatch([{ key: 'formatVersion', value }]);
+    await phone.launchApp();
+    return phone.keyValueStore.values;
+  }
+
+  async function createMigratedPhone() {
+    const phone = createFormat1Phone({ session: { incidents: [] } });
+    const { tags, library, incidents, settings } = await phone.launchApp();
+    const tag = library.store.getState().tags[0]!;
+    await tags.updateTag(tag, 'Renamed', tag.color);
+    await incidents.setSessionNote(getStoredRow('session').id, 'Quiet');
+    await settings.updateSettings({ hasStopTime: false });
+    phone.killProcess();
+    return phone;
+  }
+
+  test('rows of format 1 are migrated', async () => {
+    const intactPhone = createFormat1Phone();
+    await intactPhone.launchApp();
+
+    expect(await launchWithVersion(createFormat1Phone())).toEqual(intactPhone.keyValueStore.values);
+  });
+
+  test('rows of format 2 stay unchanged', async () => {
+    const phone = await createMigratedPhone();
+    const expectedValues = new Map(phone.keyValueStore.values);
+
+    expect(await launchWithVersion(phone)).toEqual(expectedValues);
+  });
 });

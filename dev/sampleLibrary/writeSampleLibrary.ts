@@ -44,7 +44,7 @@ export async function writeSampleLibrary(
   }
 
   const createdAt = subDays(morning, sessions.length).toISOString();
-  const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, createdAt, updatedAtMs: {} }));
+  const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, aliasIds: [], createdAt, updatedAtMs: {} }));
   await blobs.writeBlobs(writes);
   await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));
   await createSessionService(dependencies).addSessions(sessions);

@@ -214,3 +214,68 @@ test('reads the previous manifest if the newest is damaged, and says so', async 
     damagedManifests: [{ fileName: 'sound-trigger-2.json' }],
   });
 });
+
+describe.each([
+  ['is cut short', (text: string) => text.slice(0, -200)],
+  ['has an invalid entry', (text: string) => text.replace('"lat":51.7', '"lat":517')],
+])('after an export over a manifest that %s', (_, editText) => {
+  let source: TestApp;
+
+  beforeEach(async () => {
+    ({ source, directory } = await createExport());
+    editManifestText(directory, editText);
+    for (const note of ['a', 'b', 'c']) {
+      await source.services.recordings.setNote('video', note);
+      await runTransfer(source, 'export', directory);
+    }
+  });
+
+  test('an import reports no damage', async () => {
+    expect(await runTransfer(target, 'import', directory)).toMatchObject({ damagedManifests: [], omissions: [] });
+  });
+
+  test('another export changes nothing, and the damaged manifest stays', async () => {
+    const expectedPaths = directory.listPaths();
+
+    await runTransfer(source, 'export', directory);
+
+    expect(directory.listPaths()).toEqual(expectedPaths);
+    expect(expectedPaths).toContain(MANIFEST_PATH);
+  });
+});
+
+test.each(['"version"', '"Café"', '"recordings":['])(
+  'an invalid byte in the line with %s costs no note',
+  async (text) => {
+    const bytes = Buffer.from(directory.readFile(MANIFEST_PATH));
+    bytes[bytes.indexOf(text) + 1] = 0xff;
+    directory.writeFile(MANIFEST_PATH, bytes);
+
+    await runTransfer(target, 'import', directory);
+
+    expect(target.services.library.getRecording('video')?.note).toBe('Again 🐕\n"loud"');
+  },
+);
+
+describe('a file that no manifest lists', () => {
+  test('is reported as recovered', async () => {
+    directory.writeFile(`${EXPORT_ROOT}/recordings/extra.mp4`, directory.readFile(EXPORTED_VIDEO_PATH));
+
+    expect(await runTransfer(target, 'import', directory)).toMatchObject({ recoveredCount: 1 });
+  });
+
+  test('counts toward the required space', async () => {
+    directory.writeFile(`${EXPORT_ROOT}/recordings/extra.mp4`, new Uint8Array(2_000_000));
+    target.phone.files.disk.freeSpaceBytes = 101_000_000;
+
+    await expectImportFailure({ type: 'noSpace' });
+  });
+
+  test('is ignored if its name is not an id and an extension', async () => {
+    directory.writeFile(`${EXPORT_ROOT}/recordings/extra.copy.mp4`, directory.readFile(EXPORTED_VIDEO_PATH));
+
+    await runTransfer(target, 'import', directory);
+
+    expect(listRecordingIds(target)).not.toContain('extra');
+  });
+});

@@ -1,3 +1,4 @@
+import { flushPromises } from '../fakes/fakeClock';
 import {
   createExport,
   createPickedDirectory,
@@ -63,6 +64,15 @@ test('a file that was damaged before its first export does not replace an intact
   expect(getStoredState(target)).toEqual(expectedState);
 });
 
+test('a file that was damaged before its first export is reported', async () => {
+  const { outcome } = await createExport(async (phone) => {
+    const { filePath } = await phone.storeRecording({ id: 'video' });
+    zeroFile(phone.files, filePath);
+  });
+
+  expect(outcome).toMatchObject({ omissions: [{ reason: 'libraryFileUnplayable', subject: 'recordings/video.mp4' }] });
+});
+
 test('an import gives a photo its lost sound back', async () => {
   const { source, directory } = await createExport();
   const { phone } = source;
@@ -85,4 +95,48 @@ test('an import takes a later note although the exported file is missing', async
   await runTransfer(target, 'import', directory);
 
   expect(target.services.library.getRecording('video')?.note).toBe('Owl');
+});
+
+test('a kill between the two steps of a repair loses no edit', async () => {
+  const { source, directory } = await createExport();
+  const { phone } = source;
+  await source.services.recordings.setNote('video', 'Only on this phone');
+  zeroFile(phone.files, 'recordings/video.mp4');
+  phone.interceptStorage((methodName) => void (methodName === 'moveFile' && phone.killProcess()));
+  void runTransfer(source, 'import', directory);
+  await flushPromises();
+  phone.interceptStorage(null);
+  const services = await phone.launchApp();
+
+  await runTransfer({ phone, services }, 'import', directory);
+
+  expect(services.library.getRecording('video')?.note).toBe('Only on this phone');
+});
+
+test.each([EXPORT_ROOT, 'Copy'])('of two exports, the other one gives a file that is damaged in %s', async (root) => {
+  const { source, directory } = await createExport();
+  for (const [path, bytes] of [...directory.contents]) directory.writeFile(path.replace(EXPORT_ROOT, 'Copy'), bytes);
+  zeroFile(directory, `${root}/recordings/video.mp4`);
+
+  const { target } = await importIntoEmptyApp(directory);
+
+  expect(getStoredState(target)).toEqual(getStoredState(source));
+});
+
+test('a photo whose sound is damaged in the export is imported without it', async () => {
+  const { directory } = await createExport();
+  zeroFile(directory, `${EXPORT_ROOT}/recordings/photo.m4a`);
+
+  const { target, outcome } = await importIntoEmptyApp(directory);
+
+  expect(outcome).toMatchObject({ omissions: [{ reason: 'photoSoundLost', subject: 'recordings/photo.m4a' }] });
+  expect(target.services.library.getRecording('photo')).toMatchObject({ audioPath: null, isSilent: true });
+});
+
+test('a thumbnail that the export lacks does not count as an update at each import', async () => {
+  const { source, directory } = await createExport();
+  await directory.deleteFile(`${EXPORT_ROOT}/thumbs/video.jpg`);
+  flipLastByte(source.phone.files, 'thumbs/video.jpg');
+
+  expect(await runTransfer(source, 'import', directory)).toMatchObject({ recordings: { updatedCount: 0 } });
 });

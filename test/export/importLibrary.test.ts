@@ -172,3 +172,12 @@ describe('an import into Lite', () => {
     expect(listRecordingIds(target)).toEqual(['day-3', 'day-4', 'day-5', 'day-6', 'day-7', 'photo']);
   });
 });
+
+test('an import does not count the sessions and tags that only the library has', async () => {
+  const { directory } = await createExport((phone) => phone.storeRecording({ id: 'other' }));
+
+  expect(await runTransfer(await launchTestApp(storeSmallLibrary), 'import', directory)).toMatchObject({
+    sessions: { unchangedCount: 0 },
+    tags: { unchangedCount: 0 },
+  });
+});

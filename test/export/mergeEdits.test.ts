@@ -1,41 +1,9 @@
 import fc from 'fast-check';
-import { TAG_COLORS } from '../../src/core/library/tag';
-import { createIncident } from '../fakes/factories';
+import { MAX_NOTE_LENGTH, type Recording } from '../../src/core/library/recording';
 import { DEFAULT_START_MS } from '../fakes/fakeClock';
-import type { TestPhone } from '../harness/testPhone';
-import { createExport, getStoredState, importIntoEmptyApp, runTransfer, storeSmallLibrary } from './backupHarness';
-import { launchTestApp, type TestApp } from './testApp';
-
-const INCIDENT_KEY = { sessionId: 'noisy', incidentId: 'barking' };
-
-async function storeLibraryWithIncident(phone: TestPhone) {
-  await storeSmallLibrary(phone);
-  const startMs = DEFAULT_START_MS - 80_000_000;
-  await phone.storeSession({
-    id: 'noisy',
-    incidents: [createIncident({ id: 'barking', startMs, endMs: startMs + 1 })],
-  });
-}
-
-/** Two phones with the same library. The second one's clock is a minute ahead, so its edits are the later ones. */
-async function createTwoPhones() {
-  const { source, directory } = await createExport(storeLibraryWithIncident);
-  const { target } = await importIntoEmptyApp(directory, { startEpochMs: DEFAULT_START_MS + 60_000 });
-  return { first: source, second: target, directory };
-}
-
-function getVideo({ services }: TestApp) {
-  return services.library.getRecording('video')!;
-}
-
-function listTagNames({ services }: TestApp) {
-  return services.library.store.getState().tags.map(({ name }) => name);
-}
-
-function renameTag({ services }: TestApp, tagId: string, name: string) {
-  const tag = services.library.store.getState().tags.find(({ id }) => id === tagId)!;
-  return services.tags.updateTag(tag, name, tag.color);
-}
+import { createExport, getStoredState, importIntoEmptyApp, runTransfer } from './backupHarness';
+import { launchTestApp } from './testApp';
+import { createTwoPhones, getVideo, INCIDENT_KEY } from './twoPhones';
 
 describe('an export', () => {
   test('keeps a note that another phone added to the backup', async () => {
@@ -137,35 +105,40 @@ describe('an import', () => {
   });
 });
 
-describe('a tag', () => {
-  test('that the user renamed after the export does not come back under its old name', async () => {
-    const { first, directory } = await createTwoPhones();
-    await renameTag(first, 'dog', 'Barking');
+describe('of two rows without edit times, as format 1 left them', () => {
+  async function exportOverRow(exportedRow: Partial<Recording>, libraryRow: Partial<Recording>) {
+    const { directory } = await createExport((phone) => phone.storeRecording({ id: 'video', ...exportedRow }));
+    const source = await launchTestApp((phone) => phone.storeRecording({ id: 'video', ...libraryRow }));
+    await runTransfer(source, 'export', directory);
+    await runTransfer(source, 'export', directory);
+    return getVideo((await importIntoEmptyApp(directory)).target);
+  }
 
-    await runTransfer(first, 'import', directory);
+  test('the tags of both are kept', async () => {
+    const { tagIds } = await exportOverRow({ tagIds: ['dog', 'council'] }, { tagIds: ['dog', 'night'] });
 
-    expect(listTagNames(first)).toEqual(['Barking', 'Café']);
+    expect(tagIds).toEqual(['dog', 'night', 'council']);
   });
 
-  test('merges with one whose name differs only in case', async () => {
-    const { directory } = await createExport();
-    const target = await launchTestApp((phone) => phone.storeTag({ id: 'own', name: 'DOG' }));
-
-    expect(await runTransfer(target, 'import', directory)).toMatchObject({ tags: { addedCount: 1 } });
-    expect(getVideo(target).tagIds).toEqual(['own']);
+  test.each([
+    ['Dog, until 3 am', 'Dog', 'Dog, until 3 am'],
+    ['Dog', 'Dog, until 3 am', 'Dog, until 3 am'],
+    ['Woke the baby', 'Dog', 'Dog\nWoke the baby'],
+    ['Dog\nWoke the baby', 'Dog\nRang the council', 'Dog\nRang the council\nWoke the baby'],
+  ])('the notes %j and %j give %j', async (exportedNote, libraryNote, expectedNote) => {
+    expect((await exportOverRow({ note: exportedNote }, { note: libraryNote })).note).toBe(expectedNote);
   });
 
-  test('that another phone renamed to the name of a second tag takes over its recordings', async () => {
-    const { first, second, directory } = await createTwoPhones();
-    const ownTag = await first.services.tags.addTag('Hound', TAG_COLORS.red);
-    await first.services.tags.setTagApplied(['manual'], ownTag.id, true);
-    await renameTag(second, 'dog', 'Hound');
-    await runTransfer(second, 'export', directory);
+  test('the note of the library wins if both together are over the limit', async () => {
+    const note = 'a'.repeat(MAX_NOTE_LENGTH);
 
-    await runTransfer(first, 'import', directory);
+    expect((await exportOverRow({ note: 'Owl' }, { note })).note).toBe(note);
+  });
 
-    expect(listTagNames(first)).toEqual(['Café', 'Hound']);
-    expect(first.services.library.getRecording('manual')?.tagIds).toEqual(['dog']);
+  test('the earlier date is kept if both were recovered from the file', async () => {
+    const exportedRow = { trigger: 'unknown', createdAt: '2026-12-01T02:00:00.000Z' } as const;
+
+    expect(await exportOverRow(exportedRow, { trigger: 'unknown' })).toMatchObject(exportedRow);
   });
 });
 

@@ -49,6 +49,7 @@ export function createIncident({
 export function createTag(overrides: Partial<Tag> = {}): Tag {
   return {
     id: `tag-${++serialNumber}`,
+    aliasIds: [],
     name: `Tag ${serialNumber}`,
     color: TAG_COLORS.green,
     createdAt: new Date(DEFAULT_START_MS - DAY_MS).toISOString(),
@@ -73,6 +74,7 @@ export function createSession(overrides: Partial<Session> = {}): Session {
     restrictions: [],
     raisedBackgrounds: [],
     incidents: [],
+    deletedIncidentIds: [],
     isEstimated: false,
     isManual: false,
     loudestMoment: { epochMs: startMs, level: 35, aboveBackgroundDb: 3 },

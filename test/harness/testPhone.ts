@@ -4,6 +4,7 @@ import { createZipWriter } from '../../dev/standIns/zipWriter';
 import { createServices } from '../../src/core/createServices';
 import type { Settings } from '../../src/core/settings/settings';
 import { createSettingsService } from '../../src/core/settings/settingsService';
+import { FORMAT_VERSION_WRITE } from '../../src/core/storage/migrations/migrateDatabase';
 import type { Adapters, BuildConfig, Edition } from '../../src/ports/adapters';
 import type { AppVisibility, RegionalSettings } from '../../src/ports/device';
 import type { NativeViews } from '../../src/ports/views';
@@ -98,7 +99,10 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     return createAppProcess(deviceAdapters, platform, (...call) => storageInterceptor?.(...call));
   }
 
-  if (options.settings) void createSettingsService(deviceAdapters).updateSettings(options.settings);
+  if (options.settings) {
+    void keyValueStore.writeBatch([FORMAT_VERSION_WRITE]);
+    void createSettingsService(deviceAdapters).updateSettings(options.settings);
+  }
 
   return {
     /** Those of the current process. `killProcess` replaces them. */

@@ -69,7 +69,7 @@ export function getTypeName({ type }: Pick<TypeTotal, 'type'>): string {
 /** `Noise on 6 of 7 nights`. It counts only observed nights, and says `days` if no session lies in a night. */
 export function describeNights(nights: readonly Night[]): string {
   const { noisyCount, observedCount } = countNights(nights);
-  if (observedCount === 0) return 'Nothing was heard';
+  if (observedCount === 0) return 'The phone was not listening';
   const hasNightSession = nights.some(({ reports }) => reports.some(({ session }) => isNightSession(session)));
   const observedText = formatCount(observedCount, hasNightSession ? 'night' : 'day');
   if (noisyCount === 0) return `No noise on ${observedText}`;

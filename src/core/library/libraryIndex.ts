@@ -22,6 +22,8 @@ export interface LibraryChange {
   /** Replaces rows with the same `id`. */
   updatedRecordings?: readonly Recording[];
   removedRecordingIds?: readonly string[];
+  /** Removed rows whose file is missing. They are kept aside for the file's return. */
+  damagedRecordings?: readonly Recording[];
   addedTombstoneIds?: readonly string[];
   removedTombstoneIds?: readonly string[];
   /** Added or replaced. */
@@ -120,6 +122,7 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
           ...(change.addedRecordings ?? []).map(recordingTable.createPut),
           ...(change.updatedRecordings ?? []).map(recordingTable.createPut),
           ...(change.removedRecordingIds ?? []).map(recordingTable.createDelete),
+          ...(change.damagedRecordings ?? []).map(recordingTable.createDamagedPut),
           ...(change.addedTombstoneIds ?? []).map((id) => tombstoneTable.createPut({ id })),
           ...(change.removedTombstoneIds ?? []).map(tombstoneTable.createDelete),
           ...(change.savedTags ?? []).map(tagTable.createPut),

@@ -18,6 +18,14 @@ test('the sound of a photo whose file is missing becomes an audio recording', as
   expect(await reconcileRows(core)).toMatchObject([{ kind: 'audio', filePath: 'recordings/a.m4a', durationSec: 4 }]);
 });
 
+test('the sound of a photo whose file is missing keeps its note, date and session', async () => {
+  const fields = { note: 'Owl', createdAt: '2026-12-01T02:00:00.000Z', sessionId: 'night' };
+  const core = await loadTestLibrary([{ ...PHOTO_WITH_SOUND, ...fields }]);
+  await core.phone.files.deleteFile('recordings/a.jpg');
+
+  expect(await reconcileRows(core)).toMatchObject([fields]);
+});
+
 test('a row with one invalid field keeps its note and tags', async () => {
   const edits = { note: 'Owl', tagIds: ['garden'], updatedAtMs: { note: 5 } };
   const core = await loadTestLibrary([{ id: 'a', peakLevel: 500, ...edits }]);

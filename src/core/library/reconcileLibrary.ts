@@ -9,7 +9,7 @@ import {
 } from '../storage/paths';
 import type { LibraryIndex } from './libraryIndex';
 import { groupMediaPathsById } from './mediaPaths';
-import type { Recording } from './recording';
+import { removePhotoSound, type Recording } from './recording';
 import { restoreRecording } from './restoreRecording';
 import { tombstoneTable } from './tombstone';
 
@@ -21,8 +21,7 @@ function removeMissingReferences(recording: Recording, existingPaths: ReadonlySe
   const isMissing = (path: string | null): boolean => path !== null && !existingPaths.has(path);
   let row = recording;
   if (isMissing(row.thumbnailPath)) row = { ...row, thumbnailPath: null };
-  if (row.kind === 'photo' && isMissing(row.audioPath))
-    row = { ...row, audioPath: null, durationSec: null, isSilent: true };
+  if (row.kind === 'photo' && isMissing(row.audioPath)) row = removePhotoSound(row);
   return row === recording ? [] : [row];
 }
 
@@ -47,10 +46,10 @@ export async function reconcileLibrary(
 
   let missingCount = 0;
   await library.commitChange(({ recordings }) => {
-    const removedRecordingIds = recordings.filter(({ filePath }) => !existingPaths.has(filePath)).map(({ id }) => id);
-    missingCount = removedRecordingIds.length;
+    const damagedRecordings = recordings.filter(({ filePath }) => !existingPaths.has(filePath));
+    missingCount = damagedRecordings.length;
     const updatedRecordings = recordings.flatMap((recording) => removeMissingReferences(recording, existingPaths));
-    return { updatedRecordings, removedRecordingIds };
+    return { updatedRecordings, damagedRecordings, removedRecordingIds: damagedRecordings.map(({ id }) => id) };
   });
 
   await clock.yieldToEventLoop();

@@ -125,6 +125,10 @@ export function isSoundMissing(recording: Recording): boolean {
   return recording.kind !== 'audio' && recording.isSilent;
 }
 
+export function removePhotoSound(photo: RecordingOfKind<'photo'>): RecordingOfKind<'photo'> {
+  return { ...photo, audioPath: null, durationSec: null, isSilent: true };
+}
+
 export function needsThumbnail(recording: Recording): recording is CameraRecording {
   return recording.kind !== 'audio' && recording.thumbnailPath === null;
 }

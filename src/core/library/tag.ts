@@ -50,6 +50,8 @@ export function findTagNameProblem(name: string, otherTags: readonly { name: str
 
 export const tagSchema = z.object({
   id: idSchema,
+  /** The ids that this tag has in other libraries, in sort order. */
+  aliasIds: z.array(idSchema),
   name: z
     .string()
     .refine((name) => findTagNameProblem(name, []) === null, `name must have 1 to ${MAX_TAG_NAME_LENGTH} characters`),

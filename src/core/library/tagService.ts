@@ -52,6 +52,7 @@ export function createTagService({
     addTag: (name, color) =>
       saveTag({
         id: createId(),
+        aliasIds: [],
         name: normalizeTagName(name),
         color,
         createdAt: new Date(clock.getEpochMs()).toISOString(),

@@ -3,6 +3,7 @@ import type { LibraryIndex } from '../library/libraryIndex';
 import { MAX_NOTE_LENGTH, type Recording } from '../library/recording';
 import { maxBy } from '../maxBy';
 import { applyEdit } from '../storage/edits';
+import { MAX_ID_LENGTH } from '../storage/paths';
 import { getDeviceTime } from '../time/zonedTime';
 import { createBackgroundIncident, createRecordingIncident, findAddedPeriodProblem } from './addedIncident';
 import {
@@ -14,7 +15,7 @@ import {
 } from './incident';
 import { findIncidentType } from './incidentType';
 import { getOverlapMs, type Period } from './period';
-import { createManualSession, type RaisedBackground, type Session } from './session';
+import { createManualSession, isEmptyManualSession, type RaisedBackground, type Session } from './session';
 import { createSessionReports, findRecordingSessions, listAllIncidents } from './sessionReport';
 import { getAllSessions, type SessionService } from './sessionService';
 
@@ -41,7 +42,7 @@ export interface IncidentService {
   addRecordingIncident(recording: Recording): Promise<IncidentKey>;
   /** A second call adds nothing. */
   addBackgroundIncident(session: Session, background: RaisedBackground): Promise<IncidentKey>;
-  /** Also deletes a manual session that becomes empty. A measured incident stays: it can only be excluded. */
+  /** A manual session that becomes empty leaves `sessions`. A measured incident stays: it can only be excluded. */
   deleteAddedIncident(key: IncidentKey): Promise<void>;
   /**
    * Call it before deleting `recordings`. Stores each incident type that the deletion would change, and resolves with
@@ -89,11 +90,21 @@ export function createIncidentService({ clock, createId, logError, sessions, lib
     }));
   }
 
+  /** `id`, with a number if the user deleted an incident that had it. */
+  function findUndeletedId(id: string): string {
+    const state = sessions.store.getState();
+    const deletedIds = [...getAllSessions(state), ...state.emptySessions].flatMap((row) => row.deletedIncidentIds);
+    let candidateId = id;
+    for (let serialNumber = 2; deletedIds.includes(candidateId); serialNumber++) candidateId = `${id}-${serialNumber}`;
+    return candidateId;
+  }
+
   async function addIncident(
-    incident: Incident,
+    draft: Incident,
     sessionId: string | null,
     utcOffsetMinutes: number,
   ): Promise<IncidentKey> {
+    const incident = { ...draft, id: findUndeletedId(draft.id) };
     const hasIncident = (session: Session): boolean => session.incidents.some(({ id }) => id === incident.id);
     await sessions.commitSessions((state) => {
       const allSessions = getAllSessions(state);
@@ -102,7 +113,8 @@ export function createIncidentService({ clock, createId, logError, sessions, lib
       const session =
         findSession(sessionId) ??
         maxBy(overlappingSessions, (candidate) => getOverlapMs(candidate, incident)) ??
-        createManualSession(createId(), incident, utcOffsetMinutes);
+        // Two phones that add the same recording agree on the session's id too.
+        createManualSession(incident.id.slice(-MAX_ID_LENGTH), incident, utcOffsetMinutes);
       const incidents = [...session.incidents, incident].sort((a, b) => a.startMs - b.startMs);
       return [{ session: { ...session, incidents } }];
     });
@@ -134,12 +146,13 @@ export function createIncidentService({ clock, createId, logError, sessions, lib
     },
     addBackgroundIncident: ({ id, utcOffsetMinutes }, background) =>
       addIncident(createBackgroundIncident(id, background), id, utcOffsetMinutes),
-    async deleteAddedIncident({ sessionId, incidentId }) {
-      const isKept = (incident: Incident): boolean => incident.id !== incidentId || isMeasured(incident);
-      const session = findSession(sessionId);
-      if (session?.isManual && !session.incidents.some(isKept)) return sessions.deleteSession(sessionId);
-      await replaceSessions(new Set([sessionId]), (row) => ({ ...row, incidents: row.incidents.filter(isKept) }));
-    },
+    deleteAddedIncident: ({ sessionId, incidentId }) =>
+      replaceSessions(new Set([sessionId]), (session) => {
+        const incidents = session.incidents.filter((incident) => incident.id !== incidentId || isMeasured(incident));
+        if (incidents.length === session.incidents.length) return session;
+        const row = { ...session, incidents, deletedIncidentIds: [...session.deletedIncidentIds, incidentId].sort() };
+        return isEmptyManualSession(row) ? applyEdit(row, { note: '' }, clock.getEpochMs()) : row;
+      }),
     async prepareDeletion(recordings) {
       const source = { ...library.store.getState(), sessions: getAllSessions(sessions.store.getState()) };
       const deletedIds = new Set(recordings.map(({ id }) => id));

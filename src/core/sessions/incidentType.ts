@@ -4,12 +4,13 @@ import { maxBy } from '../maxBy';
 import type { Incident } from './incident';
 
 /** Of equally frequent tags, the one that `recordings` name first. */
-function findMostFrequentTagId(recordings: readonly Recording[]): string | undefined {
+function findMostFrequentTagId(recordings: readonly Recording[], tags: readonly Tag[]): string | undefined {
   const countsByTagId = new Map<string, number>();
   for (const { tagIds } of recordings) {
     for (const tagId of tagIds) countsByTagId.set(tagId, (countsByTagId.get(tagId) ?? 0) + 1);
   }
-  return maxBy([...countsByTagId.keys()], (tagId) => countsByTagId.get(tagId)!);
+  const knownTagIds = [...countsByTagId.keys()].filter((tagId) => tags.some(({ id }) => id === tagId));
+  return maxBy(knownTagIds, (tagId) => countsByTagId.get(tagId)!);
 }
 
 /**
@@ -25,7 +26,7 @@ export function findIncidentType(
   return (
     findTag(incident.chosenTagId) ??
     findTag(incident.inheritedTagId) ??
-    findTag(findMostFrequentTagId(recordings)) ??
+    findTag(findMostFrequentTagId(recordings, tags)) ??
     null
   );
 }

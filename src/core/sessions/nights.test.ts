@@ -42,7 +42,7 @@ test.each([
   ['Noise on 1 of 2 nights', [createJanuarySession(3, 22), createJanuarySession(1, 22, [0])]],
   ['Noise on 2 of 2 days', [createJanuarySession(3, 9, [0]), createJanuarySession(1, 9, [0])]],
   ['No noise on 1 night', [createJanuarySession(1, 22)]],
-  ['Nothing was heard', []],
+  ['The phone was not listening', []],
 ])('describes a week as "%s"', (expectedText, sessions) => {
   expect(describeNights(createWeek(sessions))).toBe(expectedText);
 });
@@ -57,4 +57,20 @@ test('the night hours hold only the noise between 23:00 and 07:00', () => {
   const [night] = createWeek([createJanuarySession(1, 22, [0.5, 4])]);
 
   expect(getNightHoursNoiseMs(night!.reports)).toBe(1.5 * HOUR_MS);
+});
+
+describe('time that the sessions of two phones share', () => {
+  const [night] = createWeek([createJanuarySession(1, 23, [1.5]), createJanuarySession(1, 22, [2])]);
+
+  test('counts once in the totals', () => {
+    expect(night!.totals).toMatchObject({
+      noiseMs: 1.5 * HOUR_MS,
+      listenedMs: 9 * HOUR_MS,
+      typeTotals: [{ noiseMs: 1.5 * HOUR_MS }],
+    });
+  });
+
+  test('counts once in the night hours', () => {
+    expect(getNightHoursNoiseMs(night!.reports)).toBe(1.5 * HOUR_MS);
+  });
 });

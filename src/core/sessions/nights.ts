@@ -5,6 +5,7 @@ import { getNoiseTotals, type NoiseTotals } from './noiseTotals';
 import { getDurationMs, getOverlapMs, type Period } from './period';
 import { getSessionNightIndex, getSessionTime, type Session } from './session';
 import { createSessionReports, type ReportSource, type SessionReport } from './sessionReport';
+import { removeSharedNoise } from './sharedTime';
 
 const WEEK_NIGHT_COUNT = 7;
 
@@ -74,7 +75,7 @@ export function getNightHoursNoiseMs(reports: readonly SessionReport[]): number 
     startMs: NIGHT_HOURS.startMs + dayCount * DAY_MS,
     endMs: NIGHT_HOURS.endMs + dayCount * DAY_MS,
   }));
-  const clockPeriods = reports.flatMap(({ session, incidents }) =>
+  const clockPeriods = removeSharedNoise(reports).flatMap(({ session, incidents }) =>
     incidents
       .flatMap(({ countedPeriods }) => countedPeriods)
       .flatMap((period) => convertToClockPeriods(session, period)),

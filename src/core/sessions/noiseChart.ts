@@ -8,6 +8,7 @@ import { convertToClockPeriods, NIGHT_HOURS, type Night } from './nights';
 import { getBoundingPeriod, getDurationMs, type Period } from './period';
 import { getListenedPeriods, type Session } from './session';
 import { getReportPeriod, type SessionReport } from './sessionReport';
+import { removeSharedNoise } from './sharedTime';
 
 /** On a shorter axis, a trial of a few minutes would look like a whole night. */
 const MIN_NIGHTS_AXIS_MS = 6 * HOUR_MS;
@@ -44,7 +45,7 @@ function createNoiseBars(
   const listenedPeriods: Period[] = [];
   const addedPeriods: Period[] = [];
   const noisePeriodsByType = new Map<Tag | null, Period[]>();
-  for (const { session, incidents } of reports) {
+  for (const { session, incidents } of removeSharedNoise(reports)) {
     const convertPeriod = (period: Period): Period[] => convertToAxisPeriods(session, period);
     listenedPeriods.push(...getListenedPeriods(session).flatMap(convertPeriod));
     for (const incident of incidents) {

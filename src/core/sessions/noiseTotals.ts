@@ -5,6 +5,7 @@ import { HOUR_MS } from '../time/units';
 import { isMeasured } from './incident';
 import { getListenedMs, type Session } from './session';
 import { createSessionReports, type SessionReport } from './sessionReport';
+import { removeSharedNoise, sumListenedMs } from './sharedTime';
 
 const MIN_AVERAGED_SESSION_COUNT = 3;
 const MAX_AVERAGED_SESSION_COUNT = 14;
@@ -31,7 +32,7 @@ export interface NoiseTotals {
 }
 
 export function getNoiseTotals(reports: readonly SessionReport[]): NoiseTotals {
-  const incidents = reports.flatMap((report) => report.incidents);
+  const incidents = removeSharedNoise(reports).flatMap((report) => report.incidents);
   const typeTotals = [...new Set(incidents.map(({ type }) => type))].map((type) => {
     const typeIncidents = incidents.filter((incident) => incident.type === type);
     return { type, noiseMs: sumBy(typeIncidents, ({ noiseMs }) => noiseMs), incidentCount: typeIncidents.length };
@@ -40,7 +41,7 @@ export function getNoiseTotals(reports: readonly SessionReport[]): NoiseTotals {
     noiseMs: sumBy(incidents, ({ noiseMs }) => noiseMs),
     addedNoiseMs: sumBy(incidents, (incident) => (isMeasured(incident) ? 0 : incident.noiseMs)),
     isEstimated: reports.some((report) => report.session.isEstimated && report.incidents.some(isMeasured)),
-    listenedMs: sumBy(reports, ({ session }) => getListenedMs(session)),
+    listenedMs: sumListenedMs(reports),
     incidentCount: incidents.length,
     excludedCount: sumBy(reports, ({ excludedIncidents }) => excludedIncidents.length),
     typeTotals: typeTotals.sort((a, b) => Number(a.type === null) - Number(b.type === null) || b.noiseMs - a.noiseMs),

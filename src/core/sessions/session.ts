@@ -81,6 +81,8 @@ export const sessionSchema = z.object({
   raisedBackgrounds: z.array(raisedBackgroundSchema),
   /** Ordered by `startMs`. */
   incidents: z.array(incidentSchema),
+  /** Added incidents that the user deleted, in sort order. A merge with an older export does not bring them back. */
+  deletedIncidentIds: z.array(z.string()),
   /** True if the noise periods were estimated from the level history, which is all that storage format 1 kept. */
   isEstimated: z.boolean(),
   /** True if the trigger was never armed: the session only holds an incident that the user added outside any other. */
@@ -113,6 +115,7 @@ export function createBlankSession(id: string, trigger: TriggerConfig, startTime
     restrictions: [],
     raisedBackgrounds: [],
     incidents: [],
+    deletedIncidentIds: [],
     isEstimated: false,
     isManual: false,
     loudestMoment: null,
@@ -143,6 +146,11 @@ export function createManualSession(id: string, { startMs, endMs }: Period, utcO
   );
   const utcOffsetChanges = listDeviceOffsetChanges({ startMs, endMs }, utcOffsetMinutes);
   return { ...session, endMs, utcOffsetChanges, stopReason: 'user', isStopAcknowledged: true, isManual: true };
+}
+
+/** Such a row remains only for its `deletedIncidentIds`. */
+export function isEmptyManualSession({ isManual, incidents }: Session): boolean {
+  return isManual && incidents.length === 0;
 }
 
 export function isUnplannedStop(reason: StopReason | null): reason is UnplannedStopReason {

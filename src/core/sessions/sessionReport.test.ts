@@ -80,6 +80,10 @@ describe('the type', () => {
     expect(findType({}, ['music'], ['barking'], ['barking'], [])).toBe(BARKING);
   });
 
+  test('skips a more frequent tag whose row is lost', () => {
+    expect(findType({}, ['lost'], ['lost', 'barking'])).toBe(BARKING);
+  });
+
   test('is the chosen tag, whatever the recordings have', () => {
     expect(findType({ chosenTagId: 'music' }, ['barking'])).toBe(MUSIC);
   });

@@ -5,7 +5,7 @@ import type { TableDependencies } from '../storage/table';
 import { MINUTE_MS } from '../time/units';
 import { createHistoryDeletes, createHistoryPuts, readHistory } from './levelHistory';
 import { getDurationMs } from './period';
-import { sessionTable, type Session } from './session';
+import { isEmptyManualSession, sessionTable, type Session } from './session';
 
 export interface SessionsState {
   isLoaded: boolean;
@@ -13,6 +13,8 @@ export interface SessionsState {
   sessions: readonly Session[];
   /** As of its last `saveSession` or `publishProgress`. */
   runningSession: Session | null;
+  /** The rows with `isEmptyManualSession`, which only export and import read. */
+  emptySessions: readonly Session[];
 }
 
 export interface SessionWithHistory {
@@ -79,19 +81,27 @@ function keepEdits(measuredSession: Session, editedSession: Session): Session {
     incidentsById.set(id, { ...(incidentsById.get(id) ?? incident), endMs, soundCount, noisePeriods, peak });
   }
   const incidents = [...incidentsById.values()].sort((a, b) => a.startMs - b.startMs);
-  return { ...measuredSession, incidents, note: editedSession.note, updatedAtMs: editedSession.updatedAtMs };
+  const { deletedIncidentIds, note, updatedAtMs } = editedSession;
+  return { ...measuredSession, incidents, deletedIncidentIds, note, updatedAtMs };
 }
 
 export function createSessionService(dependencies: TableDependencies): SessionService {
   const { keyValueStore, logError } = dependencies;
-  const store = createStore<SessionsState>(() => ({ isLoaded: false, sessions: [], runningSession: null }));
+  const store = createStore<SessionsState>(() => ({
+    isLoaded: false,
+    sessions: [],
+    runningSession: null,
+    emptySessions: [],
+  }));
   const mutex = new Mutex();
 
   function publishSessions(changedSessions: readonly Session[]): void {
-    const rows = [...getAllSessions(store.getState()), ...changedSessions];
+    const state = store.getState();
+    const rows = [...getAllSessions(state), ...state.emptySessions, ...changedSessions];
     const allSessions = [...new Map(rows.map((row) => [row.id, row])).values()].sort((a, b) => b.startMs - a.startMs);
     store.setState({
-      sessions: allSessions.filter(({ stopReason }) => stopReason !== null),
+      sessions: allSessions.filter((session) => session.stopReason !== null && !isEmptyManualSession(session)),
+      emptySessions: allSessions.filter(isEmptyManualSession),
       runningSession: allSessions.find(({ stopReason }) => stopReason === null) ?? null,
     });
   }

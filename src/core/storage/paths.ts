@@ -6,8 +6,13 @@ export const THUMBNAILS_DIRECTORY = 'thumbs';
 /** Files that are not recordings yet. Launch deletes those that no capture needs. */
 export const PENDING_DIRECTORY = 'pending';
 
+export const MAX_ID_LENGTH = 64;
+
 /** An id becomes part of keys and file names, so it has no separator or dot. */
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const idSchema = z
+  .string()
+  .regex(/^[\w-]+$/)
+  .max(MAX_ID_LENGTH);
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);

@@ -13,10 +13,14 @@ export type TableDependencies = Pick<Adapters, 'keyValueStore' | 'clock' | 'logE
 export interface Table<Row extends { id: string }> {
   createPut: (row: Row) => KeyValueWrite;
   createDelete: (id: string) => KeyValueWrite;
+  /** Keeps `row` under `damaged:<key>`. */
+  createDamagedPut: (row: Row) => KeyValueWrite;
   /** Reads every valid row. An invalid value moves to the key `damaged:<key>`. Rejects if the store is unreadable. */
   loadRows(dependencies: TableDependencies): Promise<{ rows: Row[]; damagedRowCount: number }>;
-  /** Resolves with the parsed value that `loadRows` set aside for `id`. `undefined` if there is none or it is not JSON. */
+  /** Resolves with the parsed `damaged:` value of `id`. `undefined` if there is none or it is not JSON. */
   readDamagedRow(keyValueStore: KeyValueStore, id: string): Promise<unknown>;
+  /** Resolves with the `damaged:` values that are valid rows. */
+  listValidDamagedRows(keyValueStore: KeyValueStore, yielder: Yielder): Promise<Row[]>;
 }
 
 /** Calls `visitEntry` for each entry whose key starts with `prefix`, in key order. */
@@ -49,6 +53,7 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
   return {
     createPut: (row) => ({ key: prefix + row.id, value: JSON.stringify(row) }),
     createDelete: (id) => ({ key: prefix + id, value: null }),
+    createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
@@ -70,6 +75,13 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     },
     async readDamagedRow(keyValueStore, id) {
       return parseJson((await keyValueStore.getValue(DAMAGED_KEY_PREFIX + prefix + id)) ?? '');
+    },
+    async listValidDamagedRows(keyValueStore, yielder) {
+      const values: unknown[] = [];
+      await visitEntries(keyValueStore, DAMAGED_KEY_PREFIX + prefix, yielder, ({ value }) =>
+        values.push(parseJson(value)),
+      );
+      return values.flatMap((value) => schema.safeParse(value).data ?? []);
     },
   };
 }

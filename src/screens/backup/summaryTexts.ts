@@ -45,11 +45,13 @@ function describeCounts({ recordings, sessions, tags }: TransferSummary, countNa
 }
 
 export function describeChanges(summary: TransferSummary, direction: TransferDirection): ChangeLine[] {
-  const { repairedCount } = summary;
+  const { repairedCount, recoveredCount } = summary;
   const { unchangedLabel, repairSource } = DIRECTION_TEXTS[direction];
   const repairedText = `${formatCount(repairedCount, 'recording')}, with the good copy from ${repairSource}`;
+  const recoveredText = `The export has no date, note or tags for ${formatCount(recoveredCount, 'added recording')}`;
   return [
     { label: 'Added', description: describeCounts(summary, 'addedCount') },
+    { label: 'Recovered', description: recoveredCount > 0 ? recoveredText : '' },
     { label: 'Updated', description: describeCounts(summary, 'updatedCount') },
     { label: 'Repaired', description: repairedCount > 0 ? repairedText : '' },
     { label: unchangedLabel, description: describeCounts(summary, 'unchangedCount') },

@@ -43,6 +43,16 @@ const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string; hint
     noun: 'recording',
     hint: 'The export keeps its good copy. Import it to repair your library.',
   },
+  libraryFileUnplayable: {
+    label: 'No good copy on this phone',
+    noun: 'recording',
+    hint: 'The damaged file was copied as it is. Importing an earlier export may repair it.',
+  },
+  photoSoundLost: {
+    label: 'A photo’s sound is missing or damaged',
+    noun: 'sound',
+    hint: 'The photo itself is in your library.',
+  },
   pathOutside: { label: 'Points outside the folder', noun: 'recording' },
   pathMismatched: { label: 'Points to another file', noun: 'recording' },
   entryInvalid: { label: 'Details are damaged', noun: 'item' },

@@ -38,11 +38,6 @@ export async function listLibraryFiles<Files extends FileTree>(files: Files): Pr
   return { files, storedPaths: new Map(paths.map((path) => [path.toLowerCase(), path])) };
 }
 
-/** The files of several `directories` of `files` as one export. */
-export function combineMediaFiles(files: FileTree, directories: readonly ExportDirectory[]): MediaFiles {
-  return { files, storedPaths: new Map(directories.flatMap(({ storedPaths }) => [...storedPaths])) };
-}
-
 /** Copying through another file system can change the case of names. */
 function findNameIgnoringCase(names: readonly string[], name: string): string {
   return names.find((candidate) => candidate.toLowerCase() === name.toLowerCase()) ?? name;

@@ -6,7 +6,7 @@ import { mergeManifests } from './mergeManifests';
 import type { TransferSummary } from './outcome';
 import { readLibraryManifest, type LibraryRows } from './readLibraryManifest';
 import { readManifests } from './readManifests';
-import { countChange, createChangeCounts, findChanges } from './rowChanges';
+import { countChange, createChangeCounts, findChanges, isSessionVisible } from './rowChanges';
 import type { Transfer } from './transfer';
 import { assertManifestFits, writeManifest } from './writeManifest';
 
@@ -20,7 +20,7 @@ export async function exportLibrary(
   const storedManifests = await readManifests([directory], transfer);
   const { manifest: previous, damagedManifests, rejectedEntries } = storedManifests;
   const { manifest: library, damagedHistoryIds } = await readLibraryManifest(source, transfer);
-  const merged = await mergeManifests(library, previous, transfer);
+  const merged = await mergeManifests(library, previous, transfer, previous);
   await assertManifestFits(merged, transfer);
   for (const id of damagedHistoryIds) transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
 
@@ -39,9 +39,11 @@ export async function exportLibrary(
   for (const { entry } of exportedRecordings) recordings.set(entry.recording.id, entry);
 
   const tagChanges = await findChanges(previous.tags, merged.tags, transfer);
-  const sessionChanges = await findChanges(previous.sessions, merged.sessions, transfer);
+  const sessionChanges = await findChanges(previous.sessions, merged.sessions, transfer, isSessionVisible);
   const recordingCounts = createChangeCounts();
-  let needsManifest = damagedManifests.length + tagChanges.changedRows.length + sessionChanges.changedRows.length > 0;
+  let needsManifest = [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
+    ({ length }) => length > 0,
+  );
   for (const [id, entry] of recordings) {
     await transfer.yieldIfDue();
     const previousEntry = previous.recordings.get(id);
@@ -58,6 +60,7 @@ export async function exportLibrary(
     repairedCount: exportedRecordings.filter(
       ({ entry, isMediaCopied }) => isMediaCopied && previous.recordings.has(entry.recording.id),
     ).length,
+    recoveredCount: 0,
     damagedManifests,
     omissions: rejectedEntries.concat(transfer.omissions),
   };

@@ -2,7 +2,7 @@ import { findThumbnailPath, getMediaPaths } from '../../library/recording';
 import { assertSizeBytes } from '../fileAccess';
 import { copyFile } from './copyFile';
 import type { ExportDirectory, MediaFiles } from './exportDirectory';
-import { findReplica, needsRepair, type FileReplica } from './fileIntegrity';
+import { findReplica, isPlayable, needsRepair, type FileReplica } from './fileIntegrity';
 import type { RecordingEntry } from './manifest';
 import { FileProblemError, ignoreFileProblem } from './outcome';
 import { startCopyingPhase, transferRecording, type Transfer } from './transfer';
@@ -51,6 +51,9 @@ export async function exportRecordings(
     for (const path of getMediaPaths(recording)) {
       const { replica, isCopied, isLibraryFileDamaged } = await exportFile(entry, path);
       if (isLibraryFileDamaged) transfer.omissions.push({ reason: 'libraryFileDamaged', subject: path, recording });
+      if (isCopied && !(await isPlayable(replica))) {
+        transfer.omissions.push({ reason: 'libraryFileUnplayable', subject: path, recording });
+      }
       replicas.push(replica);
       isMediaCopied ||= isCopied;
     }

@@ -50,7 +50,7 @@ async function canParseFile({ files, path, storedPath }: FileReplica): Promise<b
   }
 }
 
-function isPlayable(replica: FileReplica): Promise<boolean> {
+export function isPlayable(replica: FileReplica): Promise<boolean> {
   return guardRead(replica.path, canParseFile(replica));
 }
 

@@ -3,20 +3,38 @@ import type { FileTree } from '../../../ports/files';
 import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { compareNewestFirst, sumSizeBytes } from '../../library/recording';
+import { compareNewestFirst, recordingTable, sumSizeBytes } from '../../library/recording';
 import type { SessionService, SessionWrite } from '../../sessions/sessionService';
-import { combineMediaFiles, openImportSources } from './exportDirectory';
+import { openImportSources } from './exportDirectory';
 import { importRecordings, splitIntoBatches, type ImportEntry, type RecordingDestination } from './importRecordings';
-import type { Manifest } from './manifest';
+import { createRecordingEntry, type Manifest } from './manifest';
 import { copyEdits, mergeManifests } from './mergeManifests';
+import { listTagIds } from './mergeTags';
 import { TransferError, type ChangeCounts, type TransferSummary } from './outcome';
 import { readLibraryManifest, type LibraryRows } from './readLibraryManifest';
 import { readManifests } from './readManifests';
-import { findChanges } from './rowChanges';
+import { findChanges, isSessionVisible } from './rowChanges';
 import type { Transfer } from './transfer';
 import { createUnlistedEntries } from './unlistedEntries';
 
 export type ImportDestination = RecordingDestination & LibraryRows & { clock: Clock };
+
+/** The library before the import, the export, and their merge. */
+type ImportManifests = Record<'previous' | 'exported' | 'merged', Manifest>;
+
+/** Adds the rows that left `library` with a missing file which `exported` lists, since they can have later edits. */
+async function addLostRows(
+  { keyValueStore }: LibraryRows,
+  library: Manifest,
+  exported: Manifest,
+  transfer: Transfer,
+): Promise<Manifest> {
+  const recordings = new Map(library.recordings);
+  for (const row of await recordingTable.listValidDamagedRows(keyValueStore, transfer.yielder)) {
+    if (exported.recordings.has(row.id) && !recordings.has(row.id)) recordings.set(row.id, createRecordingEntry(row));
+  }
+  return { ...library, recordings };
+}
 
 /** `entries` are newest first. */
 async function assertFreeSpace(
@@ -39,17 +57,20 @@ async function assertFreeSpace(
 /** A rename can merge two of the library's tags. Their recordings then change in the same transaction. */
 async function importTags(
   library: LibraryIndex,
-  previous: Manifest,
-  merged: Manifest,
+  { previous, exported, merged }: ImportManifests,
   transfer: Transfer,
 ): Promise<ChangeCounts> {
-  const { changedRows, counts } = await findChanges(previous.tags, merged.tags, transfer);
+  const { changedRows, counts } = await findChanges(previous.tags, merged.tags, transfer, (tag) =>
+    listTagIds(tag).some((id) => exported.tags.has(id)),
+  );
   const removedTagIds = [...previous.tags.keys()].filter((id) => !merged.tags.has(id));
   await library.commitChange(({ recordings }) => ({
     savedTags: changedRows,
     removedTagIds,
     updatedRecordings: recordings
-      .filter(({ tagIds }) => removedTagIds.some((id) => tagIds.includes(id)))
+      .filter(({ tagIds, refusedTagIds }) =>
+        removedTagIds.some((id) => tagIds.includes(id) || refusedTagIds.includes(id)),
+      )
       .map((recording) => copyEdits(recording, merged.recordings.get(recording.id)!.recording)),
   }));
   return counts;
@@ -57,11 +78,15 @@ async function importTags(
 
 async function importSessions(
   sessions: SessionService,
-  previous: Manifest,
-  merged: Manifest,
+  { previous, exported, merged }: ImportManifests,
   transfer: Transfer,
 ): Promise<ChangeCounts> {
-  const { changedRows, counts } = await findChanges(previous.sessions, merged.sessions, transfer);
+  const { changedRows, counts } = await findChanges(
+    previous.sessions,
+    merged.sessions,
+    transfer,
+    (entry, previousEntry) => exported.sessions.has(entry.session.id) && isSessionVisible(entry, previousEntry),
+  );
   for (const batch of splitIntoBatches(changedRows)) {
     const writes: SessionWrite[] = [];
     for (const { session, history } of batch) {
@@ -89,21 +114,20 @@ export async function importLibrary(
     sizeBytes,
   } = await readManifests(directories, transfer);
   const [damagedManifest] = damagedManifests;
-  const source = combineMediaFiles(pickedDirectory, directories);
   const { manifest: previous } = await readLibraryManifest(destination, transfer);
-  const merged = await mergeManifests(previous, exported, transfer);
+  const merged = await mergeManifests(await addLostRows(destination, previous, exported, transfer), exported, transfer);
   const entries: ImportEntry[] = [...exported.recordings.keys()]
     .map((id) => merged.recordings.get(id)!)
     .sort((a, b) => compareNewestFirst(a.recording, b.recording))
-    .concat(createUnlistedEntries(source, merged, destination.clock.getEpochMs()));
+    .concat(await createUnlistedEntries(directories, merged, destination.clock.getEpochMs(), transfer));
   if (damagedManifest && entries.length + exported.sessions.size === 0) {
     throw new TransferError({ type: 'manifestDamaged', ...damagedManifest });
   }
   await assertFreeSpace(destination, entries, sizeBytes);
 
-  const tags = await importTags(destination.library, previous, merged, transfer);
-  const sessions = await importSessions(destination.sessions, previous, merged, transfer);
-  const { counts, repairedCount } = await importRecordings(destination, source, entries, transfer);
+  const tags = await importTags(destination.library, { previous, exported, merged }, transfer);
+  const sessions = await importSessions(destination.sessions, { previous, exported, merged }, transfer);
+  const recordingCounts = await importRecordings(destination, directories, entries, transfer);
   const omissions = rejectedEntries.concat(transfer.omissions);
-  return { type: 'completed', recordings: counts, sessions, tags, repairedCount, damagedManifests, omissions };
+  return { type: 'completed', ...recordingCounts, sessions, tags, damagedManifests, omissions };
 }

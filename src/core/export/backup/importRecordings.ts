@@ -1,6 +1,12 @@
 import type { Adapters } from '../../../ports/adapters';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { getMediaPaths, needsThumbnail, type Recording, type RecordingKind } from '../../library/recording';
+import {
+  getMediaPaths,
+  needsThumbnail,
+  removePhotoSound,
+  type Recording,
+  type RecordingKind,
+} from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
 import { restoreRecording } from '../../library/restoreRecording';
 import { deleteFiles } from '../../storage/paths';
@@ -9,7 +15,7 @@ import { listLibraryFiles, type MediaFiles } from './exportDirectory';
 import { importFile } from './importFile';
 import { getRecordingPaths, type RecordingEntry } from './manifest';
 import { copyEdits } from './mergeManifests';
-import { ignoreFileProblem, type ChangeCounts } from './outcome';
+import { ignoreFileProblem, type TransferSummary } from './outcome';
 import { countChange, createChangeCounts } from './rowChanges';
 import { startCopyingPhase, transferRecording, type Transfer } from './transfer';
 
@@ -36,29 +42,43 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
  */
 export async function importRecordings(
   destination: RecordingDestination,
-  source: MediaFiles,
+  sources: readonly MediaFiles[],
   entries: readonly ImportEntry[],
   transfer: Transfer,
-): Promise<{ counts: ChangeCounts; repairedCount: number }> {
+): Promise<Pick<TransferSummary, 'recordings' | 'repairedCount' | 'recoveredCount'>> {
   const { files, library, recordings, getRemainingCount } = destination;
   const libraryFiles = await listLibraryFiles(files);
   const counts = createChangeCounts();
   let repairedCount = 0;
+  let recoveredCount = 0;
 
+  /** True if the library had `path` before the import. */
+  function hadFile(path: string): boolean {
+    return libraryFiles.storedPaths.has(path.toLowerCase());
+  }
+
+  /** Only a problem with `filePath` costs the recording. */
   async function importFiles(entry: ImportEntry): Promise<Recording> {
-    const { recording } = entry;
-    let isCopied = false;
-    for (const path of getMediaPaths(recording)) {
-      if (await importFile(source, libraryFiles, entry, path, transfer)) isCopied = true;
+    const importPath = (path: string): Promise<boolean> => importFile(sources, libraryFiles, entry, path, transfer);
+    let row = entry.recording;
+    let isCopied = await importPath(row.filePath);
+    if (row.kind === 'photo' && row.audioPath !== null) {
+      const isSoundCopied = await importPath(row.audioPath).catch(ignoreFileProblem);
+      isCopied ||= isSoundCopied === true;
+      if (isSoundCopied === null && !hadFile(row.audioPath)) {
+        transfer.omissions.push({ reason: 'photoSoundLost', subject: row.audioPath, recording: row });
+        row = removePhotoSound(row);
+      }
     }
-    if (isCopied && library.getRecording(recording.id)) repairedCount++;
-    if (entry.isUnlisted) return restoreRecording(destination, getMediaPaths(recording));
-    if (recording.kind === 'audio' || recording.thumbnailPath === null) return recording;
+    if (isCopied && library.getRecording(row.id)) repairedCount++;
+    if (entry.isUnlisted) {
+      recoveredCount++;
+      return restoreRecording(destination, getMediaPaths(row));
+    }
+    if (row.kind === 'audio' || row.thumbnailPath === null) return row;
 
-    const thumbnailResult = await importFile(source, libraryFiles, entry, recording.thumbnailPath, transfer).catch(
-      ignoreFileProblem,
-    );
-    return thumbnailResult === null ? { ...recording, thumbnailPath: null } : recording;
+    const isThumbnailCopied = await importPath(row.thumbnailPath).catch(ignoreFileProblem);
+    return isThumbnailCopied === null && !hadFile(row.thumbnailPath) ? { ...row, thumbnailPath: null } : row;
   }
 
   async function importBatch(batch: readonly ImportEntry[]): Promise<Recording[]> {
@@ -85,7 +105,7 @@ export async function importRecordings(
   async function deleteCopiesWithoutRow(batch: readonly ImportEntry[]): Promise<void> {
     const paths = batch
       .flatMap(({ recording }) => (library.getRecording(recording.id) ? [] : getRecordingPaths(recording)))
-      .filter((path) => !libraryFiles.storedPaths.has(path.toLowerCase()));
+      .filter((path) => !hadFile(path));
     await deleteFiles(files, paths).catch((error: unknown) =>
       transfer.logError('Deleting copies without a row', error),
     );
@@ -104,5 +124,5 @@ export async function importRecordings(
   }
   // Rows from export format 1 have no `isDark` yet.
   void recordings.repairThumbnails();
-  return { counts, repairedCount };
+  return { recordings: counts, repairedCount, recoveredCount };
 }

@@ -7,7 +7,7 @@ import { sessionSchema } from '../../sessions/session';
 import { FORMAT_VERSION } from '../../storage/migrations/migrateRows';
 
 export const MANIFEST_FORMAT = 'sound-trigger-library';
-export const LIST_NAMES = ['tags', 'sessions', 'recordings'] as const;
+const LIST_NAMES = ['tags', 'sessions', 'recordings'] as const;
 
 export const recordingEntrySchema = z.object({
   recording: recordingSchema,
@@ -41,12 +41,16 @@ export function getRecordingPaths(recording: Recording): string[] {
   return [...getMediaPaths(recording), findThumbnailPath(recording)].filter((path) => path !== null);
 }
 
-/**
- * The manifest's JSON text in fragments. Each entry has its own line, so that damage costs only the lines that it hits.
- * `supersededSha256s` identifies the manifests whose content this one includes.
- */
-export function* serializeManifest(manifest: Manifest, supersededSha256s: readonly string[]): Generator<string> {
-  yield JSON.stringify({ format: MANIFEST_FORMAT, version: FORMAT_VERSION, supersededSha256s }).slice(0, -1);
+/** The earlier manifests whose content a manifest includes, by SHA-256. */
+export interface ManifestAncestry {
+  supersededSha256s: string[];
+  /** Damaged ones, of which it includes what could be read. */
+  salvagedSha256s: string[];
+}
+
+/** The manifest's JSON text in fragments. Each entry has its own line, so that damage costs only the lines that it hits. */
+export function* serializeManifest(manifest: Manifest, ancestry?: ManifestAncestry): Generator<string> {
+  yield JSON.stringify({ format: MANIFEST_FORMAT, version: FORMAT_VERSION, ...ancestry }).slice(0, -1);
   for (const listName of LIST_NAMES) {
     yield `,\n"${listName}":[`;
     let separator = '';

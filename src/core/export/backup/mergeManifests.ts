@@ -1,20 +1,25 @@
-import { getMediaPaths, RECORDING_EDIT_FIELDS, type Recording } from '../../library/recording';
+import { getMediaPaths, getRecordingTime, RECORDING_EDIT_FIELDS, type Recording } from '../../library/recording';
 import { INCIDENT_EDIT_FIELDS, type Incident } from '../../sessions/incident';
 import { SESSION_EDIT_FIELDS, type Session } from '../../sessions/session';
 import { mergeEdits } from '../../storage/edits';
 import type { Manifest, RecordingEntry, SessionEntry } from './manifest';
 import { mergeTags, replaceRecordingTags, replaceSessionTags } from './mergeTags';
+import { combineTiedEdits } from './tiedEdits';
 import type { Transfer } from './transfer';
 
 function countKnownFields(recording: Recording): number {
   return Object.values(recording).filter((value) => value !== null).length;
 }
 
-/** Positive if `a` is more complete. A row that was rebuilt from its file has the trigger `unknown`. */
+/**
+ * Positive if `a` is more complete. A row that was rebuilt from its file has the trigger `unknown`, and as `createdAt`
+ * the file's modification time, which each copy makes later.
+ */
 function compareCompleteness(a: Recording, b: Recording): number {
   return (
     Number(b.trigger === 'unknown') - Number(a.trigger === 'unknown') ||
     getMediaPaths(a).length - getMediaPaths(b).length ||
+    getRecordingTime(b).epochMs - getRecordingTime(a).epochMs ||
     countKnownFields(a) - countKnownFields(b)
   );
 }
@@ -28,7 +33,8 @@ export function copyEdits(recording: Recording, editedRecording: Recording): Rec
 function mergeRecordings(primary: Recording, other: Recording): Recording {
   const baseRow = compareCompleteness(other, primary) > 0 ? other : primary;
   const isWatched = primary.isWatched || other.isWatched;
-  return copyEdits({ ...baseRow, isWatched }, mergeEdits(primary, other, RECORDING_EDIT_FIELDS));
+  const editedRow = mergeEdits(combineTiedEdits(primary, other), other, RECORDING_EDIT_FIELDS);
+  return copyEdits({ ...baseRow, isWatched }, editedRow);
 }
 
 function mergeIncidents(primaryIncidents: readonly Incident[], otherIncidents: readonly Incident[]): Incident[] {
@@ -42,9 +48,11 @@ function mergeIncidents(primaryIncidents: readonly Incident[], otherIncidents: r
 }
 
 function mergeSessions(primary: Session, other: Session): Session {
+  const deletedIds = new Set([...primary.deletedIncidentIds, ...other.deletedIncidentIds]);
   return {
     ...mergeEdits(primary, other, SESSION_EDIT_FIELDS),
-    incidents: mergeIncidents(primary.incidents, other.incidents),
+    incidents: mergeIncidents(primary.incidents, other.incidents).filter(({ id }) => !deletedIds.has(id)),
+    deletedIncidentIds: [...deletedIds].sort(),
   };
 }
 
@@ -64,13 +72,15 @@ function mergeRecordingEntries(primary: RecordingEntry, other: RecordingEntry): 
 /**
  * The one merge of export and import. The result has every row of both sides, and the later edit of each field. Merging
  * it with either side again changes nothing. `primary` wins where nothing else decides; the library is always primary.
+ * `destination` is the side that the result replaces.
  */
 export async function mergeManifests(
   primary: Manifest,
   other: Manifest,
   { yieldIfDue }: Pick<Transfer, 'yieldIfDue'>,
+  destination = primary,
 ): Promise<Manifest> {
-  const { tags, replacements } = mergeTags(primary.tags, other.tags);
+  const { tags, replacements } = mergeTags([...primary.tags.values(), ...other.tags.values()], destination.tags);
 
   async function mergeLists<Entry>(
     primaryEntries: ReadonlyMap<string, Entry>,
@@ -79,10 +89,11 @@ export async function mergeManifests(
     replaceTags: (entry: Entry) => Entry,
   ): Promise<Map<string, Entry>> {
     const entriesById = new Map<string, Entry>();
-    for (const [id, entry] of [...primaryEntries, ...otherEntries]) {
+    for (const [id, storedEntry] of [...primaryEntries, ...otherEntries]) {
       await yieldIfDue();
+      const entry = replaceTags(storedEntry);
       const primaryEntry = entriesById.get(id);
-      entriesById.set(id, replaceTags(primaryEntry ? mergeEntries(primaryEntry, entry) : entry));
+      entriesById.set(id, primaryEntry ? mergeEntries(primaryEntry, entry) : entry);
     }
     return entriesById;
   }

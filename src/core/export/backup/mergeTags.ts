@@ -3,32 +3,42 @@ import { getTagNameKey, TAG_EDIT_FIELDS, type Tag } from '../../library/tag';
 import type { Session } from '../../sessions/session';
 import { mergeEdits } from '../../storage/edits';
 
-/** Maps the id of each tag that a merge removed to the id of the tag that replaces it. */
+/** Maps each member of a tag's `aliasIds` to its `id`. */
 type TagReplacements = ReadonlyMap<string, string>;
 
+export function listTagIds({ id, aliasIds }: Tag): string[] {
+  return [id, ...aliasIds];
+}
+
 /**
- * Matches tags by id, so that a rename carries over, and then by name, because names are unique. Of two tags with one
- * name, the one from `primaryTags` stays.
+ * Merges the members of `tags` that share an id, so that a rename carries over, and then those that share a name, because
+ * names are unique. The earlier one wins a tie. An id of `destinationTags` stays, so that no row there has to change.
  */
 export function mergeTags(
-  primaryTags: ReadonlyMap<string, Tag>,
-  otherTags: ReadonlyMap<string, Tag>,
+  tags: readonly Tag[],
+  destinationTags: ReadonlyMap<string, Tag>,
 ): { tags: Map<string, Tag>; replacements: TagReplacements } {
-  const tags = new Map(primaryTags);
-  for (const [id, otherTag] of otherTags) tags.set(id, mergeEdits(tags.get(id) ?? otherTag, otherTag, TAG_EDIT_FIELDS));
-
-  const idsByNameKey = new Map<string, string>();
-  const replacements = new Map<string, string>();
-  for (const { id, name } of [...tags.values()]) {
-    const keptId = idsByNameKey.get(getTagNameKey(name));
-    if (keptId === undefined) {
-      idsByNameKey.set(getTagNameKey(name), id);
-    } else {
-      replacements.set(id, keptId);
-      tags.delete(id);
-    }
+  function mergePair(primary: Tag, other: Tag): Tag {
+    const { id, createdAt } = destinationTags.get(primary.id) ?? destinationTags.get(other.id) ?? primary;
+    const aliasIds = [...new Set([primary, other].flatMap(listTagIds))].filter((aliasId) => aliasId !== id).sort();
+    return { ...mergeEdits(primary, other, TAG_EDIT_FIELDS), id, aliasIds, createdAt };
   }
-  return { tags, replacements };
+
+  function mergeByKey(unmergedTags: readonly Tag[], listKeys: (tag: Tag) => string[]): Tag[] {
+    const tagsByKey = new Map<string, Tag>();
+    for (const tag of unmergedTags) {
+      const matches = new Set(listKeys(tag).flatMap((key) => tagsByKey.get(key) ?? []));
+      const mergedTag = [...matches, tag].reduce(mergePair);
+      for (const key of listKeys(mergedTag)) tagsByKey.set(key, mergedTag);
+    }
+    return [...new Set(tagsByKey.values())];
+  }
+
+  const mergedTags = mergeByKey(mergeByKey(tags, listTagIds), ({ name }) => [getTagNameKey(name)]);
+  return {
+    tags: new Map(mergedTags.map((tag) => [tag.id, tag])),
+    replacements: new Map(mergedTags.flatMap(({ id, aliasIds }) => aliasIds.map((aliasId) => [aliasId, id]))),
+  };
 }
 
 export function replaceRecordingTags(recording: Recording, replacements: TagReplacements): Recording {

@@ -2,8 +2,19 @@ import type { Recording } from '../../library/recording';
 
 export type FileProblem = 'fileMissing' | 'fileTruncated' | 'fileChanged' | 'fileUnreadable';
 export type EntryProblem = 'entryInvalid' | 'idDuplicated' | 'pathOutside' | 'pathMismatched';
-/** `libraryFileDamaged`: an export kept its own intact file instead of the library's. */
-export type OmissionReason = FileProblem | EntryProblem | 'libraryFileDamaged' | 'liteLimit' | 'historyUnreadable';
+/**
+ * - `libraryFileDamaged`: an export kept its own intact file instead of the library's.
+ * - `libraryFileUnplayable`: an export copied a damaged file, because it had no better one.
+ * - `photoSoundLost`: a photo was imported without its sound, whose file has a `FileProblem`.
+ */
+export type OmissionReason =
+  | FileProblem
+  | EntryProblem
+  | 'libraryFileDamaged'
+  | 'libraryFileUnplayable'
+  | 'photoSoundLost'
+  | 'liteLimit'
+  | 'historyUnreadable';
 
 /** An item that a transfer left out while it continued with the others. */
 export interface Omission {
@@ -44,6 +55,8 @@ export interface TransferSummary {
   tags: ChangeCounts;
   /** Recordings that the destination already had, and whose missing or damaged file was copied again. */
   repairedCount: number;
+  /** Added recordings that no manifest lists, so that they have no date, note or tags. */
+  recoveredCount: number;
   /** Manifests that were read only in part, or not at all. */
   damagedManifests: ManifestDamage[];
   omissions: Omission[];

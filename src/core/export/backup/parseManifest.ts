@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FORMAT_VERSION } from '../../storage/migrations/migrateRows';
 import { parseJson } from '../../storage/parseJson';
-import { EMPTY_MANIFEST, LIST_NAMES, MANIFEST_FORMAT, type Manifest } from './manifest';
+import { EMPTY_MANIFEST, MANIFEST_FORMAT, type Manifest, type ManifestAncestry } from './manifest';
 import { TransferError, type ManifestDamage, type Omission } from './outcome';
 import { parseEntries, type EntryLists } from './parseEntries';
 import type { Transfer } from './transfer';
@@ -10,35 +10,39 @@ const headerSchema = z.object({
   format: z.literal(MANIFEST_FORMAT),
   version: z.int().min(1),
   supersededSha256s: z.array(z.string()).catch([]),
+  salvagedSha256s: z.array(z.string()).catch([]),
 });
 const listSchema = z.array(z.unknown());
 const listsSchema = z.object({ tags: listSchema, sessions: listSchema, recordings: listSchema });
 
-export interface ParsedManifest {
+export interface ParsedManifest extends ManifestAncestry {
   /** Every entry that is valid. */
   manifest: Manifest;
-  supersededSha256s: readonly string[];
   rejectedEntries: Omission[];
   damageCause: ManifestDamage['cause'] | null;
 }
 
-export function createUnreadableManifest(damageCause: ManifestDamage['cause']): ParsedManifest {
-  return { manifest: EMPTY_MANIFEST, supersededSha256s: [], rejectedEntries: [], damageCause };
+function createUnreadableManifest(damageCause: ManifestDamage['cause']): ParsedManifest {
+  return { manifest: EMPTY_MANIFEST, supersededSha256s: [], salvagedSha256s: [], rejectedEntries: [], damageCause };
+}
+
+function getListName(entryLine: string): keyof EntryLists {
+  if (entryLine.startsWith('{"recording":')) return 'recordings';
+  return entryLine.startsWith('{"session":') ? 'sessions' : 'tags';
 }
 
 /** Rebuilds the JSON value of a damaged `serializeManifest` text from those of its lines that are intact. */
 async function parseIntactLines(text: string, transfer: Transfer): Promise<unknown> {
   const [headerLine, ...lines] = text.split(/,?\r?\n/);
   const lists: EntryLists = { tags: [], sessions: [], recordings: [] };
-  let currentList = lists.tags;
-  for (const line of lines) {
+  for (const line of lines.filter((candidate) => candidate.startsWith('{'))) {
     await transfer.yieldIfDue();
-    const listName = LIST_NAMES.find((name) => line === `"${name}":[`);
-    if (listName) currentList = lists[listName];
     const entry = parseJson(line);
-    if (entry !== undefined) currentList.push(entry);
+    if (entry !== undefined) lists[getListName(line)].push(entry);
   }
-  return { ...headerSchema.safeParse(parseJson(`${headerLine}}`)).data, ...lists };
+  const header = headerSchema.safeParse(parseJson(`${headerLine}}`)).data;
+  // Without a header `version` counts as 1. Migrations do not change the rows of a later version.
+  return { format: MANIFEST_FORMAT, version: 1, ...header, ...lists };
 }
 
 /** Reads a manifest of this or an earlier format version. Rejects with a `TransferError` for a later version. */
@@ -55,6 +59,7 @@ export async function parseManifest(text: string, transfer: Transfer): Promise<P
   return {
     ...(await parseEntries(lists, header.version, transfer)),
     supersededSha256s: header.supersededSha256s,
+    salvagedSha256s: header.salvagedSha256s,
     damageCause: isTextDamaged ? 'syntax' : null,
   };
 }

@@ -19,7 +19,8 @@ export async function readLibraryManifest(
 ): Promise<{ manifest: Manifest; damagedHistoryIds: string[] }> {
   const sessionEntries = new Map<string, SessionEntry>();
   const damagedHistoryIds: string[] = [];
-  for (const session of sessions.store.getState().sessions) {
+  const { sessions: endedSessions, emptySessions } = sessions.store.getState();
+  for (const session of [...endedSessions, ...emptySessions]) {
     await transfer.yieldIfDue();
     const history = encodedLevelsSchema.safeParse(await readHistoryText(keyValueStore, session.id)).data;
     if (history === undefined) damagedHistoryIds.push(session.id);

@@ -2,31 +2,33 @@ import type { FileReader, FileTree } from '../../../ports/files';
 import { getFileName } from '../../storage/paths';
 import { readFile, readSizeBytes } from '../fileAccess';
 import type { ExportDirectory } from './exportDirectory';
-import { EMPTY_MANIFEST, type Manifest } from './manifest';
+import { EMPTY_MANIFEST, type Manifest, type ManifestAncestry } from './manifest';
 import { mergeManifests } from './mergeManifests';
 import { TransferError, type ManifestDamage, type Omission } from './outcome';
-import { createUnreadableManifest, parseManifest, type ParsedManifest } from './parseManifest';
+import { parseManifest, type ParsedManifest } from './parseManifest';
 import type { Transfer } from './transfer';
 
 /** A manifest is parsed in memory. */
 export const MAX_MANIFEST_SIZE_BYTES = 64_000_000;
 /** Expo's `TextDecoder` is written in JavaScript, so a larger chunk would block rendering. */
 const READ_CHUNK_SIZE_BYTES = 32 * 1024;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface StoredManifests {
   /** The merge of everything that could be read. */
   manifest: Manifest;
   /** The manifests whose whole content is in `manifest`. A superseded one is also included in a later one. */
   intactManifests: { path: string; sha256: string; isSuperseded: boolean }[];
+  /** Of every other manifest. Only those that no later one has salvaged add to the next two lists. */
+  salvagedSha256s: string[];
   damagedManifests: ManifestDamage[];
   rejectedEntries: Omission[];
   /** Of the manifests that were parsed. */
   sizeBytes: number;
 }
 
-/** Resolves with `null` if the bytes are not UTF-8. A character that the end of the file cuts off is dropped. */
-async function readText(reader: FileReader, transfer: Transfer): Promise<string | null> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+/** Resolves with `null` if `decoder` rejects the bytes. A character that the end of the file cuts off is dropped. */
+async function readText(reader: FileReader, decoder: TextDecoder, transfer: Transfer): Promise<string | null> {
   const textChunks: string[] = [];
   for (let offset = 0; offset < reader.sizeBytes; offset += READ_CHUNK_SIZE_BYTES) {
     await transfer.yieldIfDue();
@@ -41,11 +43,17 @@ async function readText(reader: FileReader, transfer: Transfer): Promise<string 
 }
 
 async function readManifest(files: FileTree, path: string, transfer: Transfer): Promise<ParsedManifest> {
-  const text = await readFile(files, path, (reader) => readText(reader, transfer));
-  return text === null ? createUnreadableManifest('encoding') : parseManifest(text, transfer);
+  const decodeFile = (options: { fatal: boolean }): Promise<string | null> =>
+    readFile(files, path, (reader) => readText(reader, new TextDecoder('utf-8', options), transfer));
+  const text = await decodeFile({ fatal: true });
+  if (text !== null) return parseManifest(text, transfer);
+
+  const lines = (await decodeFile({ fatal: false }))!.split('\n');
+  const intactText = lines.filter((line) => !line.includes(REPLACEMENT_CHARACTER)).join('\n');
+  return { ...(await parseManifest(intactText, transfer)), damageCause: 'encoding' };
 }
 
-/** Reads and merges each manifest of `directories` that no intact one supersedes. */
+/** Reads and merges each manifest of `directories` that no intact one includes. */
 export async function readManifests(
   directories: readonly ExportDirectory[],
   transfer: Transfer,
@@ -53,18 +61,23 @@ export async function readManifests(
   const result: StoredManifests = {
     manifest: EMPTY_MANIFEST,
     intactManifests: [],
+    salvagedSha256s: [],
     damagedManifests: [],
     rejectedEntries: [],
     sizeBytes: 0,
   };
-  const supersededSha256s: string[] = [];
+  const ancestry: ManifestAncestry = { supersededSha256s: [], salvagedSha256s: [] };
 
   async function addManifest(files: FileTree, path: string): Promise<void> {
     const fileName = getFileName(path);
     const sizeBytes = await readSizeBytes(files, path);
     if (sizeBytes > MAX_MANIFEST_SIZE_BYTES) throw new TransferError({ type: 'manifestTooLarge', fileName, sizeBytes });
     const sha256 = await files.computeSha256(path);
-    if (supersededSha256s.includes(sha256)) {
+    if (ancestry.salvagedSha256s.includes(sha256)) {
+      result.salvagedSha256s.push(sha256);
+      return;
+    }
+    if (ancestry.supersededSha256s.includes(sha256)) {
       result.intactManifests.push({ path, sha256, isSuperseded: true });
       return;
     }
@@ -73,11 +86,13 @@ export async function readManifests(
     result.manifest = await mergeManifests(result.manifest, parsed.manifest, transfer);
     result.rejectedEntries = result.rejectedEntries.concat(parsed.rejectedEntries);
     result.sizeBytes += sizeBytes;
-    if (parsed.damageCause !== null) {
-      result.damagedManifests.push({ fileName, cause: parsed.damageCause });
-    } else if (parsed.rejectedEntries.length === 0) {
+    if (parsed.damageCause !== null) result.damagedManifests.push({ fileName, cause: parsed.damageCause });
+    if (parsed.damageCause !== null || parsed.rejectedEntries.length > 0) {
+      result.salvagedSha256s.push(sha256);
+    } else {
       result.intactManifests.push({ path, sha256, isSuperseded: false });
-      supersededSha256s.push(...parsed.supersededSha256s);
+      ancestry.supersededSha256s.push(...parsed.supersededSha256s);
+      ancestry.salvagedSha256s.push(...parsed.salvagedSha256s);
     }
   }
 

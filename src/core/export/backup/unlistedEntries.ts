@@ -1,14 +1,34 @@
 import { createRowFromPaths, groupMediaPathsById } from '../../library/mediaPaths';
-import { RECORDINGS_DIRECTORY } from '../../storage/paths';
+import { getExtension, getIdFromPath, getRecordingPath } from '../../storage/paths';
+import { readSizeBytes } from '../fileAccess';
 import type { MediaFiles } from './exportDirectory';
 import type { ImportEntry } from './importRecordings';
 import { createRecordingEntry, type Manifest } from './manifest';
+import type { Transfer } from './transfer';
 
-/** Entries for the media files of `source` that neither its manifests nor the library, both in `merged`, describe. */
-export function createUnlistedEntries(source: MediaFiles, merged: Manifest, nowMs: number): ImportEntry[] {
+function isRecordingPath(path: string): boolean {
+  return path === getRecordingPath(getIdFromPath(path), getExtension(path));
+}
+
+/** Entries for the media files of `sources` that neither their manifests nor the library, both in `merged`, describe. */
+export async function createUnlistedEntries(
+  sources: readonly MediaFiles[],
+  merged: Manifest,
+  nowMs: number,
+  transfer: Transfer,
+): Promise<ImportEntry[]> {
   const knownIds = new Set([...merged.recordings.keys()].map((id) => id.toLowerCase()));
-  const mediaPaths = [...source.storedPaths.keys()].filter((path) => path.startsWith(`${RECORDINGS_DIRECTORY}/`));
-  return [...groupMediaPathsById(mediaPaths)]
-    .filter(([id]) => !knownIds.has(id))
-    .map(([, paths]) => ({ ...createRecordingEntry(createRowFromPaths(paths, nowMs)), isUnlisted: true }));
+  const entries: ImportEntry[] = [];
+  for (const { files, storedPaths } of sources) {
+    const unlistedPaths = [...storedPaths.keys()].filter((path) => !knownIds.has(getIdFromPath(path)));
+    for (const [id, paths] of groupMediaPathsById(unlistedPaths.filter(isRecordingPath))) {
+      await transfer.yieldIfDue();
+      const row = createRowFromPaths(paths, nowMs);
+      // The copy reports a file that cannot be read.
+      for (const path of paths) row.sizeBytes += await readSizeBytes(files, storedPaths.get(path)!).catch(() => 0);
+      entries.push({ ...createRecordingEntry(row), isUnlisted: true });
+      knownIds.add(id);
+    }
+  }
+  return entries;
 }

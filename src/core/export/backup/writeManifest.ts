@@ -39,7 +39,7 @@ async function encodeInChunks(
 export async function assertManifestFits(manifest: Manifest, transfer: Transfer): Promise<void> {
   const entries = [...manifest.recordings.values()];
   const unhashedCount = entries.filter(({ recording, sha256ByPath }) => !(recording.filePath in sha256ByPath)).length;
-  const sizeBytes = await encodeInChunks(serializeManifest(manifest, []), transfer);
+  const sizeBytes = await encodeInChunks(serializeManifest(manifest), transfer);
   if (sizeBytes + unhashedCount * MAX_FILE_METADATA_BYTES > MAX_MANIFEST_SIZE_BYTES) {
     throw new TransferError({ type: 'libraryTooLarge' });
   }
@@ -52,15 +52,13 @@ export async function assertManifestFits(manifest: Manifest, transfer: Transfer)
 export async function writeManifest(
   directory: ExportDirectory,
   manifest: Manifest,
-  { intactManifests }: StoredManifests,
+  { intactManifests, salvagedSha256s }: StoredManifests,
   transfer: Transfer,
 ): Promise<void> {
   const { files, manifestFiles } = directory;
   const outputPath = getManifestPath(directory, (manifestFiles[0]?.generation ?? 0) + 1);
-  const fragments = serializeManifest(
-    manifest,
-    intactManifests.map(({ sha256 }) => sha256),
-  );
+  const supersededSha256s = intactManifests.map(({ sha256 }) => sha256);
+  const fragments = serializeManifest(manifest, { supersededSha256s, salvagedSha256s });
   let sizeBytes = 0;
   await writeFile(files, outputPath, async (appendBytes) => {
     sizeBytes = await encodeInChunks(fragments, transfer, appendBytes);

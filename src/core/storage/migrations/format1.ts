@@ -3,14 +3,18 @@ import { z } from 'zod';
 // The rows of storage format 1 and export format 1. This file is frozen, and imports no current schema. It names the
 // fields that a migration reads; the others pass through, and the current schema validates the result.
 
+/** Of a field that only later formats have, so that their rows do not pass as format 1. */
+const absentSchema = z.never().optional();
+
 export const settingsSchema = z.looseObject({
   values: z.looseObject({
     triggerMode: z.enum(['level', 'adaptive']).catch('level'),
     stopMinuteOfDay: z.number().nullable().catch(null),
+    hasStopTime: absentSchema,
   }),
 });
 
-export const tagSchema = z.looseObject({});
+export const tagSchema = z.looseObject({ updatedAtMs: absentSchema });
 
 export const recordingSchema = z.looseObject({
   kind: z.enum(['video', 'photo']),
@@ -37,6 +41,7 @@ export const sessionSchema = z.looseObject({
   gaps: z.array(z.looseObject({})),
   incidents: z.array(incidentSchema),
   loudestMoment: z.looseObject({}).nullable(),
+  updatedAtMs: absentSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
 

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Adapters } from '../../../ports/adapters';
 import type { KeyValueStore, KeyValueWrite } from '../../../ports/keyValueStore';
 import { readHistoryText } from '../../sessions/levelHistory';
@@ -8,6 +9,8 @@ import { FORMAT_VERSION, migrateRows } from './migrateRows';
 import { EMPTY_ROW_SET, TABLE_NAMES } from './migration';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
+/** A missing or damaged version counts as 1. Migrations do not change the rows of a later version. */
+const storedVersionSchema = z.coerce.number().int().min(1).catch(1);
 
 export const FORMAT_VERSION_WRITE: KeyValueWrite = { key: FORMAT_VERSION_KEY, value: String(FORMAT_VERSION) };
 
@@ -38,9 +41,10 @@ async function createMigrationWrites(
     readHistoryText: (sessionId) => readHistoryText(keyValueStore, sessionId),
   });
 
+  const storedRows = TABLE_NAMES.flatMap((tableName) => rows[tableName]);
   const writes: KeyValueWrite[] = [];
   for (const [index, row] of TABLE_NAMES.flatMap((tableName) => migratedRows[tableName]).entries()) {
-    if (row !== undefined) writes.push({ key: keys[index]!, value: JSON.stringify(row) });
+    if (row !== storedRows[index]) writes.push({ key: keys[index]!, value: JSON.stringify(row) });
     if (yielder.isDue()) await yielder.yieldToEventLoop();
   }
   return writes;
@@ -54,9 +58,7 @@ export async function migrateDatabase({
   keyValueStore,
   clock,
 }: Pick<Adapters, 'keyValueStore' | 'clock'>): Promise<void> {
-  const storedText = await keyValueStore.getValue(FORMAT_VERSION_KEY);
-  if (storedText === null) return keyValueStore.writeBatch([FORMAT_VERSION_WRITE]);
-  const storedVersion = Number(storedText);
+  const storedVersion = storedVersionSchema.parse(await keyValueStore.getValue(FORMAT_VERSION_KEY));
   if (storedVersion > FORMAT_VERSION) throw new NewerFormatError(storedVersion);
   if (storedVersion < FORMAT_VERSION) {
     const writes = await createMigrationWrites(keyValueStore, storedVersion, createYielder(clock));

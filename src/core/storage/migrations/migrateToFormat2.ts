@@ -49,6 +49,7 @@ function convertSession(session: format1.Session, historyText: string): object {
   return {
     ...session,
     incidents,
+    deletedIncidentIds: [],
     gaps: session.gaps.map((gap) => ({ ...gap, reason: 'unknown' })),
     restrictions: [],
     raisedBackgrounds: [],
@@ -99,7 +100,7 @@ export async function migrateToFormat2(rows: RowSet, { readHistoryText, yielder 
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   return {
     settings: await convertRows(rows.settings, format1.settingsSchema, yielder, convertSettings),
-    tag: await convertRows(rows.tag, format1.tagSchema, yielder, (tag) => ({ ...tag, updatedAtMs: {} })),
+    tag: await convertRows(rows.tag, format1.tagSchema, yielder, (tag) => ({ ...tag, aliasIds: [], updatedAtMs: {} })),
     session: await convertRows(rows.session, format1.sessionSchema, yielder, async (session) =>
       convertSession(session, await readHistoryText(session.id)),
     ),

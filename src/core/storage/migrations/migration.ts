@@ -14,7 +14,7 @@ export interface MigrationContext {
 }
 
 /**
- * Converts `rows` to the next format version. Each row keeps its index. An invalid row is returned as it is, so that
- * the caller's validation reports it.
+ * Converts `rows` to the next format version. Each row keeps its index. A row of a later version is returned as it is,
+ * and so is an invalid one, which the caller's validation reports.
  */
 export type Migration = (rows: RowSet, context: MigrationContext) => Promise<RowSet>;
