@@ -44,14 +44,14 @@ const OMISSION_TEXTS: Record<OmissionReason, { label: string; noun: string; hint
     hint: 'The export keeps its good copy. Import it to repair your library.',
   },
   libraryFileUnplayable: {
-    label: 'No good copy on this phone',
+    label: 'No good copy',
     noun: 'recording',
     hint: 'The damaged file was copied as it is. Importing an earlier export may repair it.',
   },
   photoSoundLost: {
-    label: 'A photo’s sound is missing or damaged',
+    label: 'A photo’s sound',
     noun: 'sound',
-    hint: 'The photo itself is in your library.',
+    hint: 'The sound’s file is missing or damaged. The photo itself is in your library.',
   },
   pathOutside: { label: 'Points outside the folder', noun: 'recording' },
   pathMismatched: { label: 'Points to another file', noun: 'recording' },

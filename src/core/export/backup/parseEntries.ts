@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createBlankRecording } from '../../library/blankRecording';
+import { copyValidFields } from '../../library/copyValidFields';
 import {
   findThumbnailPath,
   getKindFromPath,
@@ -9,7 +11,7 @@ import {
 import { tagSchema } from '../../library/tag';
 import { migrateRows } from '../../storage/migrations/migrateRows';
 import { EMPTY_ROW_SET } from '../../storage/migrations/migration';
-import { getExtension, getRecordingPath, getThumbnailPath } from '../../storage/paths';
+import { getExtension, getRecordingPath, getThumbnailPath, idSchema } from '../../storage/paths';
 import { recordingEntrySchema, sessionEntrySchema, type Manifest, type RecordingEntry } from './manifest';
 import type { Omission } from './outcome';
 import type { Transfer } from './transfer';
@@ -19,6 +21,14 @@ const OUTSIDE_PATH_PATTERN = /^[/\\]|^\w+:|(^|[/\\])\.\.([/\\]|$)/;
 
 const objectSchema = z.record(z.string(), z.unknown()).catch({});
 const historyEntrySchema = z.object({ session: z.object({ id: z.string() }), history: z.string() });
+const repairableEntrySchema = z.looseObject({
+  recording: z.looseObject({
+    id: idSchema,
+    kind: z.enum(['video', 'photo', 'audio']),
+    filePath: z.string(),
+    createdAt: z.iso.datetime(),
+  }),
+});
 
 /** The unvalidated lists of a manifest. */
 export type EntryLists = Record<keyof Manifest, unknown[]>;
@@ -43,6 +53,15 @@ async function migrateLists(lists: EntryLists, version: number, { yielder }: Tra
     sessions: sessionEntries.map((entry, index) => ({ ...entry, session: rows.session[index] })),
     recordings: recordingEntries.map((entry, index) => ({ ...entry, recording: rows.recording[index] })),
   };
+}
+
+/** Blanks the invalid fields of the entry's row. Returns `undefined` if one that identifies the recording is invalid. */
+function repairRecordingEntry(value: unknown): RecordingEntry | undefined {
+  const entry = repairableEntrySchema.safeParse(value).data;
+  if (!entry) return undefined;
+  const { id, kind, createdAt } = entry.recording;
+  const recording = copyValidFields(createBlankRecording(id, kind, Date.parse(createdAt)), entry.recording);
+  return recordingEntrySchema.safeParse({ ...entry, recording }).data;
 }
 
 function isMediaPathValid(recording: Recording, path: string): boolean {
@@ -74,16 +93,18 @@ export async function parseEntries(
     schema: z.ZodType<Entry>,
     getId: (entry: Entry) => string,
     findProblem?: (entry: Entry) => Omission | null,
+    repairEntry?: (value: unknown) => Entry | undefined,
   ): Promise<Map<string, Entry>> {
     const entriesById = new Map<string, Entry>();
     for (const [index, value] of migratedLists[listName].entries()) {
       await transfer.yieldIfDue();
-      const { data: entry, error } = schema.safeParse(value);
+      const { data, error } = schema.safeParse(value);
       if (error) {
         const subject = [`${listName}[${index}]`, ...error.issues[0]!.path].join('.');
         rejectedEntries.push({ reason: 'entryInvalid', subject });
-        continue;
       }
+      const entry = data ?? repairEntry?.(value);
+      if (entry === undefined) continue;
       const id = getId(entry);
       const problem = findProblem?.(entry);
       if (problem) rejectedEntries.push(problem);
@@ -96,7 +117,13 @@ export async function parseEntries(
   const manifest = {
     tags: await parseList('tags', tagSchema, (tag) => tag.id),
     sessions: await parseList('sessions', sessionEntrySchema, ({ session }) => session.id),
-    recordings: await parseList('recordings', recordingEntrySchema, ({ recording }) => recording.id, findPathProblem),
+    recordings: await parseList(
+      'recordings',
+      recordingEntrySchema,
+      ({ recording }) => recording.id,
+      findPathProblem,
+      repairRecordingEntry,
+    ),
   };
   return { manifest, rejectedEntries };
 }
