@@ -1,7 +1,8 @@
 import { startInterval } from '../../src/core/time/timers';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { launchArmedApp, listTemporaryPaths } from '../harness/captureDriver';
+import { CLIP_LENGTH_MS, findSoundInRecordings, launchArmedApp, LEAD_IN_MS, listTemporaryPaths } from '../harness/captureDriver';
 import { findSoundTimesSec } from '../harness/savedMedia';
+import { SETTLE_MS } from '../harness/testPhone';
 
 test('after 5 minutes a new temporary audio file replaces the old one', async () => {
   const { phone } = await launchArmedApp();
@@ -34,4 +35,32 @@ test('a clip that runs across the fifth minute keeps its sound', async () => {
   await app.phone.advanceBy(121_000);
 
   expect(await findSoundTimesSec(app.phone, app.getRecordings()[0]!, 95)).toHaveLength(3);
+});
+
+describe('when the rotation is due', () => {
+  /** The file starts 200 ms after Arm, so the next buffer completes its fifth minute. */
+  async function launchBeforeRotation() {
+    const app = await launchArmedApp();
+    await app.phone.advanceBy(5 * MINUTE_MS + 100 - LEAD_IN_MS);
+    return app;
+  }
+
+  test('a sound whose onset is below the threshold is whole, with its pre-roll', async () => {
+    const app = await launchBeforeRotation();
+
+    await app.phone.makeSound(45, 200);
+    await app.captureSound(80);
+
+    expect(await findSoundInRecordings(app, 80)).toEqual([[1.8, 1.9, 2]]);
+  });
+
+  test('a sound whose buffers a busy JS thread delays is whole, with its pre-roll', async () => {
+    const app = await launchBeforeRotation();
+
+    app.phone.microphone.delayDelivery(700);
+    app.phone.acousticScene.startSound(80, 300, 300);
+    await app.phone.advanceBy(CLIP_LENGTH_MS + 2 * SETTLE_MS);
+
+    expect(await findSoundInRecordings(app, 80)).toEqual([[1.8, 1.9, 2]]);
+  });
 });

@@ -137,13 +137,3 @@ test("a look-back recording is dated by its sound, and its length counts from th
 
   expect(app.getRecordings()[0]).toMatchObject({ createdAt, triggerLevel: CLAP_LEVEL, preRollSec: 2, durationSec: 9 });
 });
-
-test('in Sound mode, a sound in a cooldown that a gap interrupts is recorded up to the gap', async () => {
-  const app = await launchRecordingApp({ settings: { mode: 'audio' } }, CLIP_LENGTH_MS + 1000);
-  await app.phone.makeSound(CLAP_LEVEL);
-
-  app.phone.microphone.beginInterruption();
-  await app.phone.advanceBy(SETTLE_MS);
-
-  expect(await findSoundInRecordings(app, CLAP_LEVEL)).toEqual([[], [1.8, 1.9, 2]]);
-});

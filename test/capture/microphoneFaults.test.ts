@@ -61,6 +61,18 @@ describe('a microphone that delivers zeros', () => {
     expect(app.getState()).toMatchObject({ phase: 'armed', gap: expectedGap });
   });
 
+  test.each([13_000, NO_SIGNAL_TIMEOUT_MS])('for %i ms is followed by a clip of the next sound', async (durationMs) => {
+    const app = await launchArmedApp({ platform: 'android', settings: { triggerMode: 'adaptive' } });
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(durationMs);
+    app.phone.microphone.endInterruption();
+    await app.phone.advanceBy(SETTLE_MS);
+
+    await app.captureSound(80);
+
+    expect(app.getRecordings()).toMatchObject([{ kind: 'video', triggerLevel: 80, isSilent: false }]);
+  });
+
   test('is not a background below the scale of the meter', async () => {
     const app = await launchArmedApp();
 
@@ -100,6 +112,17 @@ test('an audio recording ends at a dropout and continues in a new one', async ()
 
   expect(app.getRecordings().map(({ durationSec }) => durationSec)).toEqual([2.5, 4]);
   expect(await findSoundInRecordings(app, 90)).toEqual([[], [0, 0.1]]);
+});
+
+test("a sound just after a dropout that ended a photo's sound gets the next photo", async () => {
+  const app = await launchRecordingApp({ settings: { mode: 'photo' } }, 0);
+  app.phone.microphone.startDropout(400);
+  await app.phone.advanceBy(1000);
+
+  await app.captureSound(90);
+  await app.phone.advanceBy(SETTLE_MS);
+
+  expect((await findSoundInRecordings(app, 90)).map(({ length }) => length)).toEqual([0, 3]);
 });
 
 test('buffers that a busy JS thread delays do not split a clip', async () => {

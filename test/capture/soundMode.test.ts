@@ -148,6 +148,19 @@ test('listening stays paused until the last of two players has stopped', async (
   expect(app.getPhase()).toBe('paused');
 });
 
+test('the echo of playback starts no recording', async () => {
+  const app = await launchArmedApp({ settings });
+  const resumeListening = app.capture.pauseForPlayback();
+  app.phone.acousticScene.startSound(95, 2500);
+  await app.phone.advanceBy(2000);
+
+  app.phone.setVisibility('background');
+  resumeListening();
+  await app.phone.advanceBy(SETTLE_MS);
+
+  expect(app.getPhase()).toBe('armed');
+});
+
 describe('locked, on iOS', () => {
   test('a call pauses the session until it ends', async () => {
     const app = await launchLockedApp('ios');
@@ -199,6 +212,16 @@ describe('locked, on Android', () => {
 
     expect(app.getPhase()).toBe('armed');
     expect(await listGapReasons(app)).toEqual(['userPause']);
+  });
+
+  test("the user's pause of a manual recording leaves no notice of a microphone fault", async () => {
+    const app = await launchIdleApp({ platform: 'android', settings });
+    await app.requestStart('record');
+    await app.phone.advanceBy(SETTLE_MS);
+
+    app.phone.microphone.pressNotificationButton('pause');
+
+    expect(app.getNoticeKinds()).toEqual([]);
   });
 
   test('the notification stops claiming to listen when a restart has failed', async () => {

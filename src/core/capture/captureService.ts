@@ -93,7 +93,7 @@ export function createCaptureService(dependencies: Dependencies): CaptureService
   const store = createCaptureStore(actor, conditions, gap);
   const view = createCaptureView(dependencies, settings);
   connectCaptureDevices(devices, { state: store, view, settings, permissions, appVisibility }, editionLimits);
-  connectFileRotation(audioStream, triggerStream, store);
+  connectFileRotation(clock, audioStream, triggerStream, store);
   connectNoticeExpiry(dependencies, store, quota);
   // Sound mode starts in the foreground, and its clips in the background take this fix.
   store.subscribe(({ activeSettings }, previous) => {

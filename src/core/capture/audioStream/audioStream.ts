@@ -11,6 +11,8 @@ import { startWatchdog, type Watchdog } from './watchdog';
 export const NO_SIGNAL_TIMEOUT_MS = 30_000;
 /** After a longer time without a buffer, the recorder's file is assumed to have stalled too. */
 const MAX_DELIVERY_DELAY_MS = 500;
+/** The input stays paused this long after playback, which covers output and input latency and the echo. */
+const PLAYBACK_DECAY_MS = 500;
 
 /** The reasons for which the app itself discards the input. */
 export type PauseReason = 'playback' | 'userPause';
@@ -29,7 +31,7 @@ export interface SoundtrackFile extends RecorderFile {
 
 /** The microphone as timed buffers and gaps. It recovers from every gap by itself. */
 export interface AudioStream {
-  /** Changes before the buffer that ends a gap is delivered. `null` while the stream is off. */
+  /** The open gap. It closes before the next buffer is delivered, and when the mode becomes `off`. */
   gap: Observable<AudioGap | null>;
   subscribeToBuffers: (listener: (buffer: AudioBuffer) => void) => Unsubscribe;
   /** A pause leaves the recorder started, because iOS could not start it again in the background. */
@@ -58,8 +60,11 @@ export function createAudioStream(
   let watchdog: Watchdog | null = null;
   let pauseReason: PauseReason | null = null;
   let isInterrupted = false;
-  let hasInputChanged = false;
+  /** True if a resume cannot repair the recorder. */
+  let needsRestart = false;
+  let playbackDecayEndMs = -Infinity;
   let lastSampleMs = 0;
+  /** The duration of the current run of constant buffers. */
   let constantMs = 0;
 
   function openGap(reason: AudioGap['reason'], startMs = lastSampleMs): void {
@@ -77,9 +82,10 @@ export function createAudioStream(
   }
 
   function handleRecorderBuffer(arrival: RecorderBuffer): void {
-    isInterrupted = hasInputChanged = false;
+    isInterrupted = needsRestart = false;
     watchdog?.reportBuffer();
     if (arrival.isFirst) timeline = createBufferTimeline();
+    if (arrival.arrivalMs <= playbackDecayEndMs) return;
     const result = timeline.addArrival(arrival);
     if (result.isAfterDropout) openGap('noBuffers');
     for (const buffer of result.buffers) {
@@ -91,14 +97,20 @@ export function createAudioStream(
   function retryInput(): void {
     const reason = gap.getState()?.reason;
     if (reason === undefined || pauseReason !== null) return;
-    // iOS refuses a start in the background, and a resume is enough for a recorder that the system suspended.
-    const mustResume = appVisibility.getState() === 'background' || reason === 'interruption' || reason === 'userPause';
-    if (mustResume && !hasInputChanged) recorder.resume();
-    else recorder.restart();
+    const isSuspendedBySystem = reason === 'interruption' || reason === 'userPause';
+    // iOS refuses a start in the background. Only Android's events set `needsRestart`.
+    if (needsRestart || (appVisibility.getState() === 'foreground' && !isSuspendedBySystem)) recorder.restart();
+    else recorder.resume();
+  }
+
+  /** The watchdog does not tick in a suspended app, or without buffers in the background on Android. */
+  function detectMissedStall(): void {
+    if (!isInputPaused(gap.getState()) && watchdog?.isBufferOverdue()) openGap('noBuffers');
   }
 
   function restartWatchdog(): void {
     watchdog?.stopWatching();
+    watchdog = null;
     if (recorder.getMode() === 'off') return;
     watchdog = startWatchdog(clock, {
       getStatus() {
@@ -120,9 +132,18 @@ export function createAudioStream(
 
   function handleInterruption(interruption: AudioInterruption): void {
     if (recorder.getMode() === 'off') return;
+    detectMissedStall();
     isInterrupted = interruption === 'inputLost';
-    hasInputChanged = interruption === 'inputChanged';
-    if (hasInputChanged && pauseReason === null) openGap('noBuffers');
+    needsRestart = interruption === 'inputChanged';
+    if (needsRestart && pauseReason === null) openGap('noBuffers');
+    applySuspension();
+  }
+
+  function changePauseReason(nextPauseReason: PauseReason | null): void {
+    if (pauseReason === 'playback') playbackDecayEndMs = clock.getMonotonicMs() + PLAYBACK_DECAY_MS;
+    pauseReason = nextPauseReason;
+    detectMissedStall();
+    if (pauseReason === 'userPause' && gap.getState()?.reason === 'noBuffers') needsRestart = true;
     applySuspension();
   }
 
@@ -146,7 +167,9 @@ export function createAudioStream(
   recorder.subscribeToBuffers(handleRecorderBuffer);
   microphone.subscribeToInterruptions(handleInterruption);
   appVisibility.subscribe((visibility) => {
-    if (visibility === 'foreground' && isInputPaused(gap.getState())) retryInput();
+    if (visibility === 'background') return;
+    detectMissedStall();
+    if (isInputPaused(gap.getState())) retryInput();
   });
 
   return {
@@ -157,9 +180,7 @@ export function createAudioStream(
     restartRecorder: () => recorder.restart(),
     configureStream(mode, nextPauseReason) {
       if (mode !== recorder.getMode()) changeMode(mode);
-      if (mode === 'off' || nextPauseReason === pauseReason) return;
-      pauseReason = nextPauseReason;
-      applySuspension();
+      if (mode !== 'off' && nextPauseReason !== pauseReason) changePauseReason(nextPauseReason);
     },
     claimFile() {
       const file = isInputPaused(gap.getState()) ? null : recorder.claimFile();

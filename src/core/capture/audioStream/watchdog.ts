@@ -18,6 +18,8 @@ interface WatchedInput {
 
 export interface Watchdog {
   reportBuffer(): void;
+  /** True from `MIN_RETRY_DELAY_MS` after the last buffer, whether or not a tick has run. */
+  isBufferOverdue(): boolean;
   stopWatching: CancelTimer;
 }
 
@@ -28,6 +30,8 @@ export interface Watchdog {
 export function startWatchdog(clock: Clock, input: WatchedInput): Watchdog {
   let idleMs = 0;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
+  // Epoch time, because the monotonic clock can stop while the phone sleeps.
+  let lastBufferEpochMs = clock.getEpochMs();
 
   function handleTick(): void {
     const status = input.getStatus();
@@ -43,7 +47,9 @@ export function startWatchdog(clock: Clock, input: WatchedInput): Watchdog {
     reportBuffer() {
       idleMs = 0;
       retryDelayMs = MIN_RETRY_DELAY_MS;
+      lastBufferEpochMs = clock.getEpochMs();
     },
+    isBufferOverdue: () => clock.getEpochMs() - lastBufferEpochMs >= MIN_RETRY_DELAY_MS,
     stopWatching: startInterval(clock, TICK_INTERVAL_MS, handleTick),
   };
 }

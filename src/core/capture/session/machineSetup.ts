@@ -128,18 +128,25 @@ export function createMachineSetup(dependencies: MachineDependencies) {
         quietStartMs: clock.getMonotonicMs(),
       })),
       restartQuietPeriod: assign({ quietStartMs: ({ event }) => getReading(event).endMs }),
-      /** Records a clip of only the recent readings, which the end of the gap will discard. */
+      /** Saves the recent readings as an audio recording, in every mode, because no camera filmed them. */
       saveMissedSound({ context }) {
-        const clipStart = getFiringStart(context, findMissedFiring(context)!);
-        const request = createCaptureRequest({ ...context, clipStart }, conditions, triggerStream.getRecentReadings());
+        const readings = triggerStream.getRecentReadings();
+        const firing = findMissedFiring(context);
+        const hasUnsavedAudio = readings.some((reading) => isCapturedAfter(reading, context.phaseStartMs));
+        const isBlocked = conditions.findClipBlocker(context) !== null || conditions.isAtLimit('audio');
+        if (firing === undefined || !hasUnsavedAudio || isBlocked) return;
+        const clipStart = getFiringStart(context, firing);
+        const request = createCaptureRequest({ ...context, clipStart }, conditions, readings);
         const stopController = new AbortController();
-        void runClip({ ...request, hasSound: true }, stopController.signal);
+        void runClip({ ...request, kind: 'audio', hasSound: true }, stopController.signal);
         stopController.abort();
       },
 
-      /** A session logs the gap instead. */
+      /** A session logs the gap instead, and a pause that the user caused needs no notice. */
       reportManualInterruption({ context }) {
-        if (context.sessionLog === null) notices.addNotice('recordingInterrupted');
+        const reason = conditions.getGap()?.reason;
+        const isMicrophoneFault = reason === 'interruption' || reason === 'noBuffers';
+        if (context.sessionLog === null && isMicrophoneFault) notices.addNotice('recordingInterrupted');
       },
       /** A session goes on measuring instead. */
       endBlockedManualRecording: enqueueActions(({ context, enqueue }) => {

@@ -83,7 +83,12 @@ export function createSessionMachine(dependencies: MachineDependencies) {
       },
       betweenClips: {
         id: 'betweenClips',
-        on: { reading: { guard: 'canContinue', target: 'startingClip', actions: 'startClipAtReading' } },
+        on: {
+          reading: [
+            { guard: 'canContinue', target: 'startingClip', actions: 'startClipAtReading' },
+            { target: '#cooldown' },
+          ],
+        },
         after: {
           microphoneTimeout: {
             guard: and(['isManualVideo', 'canContinue']),
@@ -107,12 +112,10 @@ export function createSessionMachine(dependencies: MachineDependencies) {
         },
         { guard: 'isCooldownOver', target: 'armed' },
       ],
-      inputPaused: {
-        guard: and(['isSoundMode', 'hasMissedSound', 'canRecord']),
-        target: 'armed',
-        actions: 'saveMissedSound',
-      },
-      record: { target: 'starting', actions: assign({ trigger: 'manual' }) },
+      // Each of these prevents the look-back.
+      inputPaused: { guard: 'hasMissedSound', target: 'armed', actions: 'saveMissedSound' },
+      record: { target: 'starting', actions: ['saveMissedSound', assign({ trigger: 'manual' })] },
+      end: { target: '#idle', actions: ['saveMissedSound', 'reportEnd'] },
     },
   });
 
@@ -120,7 +123,7 @@ export function createSessionMachine(dependencies: MachineDependencies) {
     context: INITIAL_CONTEXT,
     initial: 'idle',
     states: {
-      idle: { entry: assign(() => INITIAL_CONTEXT), on: { start: { target: 'active', actions: 'applyStart' } } },
+      idle: { id: 'idle', entry: assign(() => INITIAL_CONTEXT), on: { start: { target: 'active', actions: 'applyStart' } } },
       active: {
         invoke: { src: 'monitorLimits', input: ({ context }) => context.limits },
         on: {
