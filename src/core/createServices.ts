@@ -1,7 +1,11 @@
+import { createCapturePipeline } from './capture/capturePipeline';
 import { createCaptureService, type CaptureService } from './capture/captureService';
 import { createQuota } from './capture/limits/quota';
-import { createSavingServices, type SavingServices } from './capture/saving/savingServices';
-import { createScreenDimmer, type ScreenDimmer } from './capture/screenDimmer';
+import { createCameraFiles, type CameraFiles } from './capture/saving/cameraFiles';
+import { createCaptureRecovery } from './capture/saving/captureRecovery';
+import { createSaveQueue, type SaveQueue } from './capture/saving/saveQueue';
+import { createSaveSteps } from './capture/saving/saveSteps';
+import { createScreenDimmer, type ScreenDimmer } from './capture/devices/screenDimmer';
 import { createContactService, type ContactService } from './contact/contactService';
 import { EDITION_LIMITS, type EditionLimits, type QuotaCounts } from './edition';
 import { createBackupService, type BackupService } from './export/backup/backupService';
@@ -23,7 +27,7 @@ import { createSimilarityService, type SimilarityService } from './similarity/si
 import type { Adapters } from '../ports/adapters';
 import type { Observable } from '../ports/observable';
 
-export interface Services extends SavingServices {
+export interface Services {
   adapters: Adapters;
   editionLimits: EditionLimits;
   launcher: Launcher;
@@ -37,6 +41,8 @@ export interface Services extends SavingServices {
   sharing: SharingService;
   sessions: SessionService;
   incidents: IncidentService;
+  cameraFiles: CameraFiles;
+  saveQueue: SaveQueue;
   quota: Observable<QuotaCounts>;
   screenDimmer: ScreenDimmer;
   capture: CaptureService;
@@ -46,54 +52,38 @@ export interface Services extends SavingServices {
   contact: ContactService;
 }
 
-/** Builds the core on `adapters`. Each factory's parameter type names the dependencies that it uses. */
+/** Builds the core on `adapters`. Each service receives only the services that it uses. */
 export function createServices(adapters: Adapters): Services {
   followDeviceTimeZone(adapters);
-  const state = {
-    editionLimits: EDITION_LIMITS[adapters.buildConfig.edition],
-    notices: createNotices(adapters.clock),
-    settings: createSettingsService(adapters),
-    permissionService: createPermissionService(adapters),
-    library: createLibraryIndex(adapters),
-    sessions: createSessionService(adapters),
-    personalDetails: createPersonalDetailsService(adapters),
-  };
-  const operations = {
-    recordings: createRecordingService({ ...adapters, ...state }),
-    incidents: createIncidentService({ ...adapters, ...state }),
-    tags: createTagService({ ...adapters, ...state }),
-    similarity: createSimilarityService({ ...adapters, ...state }),
-    sharing: createSharingService({ ...adapters, ...state }),
-  };
-  const saving = createSavingServices({ ...adapters, ...state, ...operations });
-  const quota = createQuota(state.library, saving.saveQueue);
+  const editionLimits = EDITION_LIMITS[adapters.buildConfig.edition];
+  const notices = createNotices(adapters.clock);
+  const settings = createSettingsService(adapters);
+  const permissionService = createPermissionService(adapters);
+  const library = createLibraryIndex(adapters);
+  const sessions = createSessionService(adapters);
+  const personalDetails = createPersonalDetailsService(adapters);
+
+  const recordings = createRecordingService({ ...adapters, library });
+  const incidents = createIncidentService({ ...adapters, sessions, library });
+  const tags = createTagService({ ...adapters, library });
+  const similarity = createSimilarityService({ ...adapters, library });
+  const sharing = createSharingService({ ...adapters, permissionService });
+
+  const cameraFiles = createCameraFiles(adapters);
+  const saveSteps = createSaveSteps({ ...adapters, library, cameraFiles });
+  const saveQueue = createSaveQueue({ ...adapters, cameraFiles, saveSteps, recordings });
+  const captureRecovery = createCaptureRecovery({ ...adapters, library, notices, saveSteps, saveQueue });
+  const quota = createQuota(library, saveQueue);
+  const launcher = createLauncher({ ...adapters, settings, permissionService, personalDetails, sessions, library, recordings, sharing, captureRecovery, notices });
+  const { waitForLaunch } = launcher;
+
+  const pipeline = createCapturePipeline(adapters, { editionLimits, quota, permissions: permissionService.store, cameraFiles, saveQueue, recordings, notices });
   const screenDimmer = createScreenDimmer(adapters);
-  const launcher = createLauncher({ ...adapters, ...state, ...operations, ...saving });
-  const dependencies = {
-    ...adapters,
-    ...state,
-    ...operations,
-    ...saving,
-    screenDimmer,
-    quota,
-    waitForLaunch: launcher.waitForLaunch,
-  };
-  const capture = createCaptureService(dependencies);
-  const backup = createBackupService(dependencies);
-  const diary = createDiaryService({ ...dependencies, captureStore: capture.store });
+  const capture = createCaptureService(adapters, pipeline, { editionLimits, quota, settings: settings.store, permissionService, sessions, sharing, notices, screenDimmer, waitForLaunch });
+
+  const backup = createBackupService({ ...adapters, library, recordings, sessions, editionLimits, quota, waitForLaunch });
+  const diary = createDiaryService({ ...adapters, captureStore: capture.store, personalDetails, sharing, editionLimits, waitForLaunch });
   connectKeepAwake(adapters, capture.store, backup.store, diary.isArchiving);
 
-  return {
-    adapters,
-    ...state,
-    ...operations,
-    ...saving,
-    screenDimmer,
-    quota,
-    launcher,
-    capture,
-    diary,
-    backup,
-    contact: createContactService(adapters),
-  };
+  return { adapters, editionLimits, launcher, notices, settings, permissionService, library, recordings, tags, similarity, sharing, sessions, incidents, cameraFiles, saveQueue, quota, screenDimmer, capture, diary, personalDetails, backup, contact: createContactService(adapters) };
 }

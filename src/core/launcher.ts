@@ -14,6 +14,7 @@ import type { PermissionService } from './permissionService';
 import type { SessionService } from './sessions/sessionService';
 import type { SettingsService } from './settings/settingsService';
 import { migrateDatabase, NewerFormatError } from './storage/migrations/migrateDatabase';
+import { waitForState } from './waitForState';
 
 /**
  * Screens show from `loadingLibrary` on, so the camera never waits for the library. `unreadable` and `newerFormat` are
@@ -42,20 +43,20 @@ type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'logErr
 };
 
 export function createLauncher(dependencies: Dependencies): Launcher {
-  const { settings, permissionService, library, sessions, captureRecovery, notices, logError } = dependencies;
+  const { files, keyValueStore, clock, logError, notices, permissionService, captureRecovery } = dependencies;
+  const { settings, personalDetails, sessions, library, recordings, sharing } = dependencies;
   const store = createStore<LaunchStatus>(() => 'loadingSettings');
   const mutex = new Mutex();
-  const launch = new Promise<void>((resolve) => store.subscribe((status) => status === 'ready' && resolve()));
 
   function reportDamage({ damagedRowCount }: { damagedRowCount: number }): void {
     notices.addNotice('rowDamaged', damagedRowCount);
   }
 
   async function loadRows(): Promise<PendingCapture[]> {
-    await Promise.all([migrateDatabase(dependencies), permissionService.refreshStatuses()]);
+    await Promise.all([migrateDatabase({ keyValueStore, clock }), permissionService.refreshStatuses()]);
     reportDamage(await settings.loadSettings());
     store.setState('loadingLibrary');
-    reportDamage(await dependencies.personalDetails.loadDetails());
+    reportDamage(await personalDetails.loadDetails());
     reportDamage(await sessions.loadSessions());
     reportDamage(await library.loadRows());
     return captureRecovery.loadCaptures();
@@ -65,10 +66,10 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     const captures = await captureRecovery.collectInputs(storedCaptures);
     try {
       const pendingIds = new Set(captures.flatMap(({ id }) => [id, getSeparateAudioId(id)]));
-      const { restoredCount, missingCount } = await reconcileLibrary(dependencies, pendingIds);
+      const { restoredCount, missingCount } = await reconcileLibrary({ clock, files, keyValueStore, logError, library }, pendingIds);
       notices.addNotice('recordingRecovered', restoredCount);
       notices.addNotice('fileMissing', missingCount);
-      await dependencies.sharing.deleteSharedCopies();
+      await sharing.deleteSharedCopies();
     } finally {
       // `reconcileLibrary` would remove a row that is committed after its directory listing.
       captureRecovery.saveCaptures(captures);
@@ -89,8 +90,8 @@ export function createLauncher(dependencies: Dependencies): Launcher {
       return;
     }
     store.setState('ready');
-    void dependencies.recordings.repairThumbnails();
+    void recordings.repairThumbnails();
   }
 
-  return { store, waitForLaunch: () => launch, launchApp: () => mutex.runExclusive(launchApp) };
+  return { store, waitForLaunch: () => waitForState(store, 'ready'), launchApp: () => mutex.runExclusive(launchApp) };
 }

@@ -1,27 +1,26 @@
 import type { Adapters } from '../../ports/adapters';
 import type { Observable } from '../../ports/observable';
 import type { TriggerConfig } from '../audio/trigger';
-import type { QuotaCounts } from '../edition';
-import { createAudioStream } from './audioStream/audioStream';
-import { createRecorder } from './audioStream/recorder';
+import type { EditionLimits, QuotaCounts } from '../edition';
+import type { SharingService } from '../library/sharing';
+import type { Notices } from '../notices';
+import type { PermissionService } from '../permissionService';
+import type { SessionService } from '../sessions/sessionService';
+import type { Settings } from '../settings/settings';
 import type { CameraStatus } from './camera/cameraConnection';
-import { createCameraController } from './camera/cameraController';
-import { connectCaptureDevices } from './captureDevices';
+import type { CapturePipeline } from './capturePipeline';
 import { createCaptureStore, type CaptureState } from './captureState';
 import { createCaptureView, type CaptureView } from './captureView';
-import { createFindLocation } from './clips/findLocation';
-import { recordClip, type ClipDependencies } from './clips/recordClip';
-import { connectFileRotation } from './fileRotation';
-import { monitorLimits } from './limits/monitorLimits';
+import { connectBackgroundStatus } from './devices/backgroundStatus';
+import { connectCaptureDevices } from './devices/captureDevices';
+import { connectFileRotation } from './devices/fileRotation';
+import type { ScreenDimmer } from './devices/screenDimmer';
+import { checkStart } from './limits/checkStart';
 import { createMeter } from './meter';
-import { connectNoticeExpiry } from './noticeExpiry';
-import type { CameraFiles } from './saving/cameraFiles';
-import type { ScreenDimmer } from './screenDimmer';
-import { createConditions } from './session/conditions';
-import { startSessionActor } from './session/sessionActor';
-import { connectAudio, connectSaveQueue, connectSystem } from './session/sessionInputs';
-import { createRequestStart, type RequestStart, type StartDependencies } from './startRequest';
-import { createTriggerStream, type AudioReading } from './triggerStream';
+import { connectNoticeExpiry } from './session/noticeExpiry';
+import { startSessionLog } from './session/sessionLog';
+import { createRequestStart, type RequestStart } from './session/startRequest';
+import type { AudioReading } from './triggerStream';
 
 /** What screens read of capture, and the user's commands. */
 export interface CaptureService {
@@ -47,71 +46,74 @@ export interface CaptureService {
   setFocusedScreen(screen: CaptureView['screen']): void;
   /** In Idle, meters with `config` instead of the saved trigger, until it is called with `null`. */
   previewTrigger(config: TriggerConfig | null): void;
-  /** Pauses listening until every such call's result has been called. */
+  /** Returns the function that ends this pause. Listening resumes when every such pause has ended. */
   pauseForPlayback: () => () => void;
 }
 
-type Dependencies = StartDependencies &
-  Omit<ClipDependencies, 'audioStream' | 'triggerStream' | 'cameraController' | 'findLocation'> &
-  Pick<Adapters, 'microphone' | 'beeper' | 'display' | 'motionSensor' | 'location' | 'backgroundListening'> & {
-    quota: Observable<QuotaCounts>;
-    cameraFiles: CameraFiles;
-    screenDimmer: ScreenDimmer;
-  };
+interface CaptureServices {
+  editionLimits: EditionLimits;
+  quota: Observable<QuotaCounts>;
+  settings: Observable<Settings>;
+  permissionService: PermissionService;
+  sessions: SessionService;
+  sharing: SharingService;
+  notices: Notices;
+  screenDimmer: ScreenDimmer;
+  waitForLaunch: () => Promise<void>;
+}
 
-/**
- * Connects the parts through which a sound passes, in this order: `audioStream` (buffers and gaps), `triggerStream`
- * (readings), the session machine (capture requests), `recordClip` (pending captures) and `saveQueue` (recordings).
- */
-export function createCaptureService(dependencies: Dependencies): CaptureService {
-  const { clock, logError, appVisibility, editionLimits, notices, quota, saveQueue } = dependencies;
-  const settings = dependencies.settings.store;
-  const permissions = dependencies.permissionService.store;
-
-  const audioStream = createAudioStream(dependencies, createRecorder(dependencies));
-  const triggerStream = createTriggerStream(dependencies, audioStream);
-  const cameraController = createCameraController(dependencies, dependencies.cameraFiles);
-  const findLocation = createFindLocation(dependencies, permissions);
-  const devices = { ...dependencies, audioStream, triggerStream, cameraController, findLocation };
-  const { gap, retryInput } = audioStream;
-  const { store: cameraStatus, retryCamera } = cameraController;
-
-  const conditions = createConditions(editionLimits, { gap, cameraStatus, permissions, quota });
-  const actor = startSessionActor({
-    clock,
-    logError,
-    conditions,
-    notices,
-    triggerStream,
-    monitorLimits: (limits, listener) => monitorLimits(dependencies, limits, listener),
-    recordClip: (request, stopSignal) => recordClip(devices, request, stopSignal),
-  });
-  connectAudio(actor, { clock, gap, triggerStream, conditions });
-  connectSystem(actor, dependencies, { gap, permissions });
-  connectSaveQueue(actor, saveQueue.store, notices);
-
-  const store = createCaptureStore(actor, conditions, gap);
-  const view = createCaptureView(dependencies, settings);
-  connectCaptureDevices(devices, { state: store, view, settings, permissions, appVisibility }, editionLimits);
-  connectFileRotation(clock, audioStream, triggerStream, store);
-  connectNoticeExpiry(dependencies, store, quota);
-  // Sound mode starts in the foreground, and its clips in the background take this fix.
-  store.subscribe(({ activeSettings }, previous) => {
-    if (activeSettings?.mode === 'audio' && previous.activeSettings === null) void findLocation(activeSettings);
-  });
+/** Sends the user's commands to the pipeline, and derives the screens' state and the devices' state from it. */
+export function createCaptureService(
+  { appVisibility, backgroundListening, battery, camera, clock, createId, files, logError, motionSensor }: Adapters,
+  { audioStream, triggerStream, actor, conditions, cameraController, findLocation }: CapturePipeline,
+  { editionLimits, quota, settings, permissionService, sessions, sharing, notices, screenDimmer, waitForLaunch }: CaptureServices,
+): CaptureService {
+  const store = createCaptureStore(actor, conditions, audioStream.gap);
+  const view = createCaptureView({ camera, motionSensor, appVisibility }, settings);
+  const requestStart = createRequestStart(
+    { clock, appVisibility, logError, editionLimits, settingsStore: settings, permissionService, actor, conditions, view },
+    {
+      waitForLaunch,
+      deleteSharedCopies: () => sharing.deleteSharedCopies(),
+      checkStart: (intent, startSettings) => checkStart({ clock, files, battery, logError }, intent, startSettings),
+      startSessionLog: (trigger, stopEpochMs) =>
+        startSessionLog({ appVisibility, clock, createId, logError, sessions }, trigger, stopEpochMs),
+      retryCamera: cameraController.retryCamera,
+      retryInput: audioStream.retryInput,
+    },
+  );
 
   function disarmTrigger(): void {
     actor.send({ type: 'end', reason: 'user' });
   }
 
+  connectCaptureDevices(
+    { audioStream, triggerStream, cameraController, screenDimmer },
+    { state: store, view, settings, permissions: permissionService.store, appVisibility },
+    editionLimits,
+  );
+  connectBackgroundStatus({ backgroundListening, logError }, store);
+  connectFileRotation(clock, audioStream, triggerStream, store);
+  connectNoticeExpiry({ notices, sessions }, store, quota);
+  // Sound mode starts in the foreground, and its clips in the background take this fix.
+  store.subscribe(({ activeSettings }, previous) => {
+    if (activeSettings?.mode === 'audio' && previous.activeSettings === null) void findLocation(activeSettings);
+  });
+  backgroundListening.subscribeToActions((action) => {
+    if (action !== 'stop') return actor.send({ type: 'setUserPause', isPausedByUser: action === 'pause' });
+    disarmTrigger();
+    // The system has stopped the microphone, which a visible meter still needs.
+    audioStream.restartRecorder();
+  });
+
   return {
     store,
     view,
-    cameraStatus,
-    retryCamera,
+    requestStart,
     disarmTrigger,
-    recentReadings: createMeter(dependencies, triggerStream),
-    requestStart: createRequestStart(dependencies, { actor, conditions, view, retryCamera, retryInput }),
+    cameraStatus: cameraController.store,
+    retryCamera: cameraController.retryCamera,
+    recentReadings: createMeter({ clock, appVisibility }, triggerStream),
     stopClip: () => actor.send({ type: 'stopCapture' }),
     reportAppError: () => actor.send({ type: 'end', reason: 'appError' }),
     resumeListening() {

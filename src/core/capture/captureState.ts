@@ -32,6 +32,7 @@ export interface CaptureState extends Pick<
 
 function getPhase(snapshot: SessionSnapshot, gap: AudioGap | null): CapturePhase {
   if (snapshot.matches('idle')) return 'idle';
+  // A running clip and a countdown take precedence over a gap, because a manual video goes on without sound.
   if (snapshot.context.request !== null) return 'recording';
   if (snapshot.matches({ active: { starting: 'countdown' } })) return 'countdown';
   if (isInputPaused(gap)) return 'paused';

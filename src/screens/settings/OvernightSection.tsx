@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { DateTimeRow } from '../../components/DateTimeRow';
 import { Row, SwitchRow } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { DIM_DELAY_SEC } from '../../core/capture/screenDimmer';
+import { DIM_DELAY_SEC } from '../../core/capture/devices/screenDimmer';
 import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
 import { DAY_MS, MINUTE_MS } from '../../core/time/units';
 import { useDateFormatter } from '../../hooks/useDateFormatter';

@@ -27,6 +27,11 @@ export interface BufferTimeline {
   addArrival(arrival: Arrival): { buffers: AudioBuffer[]; isAfterDropout: boolean };
 }
 
+/** True if all of `buffer` was captured after `timeMs`, whenever it arrived. */
+export function isCapturedAfter(buffer: AudioBuffer, timeMs: number): boolean {
+  return buffer.endMs - BUFFER_DURATION_MS >= timeMs;
+}
+
 function countPacedArrivals(arrivals: readonly Arrival[]): number {
   const intervalsMs = arrivals.slice(1).map(({ arrivalMs }, index) => arrivalMs - arrivals[index]!.arrivalMs);
   return intervalsMs.filter((intervalMs) => intervalMs >= MIN_PACED_INTERVAL_MS).length;

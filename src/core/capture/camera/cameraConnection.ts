@@ -22,14 +22,9 @@ export interface CameraConnection {
   unlockOrientation(): Promise<void>;
 }
 
-export type CameraConnectionDependencies = Pick<Adapters, 'camera' | 'display' | 'clock' | 'logError'>;
+type Dependencies = Pick<Adapters, 'camera' | 'display' | 'clock' | 'logError'>;
 
-export function createCameraConnection({
-  camera,
-  display,
-  clock,
-  logError,
-}: CameraConnectionDependencies): CameraConnection {
+export function createCameraConnection({ camera, display, clock, logError }: Dependencies): CameraConnection {
   const store = createStore<CameraStatus>(() => 'closed');
   let openConfiguration: CameraConfiguration | null = null;
 

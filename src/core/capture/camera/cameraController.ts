@@ -5,9 +5,9 @@ import type { CameraConfiguration } from '../../../ports/camera';
 import type { CancelTimer } from '../../../ports/clock';
 import type { Observable } from '../../../ports/observable';
 import { MINUTE_MS } from '../../time/units';
-import { applyForegroundTimeout } from '../foregroundTimeout';
+import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 import type { CameraFiles } from '../saving/cameraFiles';
-import { createCameraConnection, type CameraConnectionDependencies, type CameraStatus } from './cameraConnection';
+import { createCameraConnection, type CameraStatus } from './cameraConnection';
 import { startCameraRecording, type CameraRecording } from './cameraRecording';
 
 export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
@@ -24,7 +24,7 @@ export interface CameraLease {
   reportFault(): void;
 }
 
-/** Serializes all use of the camera: configuration changes, pre-roll segments and captures. It retries for ever. */
+/** Serializes all use of the camera: configuration changes, pre-roll segments and captures. Retries have no limit. */
 export interface CameraController {
   store: Observable<CameraStatus>;
   getConfiguration(): CameraConfiguration | null;
@@ -38,12 +38,13 @@ export interface CameraController {
   leaseCamera(task: (lease: CameraLease) => Promise<void>): Promise<void>;
 }
 
+type Dependencies = Pick<Adapters, 'camera' | 'display' | 'clock' | 'appVisibility' | 'logError'>;
+
 export function createCameraController(
-  adapters: CameraConnectionDependencies & Pick<Adapters, 'appVisibility'>,
+  { camera, display, clock, appVisibility, logError }: Dependencies,
   cameraFiles: CameraFiles,
 ): CameraController {
-  const { camera, clock, logError } = adapters;
-  const connection = createCameraConnection(adapters);
+  const connection = createCameraConnection({ camera, display, clock, logError });
   const mutex = new Mutex();
   let configuration: CameraConfiguration | null = null;
   let isPreRollEnabled = false;
@@ -69,7 +70,7 @@ export function createCameraController(
   }
 
   function startSegment(): void {
-    const newSegment = { recording: startCameraRecording(adapters), isExpired: false };
+    const newSegment = { recording: startCameraRecording({ camera, clock, appVisibility }), isExpired: false };
     segment = newSegment;
 
     function expireSegment(): void {
@@ -108,11 +109,11 @@ export function createCameraController(
   const lease: CameraLease = {
     reportFault,
     startVideo() {
-      const recording = segment?.recording ?? startCameraRecording(adapters);
+      const recording = segment?.recording ?? startCameraRecording({ camera, clock, appVisibility });
       segment = null;
       return recording;
     },
-    takePhoto: () => applyForegroundTimeout(adapters, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
+    takePhoto: () => applyForegroundTimeout({ clock, appVisibility }, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
   };
 
   return {

@@ -1,6 +1,6 @@
 import type { Adapters } from '../../../ports/adapters';
 import { startInterval } from '../../time/timers';
-import { applyForegroundTimeout, type TimeoutDependencies } from '../foregroundTimeout';
+import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 
 const STOP_REPEAT_INTERVAL_MS = 500;
 const STOP_TIMEOUT_MS = 10_000;
@@ -16,8 +16,9 @@ export interface CameraRecording {
   stopRecording(): Promise<string>;
 }
 
-export function startCameraRecording(dependencies: TimeoutDependencies & Pick<Adapters, 'camera'>): CameraRecording {
-  const { camera, clock } = dependencies;
+type Dependencies = Pick<Adapters, 'camera' | 'clock' | 'appVisibility'>;
+
+export function startCameraRecording({ camera, clock, appVisibility }: Dependencies): CameraRecording {
   const result = camera.recordVideo();
   let hasEnded = false;
 
@@ -34,9 +35,8 @@ export function startCameraRecording(dependencies: TimeoutDependencies & Pick<Ad
       if (hasEnded) return result;
       camera.stopRecording();
       const cancelRepeat = startInterval(clock, STOP_REPEAT_INTERVAL_MS, () => camera.stopRecording());
-      return applyForegroundTimeout(dependencies, 'camera.stopRecording', STOP_TIMEOUT_MS, result).finally(
-        cancelRepeat,
-      );
+      const stop = applyForegroundTimeout({ clock, appVisibility }, 'camera.stopRecording', STOP_TIMEOUT_MS, result);
+      return stop.finally(cancelRepeat);
     },
   };
 }

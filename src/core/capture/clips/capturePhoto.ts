@@ -6,14 +6,14 @@ import type { TriggerStream } from '../triggerStream';
 import { captureAudio } from './captureAudio';
 import { getOffsetSec, runOnStop, type Clip } from './clip';
 
-export type PhotoDependencies = Pick<Adapters, 'camera' | 'clock' | 'logError'> & {
+type Dependencies = Pick<Adapters, 'camera' | 'clock' | 'logError'> & {
   triggerStream: TriggerStream;
   cameraController: CameraController;
 };
 
 /** Takes one photo and keeps the sound around it. If the camera fails, the save makes that an audio recording. */
 export async function capturePhoto(
-  { camera, clock, logError, triggerStream, cameraController }: PhotoDependencies,
+  { camera, clock, logError, triggerStream, cameraController }: Dependencies,
   clip: Clip<RecordingOfKind<'photo'>>,
 ): Promise<void> {
   const { request, row, writer } = clip;

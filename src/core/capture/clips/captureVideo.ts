@@ -13,7 +13,7 @@ import { getOffsetSec, runOnStop, waitForStop, type Clip } from './clip';
 /** Android rejects a recording that is stopped before its first frame. */
 const MIN_VIDEO_DURATION_MS = 1000;
 
-export type VideoDependencies = Pick<Adapters, 'camera' | 'clock' | 'appVisibility' | 'logError'> & {
+type Dependencies = Pick<Adapters, 'camera' | 'clock' | 'appVisibility' | 'logError'> & {
   audioStream: AudioStream;
   triggerStream: TriggerStream;
   cameraController: CameraController;
@@ -25,7 +25,7 @@ export type VideoDependencies = Pick<Adapters, 'camera' | 'clock' | 'appVisibili
  * After a camera fault the sound goes on until the clip ends.
  */
 export async function captureVideo(
-  { camera, clock, appVisibility, logError, audioStream, triggerStream, cameraController, notices }: VideoDependencies,
+  { camera, clock, appVisibility, logError, audioStream, triggerStream, cameraController, notices }: Dependencies,
   clip: Clip<RecordingOfKind<'video'>>,
 ): Promise<void> {
   const { request, row, writer, stopController } = clip;

@@ -9,7 +9,7 @@ import type { CaptureRequest } from '../session/captureRequest';
 /** The row of `request`, without the fields that its files and its sound determine. */
 export function createDraftRow(
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
-  { kind, trigger, triggerLevel, preRollSec, settings, position }: CaptureRequest,
+  { kind, trigger, triggerLevel, preRollSec, settings, sessionPosition: position }: CaptureRequest,
   configuration: CameraConfiguration | null,
 ): Recording {
   const epochMs = position ? position.sessionStartMs + position.sessionOffsetMs : clock.getEpochMs();

@@ -1,87 +1,75 @@
 import type { Adapters } from '../../../ports/adapters';
 import type { LocationFix } from '../../../ports/location';
-import { isSoundMissing, type Recording } from '../../library/recording';
-import type { RecordingService } from '../../library/recordingService';
-import type { NoticeKind } from '../../notices';
+import type { RecordingOfKind } from '../../library/recording';
+import type { CameraController } from '../camera/cameraController';
 import type { SaveQueue } from '../saving/saveQueue';
 import type { CaptureRequest } from '../session/captureRequest';
-import { captureAudio } from './captureAudio';
-import { capturePhoto } from './capturePhoto';
-import { captureVideo, type VideoDependencies } from './captureVideo';
 import { runOnStop, type Clip } from './clip';
 import { createDraftRow } from './draftRow';
 import type { FindLocation } from './findLocation';
 
-export type ClipDependencies = VideoDependencies &
-  Pick<Adapters, 'createId'> & {
-    saveQueue: SaveQueue;
-    recordings: RecordingService;
-    findLocation: FindLocation;
-  };
+/**
+ * Records one clip until `stopSignal`, and starts its save without waiting for it. Resolves before `stopSignal` if the
+ * capture must continue in a new clip.
+ */
+export type RecordClip = (request: CaptureRequest, stopSignal: AbortSignal) => Promise<void>;
 
-/** What the saved `rows` lack of `request`. */
-function findLoss({ kind, hasSound }: CaptureRequest, rows: readonly Recording[]): NoticeKind | null {
-  if (kind === 'audio') return null;
-  if (rows.length === 0) return 'captureLost';
-  if (!rows.some((row) => row.kind === kind)) return 'savedAsAudio';
-  return hasSound && rows.some(isSoundMissing) ? 'soundLost' : null;
+/** Each capture function resolves when the clip has stopped and its files are complete. */
+interface ClipSteps {
+  captureVideo(clip: Clip<RecordingOfKind<'video'>>): Promise<void>;
+  capturePhoto(clip: Clip<RecordingOfKind<'photo'>>): Promise<void>;
+  captureAudio(clip: Clip): Promise<void>;
+  saveClip(clip: Clip, locationSearch: Promise<LocationFix | null>): Promise<void>;
 }
 
-/** Records one clip and hands it to the save queue, without waiting for the save. */
-export async function recordClip(
-  dependencies: ClipDependencies,
-  request: CaptureRequest,
-  stopSignal: AbortSignal,
-): Promise<void> {
-  const { triggerStream, cameraController, saveQueue, recordings, findLocation, notices, logError } = dependencies;
-  const row = createDraftRow(dependencies, request, cameraController.getConfiguration());
-  const clip: Clip = { request, row, writer: saveQueue.openCapture(row), stopController: new AbortController() };
-  stopSignal.addEventListener('abort', () => clip.stopController.abort());
+type Dependencies = Pick<Adapters, 'clock' | 'createId' | 'logError'> & {
+  cameraController: CameraController;
+  saveQueue: SaveQueue;
+  findLocation: FindLocation;
+};
 
-  function runCaptureFunction(): Promise<void> {
+export function createRecordClip(
+  { clock, createId, logError, cameraController, saveQueue, findLocation }: Dependencies,
+  steps: ClipSteps,
+): RecordClip {
+  function runCaptureFunction(clip: Clip): Promise<void> {
+    const { row } = clip;
     switch (row.kind) {
       case 'video':
-        return captureVideo(dependencies, { ...clip, row });
+        return steps.captureVideo({ ...clip, row });
       case 'photo':
-        return capturePhoto(dependencies, { ...clip, row });
+        return steps.capturePhoto({ ...clip, row });
       case 'audio':
-        return captureAudio(triggerStream, clip);
+        return steps.captureAudio(clip);
     }
   }
 
   /** The capture then continues in a new clip, as a video. */
-  function stopWhenCameraRecovers(): void {
+  function stopWhenCameraRecovers(clip: Clip): void {
     const unsubscribe = cameraController.store.subscribe((status, previousStatus) => {
       if (previousStatus === 'failed' && status === 'ready') clip.stopController.abort();
     });
     void runOnStop(clip, unsubscribe);
   }
 
-  async function addLocation(): Promise<LocationFix | null> {
+  async function addLocation({ request, writer }: Clip): Promise<LocationFix | null> {
     const fix = await findLocation(request.settings);
-    if (fix) clip.writer.updateRow(fix);
+    if (fix) writer.updateRow(fix);
     return fix;
   }
 
-  async function saveClip(locationSearch: Promise<LocationFix | null>): Promise<void> {
-    const outcome = await saveQueue.saveCapture(clip.writer);
-    if (outcome.status === 'failed') return;
-    const rows = outcome.status === 'saved' ? outcome.recordings : [];
-    const loss = findLoss(request, rows);
-    if (loss) notices.addNotice(loss);
+  return async (request, stopSignal) => {
+    const row = createDraftRow({ clock, createId }, request, cameraController.getConfiguration());
+    const clip: Clip = { request, row, writer: saveQueue.openCapture(row), stopController: new AbortController() };
+    stopSignal.addEventListener('abort', () => clip.stopController.abort());
 
-    const fix = await locationSearch;
-    for (const { id, lat } of rows) {
-      if (fix && lat === null) await recordings.updateRecording(id, fix);
-    }
-  }
-
-  const capture = runCaptureFunction();
-  const locationSearch = addLocation();
-  if (request.settings.mode === 'video') stopWhenCameraRecovers();
-  await capture.catch((error: unknown) => {
-    logError(`Capturing ${row.id}`, error);
-    clip.stopController.abort();
-  });
-  saveClip(locationSearch).catch((error: unknown) => logError(`Saving the location of ${row.id}`, error));
+    const capture = runCaptureFunction(clip);
+    const locationSearch = addLocation(clip);
+    if (request.settings.mode === 'video') stopWhenCameraRecovers(clip);
+    await capture.catch((error: unknown) => {
+      logError(`Capturing ${row.id}`, error);
+      clip.stopController.abort();
+    });
+    steps.saveClip(clip, locationSearch).catch((error: unknown) => logError(`Saving the location of ${row.id}`, error));
+  };
 }

@@ -5,20 +5,31 @@ import type { QuotaCounts } from '../../edition';
 import type { LibraryIndex } from '../../library/libraryIndex';
 import type { SaveQueue } from '../saving/saveQueue';
 
-/** The counts that Lite's limits apply to: saved recordings, and captures that will become one. */
+/**
+ * The counts that Lite's limits apply to: saved recordings, and captures that will become one. `getState` reads
+ * `library` and `saveQueue` itself, so it is current in each of their listeners, whichever subscribed first.
+ */
 export function createQuota(library: LibraryIndex, saveQueue: Pick<SaveQueue, 'store'>): Observable<QuotaCounts> {
-  const store = createStore<QuotaCounts>(() => ({ video: 0, audio: 0 }));
+  let countedLists: unknown[] = [];
+  let counts: QuotaCounts = { video: 0, audio: 0 };
 
-  function updateCounts(): void {
-    const unsavedRows = saveQueue.store.getState().flatMap(({ row }) => (library.getRecording(row.id) ? [] : row));
-    const counts = { video: 0, audio: 0 };
-    for (const { kind } of [...library.store.getState().recordings, ...unsavedRows]) {
-      if (kind !== 'photo') counts[kind]++;
+  function getCounts(): QuotaCounts {
+    const { recordings } = library.store.getState();
+    const captures = saveQueue.store.getState();
+    if (recordings === countedLists[0] && captures === countedLists[1]) return counts;
+    countedLists = [recordings, captures];
+
+    const unsavedRows = captures.flatMap(({ row }) => (library.getRecording(row.id) ? [] : row));
+    const nextCounts = { video: 0, audio: 0 };
+    for (const { kind } of [...recordings, ...unsavedRows]) {
+      if (kind !== 'photo') nextCounts[kind]++;
     }
-    if (!shallow(counts, store.getState())) store.setState(counts);
+    if (!shallow(nextCounts, counts)) counts = nextCounts;
+    return counts;
   }
 
-  library.store.subscribe(updateCounts);
-  saveQueue.store.subscribe(updateCounts);
-  return store;
+  const store = createStore(getCounts);
+  library.store.subscribe(() => store.setState(getCounts(), true));
+  saveQueue.store.subscribe(() => store.setState(getCounts(), true));
+  return { ...store, getState: getCounts };
 }

@@ -3,7 +3,7 @@ import { convertSecToBufferCount } from '../../audio/bufferCount';
 import type { TriggerReading } from '../../audio/trigger';
 import type { CameraRecording, Recording } from '../../library/recording';
 import { SECOND_MS } from '../../time/units';
-import { applyForegroundTimeout } from '../foregroundTimeout';
+import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 import { identifyCameraFile, type CameraFile, type CameraFiles } from './cameraFiles';
 import { createJournal } from './journal';
 import { createLevelTracer } from './levelTrace';

@@ -91,16 +91,16 @@ function isSoundtrackComplete(video: TimedFile | null, { recorderFile, journal }
 
 /** Changes no input. Rejects on an I/O error. */
 export async function createOutputs(
-  dependencies: Dependencies,
+  { files, clock }: Dependencies,
   capture: PendingCapture,
   inputs: CaptureInputs,
 ): Promise<CaptureOutputs> {
   const { photo, recorderFile, journal } = inputs;
   const video =
     inputs.video && capture.recoveryCount < MAX_MUX_RECOVERY_COUNT
-      ? await muxVideo(dependencies, capture, inputs.video, recorderFile)
+      ? await muxVideo({ files, clock }, capture, inputs.video, recorderFile)
       : inputs.video;
   if (isSoundtrackComplete(video, inputs)) return { video, photo, sound: null };
-  const sound = journal ?? (recorderFile && (await cutRecorderFile(dependencies, capture, recorderFile)));
+  const sound = journal ?? (recorderFile && (await cutRecorderFile({ files, clock }, capture, recorderFile)));
   return { video, photo, sound };
 }

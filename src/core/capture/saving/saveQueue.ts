@@ -6,7 +6,7 @@ import type { Recording } from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
 import { TimeoutError, waitForDelay } from '../../time/timers';
 import { SECOND_MS } from '../../time/units';
-import { applyForegroundTimeout } from '../foregroundTimeout';
+import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 import type { CameraFiles } from './cameraFiles';
 import { createCaptureWriter, type CaptureWriter } from './captureWriter';
 import { storePendingCapture, type PendingCapture } from './pendingCapture';
@@ -52,7 +52,7 @@ type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'appVis
 type Attempt = (retryCount: number) => Promise<Recording[]>;
 
 export function createSaveQueue(dependencies: Dependencies): SaveQueue {
-  const { keyValueStore, clock, appVisibility, logError, saveSteps, recordings } = dependencies;
+  const { files, keyValueStore, clock, appVisibility, logError, cameraFiles, saveSteps, recordings } = dependencies;
   const store = createStore<readonly UnsavedCapture[]>(() => []);
   const mutex = new Mutex();
 
@@ -103,7 +103,7 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
     store,
     openCapture(draft) {
       setStatus(draft, 'capturing');
-      return createCaptureWriter(dependencies, draft, saveSteps.getStartLatencySec());
+      return createCaptureWriter({ files, keyValueStore, clock, appVisibility, logError, cameraFiles }, draft, saveSteps.getStartLatencySec());
     },
     saveCapture(writer) {
       const { capture, closeJournal } = writer.finishCapture();

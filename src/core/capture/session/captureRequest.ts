@@ -4,10 +4,10 @@ import type { Settings } from '../../settings/settings';
 import { SECOND_MS } from '../../time/units';
 import type { AudioReading } from '../triggerStream';
 import type { Conditions } from './conditions';
-import type { SessionContext } from './sessionContext';
+import { isSessionReading, type SessionContext } from './sessionContext';
 import type { SessionPosition } from './sessionLog';
 
-/** The session machine's order for one clip. */
+/** The session machine's request for one clip. */
 export interface CaptureRequest {
   kind: RecordingKind;
   hasSound: boolean;
@@ -15,14 +15,14 @@ export interface CaptureRequest {
   settings: Settings;
   /** Monotonic time of the firing or of the tap on Record. After a look-back it is up to 5 s in the past. */
   triggerMs: number;
-  /** `null` for a manual clip, and for one that continues a capture. */
+  /** The level of the sound that fired at `triggerMs`, if one did. */
   triggerLevel: number | null;
   /** The clip's audio up to now, from the start of its pre-roll. */
   pastReadings: readonly AudioReading[];
   /** The part of `pastReadings` before `triggerMs`. */
   preRollSec: number;
   /** Of `triggerMs`. `null` outside a session. */
-  position: SessionPosition | null;
+  sessionPosition: SessionPosition | null;
 }
 
 /** `recentReadings` begin after the last gap, so the pre-roll never reaches into a pause. */
@@ -34,10 +34,9 @@ export function createCaptureRequest(
   const { settings, trigger, clipStart, listeningStartMs, sessionLog } = context;
   const { triggerMs } = clipStart;
   const preRollStartMs = triggerMs - clipStart.preRollSec * SECOND_MS;
-  const pastReadings = recentReadings.filter(
-    (reading) =>
-      reading.endMs - BUFFER_DURATION_MS / 2 > preRollStartMs && isCapturedAfter(reading, listeningStartMs ?? 0),
-  );
+  const pastReadings = recentReadings
+    .filter(({ endMs }) => endMs - BUFFER_DURATION_MS / 2 > preRollStartMs)
+    .filter((reading) => sessionLog === null || isSessionReading(context, reading));
   const preRollReadings = pastReadings.filter(({ endMs }) => endMs <= triggerMs);
   const sound = preRollReadings.at(-1)?.sound;
   return {
@@ -49,13 +48,8 @@ export function createCaptureRequest(
     triggerLevel: sound ? Math.round(sound.peak.level) : null,
     pastReadings,
     preRollSec: (preRollReadings.length * BUFFER_DURATION_MS) / SECOND_MS,
-    position: sessionLog?.getPosition(triggerMs) ?? null,
+    sessionPosition: sessionLog?.getPosition(triggerMs) ?? null,
   };
-}
-
-/** True if the whole buffer of `reading` was captured after `timeMs`, whenever it arrived. */
-export function isCapturedAfter(reading: AudioReading, timeMs: number): boolean {
-  return reading.endMs - BUFFER_DURATION_MS >= timeMs;
 }
 
 /** The duration at `nowMs`, pre-roll included. 0 unless `request` is a video. */

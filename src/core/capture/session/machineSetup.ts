@@ -5,16 +5,19 @@ import type { Unsubscribe } from '../../../ports/observable';
 import type { Notices } from '../../notices';
 import { isUnplannedStop } from '../../sessions/session';
 import { MINUTE_MS, SECOND_MS } from '../../time/units';
+import { isCapturedAfter } from '../audioStream/bufferTimeline';
+import type { RecordClip } from '../clips/recordClip';
 import { isOutOfSpace } from '../limits/freeSpace';
 import type { LimitEvent, Limits } from '../limits/monitorLimits';
 import type { AudioReading, TriggerStream } from '../triggerStream';
-import { createCaptureRequest, getVideoDurationSec, isCapturedAfter, type CaptureRequest } from './captureRequest';
+import { createCaptureRequest, getVideoDurationSec, type CaptureRequest } from './captureRequest';
 import type { Conditions } from './conditions';
 import { findLookBackReading } from './lookBack';
 import {
   getCaptureLengthMs,
   getCooldownEndMs,
   hasBecomeQuiet,
+  isSessionReading,
   type SessionContext,
   type SessionEvent,
 } from './sessionContext';
@@ -24,14 +27,15 @@ const MIN_CONTINUATION_MS = 1000;
 /** A manual video waits this long for a reading, which allows one restart, and then goes on without sound. */
 const MICROPHONE_TIMEOUT_MS = 3000;
 
-export interface MachineDependencies extends Pick<Adapters, 'clock' | 'logError'> {
+interface Dependencies extends Pick<Adapters, 'clock' | 'logError'> {
   conditions: Conditions;
   notices: Notices;
   triggerStream: Pick<TriggerStream, 'getRecentReadings' | 'playBeep'>;
   monitorLimits: (limits: Limits, listener: (event: LimitEvent) => void) => Unsubscribe;
-  /** Records until `stopSignal`. Resolves before it if the capture must continue in a new clip. */
-  recordClip: (request: CaptureRequest, stopSignal: AbortSignal) => Promise<void>;
+  recordClip: RecordClip;
 }
+
+export type MachineSetup = ReturnType<typeof createMachineSetup>;
 
 function getReading(event: SessionEvent): AudioReading {
   assertEvent(event, 'reading');
@@ -44,7 +48,7 @@ function getFiringStart({ settings }: SessionContext, firing: AudioReading): Ses
 
 /** Implements the actors, delays, guards and actions that `createSessionMachine` names. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- XState's setup type can only be inferred.
-export function createMachineSetup(dependencies: MachineDependencies) {
+export function createMachineSetup(dependencies: Dependencies) {
   const { clock, logError, conditions, notices, triggerStream, monitorLimits, recordClip } = dependencies;
 
   function findMissedFiring(context: SessionContext): AudioReading | undefined {
@@ -76,8 +80,8 @@ export function createMachineSetup(dependencies: MachineDependencies) {
       hasStartDelay: ({ context }) => context.settings.startDelayMinutes > 0,
       isTriggerReady: ({ event }) => getReading(event).isReady,
       isCountdownOver: ({ context }) => context.countdownRemainingSec === 0,
-      hasFired: ({ context, event }) =>
-        getReading(event).isTriggered && isCapturedAfter(getReading(event), context.listeningStartMs ?? Infinity),
+      isTriggered: ({ event }) => getReading(event).isTriggered,
+      isSessionReading: ({ context, event }) => isSessionReading(context, getReading(event)),
       expectsSound: ({ context }) => conditions.expectsSound(context),
       recordsSound: ({ context }) => conditions.recordsSound(context),
       canRecord: ({ context }) => conditions.findClipBlocker(context) === null,
@@ -115,12 +119,12 @@ export function createMachineSetup(dependencies: MachineDependencies) {
       /** After a process kill, the stored session then has the incident of a recovered clip. */
       flushSession: ({ context }) => context.sessionLog?.flushSession(),
 
-      startClipNow: assign({ clipStart: () => ({ triggerMs: clock.getMonotonicMs(), preRollSec: 0 }) }),
-      startClipAtFiring: assign({ clipStart: ({ context, event }) => getFiringStart(context, getReading(event)) }),
-      startClipAtMissedFiring: assign({
+      setClipStartToNow: assign({ clipStart: () => ({ triggerMs: clock.getMonotonicMs(), preRollSec: 0 }) }),
+      setClipStartToFiring: assign({ clipStart: ({ context, event }) => getFiringStart(context, getReading(event)) }),
+      setClipStartToMissedFiring: assign({
         clipStart: ({ context }) => getFiringStart(context, findMissedFiring(context)!),
       }),
-      startClipAtReading: assign({
+      setClipStartToReading: assign({
         clipStart: ({ event }) => ({ triggerMs: getReading(event).endMs - BUFFER_DURATION_MS, preRollSec: 0 }),
       }),
       createRequest: assign(({ context }) => ({

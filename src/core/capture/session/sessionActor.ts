@@ -1,17 +1,16 @@
 import { createActor, type Actor, type SnapshotFrom } from 'xstate';
-import type { CancelTimer } from '../../../ports/clock';
-import type { MachineDependencies } from './machineSetup';
-import { createSessionMachine } from './sessionMachine';
+import type { CancelTimer, Clock } from '../../../ports/clock';
+import type { createSessionMachine } from './sessionMachine';
 
 type SessionMachine = ReturnType<typeof createSessionMachine>;
 export type SessionActor = Pick<Actor<SessionMachine>, 'send' | 'getSnapshot' | 'subscribe'>;
 export type SessionSnapshot = SnapshotFrom<SessionMachine>;
 
-/** Runs the session machine on the injected clock. */
-export function startSessionActor(dependencies: MachineDependencies): SessionActor {
-  return createActor(createSessionMachine(dependencies), {
+/** Runs `machine` with its delays on `clock`. */
+export function startSessionActor(clock: Clock, machine: SessionMachine): SessionActor {
+  return createActor(machine, {
     clock: {
-      setTimeout: (callback: () => void, delayMs: number) => dependencies.clock.startTimer(delayMs, callback),
+      setTimeout: (callback: () => void, delayMs: number) => clock.startTimer(delayMs, callback),
       clearTimeout: (cancelTimer: CancelTimer) => cancelTimer(),
     },
   }).start();

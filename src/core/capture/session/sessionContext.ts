@@ -2,6 +2,7 @@ import { BUFFER_DURATION_MS } from '../../../ports/microphone';
 import type { StopReason } from '../../sessions/session';
 import { DEFAULT_SETTINGS, getMaxLengthSec, type Settings } from '../../settings/settings';
 import { SECOND_MS } from '../../time/units';
+import { isCapturedAfter } from '../audioStream/bufferTimeline';
 import { FLASH_SIGNAL_MS } from '../camera/torch';
 import type { Limits } from '../limits/monitorLimits';
 import type { AudioReading } from '../triggerStream';
@@ -18,7 +19,7 @@ export interface SessionContext {
   /** Fixed from the start until Idle. */
   settings: Settings;
   limits: Limits;
-  /** `null` for a manual recording outside a session. */
+  /** `null` outside a session. */
   sessionLog: SessionLog | null;
   /** `null` until the session is first armed. No pre-roll reaches before it. */
   listeningStartMs: number | null;
@@ -33,7 +34,9 @@ export interface SessionContext {
   request: CaptureRequest | null;
   /** The last firing during the clip, or the clip's start. */
   quietStartMs: number;
+  /** True if Stop ended the last capture. */
   isStoppedByUser: boolean;
+  /** True from Pause to Resume in Android's notification. */
   isPausedByUser: boolean;
   isOutOfSpace: boolean;
 }
@@ -52,6 +55,7 @@ export type SessionEvent =
   /** Readings have stopped. The next one ends the gap. */
   | { type: 'inputPaused' }
   | { type: 'freeSpaceMeasured'; freeSpaceBytes: number }
+  /** No capture of this process is running or saving. */
   | { type: 'saveQueueDrained' };
 
 export const INITIAL_CONTEXT: SessionContext = {
@@ -69,6 +73,11 @@ export const INITIAL_CONTEXT: SessionContext = {
   isPausedByUser: false,
   isOutOfSpace: false,
 };
+
+/** False for audio from before Arm, and from the start delay or the countdown. */
+export function isSessionReading({ listeningStartMs }: SessionContext, reading: AudioReading): boolean {
+  return listeningStartMs !== null && isCapturedAfter(reading, listeningStartMs);
+}
 
 /** The longest time from a capture's start to its end. */
 export function getCaptureLengthMs({ settings, trigger }: SessionContext): number {

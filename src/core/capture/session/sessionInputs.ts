@@ -1,14 +1,14 @@
-import type { Adapters } from '../../../ports/adapters';
 import type { Clock } from '../../../ports/clock';
+import type { AppVisibility } from '../../../ports/device';
 import type { Observable } from '../../../ports/observable';
 import type { Notices } from '../../notices';
 import type { PermissionStatuses } from '../../permissionService';
 import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
 import type { UnsavedCapture } from '../saving/saveQueue';
 import type { TriggerStream } from '../triggerStream';
-import { isCapturedAfter } from './captureRequest';
 import type { Conditions } from './conditions';
 import type { SessionActor } from './sessionActor';
+import { isSessionReading } from './sessionContext';
 
 interface AudioSources {
   clock: Clock;
@@ -24,7 +24,7 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
     if (value === 'idle') return;
     // The first reading after a sleep can precede the next poll of the stop time.
     if (clock.getEpochMs() >= context.limits.stopEpochMs) return actor.send({ type: 'end', reason: 'stopTime' });
-    if (context.listeningStartMs !== null && isCapturedAfter(reading, context.listeningStartMs)) {
+    if (isSessionReading(context, reading)) {
       context.sessionLog?.addReading(reading, gap.getState(), conditions.findRestriction(context));
     }
     actor.send({ type: 'reading', reading });
@@ -37,12 +37,14 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
   });
 }
 
-/** Ends or pauses listening for what the user does outside the app's screens. */
-export function connectSystem(
-  actor: SessionActor,
-  { appVisibility, backgroundListening }: Pick<Adapters, 'appVisibility' | 'backgroundListening'>,
-  { gap, permissions }: { gap: Observable<AudioGap | null>; permissions: Observable<PermissionStatuses> },
-): void {
+interface SystemSources {
+  appVisibility: Observable<AppVisibility>;
+  gap: Observable<AudioGap | null>;
+  permissions: Observable<PermissionStatuses>;
+}
+
+/** Ends listening when a permission is revoked, and in Video or Photo mode when the app enters the background. */
+export function connectSystem(actor: SessionActor, { appVisibility, gap, permissions }: SystemSources): void {
   function usesCamera(): boolean {
     return actor.getSnapshot().context.settings.mode !== 'audio';
   }
@@ -50,11 +52,6 @@ export function connectSystem(
   appVisibility.subscribe((visibility) => {
     const reason = gap.getState()?.reason === 'interruption' ? 'call' : 'background';
     if (visibility === 'background' && usesCamera()) actor.send({ type: 'end', reason });
-  });
-
-  backgroundListening.subscribeToActions((action) => {
-    if (action === 'stop') actor.send({ type: 'end', reason: 'user' });
-    else actor.send({ type: 'setUserPause', isPausedByUser: action === 'pause' });
   });
 
   permissions.subscribe(({ camera, microphone }) => {
@@ -70,8 +67,8 @@ export function connectSaveQueue(
   unsavedCaptures: Observable<readonly UnsavedCapture[]>,
   notices: Notices,
 ): void {
-  /** Excludes the captures of an earlier process, whose recovery reports its own failure. */
-  let ownIds: string[] = [];
+  /** Of the captures that this process started and that have not failed. Recovery reports its own failures. */
+  let activeIds: string[] = [];
 
   function handleFailure(): void {
     const { context, value } = actor.getSnapshot();
@@ -81,9 +78,9 @@ export function connectSaveQueue(
   }
 
   unsavedCaptures.subscribe((captures) => {
-    const ownCaptures = captures.filter(({ row, status }) => status === 'capturing' || ownIds.includes(row.id));
-    ownIds = ownCaptures.filter(({ status }) => status !== 'failed').map(({ row }) => row.id);
-    if (ownCaptures.some(({ status }) => status === 'failed')) handleFailure();
-    else if (ownCaptures.length === 0) actor.send({ type: 'saveQueueDrained' });
+    const activeCaptures = captures.filter(({ row, status }) => status === 'capturing' || activeIds.includes(row.id));
+    activeIds = activeCaptures.filter(({ status }) => status !== 'failed').map(({ row }) => row.id);
+    if (activeCaptures.some(({ status }) => status === 'failed')) handleFailure();
+    else if (activeCaptures.length === 0) actor.send({ type: 'saveQueueDrained' });
   });
 }

@@ -1,18 +1,16 @@
 import { and, assign, not, raise } from 'xstate';
-import { createMachineSetup, type MachineDependencies } from './machineSetup';
+import type { MachineSetup } from './machineSetup';
 import { INITIAL_CONTEXT } from './sessionContext';
 
 /**
  * Decides when to record. Only a reading leaves `armed` and `cooldown` for `recording`, so a gap in the input pauses a
- * session without a state of its own.
+ * session without a state of its own. machineSetup.ts implements every name in quotes.
  */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- XState's machine type can only be inferred.
-export function createSessionMachine(dependencies: MachineDependencies) {
-  const { createMachine, createStateConfig } = createMachineSetup(dependencies);
-
+export function createSessionMachine({ createMachine, createStateConfig }: MachineSetup) {
   const starting = createStateConfig({
     on: { stopCapture: { guard: 'isManual', target: 'armed', actions: 'endIfComplete' } },
-    onDone: [{ guard: 'isManual', target: 'recording', actions: 'startClipNow' }, { target: 'armed' }],
+    onDone: [{ guard: 'isManual', target: 'recording', actions: 'setClipStartToNow' }, { target: 'armed' }],
     initial: 'preparing',
     states: {
       // The recorder may be restarting, which would cut off the first beep and the start of a manual clip's sound.
@@ -41,7 +39,7 @@ export function createSessionMachine(dependencies: MachineDependencies) {
   const armed = createStateConfig({
     entry: ['startListeningOnce', assign({ trigger: 'sound' })],
     on: {
-      reading: { guard: and(['hasFired', 'canRecord']), target: 'recording', actions: 'startClipAtFiring' },
+      reading: { guard: and(['isTriggered', 'isSessionReading', 'canRecord']), target: 'recording', actions: 'setClipStartToFiring' },
       record: { target: 'starting', actions: assign({ trigger: 'manual' }) },
     },
   });
@@ -72,20 +70,22 @@ export function createSessionMachine(dependencies: MachineDependencies) {
           withSound: {
             on: {
               reading: [
-                { guard: ({ event }) => event.reading.isTriggered, actions: 'restartQuietPeriod' },
+                { guard: 'isTriggered', actions: 'restartQuietPeriod' },
                 { guard: 'hasBecomeQuiet', target: '#cooldown' },
               ],
               inputPaused: { target: '#betweenClips', actions: 'reportManualInterruption' },
             },
           },
+          // A reading means that the microphone is back, so the capture continues in a clip with sound.
           withoutSound: { on: { reading: { guard: and(['canContinue', 'canRecord']), target: '#betweenClips' } } },
         },
       },
+      // Waits for the end of a gap.
       betweenClips: {
         id: 'betweenClips',
         on: {
           reading: [
-            { guard: 'canContinue', target: 'startingClip', actions: 'startClipAtReading' },
+            { guard: 'canContinue', target: 'startingClip', actions: 'setClipStartToReading' },
             { target: '#cooldown' },
           ],
         },
@@ -93,7 +93,7 @@ export function createSessionMachine(dependencies: MachineDependencies) {
           microphoneTimeout: {
             guard: and(['isManualVideo', 'canContinue']),
             target: 'startingClip',
-            actions: 'startClipNow',
+            actions: 'setClipStartToNow',
           },
         },
       },
@@ -108,7 +108,7 @@ export function createSessionMachine(dependencies: MachineDependencies) {
         {
           guard: and(['isCooldownOver', 'hasMissedSound', 'canRecord']),
           target: 'recording',
-          actions: 'startClipAtMissedFiring',
+          actions: 'setClipStartToMissedFiring',
         },
         { guard: 'isCooldownOver', target: 'armed' },
       ],

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import type { Adapters } from '../../ports/adapters';
-import type { CancelTimer } from '../../ports/clock';
-import type { Observable } from '../../ports/observable';
-import { SECOND_MS } from '../time/units';
+import type { Adapters } from '../../../ports/adapters';
+import type { CancelTimer } from '../../../ports/clock';
+import type { Observable } from '../../../ports/observable';
+import { SECOND_MS } from '../../time/units';
 
 export const DIM_DELAY_SEC = 30;
 

@@ -1,71 +1,60 @@
-import type { Adapters } from '../../ports/adapters';
-import type { Observable } from '../../ports/observable';
-import { applyEditionLimits, type EditionLimits } from '../edition';
-import type { SharingService } from '../library/sharing';
-import type { PermissionService } from '../permissionService';
-import { getTriggerConfig, type Settings } from '../settings/settings';
-import type { SettingsService } from '../settings/settingsService';
-import type { CaptureView } from './captureView';
-import { checkStart, type StartBlocker, type StartIntent, type StartWarning } from './limits/checkStart';
-import type { LimitDependencies } from './limits/monitorLimits';
-import type { Conditions } from './session/conditions';
-import type { SessionActor } from './session/sessionActor';
-import { startSessionLog, type SessionLogDependencies } from './session/sessionLog';
+import type { Adapters } from '../../../ports/adapters';
+import type { Observable } from '../../../ports/observable';
+import type { TriggerConfig } from '../../audio/trigger';
+import { applyEditionLimits, type EditionLimits } from '../../edition';
+import type { PermissionService } from '../../permissionService';
+import { getTriggerConfig, type Settings } from '../../settings/settings';
+import { waitForState } from '../../waitForState';
+import type { CaptureView } from '../captureView';
+import type { StartBlocker, StartDecision, StartIntent, StartWarning } from '../limits/checkStart';
+import type { Conditions } from './conditions';
+import type { SessionActor } from './sessionActor';
+import type { SessionLog } from './sessionLog';
 
-/** A younger gap may be a ringing alarm, which a retry can cut off. */
-const MIN_GAP_AGE_FOR_RETRY_MS = 45_000;
+/** A shorter gap may be a ringing alarm, which a retry can cut off. */
+const MIN_GAP_DURATION_FOR_RETRY_MS = 45_000;
 
 /**
  * Arms the trigger or starts a manual capture, after `confirmWarning` has accepted each warning. Resolves with the
- * reason if a limit prevents it.
+ * limit that prevents it, if any. Only the capture state tells whether it started.
  */
 export type RequestStart = (
   intent: StartIntent,
   confirmWarning: (warning: StartWarning) => Promise<boolean>,
 ) => Promise<StartBlocker | null>;
 
-export type StartDependencies = LimitDependencies &
-  SessionLogDependencies &
-  Pick<Adapters, 'appVisibility'> & {
-    editionLimits: EditionLimits;
-    settings: SettingsService;
-    permissionService: PermissionService;
-    sharing: SharingService;
-    /** Launch deletes temporary files, so no capture may start before it ends. */
-    waitForLaunch: () => Promise<void>;
-  };
-
-interface StartTarget {
+type Dependencies = Pick<Adapters, 'clock' | 'appVisibility' | 'logError'> & {
+  editionLimits: EditionLimits;
+  settingsStore: Observable<Settings>;
+  permissionService: PermissionService;
   actor: SessionActor;
   conditions: Conditions;
   view: Observable<CaptureView>;
-  retryCamera: () => void;
-  retryInput: () => void;
+};
+
+/** In the order in which a start calls them. */
+interface StartSteps {
+  /** Launch deletes temporary files, so no capture may start before it ends. */
+  waitForLaunch(): Promise<void>;
+  /** Frees the space of shared recordings' copies before `checkStart` measures it. */
+  deleteSharedCopies(): Promise<void>;
+  checkStart(intent: StartIntent, settings: Settings): Promise<StartDecision>;
+  startSessionLog(trigger: TriggerConfig, stopEpochMs: number): SessionLog;
+  retryCamera(): void;
+  retryInput(): void;
 }
 
 export function createRequestStart(
-  dependencies: StartDependencies,
-  { actor, conditions, view, retryCamera, retryInput }: StartTarget,
+  { clock, appVisibility, logError, editionLimits, settingsStore, permissionService, actor, conditions, view }: Dependencies,
+  steps: StartSteps,
 ): RequestStart {
-  const { clock, appVisibility, logError, editionLimits, permissionService, sharing, waitForLaunch } = dependencies;
-
-  function waitForForeground(): Promise<void> {
-    return new Promise((resolve) => {
-      if (appVisibility.getState() === 'foreground') return resolve();
-      const unsubscribe = appVisibility.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-
   async function requestNotificationPermission(): Promise<void> {
     if (permissionService.store.getState().notifications !== 'requestable') return;
     await permissionService
       .requestPermission('notifications')
       .catch((error: unknown) => logError('Requesting the notifications permission', error));
     // Android reports `background` during the dialog, and can answer before it reports the return.
-    await waitForForeground();
+    await waitForState(appVisibility, 'foreground');
   }
 
   /** At the audio limit a session still starts, and measures. */
@@ -84,9 +73,9 @@ export function createRequestStart(
   }
 
   function retryDevices(): void {
-    retryCamera();
+    steps.retryCamera();
     const gap = conditions.getGap();
-    if (gap !== null && clock.getMonotonicMs() - gap.startMs >= MIN_GAP_AGE_FOR_RETRY_MS) retryInput();
+    if (gap !== null && clock.getMonotonicMs() - gap.startMs >= MIN_GAP_DURATION_FOR_RETRY_MS) steps.retryInput();
   }
 
   function recordWhileArmed(): StartBlocker | null {
@@ -98,15 +87,14 @@ export function createRequestStart(
 
   return async (intent, confirmWarning) => {
     if (!actor.getSnapshot().matches('idle')) return intent === 'record' ? recordWhileArmed() : null;
-    await waitForLaunch();
-    const settings = applyEditionLimits(dependencies.settings.store.getState(), editionLimits);
+    await steps.waitForLaunch();
+    const settings = applyEditionLimits(settingsStore.getState(), editionLimits);
     const liteBlocker = findLiteBlocker(intent, settings);
     if (liteBlocker !== null) return liteBlocker;
     if (settings.mode === 'audio') await requestNotificationPermission();
-    // Copies of shared recordings would take up the night's space.
-    if (intent === 'arm') await sharing.deleteSharedCopies();
+    if (intent === 'arm') await steps.deleteSharedCopies();
 
-    const decision = await checkStart(dependencies, intent, settings);
+    const decision = await steps.checkStart(intent, settings);
     if (decision.blocker !== null) return decision.blocker;
     for (const warning of decision.warnings) {
       if (!(await confirmWarning(warning))) return null;
@@ -115,7 +103,7 @@ export function createRequestStart(
 
     const { limits } = decision;
     const trigger = getTriggerConfig(settings);
-    const sessionLog = intent === 'arm' ? startSessionLog(dependencies, trigger, limits.stopEpochMs) : null;
+    const sessionLog = intent === 'arm' ? steps.startSessionLog(trigger, limits.stopEpochMs) : null;
     retryDevices();
     actor.send({ type: 'start', settings, limits, sessionLog });
     return null;

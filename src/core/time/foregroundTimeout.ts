@@ -1,15 +1,13 @@
 import type { Adapters } from '../../ports/adapters';
 import type { CancelTimer } from '../../ports/clock';
-import { TimeoutError } from '../time/timers';
-
-export type TimeoutDependencies = Pick<Adapters, 'clock' | 'appVisibility'>;
+import { TimeoutError } from './timers';
 
 /**
  * Like `applyTimeout`, but the time counts only in the foreground and starts again on each return. iOS suspends the app
  * in the background, so an ordinary timer would be overdue on return and fire before `promise` could settle.
  */
 export function applyForegroundTimeout<T>(
-  { clock, appVisibility }: TimeoutDependencies,
+  { clock, appVisibility }: Pick<Adapters, 'clock' | 'appVisibility'>,
   operationName: string,
   timeoutMs: number,
   promise: Promise<T>,

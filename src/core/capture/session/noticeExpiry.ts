@@ -1,8 +1,8 @@
-import type { Observable } from '../../ports/observable';
-import type { QuotaCounts } from '../edition';
-import type { NoticeKind, Notices } from '../notices';
-import { hasUnacknowledgedStop, type SessionService } from '../sessions/sessionService';
-import type { CaptureState } from './captureState';
+import type { Observable } from '../../../ports/observable';
+import type { QuotaCounts } from '../../edition';
+import type { NoticeKind, Notices } from '../../notices';
+import { hasUnacknowledgedStop, type SessionService } from '../../sessions/sessionService';
+import type { CaptureState } from '../captureState';
 
 /** They explain how the last manual recording ended. `saveFailed` stays true until a launch has saved the capture. */
 const ENDING_NOTICE_KINDS: readonly NoticeKind[] = [

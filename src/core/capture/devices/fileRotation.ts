@@ -1,12 +1,12 @@
-import type { Clock } from '../../ports/clock';
-import { BUFFER_DURATION_MS } from '../../ports/microphone';
-import type { Observable } from '../../ports/observable';
-import { getMeterThreshold } from '../audio/trigger';
-import { getTriggerConfig } from '../settings/settings';
-import { MINUTE_MS } from '../time/units';
-import type { AudioStream } from './audioStream/audioStream';
-import type { CaptureState } from './captureState';
-import type { AudioReading, TriggerStream } from './triggerStream';
+import type { Clock } from '../../../ports/clock';
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
+import type { Observable } from '../../../ports/observable';
+import { getMeterThreshold } from '../../audio/trigger';
+import { getTriggerConfig } from '../../settings/settings';
+import { MINUTE_MS } from '../../time/units';
+import type { AudioStream } from '../audioStream/audioStream';
+import type { CaptureState } from '../captureState';
+import type { AudioReading, TriggerStream } from '../triggerStream';
 
 /**
  * From this duration on, the file is replaced after `QUIET_BEFORE_ROTATION_MS` without a loud buffer. A save parses the
