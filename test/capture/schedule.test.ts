@@ -87,3 +87,14 @@ describe('a manual recording that reaches the stop time', () => {
     expect(app.getNoticeKinds()).toEqual([]);
   });
 });
+
+test('a session that ends in its start delay has no duration, and no gap that blames the microphone', async () => {
+  const app = await launchArmedApp({ settings: { startDelayMinutes: 2 } });
+  await app.phone.advanceBy(MINUTE_MS);
+  const endMs = app.phone.clock.getEpochMs();
+
+  app.phone.setVisibility('background');
+  await app.phone.advanceBy(0);
+
+  expect(app.getSessions()).toMatchObject([{ stopReason: 'background', startMs: endMs, endMs, gaps: [] }]);
+});

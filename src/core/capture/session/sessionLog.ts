@@ -29,7 +29,7 @@ export interface SessionLog {
   /** Changes at the noon rollover. */
   getSessionId(): string;
   getPosition(monotonicMs: number): SessionPosition;
-  /** Moves the session's start to now, after the countdown or start delay. Call it before any reading. */
+  /** Fixes the session's start, after the countdown or start delay. Until then it has no duration and takes no input. */
   startListening(gap: AudioGap | null): void;
   /** The next reading without a `gap` ends it. `isAfterGap` is true if it replaces a gap with another reason. */
   startGap(gap: AudioGap, isAfterGap: boolean): void;
@@ -37,6 +37,7 @@ export interface SessionLog {
   countFailedCapture(): void;
   /** Writes the session now, ahead of the next interval. */
   flushSession(): void;
+  /** A stop time that has passed takes precedence over `reason`. */
   endSession(reason: StopReason): void;
   discardSession(): void;
 }
@@ -50,13 +51,13 @@ interface OpenSession {
   firstChangedIndex: number;
 }
 
-export type SessionLogDependencies = Pick<Adapters, 'appVisibility' | 'clock' | 'createId' | 'logError'> & {
+type Dependencies = Pick<Adapters, 'appVisibility' | 'clock' | 'createId' | 'logError'> & {
   sessions: SessionService;
 };
 
 /** Stores the session at once, so that a process kill during the start delay is reported too. */
 export function startSessionLog(
-  { appVisibility, clock, createId, logError, sessions }: SessionLogDependencies,
+  { appVisibility, clock, createId, logError, sessions }: Dependencies,
   trigger: TriggerConfig,
   stopEpochMs: number,
 ): SessionLog {
@@ -65,6 +66,7 @@ export function startSessionLog(
   let session = openSession(createId(), timeline.getCurrentMs());
   let lastEventMs = session.startMs;
   let publishDueMs = Infinity;
+  let isStartFixed = false;
 
   function openSession(id: string, startMs: number): OpenSession {
     const rolloverMs = getNextStopEpochMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
@@ -89,8 +91,20 @@ export function startSessionLog(
     }
   }
 
+  /** The stop time on the timeline. It is in the past if the phone slept through it, and nothing is logged after it. */
+  function getStopMs(): number {
+    return timeline.getCurrentMs() + stopEpochMs - clock.getEpochMs();
+  }
+
+  function writeOpenSession(stopReason: StopReason | null): void {
+    const endMs = Math.max(lastEventMs, Math.min(timeline.getCurrentMs(), getStopMs()));
+    // The accumulator would log the start delay, which has no readings, as a `noBuffers` gap.
+    if (!isStartFixed) session = openSession(session.id, endMs);
+    void writeSession(session, endMs, stopReason);
+  }
+
   function flushSession(): void {
-    void writeSession(session, timeline.getCurrentMs(), null);
+    writeOpenSession(null);
   }
 
   function publishIfDue(): void {
@@ -105,8 +119,9 @@ export function startSessionLog(
 
   function startGap({ reason, startMs }: AudioGap, isAfterGap: boolean): void {
     if (isAfterGap) timeline.synchronizeClocks(true);
-    lastEventMs = Math.max(lastEventMs, convertTime(startMs));
-    session.accumulator.startGap(reason, convertTime(startMs));
+    const gapStartMs = Math.min(convertTime(startMs), getStopMs());
+    lastEventMs = Math.max(lastEventMs, gapStartMs);
+    session.accumulator.startGap(reason, gapStartMs);
   }
 
   function replaceSession(id: string, startMs: number, gap: AudioGap | null): void {
@@ -128,6 +143,7 @@ export function startSessionLog(
       sessionOffsetMs: convertTime(monotonicMs) - session.startMs,
     }),
     startListening(gap) {
+      isStartFixed = true;
       timeline = createSessionTimeline(clock);
       replaceSession(session.id, timeline.getCurrentMs(), gap);
     },
@@ -148,9 +164,7 @@ export function startSessionLog(
     countFailedCapture: () => session.accumulator.countFailedCapture(),
     endSession(reason) {
       cancelFlushInterval();
-      // A phone that slept through the stop time notices it late.
-      const overdueMs = reason === 'stopTime' ? clock.getEpochMs() - stopEpochMs : 0;
-      void writeSession(session, Math.max(lastEventMs, timeline.getCurrentMs() - overdueMs), reason);
+      writeOpenSession(clock.getEpochMs() >= stopEpochMs ? 'stopTime' : reason);
     },
     discardSession() {
       cancelFlushInterval();
