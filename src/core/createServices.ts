@@ -74,16 +74,83 @@ export function createServices(adapters: Adapters): Services {
   const saveQueue = createSaveQueue({ ...adapters, cameraFiles, saveSteps, recordings });
   const captureRecovery = createCaptureRecovery({ ...adapters, library, notices, saveSteps, saveQueue });
   const quota = createQuota(library, saveQueue);
-  const launcher = createLauncher({ ...adapters, settings, permissionService, personalDetails, sessions, library, recordings, sharing, captureRecovery, notices });
+  const launcher = createLauncher({
+    ...adapters,
+    settings,
+    permissionService,
+    personalDetails,
+    sessions,
+    library,
+    recordings,
+    sharing,
+    captureRecovery,
+    notices,
+  });
   const { waitForLaunch } = launcher;
 
-  const pipeline = createCapturePipeline(adapters, { editionLimits, quota, permissions: permissionService.store, cameraFiles, saveQueue, recordings, notices });
+  const pipeline = createCapturePipeline(adapters, {
+    editionLimits,
+    quota,
+    permissions: permissionService.store,
+    cameraFiles,
+    saveQueue,
+    recordings,
+    notices,
+  });
   const screenDimmer = createScreenDimmer(adapters);
-  const capture = createCaptureService(adapters, pipeline, { editionLimits, quota, settings: settings.store, permissionService, sessions, sharing, notices, screenDimmer, waitForLaunch });
+  const capture = createCaptureService(adapters, pipeline, {
+    editionLimits,
+    quota,
+    settings: settings.store,
+    permissionService,
+    sessions,
+    sharing,
+    notices,
+    screenDimmer,
+    waitForLaunch,
+  });
 
-  const backup = createBackupService({ ...adapters, library, recordings, sessions, editionLimits, quota, waitForLaunch });
-  const diary = createDiaryService({ ...adapters, captureStore: capture.store, personalDetails, sharing, editionLimits, waitForLaunch });
+  const backup = createBackupService({
+    ...adapters,
+    library,
+    recordings,
+    sessions,
+    editionLimits,
+    quota,
+    waitForLaunch,
+  });
+  const diary = createDiaryService({
+    ...adapters,
+    captureStore: capture.store,
+    personalDetails,
+    sharing,
+    editionLimits,
+    waitForLaunch,
+  });
   connectKeepAwake(adapters, capture.store, backup.store, diary.isArchiving);
 
-  return { adapters, editionLimits, launcher, notices, settings, permissionService, library, recordings, tags, similarity, sharing, sessions, incidents, cameraFiles, saveQueue, quota, screenDimmer, capture, diary, personalDetails, backup, contact: createContactService(adapters) };
+  return {
+    adapters,
+    editionLimits,
+    launcher,
+    notices,
+    settings,
+    permissionService,
+    library,
+    recordings,
+    tags,
+    similarity,
+    sharing,
+    sessions,
+    incidents,
+    cameraFiles,
+    saveQueue,
+    quota,
+    screenDimmer,
+    capture,
+    diary,
+    personalDetails,
+    backup,
+    contact: createContactService(adapters),
+  };
 }

@@ -66,7 +66,10 @@ export function createLauncher(dependencies: Dependencies): Launcher {
     const captures = await captureRecovery.collectInputs(storedCaptures);
     try {
       const pendingIds = new Set(captures.flatMap(({ id }) => [id, getSeparateAudioId(id)]));
-      const { restoredCount, missingCount } = await reconcileLibrary({ clock, files, keyValueStore, logError, library }, pendingIds);
+      const { restoredCount, missingCount } = await reconcileLibrary(
+        { clock, files, keyValueStore, logError, library },
+        pendingIds,
+      );
       notices.addNotice('recordingRecovered', restoredCount);
       notices.addNotice('fileMissing', missingCount);
       await sharing.deleteSharedCopies();

@@ -1,6 +1,12 @@
 import { startInterval } from '../../src/core/time/timers';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { CLIP_LENGTH_MS, findSoundInRecordings, launchArmedApp, LEAD_IN_MS, listTemporaryPaths } from '../harness/captureDriver';
+import {
+  CLIP_LENGTH_MS,
+  findSoundInRecordings,
+  launchArmedApp,
+  LEAD_IN_MS,
+  listTemporaryPaths,
+} from '../harness/captureDriver';
 import { findSoundTimesSec } from '../harness/savedMedia';
 import { SETTLE_MS } from '../harness/testPhone';
 

@@ -65,7 +65,10 @@ export function createCapturePipeline(
     { clock, createId, logError, cameraController, saveQueue, findLocation },
     {
       captureVideo: (clip) =>
-        captureVideo({ camera, clock, appVisibility, logError, audioStream, triggerStream, cameraController, notices }, clip),
+        captureVideo(
+          { camera, clock, appVisibility, logError, audioStream, triggerStream, cameraController, notices },
+          clip,
+        ),
       capturePhoto: (clip) => capturePhoto({ camera, clock, logError, triggerStream, cameraController }, clip),
       captureAudio: (clip) => captureAudio(triggerStream, clip),
       saveClip: (clip, locationSearch) => saveClip({ saveQueue, recordings, notices }, clip, locationSearch),

@@ -66,12 +66,32 @@ interface CaptureServices {
 export function createCaptureService(
   { appVisibility, backgroundListening, battery, camera, clock, createId, files, logError, motionSensor }: Adapters,
   { audioStream, triggerStream, actor, conditions, cameraController, findLocation }: CapturePipeline,
-  { editionLimits, quota, settings, permissionService, sessions, sharing, notices, screenDimmer, waitForLaunch }: CaptureServices,
+  {
+    editionLimits,
+    quota,
+    settings,
+    permissionService,
+    sessions,
+    sharing,
+    notices,
+    screenDimmer,
+    waitForLaunch,
+  }: CaptureServices,
 ): CaptureService {
   const store = createCaptureStore(actor, conditions, audioStream.gap);
   const view = createCaptureView({ camera, motionSensor, appVisibility }, settings);
   const requestStart = createRequestStart(
-    { clock, appVisibility, logError, editionLimits, settingsStore: settings, permissionService, actor, conditions, view },
+    {
+      clock,
+      appVisibility,
+      logError,
+      editionLimits,
+      settingsStore: settings,
+      permissionService,
+      actor,
+      conditions,
+      view,
+    },
     {
       waitForLaunch,
       deleteSharedCopies: () => sharing.deleteSharedCopies(),

@@ -113,7 +113,8 @@ export function createCameraController(
       segment = null;
       return recording;
     },
-    takePhoto: () => applyForegroundTimeout({ clock, appVisibility }, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
+    takePhoto: () =>
+      applyForegroundTimeout({ clock, appVisibility }, 'camera.takePhoto', PHOTO_TIMEOUT_MS, camera.takePhoto()),
   };
 
   return {

@@ -30,7 +30,12 @@ interface Devices {
 
 type Sources = { [Name in keyof DeviceInputs]: Observable<DeviceInputs[Name]> };
 
-function getCameraConfiguration({ view, settings, permissions, appVisibility }: DeviceInputs): CameraConfiguration | null {
+function getCameraConfiguration({
+  view,
+  settings,
+  permissions,
+  appVisibility,
+}: DeviceInputs): CameraConfiguration | null {
   const isPreviewVisible = view.screen === 'capture' && appVisibility === 'foreground';
   if (!isPreviewVisible || permissions.camera !== 'granted' || settings.mode === 'audio') return null;
   return {

@@ -103,7 +103,11 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
     store,
     openCapture(draft) {
       setStatus(draft, 'capturing');
-      return createCaptureWriter({ files, keyValueStore, clock, appVisibility, logError, cameraFiles }, draft, saveSteps.getStartLatencySec());
+      return createCaptureWriter(
+        { files, keyValueStore, clock, appVisibility, logError, cameraFiles },
+        draft,
+        saveSteps.getStartLatencySec(),
+      );
     },
     saveCapture(writer) {
       const { capture, closeJournal } = writer.finishCapture();

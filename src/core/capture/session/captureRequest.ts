@@ -31,7 +31,7 @@ export function createCaptureRequest(
   conditions: Conditions,
   recentReadings: readonly AudioReading[],
 ): CaptureRequest {
-  const { settings, trigger, clipStart, listeningStartMs, sessionLog } = context;
+  const { settings, trigger, clipStart, sessionLog } = context;
   const { triggerMs } = clipStart;
   const preRollStartMs = triggerMs - clipStart.preRollSec * SECOND_MS;
   const pastReadings = recentReadings

@@ -39,7 +39,11 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
   const armed = createStateConfig({
     entry: ['startListeningOnce', assign({ trigger: 'sound' })],
     on: {
-      reading: { guard: and(['isTriggered', 'isSessionReading', 'canRecord']), target: 'recording', actions: 'setClipStartToFiring' },
+      reading: {
+        guard: and(['isTriggered', 'isSessionReading', 'canRecord']),
+        target: 'recording',
+        actions: 'setClipStartToFiring',
+      },
       record: { target: 'starting', actions: assign({ trigger: 'manual' }) },
     },
   });
@@ -123,7 +127,11 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
     context: INITIAL_CONTEXT,
     initial: 'idle',
     states: {
-      idle: { id: 'idle', entry: assign(() => INITIAL_CONTEXT), on: { start: { target: 'active', actions: 'applyStart' } } },
+      idle: {
+        id: 'idle',
+        entry: assign(() => INITIAL_CONTEXT),
+        on: { start: { target: 'active', actions: 'applyStart' } },
+      },
       active: {
         invoke: { src: 'monitorLimits', input: ({ context }) => context.limits },
         on: {

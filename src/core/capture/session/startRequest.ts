@@ -45,7 +45,17 @@ interface StartSteps {
 }
 
 export function createRequestStart(
-  { clock, appVisibility, logError, editionLimits, settingsStore, permissionService, actor, conditions, view }: Dependencies,
+  {
+    clock,
+    appVisibility,
+    logError,
+    editionLimits,
+    settingsStore,
+    permissionService,
+    actor,
+    conditions,
+    view,
+  }: Dependencies,
   steps: StartSteps,
 ): RequestStart {
   async function requestNotificationPermission(): Promise<void> {
