@@ -77,7 +77,7 @@ export function createBassMusic(levelDb: number, beatsPerMinute: number, notesHz
 }
 
 /** Notes of 0.4 s at a constant level, with no beat. */
-export function createBassLine(levelDb: number): Signal {
-  const notes = [55, 82, 65, 98, 73, 55, 110].map((frequencyHz) => createTone(levelDb, frequencyHz));
+export function createMelody(levelDb: number, notesHz: readonly number[]): Signal {
+  const notes = notesHz.map((frequencyHz) => createTone(levelDb, frequencyHz));
   return (timeSec) => notes[floor(timeSec / 0.4) % notes.length]!(timeSec);
 }

@@ -7,6 +7,10 @@ export const ASSUMED_BACKGROUND_DB = -50;
 /** Each buffer of a sound extends the hold by this many buffers per dB, so music outlasts its rests and a gust does not. */
 const HOLD_BUFFERS_PER_DB = 0.35;
 const MAX_HOLD_BUFFER_COUNT = convertSecToBufferCount(6);
+/** Dense music may pass for background this long before it is recognized. */
+const MAX_BASELINE_AGE_BUFFER_COUNT = convertSecToBufferCount(60);
+/** A steady background this far above the baseline, 3 dB, may be such music, and does not replace it. */
+const RAISED_POWER_RATIO = 2;
 
 /** The room without its sounds. */
 export interface Background {
@@ -14,34 +18,51 @@ export interface Background {
   powers: BandPowers;
   /** True if it was measured in a steady window. False in gusts, or beside a machine that rattles. */
   isSteady: boolean;
-  /** For this many buffers, an unsteady window can lower the background but not raise it. */
-  holdBufferCount: number;
 }
 
-export function createAssumedBackground(bandCount: number): Background {
-  const powers = new Array<number>(bandCount).fill(10 ** (ASSUMED_BACKGROUND_DB / 10) / bandCount);
-  return { powers, isSteady: true, holdBufferCount: 0 };
-}
-
-/** Returns the background after the buffer with which `window` ends. `soundRiseDb` is `null` unless it fired. */
-export function updateBackground(
-  background: Background,
-  window: SpectrumStatistics,
-  soundRiseDb: number | null,
-): Background {
-  const { medianPowers } = window;
-  if (window.isSteady && soundRiseDb === null) {
-    // The hold covers the slow start of a sound such as a snore, which ends the steadiness before it fires.
-    return { powers: medianPowers, isSteady: true, holdBufferCount: WINDOW_BUFFER_COUNT };
-  }
-  const holdBufferCount =
-    soundRiseDb === null ? background.holdBufferCount - 1 : extendHold(background.holdBufferCount, soundRiseDb);
-  if (holdBufferCount <= 0) return { powers: medianPowers, isSteady: false, holdBufferCount: 0 };
-
-  const powers = sumPowers(medianPowers) < sumPowers(background.powers) ? medianPowers : background.powers;
-  return { ...background, powers, holdBufferCount };
+export interface BackgroundModel {
+  getBackground(): Background;
+  /** Takes the `window` that ends with each buffer. `soundRiseDb` is `null` unless that buffer fired. */
+  addWindow(window: SpectrumStatistics, soundRiseDb: number | null): void;
+  /** Call on music, which an unsteady background contains. Returns to the steady one before it, if within 60 s. */
+  restoreBaseline(): void;
 }
 
 function extendHold(holdBufferCount: number, riseDb: number): number {
   return Math.max(WINDOW_BUFFER_COUNT, Math.min(MAX_HOLD_BUFFER_COUNT, holdBufferCount + HOLD_BUFFERS_PER_DB * riseDb));
+}
+
+export function createBackgroundModel(bandCount: number): BackgroundModel {
+  const assumedPowers = new Array<number>(bandCount).fill(10 ** (ASSUMED_BACKGROUND_DB / 10) / bandCount);
+  let background: Background = { powers: assumedPowers, isSteady: true };
+  /** For this many buffers, an unsteady window can lower the background but not raise it. */
+  let holdBufferCount = 0;
+  /** The latest steady background that was not raised. */
+  let baseline = { powers: background.powers, ageBufferCount: Infinity };
+
+  const hasBaseline = (): boolean => baseline.ageBufferCount <= MAX_BASELINE_AGE_BUFFER_COUNT;
+
+  function setSteadyPowers(powers: BandPowers): void {
+    background = { powers, isSteady: true };
+    // The hold covers the slow start of a sound such as a snore, which ends the steadiness before it fires.
+    holdBufferCount = WINDOW_BUFFER_COUNT;
+    const isRaised = hasBaseline() && sumPowers(powers) > RAISED_POWER_RATIO * sumPowers(baseline.powers);
+    if (!isRaised) baseline = { powers, ageBufferCount: 0 };
+  }
+
+  return {
+    getBackground: () => background,
+    addWindow({ medianPowers, isSteady }, soundRiseDb) {
+      baseline.ageBufferCount++;
+      holdBufferCount =
+        soundRiseDb === null ? Math.max(0, holdBufferCount - 1) : extendHold(holdBufferCount, soundRiseDb);
+      if (isSteady && soundRiseDb === null) setSteadyPowers(medianPowers);
+      else if (holdBufferCount === 0) background = { powers: medianPowers, isSteady: false };
+      else if (sumPowers(medianPowers) < sumPowers(background.powers))
+        background = { ...background, powers: medianPowers };
+    },
+    restoreBaseline() {
+      if (!background.isSteady && hasBaseline()) setSteadyPowers(baseline.powers);
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import { createToneBuffer } from '../../../test/fakes/signals';
-import { createBandAnalyzer } from './bandAnalyzer';
+import { createBandAnalyzer, FINE_RESOLUTION } from './bandAnalyzer';
 
 const SAMPLE_RATES_HZ = [8000, 16_000, 22_050, 44_100, 48_000, 96_000];
 
@@ -22,6 +22,15 @@ test.each(SAMPLE_RATES_HZ)('finds a 1080 Hz tone in the same band at %d Hz', (sa
 
 test.each(SAMPLE_RATES_HZ)('has band powers that sum to the power of the signal at %d Hz', (sampleRateHz) => {
   expect(getTotalDb(measureTone(1080, sampleRateHz))).toBeCloseTo(-30, 0);
+});
+
+test.each(SAMPLE_RATES_HZ)('finds a 110 Hz tone in the same fine band at %d Hz', (sampleRateHz) => {
+  const analyzer = createBandAnalyzer(sampleRateHz, FINE_RESOLUTION);
+  const samples = createToneBuffer(50, 110, sampleRateHz);
+
+  const powers = [samples, samples].flatMap(analyzer.measureFrames).pop()!;
+
+  expect(powers.indexOf(Math.max(...powers))).toBe(10);
 });
 
 test('measures 35 Hz within 2 dB', () => {

@@ -3,25 +3,43 @@ import { BAND_EDGES_HZ } from './bands';
 import { createHighPassFilter } from './highPassFilter';
 
 export const HOP_DURATION_SEC = 0.02;
-const FRAME_DURATION_SEC = 0.032;
 const MIN_SAMPLE_RATE_HZ = 8000;
-/** Higher rates are decimated toward this one, which cuts the cost of the FFT. */
-const ANALYSIS_RATE_HZ = 16_000;
 /** Keeps a DC offset and infrasound from leaking into the lowest band. It costs 1 dB at 35 Hz. */
 const HIGH_PASS_CUTOFF_HZ = 25;
 
+interface Resolution {
+  /** Higher rates are decimated toward this one, which cuts the cost of the FFT. */
+  analysisRateHz: number;
+  frameDurationSec: number;
+  hopDurationSec: number;
+  /** The lower edge of each band, followed by the upper edge of the last. */
+  bandEdgesHz: readonly number[];
+}
+
+/** Frames short enough to show a tick, over the whole frequency range. */
+const MEL_RESOLUTION: Resolution = {
+  analysisRateHz: 16_000,
+  frameDurationSec: 0.032,
+  hopDurationSec: HOP_DURATION_SEC,
+  bandEdgesHz: BAND_EDGES_HZ,
+};
+
+/** Bands narrow enough to separate notes: one FFT bin of 7.8 Hz each, from 31 to 900 Hz. One frame per buffer. */
+export const FINE_RESOLUTION: Resolution = {
+  analysisRateHz: 2000,
+  frameDurationSec: 0.128,
+  hopDurationSec: 0.1,
+  bandEdgesHz: Array.from({ length: 112 }, (_, index) => 31.25 + 7.8125 * index),
+};
+
 export interface BandAnalyzer {
-  /** 48, or fewer where the sample rate cannot represent the upper bands. */
+  /** Leaves out the bands that the sample rate cannot represent. */
   bandCount: number;
   /**
    * Takes the next mono PCM. For each frame that ends in it, returns the power of each band, from low to high. A power
    * of 1 is 0 dBFS. Samples that complete no frame are kept for the next call.
    */
   measureFrames(samples: Float32Array): number[][];
-}
-
-export function convertSecToFrameCount(durationSec: number): number {
-  return Math.round(durationSec / HOP_DURATION_SEC);
 }
 
 /** Averages each `factor` samples. The aliasing is harmless, because a band is only compared with its own past. */
@@ -38,19 +56,22 @@ function decimateSamples(samples: Float32Array, factor: number): Float32Array {
   return output;
 }
 
-export function createBandAnalyzer(sampleRateHz: number): BandAnalyzer {
+export function createBandAnalyzer(
+  sampleRateHz: number,
+  { analysisRateHz, frameDurationSec, hopDurationSec, bandEdgesHz } = MEL_RESOLUTION,
+): BandAnalyzer {
   if (sampleRateHz < MIN_SAMPLE_RATE_HZ) {
     throw new RangeError(`sampleRateHz must be at least ${MIN_SAMPLE_RATE_HZ}, received ${sampleRateHz}`);
   }
-  const decimationFactor = Math.max(1, Math.floor(sampleRateHz / ANALYSIS_RATE_HZ));
+  const decimationFactor = Math.max(1, Math.floor(sampleRateHz / analysisRateHz));
   const rateHz = sampleRateHz / decimationFactor;
   const filterSamples = createHighPassFilter(HIGH_PASS_CUTOFF_HZ, rateHz);
-  const frameLength = Math.round(rateHz * FRAME_DURATION_SEC);
-  const hopLength = Math.round(rateHz * HOP_DURATION_SEC);
+  const frameLength = Math.round(rateHz * frameDurationSec);
+  const hopLength = Math.round(rateHz * hopDurationSec);
   const fft = new FFT(2 ** Math.ceil(Math.log2(frameLength)));
-  const edgeBins = BAND_EDGES_HZ.map((frequencyHz) => Math.round((frequencyHz / rateHz) * fft.size)).filter(
-    (bin) => bin <= fft.size / 2,
-  );
+  const edgeBins = bandEdgesHz
+    .map((frequencyHz) => Math.round((frequencyHz / rateHz) * fft.size))
+    .filter((bin) => bin <= fft.size / 2);
   const bandCount = edgeBins.length - 1;
   const hannWindow = Array.from(
     { length: frameLength },

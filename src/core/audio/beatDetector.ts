@@ -1,64 +1,53 @@
-import { sumBy } from '../sumBy';
-import { convertSecToFrameCount } from './bandAnalyzer';
 import { convertPowerToDb, sumPowers, type BandPowers } from './bands';
-import { pushBounded } from './pushBounded';
+import { convertSecToBufferCount } from './bufferCount';
 
-/** 35 to 155 Hz. */
-const BASS_BAND_COUNT = 3;
-/** Smooths out the strokes of an idling engine. */
-const SMOOTHING_FRAME_COUNT = convertSecToFrameCount(0.1);
-const ENVELOPE_FRAME_COUNT = convertSecToFrameCount(6);
-const UPDATE_FRAME_COUNT = convertSecToFrameCount(1);
-/** From 214 down to 50 beats a minute. */
-const MIN_PERIOD_FRAME_COUNT = convertSecToFrameCount(0.28);
-const MAX_PERIOD_FRAME_COUNT = convertSecToFrameCount(1.2);
-const MIN_CORRELATION = 0.8;
-/** The peak's height above the lowest correlation at a shorter lag. A swell correlates at every lag, and has none. */
-const MIN_PEAK_PROMINENCE = 1;
+/** The fine bands from 31 to 156 Hz. */
+const BASS_BAND_COUNT = 16;
+const COMPARED_BUFFER_COUNT = convertSecToBufferCount(7);
+/** A beat of any tempo has a multiple of its period that is close to a whole number of buffers in this range. */
+const MIN_LAG_BUFFER_COUNT = convertSecToBufferCount(0.3);
+const MAX_LAG_BUFFER_COUNT = convertSecToBufferCount(2);
+const UPDATE_BUFFER_COUNT = convertSecToBufferCount(1);
+const MIN_CORRELATION = 0.75;
+/** The RMS of the steps. The throb of two machines stays below it. */
+const MIN_STEP_DB = 3;
 
-/** Recognizes the beat of music, by the autocorrelation of the bass level over 6 s. */
-export interface BeatDetector {
-  /** Takes the next frames. Returns true while there is a beat. */
-  detectBeat(frames: readonly BandPowers[]): boolean;
-}
-
-function computeAutocovariance(deviations: readonly number[], lag: number): number {
-  const count = deviations.length - lag;
+/** Returns the mean product of the latest steps at two lags. */
+function computeMeanProduct(stepsDb: readonly number[], firstLag: number, secondLag: number): number {
   let sum = 0;
-  for (let index = 0; index < count; index++) sum += deviations[index]! * deviations[index + lag]!;
-  return sum / count;
+  for (let index = MAX_LAG_BUFFER_COUNT; index < stepsDb.length; index++) {
+    sum += stepsDb[index - firstLag]! * stepsDb[index - secondLag]!;
+  }
+  return sum / COMPARED_BUFFER_COUNT;
 }
 
-function hasBeatPeriod(envelopeDb: readonly number[]): boolean {
-  const meanDb = sumBy(envelopeDb, (levelDb) => levelDb) / envelopeDb.length;
-  const deviations = envelopeDb.map((levelDb) => levelDb - meanDb);
-  const variance = computeAutocovariance(deviations, 0);
-  let minCorrelation = 1;
-  for (let lag = 1; lag <= MAX_PERIOD_FRAME_COUNT; lag++) {
-    const correlation = computeAutocovariance(deviations, lag) / variance;
-    minCorrelation = Math.min(minCorrelation, correlation);
-    // Only the first peak counts: a motor's faster period also repeats at the lags of a beat.
-    if (correlation >= MIN_CORRELATION && correlation - minCorrelation >= MIN_PEAK_PROMINENCE) {
-      return lag >= MIN_PERIOD_FRAME_COUNT;
-    }
+function isPeriodic(stepsDb: readonly number[]): boolean {
+  const meanSquare = computeMeanProduct(stepsDb, 0, 0);
+  if (meanSquare < MIN_STEP_DB ** 2) return false;
+  for (let lag = MIN_LAG_BUFFER_COUNT; lag <= MAX_LAG_BUFFER_COUNT; lag++) {
+    const variance = (meanSquare + computeMeanProduct(stepsDb, lag, lag)) / 2;
+    if (computeMeanProduct(stepsDb, 0, lag) >= MIN_CORRELATION * variance) return true;
   }
   return false;
 }
 
-export function createBeatDetector(): BeatDetector {
-  const bassPowers: number[] = [];
-  const envelopeDb: number[] = [];
+/**
+ * Returns a function that takes the fine spectrum of each buffer of one stream. It returns true on each beat: a
+ * large step up of the bass level, while its steps from buffer to buffer repeat.
+ */
+export function createBeatDetector(): (finePowers: BandPowers) => boolean {
+  const stepsDb: number[] = [];
+  let previousLevelDb: number | undefined;
   let hasBeat = false;
-  return {
-    detectBeat(frames) {
-      for (const frame of frames) {
-        pushBounded(bassPowers, sumPowers(frame.slice(0, BASS_BAND_COUNT)), SMOOTHING_FRAME_COUNT);
-        envelopeDb.push(convertPowerToDb(sumPowers(bassPowers)));
-        if (envelopeDb.length < ENVELOPE_FRAME_COUNT) continue;
-        hasBeat = hasBeatPeriod(envelopeDb);
-        envelopeDb.splice(0, UPDATE_FRAME_COUNT);
-      }
-      return hasBeat;
-    },
+  return (finePowers) => {
+    const levelDb = convertPowerToDb(sumPowers(finePowers.slice(0, BASS_BAND_COUNT)));
+    const stepDb = levelDb - (previousLevelDb ?? levelDb);
+    stepsDb.push(stepDb);
+    previousLevelDb = levelDb;
+    if (stepsDb.length === MAX_LAG_BUFFER_COUNT + COMPARED_BUFFER_COUNT) {
+      hasBeat = isPeriodic(stepsDb);
+      stepsDb.splice(0, UPDATE_BUFFER_COUNT);
+    }
+    return hasBeat && stepDb >= MIN_STEP_DB;
   };
 }

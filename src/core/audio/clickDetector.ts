@@ -8,7 +8,7 @@ import { pushBounded } from './pushBounded';
  * reverberate for 0.5 s. A lower one must be much shorter, because a bark fits the same envelope.
  */
 const HIGH_CLICK_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.8, 0.5, 0.33, 0.22];
-const LOW_CLICK_ENVELOPE = [0.03, 0.03, 1, 1, 0.7, 0.1, 0.05, 0.03, 0.03];
+const LOW_CLICK_ENVELOPE = [0.03, 0.03, 1, 1, 1, 0.2, 0.05, 0.03, 0.03];
 /** A click is high if at least `MIN_HIGH_SHARE` of its A-weighted power lies above 1.8 kHz, from this band on. */
 const FIRST_HIGH_BAND = 24;
 const MIN_HIGH_SHARE = 0.35;

@@ -1,9 +1,9 @@
-import { createBandAnalyzer } from './bandAnalyzer';
-import { averagePowers, convertPowerToDb, MIN_POWER, sumPowers, type BandPowers } from './bands';
+import { createBandAnalyzer, FINE_RESOLUTION } from './bandAnalyzer';
+import { averagePowers, convertPowerToDb, MIN_POWER, sumPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { computePower, convertDbToLevel } from './level';
 import { convertDbToMeterLevel, getThresholdDb } from './meterScale';
-import { createSoundDetector, NO_DETECTION, scoreDetection, type Detection } from './soundDetector';
+import { createSoundDetector, NO_DETECTION, scoreDetection, type BufferSpectra, type Detection } from './soundDetector';
 import type { Sensitivity, Trigger, TriggerConfig, TriggerReading } from './trigger';
 import { computeRiseDb, measureLevelsDb } from './weightedLevels';
 
@@ -14,15 +14,16 @@ type Decision = Pick<TriggerReading, 'aboveBackgroundDb' | 'meterLevel' | 'isTri
 
 export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number): Trigger {
   const analyzer = createBandAnalyzer(sampleRateHz);
+  const fineAnalyzer = createBandAnalyzer(sampleRateHz, FINE_RESOLUTION);
   const detector = createSoundDetector(analyzer.bandCount);
   let config = initialConfig;
   let remainingTransientBufferCount = 0;
   /** `-Infinity` if the previous buffer was ignored. */
   let previousLevel = -Infinity;
 
-  function detectSound(power: number, frames: readonly BandPowers[], powers: BandPowers): Detection {
-    if (frames.length === 0) return NO_DETECTION;
-    return power > MIN_POWER ? detector.processSignal(frames, powers) : detector.processSilence();
+  function detectSound(power: number, spectra: BufferSpectra): Detection {
+    if (spectra.frames.length === 0) return NO_DETECTION;
+    return power > MIN_POWER ? detector.processSignal(spectra) : detector.processSilence();
   }
 
   function decideAdaptively(detection: Detection, sensitivity: Sensitivity): Decision {
@@ -47,7 +48,8 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
     const frames = analyzer.measureFrames(samples);
     const powers = frames.length > 0 ? averagePowers(frames) : detector.getBackgroundPowers();
     const frameBandPowers = isIgnored ? [] : frames;
-    const detection = detectSound(power, frameBandPowers, powers);
+    const finePowers = fineAnalyzer.measureFrames(samples).pop();
+    const detection = detectSound(power, { frames: frameBandPowers, powers, finePowers });
     const backgroundPowers = detector.getBackgroundPowers();
     const decision: Decision =
       config.mode === 'adaptive'

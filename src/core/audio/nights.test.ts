@@ -1,7 +1,7 @@
 import {
-  createBassLine,
   createBassMusic,
   createImpulse,
+  createMelody,
   createNoise,
   createRoom,
   createSnoring,
@@ -14,7 +14,6 @@ import {
   type Signal,
 } from '../../../test/fakes/nightSignals';
 import { BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../ports/microphone';
-import { NOISE_SEPARATION_MS } from '../sessions/incident';
 import { convertSecToBufferCount } from './bufferCount';
 import { createTrigger } from './createTrigger';
 import { createSoundTracker } from './soundTracker';
@@ -53,11 +52,18 @@ describe('a varying sound that began before the stream', () => {
   test.each([
     [75, [37, 41, 49, 37]],
     [126, [58, 41, 73, 82]],
-    [150, [50, 55, 65, 49]],
-  ])('soft bass at %i beats a minute is unbroken noise time', (beatsPerMinute, notesHz) => {
+    [170, [50, 55, 65, 49]],
+    [100, [120, 98, 165, 131]],
+  ])('soft bass at %i beats a minute keeps firing', (beatsPerMinute, notesHz) => {
     const music = createBassMusic(10, beatsPerMinute, notesHz);
 
-    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(NOISE_SEPARATION_MS);
+    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(2000);
+  });
+
+  test('a soft melody at a constant level keeps firing', () => {
+    const melody = createMelody(10, [262, 330, 392, 220, 523, 440]);
+
+    expect(replaySignal(createRoom(melody), 10, 40).longestPauseMs).toBeLessThan(2000);
   });
 });
 
@@ -68,8 +74,22 @@ describe('music that starts in a quiet room', () => {
     expect(Math.abs(replaySignal(createRoom(music), 50, 60).peakDb - levelDb)).toBeLessThan(2);
   });
 
-  test('keeps firing if only its pitch varies', () => {
-    expect(replaySignal(createRoom(limitSignal(createBassLine(20), 10)), 10, 60).longestPauseMs).toBeLessThan(4000);
+  describe('if only its pitch varies', () => {
+    const bassLine = limitSignal(createMelody(20, [55, 82, 65, 98, 73, 55, 110]), 10);
+
+    test('keeps firing once it is recognized', () => {
+      expect(replaySignal(createRoom(bassLine), 20, 60).longestPauseMs).toBeLessThan(2000);
+    });
+
+    test('is measured against the room before it', () => {
+      expect(Math.abs(replaySignal(createRoom(bassLine), 30, 40).peakDb - 20)).toBeLessThan(2);
+    });
+  });
+
+  test('keeps firing beside a clock that ticks on every second beat', () => {
+    const music = limitSignal(createBassMusic(15, 120, [58, 41, 73, 82]), 10);
+
+    expect(replaySignal(createRoom(music, createClock(1)), 20, 50).longestPauseMs).toBeLessThan(2000);
   });
 });
 
@@ -91,12 +111,21 @@ describe.each<[string, () => Signal]>([
   });
 });
 
+test.each<[string, Signal]>([
+  // The harmonics of 48.5 Hz alias with 50 frames a second to a ripple of 90 a minute.
+  ['an induction motor', mixSignals(...[48.5, 97, 145.5, 194].map((frequencyHz) => createTone(15, frequencyHz)))],
+  ['two fans that throb', mixSignals(createTone(15, 120), createTone(3, 121.5))],
+])('the hum of %s is no beat', (_, hum) => {
+  expect(replaySignal(createRoom(limitSignal(hum, 5)), 15, 40).soundCount).toBe(0);
+});
+
 describe('ticking', () => {
   test.each<[string, Signal]>([
     ['a quartz clock', createClock(1.0003)],
     ['a watch', createClock(0.2083, 4000)],
     ['an uneven tick-tock', mixSignals(createClock(1.002), limitSignal(createClock(1.002, 1500, 11), 0.47))],
     ['two clocks', mixSignals(createClock(1.002), createClock(0.731, 3400, 20))],
+    ['a wooden pendulum clock', repeatSignal(createImpulse(18, 900, 0.015), 1)],
     ['a dripping tap', repeatSignal(createImpulse(18, 1300, 0.012), 1.707)],
   ])('of %s is background after 15 s', (_, ticking) => {
     expect(replaySignal(createRoom(ticking), 15, 45).soundCount).toBe(0);

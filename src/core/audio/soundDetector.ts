@@ -1,9 +1,9 @@
-import { ASSUMED_BACKGROUND_DB, createAssumedBackground, updateBackground } from './background';
-import type { BandPowers } from './bands';
-import { createBassLineDetector } from './bassLineDetector';
+import { ASSUMED_BACKGROUND_DB, createBackgroundModel } from './background';
+import { sumPowers, type BandPowers } from './bands';
 import { createBeatDetector } from './beatDetector';
 import { convertSecToBufferCount } from './bufferCount';
 import { getThresholdDb } from './meterScale';
+import { createNoteDetector } from './noteDetector';
 import { createNoveltyDetector } from './noveltyDetector';
 import { createSpectrumWindow, WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
 import { createTickFilter } from './tickFilter';
@@ -21,6 +21,16 @@ const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
 /** The microphone may fade in during this many buffers of signal. Only a sound of `FADE_IN_LEVEL_DB` counts in them. */
 const FADE_IN_BUFFER_COUNT = convertSecToBufferCount(4);
 const FADE_IN_LEVEL_DB = ASSUMED_BACKGROUND_DB + getThresholdDb('medium');
+/** Loud ticks have a beat and a pitch too. Music keeps at least this share of its power in the tick filter. */
+const MIN_MUSIC_SHARE = 0.5;
+
+export interface BufferSpectra {
+  frames: readonly BandPowers[];
+  /** The mean of `frames`. */
+  powers: BandPowers;
+  /** At `FINE_RESOLUTION`. `undefined` if no such frame ended in the buffer, as in the first of a stream. */
+  finePowers: BandPowers | undefined;
+}
 
 /** The evidence for a sound in one buffer. It does not depend on the sensitivity. */
 export interface Detection {
@@ -34,8 +44,7 @@ export const NO_DETECTION: Detection = { riseDb: 0, novelty: 0, variation: 0 };
 
 /** Tells sounds from the background. docs/triggers.md explains the rules. */
 export interface SoundDetector {
-  /** Takes a buffer's `frames` and their mean `powers`. */
-  processSignal(frames: readonly BandPowers[], powers: BandPowers): Detection;
+  processSignal(spectra: BufferSpectra): Detection;
   /** Takes a buffer of digital silence. It is not learned, or the room's own noise would stand out from it. */
   processSilence(): Detection;
   getBackgroundPowers(): BandPowers;
@@ -52,11 +61,11 @@ export function scoreDetection({ riseDb, novelty, variation }: Detection, sensit
 export function createSoundDetector(bandCount: number): SoundDetector {
   const tickFilter = createTickFilter();
   const noveltyDetector = createNoveltyDetector(bandCount);
-  const beatDetector = createBeatDetector();
-  const bassLineDetector = createBassLineDetector();
+  const detectBeat = createBeatDetector();
+  const detectNote = createNoteDetector();
   const advanceWindow = createSpectrumWindow(bandCount);
+  const backgroundModel = createBackgroundModel(bandCount);
   let window: SpectrumStatistics | undefined;
-  let background = createAssumedBackground(bandCount);
   let bufferCount = 0;
   let signalBufferCount = 0;
   let buffersSinceSilence = Infinity;
@@ -71,37 +80,47 @@ export function createSoundDetector(bandCount: number): SoundDetector {
     return Math.min(novelty, (THRESHOLDS.medium.novelty * windowRiseDb) / getThresholdDb('medium'));
   }
 
-  function detectSound(powers: BandPowers, hasBeat: boolean, hasBassLine: boolean): Detection {
+  function detectMusic({ powers, finePowers }: BufferSpectra, powersWithoutTicks: BandPowers): boolean {
+    if (!finePowers) return false;
+    const totalPower = Math.max(sumPowers(powers), sumPowers(finePowers));
+    const hasBeat = detectBeat(finePowers);
+    const hasNote = detectNote(finePowers, totalPower);
+    return (hasBeat || hasNote) && sumPowers(powersWithoutTicks) >= MIN_MUSIC_SHARE * totalPower;
+  }
+
+  function detectSound(powers: BandPowers, isMusic: boolean): Detection {
     const levelsDb = measureLevelsDb(powers);
     const novelty = measureNovelty(powers, levelsDb);
     const isFadeIn = signalBufferCount <= FADE_IN_BUFFER_COUNT && levelsDb.unweighted < FADE_IN_LEVEL_DB;
     if (!isReady() || isFadeIn) return NO_DETECTION;
 
+    const background = backgroundModel.getBackground();
     // Behind a noise gate the window holds only sounds, so the silence before this one is its trough.
     const troughPowers = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.troughPowers : background.powers;
-    // An unsteady background under a beat contains the music, and the room is no louder than the troughs.
-    const roomPowers = hasBeat && !background.isSteady ? troughPowers : background.powers;
+    // An unsteady background under music contains it, and the room is no louder than the troughs.
+    const roomPowers = isMusic && !background.isSteady ? troughPowers : background.powers;
     return {
       riseDb: computeRiseDb(levelsDb, measureLevelsDb(roomPowers)),
       novelty,
-      variation: scoreVariation(levelsDb, { background, troughPowers, hasBeat, hasBassLine }),
+      variation: scoreVariation(levelsDb, { background, troughPowers, isMusic }),
     };
   }
 
   return {
     isReady,
-    getBackgroundPowers: () => background.powers,
-    processSignal(frames, powersWithTicks) {
+    getBackgroundPowers: () => backgroundModel.getBackground().powers,
+    processSignal(spectra) {
       bufferCount++;
       signalBufferCount++;
       buffersSinceSilence++;
-      const powers = tickFilter.removeTicks(frames, powersWithTicks);
-      const hasBassLine = bassLineDetector.detectBassLine(frames, powersWithTicks, window?.medianPowers ?? powers);
-      const detection = detectSound(powers, beatDetector.detectBeat(frames), hasBassLine);
-      window = advanceWindow(powers);
+      const powers = tickFilter.removeTicks(spectra.frames, spectra.powers);
+      const isMusic = detectMusic(spectra, powers);
+      if (isMusic) backgroundModel.restoreBaseline();
+      const detection = detectSound(powers, isMusic);
+      window = advanceWindow(powers, isMusic);
       // One sensitivity decides what the background leaves out, so that a sound reads the same dB under every config.
       const soundRiseDb = scoreDetection(detection, 'medium') >= 1 ? detection.riseDb : null;
-      background = updateBackground(background, window, soundRiseDb);
+      backgroundModel.addWindow(window, soundRiseDb);
       return detection;
     },
     processSilence() {

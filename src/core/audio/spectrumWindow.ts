@@ -3,13 +3,11 @@ import type { BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { pushBounded } from './pushBounded';
 import { createRollingQuantile } from './rollingQuantile';
-import { computeRiseDb, measureLevelsDb, WEIGHTINGS, type WeightedLevelsDb } from './weightedLevels';
+import { measureLevelsDb, WEIGHTINGS, type WeightedLevelsDb } from './weightedLevels';
 
 export const WINDOW_BUFFER_COUNT = convertSecToBufferCount(2);
 /** Steady noise varies from buffer to buffer by less than this standard deviation. Rumble varies most. */
 const MAX_STEADY_DEVIATION_DB: WeightedLevelsDb = { unweighted: 1.3, aWeighted: 0.42 };
-/** A melody or a siren can keep its level, but its bands spread further than this from trough to upper power. */
-const MAX_STEADY_SPREAD_DB = 4.5;
 
 /** Describes the last 2 s, sounds included. */
 export interface SpectrumStatistics {
@@ -27,9 +25,11 @@ function computeStandardDeviation(values: readonly number[]): number {
 }
 
 /** Returns a function that takes each buffer of one stream, and describes the window that ends with it. */
-export function createSpectrumWindow(bandCount: number): (powers: BandPowers) => SpectrumStatistics {
+export function createSpectrumWindow(bandCount: number): (powers: BandPowers, isMusic: boolean) => SpectrumStatistics {
   const bands = Array.from({ length: bandCount }, () => createRollingQuantile(WINDOW_BUFFER_COUNT));
   const recentLevelsDb: WeightedLevelsDb[] = [];
+  /** Or since the start of the stream. A window with music is not steady, however even its level. */
+  let buffersSinceMusic = 0;
 
   const getQuantiles = (fraction: number): BandPowers => bands.map((band) => band.getQuantile(fraction)!);
 
@@ -40,14 +40,15 @@ export function createSpectrumWindow(bandCount: number): (powers: BandPowers) =>
     });
   }
 
-  return (powers) => {
+  return (powers, isMusic) => {
+    buffersSinceMusic = isMusic ? 0 : buffersSinceMusic + 1;
     bands.forEach((band, index) => band.addValue(powers[index]!));
     pushBounded(recentLevelsDb, measureLevelsDb(powers), WINDOW_BUFFER_COUNT);
-    const troughPowers = getQuantiles(0.1);
-    const upperPowers = getQuantiles(0.8);
-    const spreadDb = computeRiseDb(measureLevelsDb(upperPowers), measureLevelsDb(troughPowers));
-    const isSteady =
-      recentLevelsDb.length === WINDOW_BUFFER_COUNT && spreadDb <= MAX_STEADY_SPREAD_DB && hasSteadyLevel();
-    return { troughPowers, medianPowers: getQuantiles(0.5), upperPowers, isSteady };
+    return {
+      troughPowers: getQuantiles(0.1),
+      medianPowers: getQuantiles(0.5),
+      upperPowers: getQuantiles(0.8),
+      isSteady: buffersSinceMusic >= WINDOW_BUFFER_COUNT && hasSteadyLevel(),
+    };
   };
 }

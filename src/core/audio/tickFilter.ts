@@ -11,6 +11,8 @@ const BAND_RANGES = [
   [6, 17],
   [17, BAND_COUNT],
 ] as const;
+/** The bands below 155 Hz. */
+const BASS_BAND_COUNT = 3;
 /** The filter removes the strongest of this many ticks, which covers the tick and tock of several clocks. */
 const KNOWN_TICK_COUNT = 32;
 /** A tick may exceed that one by this factor. */
@@ -38,6 +40,12 @@ function subtractTick(spectra: readonly BandPowers[], tickPower: number): BandPo
   return powers.map((power, band) => power + ((sustainedPowers[band]! - power) * tickPower) / transientPower);
 }
 
+/** Limits each bass band to the power of the octave above. More than that is a drum that coincided with the tick. */
+function limitBass(tick: BandPowers): BandPowers {
+  const maxPower = sumPowers(tick.slice(BASS_BAND_COUNT, 2 * BASS_BAND_COUNT));
+  return tick.map((power, band) => (band < BASS_BAND_COUNT ? Math.min(power, maxPower) : power));
+}
+
 export function createTickFilter(): TickFilter {
   const detectClick = createClickDetector();
   const recognizeTick = createTickRecognizer();
@@ -60,7 +68,7 @@ export function createTickFilter(): TickFilter {
       for (const frame of frames) {
         const click = detectClick(frame);
         const tick = click && recognizeTick(click);
-        if (tick) addTick(tick);
+        if (tick) addTick(limitBass(tick));
       }
       for (const { bands, spectra } of ranges) pushBounded(spectra, powers.slice(...bands), SUSTAINED_BUFFER_COUNT);
       if (!isTicking()) return powers;

@@ -8,21 +8,18 @@ const STEADY_RISE_DB = 6;
 const UNSTEADY_RISE_DB = 12;
 /** The contrast that a sound needs grows with its rise, from `STEADY_RISE_DB` at that rise up to this. */
 const MAX_CONTRAST_DB = 9;
-/** Dense music varies no more than wind does. Once it is recognized, it needs only these. */
-const MUSIC_RISE_DB = 5;
-const MUSIC_CONTRAST_DB = 3.5;
+/** Dense music varies no more than wind does. Once it is recognized, it needs only this contrast. */
+const MUSIC_CONTRAST_DB = 2.5;
 
 export interface VariationContext {
   background: Background;
   /** `SpectrumStatistics.troughPowers` of the window before the buffer. */
   troughPowers: BandPowers;
-  hasBeat: boolean;
-  hasBassLine: boolean;
+  /** True on a beat, and on each of a series of notes. */
+  isMusic: boolean;
 }
 
-function scoreWeighting(riseDb: number, contrastDb: number, { background, hasBassLine }: VariationContext): number {
-  // Some machines pass for a bass line, so it counts only in a sound that broke into a steady room.
-  if (hasBassLine && background.isSteady) return Math.min(riseDb / MUSIC_RISE_DB, contrastDb / MUSIC_CONTRAST_DB);
+function scoreWeighting(riseDb: number, contrastDb: number, { background }: VariationContext): number {
   const minRiseDb = background.isSteady ? STEADY_RISE_DB : UNSTEADY_RISE_DB;
   const minContrastDb = Math.min(MAX_CONTRAST_DB, (STEADY_RISE_DB + riseDb) / 2);
   return Math.min(riseDb / minRiseDb, contrastDb / minContrastDb);
@@ -39,7 +36,7 @@ export function scoreVariation(levelsDb: WeightedLevelsDb, context: VariationCon
     const riseDb = Math.max(0, levelsDb[weighting] - backgroundLevelsDb[weighting]);
     return scoreWeighting(riseDb, levelsDb[weighting] - troughLevelsDb[weighting], context);
   });
-  // A beat needs no rise, because the room may never have been heard without it.
-  const beatScore = context.hasBeat ? (levelsDb.unweighted - troughLevelsDb.unweighted) / MUSIC_CONTRAST_DB : 0;
-  return Math.max(0, beatScore, ...scores);
+  // Music needs no rise, because the room may never have been heard without it.
+  const musicScore = context.isMusic ? (levelsDb.unweighted - troughLevelsDb.unweighted) / MUSIC_CONTRAST_DB : 0;
+  return Math.max(0, musicScore, ...scores);
 }

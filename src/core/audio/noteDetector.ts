@@ -1,0 +1,68 @@
+import { convertPowerToDb, type BandPowers } from './bands';
+import { convertSecToBufferCount } from './bufferCount';
+import { createRollingQuantile } from './rollingQuantile';
+
+/** The time constant of each band's mean level. */
+const MEAN_BUFFER_COUNT = convertSecToBufferCount(2);
+/** Noise of any colour lifts a band this far above its mean level in 3% of frames, and seldom much further. */
+const NOISE_RISE_DB = 8;
+/** The median of the last blocks decides, so that a single sound does not. A block spans a snore and its pause. */
+const BLOCK_BUFFER_COUNT = convertSecToBufferCount(4);
+const BLOCK_COUNT = 5;
+/** Of two middle blocks, this selects the lower. */
+const MEDIAN_QUANTILE = 0.49;
+/** A series of notes starts at this excess, which wind and machines stay below, and lasts down to the second. */
+const START_EXCESS_DB = 0.72;
+const CONTINUE_EXCESS_DB = 0.33;
+
+/**
+ * Returns a function that takes each buffer of one stream. It returns how far the bands rose beyond `NOISE_RISE_DB`,
+ * each weighted by its share of `totalPower`: about 0.1 dB for noise, 0 for a hum, and 1 or more for most music.
+ */
+function createExcessMeter(): (finePowers: BandPowers, totalPower: number) => number {
+  const meanLevelsDb: number[] = [];
+  const risesDb: number[] = [];
+  let meanBufferCount = 0;
+  return (finePowers, totalPower) => {
+    const bandCount = finePowers.length;
+    meanBufferCount = Math.min(MEAN_BUFFER_COUNT, meanBufferCount + 1);
+    let riseSumDb = 0;
+    for (let band = 0; band < bandCount; band++) {
+      const levelDb = convertPowerToDb(finePowers[band]!);
+      const meanLevelDb = meanLevelsDb[band] ?? levelDb;
+      const riseDb = levelDb - meanLevelDb;
+      meanLevelsDb[band] = meanLevelDb + riseDb / meanBufferCount;
+      risesDb[band] = riseDb;
+      riseSumDb += riseDb;
+    }
+    // A gust lifts all bands alike, so the rise that they share does not count.
+    const minRiseDb = NOISE_RISE_DB + Math.max(0, riseSumDb / bandCount);
+    let weightedSum = 0;
+    for (let band = 0; band < bandCount; band++) {
+      const excessDb = risesDb[band]! - minRiseDb;
+      if (excessDb > 0) weightedSum += excessDb * finePowers[band]!;
+    }
+    return weightedSum / totalPower;
+  };
+}
+
+/**
+ * Returns a function that takes the fine spectrum and the total power of each buffer of one stream. It returns true if
+ * the buffer holds one of a series of notes: pitches that come and go, as those of a bass line or a cry do.
+ */
+export function createNoteDetector(): (finePowers: BandPowers, totalPower: number) => boolean {
+  const measureExcessDb = createExcessMeter();
+  const blockExcessesDb = createRollingQuantile(BLOCK_COUNT);
+  let block = { bufferCount: 0, excessDb: 0 };
+  let isSeries = false;
+  return (finePowers, totalPower) => {
+    const excessDb = measureExcessDb(finePowers, totalPower);
+    block.excessDb += excessDb / BLOCK_BUFFER_COUNT;
+    if (++block.bufferCount === BLOCK_BUFFER_COUNT) {
+      blockExcessesDb.addValue(block.excessDb);
+      isSeries = blockExcessesDb.getQuantile(MEDIAN_QUANTILE)! >= (isSeries ? CONTINUE_EXCESS_DB : START_EXCESS_DB);
+      block = { bufferCount: 0, excessDb: 0 };
+    }
+    return isSeries && excessDb >= START_EXCESS_DB;
+  };
+}
