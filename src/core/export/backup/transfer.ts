@@ -75,7 +75,8 @@ export async function transferRecording<Result>(
     return await transferFiles();
   } catch (error) {
     if (!(error instanceof FileProblemError)) throw error;
-    transfer.logError(`Transferring recording ${recording.id}`, error);
+    // The omission says everything about any other problem.
+    if (error.problem === 'fileUnreadable') transfer.logError(`Transferring recording ${recording.id}`, error);
     transfer.omissions.push({ reason: error.problem, subject: error.path, recording });
     return null;
   } finally {
