@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import { createPreview } from './createPreview';
 import { ignoreNativePropWarnings } from './ignoreNativePropWarnings';
+import { observeModalTouches } from './observeModalTouches';
 import { DesktopPage } from './panel/DesktopPage';
 import { PREVIEW_READY_EVENT, SETUP_PARAMETER, type PreviewControls, type PreviewSetup } from './previewControls';
 
@@ -44,4 +45,5 @@ async function startPreview(): Promise<void> {
 }
 
 ignoreNativePropWarnings();
+observeModalTouches();
 void startPreview();

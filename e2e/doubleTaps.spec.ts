@@ -87,3 +87,11 @@ test('a double tap on "Save tag" adds one tag and stays on the recording', async
   await expect(page.getByRole('checkbox', { name: 'Drums' })).toBeChecked();
   await expect(page.getByText('could not be saved')).toHaveCount(0);
 });
+
+test('a double tap that opens a sheet leaves it open', async ({ page }) => {
+  await openApp(page);
+
+  await doubleTapButton(page, 'Set up for…');
+
+  await expect(page.getByRole('button', { name: 'Use these settings' })).toBeDisabled();
+});
