@@ -35,6 +35,17 @@ describe('Fixed level', () => {
     expect(await app.loadStoredSettings()).toMatchObject({ threshold: expectedThreshold });
   });
 
+  test('marks a sound in the chart once the threshold is lowered to its level', async () => {
+    const app = await openCalibrate();
+    await app.makeSound(59.2, 500);
+    await app.advanceBy(1000);
+    expect(screen.getByLabelText('Would record: 0×')).toBeOnTheScreen();
+
+    await app.adjustSlider('Trigger level', 'decrement');
+
+    expect(screen.getByLabelText('Would record: 1×')).toBeOnTheScreen();
+  });
+
   test('warns of a level under the background', async () => {
     await openCalibrate({ settings: { threshold: 10 } });
 

@@ -1,7 +1,8 @@
+import { BUFFER_DURATION_MS } from '../../ports/microphone';
 import { convertSecToBufferCount } from './bufferCount';
-import type { Sound } from './soundTracker';
+import { createSoundTracker, type Sound } from './soundTracker';
 import { averageBackgroundLevel, findLevelQuantile, suggestThreshold } from './suggestThreshold';
-import type { TriggerReading } from './trigger';
+import type { TriggerConfig, TriggerReading } from './trigger';
 
 export const CALIBRATION_WINDOW_SEC = 5;
 export const CALIBRATION_READING_COUNT = convertSecToBufferCount(CALIBRATION_WINDOW_SEC);
@@ -50,6 +51,22 @@ export function addCalibrationReading(calibration: Calibration, reading: Tracked
     peakAboveBackgroundDb: Math.max(calibration.peakAboveBackgroundDb, reading.aboveBackgroundDb),
     wouldRecordCount: calibration.wouldRecordCount + (wouldRecord ? 1 : 0),
   };
+}
+
+/**
+ * Drops what the previous trigger decided, and keeps each `level`, which holds for every trigger. The level trigger
+ * needs nothing else, so with it the window is marked again for the threshold of `config`.
+ */
+export function applyTriggerConfig({ readings, peakLevel }: Calibration, config: TriggerConfig): Calibration {
+  const reachesThreshold = (reading: TriggerReading | undefined): boolean =>
+    config.mode === 'level' && reading !== undefined && !reading.isIgnored && reading.level >= config.threshold;
+  const soundTracker = createSoundTracker();
+  const trackedReadings = readings.map((storedReading, index): TrackedReading => {
+    const isTriggered = reachesThreshold(readings[index - 1]) && reachesThreshold(storedReading);
+    const reading = { ...storedReading, aboveBackgroundDb: 0, isTriggered };
+    return { ...reading, sound: soundTracker.addReading(reading, index * BUFFER_DURATION_MS)?.sound ?? null };
+  });
+  return trackedReadings.reduce(addCalibrationReading, { ...EMPTY_CALIBRATION, peakLevel });
 }
 
 function getLevels({ readings }: Calibration): number[] {

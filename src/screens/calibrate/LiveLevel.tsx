@@ -17,7 +17,7 @@ const HINTS: Record<TriggerConfig['mode'], string> = {
 };
 
 const PROBLEM_TEXTS: Record<FixedLevelProblem, string> = {
-  belowBackground: 'The background is over this level, so it would record without end. Raise it, or tap Suggest.',
+  belowBackground: 'The trigger is under the background, so it would record without end. Raise it, or tap Suggest.',
   tooBrief: 'That sound was too brief for a fixed level.',
   belowScale: 'It is too quiet here for a fixed level.',
   unsteady: 'The noise is too uneven for a fixed level.',

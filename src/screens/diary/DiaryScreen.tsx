@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DayRangePicker, getRecentDayRange } from '../../components/DayRangePicker';
 import { LoadingView, MessageView } from '../../components/MessageView';
+import { OpenCaptureButton } from '../../components/OpenCaptureButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { createDiary, listEntries, type Diary } from '../../core/export/diary/diary';
@@ -119,7 +120,7 @@ export function DiaryScreen({ route, navigation }: ScreenProps<'Diary'>): ReactE
           title="Nothing for a diary yet"
           description="Arm the trigger and leave it listening. Each noise it hears becomes an entry that you can send to a council or landlord."
         >
-          <Button label="Go to Capture" variant="secondary" onPress={() => navigation.popTo('Capture')} />
+          <OpenCaptureButton />
         </MessageView>
       </Screen>
     );

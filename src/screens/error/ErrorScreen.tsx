@@ -19,7 +19,7 @@ const ERROR_TEXTS = {
   },
   unexpected: {
     title: 'Something went wrong',
-    description: 'Your recordings are safe, but the app is not listening now. Try again to return to the camera.',
+    description: 'Your recordings are safe, but the app is not listening now. Try again, then arm the trigger.',
   },
 };
 

@@ -23,7 +23,7 @@ import {
 const ILLUSTRATION_HEIGHT_RANGE = { min: 130, max: 300 };
 /** The height that the texts and the footer need in portrait. */
 const TEXT_AND_FOOTER_HEIGHT = 460;
-const LANDSCAPE_ILLUSTRATION_HEIGHT = 180;
+const LANDSCAPE_ILLUSTRATION_HEIGHT = 176;
 
 interface IntroPage {
   Illustration: ComponentType<IllustrationProps>;
