@@ -1,6 +1,6 @@
 import { INTERRUPTION_RETRY_DELAY_MS } from '../../src/core/capture/audioStream/watchdog';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
+import { findSoundInRecordings, launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
@@ -177,3 +177,18 @@ describe('on Android', () => {
     expect(app.getNoticeKinds()).toEqual(['savedAsAudio']);
   });
 });
+
+test.each([{}, { autoRearm: false }, { rearmCooldownSec: 60 }])(
+  'under Until quiet with %j, a sound that outlasts an interruption is recorded from its end',
+  async (settings) => {
+    const app = await launchRecordingApp({ settings: { mode: 'audio', lengthMode: 'untilQuiet', ...settings } });
+    app.phone.microphone.beginInterruption();
+    await app.phone.advanceBy(15_000);
+
+    app.phone.microphone.endInterruption();
+    await app.phone.makeSound(90, 8000);
+    await app.disarmTrigger();
+
+    expect((await findSoundInRecordings(app, 90))[1]).toHaveLength(80);
+  },
+);

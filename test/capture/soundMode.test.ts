@@ -161,6 +161,20 @@ test('the echo of playback starts no recording', async () => {
   expect(app.getPhase()).toBe('armed');
 });
 
+test('playbacks that follow a sound under Until quiet leave no silent recordings between them', async () => {
+  const app = await launchArmedApp({ settings: { ...settings, lengthMode: 'untilQuiet' } });
+  await app.phone.makeSound(80);
+
+  for (let index = 0; index < 3; index++) {
+    const resumeListening = app.capture.pauseForPlayback();
+    await app.phone.advanceBy(12_000);
+    resumeListening();
+    await app.phone.advanceBy(3000);
+  }
+
+  expect(app.getRecordings()).toMatchObject([{ peakLevel: 80 }]);
+});
+
 describe('locked, on iOS', () => {
   test('a call pauses the session until it ends', async () => {
     const app = await launchLockedApp('ios');

@@ -1,4 +1,5 @@
 import { SOUND_SEPARATION_MS } from '../../audio/soundTracker';
+import { SECOND_MS } from '../../time/units';
 import type { AudioReading } from '../triggerStream';
 import { getCooldownEndMs, type SessionContext } from './sessionContext';
 
@@ -24,4 +25,12 @@ export function findLookBackReading(
     if (sound === null || sound.endMs <= windowStartMs) return false;
     return isStoppedByUser ? sound.startMs > clipEndMs + STOP_MARGIN_MS : sound.endMs + decayMs > clipEndMs;
   });
+}
+
+/**
+ * True if ending the capture loses no sound, because the look-back covers the whole cooldown. Until quiet then counts
+ * through a gap, so that the capture does not continue in silent clips.
+ */
+export function canRetrigger({ trigger, settings }: SessionContext): boolean {
+  return trigger === 'sound' && settings.autoRearm && settings.rearmCooldownSec * SECOND_MS < LOOK_BACK_MS;
 }

@@ -12,7 +12,7 @@ import type { LimitEvent, Limits } from '../limits/monitorLimits';
 import type { AudioReading, TriggerStream } from '../triggerStream';
 import { createCaptureRequest, getVideoDurationSec, type CaptureRequest } from './captureRequest';
 import type { Conditions } from './conditions';
-import { findLookBackReading } from './lookBack';
+import { canRetrigger, findLookBackReading } from './lookBack';
 import {
   getCaptureLengthMs,
   getCooldownEndMs,
@@ -88,6 +88,7 @@ export function createMachineSetup(dependencies: Dependencies) {
       isOutOfSpace: ({ context }) => context.isOutOfSpace,
       isAtVideoLimit: ({ context }) => context.settings.mode === 'video' && conditions.isAtLimit('video'),
       hasBecomeQuiet: ({ context, event }) => hasBecomeQuiet(context, getReading(event)),
+      canRetrigger: ({ context }) => canRetrigger(context),
       canContinue: ({ context }) =>
         context.settings.mode !== 'photo' &&
         context.phaseStartMs + getCaptureLengthMs(context) - clock.getMonotonicMs() >= MIN_CONTINUATION_MS,
@@ -129,7 +130,7 @@ export function createMachineSetup(dependencies: Dependencies) {
       }),
       createRequest: assign(({ context }) => ({
         request: createCaptureRequest(context, conditions, triggerStream.getRecentReadings()),
-        quietStartMs: clock.getMonotonicMs(),
+        quietStartMs: canRetrigger(context) ? Math.max(context.quietStartMs, context.phaseStartMs) : clock.getMonotonicMs(),
       })),
       restartQuietPeriod: assign({ quietStartMs: ({ event }) => getReading(event).endMs }),
       /** Saves the recent readings as an audio recording, in every mode, because no camera filmed them. */

@@ -32,7 +32,7 @@ export interface SessionContext {
   clipStart: { triggerMs: number; preRollSec: number };
   /** The running clip. A capture has several clips if a gap or a camera fault splits it. */
   request: CaptureRequest | null;
-  /** The last firing during the clip, or the clip's start. */
+  /** The capture's start or last firing. Unless `canRetrigger`, each clip's start resets it too. */
   quietStartMs: number;
   /** True if Stop ended the last capture. */
   isStoppedByUser: boolean;
@@ -88,7 +88,7 @@ export function getCaptureLengthMs({ settings, trigger }: SessionContext): numbe
   return Math.min(lengthSec * SECOND_MS + marginMs, MAX_TIMER_DELAY_MS);
 }
 
-/** Only readings measure quiet, so time without a microphone never ends a capture. */
+/** Takes a `reading`, so that Until quiet never ends a video that runs without a microphone. */
 export function hasBecomeQuiet({ settings, quietStartMs }: SessionContext, reading: AudioReading): boolean {
   const isUntilQuiet = settings.lengthMode === 'untilQuiet' && settings.mode !== 'photo';
   return isUntilQuiet && reading.endMs - quietStartMs >= settings.quietSec * SECOND_MS;

@@ -89,6 +89,7 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
         id: 'betweenClips',
         on: {
           reading: [
+            { guard: and(['canRetrigger', 'hasBecomeQuiet']), target: '#cooldown' },
             { guard: 'canContinue', target: 'startingClip', actions: 'setClipStartToReading' },
             { target: '#cooldown' },
           ],
