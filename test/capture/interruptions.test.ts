@@ -1,6 +1,12 @@
 import { INTERRUPTION_RETRY_DELAY_MS } from '../../src/core/capture/audioStream/watchdog';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { findSoundInRecordings, launchArmedApp, launchIdleApp, launchRecordingApp, relaunchApp } from '../harness/captureDriver';
+import {
+  findSoundInRecordings,
+  launchArmedApp,
+  launchIdleApp,
+  launchRecordingApp,
+  relaunchApp,
+} from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {

@@ -2,7 +2,7 @@ import { getDurationMs } from '../../src/core/sessions/period';
 import { createSessionReport } from '../../src/core/sessions/sessionReport';
 import type { Settings } from '../../src/core/settings/settings';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time/units';
-import { launchArmedApp, relaunchApp, type CaptureDriver } from '../harness/captureDriver';
+import { launchArmedApp, launchRecordingApp, relaunchApp, type CaptureDriver } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 
 /** Armed at 22:00. */
@@ -35,6 +35,26 @@ test.each([3, -10])('after the clock is set by %i minutes, each clip is in its o
       { peak: { level: 90 }, recordings: [{ peakLevel: 90, sessionOffsetMs: 309_400 }] },
     ],
   });
+});
+
+test("setting the clock during the recorder's restart after a video logs no gap", async () => {
+  const app = await launchRecordingApp();
+  app.capture.stopClip();
+
+  app.phone.clock.setEpochMs(app.phone.clock.getEpochMs() + 3 * MINUTE_MS);
+  await app.phone.advanceBy(SETTLE_MS);
+  await app.disarmTrigger();
+
+  expect(app.getSessions()[0]!.gaps).toEqual([]);
+});
+
+test('setting the clock between a buffer and a write of the session logs no gap', async () => {
+  const app = await launchSoundSession();
+
+  app.phone.clock.setEpochMs(app.phone.clock.getEpochMs() + 3 * MINUTE_MS);
+  await app.disarmTrigger();
+
+  expect(app.getSessions()[0]!.gaps).toEqual([]);
 });
 
 test('a gap in which the phone slept is measured by the wall clock', async () => {

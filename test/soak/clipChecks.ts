@@ -21,7 +21,10 @@ function getClipLengthMs({ mode, lengthMode, lengthSec, quietSec }: Settings) {
 }
 
 function findAudioError({ row, buffers, startMs, endMs }: Clip, record: SessionRecord, episode: Episode) {
-  const maxErrorMs = isTolerated(episode, 'timingError') ? MAX_TOLERATED_TIMING_ERROR_MS : MAX_TIMING_ERROR_MS;
+  // The pre-roll can reach into the previous episode, and across its fault.
+  const firstEpisode = record.episodes.findLast((candidate) => candidate.startMs <= startMs) ?? episode;
+  const hasTimingError = isTolerated(firstEpisode, 'timingError') || isTolerated(episode, 'timingError');
+  const maxErrorMs = hasTimingError ? MAX_TOLERATED_TIMING_ERROR_MS : MAX_TIMING_ERROR_MS;
   for (const { statedEndMs, source } of buffers) {
     if (!source) return `has audio at ${statedEndMs - startMs} ms that is not the session's input`;
     // Silenced buffers are all alike.

@@ -130,7 +130,9 @@ export function createMachineSetup(dependencies: Dependencies) {
       }),
       createRequest: assign(({ context }) => ({
         request: createCaptureRequest(context, conditions, triggerStream.getRecentReadings()),
-        quietStartMs: canRetrigger(context) ? Math.max(context.quietStartMs, context.phaseStartMs) : clock.getMonotonicMs(),
+        quietStartMs: canRetrigger(context)
+          ? Math.max(context.quietStartMs, context.phaseStartMs)
+          : clock.getMonotonicMs(),
       })),
       restartQuietPeriod: assign({ quietStartMs: ({ event }) => getReading(event).endMs }),
       /** Saves the recent readings as an audio recording, in every mode, because no camera filmed them. */

@@ -30,9 +30,9 @@ export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, c
     actor.send({ type: 'reading', reading });
   });
 
-  gap.subscribe((currentGap, previousGap) => {
+  gap.subscribe((currentGap) => {
     const { sessionLog, listeningStartMs } = actor.getSnapshot().context;
-    if (currentGap !== null && listeningStartMs !== null) sessionLog?.startGap(currentGap, previousGap !== null);
+    if (currentGap !== null && listeningStartMs !== null) sessionLog?.startGap(currentGap);
     if (isInputPaused(currentGap)) actor.send({ type: 'inputPaused' });
   });
 }

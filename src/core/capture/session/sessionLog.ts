@@ -31,8 +31,8 @@ export interface SessionLog {
   getPosition(monotonicMs: number): SessionPosition;
   /** Fixes the session's start, after the countdown or start delay. Until then it has no duration and takes no input. */
   startListening(gap: AudioGap | null): void;
-  /** The next reading without a `gap` ends it. `isAfterGap` is true if it replaces a gap with another reason. */
-  startGap(gap: AudioGap, isAfterGap: boolean): void;
+  /** Replaces any open gap. The next reading without a `gap` ends it. */
+  startGap(gap: AudioGap): void;
   addReading(reading: AudioReading, gap: AudioGap | null, restriction: Restriction['reason'] | null): void;
   countFailedCapture(): void;
   /** Writes the session now, ahead of the next interval. */
@@ -117,8 +117,8 @@ export function startSessionLog(
     return Math.max(session.startMs, timeline.convertTime(monotonicMs));
   }
 
-  function startGap({ reason, startMs }: AudioGap, isAfterGap: boolean): void {
-    if (isAfterGap) timeline.synchronizeClocks(true);
+  function startGap({ reason, startMs }: AudioGap): void {
+    timeline.reportGap();
     const gapStartMs = Math.min(convertTime(startMs), getStopMs());
     lastEventMs = Math.max(lastEventMs, gapStartMs);
     session.accumulator.startGap(reason, gapStartMs);
@@ -127,7 +127,7 @@ export function startSessionLog(
   function replaceSession(id: string, startMs: number, gap: AudioGap | null): void {
     session = openSession(id, startMs);
     lastEventMs = startMs;
-    if (gap) startGap(gap, false);
+    if (gap) startGap(gap);
     flushSession();
   }
 
@@ -148,7 +148,7 @@ export function startSessionLog(
       replaceSession(session.id, timeline.getCurrentMs(), gap);
     },
     addReading(reading, gap, restriction) {
-      timeline.synchronizeClocks(reading.sampleIndex === 0);
+      timeline.reportBuffer();
       const startMs = convertTime(reading.endMs - BUFFER_DURATION_MS);
       if (gap === null) session.accumulator.endGap(startMs);
       if (startMs >= session.rolloverMs) {

@@ -2,30 +2,43 @@ import type { Clock } from '../../../ports/clock';
 
 /** A smaller difference between the two clocks is rounding or drift. */
 const MIN_SLEEP_MS = 1000;
+/** A longer time without a buffer is no recorder restart, but a stall that has not been reported yet. */
+const MAX_RESTART_MS = 2000;
 
 /**
  * Maps monotonic time to a session's epoch time. Setting the wall clock moves nothing. But the monotonic clock can stop
- * while the phone sleeps, so the wall clock measures any time during which no audio arrived.
+ * while the phone sleeps, so the wall clock measures each gap.
  */
 export interface SessionTimeline {
   convertTime(monotonicMs: number): number;
-  /** Includes any sleep since the last `synchronizeClocks`. */
+  /** Includes any sleep in the open gap. */
   getCurrentMs(): number;
-  /** Call it for each buffer. `isAfterGap` is false if the buffer is contiguous with the previous one. */
-  synchronizeClocks(isAfterGap: boolean): void;
+  /** Ends any open gap and opens the next. */
+  reportGap(): void;
+  /** Ends any open gap. */
+  reportBuffer(): void;
 }
 
 export function createSessionTimeline(clock: Clock): SessionTimeline {
   let lastClockOffsetMs = getClockOffsetMs();
+  let lastSynchronizationMs = clock.getMonotonicMs();
   let timelineOffsetMs = lastClockOffsetMs;
+  let isGapOpen = false;
 
   function getClockOffsetMs(): number {
     return clock.getEpochMs() - clock.getMonotonicMs();
   }
 
   function measureSleepMs(): number {
+    const canHaveSlept = isGapOpen || clock.getMonotonicMs() - lastSynchronizationMs > MAX_RESTART_MS;
     const sleepMs = getClockOffsetMs() - lastClockOffsetMs;
-    return sleepMs >= MIN_SLEEP_MS ? sleepMs : 0;
+    return canHaveSlept && sleepMs >= MIN_SLEEP_MS ? sleepMs : 0;
+  }
+
+  function synchronizeClocks(): void {
+    timelineOffsetMs += measureSleepMs();
+    lastClockOffsetMs = getClockOffsetMs();
+    lastSynchronizationMs = clock.getMonotonicMs();
   }
 
   function convertTime(monotonicMs: number): number {
@@ -35,9 +48,13 @@ export function createSessionTimeline(clock: Clock): SessionTimeline {
   return {
     convertTime,
     getCurrentMs: () => convertTime(clock.getMonotonicMs() + measureSleepMs()),
-    synchronizeClocks(isAfterGap) {
-      if (isAfterGap) timelineOffsetMs += measureSleepMs();
-      lastClockOffsetMs = getClockOffsetMs();
+    reportGap() {
+      if (isGapOpen) synchronizeClocks();
+      isGapOpen = true;
+    },
+    reportBuffer() {
+      synchronizeClocks();
+      isGapOpen = false;
     },
   };
 }
