@@ -5,10 +5,10 @@ import { expect, test } from './support/test';
 
 const TAP_INTERVAL_SEC = 0.2;
 
-async function findButtonCentre(page: Page, name: string) {
-  const button = page.getByRole('button', { name, exact: true });
-  await button.hover();
-  const { x, y, width, height } = (await button.boundingBox())!;
+async function findControlCentre(page: Page, name: string, role: 'button' | 'switch' = 'button') {
+  const control = page.getByRole(role, { name, exact: true });
+  await control.hover();
+  const { x, y, width, height } = (await control.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
 
@@ -26,7 +26,7 @@ async function doubleTapPoint(page: Page, point: { x: number; y: number }) {
 }
 
 async function doubleTapButton(page: Page, name: string) {
-  await doubleTapPoint(page, await findButtonCentre(page, name));
+  await doubleTapPoint(page, await findControlCentre(page, name));
 }
 
 test('a double tap on Continue turns one page', async ({ page }) => {
@@ -67,7 +67,7 @@ test('a double tap on Disarm stays disarmed', async ({ page }) => {
 test('a double tap that wakes the dimmed screen does not disarm', async ({ page }) => {
   await openApp(page);
   await armTrigger(page);
-  const disarmPoint = await findButtonCentre(page, 'Disarm');
+  const disarmPoint = await findControlCentre(page, 'Disarm');
   await pressButton(page, /^Dim/);
 
   await doubleTapPoint(page, disarmPoint);
@@ -94,4 +94,16 @@ test('a double tap that opens a sheet leaves it open', async ({ page }) => {
   await doubleTapButton(page, 'Set up for…');
 
   await expect(page.getByRole('button', { name: 'Use these settings' })).toBeDisabled();
+});
+
+test('a double tap that closes a sheet does not flip the switch under it', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Settings');
+  const switchPoint = await findControlCentre(page, 'Re-arm automatically', 'switch');
+  await pressButton(page, /^Countdown, /);
+
+  await doubleTapPoint(page, switchPoint);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('switch', { name: 'Re-arm automatically' })).toBeChecked();
 });

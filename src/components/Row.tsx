@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { MEDIA_COLORS, SPACING } from '../theme/tokens';
+import { doubleTapGuard } from './doubleTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -86,6 +87,11 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const trackColor = { false: colors.chartBar, true: colors.accent };
+
+  function handleValueChange(value: boolean): void {
+    if (doubleTapGuard.acceptPress()) onChange(value);
+  }
+
   return (
     <Row
       {...content}
@@ -95,7 +101,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
           accessibilityLabel={content.label}
           style={styles.switch}
           value={isOn}
-          onValueChange={onChange}
+          onValueChange={handleValueChange}
           trackColor={trackColor}
           thumbColor={MEDIA_COLORS.white}
         />
