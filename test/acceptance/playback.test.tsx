@@ -100,6 +100,14 @@ describe('frames of a video at 1 fps', () => {
     expect(app.phone.views.seekTimesSec.at(-1)).toBe(expectedSec);
   });
 
+  test('"Next frame" on the last frame does not seek back to its start', async () => {
+    const app = await pauseAt(11.4);
+
+    await app.press('Next frame');
+
+    expect(app.phone.views.seekTimesSec).toEqual([0]);
+  });
+
   test('"Save this frame" adds the shown frame to Photos and leaves no file', async () => {
     const app = await pauseAt(3.4);
 

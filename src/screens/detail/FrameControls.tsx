@@ -24,8 +24,11 @@ export function FrameControls({ videoPath, player }: { videoPath: string; player
   const frameIndex = useMemo(() => createFrameIndex(adapters.files, videoPath), [adapters, videoPath]);
 
   async function seekToFrame(frameOffset: -1 | 0 | 1): Promise<number> {
-    const timeSec = await frameIndex.findFrameTime(player.store.getState().timeSec, frameOffset);
-    if (player.store.getState().recording?.filePath === videoPath) player.seekTo(timeSec);
+    const startSec = player.store.getState().timeSec;
+    const timeSec = await frameIndex.findFrameTime(startSec, frameOffset);
+    // The last frame starts before `startSec`, by seconds if the soundtrack outlasts it.
+    const isPastLastFrame = frameOffset === 1 && timeSec < startSec;
+    if (!isPastLastFrame && player.store.getState().recording?.filePath === videoPath) player.seekTo(timeSec);
     return timeSec;
   }
 
