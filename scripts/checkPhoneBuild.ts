@@ -2,17 +2,17 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { checkBundles } from './checkPhoneBuildBundles';
-import { checkLinkedLibraries, checkNativeProjects } from './checkPhoneBuildProjects';
+import { findBundleProblems } from './checkPhoneBuildBundles';
+import { findLinkedLibraryProblems, findNativeProjectProblems } from './checkPhoneBuildProjects';
 
-async function checkPhoneBuild(): Promise<void> {
+async function validatePhoneBuild(): Promise<void> {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'sound-trigger-'));
   try {
     const problems = [
-      ...checkLinkedLibraries(),
-      ...(await checkNativeProjects('lite', path.join(temporaryDirectory, 'lite'))),
-      ...(await checkNativeProjects('full', path.join(temporaryDirectory, 'full'))),
-      ...checkBundles(path.join(temporaryDirectory, 'bundles')),
+      ...findLinkedLibraryProblems(),
+      ...(await findNativeProjectProblems('lite', path.join(temporaryDirectory, 'lite'))),
+      ...(await findNativeProjectProblems('full', path.join(temporaryDirectory, 'full'))),
+      ...findBundleProblems(path.join(temporaryDirectory, 'bundles')),
     ];
     if (problems.length > 0) throw new Error(problems.join('\n'));
   } finally {
@@ -20,7 +20,7 @@ async function checkPhoneBuild(): Promise<void> {
   }
 }
 
-checkPhoneBuild().then(
+validatePhoneBuild().then(
   () => console.log('The bundles, linked libraries and permissions are as expected on iOS and Android.'),
   (error: Error) => {
     console.error(error.message);

@@ -16,7 +16,7 @@ interface ExportMetadata {
 }
 
 /** Exports both bundles to `outputDirectory` and returns their problems. */
-export function checkBundles(outputDirectory: string): string[] {
+export function findBundleProblems(outputDirectory: string): string[] {
   // Neither bytecode nor minification changes which modules a bundle holds.
   const args = ['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', outputDirectory];
   // Without LOG_EVENTS, Expo CLI writes its log into the project directory.

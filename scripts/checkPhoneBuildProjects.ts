@@ -56,7 +56,7 @@ type ExpoModule = { packageName: string; projects?: { sourceDir: string }[] };
 type LinkedLibraries = Record<string, { platforms: { android?: { sourceDir: string } } }>;
 
 /** Generates the edition's Xcode and Gradle projects in `outputDirectory` and returns their problems. */
-export async function checkNativeProjects(edition: Edition, outputDirectory: string): Promise<string[]> {
+export async function findNativeProjectProblems(edition: Edition, outputDirectory: string): Promise<string[]> {
   // `expo prebuild` writes beside app.config.ts and edits package.json, so it runs on a copy.
   for (const input of PREBUILD_INPUTS) {
     cpSync(path.join(PROJECT_DIRECTORY, input), path.join(outputDirectory, input), { recursive: true });
@@ -96,7 +96,7 @@ export function findApplicationProblems(application: AndroidConfig.Manifest.Mani
   return problems;
 }
 
-export function checkLinkedLibraries(): string[] {
+export function findLinkedLibraryProblems(): string[] {
   return PHONE_PLATFORMS.flatMap((platform) => {
     const linkedNames = new Set([
       ...Object.keys(getLinkedLibraries(platform)),

@@ -18,12 +18,12 @@ export interface SessionResult {
 }
 
 function createMicrophone(subscribeToBuffers: Microphone['subscribeToBuffers']): Microphone {
-  const resolveAtOnce = async (): Promise<void> => {};
+  const resolveImmediately = async (): Promise<void> => {};
   return {
-    start: resolveAtOnce,
-    resume: resolveAtOnce,
-    stop: resolveAtOnce,
-    releaseSession: resolveAtOnce,
+    start: resolveImmediately,
+    resume: resolveImmediately,
+    stop: resolveImmediately,
+    releaseSession: resolveImmediately,
     subscribeToBuffers,
     subscribeToInterruptions: () => () => {},
   };

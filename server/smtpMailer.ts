@@ -8,7 +8,10 @@ export interface SmtpSettings {
   to: string;
 }
 
-/** Covers the whole exchange. Nodemailer's own timeouts cover one step each, so a slow server could outlast them all. */
+/**
+ * Covers the whole exchange. Nodemailer's own timeouts cover one step each, so a slow server could delay a delivery
+ * without exceeding any of them.
+ */
 const SEND_TIMEOUT_MS = 120_000;
 
 export function createSmtpMailer({ url, from, to }: SmtpSettings, timeoutMs = SEND_TIMEOUT_MS): Mailer {

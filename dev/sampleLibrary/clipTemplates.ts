@@ -15,7 +15,7 @@ export const SAMPLE_TAGS = [
 /** Every soundtrack's first onset. */
 export const PRE_ROLL_SEC = 2;
 
-/** One sound, repeated over a quiet room. */
+/** One sound, repeated over background noise. */
 export interface Soundtrack {
   soundName: SoundName;
   aboveBackgroundDb: number;

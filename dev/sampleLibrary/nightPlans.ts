@@ -5,7 +5,7 @@ const HOME = { lat: 51.752, lon: -1.258 };
 const ALLOTMENT = { lat: 51.7468, lon: -1.2512 };
 export const MANUAL_RECORDING_COORDINATES = { lat: 51.7571, lon: -1.2531 };
 
-const SLEEPLESS_EDITS = { room: 'Bedroom', effect: 'Could not sleep' };
+const BEDROOM_INCIDENT_EDITS = { room: 'Bedroom', effect: 'Could not sleep' };
 
 function planIncident(
   subjectName: keyof typeof SUBJECTS,
@@ -26,13 +26,13 @@ function planSession(
   return { daysAgo, startTime, endTime, coordinates: HOME, incidents, ...details };
 }
 
-const FORTNIGHT = [
+const TWO_WEEK_PLANS = [
   planSession(
     0,
     ['22:40', '06:42'],
     { gap: { startTime: '06:00', minuteCount: 2, reason: 'interruption' }, hasManualRecording: true },
     [
-      planIncident('musicAudio', '23:28', 77, 5, { edits: SLEEPLESS_EDITS }),
+      planIncident('musicAudio', '23:28', 77, 5, { edits: BEDROOM_INCIDENT_EDITS }),
       planIncident('barkingVideo', '01:34', 33, 4, { note: 'Both dogs at the window again.' }),
       planIncident('owlVideo', '02:51', 0.1, 1, { edits: { isExcluded: true } }),
       planIncident('doorsDarkVideo', '03:23', 2, 2),
@@ -73,7 +73,7 @@ const FORTNIGHT = [
     planIncident('barkingAudio', '04:02', 14, 3),
   ]),
   planSession(6, ['22:45', '06:50'], { coordinates: null }, [
-    planIncident('musicAudio', '23:24', 121, 4, { edits: SLEEPLESS_EDITS }),
+    planIncident('musicAudio', '23:24', 121, 4, { edits: BEDROOM_INCIDENT_EDITS }),
   ]),
   planSession(7, ['21:50', '06:10'], { coordinates: ALLOTMENT, hasManualRecording: true }, [
     planIncident('owlVideo', '23:12', 6, 1, { note: 'Tawny owl again, heading for the shed.' }),
@@ -92,7 +92,7 @@ const FORTNIGHT = [
     planIncident('doorsVideo', '23:50', 4, 2),
     planIncident('barkingAudio', '05:15', 26, 3),
   ]),
-  planSession(12, ['22:40', '06:55'], {}, [planIncident('musicAudio', '23:45', 95, 4, { edits: SLEEPLESS_EDITS })]),
+  planSession(12, ['22:40', '06:55'], {}, [planIncident('musicAudio', '23:45', 95, 4, { edits: BEDROOM_INCIDENT_EDITS })]),
   planSession(13, ['22:25', '06:40'], { hasManualRecording: true, overrides: { isEstimated: true } }, [
     planIncident('barkingVideo', '00:14', 17, 2),
     planIncident('doorsVideo', '03:38', 1, 1),
@@ -109,7 +109,7 @@ export const NIGHT_PLANS = {
     ]),
     planSession(1, ['23:05', '06:30'], {}, []),
   ],
-  fortnight: FORTNIGHT,
+  fortnight: TWO_WEEK_PLANS,
   large: Array.from({ length: 125 }, (_, daysAgo) => {
     const coordinates = { lat: HOME.lat + 0.2 * Math.sin(daysAgo * 3), lon: HOME.lon + 0.2 * Math.cos(daysAgo * 7) };
     return planSession(daysAgo, ['22:40', '06:42'], { coordinates }, [

@@ -49,7 +49,7 @@ function analyzeSamples(samples: Float32Array): RenderedSoundtrack {
 
 /** Synthesizes `soundtrack` and runs it through the app's trigger and fingerprint builder. The result is cached. */
 export function renderSoundtrack(soundtrack: Soundtrack): RenderedSoundtrack {
-  const rendered = renderedSoundtracks.get(soundtrack) ?? analyzeSamples(mixSamples(soundtrack));
-  renderedSoundtracks.set(soundtrack, rendered);
-  return rendered;
+  const renderedSoundtrack = renderedSoundtracks.get(soundtrack) ?? analyzeSamples(mixSamples(soundtrack));
+  renderedSoundtracks.set(soundtrack, renderedSoundtrack);
+  return renderedSoundtrack;
 }

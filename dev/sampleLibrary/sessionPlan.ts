@@ -13,7 +13,7 @@ export interface PlannedPeriod {
 
 export interface IncidentPlan extends PlannedPeriod {
   subject: Subject;
-  /** How many recordings the user kept, evenly spread. */
+  /** The recordings are evenly spaced over the incident. */
   recordingCount: number;
   /** Of the first recording. */
   note?: string;

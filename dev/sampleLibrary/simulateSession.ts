@@ -30,7 +30,7 @@ function resolveTime(clockTime: ClockTime, earliestMs: number): number {
   return epochMs < earliestMs ? epochMs + DAY_MS : epochMs;
 }
 
-/** Readings that do not fire, of a room whose background is `riseDb` above the usual one. */
+/** Readings that do not fire, with a background `riseDb` above the baseline. */
 function createBackgroundReadings(trigger: TriggerConfig, riseDb: number): TriggerReading[] {
   const [quietReading] = renderSoundtrack(MANUAL_TEMPLATE.soundtrack).readings;
   const { sensitivity } = SAMPLE_TRIGGER;
@@ -55,11 +55,11 @@ function createReview(
   clipIndex: number,
 ): Pick<Recording, 'isWatched' | 'note' | 'tagIds'> {
   const isTagged = clipIndex < (daysAgo === 0 ? 1 : 3);
-  const isForCouncil = clipIndex === 0 && edits?.effect !== undefined;
+  const hasCouncilTag = clipIndex === 0 && edits?.effect !== undefined;
   return {
     isWatched: daysAgo > 0,
     note: clipIndex === 0 ? note : '',
-    tagIds: [...(isTagged ? [subject.tagId] : []), ...(isForCouncil ? ['council'] : [])],
+    tagIds: [...(isTagged ? [subject.tagId] : []), ...(hasCouncilTag ? ['council'] : [])],
   };
 }
 
@@ -87,14 +87,14 @@ export function simulateSession(plan: SessionPlan, sessionIndex: number, midnigh
   const steadyPeriod = plan.steadySound && resolvePeriod(plan.steadySound);
   const quietReadings = createBackgroundReadings(trigger, 0);
   const raisedReadings = createBackgroundReadings(trigger, plan.steadySound?.riseDb ?? 0);
-  const isNowIn = (period: Period): boolean => period.startMs <= nowMs && nowMs < period.endMs;
+  const containsCurrentTime = (period: Period): boolean => period.startMs <= nowMs && nowMs < period.endMs;
 
   function addBackground(untilMs: number): void {
     while (nowMs < untilMs) {
       nowMs = Math.min(untilMs, nowMs + SECOND_MS);
-      if (gap && isNowIn(gap)) accumulator.startGap(gap.reason, nowMs);
+      if (gap && containsCurrentTime(gap)) accumulator.startGap(gap.reason, nowMs);
       else accumulator.endGap(nowMs);
-      const readings = steadyPeriod && isNowIn(steadyPeriod) ? raisedReadings : quietReadings;
+      const readings = steadyPeriod && containsCurrentTime(steadyPeriod) ? raisedReadings : quietReadings;
       accumulator.addReading(readings[Math.floor(getRandom() * readings.length)]!, nowMs);
     }
   }
@@ -106,11 +106,11 @@ export function simulateSession(plan: SessionPlan, sessionIndex: number, midnigh
       period.startMs + (clipIndex * minuteCount * MINUTE_MS) / recordingCount;
     addBackground(period.startMs);
     for (let clipCount = 0; nowMs < period.endMs || clipCount < recordingCount;) {
-      const isKept = clipCount < recordingCount && nowMs >= getClipDueMs(clipCount);
+      const isRecorded = clipCount < recordingCount && nowMs >= getClipDueMs(clipCount);
       const template = subject.templates[clipCount % subject.templates.length]!;
-      // The user kept the louder recordings, so an incident's peak is in one of them.
-      const readings = createClipReadings(template, isKept ? 0.9 + 0.2 * getRandom() : 0.45 + 0.4 * getRandom());
-      if (isKept) {
+      // Recorded clips have the higher `loudnessFactor`, so an incident's peak is in one of them.
+      const readings = createClipReadings(template, isRecorded ? 0.9 + 0.2 * getRandom() : 0.45 + 0.4 * getRandom());
+      if (isRecorded) {
         const triggerMs = nowMs + PRE_ROLL_SEC * SECOND_MS;
         const recording: Recording = {
           ...createSampleRecording(`${sessionId}-clip-${clips.length}`, template, readings, triggerMs),

@@ -13,9 +13,9 @@ import { simulateSession } from './simulateSession';
 const MORNING_HOUR = 7;
 
 function getLatestMorning(): Date {
-  const morning = new Date();
-  morning.setHours(MORNING_HOUR, 0, 0, 0);
-  return morning.getTime() <= Date.now() ? morning : subDays(morning, 1);
+  const morningDate = new Date();
+  morningDate.setHours(MORNING_HOUR, 0, 0, 0);
+  return morningDate.getTime() <= Date.now() ? morningDate : subDays(morningDate, 1);
 }
 
 /** Writes the same nights on every run, the newest of them ending on the latest morning. */
@@ -24,9 +24,9 @@ export async function writeSampleLibrary(
   blobs: BlobStore,
   size: SampleLibrarySize,
 ): Promise<void> {
-  const morning = getLatestMorning();
+  const morningDate = getLatestMorning();
   const sessions = NIGHT_PLANS[size].map((plan, index) =>
-    simulateSession(plan, index, startOfDay(subDays(morning, plan.daysAgo + 1)).getTime()),
+    simulateSession(plan, index, startOfDay(subDays(morningDate, plan.daysAgo + 1)).getTime()),
   );
   const clips = sessions.flatMap((session) => session.clips);
   const templates = new Set(clips.map((clip) => clip.template));
@@ -43,7 +43,7 @@ export async function writeSampleLibrary(
     if (recording.kind === 'photo' && recording.audioPath !== null) writes.push([recording.audioPath, audio]);
   }
 
-  const createdAt = subDays(morning, sessions.length).toISOString();
+  const createdAt = subDays(morningDate, sessions.length).toISOString();
   const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, aliasIds: [], createdAt, updatedAtMs: {} }));
   await blobs.writeBlobs(writes);
   await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));

@@ -17,7 +17,7 @@ function widenBounds({ west, south, east, north }: MapBounds, { width, height }:
   return { west: lon - lonRadius, south: lat - latRadius, east: lon + lonRadius, north: lat + latRadius };
 }
 
-/** An invented town, the same for every location. */
+/** Static shapes that stand in for map tiles at every location. */
 function Backdrop({ colorScheme }: Pick<MapViewProps, 'colorScheme'>): ReactElement {
   const { land, park, water, street } = PALETTES[colorScheme];
   return (

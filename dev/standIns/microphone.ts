@@ -9,7 +9,7 @@ import { addAudioTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from '
 
 export interface MicrophoneControls {
   backgroundStatus: StoreApi<BackgroundStatus>;
-  /** Adds a sound to the generated noise floor. The computer's microphone does not hear it. */
+  /** Mixes `sound` into the generated noise floor, but not into the input of the computer's microphone. */
   makeSound: (sound: Sound) => void;
   /** Rejects if the browser cannot open the computer's microphone. */
   setComputerMicrophone: (isEnabled: boolean) => Promise<void>;

@@ -16,7 +16,7 @@ const GRAVITY_BY_ATTITUDE: Record<Attitude, Gravity> = {
 /** What the phone and its user supply. */
 export interface DeviceInputs {
   permissions: Record<PermissionName, PermissionStatus>;
-  /** The user's answer to a permission dialog. */
+  /** The status with which a permission dialog resolves. */
   permissionAnswer: PermissionStatus;
   attitude: Attitude;
   batteryStatus: BatteryStatus | null;

@@ -58,14 +58,14 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
   function handleError(viewKey: number, message: string): void {
     if (viewKey !== surface.getState().viewKey) return;
     viewStatus = 'failed';
-    settleOpen(new Error(message));
+    settleOpen(new Error(`CameraView ${viewKey} failed to mount: ${message}`));
   }
 
   function openCamera(configuration: CameraConfiguration): Promise<void> {
-    const previous = surface.getState();
+    const previousState = surface.getState();
     // After a capture that never settled, a view ignores or rejects every further capture.
     const isViewUsable = viewStatus === 'ready' && pendingCapture === null;
-    if (isViewUsable && previous.isOpen && isSameNativeConfiguration(previous.configuration, configuration)) {
+    if (isViewUsable && previousState.isOpen && isSameNativeConfiguration(previousState.configuration, configuration)) {
       return Promise.resolve();
     }
 
@@ -76,28 +76,29 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
         surface.setState({ configuration, isOpen: true });
       } else {
         viewStatus = 'starting';
-        surface.setState({ configuration, isOpen: true, viewKey: previous.viewKey + 1 });
+        surface.setState({ configuration, isOpen: true, viewKey: previousState.viewKey + 1 });
       }
     });
   }
 
   async function captureFile(
+    methodName: 'recordVideo' | 'takePhoto',
     startCapture: (openView: CameraView) => Promise<{ uri: string } | undefined>,
   ): Promise<string> {
     const { isOpen } = surface.getState();
-    if (!view) throw new Error('The camera is not open: CameraView is not mounted');
+    if (!view) throw new Error(`The camera is not open for ${methodName}: CameraView is not mounted`);
     if (viewStatus === 'starting' || pendingOpen || !isOpen) {
       throw new Error(
-        `The camera is not open: isOpen=${isOpen}, isOpening=${pendingOpen !== null}, viewStatus=${viewStatus}`,
+        `The camera is not open for ${methodName}: isOpen=${isOpen}, isOpening=${pendingOpen !== null}, viewStatus=${viewStatus}`,
       );
     }
-    if (pendingCapture) throw new Error('The previous capture has not settled');
+    if (pendingCapture) throw new Error(`${methodName} was called while the previous capture has not settled`);
 
     const capture = startCapture(view);
     pendingCapture = capture;
     try {
       const result = await capture;
-      if (!result) throw new Error('The camera returned no file because its native view is missing');
+      if (!result) throw new Error(`${methodName} returned no file, because CameraView has no native view`);
       return CAMERA_DIRECTORY + result.uri.slice(result.uri.lastIndexOf('/'));
     } finally {
       if (pendingCapture === capture) pendingCapture = null;
@@ -112,13 +113,13 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
     open: openCamera,
     close() {
       surface.setState({ isOpen: false, isTorchOn: false });
-      settleOpen(new Error('The camera was closed before it was ready'));
+      settleOpen(new Error(`The camera was closed before open resolved: viewStatus=${viewStatus}`));
     },
     // On iOS expo-camera applies `videoBitrate` only together with a codec.
-    recordVideo: () => captureFile((openView) => openView.recordAsync({ codec: 'avc1' })),
+    recordVideo: () => captureFile('recordVideo', (openView) => openView.recordAsync({ codec: 'avc1' })),
     stopRecording: () => view?.stopRecording(),
     takePhoto: () =>
-      captureFile((openView) => openView.takePictureAsync({ quality: PHOTO_JPEG_QUALITY, shutterSound: false })),
+      captureFile('takePhoto', (openView) => openView.takePictureAsync({ quality: PHOTO_JPEG_QUALITY, shutterSound: false })),
     setTorch: (isOn) => surface.setState(({ isOpen }) => ({ isTorchOn: isOn && isOpen })),
     setZoom: (zoom) => surface.setState({ zoom }),
   };

@@ -11,7 +11,7 @@ const FRAME_JPEG_QUALITY = 0.95;
 /** expo-video emits no event when it fails to create the player item on iOS. */
 const SOURCE_LOAD_TIMEOUT_MS = 10_000;
 
-// Native images and players are released at once, because the garbage collector would let a night's worth pile up.
+// Each native image and player gets a `release` call, because garbage collection is too rare to bound their memory.
 export const thumbnailer: Thumbnailer = {
   async createVideoThumbnail(videoPath, timeSec, outputPath) {
     await writeThumbnail(await extractFrame(videoPath, timeSec, THUMBNAIL_SIZE_PX), outputPath);

@@ -3,7 +3,10 @@ import type { Observable } from '../ports/observable';
 import type { CaptureState } from './capture/captureState';
 import type { BackupState } from './export/backup/backupService';
 
-/** Keeps the screen on while locking it would end something: Video or Photo mode, an export, an import or a ZIP. */
+/**
+ * Enables keep-awake during work that a screen lock would stop: capture in Video or Photo mode, an export, an import or
+ * a ZIP.
+ */
 export function connectKeepAwake(
   { display, logError }: Pick<Adapters, 'display' | 'logError'>,
   captureStore: Observable<CaptureState>,

@@ -23,7 +23,7 @@ export interface Notice {
   epochMs: number;
 }
 
-/** Events that happened without the user, kept until they are dismissed. */
+/** Events that the user did not cause. Each stays in `store` until `dismissNotice`. */
 export interface Notices {
   /** Newest first, one per kind. */
   store: Observable<readonly Notice[]>;

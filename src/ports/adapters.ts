@@ -24,7 +24,7 @@ export interface BuildConfig {
   contactAddress: string | null;
 }
 
-/** Everything that the app needs from the phone. */
+/** One implementation of each port: the app's only access to the platform. */
 export interface Adapters {
   buildConfig: BuildConfig;
   clock: Clock;

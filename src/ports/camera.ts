@@ -42,6 +42,6 @@ export interface Camera {
   /** Resolves with the `FileStore` path of a JPEG file. Needs `mode: 'photo'`. */
   takePhoto(): Promise<string>;
   setTorch(isOn: boolean): void;
-  /** `zoom` is from 0 (none) to 1. It applies at once, also during a recording, and outlasts `close`. */
+  /** `zoom` is from 0 (none) to 1. It applies immediately, also during a recording, and persists after `close`. */
   setZoom(zoom: number): void;
 }

@@ -8,7 +8,7 @@ export interface ContactRequest {
 /**
  * - `rejected`: the server answered that it sent nothing.
  * - `unreachable`: something other than the server answered, such as a network's sign-in page.
- * - `unconfirmed`: no final answer arrived, so the message may have been sent.
+ * - `unconfirmed`: no final response arrived, so the message may have been sent.
  */
 export type ContactResult = 'sent' | 'rateLimited' | 'rejected' | 'unreachable' | 'unconfirmed';
 

@@ -42,7 +42,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
   },
 };
 
-/** Colours on and around pictures, the same in both appearances. */
+/** Colours on and around images, the same in both appearances. */
 export const MEDIA_COLORS = {
   black: '#000000',
   white: '#ffffff',

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DateTimePicker } from '../../src/adapters/views/DateTimePicker';
-import { describeOn, isIos } from './platform';
+import { describeOnPlatform, isIos } from './platform';
 
 /** The options of the iOS control or of the open Android dialog. */
 let mockPicker: {
@@ -53,7 +53,7 @@ test("shows wallClockMs whatever the phone's time zone", () => {
   expect(mockPicker?.value.toLocaleTimeString('en-GB', { timeZone: mockPicker.timeZoneName })).toBe('07:00:00');
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test('opens no dialog before a press', () => {
     expect(mockPicker).toBeNull();
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Text } from 'react-native';
 import { MapView } from '../../src/adapters/views/MapView';
 import type { MapBounds } from '../../src/ports/views';
-import { describeOn, isIos } from './platform';
+import { describeOnPlatform, isIos } from './platform';
 
 // Each library's components render as host elements, which expose their props and accept their native events.
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'NativeMap', Marker: 'NativeMarker' }));
@@ -69,7 +69,7 @@ test.each([
   expect(events).toEqual([{ south: -19, north: -15, ...expectedLongitudes }]);
 });
 
-describeOn('ios', () => {
+describeOnPlatform('ios', () => {
   test('centres an area across the antimeridian on a valid longitude', async () => {
     await renderMap();
 
@@ -102,7 +102,7 @@ describeOn('ios', () => {
   });
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test('starts on initialBounds', async () => {
     await renderMap();
 

@@ -9,7 +9,7 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { fakeNotifications } from './libraryFakes/iosNotificationCenter';
 import { fakeAudio } from './libraryFakes/reactNativeAudioApi';
 import { installScheduler } from './libraryFakes/reactNativeScheduler';
-import { describeOn, fakeAppState } from './platform';
+import { describeOnPlatform, fakeAppState } from './platform';
 
 jest.mock('expo-notifications', () => jest.requireActual('./libraryFakes/expoNotifications'));
 jest.mock('react-native-audio-api', () => jest.requireActual('./libraryFakes/reactNativeAudioApi'));
@@ -99,7 +99,7 @@ test('a beep in the background does not stop the microphone', async () => {
   expect(firstSamples).toEqual([SAMPLE_VALUE]);
 });
 
-describeOn('ios', () => {
+describeOnPlatform('ios', () => {
   test('posts no notification while buffers arrive', async () => {
     await emitBuffers(10 * MINUTE_MS);
 
@@ -144,7 +144,7 @@ describeOn('ios', () => {
   });
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test("reports the notification's buttons", () => {
     for (const label of ['Pause', 'Resume', 'Stop'] as const) fakeAudio.pressNotificationButton(label);
 

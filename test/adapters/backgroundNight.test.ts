@@ -121,12 +121,12 @@ describe('after 8 hours of Sound mode in the background', () => {
   test('every recording equals the input, sample for sample', () => {
     const zeros = new Float32Array(BUFFER_SAMPLE_COUNT);
 
-    const wrongBuffers = savedBuffers.filter(({ startMs, samples }) => {
+    const mismatchedBuffers = savedBuffers.filter(({ startMs, samples }) => {
       const expected = !isIos && isInGap(startMs) ? zeros : getInputBuffer(startMs);
       return !Buffer.from(samples.buffer).equals(Buffer.from(expected.buffer));
     });
 
-    expect(wrongBuffers.map(({ startMs }) => startMs)).toEqual([]);
+    expect(mismatchedBuffers.map(({ startMs }) => startMs)).toEqual([]);
   });
 
   test('the one session has exactly those gaps', () => {

@@ -3,7 +3,7 @@ import { createCamera } from '../../src/adapters/camera';
 import { createClock } from '../../src/adapters/clock';
 import type { Camera, CameraConfiguration } from '../../src/ports/camera';
 import { fakeCamera } from './libraryFakes/expoCamera';
-import { describeOn, isIos } from './platform';
+import { describeOnPlatform, isIos } from './platform';
 
 jest.mock('expo-camera', () => jest.requireActual('./libraryFakes/expoCamera'));
 jest.useFakeTimers();
@@ -20,13 +20,13 @@ beforeEach(() => {
 });
 
 async function openCamera(overrides: Partial<CameraConfiguration> = {}) {
-  let opening!: Promise<void>;
+  let pendingOpen!: Promise<void>;
   await act(async () => {
-    opening = camera.open({ ...CONFIGURATION, ...overrides });
-    opening.catch(() => {});
+    pendingOpen = camera.open({ ...CONFIGURATION, ...overrides });
+    pendingOpen.catch(() => {});
   });
   await jest.runAllTimersAsync();
-  return opening;
+  return pendingOpen;
 }
 
 function closeCamera() {
@@ -43,12 +43,12 @@ async function recordClip() {
 describe('open', () => {
   test('waits for a preview that is mounted later', async () => {
     const { camera: lateCamera, CameraPreview } = createCamera(createClock());
-    const opening = lateCamera.open(CONFIGURATION).then(() => fakeCamera.getRunningView());
+    const pendingOpen = lateCamera.open(CONFIGURATION).then(() => fakeCamera.getRunningView());
     await jest.runAllTimersAsync();
 
     render(<CameraPreview />);
 
-    expect(await opening).toBeDefined();
+    expect(await pendingOpen).toBeDefined();
   });
 
   test('rejects with the mount error', async () => {
@@ -111,10 +111,10 @@ describe('close', () => {
 
   test('rejects a pending open', async () => {
     await act(async () => {
-      const opening = camera.open(CONFIGURATION);
+      const pendingOpen = camera.open(CONFIGURATION);
       camera.close();
 
-      await expect(opening).rejects.toThrow('closed');
+      await expect(pendingOpen).rejects.toThrow('closed');
     });
   });
 
@@ -212,7 +212,7 @@ describe.each(['landscapeLeft', 'landscapeRight'] as const)('a phone held in %s 
   });
 });
 
-describeOn('ios', () => {
+describeOnPlatform('ios', () => {
   test('does not record while a kept view restarts', async () => {
     await openCamera({ orientation: 'landscapeLeft' });
     await closeCamera();

@@ -1,7 +1,7 @@
 import { createDisplay } from '../../src/adapters/display';
 import type { Display } from '../../src/ports/device';
 import { fakeDisplay } from './libraryFakes/expoDisplay';
-import { describeOn, fakeAppState } from './platform';
+import { describeOnPlatform, fakeAppState } from './platform';
 
 jest.mock('expo-brightness', () => jest.requireActual('./libraryFakes/expoDisplay'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./libraryFakes/expoDisplay'));
@@ -31,10 +31,10 @@ describe('lockOrientation', () => {
   test('resolves when the system ignores the lock', async () => {
     fakeDisplay.ignoresLock = true;
 
-    const locking = display.lockOrientation('landscapeLeft');
+    const pendingLock = display.lockOrientation('landscapeLeft');
     await jest.runAllTimersAsync();
 
-    await expect(locking).resolves.toBeUndefined();
+    await expect(pendingLock).resolves.toBeUndefined();
   });
 
   test('null releases the lock', async () => {
@@ -81,7 +81,7 @@ describe('setDimmed', () => {
     expect(fakeDisplay.getBrightness()).toBe(0.3);
   });
 
-  describeOn('ios', () => {
+  describeOnPlatform('ios', () => {
     beforeEach(async () => {
       await display.setDimmed(true);
       setAppState('inactive');

@@ -8,7 +8,7 @@ import {
   fakeFileSystem,
   USB_ROOT_TREE_URI,
 } from './libraryFakes/expoFileSystem';
-import { describeOn, isIos } from './platform';
+import { describeOnPlatform, isIos } from './platform';
 
 jest.mock('expo-file-system', () => jest.requireActual('./libraryFakes/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./libraryFakes/expoFileSystem'));
@@ -139,7 +139,7 @@ test('pickDirectory rejects when the picker fails', async () => {
   await expect(directoryPicker.pickDirectory()).rejects.toThrow('Picking is in progress');
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   let tree: FileTree;
 
   beforeEach(async () => {

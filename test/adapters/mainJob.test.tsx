@@ -24,7 +24,10 @@ function convertUriToPath(uri: string) {
   return uri.replace(`${DOCUMENT_DIRECTORY_URI}/`, '').replace(CACHE_DIRECTORY_URI, 'cache');
 }
 
-/** Replaces the phone's camera and microphone with the real adapters, whose libraries hear its scene and use its disk. */
+/**
+ * Replaces the phone's camera and microphone with the real adapters, whose library fakes read `acousticScene` and write
+ * to `files`.
+ */
 function installRealAdapters({ adapters, clock, files, acousticScene }: AppPhone) {
   fakeCamera.reset();
   fakeCamera.getTimeMs = clock.getMonotonicMs;

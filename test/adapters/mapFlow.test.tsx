@@ -3,7 +3,7 @@ import '../setUpApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MapView } from '../../src/adapters/views/MapView';
 import { createAppPhone, renderApp } from '../harness/renderApp';
-import { describeOn } from './platform';
+import { describeOnPlatform } from './platform';
 
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'NativeMap', Marker: 'NativeMarker' }));
 jest.mock('@maplibre/maplibre-react-native', () => ({
@@ -36,7 +36,7 @@ test("a press on a native marker opens its recording's card", async () => {
   expect(screen.getByText(/21:02/)).toBeOnTheScreen();
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test('a style that fails to load gives the offline map', async () => {
     const app = await openMap();
 

@@ -6,7 +6,7 @@ import { flushPromises } from '../fakes/fakeClock';
 import { createVideoPlayer } from './libraryFakes/expoVideo';
 import { iosAudioSession } from './libraryFakes/iosAudioSession';
 import { fakeAudio } from './libraryFakes/reactNativeAudioApi';
-import { describeOn, fakeAppState } from './platform';
+import { describeOnPlatform, fakeAppState } from './platform';
 
 jest.mock('react-native-audio-api', () => jest.requireActual('./libraryFakes/reactNativeAudioApi'));
 
@@ -158,7 +158,7 @@ test("a beep without the microphone leaves another app's audio playing", async (
   expect(fakeAudio.isOtherAudioPlaying).toBe(true);
 });
 
-describeOn('ios', () => {
+describeOnPlatform('ios', () => {
   test('reports a call as inputLost, then ended', async () => {
     await microphone.start(null);
 
@@ -230,7 +230,7 @@ describeOn('ios', () => {
   });
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test('start leaves a ringing alarm alone', async () => {
     fakeAudio.beginInterruption('alarm');
 

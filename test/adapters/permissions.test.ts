@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { permissions } from '../../src/adapters/permissions';
 import { createPermissionService } from '../../src/core/permissionService';
 import { fakePermissions, fakePermissionsAndroid } from './libraryFakes/expoPermission';
-import { describeOn, isIos } from './platform';
+import { describeOnPlatform, isIos } from './platform';
 
 jest.mock('expo-camera', () => jest.requireActual('./libraryFakes/expoPermission'));
 jest.mock('expo-location', () => jest.requireActual('./libraryFakes/expoPermission'));
@@ -41,7 +41,7 @@ describe.each([
   });
 
   test('is denied once the system shows no further dialog', async () => {
-    fakePermissions.userAnswer = 'refuse';
+    fakePermissions.dialogResponse = 'refuse';
 
     const statuses = [await permissions.requestPermission(name), await permissions.requestPermission(name)];
 
@@ -49,14 +49,14 @@ describe.each([
   });
 });
 
-/** Taps a permission's button once for each of `answers`. */
-async function pressGrantButton(...answers: (typeof fakePermissions.userAnswer)[]) {
+/** Taps a permission's button once for each of `dialogResponses`. */
+async function pressGrantButton(...dialogResponses: (typeof fakePermissions.dialogResponse)[]) {
   let settingsOpenCount = 0;
   jest.spyOn(Linking, 'openSettings').mockImplementation(async () => void settingsOpenCount++);
   const appVisibility = createStore(() => 'foreground' as const);
   const service = createPermissionService({ permissions, appVisibility, logError: console.error });
-  for (const answer of answers) {
-    fakePermissions.userAnswer = answer;
+  for (const response of dialogResponses) {
+    fakePermissions.dialogResponse = response;
     await service.requestOrOpenSettings('camera');
   }
   return { status: service.store.getState().camera, settingsOpenCount };
@@ -68,7 +68,7 @@ test('system settings open at the first tap that can show no dialog', async () =
   expect(await pressGrantButton(...refusals, 'allow')).toEqual({ status: 'denied', settingsOpenCount: 1 });
 });
 
-describeOn('android', () => {
+describeOnPlatform('android', () => {
   test('a dismissed dialog shows again at the next tap', async () => {
     expect(await pressGrantButton('dismiss', 'allow')).toEqual({ status: 'granted', settingsOpenCount: 0 });
   });

@@ -7,7 +7,7 @@ export function isInBackground() {
 }
 
 /** Registers the tests only in the Jest project of `platform`. */
-export function describeOn(platform: 'ios' | 'android', defineTests: () => void) {
+export function describeOnPlatform(platform: 'ios' | 'android', defineTests: () => void) {
   if (Platform.OS === platform) describe(`on ${platform}`, defineTests);
 }
 

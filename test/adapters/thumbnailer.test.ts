@@ -4,7 +4,7 @@ import { fakeFileSystem, File } from './libraryFakes/expoFileSystem';
 import { liveSharedObjects } from './libraryFakes/expoImageManipulator';
 import { fakeVideo } from './libraryFakes/expoVideo';
 import { iosAudioSession } from './libraryFakes/iosAudioSession';
-import { describeOn } from './platform';
+import { describeOnPlatform } from './platform';
 
 jest.mock('expo-file-system', () => jest.requireActual('./libraryFakes/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./libraryFakes/expoFileSystem'));
@@ -98,7 +98,7 @@ describe('readPixels', () => {
   });
 });
 
-describeOn('ios', () => {
+describeOnPlatform('ios', () => {
   test("a video thumbnail keeps the microphone's audio category", async () => {
     iosAudioSession.category = 'playAndRecord';
 

@@ -5,7 +5,7 @@ import { createTestPhone } from '../harness/testPhone';
 
 const KNOCK_LEVEL = Math.round(convertDbToLevel(-35));
 
-/** A fresh install whose meter has heard a background of -60 dBFS for 10 s. */
+/** A fresh install whose meter has measured a background of -60 dBFS for 10 s. */
 async function launchFreshInstall() {
   const phone = createTestPhone();
   phone.acousticScene.setBackgroundLevel(0);

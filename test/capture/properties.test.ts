@@ -70,8 +70,8 @@ const scenarioArbitrary = fc.record({
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Starts armed, and calls `checkInvariant` after each step. */
-async function runScenario({ steps, ...options }: Scenario, checkInvariant?: (app: CaptureDriver) => void) {
+/** Starts armed, and calls `assertInvariant` after each step. */
+async function runScenario({ steps, ...options }: Scenario, assertInvariant?: (app: CaptureDriver) => void) {
   const app = await launchIdleApp(options);
   await app.requestStart('arm');
   for (const { action, deviceFault, delayMs } of steps) {
@@ -82,17 +82,17 @@ async function runScenario({ steps, ...options }: Scenario, checkInvariant?: (ap
     }
     await actions[action](app);
     if (delayMs !== null) await app.phone.advanceBy(delayMs);
-    checkInvariant?.(app);
+    assertInvariant?.(app);
   }
   return app;
 }
 
-function checkProperty(predicate: (scenario: Scenario) => Promise<void>) {
+function assertProperty(predicate: (scenario: Scenario) => Promise<void>) {
   return fc.assert(fc.asyncProperty(scenarioArbitrary, predicate), PARAMETERS);
 }
 
 test('Idle never has the torch on, the screen dimmed or keep-awake held', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     await runScenario(scenario, ({ phone, getPhase }) => {
       if (getPhase() !== 'idle') return;
       expect(phone.camera.isTorchOn()).toBe(false);
@@ -101,7 +101,7 @@ test('Idle never has the torch on, the screen dimmed or keep-awake held', () =>
   }));
 
 test('Disarm always leads to Idle, where neither the camera nor the microphone records', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     const { phone, capture, getPhase } = await runScenario(scenario);
 
     phone.setVisibility('foreground');
@@ -112,7 +112,7 @@ test('Disarm always leads to Idle, where neither the camera nor the microphone r
   }));
 
 test('away from Capture and Calibrate, the camera is off, and the microphone is on only for Sound mode', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     const { phone, capture } = await runScenario(scenario);
 
     capture.setFocusedScreen(null);
@@ -124,7 +124,7 @@ test('away from Capture and Calibrate, the camera is off, and the microphone is 
   }));
 
 test('in the background, the microphone listens only for a session or a recording in Sound mode', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     const { phone, getState } = await runScenario(scenario);
 
     phone.setVisibility('background');
@@ -134,14 +134,14 @@ test('in the background, the microphone listens only for a session or a recordin
   }));
 
 test('the camera and the microphone never get a call that their ports forbid', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     const { phone } = await runScenario(scenario);
 
     expect(phone.contractViolations).toEqual([]);
   }));
 
 test('temporary files stay bounded, apart from the three inputs of each unsaved capture', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     await runScenario(scenario, ({ phone }) => {
       const unsavedCount = [...phone.keyValueStore.values.keys()].filter((key) => key.startsWith('pending')).length;
       expect(listTemporaryPaths(phone).length - 3 * unsavedCount).toBeLessThanOrEqual(MAX_TEMPORARY_FILE_COUNT);
@@ -149,7 +149,7 @@ test('temporary files stay bounded, apart from the three inputs of each unsaved 
   }));
 
 test('a kill never leaves an orphan file after the next launch', () =>
-  checkProperty(async (scenario) => {
+  assertProperty(async (scenario) => {
     const { phone } = await runScenario(scenario);
 
     const app = await relaunchApp(phone);

@@ -39,19 +39,19 @@ describe('an import', () => {
   });
 
   test('brings a Lite library into the full edition', async () => {
-    const lite = await launchTestApp(storeSmallLibrary, { edition: 'lite' });
+    const liteApp = await launchTestApp(storeSmallLibrary, { edition: 'lite' });
     const directory = createPickedDirectory();
-    await runTransfer(lite, 'export', directory);
+    await runTransfer(liteApp, 'export', directory);
 
     const { target } = await importIntoEmptyApp(directory, { edition: 'full' });
 
-    expect(getStoredState(target)).toEqual(getStoredState(lite));
+    expect(getStoredState(target)).toEqual(getStoredState(liteApp));
   });
 
   test('does not announce that an imported session has stopped', async () => {
-    const lite = await launchTestApp(async (phone) => void (await phone.storeSession({ stopReason: 'liteLimit' })));
+    const liteApp = await launchTestApp(async (phone) => void (await phone.storeSession({ stopReason: 'liteLimit' })));
     const directory = createPickedDirectory();
-    await runTransfer(lite, 'export', directory);
+    await runTransfer(liteApp, 'export', directory);
 
     const { target } = await importIntoEmptyApp(directory);
 

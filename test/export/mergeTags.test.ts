@@ -32,8 +32,8 @@ describe('a tag', () => {
 
   test('that another phone renamed to the name of a second tag takes over its recordings', async () => {
     const { first, second, directory } = await createTwoPhones();
-    const ownTag = await first.services.tags.addTag('Hound', TAG_COLORS.red);
-    await first.services.tags.setTagApplied(['manual'], ownTag.id, true);
+    const localTag = await first.services.tags.addTag('Hound', TAG_COLORS.red);
+    await first.services.tags.setTagApplied(['manual'], localTag.id, true);
     await renameTag(second, 'dog', 'Hound');
     await runTransfer(second, 'export', directory);
 

@@ -9,7 +9,7 @@ export interface Sound {
 
 export const NOISE_FLOOR_LEVEL = 20;
 
-/** The sound around the phone. */
+/** The input of the fake microphone: a background level and timed sounds. */
 export function createFakeAcousticScene(clock: Clock) {
   let backgroundLevel = NOISE_FLOOR_LEVEL;
   let sounds: Sound[] = [];

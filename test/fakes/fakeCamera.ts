@@ -5,7 +5,7 @@ import { createSyntheticVideo } from './syntheticMedia';
 
 const IOS_FRAGMENT_DURATION_MS = 10_000;
 
-/** What the camera really did for one `recordVideo` or `takePhoto`. Times are monotonic. */
+/** The ground truth of one `recordVideo` or `takePhoto`. Times are monotonic. */
 export interface CameraCapture {
   path: string;
   configuration: CameraConfiguration;

@@ -5,7 +5,9 @@ import type { MemoryFileStore } from './memoryFileStore';
 
 export type Platform = 'ios' | 'android';
 
-/** What the fake camera and microphone share. Native code runs on, so `clock` never pauses. */
+/**
+ * The dependencies of the fake camera and microphone. Native code runs in the background too, so `clock` never pauses.
+ */
 export interface FakeHardware {
   platform: Platform;
   clock: Clock;

@@ -69,8 +69,8 @@ export function createFakeMicrophone(
 
   /** Android silences the input during a call, and in the background without the foreground service. */
   function isSilenced({ stall }: Run) {
-    const lacksService = isInBackground() && backgroundListening.getStatus() === 'off';
-    return stall === 'zeros' || (platform === 'android' && (isInterrupted || lacksService));
+    const needsForegroundService = isInBackground() && backgroundListening.getStatus() === 'off';
+    return stall === 'zeros' || (platform === 'android' && (isInterrupted || needsForegroundService));
   }
 
   /** iOS refuses `start` and `resume` during an interruption, and `start` in the background. */

@@ -10,7 +10,7 @@ const BEEP_LEVEL = 90;
 const BEEP_LATENCY_MS = 150;
 const BEEP_ECHO_MS = 200;
 
-/** Fakes that keep what they were given. Each one's `result`, `isAvailable` or `directory` sets its answer. */
+/** Fakes that record their arguments. `result`, `isAvailable` or `directory` sets what each one resolves with. */
 export function createFakeSystemServices(files: MemoryFileStore, acousticScene: FakeAcousticScene) {
   async function writeThumbnail(sourcePath: string, outputPath: string) {
     files.readFile(sourcePath);
@@ -84,7 +84,7 @@ export function createFakeSystemServices(files: MemoryFileStore, acousticScene: 
   };
   const beeper = {
     beepCount: 0,
-    /** The microphone hears it. */
+    /** Adds the beep to `acousticScene`. */
     playBeep() {
       beeper.beepCount++;
       acousticScene.startSound(BEEP_LEVEL, BEEP_DURATION_MS + BEEP_ECHO_MS, BEEP_LATENCY_MS);

@@ -1,6 +1,6 @@
 import type { TriggerReading } from '../../src/core/audio/trigger';
 
-/** A reading of a quiet room, with no bands. `meterLevel` defaults to `level`. */
+/** A reading of background noise, with no bands. `meterLevel` defaults to `level`. */
 export function createReading(overrides: Partial<TriggerReading> = {}): TriggerReading {
   const level = overrides.level ?? 20;
   return {

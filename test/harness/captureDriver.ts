@@ -1,4 +1,4 @@
-import type { StartIntent, StartWarning } from '../../src/core/capture/limits/checkStart';
+import type { StartIntent, StartWarning } from '../../src/core/capture/limits/startLimits';
 import { RETRY_DELAYS_MS } from '../../src/core/capture/saving/saveQueue';
 import { PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../src/core/storage/paths';
 import { sumBy } from '../../src/core/sumBy';

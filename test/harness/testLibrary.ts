@@ -16,7 +16,7 @@ export async function loadTestLibrary(recordings: Partial<Recording>[] = [], tag
   return {
     ...services,
     phone,
-    /** What the next launch would read. */
+    /** Loads the rows from the key-value store, as the next launch would. */
     async loadStoredState() {
       const library = createLibraryIndex(phone.adapters);
       await library.loadRows();

@@ -64,8 +64,8 @@ function findLoss(clips: Clip[], record: SessionRecord, episode: ReturnType<type
   if (lostBuffer) return `no recording has the input at ${lostBuffer.endMs - sound.startMs} ms from the sound`;
 
   const kinds = clips.map(({ row }) => row.kind);
-  const hasWrongKind = kinds.some((kind) => kind !== settings.mode) && !isTolerated(episode, 'lostVideo');
-  return hasWrongKind || (kinds.length > 1 && !episode.fault) ? `the sound was saved as ${kinds.join(' and ')}` : null;
+  const hasUnexpectedKind = kinds.some((kind) => kind !== settings.mode) && !isTolerated(episode, 'lostVideo');
+  return hasUnexpectedKind || (kinds.length > 1 && !episode.fault) ? `the sound was saved as ${kinds.join(' and ')}` : null;
 }
 
 /** Describes each difference between `rows`, the recordings of the session, and what the devices delivered. */

@@ -33,7 +33,7 @@ export interface SoakFault {
 
 /** Runs `callback` before one of the next storage calls. The journal's many writes count in one draw of five. */
 function interceptRandomStep(phone: TestPhone, random: Random, callback: () => void) {
-  const countsWrites = random.drawChance(0.2);
+  const countsWrites = random.getBoolean(0.2);
   let remainingCount = random.getInteger(0, 25);
   phone.interceptStorage((methodName) => {
     if ((countsWrites || methodName !== 'writeBytes') && remainingCount-- === 0) callback();
@@ -42,7 +42,7 @@ function interceptRandomStep(phone: TestPhone, random: Random, callback: () => v
 
 function interruptMicrophone({ phone }: CaptureDriver, random: Random) {
   phone.microphone.beginInterruption();
-  return () => phone.microphone.endInterruption({ isReported: random.drawChance(0.8) });
+  return () => phone.microphone.endInterruption({ isReported: random.getBoolean(0.8) });
 }
 
 const SYSTEM_FAULTS: SoakFault[] = [

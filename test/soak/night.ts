@@ -29,17 +29,17 @@ export interface Failure {
   description: string;
 }
 
-function drawSettings(random: Random): Partial<Settings> {
+function createRandomSettings(random: Random): Partial<Settings> {
   return {
     mode: random.pickItem(['video', 'video', 'video', 'audio', 'audio', 'photo']),
     triggerMode: random.pickItem(['adaptive', 'level']),
-    preRollVideo: random.drawChance(0.5),
+    preRollVideo: random.getBoolean(0.5),
     preRollSec: random.pickItem(PRE_ROLL_SEC_OPTIONS),
     lengthMode: random.pickItem(['fixed', 'untilQuiet']),
     quietSec: 4,
     rearmCooldownSec: random.getInteger(1, 3),
     countdownSec: random.pickItem([0, 3]),
-    flashSignal: random.drawChance(0.5),
+    flashSignal: random.getBoolean(0.5),
   };
 }
 
@@ -110,16 +110,16 @@ export async function startNight(platform: Platform, random: Random) {
   }
 
   /** Some sounds fall on the change of a segment, and some start a new incident after a rotation of the audio file. */
-  function drawQuietMs() {
-    if (random.drawChance(0.003)) return 6 * MINUTE_MS;
-    if (!camera.isRecording() || random.drawChance(0.95)) return random.getInteger(2000, 6000);
+  function getRandomQuietMs() {
+    if (random.getBoolean(0.003)) return 6 * MINUTE_MS;
+    if (!camera.isRecording() || random.getBoolean(0.95)) return random.getInteger(2000, 6000);
     const segmentEndMs = camera.captures.at(-1)!.callMs + SEGMENT_DURATION_MS;
     return Math.max(2000, segmentEndMs - clock.getMonotonicMs() + random.getInteger(-400, 200));
   }
 
   async function runEpisode(record: SessionRecord, fault: SoakFault | null) {
     const startMs = clock.getMonotonicMs();
-    const quietMs = drawQuietMs();
+    const quietMs = getRandomQuietMs();
     const faultOffsetMs = random.getInteger(-FAULT_LEAD_MS, CLIP_LENGTH_MS + SETTLE_MS);
     const sound = phone.acousticScene.startSound(SOUND_LEVEL, SOUND_DURATION_MS, quietMs);
     const resetFaults = prepareFaultReset(phone);
@@ -148,7 +148,7 @@ export async function startNight(platform: Platform, random: Random) {
 
   /** Arms, and logs the input until the returned function is called. */
   async function startSession() {
-    await app.settings.updateSettings(drawSettings(random));
+    await app.settings.updateSettings(createRandomSettings(random));
     const settings = app.settings.store.getState();
     const kind = settings.mode === 'video' && settings.preRollVideo ? 'pre-roll video' : settings.mode;
     const description = `${platform} ${kind} session, ${settings.triggerMode}`;
@@ -184,7 +184,7 @@ export async function startNight(platform: Platform, random: Random) {
     const endMs = clock.getMonotonicMs() + maxDurationMs;
     const { record, stopLogging } = await startSession();
     while (app.getPhase() !== 'idle' && clock.getMonotonicMs() < endMs) {
-      const hasFault = !record.episodes.at(-1)?.fault && random.drawChance(FAULT_PROBABILITY);
+      const hasFault = !record.episodes.at(-1)?.fault && random.getBoolean(FAULT_PROBABILITY);
       const applicableFaults = faults.filter(({ modes }) => modes?.includes(record.settings.mode) ?? true);
       await runEpisode(record, hasFault ? random.pickItem(applicableFaults) : null);
     }

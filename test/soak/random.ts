@@ -10,7 +10,7 @@ export function createSeededRandom(seed: number) {
 
   return {
     getInteger,
-    drawChance: (probability: number) => getFraction() < probability,
+    getBoolean: (probability: number) => getFraction() < probability,
     pickItem: <const Item>(items: readonly Item[]) => items[getInteger(0, items.length - 1)] as Item,
   };
 }

@@ -1,4 +1,4 @@
-// What really happened in one session, from the logs of the fakes. The checks ask the core for nothing.
+// The ground truth of one session. It comes from the logs of the fakes, and never from the core.
 import type { Settings } from '../../src/core/settings/settings';
 import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
 import type { CameraCapture } from '../fakes/fakeCamera';
@@ -59,7 +59,7 @@ export function findSignalRanges({ buffers, startMs, endMs }: SessionRecord) {
   return ranges;
 }
 
-/** The episodes whose sound the app must have heard, each with the signal range around that sound. */
+/** The episodes whose sound the app must have detected, each with the signal range around that sound. */
 export function findAudibleEpisodes(record: SessionRecord) {
   const signalRanges = findSignalRanges(record);
   return record.episodes.flatMap((episode) => {

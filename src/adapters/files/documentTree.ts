@@ -147,12 +147,12 @@ async function computeDocumentSha256(document: File): Promise<string> {
  */
 function openDocumentReader(document: File): FileReader {
   const localCopy = prepareLocalCopy();
-  let copying: Promise<void> | null = null;
+  let pendingCopy: Promise<void> | null = null;
   let localReader: FileReader | null = null;
   return {
     sizeBytes: document.size,
     async readBytes(startOffset, endOffset) {
-      await (copying ??= document.copy(localCopy));
+      await (pendingCopy ??= document.copy(localCopy));
       localReader ??= openLocalReader(localCopy);
       return localReader.readBytes(startOffset, endOffset);
     },

@@ -9,7 +9,7 @@ const MAX_NATIVE_ZOOM = Platform.OS === 'ios' ? 0.5 : 1;
 export interface CameraSurfaceState {
   /** A new value replaces the native view. */
   viewKey: number;
-  /** The latest configuration. It outlasts `isOpen`. */
+  /** The latest configuration. It stays set while `isOpen` is false. */
   configuration: CameraConfiguration | null;
   isOpen: boolean;
   isTorchOn: boolean;

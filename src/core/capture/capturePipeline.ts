@@ -32,7 +32,7 @@ export interface CapturePipeline {
   findLocation: FindLocation;
 }
 
-interface PipelineServices {
+interface PipelineDependencies {
   editionLimits: EditionLimits;
   quota: Observable<QuotaCounts>;
   permissions: Observable<PermissionStatuses>;
@@ -52,7 +52,7 @@ interface PipelineServices {
  */
 export function createCapturePipeline(
   { appVisibility, battery, beeper, camera, clock, createId, display, files, location, logError, microphone }: Adapters,
-  { editionLimits, quota, permissions, cameraFiles, saveQueue, recordings, notices }: PipelineServices,
+  { editionLimits, quota, permissions, cameraFiles, saveQueue, recordings, notices }: PipelineDependencies,
 ): CapturePipeline {
   const recorder = createRecorder({ microphone, files, clock, createId, logError });
   const audioStream = createAudioStream({ microphone, clock, appVisibility }, recorder);
@@ -71,7 +71,7 @@ export function createCapturePipeline(
         ),
       capturePhoto: (clip) => capturePhoto({ camera, clock, logError, triggerStream, cameraController }, clip),
       captureAudio: (clip) => captureAudio(triggerStream, clip),
-      saveClip: (clip, locationSearch) => saveClip({ saveQueue, recordings, notices }, clip, locationSearch),
+      saveClip: (clip, pendingFix) => saveClip({ saveQueue, recordings, notices }, clip, pendingFix),
     },
   );
 

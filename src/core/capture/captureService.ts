@@ -15,14 +15,14 @@ import { connectBackgroundStatus } from './devices/backgroundStatus';
 import { connectCaptureDevices } from './devices/captureDevices';
 import { connectFileRotation } from './devices/fileRotation';
 import type { ScreenDimmer } from './devices/screenDimmer';
-import { checkStart } from './limits/checkStart';
+import { evaluateStartLimits } from './limits/startLimits';
 import { createMeter } from './meter';
 import { connectNoticeExpiry } from './session/noticeExpiry';
 import { startSessionLog } from './session/sessionLog';
 import { createRequestStart, type RequestStart } from './session/startRequest';
 import type { AudioReading } from './triggerStream';
 
-/** What screens read of capture, and the user's commands. */
+/** The capture state that screens observe, and the user's commands. */
 export interface CaptureService {
   store: Observable<CaptureState>;
   /** Up to 20 s, oldest first. Each change adds one reading, or empties the list because readings have stopped. */
@@ -36,7 +36,7 @@ export interface CaptureService {
   disarmTrigger: () => void;
   /** Like `disarmTrigger`, after a rendering error. Call it before the screen's removal disarms as the user would. */
   reportAppError: () => void;
-  /** Ends the user's pause, or tries at once to end another gap. */
+  /** Clears `isPausedByUser` if it is set, and otherwise calls `AudioStream.retryInput`. */
   resumeListening: () => void;
   retryCamera: () => void;
   flipCamera: () => void;
@@ -50,7 +50,7 @@ export interface CaptureService {
   pauseForPlayback: () => () => void;
 }
 
-interface CaptureServices {
+interface CaptureDependencies {
   editionLimits: EditionLimits;
   quota: Observable<QuotaCounts>;
   settings: Observable<Settings>;
@@ -76,7 +76,7 @@ export function createCaptureService(
     notices,
     screenDimmer,
     waitForLaunch,
-  }: CaptureServices,
+  }: CaptureDependencies,
 ): CaptureService {
   const store = createCaptureStore(actor, conditions, audioStream.gap);
   const view = createCaptureView({ camera, motionSensor, appVisibility }, settings);
@@ -95,7 +95,7 @@ export function createCaptureService(
     {
       waitForLaunch,
       deleteSharedCopies: () => sharing.deleteSharedCopies(),
-      checkStart: (intent, startSettings) => checkStart({ clock, files, battery, logError }, intent, startSettings),
+      evaluateStartLimits: (intent, startSettings) => evaluateStartLimits({ clock, files, battery, logError }, intent, startSettings),
       startSessionLog: (trigger, stopEpochMs) =>
         startSessionLog({ appVisibility, clock, createId, logError, sessions }, trigger, stopEpochMs),
       retryCamera: cameraController.retryCamera,

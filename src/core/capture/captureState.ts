@@ -13,7 +13,7 @@ import type { SessionContext } from './session/sessionContext';
 export type CapturePhase =
   'idle' | 'preparing' | 'startDelay' | 'countdown' | 'armed' | 'paused' | 'recording' | 'cooldown';
 
-/** What screens show. It holds no level, so a reading alone never changes it. Times are monotonic. */
+/** The state that screens render. It holds no level, so a reading alone never changes it. Times are monotonic. */
 export interface CaptureState extends Pick<
   SessionContext,
   'trigger' | 'countdownRemainingSec' | 'phaseStartMs' | 'listeningStartMs' | 'isPausedByUser'

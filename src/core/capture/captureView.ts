@@ -6,11 +6,11 @@ import type { TriggerConfig } from '../audio/trigger';
 import type { Settings } from '../settings/settings';
 import { resolveOrientation } from './camera/orientation';
 
-/** What the user interface contributes to the state of the devices. */
+/** The user interface state that `connectCaptureDevices` reads. */
 export interface CaptureView {
   /** The focused screen, if it is one that uses the microphone. */
   screen: 'capture' | 'calibrate' | null;
-  /** True while the camera faces the other way than the default in the settings. */
+  /** True while the active camera is the opposite of `Settings.camera`. */
   isFlipped: boolean;
   /** From 0 (none) to 1 (the camera's maximum). A change of camera resets it. */
   zoom: number;

@@ -15,7 +15,7 @@ import type { AudioBuffer } from './audioStream/bufferTimeline';
 const RECENT_READING_COUNT = convertSecToBufferCount(20);
 /** Covers output and input latency and the echo. */
 const BEEP_DECAY_MS = 600;
-/** After a longer time without a buffer the phone may be elsewhere, so the background is learned again. */
+/** After a longer time without a buffer the phone may have moved, so the background is learned again. */
 const MAX_BACKGROUND_AGE_MS = 5 * MINUTE_MS;
 
 export interface AudioReading extends AudioBuffer, TriggerReading {

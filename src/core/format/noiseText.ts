@@ -6,7 +6,9 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import { formatCount, formatDb, formatDuration } from './quantities';
 import { isNightSession } from './sessionText';
 
-/** An incident of this length, with this share of noise time, is described by its length and not by its sound count. */
+/**
+ * An incident of this length, with this fraction of noise time, is described by its length and not by its sound count.
+ */
 const MIN_UNBROKEN_DURATION_MS = 5 * MINUTE_MS;
 const MIN_UNBROKEN_NOISE_FRACTION = 0.9;
 
@@ -45,7 +47,9 @@ export function formatNoiseTime(noiseTime: NoiseTime): string {
   return (noiseTime.isEstimated ? 'about ' : '') + formatNoiseValue(noiseTime);
 }
 
-/** The word for totals without a counted incident. Only time that was heard and had no sound is `Quiet`. */
+/**
+ * The label for totals without a counted incident. `Quiet` needs a positive `listenedMs` and an `excludedCount` of 0.
+ */
 export function describeAbsentNoise({ listenedMs, excludedCount }: NoiseTotals): string {
   if (excludedCount > 0) return 'Left out';
   return listenedMs > 0 ? 'Quiet' : 'Not heard';

@@ -7,7 +7,7 @@ export function copyValidFields(row: Recording, damagedRow: unknown, ignoredFiel
     ([field, value]) => !ignoredFields.includes(field) && recordingSchema.safeParse({ ...row, [field]: value }).success,
   );
   const mergedRow = recordingSchema.parse({ ...row, ...Object.fromEntries(validFields) });
-  // With its edit time, a field that is blank only because it was damaged would win against an export.
+  // With its `updatedAtMs`, a field that is blank only because it was damaged would overwrite an export's value.
   for (const editField of RECORDING_EDIT_FIELDS) {
     if (!validFields.some(([field]) => field === editField)) delete mergedRow.updatedAtMs[editField];
   }

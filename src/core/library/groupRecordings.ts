@@ -22,15 +22,15 @@ export interface RecordingGroup {
 
 function groupByNight(recordings: readonly Recording[]): RecordingGroup[] {
   const groupsByKey = new Map<string, RecordingGroup>();
-  let previous: Recording | undefined;
+  let previousRecording: Recording | undefined;
   let key = '';
   for (const recording of recordings) {
     const { id, sessionId, nightIndex } = recording;
-    if (sessionId !== previous?.sessionId || nightIndex !== previous.nightIndex) key = sessionId ?? id;
+    if (sessionId !== previousRecording?.sessionId || nightIndex !== previousRecording.nightIndex) key = sessionId ?? id;
     const group = groupsByKey.get(key);
     if (group) group.recordings.push(recording);
     else groupsByKey.set(key, { key, heading: { type: 'night', nightIndex, sessionId }, recordings: [recording] });
-    previous = recording;
+    previousRecording = recording;
   }
   return [...groupsByKey.values()];
 }
@@ -67,11 +67,11 @@ function sortByValue(
 
 /** `peakAboveBackgroundDb` and `peakLevel` are different scales, so each has its own group. */
 function groupByLoudness(recordings: readonly Recording[], isAscending: boolean): RecordingGroup[] {
-  const measured = recordings.filter((recording) => recording.peakAboveBackgroundDb !== null);
-  const levelOnly = recordings.filter((recording) => recording.peakAboveBackgroundDb === null);
-  const sortedByDb = sortByValue(measured, (recording) => recording.peakAboveBackgroundDb, isAscending);
-  const sortedByLevel = sortByValue(levelOnly, (recording) => recording.peakLevel, isAscending);
-  return [createGroup('all', sortedByDb), createGroup(measured.length > 0 ? 'levelOnly' : 'all', sortedByLevel)];
+  const recordingsWithDb = recordings.filter((recording) => recording.peakAboveBackgroundDb !== null);
+  const recordingsWithoutDb = recordings.filter((recording) => recording.peakAboveBackgroundDb === null);
+  const sortedByDb = sortByValue(recordingsWithDb, (recording) => recording.peakAboveBackgroundDb, isAscending);
+  const sortedByLevel = sortByValue(recordingsWithoutDb, (recording) => recording.peakLevel, isAscending);
+  return [createGroup('all', sortedByDb), createGroup(recordingsWithDb.length > 0 ? 'levelOnly' : 'all', sortedByLevel)];
 }
 
 function getLengthSec({ kind, durationSec }: Recording): number | null {

@@ -1,5 +1,5 @@
 const CHANNEL_COUNT = 4;
-/** Of 255. Sensor noise in an unlit room stays below it once an image is scaled down. */
+/** On a scale of 0 to 255. Sensor noise in an unlit room stays below it once an image is scaled down. */
 const MIN_VISIBLE_LUMA = 36;
 /** A standby light or a clock's display covers less of an image than this. */
 const MIN_VISIBLE_FRACTION = 0.02;

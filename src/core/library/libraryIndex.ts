@@ -6,7 +6,7 @@ import { compareNewestFirst, recordingTable, type Recording } from './recording'
 import { tagTable, type Tag } from './tag';
 import { tombstoneTable } from './tombstone';
 
-/** Small enough that sorting one batch does not hold up the level meter. */
+/** Small enough that sorting one batch does not delay the level meter. */
 const SORT_BATCH_ROW_COUNT = 2000;
 
 export interface LibraryState {
@@ -22,7 +22,7 @@ export interface LibraryChange {
   /** Replaces rows with the same `id`. */
   updatedRecordings?: readonly Recording[];
   removedRecordingIds?: readonly string[];
-  /** Removed rows whose file is missing. They are kept aside for the file's return. */
+  /** Removed rows whose file is missing. They move to `damaged:` keys, where `restoreRecording` finds them. */
   damagedRecordings?: readonly Recording[];
   addedTombstoneIds?: readonly string[];
   removedTombstoneIds?: readonly string[];
@@ -47,15 +47,15 @@ export interface LibraryIndex {
 
 /** Merges instead of sorting again, because Hermes takes as long to sort an ordered array as a shuffled one. */
 function insertNewestFirst(recordings: readonly Recording[], addedRecordings: readonly Recording[]): Recording[] {
-  const merged: Recording[] = [];
+  const mergedRecordings: Recording[] = [];
   let index = 0;
-  for (const added of [...addedRecordings].sort(compareNewestFirst)) {
-    while (index < recordings.length && compareNewestFirst(recordings[index]!, added) < 0) {
-      merged.push(recordings[index++]!);
+  for (const addedRecording of [...addedRecordings].sort(compareNewestFirst)) {
+    while (index < recordings.length && compareNewestFirst(recordings[index]!, addedRecording) < 0) {
+      mergedRecordings.push(recordings[index++]!);
     }
-    merged.push(added);
+    mergedRecordings.push(addedRecording);
   }
-  return merged.concat(recordings.slice(index));
+  return mergedRecordings.concat(recordings.slice(index));
 }
 
 export function createLibraryIndex(dependencies: TableDependencies): LibraryIndex {
@@ -76,12 +76,12 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
     const insertedRecordings = [...addedRecordings, ...movedRecordings];
     for (const recording of updatedRecordings) recordingsById.set(recording.id, recording);
     for (const id of [...removedRecordingIds, ...movedRecordings.map(({ id }) => id)]) recordingsById.delete(id);
-    const keptRecordings =
+    const remainingRecordings =
       updatedRecordings.length + removedRecordingIds.length === 0
         ? recordings
         : getRecordings(recordings.map(({ id }) => id));
     for (const recording of insertedRecordings) recordingsById.set(recording.id, recording);
-    return insertedRecordings.length === 0 ? keptRecordings : insertNewestFirst(keptRecordings, insertedRecordings);
+    return insertedRecordings.length === 0 ? remainingRecordings : insertNewestFirst(remainingRecordings, insertedRecordings);
   }
 
   function applyTagChange(tags: readonly Tag[], { savedTags = [], removedTagIds = [] }: LibraryChange): readonly Tag[] {

@@ -28,7 +28,7 @@ function removeMissingReferences(recording: Recording, existingPaths: ReadonlySe
 /**
  * Makes rows and files agree, from one listing per directory: a row without its file is removed, a video, photo or
  * audio file without a row gets one unless it has a tombstone, and a thumbnail without a recording is deleted. Files of
- * `pendingIds` are left alone. Rejects, and changes nothing, if a listing fails.
+ * `pendingIds` are skipped. Rejects, and changes nothing, if a listing fails.
  */
 export async function reconcileLibrary(
   dependencies: Dependencies,

@@ -34,7 +34,7 @@ const commonSchema = z.object({
   durationSec: z.number().min(0).nullable(),
   /** The position of the trigger in that file. */
   preRollSec: z.number().min(0),
-  /** Of the `getMediaPaths` files together. */
+  /** The total size of the `getMediaPaths` files. */
   sizeBytes: z.number().min(0),
   /** `unknown` marks a file that was found without a row. */
   trigger: z.enum(['sound', 'manual', 'unknown']),

@@ -5,7 +5,7 @@ import { copyValidFields } from './copyValidFields';
 import { createRowFromPaths } from './mediaPaths';
 import { getMediaPaths, getPlaybackPath, recordingTable, type Recording } from './recording';
 
-/** The files give these fields, whatever a damaged row says. */
+/** These fields are derived from the files, and never copied from a damaged row. */
 const FILE_FIELDS = ['id', 'kind', 'filePath', 'audioPath', 'thumbnailPath', 'sizeBytes', 'durationSec'];
 
 async function addMediaInfo(files: FileStore, row: Recording): Promise<Recording> {

@@ -22,8 +22,8 @@ export function listCleanupCandidates(
   minAgeDays: number,
   nowMs: number,
 ): Recording[] {
-  const cutoff = new Date(nowMs - minAgeDays * DAY_MS).toISOString();
+  const cutoffIsoTime = new Date(nowMs - minAgeDays * DAY_MS).toISOString();
   return recordings.filter(
-    (recording) => recording.createdAt < cutoff && recording.tagIds.length === 0 && !hasNote(recording),
+    (recording) => recording.createdAt < cutoffIsoTime && recording.tagIds.length === 0 && !hasNote(recording),
   );
 }

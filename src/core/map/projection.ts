@@ -1,13 +1,13 @@
 import type { Coordinates } from '../../ports/location';
 import type { MapBounds } from '../../ports/views';
 
-/** Web Mercator ends here. */
+/** The limit of Web Mercator, in degrees. */
 const MAX_LATITUDE = 85;
 /** About 400 m, so that a single spot shows its neighbourhood. */
 const MIN_SPAN_DEGREES = 0.005;
 /** Points that stay free at each edge. A pin stands above its location, and a notice can lie above that. */
 const MARGINS = { top: 128, bottom: 40, side: 88 };
-/** The least share of a small view that remains for the locations. */
+/** The minimum fraction of a small view that remains for the locations. */
 const MIN_AREA_FRACTION = 0.2;
 
 export interface ViewSize {

@@ -12,7 +12,7 @@ const HIGHLIGHT_LENGTH_SEC = 5;
 /** A seek can land slightly before its target, which must not cause another seek. */
 const SEEK_TOLERANCE_SEC = 0.25;
 
-/** `sounds` leaves out the quiet parts. `highlight` is a few seconds around the loudest moment. */
+/** `sounds` omits the quiet parts. `highlight` is about `HIGHLIGHT_LENGTH_SEC` around the envelope's peak. */
 export type PlaybackSelection = 'whole' | 'sounds' | 'highlight';
 
 export interface TimeRange {

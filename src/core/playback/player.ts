@@ -51,7 +51,7 @@ export interface Player {
 }
 
 interface Dependencies extends Pick<Adapters, 'clock' | 'appVisibility'> {
-  /** Keeps a running session from hearing the speaker, until the returned function is called. Calls can overlap. */
+  /** Pauses the input of a running session until the returned function is called. Calls can overlap. */
   pauseListening: () => () => void;
 }
 

@@ -11,14 +11,14 @@ const MIN_RISE_DB = 6;
 const RELEASE_RISE_DB = 4;
 
 interface Interval extends Period {
-  /** Of the interval's last reading. */
+  /** The value of the interval's last reading. */
   backgroundDb: number;
   hasFiring: boolean;
 }
 
 /**
  * Finds the periods in which a steady sound raised the background. The baseline is the session's quietest two minutes,
- * wherever they lie, so a slow swell and a sound that began before the session are found too.
+ * wherever they lie, so a gradual rise and a sound that began before the session are found too.
  */
 export interface BackgroundLog {
   addReading(reading: Pick<TriggerReading, 'backgroundDb' | 'isTriggered'>, epochMs: number): void;
@@ -69,7 +69,8 @@ export function createBackgroundLog(): BackgroundLog {
       }
     },
     findRaisedBackgrounds(gaps) {
-      // Unbroken music lifts `backgroundDb` too, but is noise time. Intervals with a firing neither start nor end a run.
+      // Continuous music raises `backgroundDb` too, but is noise time. Intervals with a firing neither start nor end a
+      // run.
       const segments = splitAtGaps(
         intervals.filter(({ hasFiring }) => !hasFiring),
         gaps,

@@ -67,6 +67,6 @@ export function findRecordingAt(
   recordings: readonly Recording[],
   epochMs: number,
 ): Recording | undefined {
-  const instant = { startMs: epochMs, endMs: epochMs };
-  return maxBy(recordings, (recording) => -getDistanceMs(getRecordingPeriod(recording, session), instant));
+  const zeroLengthPeriod = { startMs: epochMs, endMs: epochMs };
+  return maxBy(recordings, (recording) => -getDistanceMs(getRecordingPeriod(recording, session), zeroLengthPeriod));
 }

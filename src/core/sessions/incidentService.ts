@@ -160,13 +160,13 @@ export function createIncidentService({ clock, createId, logError, sessions, lib
       const emptiedKeys: IncidentKey[] = [];
       for (const report of createSessionReports(findRecordingSessions(recordings, source.sessions), source)) {
         for (const incident of listAllIncidents(report)) {
-          const keptRecordings = incident.recordings.filter(({ id }) => !deletedIds.has(id));
-          if (keptRecordings.length === incident.recordings.length) continue;
+          const remainingRecordings = incident.recordings.filter(({ id }) => !deletedIds.has(id));
+          if (remainingRecordings.length === incident.recordings.length) continue;
           const key = { sessionId: report.session.id, incidentId: incident.id };
-          if (incident.type && incident.type !== findIncidentType(incident, keptRecordings, source.tags)) {
+          if (incident.type && incident.type !== findIncidentType(incident, remainingRecordings, source.tags)) {
             changedTypes.push({ ...key, tagId: incident.type.id });
           }
-          if (keptRecordings.length === 0 && !incident.isExcluded) emptiedKeys.push(key);
+          if (remainingRecordings.length === 0 && !incident.isExcluded) emptiedKeys.push(key);
         }
       }
       await replaceIncidents(changedTypes, (incident, { tagId }) => ({ ...incident, inheritedTagId: tagId })).catch(

@@ -14,8 +14,8 @@ function findMostFrequentTagId(recordings: readonly Recording[], tags: readonly 
 }
 
 /**
- * The user's choice, else the type that deleted recordings left behind, else the most frequent tag of `recordings`. An
- * id that is not in `tags` is skipped.
+ * `chosenTagId`, else `inheritedTagId`, else the most frequent tag of `recordings`. An id that is not in `tags` is
+ * skipped.
  */
 export function findIncidentType(
   incident: Incident,

@@ -10,7 +10,7 @@ import { getListenedPeriods, type Session } from './session';
 import { getReportPeriod, type SessionReport } from './sessionReport';
 import { removeSharedNoise } from './sharedTime';
 
-/** On a shorter axis, a trial of a few minutes would look like a whole night. */
+/** On a shorter axis, a session of a few minutes would look like a whole night. */
 const MIN_NIGHTS_AXIS_MS = 6 * HOUR_MS;
 
 /** One interval of an axis. */
@@ -18,7 +18,7 @@ export interface NoiseBar {
   /** An interval without noise is `quiet` only if the phone listened for at least half of it. */
   state: 'noise' | 'quiet' | 'unheard';
   noiseMs: number;
-  /** The share of the interval that is noise time, from 0 to 1. */
+  /** The fraction of the interval that is noise time, from 0 to 1. */
   noiseFraction: number;
   /** The type with the most noise time in the interval. */
   type: Tag | null;
@@ -60,9 +60,9 @@ function createNoiseBars(
   return sumPerIntervalMs(axis, listenedPeriods).map((listenedMs, index): NoiseBar => {
     const getSumMs = ({ sumsMs }: { sumsMs: number[] }): number => sumsMs[index]!;
     const noiseMs = sumBy(series, getSumMs);
-    const noiselessState = listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard';
+    const stateWithoutNoise = listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard';
     return {
-      state: noiseMs > 0 ? 'noise' : noiselessState,
+      state: noiseMs > 0 ? 'noise' : stateWithoutNoise,
       noiseMs,
       // On a clock axis, the hour that a daylight-saving change repeats can hold twice its length.
       noiseFraction: Math.min(1, noiseMs / axis.intervalMs),

@@ -47,12 +47,12 @@ export function getBoundingPeriod(periods: readonly Period[]): Period {
 
 /** The parts of `period` that no member of `removedPeriods` covers, in time order. */
 export function subtractPeriods(period: Period, removedPeriods: readonly Period[]): Period[] {
-  const overlappingPeriods = removedPeriods.filter((removed) => getOverlapMs(period, removed) > 0);
+  const overlappingPeriods = removedPeriods.filter((removedPeriod) => getOverlapMs(period, removedPeriod) > 0);
   const remainingPeriods: Period[] = [];
   let { startMs } = period;
-  for (const removed of overlappingPeriods.sort((a, b) => a.startMs - b.startMs)) {
-    if (removed.startMs > startMs) remainingPeriods.push({ startMs, endMs: removed.startMs });
-    startMs = Math.max(startMs, removed.endMs);
+  for (const removedPeriod of overlappingPeriods.sort((a, b) => a.startMs - b.startMs)) {
+    if (removedPeriod.startMs > startMs) remainingPeriods.push({ startMs, endMs: removedPeriod.startMs });
+    startMs = Math.max(startMs, removedPeriod.endMs);
   }
   if (startMs < period.endMs) remainingPeriods.push({ startMs, endMs: period.endMs });
   return remainingPeriods;

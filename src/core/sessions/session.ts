@@ -37,7 +37,7 @@ export type StopReason = z.infer<typeof stopReasonSchema>;
 export type UnplannedStopReason = (typeof UNPLANNED_STOP_REASONS)[number];
 
 /**
- * A period in which nothing was heard.
+ * A period without input.
  * - `interruption`: the system gave the microphone to an alarm, a call or another app.
  * - `playback`: the user played a recording.
  * - `userPause`: the user pressed Pause in Android's notification.
@@ -60,7 +60,7 @@ export type RaisedBackground = z.infer<typeof raisedBackgroundSchema>;
 
 /**
  * One armed period. Every time is on the session's timeline: `startMs`, an epoch time, plus the monotonic time since
- * then. Setting the wall clock therefore moves nothing.
+ * then. A change of the wall clock therefore affects no field.
  */
 export const sessionSchema = z.object({
   id: idSchema,

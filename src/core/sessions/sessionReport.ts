@@ -51,7 +51,7 @@ function getCountedPeriods(incident: Incident, sessions: readonly Session[]): re
 }
 
 /** For each of `sessions`, oldest first: the recordings made in it, and those from which its incidents were added. */
-function groupRecordings(
+function groupRecordingsBySession(
   sessions: readonly Session[],
   recordings: readonly Recording[],
 ): Map<string | null, Recording[]> {
@@ -96,7 +96,7 @@ function joinSession(session: Session, sessionRecordings: readonly Recording[], 
 
 /** One report for each of `sessions`, in that order. A report does not depend on which other sessions are asked for. */
 export function createSessionReports(sessions: readonly Session[], source: ReportSource): SessionReport[] {
-  const recordingsBySessionId = groupRecordings(sessions, source.recordings);
+  const recordingsBySessionId = groupRecordingsBySession(sessions, source.recordings);
   return sessions.map((session) => joinSession(session, recordingsBySessionId.get(session.id)!, source));
 }
 
@@ -125,9 +125,9 @@ export function findIncidentAt(
   epochMs: number,
   toleranceMs: number,
 ): IncidentReport | undefined {
-  const instant = { startMs: epochMs, endMs: epochMs };
+  const zeroLengthPeriod = { startMs: epochMs, endMs: epochMs };
   const getNoiseDistanceMs = ({ countedPeriods }: IncidentReport): number =>
-    Math.min(...countedPeriods.map((period) => getDistanceMs(period, instant)));
+    Math.min(...countedPeriods.map((period) => getDistanceMs(period, zeroLengthPeriod)));
   const nearestIncident = maxBy(incidents, (incident) => -getNoiseDistanceMs(incident));
   return nearestIncident && getNoiseDistanceMs(nearestIncident) <= toleranceMs ? nearestIncident : undefined;
 }

@@ -53,7 +53,7 @@ export interface SessionService {
   deleteSession(sessionId: string): Promise<void>;
 }
 
-/** A shorter session that the user ended was a trial, whose report needs no notice. */
+/** A shorter session that the user ended counts as a trial run, and gets no notice. */
 const MIN_ANNOUNCED_DURATION_MS = 5 * MINUTE_MS;
 /** From this duration on, a trial in which the level trigger never fired is announced, with the likely cause. */
 const MIN_ANNOUNCED_MISS_DURATION_MS = 20_000;
@@ -74,7 +74,7 @@ export function getAllSessions({ sessions, runningSession }: SessionsState): rea
 }
 
 /** The measurements of `measuredSession` with the note, incident edits and added incidents of `editedSession`. */
-function keepEdits(measuredSession: Session, editedSession: Session): Session {
+function copySessionEdits(measuredSession: Session, editedSession: Session): Session {
   const incidentsById = new Map(editedSession.incidents.map((incident) => [incident.id, incident]));
   for (const incident of measuredSession.incidents) {
     const { id, endMs, soundCount, noisePeriods, peak } = incident;
@@ -110,7 +110,7 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
   function publishMeasurements(measuredSession: Session): Session {
     const { runningSession } = store.getState();
     const session =
-      runningSession?.id === measuredSession.id ? keepEdits(measuredSession, runningSession) : measuredSession;
+      runningSession?.id === measuredSession.id ? copySessionEdits(measuredSession, runningSession) : measuredSession;
     publishSessions([session]);
     return session;
   }

@@ -8,7 +8,7 @@ const MAX_CANDIDATE_COUNT = 400;
 /** Keeps the most frequent sound of a library from filling the cohort. */
 const MAX_MEMBER_COUNT_PER_SOUND = 8;
 
-/** The share of the cohort that counts as a fingerprint's neighbors. */
+/** The fraction of the cohort that counts as a fingerprint's neighbors. */
 const NEIGHBOR_RATIO = 1 / 3;
 /** The mean distance to the neighbors at which the tolerance is 0. */
 const NEUTRAL_DISTANCE = 8.3;

@@ -44,7 +44,10 @@ function computePeakCorrelation(first: Fingerprint, second: Fingerprint): number
   return sum / (first.peakNormDb * second.peakNormDb);
 }
 
-/** How unlike two sounds are. It is positive without tolerances. A result of `limit` or more is only a lower bound. */
+/**
+ * The dissimilarity of `first` and `second`. It is positive without tolerances. A result of `limit` or more is only a
+ * lower bound.
+ */
 export function computeDistance(first: Fingerprint, second: Fingerprint, limit = Infinity): number {
   const partialDistance =
     MODULATION_WEIGHT * Math.abs(first.modulation - second.modulation) +

@@ -5,7 +5,10 @@ import type { Recording } from '../library/recording';
 export const ENVELOPE_BAND_WIDTH = 4;
 export const ENVELOPE_BAND_COUNT = BAND_COUNT / ENVELOPE_BAND_WIDTH;
 
-/** Change it with `BAND_EDGES_HZ`, the frame rate or any feature, so that unlike layouts are never compared. */
+/**
+ * Change it with `BAND_EDGES_HZ`, the frame rate or any feature, so that fingerprints with different layouts are never
+ * compared.
+ */
 const VERSION_PREFIX = '1:';
 /** Each value is one of the 64 characters from `0` to `o`. */
 const FIRST_CHAR_CODE = 48;

@@ -12,7 +12,7 @@ export const MIN_EXAMPLE_COUNT = 3;
 const MIN_PROTOTYPE_COUNT = 6;
 const MAX_PROTOTYPE_COUNT = 24;
 const PROTOTYPE_RADIUS = 5;
-/** A tag whose examples are further apart than this on average is on unlike sounds. */
+/** A tag whose examples exceed this mean distance covers dissimilar sounds. */
 const MAX_MEAN_DISTANCE = 10.1;
 /** A sound this far from the tag's others may be tagged by mistake, so it needs `MIN_EXAMPLE_COUNT` examples itself. */
 const OUTLIER_DISTANCE = 11;
@@ -32,7 +32,7 @@ export interface TagModel {
   /** Empty if the tag suggests nothing. */
   examples: readonly Prototype[];
   refusals: readonly Prototype[];
-  /** True if the tag is on unlike sounds. */
+  /** True if the tag covers dissimilar sounds. */
   isMixed: boolean;
 }
 
@@ -43,9 +43,9 @@ async function selectPrototypes(texts: readonly string[], cohort: Cohort, yielde
     if (yielder.isDue()) await yielder.yieldToEventLoop();
     const fingerprint = decodeFingerprint(text);
     if (!fingerprint) continue;
-    const nearest = findNearest(prototypes, fingerprint, PROTOTYPE_RADIUS);
-    if (nearest && prototypes.length >= MIN_PROTOTYPE_COUNT) {
-      nearest.item.recordingCount++;
+    const nearestPrototype = findNearest(prototypes, fingerprint, PROTOTYPE_RADIUS);
+    if (nearestPrototype && prototypes.length >= MIN_PROTOTYPE_COUNT) {
+      nearestPrototype.item.recordingCount++;
       continue;
     }
     if (prototypes.length === MAX_PROTOTYPE_COUNT) {

@@ -82,9 +82,9 @@ test('learns each source of a tag that has hundreds of examples', async () => {
 });
 
 test('keeps a frequent source when 100 newer unlike sounds have the same tag', async () => {
-  const unlikeExamples = Array.from({ length: 100 }, (_, index) => createRow(MUSIC + index, ['noise']));
+  const dissimilarExamples = Array.from({ length: 100 }, (_, index) => createRow(MUSIC + index, ['noise']));
 
-  expect(await suggestForEachSource([...unlikeExamples, ...createExamples(30, DOG, 'noise')])).toEqual([
+  expect(await suggestForEachSource([...dissimilarExamples, ...createExamples(30, DOG, 'noise')])).toEqual([
     'noise',
     null,
     null,

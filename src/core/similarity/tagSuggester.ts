@@ -5,7 +5,9 @@ import { decodeFingerprint } from './fingerprint';
 import { getModelKey, matchTagModel, trainTagModel, type TagModel } from './tagModel';
 import { collectTrainingSets, type LabeledFingerprint, type TrainingSet } from './trainingSet';
 
-/** A new cohort invalidates every result, so it is selected only once the recording count has changed by this share. */
+/**
+ * A new cohort invalidates every result, so it is selected only once the recording count has changed by this fraction.
+ */
 const COHORT_RENEWAL_RATIO = 0.1;
 
 /** Learns tags from examples. It caches its results, so each call repeats only the work that a change invalidated. */
@@ -30,9 +32,9 @@ interface TagMatch {
 }
 
 function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort): TagMatch[] {
-  const decoded = tags.length > 0 ? decodeFingerprint(text) : null;
-  if (!decoded) return [];
-  const fingerprint = cohort.applyTolerance(decoded);
+  const decodedFingerprint = tags.length > 0 ? decodeFingerprint(text) : null;
+  if (!decodedFingerprint) return [];
+  const fingerprint = cohort.applyTolerance(decodedFingerprint);
   return tags.flatMap((tag) => {
     const distance = matchTagModel(tag.model, fingerprint);
     return distance === null ? [] : { tag, distance };
@@ -68,17 +70,17 @@ export function createTagSuggester(): TagSuggester {
   async function trainTag(tagId: string, trainingSet: TrainingSet, yielder: Yielder): Promise<TrainedTag> {
     const { isSecondary } = trainingSet;
     if (trainingCache.get(tagId)?.tag.isSecondary !== isSecondary) trainingCache.delete(tagId);
-    const cached = trainingCache.get(tagId);
+    const cacheEntry = trainingCache.get(tagId);
     if (
-      cached &&
-      shallow(cached.trainingSet.examples, trainingSet.examples) &&
-      shallow(cached.trainingSet.refusals, trainingSet.refusals)
+      cacheEntry &&
+      shallow(cacheEntry.trainingSet.examples, trainingSet.examples) &&
+      shallow(cacheEntry.trainingSet.refusals, trainingSet.refusals)
     ) {
-      return cached.tag;
+      return cacheEntry.tag;
     }
     const model = await trainTagModel(trainingSet, cohort, yielder);
     const tag =
-      cached && getModelKey(cached.tag.model) === getModelKey(model) ? cached.tag : { tagId, model, isSecondary };
+      cacheEntry && getModelKey(cacheEntry.tag.model) === getModelKey(model) ? cacheEntry.tag : { tagId, model, isSecondary };
     trainingCache.set(tagId, { trainingSet, tag });
     return tag;
   }
@@ -95,10 +97,10 @@ export function createTagSuggester(): TagSuggester {
     },
     matchRecording({ fingerprint, tagIds }) {
       if (fingerprint === null || tagIds.length > 0) return;
-      const cached = matchCache.get(fingerprint) ?? { comparedTags: [], matches: [] };
-      if (cached.comparedTags === tags) return;
-      const validMatches = cached.matches.filter(({ tag }) => tags.includes(tag));
-      const changedTags = tags.filter((tag) => !cached.comparedTags.includes(tag));
+      const cacheEntry = matchCache.get(fingerprint) ?? { comparedTags: [], matches: [] };
+      if (cacheEntry.comparedTags === tags) return;
+      const validMatches = cacheEntry.matches.filter(({ tag }) => tags.includes(tag));
+      const changedTags = tags.filter((tag) => !cacheEntry.comparedTags.includes(tag));
       const matches = validMatches.concat(findMatches(fingerprint, changedTags, cohort)).sort(compareMatches);
       matchCache.set(fingerprint, { comparedTags: tags, matches });
     },

@@ -34,8 +34,8 @@ function hasContent(value: unknown): boolean {
 }
 
 /**
- * Returns `row` with each of `fields` that `otherRow` has edited later. If the edit times are equal, as they are in rows
- * from storage format 1, a value with content beats one without, and otherwise `row` wins.
+ * Returns `row` with each of `fields` that `otherRow` has edited later. If the edit times are equal, as they are in
+ * rows from storage format 1, a non-empty value takes precedence over an empty one, and otherwise that of `row` does.
  */
 export function mergeEdits<Field extends string, Row extends EditableRow<Field>>(
   row: Row,

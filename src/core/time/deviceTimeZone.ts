@@ -44,14 +44,14 @@ function createOffsetReader(timeZone: string): OffsetReader {
     minute: 'numeric',
     hourCycle: 'h23',
   });
-  let latest = { stepMs: NaN, offsetMinutes: 0 };
+  let cachedOffset = { stepMs: NaN, offsetMinutes: 0 };
 
   return (epochMs) => {
     const stepMs = Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS;
-    if (stepMs !== latest.stepMs) {
+    if (stepMs !== cachedOffset.stepMs) {
       const [month, day, year, hour, minute] = format.format(stepMs).split(/\D+/).map(Number);
-      latest = { stepMs, offsetMinutes: (Date.UTC(year!, month! - 1, day, hour, minute) - stepMs) / MINUTE_MS };
+      cachedOffset = { stepMs, offsetMinutes: (Date.UTC(year!, month! - 1, day, hour, minute) - stepMs) / MINUTE_MS };
     }
-    return latest.offsetMinutes;
+    return cachedOffset.offsetMinutes;
   };
 }

@@ -6,7 +6,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Lock from 'lucide-react-native/icons/lock';
 import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { CRITICAL_BATTERY_PERCENT } from '../../core/capture/limits/battery';
-import type { StartBlocker, StartIntent, StartWarning } from '../../core/capture/limits/checkStart';
+import type { StartBlocker, StartIntent, StartWarning } from '../../core/capture/limits/startLimits';
 import { MIN_FREE_SPACE_BYTES } from '../../core/capture/limits/freeSpace';
 import { LITE_MAX_AUDIO_COUNT, LITE_MAX_VIDEO_COUNT } from '../../core/edition';
 import { formatBytes } from '../../core/format/quantities';

@@ -8,7 +8,7 @@ const MAX_REFUSAL_COUNT = isIos ? 1 : 2;
 function createInitialState() {
   return {
     /** Only Android's dialog can be dismissed. */
-    userAnswer: 'allow' as 'allow' | 'refuse' | 'dismiss',
+    dialogResponse: 'allow' as 'allow' | 'refuse' | 'dismiss',
     grantedNames: new Set<string>(),
     refusedNames: [] as string[],
     /** Expo reports these with `canAskAgain: false` until the next request. */
@@ -33,11 +33,11 @@ export async function getPermission(name: string) {
 }
 
 export async function requestPermission(name: string) {
-  const { userAnswer, grantedNames, refusedNames, dismissedNames } = fakePermissions;
+  const { dialogResponse, grantedNames, refusedNames, dismissedNames } = fakePermissions;
   dismissedNames.delete(name);
   if (!grantedNames.has(name) && canShowDialog(name)) {
-    if (userAnswer === 'allow') grantedNames.add(name);
-    else if (userAnswer === 'refuse') refusedNames.push(name);
+    if (dialogResponse === 'allow') grantedNames.add(name);
+    else if (dialogResponse === 'refuse') refusedNames.push(name);
     else dismissedNames.add(name);
   }
   return getPermission(name);

@@ -70,7 +70,7 @@ export function installScheduler(systemClock: Clock) {
 
 /** Unlike `jest.spyOn`, it records no calls, of which a night has millions. */
 function replaceMethods(target: object, methods: object) {
-  const originals = Object.fromEntries(Object.keys(methods).map((name) => [name, Reflect.get(target, name)]));
+  const originalMethods = Object.fromEntries(Object.keys(methods).map((name) => [name, Reflect.get(target, name)]));
   Object.assign(target, methods);
-  return () => Object.assign(target, originals);
+  return () => Object.assign(target, originalMethods);
 }

@@ -29,14 +29,14 @@ export interface SoundtrackFile extends RecorderFile {
   getEndMs(): number;
 }
 
-/** The microphone as timed buffers and gaps. It recovers from every gap by itself. */
+/** The microphone as timed buffers and gaps. A `Watchdog` retries the input during each gap. */
 export interface AudioStream {
   /** The open gap. It closes before the next buffer is delivered, and when the mode becomes `off`. */
   gap: Observable<AudioGap | null>;
   subscribeToBuffers: (listener: (buffer: AudioBuffer) => void) => Unsubscribe;
   /** A pause leaves the recorder started, because iOS could not start it again in the background. */
   configureStream(mode: RecorderMode, pauseReason: PauseReason | null): void;
-  /** Tries at once to end a gap that is no pause. */
+  /** Resumes or restarts the recorder immediately. Does nothing without a `gap`, or during a pause. */
   retryInput: () => void;
   /** `null` unless the recorder is writing a file. */
   claimFile(): SoundtrackFile | null;
@@ -158,7 +158,7 @@ export function createAudioStream(
     gap.setState(null);
   }
 
-  /** The file runs on past the last delivered buffer, unless the input has stalled. */
+  /** The file continues after `lastSampleMs`, unless the input has stalled. */
   function getFileEndMs(): number {
     const nowMs = clock.getMonotonicMs();
     return isInputPaused(gap.getState()) || nowMs - lastSampleMs > MAX_DELIVERY_DELAY_MS ? lastSampleMs : nowMs;

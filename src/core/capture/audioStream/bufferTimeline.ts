@@ -10,7 +10,7 @@ const MIN_PACED_INTERVAL_MS = 0.8 * BUFFER_DURATION_MS;
 
 export interface AudioBuffer {
   samples: Float32Array;
-  /** Of the first sample, counted from the last discontinuity: a start, a restart or a gap. */
+  /** The index of `samples[0]`, counted from the last discontinuity: a start, a restart or a gap. */
   sampleIndex: number;
   /** Monotonic time of the last sample. */
   endMs: number;
@@ -39,7 +39,7 @@ function countPacedArrivals(arrivals: readonly Arrival[]): number {
 
 export function createBufferTimeline(): BufferTimeline {
   const pendingArrivals: Arrival[] = [];
-  /** Estimates of the time of sample 0. Delivery only adds delay, so the least is the best. */
+  /** Estimates of the time of sample 0. Delivery only adds delay, so the minimum is the most accurate. */
   let originEstimatesMs: number[] = [];
   let bufferCount = 0;
 

@@ -100,9 +100,9 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
   /** Resolves when `obsoleteRun` has stopped. */
   function replaceRun(obsoleteRun: Run | null): Promise<void> {
     if (obsoleteRun) obsoleteRun.status = 'obsolete';
-    const stop = mutex.runExclusive(stopObsoleteRun);
+    const stopPromise = mutex.runExclusive(stopObsoleteRun);
     void mutex.runExclusive(startRun);
-    return stop;
+    return stopPromise;
   }
 
   async function releaseSession(): Promise<void> {

@@ -24,8 +24,8 @@ export interface Watchdog {
 }
 
 /**
- * Notices missing buffers, and asks for retries with backoff. It counts ticks instead of reading the clock, so that a
- * blocked JS thread, whose buffers are only queued, is no stall.
+ * Calls `onStall` after `STALL_TIMEOUT_MS` without a buffer, and `onRetry` with exponential backoff. It counts ticks
+ * instead of reading the clock, so that a blocked JS thread, whose buffers are only queued, is no stall.
  */
 export function startWatchdog(clock: Clock, input: WatchedInput): Watchdog {
   let idleMs = 0;

@@ -8,17 +8,17 @@ import { MINUTE_MS } from '../../time/units';
 import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 import type { CameraFiles } from '../saving/cameraFiles';
 import { createCameraConnection, type CameraStatus } from './cameraConnection';
-import { startCameraRecording, type CameraRecording } from './cameraRecording';
+import { startCameraRecording, type CameraRecordingHandle } from './cameraRecording';
 
 export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
 const PHOTO_TIMEOUT_MS = 10_000;
-/** Before reopening after each consecutive fault. The last delay repeats. */
+/** The delay before reopening, indexed by `consecutiveFaultCount`. The last delay repeats. */
 const RETRY_DELAYS_MS = [500, 2000, 8000, 30_000];
 
 /** Exclusive use of an open camera. */
 export interface CameraLease {
   /** Continues the running pre-roll segment, or starts a recording. */
-  startVideo(): CameraRecording;
+  startVideo(): CameraRecordingHandle;
   takePhoto(): Promise<string>;
   /** Closes the camera now. It opens again after a delay, once the lease has ended. */
   reportFault(): void;
@@ -48,7 +48,7 @@ export function createCameraController(
   const mutex = new Mutex();
   let configuration: CameraConfiguration | null = null;
   let isPreRollEnabled = false;
-  let segment: { recording: CameraRecording; isExpired: boolean } | null = null;
+  let segment: { recording: CameraRecordingHandle; isExpired: boolean } | null = null;
   let consecutiveFaultCount = 0;
   /** Set during the delay after a fault. */
   let cancelRetry: CancelTimer | null = null;
@@ -81,11 +81,11 @@ export function createCameraController(
     void newSegment.recording.ended.then(cancelTimer).then(expireSegment);
   }
 
-  async function discardSegment(recording: CameraRecording): Promise<void> {
+  async function discardSegment(recording: CameraRecordingHandle): Promise<void> {
     segment = null;
-    const hasEndedByItself = recording.hasEnded();
+    const hasEndedEarly = recording.hasEnded();
     const path = await recording.stopRecording().catch((error: unknown) => logError('Stopping a segment', error));
-    if (!path || hasEndedByItself) reportFault();
+    if (!path || hasEndedEarly) reportFault();
     else consecutiveFaultCount = 0;
     await cameraFiles.deleteSegment(path ?? null);
   }
@@ -132,10 +132,10 @@ export function createCameraController(
       queueUpdate();
     },
     async leaseCamera(task) {
-      const isFree = !mutex.isLocked();
+      const isMutexFree = !mutex.isLocked();
       const acquisition = mutex.acquire();
       // `acquire` locks a free mutex synchronously. Awaiting it would let a render run before the camera call.
-      if (!isFree) await acquisition;
+      if (!isMutexFree) await acquisition;
       try {
         if (!isReady() || segment?.recording.hasEnded()) await updateCamera();
         if (isReady()) await task(lease);

@@ -6,7 +6,7 @@ const STOP_REPEAT_INTERVAL_MS = 500;
 const STOP_TIMEOUT_MS = 10_000;
 
 /** One call of `Camera.recordVideo`. */
-export interface CameraRecording {
+export interface CameraRecordingHandle {
   readonly startCallMs: number;
   readonly startEpochMs: number;
   /** Resolves when the recording has ended or failed. */
@@ -18,8 +18,8 @@ export interface CameraRecording {
 
 type Dependencies = Pick<Adapters, 'camera' | 'clock' | 'appVisibility'>;
 
-export function startCameraRecording({ camera, clock, appVisibility }: Dependencies): CameraRecording {
-  const result = camera.recordVideo();
+export function startCameraRecording({ camera, clock, appVisibility }: Dependencies): CameraRecordingHandle {
+  const pendingPath = camera.recordVideo();
   let hasEnded = false;
 
   function markEnded(): void {
@@ -29,14 +29,14 @@ export function startCameraRecording({ camera, clock, appVisibility }: Dependenc
   return {
     startCallMs: clock.getMonotonicMs(),
     startEpochMs: clock.getEpochMs(),
-    ended: result.then(markEnded, markEnded),
+    ended: pendingPath.then(markEnded, markEnded),
     hasEnded: () => hasEnded,
     stopRecording() {
-      if (hasEnded) return result;
+      if (hasEnded) return pendingPath;
       camera.stopRecording();
       const cancelRepeat = startInterval(clock, STOP_REPEAT_INTERVAL_MS, () => camera.stopRecording());
-      const stop = applyForegroundTimeout({ clock, appVisibility }, 'camera.stopRecording', STOP_TIMEOUT_MS, result);
-      return stop.finally(cancelRepeat);
+      const stopPromise = applyForegroundTimeout({ clock, appVisibility }, 'camera.stopRecording', STOP_TIMEOUT_MS, pendingPath);
+      return stopPromise.finally(cancelRepeat);
     },
   };
 }

@@ -11,7 +11,7 @@ type Dependencies = Pick<Adapters, 'camera' | 'clock' | 'logError'> & {
   cameraController: CameraController;
 };
 
-/** Takes one photo and keeps the sound around it. If the camera fails, the save makes that an audio recording. */
+/** Takes one photo and journals the sound of `clip`. If the camera fails, the save makes that an audio recording. */
 export async function capturePhoto(
   { camera, clock, logError, triggerStream, cameraController }: Dependencies,
   clip: Clip<RecordingOfKind<'photo'>>,
@@ -20,9 +20,9 @@ export async function capturePhoto(
 
   async function takePhoto(lease: CameraLease): Promise<void> {
     const stopTorch = startTorch({ camera, clock }, row.camera, request.settings);
-    const result = lease.takePhoto();
+    const pendingPath = lease.takePhoto();
     writer.markCameraStart(getOffsetSec(clip, clock.getMonotonicMs()));
-    const path = await result.catch((error: unknown) => {
+    const path = await pendingPath.catch((error: unknown) => {
       logError(`Taking photo ${row.id}`, error);
       lease.reportFault();
       return null;

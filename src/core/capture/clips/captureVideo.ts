@@ -4,7 +4,7 @@ import type { Notices } from '../../notices';
 import { waitForDelay } from '../../time/timers';
 import type { AudioStream } from '../audioStream/audioStream';
 import type { CameraController, CameraLease } from '../camera/cameraController';
-import type { CameraRecording } from '../camera/cameraRecording';
+import type { CameraRecordingHandle } from '../camera/cameraRecording';
 import { startTorch } from '../camera/torch';
 import type { TriggerStream } from '../triggerStream';
 import { captureAudio } from './captureAudio';
@@ -42,7 +42,7 @@ export async function captureVideo(
   }
 
   /** Resolves with `null` if the camera reported no file. */
-  async function stopCamera(recording: CameraRecording): Promise<string | null> {
+  async function stopCamera(recording: CameraRecordingHandle): Promise<string | null> {
     // In the background the system has already stopped the camera, and a timer may not fire.
     if (!recording.hasEnded() && appVisibility.getState() === 'foreground') {
       const remainingMs = recording.startCallMs + MIN_VIDEO_DURATION_MS - clock.getMonotonicMs();

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../time/units';
 import type { CaptureWriter } from '../saving/captureWriter';
 import type { CaptureRequest } from '../session/captureRequest';
 
-/** What a capture function works on. */
+/** The input of `captureVideo`, `capturePhoto` and `captureAudio`. */
 export interface Clip<Row extends Recording = Recording> {
   request: CaptureRequest;
   row: Row;

@@ -19,7 +19,7 @@ interface ClipSteps {
   captureVideo(clip: Clip<RecordingOfKind<'video'>>): Promise<void>;
   capturePhoto(clip: Clip<RecordingOfKind<'photo'>>): Promise<void>;
   captureAudio(clip: Clip): Promise<void>;
-  saveClip(clip: Clip, locationSearch: Promise<LocationFix | null>): Promise<void>;
+  saveClip(clip: Clip, pendingFix: Promise<LocationFix | null>): Promise<void>;
 }
 
 type Dependencies = Pick<Adapters, 'clock' | 'createId' | 'logError'> & {
@@ -64,12 +64,12 @@ export function createRecordClip(
     stopSignal.addEventListener('abort', () => clip.stopController.abort());
 
     const capture = runCaptureFunction(clip);
-    const locationSearch = addLocation(clip);
+    const pendingFix = addLocation(clip);
     if (request.settings.mode === 'video') stopWhenCameraRecovers(clip);
     await capture.catch((error: unknown) => {
       logError(`Capturing ${row.id}`, error);
       clip.stopController.abort();
     });
-    steps.saveClip(clip, locationSearch).catch((error: unknown) => logError(`Saving the location of ${row.id}`, error));
+    steps.saveClip(clip, pendingFix).catch((error: unknown) => logError(`Saving the location of ${row.id}`, error));
   };
 }

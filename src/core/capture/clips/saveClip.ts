@@ -12,7 +12,7 @@ interface Dependencies {
   notices: Notices;
 }
 
-/** The notice for whatever `request` asked for and the saved `rows` lack. */
+/** The notice to add if the saved `rows` lack the request's `kind` or its sound. */
 function findLossNotice({ kind, hasSound }: CaptureRequest, rows: readonly Recording[]): NoticeKind | null {
   if (kind === 'audio') return null;
   if (rows.length === 0) return 'captureLost';
@@ -20,11 +20,11 @@ function findLossNotice({ kind, hasSound }: CaptureRequest, rows: readonly Recor
   return hasSound && rows.some(isSoundMissing) ? 'soundLost' : null;
 }
 
-/** Saves a stopped `clip` without waiting for `locationSearch`, and adds a late fix to its rows afterwards. */
+/** Saves a stopped `clip` without waiting for `pendingFix`, and adds a late fix to its rows afterwards. */
 export async function saveClip(
   { saveQueue, recordings, notices }: Dependencies,
   clip: Clip,
-  locationSearch: Promise<LocationFix | null>,
+  pendingFix: Promise<LocationFix | null>,
 ): Promise<void> {
   const outcome = await saveQueue.saveCapture(clip.writer);
   // `connectSaveQueue` reports a failure.
@@ -33,7 +33,7 @@ export async function saveClip(
   const noticeKind = findLossNotice(clip.request, rows);
   if (noticeKind) notices.addNotice(noticeKind);
 
-  const fix = await locationSearch;
+  const fix = await pendingFix;
   for (const { id, lat } of rows) {
     if (fix && lat === null) await recordings.updateRecording(id, fix);
   }

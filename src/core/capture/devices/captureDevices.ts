@@ -12,7 +12,7 @@ import type { CaptureView } from '../captureView';
 import type { DimmerMode, ScreenDimmer } from './screenDimmer';
 import type { TriggerStream } from '../triggerStream';
 
-/** Everything that the devices' state follows from. */
+/** The inputs from which each device's state is derived. */
 interface DeviceInputs {
   state: CaptureState;
   view: CaptureView;

@@ -25,15 +25,15 @@ export function monitorLimits(
   limits: Limits,
   listener: (event: LimitEvent) => void,
 ): Unsubscribe {
-  function checkStopTime(): void {
+  function pollStopTime(): void {
     if (clock.getEpochMs() >= limits.stopEpochMs) listener({ type: 'end', reason: 'stopTime' });
   }
 
-  async function measureFreeSpace(): Promise<void> {
+  async function pollFreeSpace(): Promise<void> {
     listener({ type: 'freeSpaceMeasured', freeSpaceBytes: await files.getFreeSpaceBytes() });
   }
 
-  async function checkBattery(): Promise<void> {
+  async function pollBattery(): Promise<void> {
     if (!limits.stopsOnCriticalBattery) return;
     if (isDischargedTo(await battery.getStatus(), CRITICAL_BATTERY_PERCENT))
       listener({ type: 'end', reason: 'battery' });
@@ -44,9 +44,9 @@ export function monitorLimits(
   }
 
   const cancellations = [
-    startInterval(clock, STOP_TIME_INTERVAL_MS, checkStopTime),
-    startInterval(clock, FREE_SPACE_INTERVAL_MS, () => void measureFreeSpace().catch(handleError)),
-    startInterval(clock, BATTERY_INTERVAL_MS, () => void checkBattery().catch(handleError)),
+    startInterval(clock, STOP_TIME_INTERVAL_MS, pollStopTime),
+    startInterval(clock, FREE_SPACE_INTERVAL_MS, () => void pollFreeSpace().catch(handleError)),
+    startInterval(clock, BATTERY_INTERVAL_MS, () => void pollBattery().catch(handleError)),
   ];
   return () => cancellations.forEach((cancelPolling) => cancelPolling());
 }

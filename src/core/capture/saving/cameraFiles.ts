@@ -27,28 +27,28 @@ export async function identifyCameraFile(files: FileStore, file: CameraFile, kin
 /** Each file leaves `CAMERA_DIRECTORY` through this object before the camera starts the next one. */
 export interface CameraFiles {
   /** The files that are still in the directory because their move or deletion failed. */
-  listLeftoverPaths(): string[];
+  listStalePaths(): string[];
   moveCameraFile(path: string, destinationPath: string): Promise<void>;
-  /** `path` is `null` if the camera reported none. Never rejects; launch deletes a leftover. */
+  /** `path` is `null` if the camera reported none. Never rejects; launch deletes a file that remains. */
   deleteSegment(path: string | null): Promise<void>;
 }
 
 export function createCameraFiles({ files, logError }: Pick<Adapters, 'files' | 'logError'>): CameraFiles {
-  const leftoverPaths = new Set<string>();
+  const stalePaths = new Set<string>();
 
   async function removeFile(path: string, operation: () => Promise<void>): Promise<void> {
-    leftoverPaths.add(path);
+    stalePaths.add(path);
     await operation();
-    leftoverPaths.delete(path);
+    stalePaths.delete(path);
   }
 
   return {
-    listLeftoverPaths: () => [...leftoverPaths],
+    listStalePaths: () => [...stalePaths],
     moveCameraFile: (path, destinationPath) => removeFile(path, () => files.moveFile(path, destinationPath)),
     async deleteSegment(path) {
       try {
         const paths = path === null ? await listFilePaths(files, CAMERA_DIRECTORY) : [path];
-        for (const segmentPath of paths.filter((candidate) => !leftoverPaths.has(candidate))) {
+        for (const segmentPath of paths.filter((candidate) => !stalePaths.has(candidate))) {
           await removeFile(segmentPath, () => files.deleteFile(segmentPath));
         }
       } catch (error) {

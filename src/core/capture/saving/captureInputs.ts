@@ -36,11 +36,11 @@ async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInf
 }
 
 async function readVideo(files: FileStore, capture: PendingCapture, path: string): Promise<CaptureInputs['video']> {
-  const info = await probeIfPlayable(files, path);
-  if (!info?.video) return null;
-  const startLatencySec = capture.video ? getStartLatencySec(capture.video, info.durationSec) : 0;
+  const mediaInfo = await probeIfPlayable(files, path);
+  if (!mediaInfo?.video) return null;
+  const startLatencySec = capture.video ? getStartLatencySec(capture.video, mediaInfo.durationSec) : 0;
   const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
-  const video = { ...info, path, startLatencySec, startOffsetSec };
+  const video = { ...mediaInfo, path, startLatencySec, startOffsetSec };
   // After a process kill, the playable part of a pre-roll segment can end before the clip would begin.
   return getEndOffsetSec(video) > -capture.draft.preRollSec ? video : null;
 }
@@ -66,17 +66,17 @@ export async function findCaptureInputs(
   if (cameraPath !== undefined && draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
   await clock.yieldToEventLoop();
   if (audio && paths.includes(audio.path)) {
-    const info = await probeIfPlayable(files, audio.path);
-    inputs.recorderFile = info && {
-      ...info,
+    const mediaInfo = await probeIfPlayable(files, audio.path);
+    inputs.recorderFile = mediaInfo && {
+      ...mediaInfo,
       path: audio.path,
-      startOffsetSec: -getTriggerPositionSec(audio, info.durationSec),
+      startOffsetSec: -getTriggerPositionSec(audio, mediaInfo.durationSec),
     };
   }
   await clock.yieldToEventLoop();
   if (paths.includes(getJournalPath(id))) {
-    const info = await probeIfPlayable(files, getJournalPath(id));
-    inputs.journal = info && { ...info, path: getJournalPath(id), startOffsetSec: -draft.preRollSec };
+    const mediaInfo = await probeIfPlayable(files, getJournalPath(id));
+    inputs.journal = mediaInfo && { ...mediaInfo, path: getJournalPath(id), startOffsetSec: -draft.preRollSec };
   }
   return inputs;
 }

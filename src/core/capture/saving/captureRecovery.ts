@@ -29,8 +29,8 @@ export interface CaptureRecovery {
   /** Rejects if the database is unreadable. */
   loadCaptures(): Promise<PendingCapture[]>;
   /**
-   * Resolves with the captures that have no row, oldest first, and deletes the temporary files that none of them names.
-   * Call it after the library has loaded and before a capture starts. Rejects on an I/O error.
+   * Resolves with the captures that have no row, oldest first, and deletes the temporary files that none of them
+   * references. Call it after the library has loaded and before a capture starts. Rejects on an I/O error.
    */
   collectInputs(storedCaptures: readonly PendingCapture[]): Promise<PendingCapture[]>;
   /** Queues `captures`, and adds a notice for each outcome. */
@@ -60,7 +60,7 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
     return capture;
   }
 
-  /** A video that no capture names is a pre-roll segment. A photo is always a capture. */
+  /** A video that none of `captures` references is a pre-roll segment. A photo is always a capture. */
   async function emptyCameraDirectory(captures: readonly PendingCapture[]): Promise<void> {
     for (const path of await listFilePaths(files, CAMERA_DIRECTORY)) {
       if (captures.some(({ cameraFile }) => cameraFile.status === 'named' && cameraFile.path === path)) continue;
@@ -81,7 +81,7 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
     return captures;
   }
 
-  async function listUnnamedPaths(captures: readonly PendingCapture[]): Promise<string[]> {
+  async function listUnreferencedPaths(captures: readonly PendingCapture[]): Promise<string[]> {
     const paths = await listFilePaths(files, PENDING_DIRECTORY);
     return paths.filter((path) => !captures.some((capture) => isCapturePath(capture, path)));
   }
@@ -95,8 +95,8 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
         else captures.push(await collectCameraFile(capture));
       }
       await emptyCameraDirectory(captures);
-      captures.push(...(await rebuildCaptures(await listUnnamedPaths(storedCaptures))));
-      await deleteFiles(files, await listUnnamedPaths(captures));
+      captures.push(...(await rebuildCaptures(await listUnreferencedPaths(storedCaptures))));
+      await deleteFiles(files, await listUnreferencedPaths(captures));
       return captures.sort((a, b) => compareNewestFirst(b.draft, a.draft));
     },
     saveCaptures(captures) {

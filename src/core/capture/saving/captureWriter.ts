@@ -95,7 +95,7 @@ export function createCaptureWriter(
     updateRow: (changes) => storeChanges({ draft: { ...capture.draft, ...changes } }),
     markCameraStart(startCallOffsetSec) {
       storeChanges({
-        cameraFile: { status: 'started', foreignPaths: cameraFiles.listLeftoverPaths() },
+        cameraFile: { status: 'started', foreignPaths: cameraFiles.listStalePaths() },
         video: draft.kind === 'video' ? { startCallOffsetSec, stopCallOffsetSec: null, assumedStartLatencySec } : null,
       });
     },

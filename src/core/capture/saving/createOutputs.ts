@@ -27,7 +27,7 @@ function roundToMs(timeSec: number): number {
   return Math.round(timeSec * SECOND_MS) / SECOND_MS;
 }
 
-/** Leaves out a `soundtrack` that is unreadable, and resolves with the camera's own `video` if that cannot be muxed. */
+/** Omits a `soundtrack` that is unreadable, and resolves with the unchanged `video` if that cannot be muxed. */
 async function muxVideo(
   { files, clock }: Dependencies,
   capture: PendingCapture,

@@ -19,7 +19,9 @@ export function getDestinationPath(recordingId: string, sourcePath: string): str
   return getRecordingPath(recordingId, getExtension(sourcePath));
 }
 
-/** The camera follows its own sensor, so the file decides. It does not say which landscape, so `draft` decides that. */
+/**
+ * The camera reads the sensor itself, so `size` overrides `draft.orientation`, which only selects the landscape side.
+ */
 function getOrientation(draft: CameraRecording, size: DisplaySize | null): Orientation {
   if (size === null) return draft.orientation;
   if (size.displayHeightPx >= size.displayWidthPx) return 'portrait';

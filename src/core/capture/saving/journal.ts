@@ -32,13 +32,13 @@ export function createJournal({ files, logError }: Pick<Adapters, 'files' | 'log
   async function writeChunks(): Promise<void> {
     const chunkCount = unwrittenChunks.length;
     if (chunkCount === 0) return;
-    const data = concatenateBytes(unwrittenChunks);
+    const pcmBytes = concatenateBytes(unwrittenChunks);
     writer ??= await files.openWriter(path);
     // The data goes first, so that the header never counts bytes that the file lacks.
-    await writer.writeBytes(data, WAV_HEADER_SIZE_BYTES + writtenSizeBytes);
-    await writer.writeBytes(createWavHeader(SAMPLE_RATE_HZ, writtenSizeBytes + data.length), 0);
+    await writer.writeBytes(pcmBytes, WAV_HEADER_SIZE_BYTES + writtenSizeBytes);
+    await writer.writeBytes(createWavHeader(SAMPLE_RATE_HZ, writtenSizeBytes + pcmBytes.length), 0);
     unwrittenChunks.splice(0, chunkCount);
-    writtenSizeBytes += data.length;
+    writtenSizeBytes += pcmBytes.length;
     failedWriteCount = 0;
   }
 

@@ -30,8 +30,8 @@ export type AudioTiming = z.infer<typeof audioTimingSchema>;
 export function getStartLatencySec(timing: VideoTiming, videoDurationSec: number): number {
   if (timing.stopCallOffsetSec === null) return timing.assumedStartLatencySec;
   const latencySec = timing.stopCallOffsetSec - videoDurationSec - timing.startCallOffsetSec;
-  const isPlausible = latencySec >= MIN_START_LATENCY_SEC && latencySec <= MAX_START_LATENCY_SEC;
-  return isPlausible ? latencySec : timing.assumedStartLatencySec;
+  const isInRange = latencySec >= MIN_START_LATENCY_SEC && latencySec <= MAX_START_LATENCY_SEC;
+  return isInRange ? latencySec : timing.assumedStartLatencySec;
 }
 
 /**

@@ -21,7 +21,7 @@ export interface CaptureRequest {
   pastReadings: readonly AudioReading[];
   /** The part of `pastReadings` before `triggerMs`. */
   preRollSec: number;
-  /** Of `triggerMs`. `null` outside a session. */
+  /** The position of `triggerMs`. `null` outside a session. */
   sessionPosition: SessionPosition | null;
 }
 

@@ -7,7 +7,7 @@ import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
 import type { CameraStatus } from '../camera/cameraConnection';
 import type { SessionContext } from './sessionContext';
 
-/** What the devices and the edition allow at this moment. */
+/** Queries over the current `gap`, `cameraStatus`, `permissions` and `quota`. */
 export interface Conditions {
   getGap(): AudioGap | null;
   /** False for a manual photo, and without the microphone permission. */

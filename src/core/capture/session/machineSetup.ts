@@ -16,7 +16,7 @@ import { canRetrigger, findLookBackReading } from './lookBack';
 import {
   getCaptureLengthMs,
   getCooldownEndMs,
-  hasBecomeQuiet,
+  isQuietPeriodOver,
   isSessionReading,
   type SessionContext,
   type SessionEvent,
@@ -87,7 +87,7 @@ export function createMachineSetup(dependencies: Dependencies) {
       canRecord: ({ context }) => conditions.findClipBlocker(context) === null,
       isOutOfSpace: ({ context }) => context.isOutOfSpace,
       isAtVideoLimit: ({ context }) => context.settings.mode === 'video' && conditions.isAtLimit('video'),
-      hasBecomeQuiet: ({ context, event }) => hasBecomeQuiet(context, getReading(event)),
+      isQuietPeriodOver: ({ context, event }) => isQuietPeriodOver(context, getReading(event)),
       canRetrigger: ({ context }) => canRetrigger(context),
       canContinue: ({ context }) =>
         context.settings.mode !== 'photo' &&

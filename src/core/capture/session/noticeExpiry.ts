@@ -4,8 +4,11 @@ import type { NoticeKind, Notices } from '../../notices';
 import { hasUnacknowledgedStop, type SessionService } from '../../sessions/sessionService';
 import type { CaptureState } from '../captureState';
 
-/** They explain how the last manual recording ended. `saveFailed` stays true until a launch has saved the capture. */
-const ENDING_NOTICE_KINDS: readonly NoticeKind[] = [
+/**
+ * The notices of how the last manual recording stopped. `saveFailed` is absent, because it applies until a launch has
+ * saved the capture.
+ */
+const STOP_NOTICE_KINDS: readonly NoticeKind[] = [
   'stopTime',
   'background',
   'storage',
@@ -17,7 +20,7 @@ const ENDING_NOTICE_KINDS: readonly NoticeKind[] = [
   'recordingInterrupted',
 ];
 
-/** Removes the notice of an ending when it stops being true: at the next start, or when `quota` falls. */
+/** Dismisses each stop notice once it is stale: at the next start, or when `quota` falls. */
 export function connectNoticeExpiry(
   { notices, sessions }: { notices: Notices; sessions: SessionService },
   captureStore: Observable<CaptureState>,
@@ -25,7 +28,7 @@ export function connectNoticeExpiry(
 ): void {
   captureStore.subscribe(({ phase, sessionId }, previous) => {
     if (phase === 'idle' || previous.phase !== 'idle') return;
-    for (const kind of ENDING_NOTICE_KINDS) notices.dismissNotice(kind);
+    for (const kind of STOP_NOTICE_KINDS) notices.dismissNotice(kind);
     if (sessionId !== null) void sessions.acknowledgeStops();
   });
 

@@ -21,7 +21,7 @@ export interface SessionContext {
   limits: Limits;
   /** `null` outside a session. */
   sessionLog: SessionLog | null;
-  /** `null` until the session is first armed. No pre-roll reaches before it. */
+  /** `null` until the session is first armed. No pre-roll starts before it. */
   listeningStartMs: number | null;
   /** When the start delay, the capture or the cooldown began. */
   phaseStartMs: number;
@@ -89,7 +89,7 @@ export function getCaptureLengthMs({ settings, trigger }: SessionContext): numbe
 }
 
 /** Takes a `reading`, so that Until quiet never ends a video that runs without a microphone. */
-export function hasBecomeQuiet({ settings, quietStartMs }: SessionContext, reading: AudioReading): boolean {
+export function isQuietPeriodOver({ settings, quietStartMs }: SessionContext, reading: AudioReading): boolean {
   const isUntilQuiet = settings.lengthMode === 'untilQuiet' && settings.mode !== 'photo';
   return isUntilQuiet && reading.endMs - quietStartMs >= settings.quietSec * SECOND_MS;
 }

@@ -61,13 +61,13 @@ export function connectSystem(actor: SessionActor, { appVisibility, gap, permiss
   });
 }
 
-/** Ends listening after a save that failed for good, and after the save of Lite's last video. */
+/** Ends listening after a save with the status `failed`, and after the save of Lite's last video. */
 export function connectSaveQueue(
   actor: SessionActor,
   unsavedCaptures: Observable<readonly UnsavedCapture[]>,
   notices: Notices,
 ): void {
-  /** Of the captures that this process started and that have not failed. Recovery reports its own failures. */
+  /** The ids of the captures that this process started and that have not failed. Recovery reports its own failures. */
   let activeIds: string[] = [];
 
   function handleFailure(): void {

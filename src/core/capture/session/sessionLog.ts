@@ -24,7 +24,7 @@ export interface SessionPosition {
   sessionOffsetMs: number;
 }
 
-/** Stores what is heard from Arm to the end of listening. */
+/** Stores the readings and gaps from Arm to the end of listening. */
 export interface SessionLog {
   /** Changes at the noon rollover. */
   getSessionId(): string;

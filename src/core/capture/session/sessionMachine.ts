@@ -75,7 +75,7 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
             on: {
               reading: [
                 { guard: 'isTriggered', actions: 'restartQuietPeriod' },
-                { guard: 'hasBecomeQuiet', target: '#cooldown' },
+                { guard: 'isQuietPeriodOver', target: '#cooldown' },
               ],
               inputPaused: { target: '#betweenClips', actions: 'reportManualInterruption' },
             },
@@ -89,7 +89,7 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
         id: 'betweenClips',
         on: {
           reading: [
-            { guard: and(['canRetrigger', 'hasBecomeQuiet']), target: '#cooldown' },
+            { guard: and(['canRetrigger', 'isQuietPeriodOver']), target: '#cooldown' },
             { guard: 'canContinue', target: 'startingClip', actions: 'setClipStartToReading' },
             { target: '#cooldown' },
           ],

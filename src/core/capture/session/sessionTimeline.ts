@@ -6,8 +6,8 @@ const MIN_SLEEP_MS = 1000;
 const MAX_RESTART_MS = 2000;
 
 /**
- * Maps monotonic time to a session's epoch time. Setting the wall clock moves nothing. But the monotonic clock can stop
- * while the phone sleeps, so the wall clock measures each gap.
+ * Maps monotonic time to a session's epoch time. A change of the wall clock does not affect `convertTime`. But the
+ * monotonic clock can stop while the phone sleeps, so the wall clock measures each gap.
  */
 export interface SessionTimeline {
   convertTime(monotonicMs: number): number;
@@ -30,9 +30,9 @@ export function createSessionTimeline(clock: Clock): SessionTimeline {
   }
 
   function measureSleepMs(): number {
-    const canHaveSlept = isGapOpen || clock.getMonotonicMs() - lastSynchronizationMs > MAX_RESTART_MS;
+    const isSleepPossible = isGapOpen || clock.getMonotonicMs() - lastSynchronizationMs > MAX_RESTART_MS;
     const sleepMs = getClockOffsetMs() - lastClockOffsetMs;
-    return canHaveSlept && sleepMs >= MIN_SLEEP_MS ? sleepMs : 0;
+    return isSleepPossible && sleepMs >= MIN_SLEEP_MS ? sleepMs : 0;
   }
 
   function synchronizeClocks(): void {

@@ -6,7 +6,7 @@ import type { PermissionService } from '../../permissionService';
 import { getTriggerConfig, type Settings } from '../../settings/settings';
 import { waitForState } from '../../waitForState';
 import type { CaptureView } from '../captureView';
-import type { StartBlocker, StartDecision, StartIntent, StartWarning } from '../limits/checkStart';
+import type { StartBlocker, StartDecision, StartIntent, StartWarning } from '../limits/startLimits';
 import type { Conditions } from './conditions';
 import type { SessionActor } from './sessionActor';
 import type { SessionLog } from './sessionLog';
@@ -36,9 +36,9 @@ type Dependencies = Pick<Adapters, 'clock' | 'appVisibility' | 'logError'> & {
 interface StartSteps {
   /** Launch deletes temporary files, so no capture may start before it ends. */
   waitForLaunch(): Promise<void>;
-  /** Frees the space of shared recordings' copies before `checkStart` measures it. */
+  /** Frees the space of shared recordings' copies before `evaluateStartLimits` measures it. */
   deleteSharedCopies(): Promise<void>;
-  checkStart(intent: StartIntent, settings: Settings): Promise<StartDecision>;
+  evaluateStartLimits(intent: StartIntent, settings: Settings): Promise<StartDecision>;
   startSessionLog(trigger: TriggerConfig, stopEpochMs: number): SessionLog;
   retryCamera(): void;
   retryInput(): void;
@@ -63,7 +63,7 @@ export function createRequestStart(
     await permissionService
       .requestPermission('notifications')
       .catch((error: unknown) => logError('Requesting the notifications permission', error));
-    // Android reports `background` during the dialog, and can answer before it reports the return.
+    // Android reports `background` during the dialog, and the request can resolve before it reports `foreground`.
     await waitForState(appVisibility, 'foreground');
   }
 
@@ -77,9 +77,9 @@ export function createRequestStart(
   function canStart(intent: StartIntent, { mode }: Settings): boolean {
     const { camera, microphone } = permissionService.store.getState();
     const isVisible = appVisibility.getState() === 'foreground' && view.getState().screen === 'capture';
-    const lacksCamera = mode !== 'audio' && camera !== 'granted';
-    const lacksMicrophone = (mode === 'audio' || intent === 'arm') && microphone !== 'granted';
-    return isVisible && !lacksCamera && !lacksMicrophone && actor.getSnapshot().matches('idle');
+    const needsCameraPermission = mode !== 'audio' && camera !== 'granted';
+    const needsMicrophonePermission = (mode === 'audio' || intent === 'arm') && microphone !== 'granted';
+    return isVisible && !needsCameraPermission && !needsMicrophonePermission && actor.getSnapshot().matches('idle');
   }
 
   function retryDevices(): void {
@@ -104,7 +104,7 @@ export function createRequestStart(
     if (settings.mode === 'audio') await requestNotificationPermission();
     if (intent === 'arm') await steps.deleteSharedCopies();
 
-    const decision = await steps.checkStart(intent, settings);
+    const decision = await steps.evaluateStartLimits(intent, settings);
     if (decision.blocker !== null) return decision.blocker;
     for (const warning of decision.warnings) {
       if (!(await confirmWarning(warning))) return null;

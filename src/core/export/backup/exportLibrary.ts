@@ -18,14 +18,14 @@ export async function exportLibrary(
 ): Promise<TransferSummary> {
   const directory = await openExportDestination(pickedDirectory);
   const storedManifests = await readManifests([directory], transfer);
-  const { manifest: previous, damagedManifests, rejectedEntries } = storedManifests;
-  const { manifest: library, damagedHistoryIds } = await readLibraryManifest(source, transfer);
-  const merged = await mergeManifests(library, previous, transfer, previous);
-  await assertManifestFits(merged, transfer);
+  const { manifest: previousManifest, damagedManifests, rejectedEntries } = storedManifests;
+  const { manifest: libraryManifest, damagedHistoryIds } = await readLibraryManifest(source, transfer);
+  const mergedManifest = await mergeManifests(libraryManifest, previousManifest, transfer, previousManifest);
+  await assertManifestFits(mergedManifest, transfer);
   for (const id of damagedHistoryIds) transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
 
   await ensureMarkerFile(directory);
-  const libraryEntries = [...library.recordings.keys()].map((id) => merged.recordings.get(id)!);
+  const libraryEntries = [...libraryManifest.recordings.keys()].map((id) => mergedManifest.recordings.get(id)!);
   const exportedRecordings = await exportRecordings(
     await listLibraryFiles(source.files),
     directory,
@@ -35,22 +35,22 @@ export async function exportLibrary(
 
   transfer.progress.phase = 'finishing';
   // A recording whose files could not be copied is listed only if the export already had it.
-  const recordings = new Map([...merged.recordings].filter(([id]) => previous.recordings.has(id)));
+  const recordings = new Map([...mergedManifest.recordings].filter(([id]) => previousManifest.recordings.has(id)));
   for (const { entry } of exportedRecordings) recordings.set(entry.recording.id, entry);
 
-  const tagChanges = await findChanges(previous.tags, merged.tags, transfer);
-  const sessionChanges = await findChanges(previous.sessions, merged.sessions, transfer, isSessionVisible);
+  const tagChanges = await findChanges(previousManifest.tags, mergedManifest.tags, transfer);
+  const sessionChanges = await findChanges(previousManifest.sessions, mergedManifest.sessions, transfer, isSessionVisible);
   const recordingCounts = createChangeCounts();
   let needsManifest = [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
     ({ length }) => length > 0,
   );
   for (const [id, entry] of recordings) {
     await transfer.yieldIfDue();
-    const previousEntry = previous.recordings.get(id);
+    const previousEntry = previousManifest.recordings.get(id);
     countChange(recordingCounts, previousEntry?.recording, entry.recording);
     needsManifest ||= !isEqual(previousEntry, entry);
   }
-  if (needsManifest) await writeManifest(directory, { ...merged, recordings }, storedManifests, transfer);
+  if (needsManifest) await writeManifest(directory, { ...mergedManifest, recordings }, storedManifests, transfer);
 
   return {
     type: 'completed',
@@ -58,7 +58,7 @@ export async function exportLibrary(
     sessions: sessionChanges.counts,
     tags: tagChanges.counts,
     repairedCount: exportedRecordings.filter(
-      ({ entry, isMediaCopied }) => isMediaCopied && previous.recordings.has(entry.recording.id),
+      ({ entry, isMediaCopied }) => isMediaCopied && previousManifest.recordings.has(entry.recording.id),
     ).length,
     recoveredCount: 0,
     damagedManifests,

@@ -23,7 +23,7 @@ export type ImportDestination = RecordingDestination & LibraryRows & { clock: Cl
 type ImportManifests = Record<'previous' | 'exported' | 'merged', Manifest>;
 
 /** Adds the rows that left `library` with a missing file which `exported` lists, since they can have later edits. */
-async function addLostRows(
+async function addRowsWithMissingFiles(
   { keyValueStore }: LibraryRows,
   library: Manifest,
   exported: Manifest,
@@ -115,7 +115,7 @@ export async function importLibrary(
   } = await readManifests(directories, transfer);
   const [damagedManifest] = damagedManifests;
   const { manifest: previous } = await readLibraryManifest(destination, transfer);
-  const merged = await mergeManifests(await addLostRows(destination, previous, exported, transfer), exported, transfer);
+  const merged = await mergeManifests(await addRowsWithMissingFiles(destination, previous, exported, transfer), exported, transfer);
   const entries: ImportEntry[] = [...exported.recordings.keys()]
     .map((id) => merged.recordings.get(id)!)
     .sort((a, b) => compareNewestFirst(a.recording, b.recording))

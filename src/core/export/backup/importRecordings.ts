@@ -25,7 +25,7 @@ const MAX_BATCH_COUNT = 50;
 export type RecordingDestination = Pick<Adapters, 'files' | 'keyValueStore' | 'logError'> & {
   library: LibraryIndex;
   recordings: RecordingService;
-  /** How many more recordings of `kind` the edition keeps. */
+  /** How many more recordings of `kind` the edition allows. */
   getRemainingCount: (kind: RecordingKind) => number;
 };
 
@@ -52,12 +52,11 @@ export async function importRecordings(
   let repairedCount = 0;
   let recoveredCount = 0;
 
-  /** True if the library had `path` before the import. */
-  function hadFile(path: string): boolean {
+  function existedBeforeImport(path: string): boolean {
     return libraryFiles.storedPaths.has(path.toLowerCase());
   }
 
-  /** Only a problem with `filePath` costs the recording. */
+  /** Of the `FileProblemError`s, only that of `filePath` rejects. */
   async function importFiles(entry: ImportEntry): Promise<Recording> {
     const importPath = (path: string): Promise<boolean> => importFile(sources, libraryFiles, entry, path, transfer);
     let row = entry.recording;
@@ -65,7 +64,7 @@ export async function importRecordings(
     if (row.kind === 'photo' && row.audioPath !== null) {
       const isSoundCopied = await importPath(row.audioPath).catch(ignoreFileProblem);
       isCopied ||= isSoundCopied === true;
-      if (isSoundCopied === null && !hadFile(row.audioPath)) {
+      if (isSoundCopied === null && !existedBeforeImport(row.audioPath)) {
         transfer.omissions.push({ reason: 'photoSoundLost', subject: row.audioPath, recording: row });
         row = removePhotoSound(row);
       }
@@ -78,7 +77,7 @@ export async function importRecordings(
     if (row.kind === 'audio' || row.thumbnailPath === null) return row;
 
     const isThumbnailCopied = await importPath(row.thumbnailPath).catch(ignoreFileProblem);
-    return isThumbnailCopied === null && !hadFile(row.thumbnailPath) ? { ...row, thumbnailPath: null } : row;
+    return isThumbnailCopied === null && !existedBeforeImport(row.thumbnailPath) ? { ...row, thumbnailPath: null } : row;
   }
 
   async function importBatch(batch: readonly ImportEntry[]): Promise<Recording[]> {
@@ -93,7 +92,7 @@ export async function importRecordings(
         transfer.omissions.push({ reason: 'liteLimit', subject: recording.filePath });
         return null;
       });
-      // A bad file in the export does not hold back the edits of a recording that the library has.
+      // `existingRow` gets the merged edits even if the import of its file failed.
       const row = importedRow ?? (existingRow && copyEdits(existingRow, recording));
       if (row && countChange(counts, existingRow, row)) (existingRow ? updatedRecordings : addedRecordings).push(row);
     }
@@ -101,11 +100,11 @@ export async function importRecordings(
     return addedRecordings.concat(updatedRecordings);
   }
 
-  /** Never rejects. Launch gives a row to whatever this leaves. */
+  /** Never rejects. `reconcileLibrary` creates a row for each media file that remains. */
   async function deleteCopiesWithoutRow(batch: readonly ImportEntry[]): Promise<void> {
     const paths = batch
       .flatMap(({ recording }) => (library.getRecording(recording.id) ? [] : getRecordingPaths(recording)))
-      .filter((path) => !hadFile(path));
+      .filter((path) => !existedBeforeImport(path));
     await deleteFiles(files, paths).catch((error: unknown) =>
       transfer.logError('Deleting copies without a row', error),
     );

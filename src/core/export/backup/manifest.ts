@@ -48,7 +48,10 @@ export interface ManifestAncestry {
   salvagedSha256s: string[];
 }
 
-/** The manifest's JSON text in fragments. Each entry has its own line, so that damage costs only the lines that it hits. */
+/**
+ * The manifest's JSON text in fragments. Each entry has its own line, so that a corrupt line invalidates only one
+ * entry.
+ */
 export function* serializeManifest(manifest: Manifest, ancestry?: ManifestAncestry): Generator<string> {
   yield JSON.stringify({ format: MANIFEST_FORMAT, version: FORMAT_VERSION, ...ancestry }).slice(0, -1);
   for (const listName of LIST_NAMES) {

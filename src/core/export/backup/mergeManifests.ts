@@ -71,7 +71,7 @@ function mergeRecordingEntries(primary: RecordingEntry, other: RecordingEntry): 
 
 /**
  * The one merge of export and import. The result has every row of both sides, and the later edit of each field. Merging
- * it with either side again changes nothing. `primary` wins where nothing else decides; the library is always primary.
+ * it with either side again changes nothing. `primary` takes precedence in a tie; the library is always primary.
  * `destination` is the side that the result replaces.
  */
 export async function mergeManifests(

@@ -11,8 +11,9 @@ export function listTagIds({ id, aliasIds }: Tag): string[] {
 }
 
 /**
- * Merges the members of `tags` that share an id, so that a rename carries over, and then those that share a name, because
- * names are unique. The earlier one wins a tie. An id of `destinationTags` stays, so that no row there has to change.
+ * Merges the members of `tags` that share an id, so that a rename carries over, and then those that share a name,
+ * because names are unique. In a tie, the lower index takes precedence. An id of `destinationTags` stays, so that no
+ * row there has to change.
  */
 export function mergeTags(
   tags: readonly Tag[],

@@ -41,7 +41,7 @@ export type TransferFailure =
   | { type: 'noSpace'; requiredBytes: number; freeBytes: number }
   | { type: 'ioError' };
 
-/** What a transfer did to one type of row at its destination. */
+/** The changes of a transfer to one table of its destination. */
 export interface ChangeCounts {
   addedCount: number;
   updatedCount: number;
@@ -74,7 +74,7 @@ export class TransferError extends Error {
   }
 }
 
-/** Costs one recording or one thumbnail, not the transfer. */
+/** Causes one recording or one thumbnail to be skipped. The transfer continues. */
 export class FileProblemError extends Error {
   readonly problem: FileProblem;
   readonly path: string;

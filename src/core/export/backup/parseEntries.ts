@@ -79,7 +79,10 @@ function findPathProblem({ recording }: RecordingEntry): Omission | null {
   return { reason: OUTSIDE_PATH_PATTERN.test(invalidPath) ? 'pathOutside' : 'pathMismatched', subject: invalidPath };
 }
 
-/** Migrates and validates `lists`, whose rows have the format `version`. An invalid entry costs only itself. */
+/**
+ * Migrates and validates `lists`, whose rows have the format `version`. An invalid entry adds to `rejectedEntries` and
+ * affects no other.
+ */
 export async function parseEntries(
   lists: EntryLists,
   version: number,

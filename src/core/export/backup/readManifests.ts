@@ -19,11 +19,11 @@ export interface StoredManifests {
   manifest: Manifest;
   /** The manifests whose whole content is in `manifest`. A superseded one is also included in a later one. */
   intactManifests: { path: string; sha256: string; isSuperseded: boolean }[];
-  /** Of every other manifest. Only those that no later one has salvaged add to the next two lists. */
+  /** The hashes of all other manifests. Only those that no later one lists add to the next two fields. */
   salvagedSha256s: string[];
   damagedManifests: ManifestDamage[];
   rejectedEntries: Omission[];
-  /** Of the manifests that were parsed. */
+  /** The total size of the manifests that were parsed. */
   sizeBytes: number;
 }
 
@@ -82,17 +82,17 @@ export async function readManifests(
       return;
     }
 
-    const parsed = await readManifest(files, path, transfer);
-    result.manifest = await mergeManifests(result.manifest, parsed.manifest, transfer);
-    result.rejectedEntries = result.rejectedEntries.concat(parsed.rejectedEntries);
+    const parsedManifest = await readManifest(files, path, transfer);
+    result.manifest = await mergeManifests(result.manifest, parsedManifest.manifest, transfer);
+    result.rejectedEntries = result.rejectedEntries.concat(parsedManifest.rejectedEntries);
     result.sizeBytes += sizeBytes;
-    if (parsed.damageCause !== null) result.damagedManifests.push({ fileName, cause: parsed.damageCause });
-    if (parsed.damageCause !== null || parsed.rejectedEntries.length > 0) {
+    if (parsedManifest.damageCause !== null) result.damagedManifests.push({ fileName, cause: parsedManifest.damageCause });
+    if (parsedManifest.damageCause !== null || parsedManifest.rejectedEntries.length > 0) {
       result.salvagedSha256s.push(sha256);
     } else {
       result.intactManifests.push({ path, sha256, isSuperseded: false });
-      ancestry.supersededSha256s.push(...parsed.supersededSha256s);
-      ancestry.salvagedSha256s.push(...parsed.salvagedSha256s);
+      ancestry.supersededSha256s.push(...parsedManifest.supersededSha256s);
+      ancestry.salvagedSha256s.push(...parsedManifest.salvagedSha256s);
     }
   }
 

@@ -61,7 +61,7 @@ export function startCopyingPhase(transfer: Transfer, recordings: readonly Recor
 
 /**
  * Runs `transferFiles` for one recording of the copying phase, and advances the progress. A `FileProblemError` adds an
- * omission and gives `null`, so that one bad file never blocks the rest.
+ * omission and gives `null`, so that the transfer continues.
  */
 export async function transferRecording<Result>(
   transfer: Transfer,
@@ -75,7 +75,7 @@ export async function transferRecording<Result>(
     return await transferFiles();
   } catch (error) {
     if (!(error instanceof FileProblemError)) throw error;
-    // The omission says everything about any other problem.
+    // Only `fileUnreadable` has a `cause`, which the omission lacks.
     if (error.problem === 'fileUnreadable') transfer.logError(`Transferring recording ${recording.id}`, error);
     transfer.omissions.push({ reason: error.problem, subject: error.path, recording });
     return null;

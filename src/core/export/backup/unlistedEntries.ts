@@ -10,14 +10,14 @@ function isRecordingPath(path: string): boolean {
   return path === getRecordingPath(getIdFromPath(path), getExtension(path));
 }
 
-/** Entries for the media files of `sources` that neither their manifests nor the library, both in `merged`, describe. */
+/** Entries for the media files of `sources` that neither their manifests nor the library, both in `mergedManifest`, describe. */
 export async function createUnlistedEntries(
   sources: readonly MediaFiles[],
-  merged: Manifest,
+  mergedManifest: Manifest,
   nowMs: number,
   transfer: Transfer,
 ): Promise<ImportEntry[]> {
-  const knownIds = new Set([...merged.recordings.keys()].map((id) => id.toLowerCase()));
+  const knownIds = new Set([...mergedManifest.recordings.keys()].map((id) => id.toLowerCase()));
   const entries: ImportEntry[] = [];
   for (const { files, storedPaths } of sources) {
     const unlistedPaths = [...storedPaths.keys()].filter((path) => !knownIds.has(getIdFromPath(path)));

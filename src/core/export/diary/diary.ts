@@ -13,11 +13,11 @@ export interface Diary {
   scopeType: DiaryScope['type'];
   /** Night indexes: those of the scope, else from the first to the last with any content. */
   dayRange: DayRange;
-  /** The types that the scope's incidents have, longest noise time first, and any other member of `chosenTypes`. */
+  /** The types that the scope's incidents have, longest noise time first, and any other member of `selectedTypes`. */
   availableTypes: (Tag | null)[];
   /** Empty if the diary is not limited to types. */
-  chosenTypes: (Tag | null)[];
-  /** Their `excludedIncidents` also hold the incidents outside the chosen types or the selection. */
+  selectedTypes: (Tag | null)[];
+  /** Their `excludedIncidents` also hold the incidents outside `selectedTypes` or the selection. */
   reports: SessionReport[];
   /** Only those with a session. */
   nights: Night[];
@@ -55,12 +55,12 @@ export function createDiary(scope: DiaryScope, source: ReportSource, typeIds: Ty
   const content = selectTypes(scopeContent, typeIds);
   const { reports } = content;
   const scopeTypes = getNoiseTotals(scopeContent.reports).typeTotals.map(({ type }) => type);
-  const chosenTypes = [...source.tags, null].filter((type) => typeIds.includes(type?.id ?? null));
+  const selectedTypes = [...source.tags, null].filter((type) => typeIds.includes(type?.id ?? null));
   return {
     scopeType: scope.type,
     dayRange: scope.type === 'dayRange' ? scope.range : getContentRange(scopeContent),
-    availableTypes: [...new Set([...scopeTypes, ...chosenTypes])],
-    chosenTypes,
+    availableTypes: [...new Set([...scopeTypes, ...selectedTypes])],
+    selectedTypes,
     reports,
     nights: groupByNight(reports),
     totals: getNoiseTotals(reports),

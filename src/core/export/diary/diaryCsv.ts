@@ -77,8 +77,8 @@ export function createDiaryCsv(diary: Diary, { includesCoordinates, languageTag 
 
   function createNumberCell(value: number | null | undefined, fractionDigitCount: number): Cell {
     if (value === null || value === undefined) return null;
-    const rounded = Number(value.toFixed(fractionDigitCount));
-    return hasDecimalComma && !Number.isInteger(rounded) ? String(rounded).replace('.', ',') : rounded;
+    const roundedValue = Number(value.toFixed(fractionDigitCount));
+    return hasDecimalComma && !Number.isInteger(roundedValue) ? String(roundedValue).replace('.', ',') : roundedValue;
   }
 
   /** Only an entry's first row has its measurements, so that a column's sum stays right. */

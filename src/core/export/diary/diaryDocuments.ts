@@ -29,7 +29,7 @@ export interface DiaryOptions {
   includesImages: boolean;
 }
 
-/** Images and coordinates show the user's home. */
+/** Images and coordinates are opt-in, because they identify the user's home. */
 export const DEFAULT_DIARY_OPTIONS: DiaryOptions = { includesCoordinates: false, includesImages: false };
 
 export interface DocumentWriter {

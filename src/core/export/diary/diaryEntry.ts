@@ -40,8 +40,8 @@ export function createIncidentEntries(reports: readonly SessionReport[], tags: r
   const clipsByRecording = new Map<Recording, DiaryClip>();
 
   function assignClips(reference: string, recordings: readonly Recording[]): DiaryClip[] {
-    const unlabelledRecordings = recordings.filter((recording) => !clipsByRecording.has(recording));
-    for (const [index, recording] of unlabelledRecordings.entries()) {
+    const unlabeledRecordings = recordings.filter((recording) => !clipsByRecording.has(recording));
+    for (const [index, recording] of unlabeledRecordings.entries()) {
       const label = reference + formatClipLetters(index);
       clipsByRecording.set(recording, { label, reference, index, recording, files: getSharedFiles(recording) });
     }
@@ -107,7 +107,7 @@ export function getEntryDurationMs({ start, end }: DiaryEntry): number {
   return end.epochMs - start.epochMs;
 }
 
-/** The recording whose image stands for the entry: its loudest one with a thumbnail that is not dark. */
+/** The recording that supplies the entry's image: its loudest one with a thumbnail that is not dark. */
 export function findCoverRecording({ recordings }: DiaryEntry): Recording | undefined {
   return findLoudestRecording(recordings.filter(findVisibleThumbnailPath));
 }

@@ -28,32 +28,33 @@ export interface DiaryContent {
 type RecordingPredicate = (recording: Recording) => boolean;
 
 /**
- * Adds the incidents that fail `isIncidentKept` to `excludedIncidents`, so that their night does not count as quiet.
- * A recording that covers an excluded incident is removed from every other incident too, since it holds that sound.
+ * Adds the incidents that fail `includesIncident` to `excludedIncidents`, so that their night does not count as quiet.
+ * A recording that covers an excluded incident is removed from every other incident too, since it contains that
+ * incident's sound.
  */
 function filterContent(
   content: DiaryContent,
-  isIncidentKept: (incident: IncidentReport) => boolean,
-  isOtherRecordingKept: RecordingPredicate,
-  isIncidentRecordingKept: RecordingPredicate = () => true,
+  includesIncident: (incident: IncidentReport) => boolean,
+  includesOtherRecording: RecordingPredicate,
+  includesIncidentRecording: RecordingPredicate = () => true,
 ): DiaryContent {
   const reports = content.reports.map((report) => {
     const excludedIncidents = report.excludedIncidents.concat(
-      report.incidents.filter((other) => !isIncidentKept(other)),
+      report.incidents.filter((other) => !includesIncident(other)),
     );
     const excludedRecordings = new Set(excludedIncidents.flatMap(({ recordings }) => recordings));
-    const isKept: RecordingPredicate = (recording) =>
-      !excludedRecordings.has(recording) && isIncidentRecordingKept(recording);
+    const includesRecording: RecordingPredicate = (recording) =>
+      !excludedRecordings.has(recording) && includesIncidentRecording(recording);
     return {
       session: report.session,
       incidents: report.incidents
-        .filter(isIncidentKept)
-        .map((incident) => ({ ...incident, recordings: incident.recordings.filter(isKept) })),
+        .filter(includesIncident)
+        .map((incident) => ({ ...incident, recordings: incident.recordings.filter(includesRecording) })),
       excludedIncidents,
-      otherRecordings: report.otherRecordings.filter(isOtherRecordingKept),
+      otherRecordings: report.otherRecordings.filter(includesOtherRecording),
     };
   });
-  return { reports, sessionlessRecordings: content.sessionlessRecordings.filter(isOtherRecordingKept) };
+  return { reports, sessionlessRecordings: content.sessionlessRecordings.filter(includesOtherRecording) };
 }
 
 /** `sessions` and `recordings` are newest first. Members of `recordings` that belong to any session are ignored. */
@@ -106,11 +107,11 @@ export function selectScope(scope: DiaryScope, source: ReportSource): DiaryConte
 
 /** Also removes the recordings of excluded incidents. A recording outside any incident has each of its tags as a type. */
 export function selectTypes(content: DiaryContent, typeIds: TypeIds): DiaryContent {
-  const isChosen = (typeId: string | null): boolean => typeIds.length === 0 || typeIds.includes(typeId);
+  const isTypeSelected = (typeId: string | null): boolean => typeIds.length === 0 || typeIds.includes(typeId);
   return filterContent(
     content,
-    ({ type }) => isChosen(type?.id ?? null),
-    ({ tagIds }) => (tagIds.length > 0 ? tagIds.some(isChosen) : isChosen(null)),
+    ({ type }) => isTypeSelected(type?.id ?? null),
+    ({ tagIds }) => (tagIds.length > 0 ? tagIds.some(isTypeSelected) : isTypeSelected(null)),
   );
 }
 

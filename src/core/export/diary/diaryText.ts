@@ -14,7 +14,7 @@ import { MINUTE_MS } from '../../time/units';
 import type { Diary } from './diary';
 
 /** `None`, `All`, `12 min` or `About 12 min`, for the start of a sentence. */
-function describeShare(noiseMs: number, totals: NoiseTotals): string {
+function describeNoisePortion(noiseMs: number, totals: NoiseTotals): string {
   if (noiseMs === 0) return 'None';
   if (noiseMs === totals.noiseMs) return 'All';
   return (totals.isEstimated ? 'About ' : '') + formatNoiseValue({ ...totals, noiseMs });
@@ -36,15 +36,15 @@ export function describeFinding({ nights, totals, otherEntries }: Diary): string
 export function describeNoiseBreakdown({ reports, totals }: Diary, formatter: DateFormatter): string[] {
   if (totals.incidentCount === 0) return [];
   const { addedNoiseMs, isEstimated, typeTotals } = totals;
-  const formatShare = (noiseMs: number): string => formatNoiseTime({ noiseMs, isEstimated });
+  const formatTypeTime = (noiseMs: number): string => formatNoiseTime({ noiseMs, isEstimated });
   const [startText, endText] = [NIGHT_HOURS.startMs, NIGHT_HOURS.endMs].map((clockMs) =>
     formatter.formatAxisTime(clockMs / MINUTE_MS),
   );
-  const nightHoursText = describeShare(getNightHoursNoiseMs(reports), totals);
+  const nightHoursText = describeNoisePortion(getNightHoursNoiseMs(reports), totals);
 
   const sentences = [`${nightHoursText} of it between ${startText} and ${endText}.`];
   if (typeTotals.some(({ type }) => type !== null)) {
-    sentences.push(`${typeTotals.map((total) => `${getTypeName(total)} ${formatShare(total.noiseMs)}`).join(', ')}.`);
+    sentences.push(`${typeTotals.map((total) => `${getTypeName(total)} ${formatTypeTime(total.noiseMs)}`).join(', ')}.`);
   }
   if (addedNoiseMs > 0) {
     sentences.push(`${formatDurationMs(addedNoiseMs)} of the total was added by the author, not counted by the app.`);
@@ -57,8 +57,8 @@ export function describeListening({ dayRange, nights, scopeType, totals }: Diary
   if (totals.listenedMs === 0) return 'This diary has no period of listening.';
   const dateCount = dayRange.lastDayIndex - dayRange.firstDayIndex + 1;
   const listenedCount = nights.filter((night) => night.totals.listenedMs > 0).length;
-  const hasUnheardDates = scopeType === 'dayRange' && listenedCount < dateCount;
-  const datesText = hasUnheardDates
+  const hasDatesWithoutListening = scopeType === 'dayRange' && listenedCount < dateCount;
+  const datesText = hasDatesWithoutListening
     ? `, on ${formatInteger(listenedCount)} of the ${formatCount(dateCount, 'date')}`
     : '';
   return `The phone listened for ${formatDurationMs(totals.listenedMs)}${datesText}.`;
@@ -66,19 +66,19 @@ export function describeListening({ dayRange, nights, scopeType, totals }: Diary
 
 /** Sentences that count the incidents which the diary does not list. */
 export function describeOmissions(
-  { chosenTypes, reports, scopeType, totals }: Diary,
+  { selectedTypes, reports, scopeType, totals }: Diary,
   authorText = 'the author',
 ): string[] {
-  const leftOutCount = reports
+  const userExcludedCount = reports
     .flatMap((report) => report.excludedIncidents)
     .filter(({ isExcluded }) => isExcluded).length;
-  const unlistedCount = totals.excludedCount - leftOutCount;
+  const unlistedCount = totals.excludedCount - userExcludedCount;
   const sentences: string[] = [];
   if (scopeType === 'selection') sentences.push('Limited to selected recordings and the incidents that hold them.');
-  if (chosenTypes.length > 0)
-    sentences.push(`Limited to: ${chosenTypes.map((type) => getTypeName({ type })).join(', ')}.`);
+  if (selectedTypes.length > 0)
+    sentences.push(`Limited to: ${selectedTypes.map((type) => getTypeName({ type })).join(', ')}.`);
   if (unlistedCount > 0) sentences.push(`${formatIncidentSubject(unlistedCount)} outside that limit.`);
-  if (leftOutCount > 0) sentences.push(`${formatIncidentSubject(leftOutCount)} left out by ${authorText}.`);
+  if (userExcludedCount > 0) sentences.push(`${formatIncidentSubject(userExcludedCount)} left out by ${authorText}.`);
   return sentences;
 }
 

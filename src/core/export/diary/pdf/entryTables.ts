@@ -19,8 +19,8 @@ import { createCellBlock, createColumnsBlock, createTable, type Cell, type Colum
 const NO_VALUE = '–';
 const ROOM_WIDTH_PT = 50;
 const EFFECT_WIDTH_PT = 72;
-/** A taller room or effect moves below its row, where it has the table's width. */
-const MAX_ANSWER_HEIGHT_PT = 6 * TEXT_STYLES.cell.linePt;
+/** A taller `room` or `effect` moves below its row, where it has the table's width. */
+const MAX_TEXT_FIELD_HEIGHT_PT = 6 * TEXT_STYLES.cell.linePt;
 const FILE_NAMES_PER_ROW = 3;
 
 const REFERENCE_COLUMN: Column = { title: 'No.', widthPt: 30 };
@@ -101,9 +101,9 @@ function createClipsCell({ clips }: DiaryEntry): Cell {
   return { cell: formatClipLabels(clips) || NO_VALUE };
 }
 
-function layOutAnswer(title: string, answer: string, widthPt: number, table: Table): { cell: Cell; details: Block[] } {
-  const text = answer.trim().replace(/\s+/g, ' ');
-  return createCellBlock({ cell: text }, widthPt - SIZES_PT.columnGap).heightPt <= MAX_ANSWER_HEIGHT_PT
+function layOutTextField(title: string, value: string, widthPt: number, table: Table): { cell: Cell; details: Block[] } {
+  const text = value.trim().replace(/\s+/g, ' ');
+  return createCellBlock({ cell: text }, widthPt - SIZES_PT.columnGap).heightPt <= MAX_TEXT_FIELD_HEIGHT_PT
     ? { cell: { cell: text }, details: [] }
     : { cell: { caption: 'See below' }, details: createTextBlocks(`${title}: ${text}`, 'cell', table.detailsWidthPt) };
 }
@@ -112,8 +112,8 @@ export async function createIncidentPart({ incidents }: Diary, context: Document
   const table = createTable(INCIDENT_COLUMNS, getContentWidthPt(context.layout));
 
   function createRows(entry: IncidentEntry): Block[] {
-    const room = layOutAnswer('Room', entry.incident.room, ROOM_WIDTH_PT, table);
-    const effect = layOutAnswer('Effect', entry.incident.effect, EFFECT_WIDTH_PT, table);
+    const room = layOutTextField('Room', entry.incident.room, ROOM_WIDTH_PT, table);
+    const effect = layOutTextField('Effect', entry.incident.effect, EFFECT_WIDTH_PT, table);
     const cells = [
       { label: entry.reference },
       ...context.periodFormatter.createPeriodCells(entry, entry.nightIndex),

@@ -40,7 +40,7 @@ function createPersonalDetailBlocks(details: PersonalDetails, widthPt: number): 
   ];
 }
 
-/** The title, the personal details and the finding. */
+/** The title, the personal details and the noise totals. */
 export function createSummaryBlock(diary: Diary, datesText: string, context: DocumentContext): Block {
   const { formatter, layout, personalDetails } = context;
   const widthPt = getContentWidthPt(layout);

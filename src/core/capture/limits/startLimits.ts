@@ -12,7 +12,7 @@ export type StartWarning = { kind: 'lowSpace'; freeSpaceBytes: number } | { kind
 export type StartDecision = { blocker: StartBlocker } | { blocker: null; warnings: StartWarning[]; limits: Limits };
 
 /** Decides whether `intent` can start. A failed read of free space or of the battery does not prevent it. */
-export async function checkStart(
+export async function evaluateStartLimits(
   { clock, files, battery, logError }: LimitDependencies,
   intent: StartIntent,
   settings: Settings,
