@@ -92,7 +92,9 @@ const TWO_WEEK_PLANS = [
     planIncident('doorsVideo', '23:50', 4, 2),
     planIncident('barkingAudio', '05:15', 26, 3),
   ]),
-  planSession(12, ['22:40', '06:55'], {}, [planIncident('musicAudio', '23:45', 95, 4, { edits: BEDROOM_INCIDENT_EDITS })]),
+  planSession(12, ['22:40', '06:55'], {}, [
+    planIncident('musicAudio', '23:45', 95, 4, { edits: BEDROOM_INCIDENT_EDITS }),
+  ]),
   planSession(13, ['22:25', '06:40'], { hasManualRecording: true, overrides: { isEstimated: true } }, [
     planIncident('barkingVideo', '00:14', 17, 2),
     planIncident('doorsVideo', '03:38', 1, 1),

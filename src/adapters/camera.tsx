@@ -119,7 +119,9 @@ export function createCamera(clock: Clock): { camera: Camera; CameraPreview: Com
     recordVideo: () => captureFile('recordVideo', (openView) => openView.recordAsync({ codec: 'avc1' })),
     stopRecording: () => view?.stopRecording(),
     takePhoto: () =>
-      captureFile('takePhoto', (openView) => openView.takePictureAsync({ quality: PHOTO_JPEG_QUALITY, shutterSound: false })),
+      captureFile('takePhoto', (openView) =>
+        openView.takePictureAsync({ quality: PHOTO_JPEG_QUALITY, shutterSound: false }),
+      ),
     setTorch: (isOn) => surface.setState(({ isOpen }) => ({ isTorchOn: isOn && isOpen })),
     setZoom: (zoom) => surface.setState({ zoom }),
   };

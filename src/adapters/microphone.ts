@@ -81,7 +81,8 @@ export function createMicrophone(clock: PhoneClock): Microphone {
   }
 
   async function startMicrophone(outputPath: string | null): Promise<void> {
-    if (currentRun) throw new Error(`The microphone is already started, so it cannot start with outputPath ${outputPath}`);
+    if (currentRun)
+      throw new Error(`The microphone is already started, so it cannot start with outputPath ${outputPath}`);
     if (outputPath !== null && !outputPath.endsWith(FILE_EXTENSION)) {
       throw new Error(`outputPath must end in ${FILE_EXTENSION}, received ${outputPath}`);
     }

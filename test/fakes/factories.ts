@@ -4,7 +4,7 @@ import type { Recording } from '../../src/core/library/recording';
 import { TAG_COLORS, type Tag } from '../../src/core/library/tag';
 import { createBlankIncident, type Incident } from '../../src/core/sessions/incident';
 import type { Period } from '../../src/core/sessions/period';
-import type { Session } from '../../src/core/sessions/session';
+import { createBlankSession, type Session } from '../../src/core/sessions/session';
 import { getRecordingPath, getThumbnailPath } from '../../src/core/storage/paths';
 import { DAY_MS, HOUR_MS } from '../../src/core/time/units';
 import { getDeviceTime } from '../../src/core/time/zonedTime';
@@ -62,26 +62,11 @@ export function createTag(overrides: Partial<Tag> = {}): Tag {
 export function createSession(overrides: Partial<Session> = {}): Session {
   const { startMs = DEFAULT_START_MS - DAY_MS } = overrides;
   return {
-    id: `session-${++serialNumber}`,
-    startMs,
+    ...createBlankSession(`session-${++serialNumber}`, { mode: 'level', threshold: 60 }, getDeviceTime(startMs)),
     endMs: startMs + 8 * HOUR_MS,
     stopReason: 'user',
-    isStopAcknowledged: false,
-    utcOffsetMinutes: getDeviceTime(startMs).utcOffsetMinutes,
-    utcOffsetChanges: [],
-    trigger: { mode: 'level', threshold: 60 },
-    gaps: [],
-    restrictions: [],
-    raisedBackgrounds: [],
-    incidents: [],
-    deletedIncidentIds: [],
-    isEstimated: false,
-    isManual: false,
     loudestMoment: { epochMs: startMs, level: 35, aboveBackgroundDb: 3 },
     peakMeterLevel: 35,
-    failedCaptureCount: 0,
-    note: '',
-    updatedAtMs: {},
     ...overrides,
   };
 }

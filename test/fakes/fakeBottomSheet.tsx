@@ -17,4 +17,3 @@ export default function BottomSheet({ handleComponent, children }: BottomSheetPr
 }
 
 export const BottomSheetScrollView = ScrollView;
-export const BottomSheetView = View;

@@ -1,3 +1,4 @@
+import { convertLevelToRms } from '../../dev/signalMath';
 import { createServices } from '../../src/core/createServices';
 import { createBlankRecording } from '../../src/core/library/blankRecording';
 import type { Recording, RecordingKind } from '../../src/core/library/recording';
@@ -20,8 +21,8 @@ export const PHOTO_PATH = `${CAMERA_DIRECTORY}/image.jpg`;
 export const RECORDER_PATH = 'pending/recorder.m4a';
 
 /** A square wave. */
-export function createSamples(level: number) {
-  const amplitude = 10 ** ((level * 0.6 - 60) / 20);
+function createSamples(level: number) {
+  const amplitude = convertLevelToRms(level);
   return new Float32Array(BUFFER_SAMPLE_COUNT).fill(amplitude).fill(-amplitude, BUFFER_SAMPLE_COUNT / 2);
 }
 

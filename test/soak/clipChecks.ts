@@ -65,7 +65,9 @@ function findLoss(clips: Clip[], record: SessionRecord, episode: ReturnType<type
 
   const kinds = clips.map(({ row }) => row.kind);
   const hasUnexpectedKind = kinds.some((kind) => kind !== settings.mode) && !isTolerated(episode, 'lostVideo');
-  return hasUnexpectedKind || (kinds.length > 1 && !episode.fault) ? `the sound was saved as ${kinds.join(' and ')}` : null;
+  return hasUnexpectedKind || (kinds.length > 1 && !episode.fault)
+    ? `the sound was saved as ${kinds.join(' and ')}`
+    : null;
 }
 
 /** Describes each difference between `rows`, the recordings of the session, and what the devices delivered. */

@@ -88,7 +88,10 @@ function* findRunErrors(name: string, runs: TimeRange[], separationMs: number, r
   for (const { description, sound } of findAudibleEpisodes(record)) {
     if (
       !runs.some(
-        (run) => getOverlapMs(run, sound) > 0 || isWithinTolerance(run.startMs, sound.startMs) || isWithinTolerance(run.endMs, sound.endMs),
+        (run) =>
+          getOverlapMs(run, sound) > 0 ||
+          isWithinTolerance(run.startMs, sound.startMs) ||
+          isWithinTolerance(run.endMs, sound.endMs),
       )
     ) {
       yield `no ${name} has the sound of ${description}`;
@@ -101,7 +104,10 @@ function* findRunErrors(name: string, runs: TimeRange[], separationMs: number, r
         ({ startMs, endMs }) => startMs >= run.startMs - MAX_TIME_ERROR_MS && endMs <= run.endMs + MAX_TIME_ERROR_MS,
       );
     const pausesMs = sounds.slice(1).map(({ startMs }, soundIndex) => startMs - sounds[soundIndex]!.endMs);
-    if (!isWithinTolerance(sounds[0]?.startMs ?? NaN, run.startMs) || !isWithinTolerance(sounds.at(-1)!.endMs, run.endMs)) {
+    if (
+      !isWithinTolerance(sounds[0]?.startMs ?? NaN, run.startMs) ||
+      !isWithinTolerance(sounds.at(-1)!.endMs, run.endMs)
+    ) {
       yield `the ${name} at ${describeTime(record, run.startMs)} does not start and end with a sound`;
     } else if (Math.max(...pausesMs) > separationMs + MAX_TIME_ERROR_MS) {
       yield `the ${name} at ${describeTime(record, run.startMs)} has a pause of ${Math.max(...pausesMs)} ms`;

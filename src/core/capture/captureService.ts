@@ -1,6 +1,7 @@
 import type { Adapters } from '../../ports/adapters';
 import type { Observable } from '../../ports/observable';
 import type { TriggerConfig } from '../audio/trigger';
+import { clamp } from '../clamp';
 import type { EditionLimits, QuotaCounts } from '../edition';
 import type { SharingService } from '../library/sharing';
 import type { Notices } from '../notices';
@@ -95,7 +96,8 @@ export function createCaptureService(
     {
       waitForLaunch,
       deleteSharedCopies: () => sharing.deleteSharedCopies(),
-      evaluateStartLimits: (intent, startSettings) => evaluateStartLimits({ clock, files, battery, logError }, intent, startSettings),
+      evaluateStartLimits: (intent, startSettings) =>
+        evaluateStartLimits({ clock, files, battery, logError }, intent, startSettings),
       startSessionLog: (trigger, stopEpochMs) =>
         startSessionLog({ appVisibility, clock, createId, logError, sessions }, trigger, stopEpochMs),
       retryCamera: cameraController.retryCamera,
@@ -141,7 +143,7 @@ export function createCaptureService(
       else audioStream.retryInput();
     },
     flipCamera: () => view.setState(({ isFlipped }) => ({ isFlipped: !isFlipped, zoom: 0 })),
-    setZoom: (zoom) => view.setState({ zoom: Math.max(0, Math.min(1, zoom)) }),
+    setZoom: (zoom) => view.setState({ zoom: clamp(zoom, 0, 1) }),
     setFocusedScreen(screen) {
       if (screen !== 'capture' && store.getState().activeSettings?.mode !== 'audio') disarmTrigger();
       view.setState({ screen });

@@ -3,6 +3,7 @@ import { BEEP_DURATION_MS, SAMPLE_RATE_HZ } from '../../ports/microphone';
 import type { Unsubscribe } from '../../ports/observable';
 import { convertSecToBufferCount } from '../audio/bufferCount';
 import { createTrigger } from '../audio/createTrigger';
+import { pushBounded } from '../audio/pushBounded';
 import { createSoundTracker, type Sound } from '../audio/soundTracker';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
 import { createEmitter } from '../createEmitter';
@@ -59,8 +60,7 @@ export function createTriggerStream(
 
     const result = endMs > beepEndMs ? trigger.processBuffer(samples) : trigger.processIgnoredBuffer(samples);
     const reading = { ...buffer, ...result, sound: soundTracker.addReading(result, endMs)?.sound ?? null };
-    recentReadings.push(reading);
-    if (recentReadings.length > RECENT_READING_COUNT) recentReadings.shift();
+    pushBounded(recentReadings, reading, RECENT_READING_COUNT);
     readings.emit(reading);
   });
 

@@ -26,7 +26,8 @@ function groupByNight(recordings: readonly Recording[]): RecordingGroup[] {
   let key = '';
   for (const recording of recordings) {
     const { id, sessionId, nightIndex } = recording;
-    if (sessionId !== previousRecording?.sessionId || nightIndex !== previousRecording.nightIndex) key = sessionId ?? id;
+    if (sessionId !== previousRecording?.sessionId || nightIndex !== previousRecording.nightIndex)
+      key = sessionId ?? id;
     const group = groupsByKey.get(key);
     if (group) group.recordings.push(recording);
     else groupsByKey.set(key, { key, heading: { type: 'night', nightIndex, sessionId }, recordings: [recording] });
@@ -71,7 +72,10 @@ function groupByLoudness(recordings: readonly Recording[], isAscending: boolean)
   const recordingsWithoutDb = recordings.filter((recording) => recording.peakAboveBackgroundDb === null);
   const sortedByDb = sortByValue(recordingsWithDb, (recording) => recording.peakAboveBackgroundDb, isAscending);
   const sortedByLevel = sortByValue(recordingsWithoutDb, (recording) => recording.peakLevel, isAscending);
-  return [createGroup('all', sortedByDb), createGroup(recordingsWithDb.length > 0 ? 'levelOnly' : 'all', sortedByLevel)];
+  return [
+    createGroup('all', sortedByDb),
+    createGroup(recordingsWithDb.length > 0 ? 'levelOnly' : 'all', sortedByLevel),
+  ];
 }
 
 function getLengthSec({ kind, durationSec }: Recording): number | null {

@@ -81,7 +81,9 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
         ? recordings
         : getRecordings(recordings.map(({ id }) => id));
     for (const recording of insertedRecordings) recordingsById.set(recording.id, recording);
-    return insertedRecordings.length === 0 ? remainingRecordings : insertNewestFirst(remainingRecordings, insertedRecordings);
+    return insertedRecordings.length === 0
+      ? remainingRecordings
+      : insertNewestFirst(remainingRecordings, insertedRecordings);
   }
 
   function applyTagChange(tags: readonly Tag[], { savedTags = [], removedTagIds = [] }: LibraryChange): readonly Tag[] {

@@ -1,15 +1,12 @@
+import { groupBy } from '../groupBy';
 import { getIdFromPath, idSchema } from '../storage/paths';
 import { createBlankRecording } from './blankRecording';
 import { getKindFromPath, type Recording, type RecordingKind } from './recording';
 
 /** Groups the video, photo and audio files among `paths` by the id in their names, and leaves out any other file. */
 export function groupMediaPathsById(paths: readonly string[]): Map<string, string[]> {
-  const pathsById = new Map<string, string[]>();
-  for (const path of paths.filter(getKindFromPath)) {
-    const id = getIdFromPath(path);
-    if (idSchema.safeParse(id).success) pathsById.set(id, [...(pathsById.get(id) ?? []), path]);
-  }
-  return pathsById;
+  const mediaPaths = paths.filter((path) => getKindFromPath(path) && idSchema.safeParse(getIdFromPath(path)).success);
+  return groupBy(mediaPaths, getIdFromPath);
 }
 
 /**

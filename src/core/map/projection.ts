@@ -1,5 +1,6 @@
 import type { Coordinates } from '../../ports/location';
 import type { MapBounds } from '../../ports/views';
+import { clamp } from '../clamp';
 
 /** The limit of Web Mercator, in degrees. */
 const MAX_LATITUDE = 85;
@@ -22,7 +23,7 @@ export interface ViewPoint {
 
 /** Web Mercator's vertical coordinate, in the same unit as degrees of longitude. */
 function convertLatitudeToY(lat: number): number {
-  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  const radians = (clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return (Math.asinh(Math.tan(radians)) * 180) / Math.PI;
 }
 

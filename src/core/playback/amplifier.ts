@@ -1,5 +1,5 @@
 /** 24 dB. */
-export const MAX_GAIN = 16;
+const MAX_GAIN = 16;
 /** About -1 dBFS in 16-bit PCM. */
 export const MAX_OUTPUT_AMPLITUDE = 29_000;
 /** 16 ms at 16 kHz: over half a period at 35 Hz, so that every block of a bass note has its peak. */

@@ -1,5 +1,6 @@
 import type { EncodedPacket } from 'mediabunny';
 import type { FileTree } from '../../ports/files';
+import { clamp } from '../clamp';
 import { readMediaFile } from '../media/readMediaFile';
 import type { VideoTrack } from '../media/readTracks';
 import { UnreadableMediaError } from '../media/UnreadableMediaError';
@@ -51,7 +52,7 @@ export function createFrameIndex(files: FileTree, videoPath: string): FrameIndex
     async findFrameTime(timeSec, frameOffset) {
       const timesSec = await loadFrameTimes(timeSec);
       const shownIndex = timesSec.findLastIndex((frameSec) => frameSec <= timeSec + POSITION_TOLERANCE_SEC);
-      return timesSec[Math.min(timesSec.length - 1, Math.max(0, shownIndex + frameOffset))]!;
+      return timesSec[clamp(shownIndex + frameOffset, 0, timesSec.length - 1)]!;
     },
   };
 }

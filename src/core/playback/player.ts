@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../ports/adapters';
 import type { Observable } from '../../ports/observable';
+import { clamp } from '../clamp';
 import { getPlaybackPath, type Recording } from '../library/recording';
 import { findContinuationSec, getPlaybackRanges, WHOLE_FILE, type PlaybackSelection } from './playbackRanges';
 
-export const PLAYBACK_RATES = [0.25, 0.5, 1, 2] as const;
+const PLAYBACK_RATES = [0.25, 0.5, 1, 2] as const;
 /** Longer than the speaker's latency and echo, and than the change from one recording of a list to the next. */
 export const LISTENING_RESUME_DELAY_MS = 500;
 
@@ -83,7 +84,7 @@ export function createPlayer({ clock, appVisibility, pauseListening }: Dependenc
   }
 
   function requestSeek(targetSec: number): void {
-    const timeSec = Math.min(getDurationSec(), Math.max(0, targetSec));
+    const timeSec = clamp(targetSec, 0, getDurationSec());
     store.setState(({ seekCount }) => ({ timeSec, seekCount: seekCount + 1 }));
   }
 

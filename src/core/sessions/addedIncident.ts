@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Recording } from '../library/recording';
 import { SECOND_MS } from '../time/units';
 import { createBlankIncident, MAX_ADDED_INCIDENT_MS, type Incident } from './incident';
@@ -17,7 +18,7 @@ export function findAddedPeriodProblem(period: Period, nowMs: number): AddedPeri
 /** `session` is the recording's own, if it has one. The id derives from the recording's, so two phones agree on it. */
 export function createRecordingIncident(recording: Recording, session: Session | undefined): Incident {
   const { startMs, endMs } = getRecordingPeriod(recording, session);
-  const durationMs = Math.min(MAX_ADDED_INCIDENT_MS, Math.max(SECOND_MS, Math.round(endMs - startMs)));
+  const durationMs = clamp(Math.round(endMs - startMs), SECOND_MS, MAX_ADDED_INCIDENT_MS);
   const { peakLevel, peakAboveBackgroundDb } = recording;
   return {
     ...createBlankIncident(`recording-${recording.id}`, 'recording', { startMs, endMs: startMs + durationMs }),

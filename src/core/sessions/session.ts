@@ -4,15 +4,13 @@ import { MAX_NOTE_LENGTH } from '../library/recording';
 import { createEditTimesSchema } from '../storage/edits';
 import { idSchema } from '../storage/paths';
 import { defineTable } from '../storage/table';
+import { OFFSET_CHANGE_STEP_MS } from '../time/deviceTimeZone';
 import { getNightIndex } from '../time/night';
-import { MINUTE_MS } from '../time/units';
 import { getDeviceTime, utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 import { incidentSchema, peakSchema } from './incident';
 import { epochMsSchema, periodSchema, subtractPeriods, sumDurationsMs, type Period } from './period';
 
 export const SESSION_EDIT_FIELDS = ['note'] as const;
-/** Every zone changes its UTC offset on a multiple of this. */
-const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
 
 /**
  * `completed` ends a session after its one capture when automatic re-arming is off. `continued` ends a long session at

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { sumBy } from '../sumBy';
 import type { Yielder } from '../time/createYielder';
 import { computeDistance, MATCH_DISTANCE } from './distance';
@@ -48,7 +49,7 @@ function computeTolerance(fingerprint: Fingerprint, members: readonly Fingerprin
   const neighborDistances = distances.slice(0, Math.ceil(distances.length * NEIGHBOR_RATIO));
   const excessSum = sumBy(neighborDistances, (distance) => distance - NEUTRAL_DISTANCE);
   const tolerance = (TOLERANCE_PER_DISTANCE * excessSum) / (neighborDistances.length + PRIOR_NEIGHBOR_COUNT);
-  return Math.max(-MAX_TOLERANCE, Math.min(MAX_TOLERANCE, tolerance));
+  return clamp(tolerance, -MAX_TOLERANCE, MAX_TOLERANCE);
 }
 
 export function createCohort(members: readonly Fingerprint[]): Cohort {

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { sumBy } from '../sumBy';
 import { ENVELOPE_BAND_COUNT, ENVELOPE_BAND_WIDTH, type SoundFeatures } from './fingerprint';
 import type { SoundSums } from './soundSums';
@@ -40,7 +41,7 @@ function computePeaksDb({ levelsDb, maskDb }: MaskedSpectrum): number[] {
     if (levelDb <= maskDb[band]!) return 0;
     let sumDb = 0;
     for (let index = band - SMOOTHING_RADIUS; index <= band + SMOOTHING_RADIUS; index++) {
-      sumDb += levelsDb[Math.max(0, Math.min(levelsDb.length - 1, index))]!;
+      sumDb += levelsDb[clamp(index, 0, levelsDb.length - 1)]!;
     }
     return levelDb - sumDb / (2 * SMOOTHING_RADIUS + 1);
   });

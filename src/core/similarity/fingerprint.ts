@@ -1,4 +1,5 @@
 import { BAND_COUNT } from '../audio/bands';
+import { clamp } from '../clamp';
 import type { Recording } from '../library/recording';
 
 /** The spectral envelope merges this many adjacent bands into one, so that it does not depend on the pitch. */
@@ -52,7 +53,7 @@ export interface Fingerprint extends SoundFeatures {
 }
 
 function encodeValues(values: readonly number[], { min, step }: Scale): string {
-  const stepCounts = values.map((value) => Math.max(0, Math.min(MAX_STEP_COUNT, Math.round((value - min) / step))));
+  const stepCounts = values.map((value) => clamp(Math.round((value - min) / step), 0, MAX_STEP_COUNT));
   return String.fromCharCode(...stepCounts.map((stepCount) => FIRST_CHAR_CODE + stepCount));
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { sumBy } from '../sumBy';
 import type { Yielder } from '../time/createYielder';
 import type { Cohort } from './cohort';
@@ -6,7 +7,7 @@ import { decodeFingerprint, type Fingerprint } from './fingerprint';
 import type { TrainingSet } from './trainingSet';
 
 /** A tag is suggested once this many of its recordings have a fingerprint. */
-export const MIN_EXAMPLE_COUNT = 3;
+const MIN_EXAMPLE_COUNT = 3;
 
 /** Up to this count every example is a prototype. Beyond it, a prototype within `PROTOTYPE_RADIUS` represents it. */
 const MIN_PROTOTYPE_COUNT = 6;
@@ -75,7 +76,7 @@ function measurePrototype(
   let matchCount = 0;
   for (const other of prototypes) {
     const distance = computeDistance(prototype.fingerprint, other.fingerprint);
-    distanceSum += Math.min(Math.max(distance, MATCH_DISTANCE), UNRELATED_DISTANCE) * other.recordingCount;
+    distanceSum += clamp(distance, MATCH_DISTANCE, UNRELATED_DISTANCE) * other.recordingCount;
     if (distance < MATCH_DISTANCE) matchCount += other.recordingCount;
   }
   return { ...prototype, meanDistance: distanceSum / (countRecordings(prototypes) - 1), matchCount };

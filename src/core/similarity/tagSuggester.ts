@@ -80,7 +80,9 @@ export function createTagSuggester(): TagSuggester {
     }
     const model = await trainTagModel(trainingSet, cohort, yielder);
     const tag =
-      cacheEntry && getModelKey(cacheEntry.tag.model) === getModelKey(model) ? cacheEntry.tag : { tagId, model, isSecondary };
+      cacheEntry && getModelKey(cacheEntry.tag.model) === getModelKey(model)
+        ? cacheEntry.tag
+        : { tagId, model, isSecondary };
     trainingCache.set(tagId, { trainingSet, tag });
     return tag;
   }

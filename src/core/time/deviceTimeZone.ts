@@ -1,8 +1,8 @@
 import type { Adapters } from '../../ports/adapters';
 import { MINUTE_MS } from './units';
 
-/** Every zone changes its offset at a multiple of this. */
-const TRANSITION_STEP_MS = 15 * MINUTE_MS;
+/** Every zone changes its UTC offset at a multiple of this. */
+export const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
 
 type OffsetReader = (epochMs: number) => number;
 
@@ -47,7 +47,7 @@ function createOffsetReader(timeZone: string): OffsetReader {
   let cachedOffset = { stepMs: NaN, offsetMinutes: 0 };
 
   return (epochMs) => {
-    const stepMs = Math.floor(epochMs / TRANSITION_STEP_MS) * TRANSITION_STEP_MS;
+    const stepMs = Math.floor(epochMs / OFFSET_CHANGE_STEP_MS) * OFFSET_CHANGE_STEP_MS;
     if (stepMs !== cachedOffset.stepMs) {
       const [month, day, year, hour, minute] = format.format(stepMs).split(/\D+/).map(Number);
       cachedOffset = { stepMs, offsetMinutes: (Date.UTC(year!, month! - 1, day, hour, minute) - stepMs) / MINUTE_MS };

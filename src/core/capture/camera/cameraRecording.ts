@@ -35,7 +35,12 @@ export function startCameraRecording({ camera, clock, appVisibility }: Dependenc
       if (hasEnded) return pendingPath;
       camera.stopRecording();
       const cancelRepeat = startInterval(clock, STOP_REPEAT_INTERVAL_MS, () => camera.stopRecording());
-      const stopPromise = applyForegroundTimeout({ clock, appVisibility }, 'camera.stopRecording', STOP_TIMEOUT_MS, pendingPath);
+      const stopPromise = applyForegroundTimeout(
+        { clock, appVisibility },
+        'camera.stopRecording',
+        STOP_TIMEOUT_MS,
+        pendingPath,
+      );
       return stopPromise.finally(cancelRepeat);
     },
   };

@@ -1,4 +1,5 @@
 import type { Orientation } from '../../../ports/device';
+import { clamp } from '../../clamp';
 import { recordingSchema, type CameraRecording, type Recording } from '../../library/recording';
 import type { DisplaySize } from '../../media/probeMedia';
 import { getExtension, getRecordingPath } from '../../storage/paths';
@@ -31,7 +32,7 @@ function getOrientation(draft: CameraRecording, size: DisplaySize | null): Orien
 function getPlaybackFields({ levelTrace }: PendingCapture, { startOffsetSec, durationSec }: TimedFile): PlaybackFields {
   return {
     durationSec,
-    preRollSec: Math.min(durationSec, Math.max(0, -startOffsetSec)),
+    preRollSec: clamp(-startOffsetSec, 0, durationSec),
     envelope: createEnvelope(levelTrace, startOffsetSec, durationSec),
   };
 }

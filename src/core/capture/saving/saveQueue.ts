@@ -76,7 +76,12 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
     for (let retryCount = 0; ; retryCount++) {
       try {
         return await mutex.runExclusive(() =>
-          applyForegroundTimeout({ clock, appVisibility }, `The save of capture ${capture.id}`, timeoutMs, attempt(retryCount)),
+          applyForegroundTimeout(
+            { clock, appVisibility },
+            `The save of capture ${capture.id}`,
+            timeoutMs,
+            attempt(retryCount),
+          ),
         );
       } catch (error) {
         const delayMs = RETRY_DELAYS_MS[retryCount];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clamp } from '../../clamp';
 
 /** The assumed time from the camera call to the first frame, until a clip has measured it. */
 export const DEFAULT_START_LATENCY_SEC = 0.3;
@@ -41,5 +42,5 @@ export function getStartLatencySec(timing: VideoTiming, videoDurationSec: number
 export function getTriggerPositionSec(timing: AudioTiming, fileDurationSec: number): number {
   const maxPositionSec = -timing.startCallOffsetSec;
   if (timing.endOffsetSec === null) return maxPositionSec;
-  return Math.max(0, Math.min(fileDurationSec - timing.endOffsetSec, maxPositionSec));
+  return clamp(fileDurationSec - timing.endOffsetSec, 0, maxPositionSec);
 }

@@ -10,7 +10,7 @@ import type { CaptureRequest } from './captureRequest';
 import type { SessionLog } from './sessionLog';
 
 /** A sound-triggered photo keeps the pre-roll and this much sound after the capture's start. */
-export const PHOTO_SOUND_SEC = 2;
+const PHOTO_SOUND_SEC = 2;
 /** The longest delay that a timer accepts, about 24 days. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 

@@ -39,7 +39,12 @@ export async function exportLibrary(
   for (const { entry } of exportedRecordings) recordings.set(entry.recording.id, entry);
 
   const tagChanges = await findChanges(previousManifest.tags, mergedManifest.tags, transfer);
-  const sessionChanges = await findChanges(previousManifest.sessions, mergedManifest.sessions, transfer, isSessionVisible);
+  const sessionChanges = await findChanges(
+    previousManifest.sessions,
+    mergedManifest.sessions,
+    transfer,
+    isSessionVisible,
+  );
   const recordingCounts = createChangeCounts();
   let needsManifest = [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
     ({ length }) => length > 0,

@@ -115,7 +115,11 @@ export async function importLibrary(
   } = await readManifests(directories, transfer);
   const [damagedManifest] = damagedManifests;
   const { manifest: previous } = await readLibraryManifest(destination, transfer);
-  const merged = await mergeManifests(await addRowsWithMissingFiles(destination, previous, exported, transfer), exported, transfer);
+  const merged = await mergeManifests(
+    await addRowsWithMissingFiles(destination, previous, exported, transfer),
+    exported,
+    transfer,
+  );
   const entries: ImportEntry[] = [...exported.recordings.keys()]
     .map((id) => merged.recordings.get(id)!)
     .sort((a, b) => compareNewestFirst(a.recording, b.recording))

@@ -77,7 +77,9 @@ export async function importRecordings(
     if (row.kind === 'audio' || row.thumbnailPath === null) return row;
 
     const isThumbnailCopied = await importPath(row.thumbnailPath).catch(ignoreFileProblem);
-    return isThumbnailCopied === null && !existedBeforeImport(row.thumbnailPath) ? { ...row, thumbnailPath: null } : row;
+    return isThumbnailCopied === null && !existedBeforeImport(row.thumbnailPath)
+      ? { ...row, thumbnailPath: null }
+      : row;
   }
 
   async function importBatch(batch: readonly ImportEntry[]): Promise<Recording[]> {

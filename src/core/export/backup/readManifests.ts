@@ -86,7 +86,8 @@ export async function readManifests(
     result.manifest = await mergeManifests(result.manifest, parsedManifest.manifest, transfer);
     result.rejectedEntries = result.rejectedEntries.concat(parsedManifest.rejectedEntries);
     result.sizeBytes += sizeBytes;
-    if (parsedManifest.damageCause !== null) result.damagedManifests.push({ fileName, cause: parsedManifest.damageCause });
+    if (parsedManifest.damageCause !== null)
+      result.damagedManifests.push({ fileName, cause: parsedManifest.damageCause });
     if (parsedManifest.damageCause !== null || parsedManifest.rejectedEntries.length > 0) {
       result.salvagedSha256s.push(sha256);
     } else {

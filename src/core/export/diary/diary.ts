@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import type { Tag } from '../../library/tag';
 import type { Night } from '../../sessions/nights';
 import { getNoiseTotals, type NoiseTotals } from '../../sessions/noiseTotals';
@@ -29,11 +30,7 @@ export interface Diary {
 }
 
 function groupByNight(reports: readonly SessionReport[]): Night[] {
-  const reportsByNightIndex = new Map<number, SessionReport[]>();
-  for (const report of reports) {
-    const nightIndex = getSessionNightIndex(report.session);
-    reportsByNightIndex.set(nightIndex, [...(reportsByNightIndex.get(nightIndex) ?? []), report]);
-  }
+  const reportsByNightIndex = groupBy(reports, ({ session }) => getSessionNightIndex(session));
   return [...reportsByNightIndex]
     .map(([nightIndex, nightReports]) => ({ nightIndex, reports: nightReports, totals: getNoiseTotals(nightReports) }))
     .sort((a, b) => a.nightIndex - b.nightIndex);

@@ -44,7 +44,9 @@ export function describeNoiseBreakdown({ reports, totals }: Diary, formatter: Da
 
   const sentences = [`${nightHoursText} of it between ${startText} and ${endText}.`];
   if (typeTotals.some(({ type }) => type !== null)) {
-    sentences.push(`${typeTotals.map((total) => `${getTypeName(total)} ${formatTypeTime(total.noiseMs)}`).join(', ')}.`);
+    sentences.push(
+      `${typeTotals.map((total) => `${getTypeName(total)} ${formatTypeTime(total.noiseMs)}`).join(', ')}.`,
+    );
   }
   if (addedNoiseMs > 0) {
     sentences.push(`${formatDurationMs(addedNoiseMs)} of the total was added by the author, not counted by the app.`);

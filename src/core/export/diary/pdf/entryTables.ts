@@ -101,7 +101,12 @@ function createClipsCell({ clips }: DiaryEntry): Cell {
   return { cell: formatClipLabels(clips) || NO_VALUE };
 }
 
-function layOutTextField(title: string, value: string, widthPt: number, table: Table): { cell: Cell; details: Block[] } {
+function layOutTextField(
+  title: string,
+  value: string,
+  widthPt: number,
+  table: Table,
+): { cell: Cell; details: Block[] } {
   const text = value.trim().replace(/\s+/g, ' ');
   return createCellBlock({ cell: text }, widthPt - SIZES_PT.columnGap).heightPt <= MAX_TEXT_FIELD_HEIGHT_PT
     ? { cell: { cell: text }, details: [] }
