@@ -56,6 +56,28 @@ function decimateSamples(samples: Float32Array, factor: number): Float32Array {
   return output;
 }
 
+function applyWindow(samples: Float32Array, weights: readonly number[], output: number[]): void {
+  const sampleCount = weights.length;
+  for (let index = 0; index < sampleCount; index++) output[index] = samples[index]! * weights[index]!;
+}
+
+/** Returns the power between each two `edgeBins`. `spectrum` holds the real and the imaginary part of each bin. */
+function sumBins(spectrum: readonly number[], edgeBins: readonly number[], powerScale: number): number[] {
+  const bandCount = edgeBins.length - 1;
+  const bandPowers = new Array<number>(bandCount);
+  for (let band = 0; band < bandCount; band++) {
+    const endIndex = 2 * edgeBins[band + 1]!;
+    let power = 0;
+    for (let index = 2 * edgeBins[band]!; index < endIndex; index += 2) {
+      const real = spectrum[index]!;
+      const imaginary = spectrum[index + 1]!;
+      power += real * real + imaginary * imaginary;
+    }
+    bandPowers[band] = power * powerScale;
+  }
+  return bandPowers;
+}
+
 export function createBandAnalyzer(
   sampleRateHz: number,
   { analysisRateHz, frameDurationSec, hopDurationSec, bandEdgesHz } = MEL_RESOLUTION,
@@ -72,7 +94,6 @@ export function createBandAnalyzer(
   const edgeBins = bandEdgesHz
     .map((frequencyHz) => Math.round((frequencyHz / rateHz) * fft.size))
     .filter((bin) => bin <= fft.size / 2);
-  const bandCount = edgeBins.length - 1;
   const hannWindow = Array.from(
     { length: frameLength },
     (_, index) => Math.sin((Math.PI * (index + 0.5)) / frameLength) ** 2,
@@ -90,24 +111,13 @@ export function createBandAnalyzer(
   }
 
   function measureFrame(samples: Float32Array): number[] {
-    for (let index = 0; index < frameLength; index++) frame[index] = samples[index]! * hannWindow[index]!;
+    applyWindow(samples, hannWindow, frame);
     fft.realTransform(spectrum, frame);
-    const bandPowers: number[] = [];
-    for (let band = 0; band < bandCount; band++) {
-      const endBin = edgeBins[band + 1]!;
-      let power = 0;
-      for (let bin = edgeBins[band]!; bin < endBin; bin++) {
-        const real = spectrum[2 * bin]!;
-        const imaginary = spectrum[2 * bin + 1]!;
-        power += real * real + imaginary * imaginary;
-      }
-      bandPowers[band] = power * powerScale;
-    }
-    return bandPowers;
+    return sumBins(spectrum, edgeBins, powerScale);
   }
 
   return {
-    bandCount,
+    bandCount: edgeBins.length - 1,
     measureFrames(samples) {
       appendSamples(decimateSamples(samples, decimationFactor));
       const frames: number[][] = [];

@@ -31,15 +31,17 @@ export function convertPowerToDb(power: number): number {
 }
 
 export function sumPowers(powers: BandPowers): number {
+  const bandCount = powers.length;
   let sum = 0;
-  for (let band = 0; band < powers.length; band++) sum += powers[band]!;
+  for (let band = 0; band < bandCount; band++) sum += powers[band]!;
   return sum;
 }
 
 /** Weights the bands as the ear does, so that rumble counts for little. */
 export function sumAWeightedPowers(powers: BandPowers): number {
+  const bandCount = powers.length;
   let sum = 0;
-  for (let band = 0; band < powers.length; band++) sum += powers[band]! * A_WEIGHTS[band]!;
+  for (let band = 0; band < bandCount; band++) sum += powers[band]! * A_WEIGHTS[band]!;
   return sum;
 }
 
