@@ -12,6 +12,8 @@ interface Resolution {
   analysisRateHz: number;
   frameDurationSec: number;
   hopDurationSec: number;
+  /** Silence before the first sample, which sets where in a buffer the frames end. */
+  paddingSec: number;
   /** The lower edge of each band, followed by the upper edge of the last. */
   bandEdgesHz: readonly number[];
 }
@@ -21,14 +23,16 @@ const MEL_RESOLUTION: Resolution = {
   analysisRateHz: 16_000,
   frameDurationSec: 0.032,
   hopDurationSec: HOP_DURATION_SEC,
+  paddingSec: 0,
   bandEdgesHz: BAND_EDGES_HZ,
 };
 
-/** Bands narrow enough to separate notes: one FFT bin of 7.8 Hz each, from 31 to 900 Hz. One frame per buffer. */
+/** Bands narrow enough to separate notes: one FFT bin of 7.8 Hz each, from 31 to 900 Hz. A frame ends with each buffer. */
 export const FINE_RESOLUTION: Resolution = {
   analysisRateHz: 2000,
   frameDurationSec: 0.128,
   hopDurationSec: 0.1,
+  paddingSec: 0.028,
   bandEdgesHz: Array.from({ length: 112 }, (_, index) => 31.25 + 7.8125 * index),
 };
 
@@ -80,7 +84,7 @@ function sumBins(spectrum: readonly number[], edgeBins: readonly number[], power
 
 export function createBandAnalyzer(
   sampleRateHz: number,
-  { analysisRateHz, frameDurationSec, hopDurationSec, bandEdgesHz } = MEL_RESOLUTION,
+  { analysisRateHz, frameDurationSec, hopDurationSec, paddingSec, bandEdgesHz } = MEL_RESOLUTION,
 ): BandAnalyzer {
   if (sampleRateHz < MIN_SAMPLE_RATE_HZ) {
     throw new RangeError(`sampleRateHz must be at least ${MIN_SAMPLE_RATE_HZ}, received ${sampleRateHz}`);
@@ -101,7 +105,7 @@ export function createBandAnalyzer(
   const powerScale = 2 / (fft.size * hannWindow.reduce((sum, weight) => sum + weight * weight, 0));
   const frame = new Array<number>(fft.size).fill(0);
   const spectrum: number[] = fft.createComplexArray();
-  let pendingSamples = new Float32Array(0);
+  let pendingSamples = new Float32Array(Math.round(rateHz * paddingSec));
 
   function appendSamples(samples: Float32Array): void {
     const joinedSamples = new Float32Array(pendingSamples.length + samples.length);

@@ -21,14 +21,15 @@ function computeMeanProduct(stepsDb: readonly number[], firstLag: number, second
   return sum / COMPARED_BUFFER_COUNT;
 }
 
-function isPeriodic(stepsDb: readonly number[]): boolean {
+/** Returns the RMS of `stepsDb` if they form a beat, else `null`. */
+function measureBeatStepDb(stepsDb: readonly number[]): number | null {
   const meanSquare = computeMeanProduct(stepsDb, 0, 0);
-  if (meanSquare < MIN_STEP_DB ** 2) return false;
+  if (meanSquare < MIN_STEP_DB ** 2) return null;
   for (let lag = MIN_LAG_BUFFER_COUNT; lag <= MAX_LAG_BUFFER_COUNT; lag++) {
     const variance = (meanSquare + computeMeanProduct(stepsDb, lag, lag)) / 2;
-    if (computeMeanProduct(stepsDb, 0, lag) >= MIN_CORRELATION * variance) return true;
+    if (computeMeanProduct(stepsDb, 0, lag) >= MIN_CORRELATION * variance) return Math.sqrt(meanSquare);
   }
-  return false;
+  return null;
 }
 
 /**
@@ -38,16 +39,16 @@ function isPeriodic(stepsDb: readonly number[]): boolean {
 export function createBeatDetector(): (finePowers: BandPowers) => boolean {
   const stepsDb: number[] = [];
   let previousLevelDb: number | undefined;
-  let hasBeat = false;
+  let beatStepDb: number | null = null;
   return (finePowers) => {
     const levelDb = convertPowerToDb(sumPowers(finePowers.slice(0, BASS_BAND_COUNT)));
     const stepDb = levelDb - (previousLevelDb ?? levelDb);
     stepsDb.push(stepDb);
     previousLevelDb = levelDb;
     if (stepsDb.length === MAX_LAG_BUFFER_COUNT + COMPARED_BUFFER_COUNT) {
-      hasBeat = isPeriodic(stepsDb);
+      beatStepDb = measureBeatStepDb(stepsDb);
       stepsDb.splice(0, UPDATE_BUFFER_COUNT);
     }
-    return hasBeat && stepDb >= MIN_STEP_DB;
+    return beatStepDb !== null && stepDb >= beatStepDb;
   };
 }

@@ -180,6 +180,10 @@ describe('a microphone', () => {
     expect(replaySignal((timeSec) => distortSample(room(timeSec), timeSec), 0, 15).soundCount).toBe(0);
   });
 
+  test('that does not fade in fires on a soft sound 2 s after the start', () => {
+    expect(replaySignal(createRoom(limitSignal(createTone(8, 500), 2, 2.4)), 0, 5).soundCount).toBe(1);
+  });
+
   test('with a noise gate fires on each sound, also a soft one after a loud one', () => {
     const sounds = [35, 35, 20].map((levelDb, index) =>
       limitSignal(createTone(levelDb, 500), 5 + 8 * index, 6.5 + 8 * index),

@@ -11,8 +11,9 @@ const BLOCK_BUFFER_COUNT = convertSecToBufferCount(4);
 const BLOCK_COUNT = 5;
 /** Of two middle blocks, this selects the lower. */
 const MEDIAN_QUANTILE = 0.49;
-/** A series of notes starts at this excess, which wind and machines stay below, and lasts down to the second. */
-const START_EXCESS_DB = 0.72;
+/** A series of notes starts when the median block reaches this excess. That of wind and machines stays below it. */
+const NOTE_EXCESS_DB = 0.72;
+/** It continues down to this median, while any of the blocks still reaches `NOTE_EXCESS_DB`. */
 const CONTINUE_EXCESS_DB = 0.33;
 
 /**
@@ -42,7 +43,8 @@ function createExcessMeter(): (finePowers: BandPowers, totalPower: number) => nu
       const excessDb = risesDb[band]! - minRiseDb;
       if (excessDb > 0) weightedSum += excessDb * finePowers[band]!;
     }
-    return weightedSum / totalPower;
+    // A mean of few buffers is uncertain, so the first rises of a stream count for less.
+    return (weightedSum / totalPower) * (meanBufferCount / MEAN_BUFFER_COUNT);
   };
 }
 
@@ -60,9 +62,11 @@ export function createNoteDetector(): (finePowers: BandPowers, totalPower: numbe
     block.excessDb += excessDb / BLOCK_BUFFER_COUNT;
     if (++block.bufferCount === BLOCK_BUFFER_COUNT) {
       blockExcessesDb.addValue(block.excessDb);
-      isSeries = blockExcessesDb.getQuantile(MEDIAN_QUANTILE)! >= (isSeries ? CONTINUE_EXCESS_DB : START_EXCESS_DB);
+      const medianDb = blockExcessesDb.getQuantile(MEDIAN_QUANTILE)!;
+      const canContinue = medianDb >= CONTINUE_EXCESS_DB && blockExcessesDb.getQuantile(1)! >= NOTE_EXCESS_DB;
+      isSeries = isSeries ? canContinue : medianDb >= NOTE_EXCESS_DB;
       block = { bufferCount: 0, excessDb: 0 };
     }
-    return isSeries && excessDb >= START_EXCESS_DB;
+    return isSeries && excessDb >= NOTE_EXCESS_DB;
   };
 }

@@ -1,7 +1,8 @@
 import { ASSUMED_BACKGROUND_DB, createBackgroundModel } from './background';
-import { sumPowers, type BandPowers } from './bands';
+import { MIN_POWER, sumPowers, type BandPowers } from './bands';
 import { createBeatDetector } from './beatDetector';
 import { convertSecToBufferCount } from './bufferCount';
+import { createFadeInDetector } from './fadeInDetector';
 import { getThresholdDb } from './meterScale';
 import { createNoteDetector } from './noteDetector';
 import { createNoveltyDetector } from './noveltyDetector';
@@ -18,8 +19,7 @@ const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = 
 };
 /** Nothing is detected in this many buffers at the start of the stream. */
 const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
-/** The microphone may fade in during this many buffers of signal. Only a sound of `FADE_IN_LEVEL_DB` counts in them. */
-const FADE_IN_BUFFER_COUNT = convertSecToBufferCount(4);
+/** While the microphone may be fading in, only a sound of this level counts. */
 const FADE_IN_LEVEL_DB = ASSUMED_BACKGROUND_DB + getThresholdDb('medium');
 /** Loud ticks have a beat and a pitch too. Music keeps at least this share of its power in the tick filter. */
 const MIN_MUSIC_SHARE = 0.5;
@@ -28,7 +28,7 @@ export interface BufferSpectra {
   frames: readonly BandPowers[];
   /** The mean of `frames`. */
   powers: BandPowers;
-  /** At `FINE_RESOLUTION`. `undefined` if no such frame ended in the buffer, as in the first of a stream. */
+  /** At `FINE_RESOLUTION`. `undefined` if no such frame ended in the buffer, as in a short final one. */
   finePowers: BandPowers | undefined;
 }
 
@@ -61,13 +61,13 @@ export function scoreDetection({ riseDb, novelty, variation }: Detection, sensit
 export function createSoundDetector(bandCount: number): SoundDetector {
   const tickFilter = createTickFilter();
   const noveltyDetector = createNoveltyDetector(bandCount);
+  const detectFadeIn = createFadeInDetector();
   const detectBeat = createBeatDetector();
   const detectNote = createNoteDetector();
   const advanceWindow = createSpectrumWindow(bandCount);
   const backgroundModel = createBackgroundModel(bandCount);
   let window: SpectrumStatistics | undefined;
   let bufferCount = 0;
-  let signalBufferCount = 0;
   let buffersSinceSilence = Infinity;
 
   const isReady = (): boolean => bufferCount > LEARNING_BUFFER_COUNT;
@@ -82,7 +82,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
   function detectMusic({ powers, finePowers }: BufferSpectra, powersWithoutTicks: BandPowers): boolean {
     if (!finePowers) return false;
-    const totalPower = Math.max(sumPowers(powers), sumPowers(finePowers));
+    const totalPower = Math.max(MIN_POWER, sumPowers(powers), sumPowers(finePowers));
     const hasBeat = detectBeat(finePowers);
     const hasNote = detectNote(finePowers, totalPower);
     return (hasBeat || hasNote) && sumPowers(powersWithoutTicks) >= MIN_MUSIC_SHARE * totalPower;
@@ -91,7 +91,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
   function detectSound(powers: BandPowers, isMusic: boolean): Detection {
     const levelsDb = measureLevelsDb(powers);
     const novelty = measureNovelty(powers, levelsDb);
-    const isFadeIn = signalBufferCount <= FADE_IN_BUFFER_COUNT && levelsDb.unweighted < FADE_IN_LEVEL_DB;
+    const isFadeIn = detectFadeIn(levelsDb.unweighted) && levelsDb.unweighted < FADE_IN_LEVEL_DB;
     if (!isReady() || isFadeIn) return NO_DETECTION;
 
     const background = backgroundModel.getBackground();
@@ -111,7 +111,6 @@ export function createSoundDetector(bandCount: number): SoundDetector {
     getBackgroundPowers: () => backgroundModel.getBackground().powers,
     processSignal(spectra) {
       bufferCount++;
-      signalBufferCount++;
       buffersSinceSilence++;
       const powers = tickFilter.removeTicks(spectra.frames, spectra.powers);
       const isMusic = detectMusic(spectra, powers);
