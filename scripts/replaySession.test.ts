@@ -38,7 +38,7 @@ test.each([8000, 16_000, 44_100])('reports the clip and the noise time of a soun
   });
 });
 
-test('does not hear a tone above the Nyquist frequency of the microphone buffers', async () => {
+test('does not detect a tone above the Nyquist frequency of the microphone buffers', async () => {
   const { path } = await writeInput(32_000, 12_000);
 
   expect(await replaySession(path)).toEqual({ clips: [], noiseSec: 0 });

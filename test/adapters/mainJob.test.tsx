@@ -86,7 +86,7 @@ beforeEach(async () => {
 
 afterEach(() => expect(app.phone.loggedErrors).toEqual([]));
 
-test('an armed phone saves a clip that contains the sound it heard', async () => {
+test('an armed phone saves a clip that contains the triggering sound', async () => {
   await triggerRecording();
   await app.advanceBy(6000);
 

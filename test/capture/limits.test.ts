@@ -128,7 +128,7 @@ describe('storage', () => {
     expect(await app.requestStart('record')).toBe('storage');
   });
 
-  test('a long recording is saved while there is still room for its copy', async () => {
+  test('a long recording is saved while there is still free space for its copy', async () => {
     const app = await launchRecordingApp({ settings: { lengthMode: 'continuous' } }, MINUTE_MS);
 
     app.phone.files.disk.freeSpaceBytes = 130 * MEGABYTE;

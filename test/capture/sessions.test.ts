@@ -109,7 +109,7 @@ describe('after a process kill', () => {
     expect(incidents).toMatchObject([{ recordings: [{ trigger: 'sound' }] }]);
   });
 
-  test('arming again acknowledges the stop for good', async () => {
+  test('arming again acknowledges the stop permanently', async () => {
     const app = await relaunchApp((await launchArmedApp()).phone);
 
     await app.armTrigger();
@@ -119,7 +119,7 @@ describe('after a process kill', () => {
   });
 });
 
-test('a session counts a capture whose save failed for good', async () => {
+test('a session counts a capture whose save failed on every attempt', async () => {
   const app = await launchArmedApp();
   failStorage(app.phone, 'writeBytes');
 

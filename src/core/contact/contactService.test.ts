@@ -76,7 +76,7 @@ test('a retry after a restart repeats the idempotency key', async () => {
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
-test('a request without an answer counts as not sent if the phone was offline', async () => {
+test('a request without a response counts as not sent if the phone was offline', async () => {
   const { phone, contact } = createContactWithDraft({ message: 'Hello' });
   phone.device.adapters.isOnline.setState(false);
   phone.contactClient.result = 'unconfirmed';

@@ -4,7 +4,7 @@ import type { LocatedRecording } from '../library/recording';
 import { createProjection, type ViewPoint, type ViewSize } from './projection';
 
 /** Recordings closer than this on screen share a pin, which bounds the number of pins by the size of the view. */
-const PIN_SPACING = 64;
+const PIN_SPACING_PT = 64;
 
 export interface Pin extends Coordinates, ViewPoint {
   /** The id of its first recording, whose position it has. */
@@ -18,8 +18,14 @@ export function createPins(recordings: readonly LocatedRecording[], bounds: MapB
   const pins: Pin[] = [];
   for (const recording of recordings) {
     const { x, y } = projectLocation(recording);
-    if (x < -PIN_SPACING || x > size.width + PIN_SPACING || y < -PIN_SPACING || y > size.height + PIN_SPACING) continue;
-    const nearbyPin = pins.find((pin) => Math.abs(pin.x - x) < PIN_SPACING && Math.abs(pin.y - y) < PIN_SPACING);
+    if (
+      x < -PIN_SPACING_PT ||
+      x > size.width + PIN_SPACING_PT ||
+      y < -PIN_SPACING_PT ||
+      y > size.height + PIN_SPACING_PT
+    )
+      continue;
+    const nearbyPin = pins.find((pin) => Math.abs(pin.x - x) < PIN_SPACING_PT && Math.abs(pin.y - y) < PIN_SPACING_PT);
     if (nearbyPin) nearbyPin.recordings.push(recording);
     else pins.push({ id: recording.id, lat: recording.lat, lon: recording.lon, x, y, recordings: [recording] });
   }

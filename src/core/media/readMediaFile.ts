@@ -47,19 +47,19 @@ async function parseFile<Parsed, Result>(
   files: FileTree,
   path: string,
   parseInput: (input: Input) => Promise<Parsed>,
-  callback: (parsed: Parsed, sizeBytes: number) => Result | Promise<Result>,
+  callback: (parsedMedia: Parsed, sizeBytes: number) => Result | Promise<Result>,
 ): Promise<Result> {
   const reader = await files.openReader(path);
   const readErrors: unknown[] = [];
   const input = createInput(reader, path, (error) => readErrors.push(error));
 
   try {
-    const parsed = await parseInput(input).catch((cause: unknown) => {
+    const parsedMedia = await parseInput(input).catch((cause: unknown) => {
       // mediabunny has no error class for a damaged file, so a parse error is any error that no read caused.
       if (readErrors.length > 0) throw readErrors[0];
       throw new UnreadableMediaError(path, 'the file is not a valid MOV, MP4, M4A, WAV or AAC file', { cause });
     });
-    return await callback(parsed, reader.sizeBytes);
+    return await callback(parsedMedia, reader.sizeBytes);
   } finally {
     input.dispose();
     await reader.close();

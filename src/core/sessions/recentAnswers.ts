@@ -9,14 +9,14 @@ export function listRecentAnswers(
   field: AnswerField,
   defaultAnswers: readonly string[],
 ): string[] {
-  const editTimesByAnswer = new Map<string, number>();
+  const editTimesByValue = new Map<string, number>();
   for (const { incidents } of sessions) {
     for (const incident of incidents.filter((candidate) => candidate[field] !== '')) {
-      const editedAtMs = Math.max(incident.updatedAtMs[field] ?? 0, editTimesByAnswer.get(incident[field]) ?? 0);
-      editTimesByAnswer.set(incident[field], editedAtMs);
+      const editedAtMs = Math.max(incident.updatedAtMs[field] ?? 0, editTimesByValue.get(incident[field]) ?? 0);
+      editTimesByValue.set(incident[field], editedAtMs);
     }
   }
-  const usedAnswers = [...editTimesByAnswer].sort((a, b) => b[1] - a[1]).map(([answer]) => answer);
-  const usedKeys = new Set(usedAnswers.map(foldCase));
-  return [...usedAnswers, ...defaultAnswers.filter((answer) => !usedKeys.has(foldCase(answer)))];
+  const usedValues = [...editTimesByValue].sort((a, b) => b[1] - a[1]).map(([answer]) => answer);
+  const usedKeys = new Set(usedValues.map(foldCase));
+  return [...usedValues, ...defaultAnswers.filter((answer) => !usedKeys.has(foldCase(answer)))];
 }

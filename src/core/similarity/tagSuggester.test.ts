@@ -57,7 +57,7 @@ test('suggests nothing for a recording that has a tag', async () => {
   expect(await suggestTags(createExamples(3, DOG, 'dog'), [createRow(DOG, ['loud'])])).toEqual([null]);
 });
 
-test.each([1, 10])('suggests nothing from a tag on unlike sounds, with %d of each', async (count) => {
+test.each([1, 10])('suggests nothing from a tag on dissimilar sounds, with %d of each', async (count) => {
   const examples = [DOG, DOOR, MUSIC].flatMap((sourceIndex) => createExamples(count, sourceIndex, 'council'));
 
   expect(await suggestForEachSource(examples)).toEqual([null, null, null]);
@@ -81,7 +81,7 @@ test('learns each source of a tag that has hundreds of examples', async () => {
   expect(await suggestForEachSource(examples)).toEqual(['neighbour', 'neighbour', null]);
 });
 
-test('keeps a frequent source when 100 newer unlike sounds have the same tag', async () => {
+test('keeps a frequent source when 100 newer dissimilar sounds have the same tag', async () => {
   const dissimilarExamples = Array.from({ length: 100 }, (_, index) => createRow(MUSIC + index, ['noise']));
 
   expect(await suggestForEachSource([...dissimilarExamples, ...createExamples(30, DOG, 'noise')])).toEqual([

@@ -19,9 +19,9 @@ class OscillatorNode {
     this.context.playingOscillators.add(this);
   }
 
-  stop(whenSec: number) {
+  stop(stopTimeSec: number) {
     if (!this.context.playingOscillators.has(this)) throw new Error('Cannot call stop without calling start first');
-    this.stopSec = whenSec;
+    this.stopSec = stopTimeSec;
   }
 }
 
