@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../core/clamp';
 import type { IntegerRange } from '../core/settings/settings';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
@@ -24,7 +25,7 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
   const { colors, colorScheme } = useTheme();
 
   function stepValue(direction: number): void {
-    onChange(Math.min(range.max, Math.max(range.min, value + direction)));
+    onChange(clamp(value + direction, range.min, range.max));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { clamp } from '../core/clamp';
 import { getPlaybackPath, type Recording } from '../core/library/recording';
 import { findLoudestRecording, findRecordingAt, getRecordingPeriod } from '../core/sessions/incidentRecordings';
 import type { IncidentChanges } from '../core/sessions/incidentService';
@@ -54,7 +55,7 @@ export function useIncidentActions(session: Session): IncidentActions {
   }
 
   function openMoment(incident: IncidentReport, epochMs: number): void {
-    const momentMs = Math.min(incident.endMs, Math.max(incident.startMs, epochMs));
+    const momentMs = clamp(epochMs, incident.startMs, incident.endMs);
     const recording = findRecordingAt(session, incident.recordings, momentMs);
     if (recording) openDetail(recording, incident.recordings, { startSec: findStartSec(recording, momentMs) });
     else openIncident(incident);

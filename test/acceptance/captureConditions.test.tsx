@@ -5,7 +5,7 @@ import { SETTLE_MS } from '../harness/testPhone';
 import { makeBriefSound, SOUND_MODE } from './captureSteps';
 import { backgroundAndResume, getButton, openArmedCapture, openCapture, openScreen } from './steps';
 
-describe('a session that cannot hear or record', () => {
+describe('a session with a gap or a restriction', () => {
   test.each<[string, string, (phone: AppPhone) => unknown]>([
     ['Paused', 'Another app has the microphone', (phone) => phone.microphone.beginInterruption()],
     ['Paused', 'The microphone is not responding', (phone) => phone.microphone.stallInput('noBuffers', Infinity)],

@@ -76,7 +76,7 @@ describe('while the library loads', () => {
     return renderApp(phone);
   }
 
-  test('Capture shows its picture and its meter', async () => {
+  test('Capture shows its camera preview and its meter', async () => {
     const app = await launchWithStalledLibrary();
 
     expect(app.phone.camera.getConfiguration()).not.toBeNull();

@@ -36,7 +36,7 @@ describe('suggestions', () => {
     expect(getRow('21:04')).not.toHaveTextContent(/Sounds like/);
   });
 
-  test('can each be heard in the review', async () => {
+  test('can each be played in the review', async () => {
     const app = await openScreen(BARKS, 'Library', BANNER_LABEL, 'Play Today, 21:05');
 
     expect(app.phone.views.getPlayer()).toMatchObject({ uri: expect.stringMatching(/b\.wav$/), isPlaying: true });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../core/clamp';
 import type { ChartTick } from '../../core/sessions/chartAxis';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -25,7 +26,7 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
     const text = formatter.formatAxisTime(minuteOfDay);
     const labelWidth = text.length * CHARACTER_WIDTH * fontScale;
     const centeredLeft = fraction * width - labelWidth / 2;
-    const left = Math.max(-MAX_OVERHANG, Math.min(width + MAX_OVERHANG - labelWidth, centeredLeft));
+    const left = clamp(centeredLeft, -MAX_OVERHANG, width + MAX_OVERHANG - labelWidth);
     return { fraction, text, left, labelWidth };
   });
   const hasOverlap = labels.some(

@@ -5,7 +5,7 @@ import { getDurationMs } from '../../core/sessions/period';
 import { createPeriodInput, resolvePeriodInput } from '../../core/sessions/periodInput';
 import { getSessionTime, type Session } from '../../core/sessions/session';
 import { DAY_MS, MINUTE_MS } from '../../core/time/units';
-import { getDeviceTime, type ZonedTime } from '../../core/time/zonedTime';
+import { getDeviceTime, getMinuteOfDay, type ZonedTime } from '../../core/time/zonedTime';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useOpenAddedIncident } from '../../hooks/useOpenAddedIncident';
 import { useServices } from '../../hooks/useServices';
@@ -83,7 +83,7 @@ export function AddIncidentSheet({ session, onClose }: AddIncidentSheetProps): R
             mode="time"
             wallClockMs={input.dayIndex * DAY_MS + input[field] * MINUTE_MS}
             valueLabel={formatter.formatMinuteOfDay(input[field])}
-            onChange={(wallClockMs) => setInput({ ...input, [field]: Math.floor((wallClockMs % DAY_MS) / MINUTE_MS) })}
+            onChange={(wallClockMs) => setInput({ ...input, [field]: getMinuteOfDay(wallClockMs) })}
           />
         ))}
         <Row label="Length" value={formatDurationMs(getDurationMs(period))} />

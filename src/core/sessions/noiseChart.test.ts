@@ -70,7 +70,7 @@ describe('createSessionChart', () => {
     expect(bars.slice(0, 3).map(({ state }) => state)).toEqual(['quiet', 'unheard', 'quiet']);
   });
 
-  test('a session of length 0 has only unheard bars', () => {
+  test('a session of length 0 has only gap bars', () => {
     const { bars } = createChart(parsePeriod('2027-01-07T22:20Z', 0));
 
     expect(new Set(bars.map(({ state }) => state))).toEqual(new Set(['unheard']));
@@ -122,7 +122,7 @@ describe('createLevelBars', () => {
     expect(bars.map(({ isTriggered }) => isTriggered)).toEqual([true, false, false]);
   });
 
-  test('marks a bar in a gap as unheard', () => {
+  test('a bar in a gap has no listened time', () => {
     expect(bars.map(({ isHeard }) => isHeard)).toEqual([true, true, false]);
   });
 });

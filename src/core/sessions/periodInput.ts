@@ -1,6 +1,13 @@
 import { maxBy } from '../maxBy';
 import { DAY_MS, MINUTE_MS } from '../time/units';
-import { getDeviceTime, getLocalDayIndex, getWallClockMs, listOccurrencesMs, type ZonedTime } from '../time/zonedTime';
+import {
+  getDeviceTime,
+  getLocalDayIndex,
+  getMinuteOfDay,
+  getWallClockMs,
+  listOccurrencesMs,
+  type ZonedTime,
+} from '../time/zonedTime';
 import { getDistanceMs, getOverlapMs, type Period } from './period';
 import { getSessionTime, type Session } from './session';
 
@@ -11,15 +18,11 @@ export interface PeriodInput {
   endMinuteOfDay: number;
 }
 
-function getMinuteOfDay(time: ZonedTime): number {
-  return Math.floor((getWallClockMs(time) % DAY_MS) / MINUTE_MS);
-}
-
 export function createPeriodInput(start: ZonedTime, end: ZonedTime): PeriodInput {
   return {
     dayIndex: getLocalDayIndex(start),
-    startMinuteOfDay: getMinuteOfDay(start),
-    endMinuteOfDay: getMinuteOfDay(end),
+    startMinuteOfDay: getMinuteOfDay(getWallClockMs(start)),
+    endMinuteOfDay: getMinuteOfDay(getWallClockMs(end)),
   };
 }
 

@@ -45,3 +45,8 @@ export function listOccurrencesMs(wallClockMs: number, getTime: (epochMs: number
 export function getLocalDayIndex(time: ZonedTime): number {
   return Math.floor(getWallClockMs(time) / DAY_MS);
 }
+
+/** The whole minutes since midnight of a `getWallClockMs` value. */
+export function getMinuteOfDay(wallClockMs: number): number {
+  return Math.floor((wallClockMs % DAY_MS) / MINUTE_MS);
+}

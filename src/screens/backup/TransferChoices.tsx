@@ -14,6 +14,7 @@ import { getRemainingCount, type EditionLimits, type QuotaCounts } from '../../c
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
 import { formatBytes, formatCount } from '../../core/format/quantities';
 import { sumSizeBytes } from '../../core/library/recording';
+import { useIsCaptureActive } from '../../hooks/useCaptureSettings';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -58,7 +59,7 @@ export function TransferChoices(): ReactElement {
   const sessionCount = useStore(sessions.store, (state) => state.sessions.length);
   const capacityText = describeRemainingCapacity(editionLimits, useStore(quota));
   // On Android, hashing a file blocks the native calls of a capture.
-  const isListening = useStore(capture.store, ({ phase }) => phase !== 'idle');
+  const isListening = useIsCaptureActive();
   if (!isLoaded) return <LoadingView label="Opening your library" />;
 
   const isEmpty = recordings.length + sessionCount === 0;

@@ -4,6 +4,7 @@ import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory'
 import { MAX_MANIFEST_SIZE_BYTES } from '../../core/export/backup/readManifests';
 import type { ManifestDamage, Omission, OmissionReason, TransferFailure } from '../../core/export/backup/outcome';
 import { formatBytes, formatCount, formatInteger } from '../../core/format/quantities';
+import { groupBy } from '../../core/groupBy';
 import type { Recording } from '../../core/library/recording';
 
 const MAX_LISTED_SUBJECT_COUNT = 3;
@@ -122,8 +123,7 @@ export function describeOmissions(
   omissions: readonly Omission[],
   getTitle: (recording: Recording) => string,
 ): { label: string; value: string; description: string }[] {
-  return [...new Set(omissions.map(({ reason }) => reason))].map((reason) => {
-    const matches = omissions.filter((omission) => omission.reason === reason);
+  return [...groupBy(omissions, ({ reason }) => reason)].map(([reason, matches]) => {
     const { label, noun, hint } = OMISSION_TEXTS[reason];
     const lines = [reason !== 'liteLimit' && listSubjects(matches, getTitle), hint];
     return { label, value: formatCount(matches.length, noun), description: lines.filter(Boolean).join('\n') };

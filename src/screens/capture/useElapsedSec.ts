@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { startForegroundInterval } from '../../core/time/timers';
+import { SECOND_MS } from '../../core/time/units';
 import { useServices } from '../../hooks/useServices';
 
 const POLL_INTERVAL_MS = 250;
@@ -11,5 +12,5 @@ export function useElapsedSec(startMs: number): number {
     (listener: () => void) => startForegroundInterval({ clock, appVisibility }, POLL_INTERVAL_MS, listener),
     [clock, appVisibility],
   );
-  return useSyncExternalStore(subscribeToClock, () => Math.floor((clock.getMonotonicMs() - startMs) / 1000));
+  return useSyncExternalStore(subscribeToClock, () => Math.floor((clock.getMonotonicMs() - startMs) / SECOND_MS));
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_SHEET_PROPS, SheetGrabber } from '../../components/SheetParts';
 import { Touchable } from '../../components/Touchable';
+import { clamp } from '../../core/clamp';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -16,7 +17,7 @@ const HEADER_HEIGHT = TOUCH_TARGET_SIZE + SPACING.lg;
 /** Independent of the recording, so that the playback controls above the sheet never move. */
 export function useCollapsedSheetHeight(): number {
   const { systemFontScale, maxFontScale } = useTheme();
-  return COLLAPSED_PADDING_HEIGHT + COLLAPSED_TEXT_HEIGHT * Math.min(Math.max(1, systemFontScale), maxFontScale);
+  return COLLAPSED_PADDING_HEIGHT + COLLAPSED_TEXT_HEIGHT * clamp(systemFontScale, 1, maxFontScale);
 }
 
 interface DetailsSheetProps {

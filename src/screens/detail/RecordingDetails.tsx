@@ -22,7 +22,7 @@ export function RecordingDetails({ recording, isCompact, onAddTag, onNoteFocus }
   const { recordings } = useServices();
   return (
     <View style={isCompact ? styles.compactRows : styles.rows}>
-      {/* Above the suggestion, so that no chip moves under the finger when a tap on one removes the suggestion. */}
+      {/* Above the suggestion, so that the chips keep their position when a tap on one removes the suggestion. */}
       <TagChips recording={recording} isSingleLine={isCompact} onAddTag={onAddTag} />
       <SuggestionCard recordingId={recording.id} />
       <NoteField

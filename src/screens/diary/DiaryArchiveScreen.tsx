@@ -1,13 +1,11 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NoiseHeadline } from '../../components/incidents/NoiseHeadline';
-import { MessageView } from '../../components/MessageView';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressView } from '../../components/ProgressView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -21,7 +19,6 @@ import type { ArchiveRequest } from '../../core/export/diary/archiveWriter';
 import { createDiary } from '../../core/export/diary/diary';
 import { formatClipLabels } from '../../core/export/diary/diaryClip';
 import { formatBytes, formatCount } from '../../core/format/quantities';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCaptureActive } from '../../hooks/useCaptureSettings';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
@@ -30,10 +27,9 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SharedFile, TaskOptions } from '../../ports/media';
 import { ClipList } from './ClipList';
-import { useDiarySharing, type DiarySharing } from './useDiarySharing';
+import { useDiarySharing } from './useDiarySharing';
 
 const MAX_NAMED_CLIP_COUNT = 10;
-const PROGRESS_TITLE = 'Making the ZIP';
 const SELECTION_OPTIONS: Option<ClipOptions['selection']>[] = [
   { value: 'loudest', label: 'Loudest' },
   { value: 'all', label: 'All clips' },
@@ -50,29 +46,6 @@ function describeClipOptions({ selection, isSoundOnly }: ClipOptions): string {
   ].join(' ');
 }
 
-function ProgressView({ status, progressFraction, cancelSharing }: DiarySharing): ReactElement {
-  const isCancelling = status === 'cancelling';
-  useAnnouncement(PROGRESS_TITLE);
-  return (
-    <Screen
-      footer={
-        <Button
-          label={isCancelling ? 'Stopping…' : 'Cancel'}
-          variant="secondary"
-          isBusy={isCancelling}
-          onPress={cancelSharing}
-        />
-      }
-    >
-      <MessageView icon={FileArchive} title={PROGRESS_TITLE} description="Stay on this screen until it’s done.">
-        <View style={styles.progress}>
-          <ProgressBar label={PROGRESS_TITLE} fraction={progressFraction} />
-        </View>
-      </MessageView>
-    </Screen>
-  );
-}
-
 export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): ReactElement | null {
   const { scope, typeIds, options } = route.params;
   const services = useServices();
@@ -85,7 +58,18 @@ export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): Reac
   const clips = useMemo(() => (diary ? selectArchiveClips(diary, clipOptions) : []), [diary, clipOptions]);
   useGoBackWhen(diary === null);
   if (!diary) return null;
-  if (diarySharing.status !== 'idle') return <ProgressView {...diarySharing} />;
+  if (diarySharing.status !== 'idle') {
+    return (
+      <ProgressView
+        icon={FileArchive}
+        title="Making the ZIP"
+        description="Stay on this screen until it’s done."
+        fraction={diarySharing.progressFraction}
+        isCancelling={diarySharing.status === 'cancelling'}
+        onCancel={diarySharing.cancelSharing}
+      />
+    );
+  }
 
   async function createArchiveFile(request: ArchiveRequest, task: TaskOptions): Promise<SharedFile | null> {
     const outcome = await services.diary.createArchive(request, task);
@@ -141,5 +125,3 @@ export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ progress: { width: 260 } });

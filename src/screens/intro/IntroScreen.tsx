@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { clamp } from '../../core/clamp';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
@@ -70,7 +71,7 @@ export function IntroScreen(): ReactElement {
   const { Illustration, title, description, permission, permissionHint } = PAGES[pageIndex]!;
   const isLastPage = pageIndex === PAGES.length - 1;
   const { min, max } = ILLUSTRATION_HEIGHT_RANGE;
-  const portraitHeight = Math.max(min, Math.min(max, height - TEXT_AND_FOOTER_HEIGHT));
+  const portraitHeight = clamp(height - TEXT_AND_FOOTER_HEIGHT, min, max);
   useAnnouncement(title);
   useAndroidBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : null);
 

@@ -8,7 +8,8 @@ import { Row, SwitchRow } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { DIM_DELAY_SEC } from '../../core/capture/devices/screenDimmer';
 import { START_DELAY_MINUTES_RANGE } from '../../core/settings/settings';
-import { DAY_MS, MINUTE_MS } from '../../core/time/units';
+import { MINUTE_MS } from '../../core/time/units';
+import { getMinuteOfDay } from '../../core/time/zonedTime';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePermission } from '../../hooks/usePermission';
 import { useSettings } from '../../hooks/useSettings';
@@ -55,9 +56,7 @@ export function OvernightSection(): ReactElement {
               label="Time"
               wallClockMs={stopMinuteOfDay * MINUTE_MS}
               valueLabel={stopTimeText}
-              onChange={(wallClockMs) =>
-                updateSettings({ stopMinuteOfDay: Math.floor((wallClockMs % DAY_MS) / MINUTE_MS) })
-              }
+              onChange={(wallClockMs) => updateSettings({ stopMinuteOfDay: getMinuteOfDay(wallClockMs) })}
             />
           )}
         </Section>

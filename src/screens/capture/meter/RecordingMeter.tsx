@@ -5,6 +5,7 @@ import { Waveform } from '../../../components/Waveform';
 import { getMeterThreshold } from '../../../core/audio/trigger';
 import type { CaptureState } from '../../../core/capture/captureState';
 import { getTriggerConfig } from '../../../core/settings/settings';
+import { SECOND_MS } from '../../../core/time/units';
 import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -31,7 +32,7 @@ function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): Rea
   useEffect(() => {
     const peaks: number[] = [];
     function addReading({ endMs, meterLevel }: { endMs: number; meterLevel: number }): void {
-      const barIndex = Math.floor(((endMs - startMs) / 1000 / windowSec) * BAR_COUNT);
+      const barIndex = Math.floor(((endMs - startMs) / SECOND_MS / windowSec) * BAR_COUNT);
       if (barIndex >= 0) peaks[barIndex] = Math.max(peaks[barIndex] ?? 0, meterLevel);
     }
     capture.recentReadings.getState().forEach(addReading);
@@ -62,7 +63,7 @@ export function RecordingMeter({ state }: { state: CaptureState }): ReactElement
         </Text>
       </View>
       <LiveWaveform
-        startMs={phaseStartMs - preRollSec * 1000}
+        startMs={phaseStartMs - preRollSec * SECOND_MS}
         windowSec={settings.lengthMode === 'fixed' ? preRollSec + settings.lengthSec : SCROLLING_WINDOW_SEC}
         threshold={getMeterThreshold(getTriggerConfig(settings))}
       />
