@@ -20,7 +20,7 @@ function consumeSetup(): PreviewSetup | null {
 }
 
 /** Without the panel nothing generates a sound. If the browser refuses the microphone, the noise floor continues. */
-function enableMicrophoneUnlessSetUp(controls: PreviewControls, setup: PreviewSetup | null): void {
+function enableMicrophoneWithoutSetup(controls: PreviewControls, setup: PreviewSetup | null): void {
   if (setup) sessionStorage.setItem(HAS_SETUP_KEY, 'true');
   if (sessionStorage.getItem(HAS_SETUP_KEY)) return;
   controls.setComputerMicrophone(true).catch((error: unknown) => console.info('getUserMedia failed', error));
@@ -38,7 +38,7 @@ async function startPreview(): Promise<void> {
 
   const { adapters, controls } = await createPreview(setup);
   if (window.frameElement) document.body.classList.add('framed');
-  else enableMicrophoneUnlessSetUp(controls, setup);
+  else enableMicrophoneWithoutSetup(controls, setup);
   window.preview = controls;
   window.parent.dispatchEvent(new Event(PREVIEW_READY_EVENT));
   registerRootComponent(() => <App adapters={adapters} />);

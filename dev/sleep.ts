@@ -1,3 +1,3 @@
-export function sleepMs(delayMs: number): Promise<void> {
+export function waitForTimeout(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }

@@ -42,8 +42,8 @@ function readStoredLibrary(page: Page) {
   });
 }
 
-/** Exports the sample fortnight, and resolves with what the exporting app had stored. */
-async function exportFortnight(page: Page) {
+/** Exports the `fortnight` sample library, and resolves with what the exporting app had stored. */
+async function exportSampleLibrary(page: Page) {
   await openBackup(page, { state: { edition: 'full' }, sampleLibrary: 'fortnight' });
   await pressButton(page, 'Export library');
   await expectHeading(page, 'Library exported');
@@ -58,7 +58,7 @@ async function startSlowExport(page: Page) {
 }
 
 test('an export imported into an empty app gives equal rows and identical media', async ({ page }) => {
-  const expectedLibrary = await exportFortnight(page);
+  const expectedLibrary = await exportSampleLibrary(page);
   await openBackup(page, { state: { edition: 'full' } });
 
   await pressButton(page, 'Import library');
@@ -68,7 +68,7 @@ test('an export imported into an empty app gives equal rows and identical media'
 });
 
 test('an import says what it left out and why', async ({ page }) => {
-  const deletedPath = Object.keys(await exportFortnight(page)).find((key) => key.endsWith('.mp4'))!;
+  const deletedPath = Object.keys(await exportSampleLibrary(page)).find((key) => key.endsWith('.mp4'))!;
   await openBackup(page, { state: { edition: 'full' } });
   await page.evaluate(
     (path) => window.preview.pickedDirectory.deleteFile(`Sound Trigger library/${path}`),
@@ -82,7 +82,7 @@ test('an import says what it left out and why', async ({ page }) => {
 });
 
 test('an import into Lite stops at its limit, and Upgrade then leads to a new export', async ({ page }) => {
-  await exportFortnight(page);
+  await exportSampleLibrary(page);
   await openBackup(page, { state: { edition: 'lite' } });
 
   await pressButton(page, 'Import library');

@@ -49,7 +49,7 @@ function createBackgroundReadings(trigger: TriggerConfig, riseDb: number): Trigg
 }
 
 /** The user has tagged the start of each incident, so the rest get suggestions, and has not watched the latest night. */
-function createReview(
+function createUserEdits(
   { daysAgo }: SessionPlan,
   { subject, note = '', edits }: IncidentPlan,
   clipIndex: number,
@@ -114,7 +114,7 @@ export function simulateSession(plan: SessionPlan, sessionIndex: number, midnigh
         const triggerMs = nowMs + PRE_ROLL_SEC * SECOND_MS;
         const recording: Recording = {
           ...createSampleRecording(`${sessionId}-clip-${clips.length}`, template, readings, triggerMs),
-          ...createReview(plan, incident, clipCount++),
+          ...createUserEdits(plan, incident, clipCount++),
           ...(plan.coordinates && { ...plan.coordinates, accuracyM: 12 }),
           trigger: 'sound',
           triggerLevel: Math.round(readings.find(({ isTriggered }) => isTriggered)?.level ?? 0),

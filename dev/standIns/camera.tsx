@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { CAMERA_DIRECTORY, type Camera, type CameraConfiguration } from '../../src/ports/camera';
 import type { PreviewStore } from '../previewState';
-import { sleepMs } from '../sleep';
+import { waitForTimeout } from '../sleep';
 import type { BlobStore } from './blobStore';
 import { addVideoTrack, createMp4Output, finalizeMp4 } from './mp4Encoder';
 import { drawCoverImage, encodeJpeg, loadScene, setFrameSize, type SourceImage, type SceneName } from './images';
@@ -44,7 +44,7 @@ async function recordCanvas(canvas: HTMLCanvasElement, period: RecordingPeriod):
   await output.start();
   let frameMs = period.startMs;
   do {
-    await Promise.all([track.add((frameMs - period.startMs) / 1000), sleepMs(FRAME_INTERVAL_MS)]);
+    await Promise.all([track.add((frameMs - period.startMs) / 1000), waitForTimeout(FRAME_INTERVAL_MS)]);
     frameMs = performance.now();
   } while (period.stopMs === null);
   // The app derives the video's start from its end, so the file ends at the stop call even if frames were late.

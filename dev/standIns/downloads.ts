@@ -1,7 +1,7 @@
 import { getFileName } from '../../src/core/storage/paths';
 import type { Adapters } from '../../src/ports/adapters';
 import type { PreviewStore } from '../previewState';
-import { sleepMs } from '../sleep';
+import { waitForTimeout } from '../sleep';
 import type { BlobStore } from './blobStore';
 import { assertWritable, waitForDisk } from './storageFaults';
 
@@ -22,7 +22,7 @@ export function createDownloadAdapters(
     link.href = URL.createObjectURL(blob);
     link.download = blob.type === HTML_TYPE ? `${fileName}.html` : fileName;
     link.click();
-    await sleepMs(DOWNLOAD_INTERVAL_MS);
+    await waitForTimeout(DOWNLOAD_INTERVAL_MS);
     URL.revokeObjectURL(link.href);
   }
 

@@ -17,7 +17,7 @@ const GRAVITY_BY_ATTITUDE: Record<Attitude, Gravity> = {
 export interface DeviceInputs {
   permissions: Record<PermissionName, PermissionStatus>;
   /** The status with which a permission dialog resolves. */
-  permissionAnswer: PermissionStatus;
+  permissionResponse: PermissionStatus;
   attitude: Attitude;
   batteryStatus: BatteryStatus | null;
   lastKnownFix: LocationFix | null;
@@ -53,7 +53,7 @@ export function createPermissionStatuses(status: PermissionStatus): DeviceInputs
 
 const DEFAULT_INPUTS: DeviceInputs = {
   permissions: createPermissionStatuses('requestable'),
-  permissionAnswer: 'granted',
+  permissionResponse: 'granted',
   attitude: 'portrait',
   batteryStatus: { levelPercent: 80, isPluggedIn: true },
   lastKnownFix: null,
@@ -88,10 +88,10 @@ export function createSimulatedDevice(overrides: Partial<DeviceInputs> = {}): Si
       permissions: {
         getStatus: async (name) => inputs.getState().permissions[name],
         async requestPermission(name) {
-          const { permissions, permissionAnswer } = inputs.getState();
+          const { permissions, permissionResponse } = inputs.getState();
           if (permissions[name] !== 'requestable') return permissions[name];
-          inputs.setState({ permissions: { ...permissions, [name]: permissionAnswer } });
-          return permissionAnswer;
+          inputs.setState({ permissions: { ...permissions, [name]: permissionResponse } });
+          return permissionResponse;
         },
         openSystemSettings: async () =>
           outputs.setState((state) => ({ systemSettingsOpenCount: state.systemSettingsOpenCount + 1 })),

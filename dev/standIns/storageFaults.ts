@@ -1,5 +1,5 @@
 import type { PreviewStore } from '../previewState';
-import { sleepMs } from '../sleep';
+import { waitForTimeout } from '../sleep';
 
 const SLOW_OPERATION_MS = 250;
 
@@ -12,6 +12,6 @@ export function assertIndexReadable(store: PreviewStore): void {
 }
 
 export async function waitForDisk(store: PreviewStore): Promise<void> {
-  if (store.getState().storageFault === 'slowFiles') await sleepMs(SLOW_OPERATION_MS);
-  while (store.getState().storageFault === 'stalledFiles') await sleepMs(SLOW_OPERATION_MS);
+  if (store.getState().storageFault === 'slowFiles') await waitForTimeout(SLOW_OPERATION_MS);
+  while (store.getState().storageFault === 'stalledFiles') await waitForTimeout(SLOW_OPERATION_MS);
 }

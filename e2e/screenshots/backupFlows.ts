@@ -1,6 +1,6 @@
 import { EXPORT_DIRECTORY_NAME } from '../../src/core/export/backup/exportDirectory';
 import { openApp } from '../support/openApp';
-import { FORTNIGHT_SETUP, type Driver, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
 async function openBackup({ pressControl }: Driver): Promise<void> {
   await pressControl('Settings');
@@ -23,7 +23,7 @@ function truncateFile({ page }: Driver, directory: string, extension: string): P
 export const BACKUP_FLOWS: Flow[] = [
   {
     name: 'backup',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { page, pressControl, waitForText, setState, takeScreenshot } = driver;
       await openBackup(driver);

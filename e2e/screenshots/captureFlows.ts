@@ -1,7 +1,7 @@
 import type { PreviewState } from '../../dev/previewState';
 import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
 import { reloadApp } from '../support/openApp';
-import { FORTNIGHT_SETUP, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Flow } from './driver';
 
 /** Its amplitude rounds to 0 in a 32-bit sample. */
 const DIGITAL_SILENCE_LEVEL = -2000;
@@ -88,7 +88,7 @@ export const CAPTURE_FLOWS: Flow[] = [
   },
   {
     name: 'morning',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, waitForText, takeScreenshot }) {
       await page.evaluate(async (key) => {
         const { keyValueStore } = window.preview;

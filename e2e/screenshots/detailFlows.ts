@@ -1,4 +1,4 @@
-import { FORTNIGHT_SETUP, type Driver, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
 const DOGS_ROW = /^Video, .*Both dogs/;
 
@@ -13,7 +13,7 @@ export const DETAIL_FLOWS: Flow[] = [
   {
     name: 'detail',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, pressControl, takeScreenshot }) {
       await pressControl('Library');
       await pressControl(/^Video, .*dB/);
@@ -52,7 +52,7 @@ export const DETAIL_FLOWS: Flow[] = [
   },
   {
     name: 'detail-audio',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { page, pressControl, fillField, setState, waitForText, takeScreenshot } = driver;
       await openSearchResult(driver, 'Snoring');
@@ -95,7 +95,7 @@ export const DETAIL_FLOWS: Flow[] = [
   },
   {
     name: 'detail-photo',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       await openSearchResult(driver, 'gate');
       await driver.takeScreenshot('detail-photo');

@@ -1,4 +1,4 @@
-import { FORTNIGHT_SETUP, type Driver, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
 async function openDiary({ pressControl }: Driver): Promise<void> {
   await pressControl('Settings');
@@ -14,7 +14,7 @@ export const DIARY_FLOWS: Flow[] = [
   {
     name: 'diary',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { fillField, pressControl, takeScreenshot } = driver;
       await openDiary(driver);
@@ -33,7 +33,7 @@ export const DIARY_FLOWS: Flow[] = [
   },
   {
     name: 'diary-archive-states',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { page, pressControl, setState, takeScreenshot, waitForText } = driver;
       await pressControl('Library');
@@ -69,7 +69,7 @@ export const DIARY_FLOWS: Flow[] = [
   },
   {
     name: 'diary-listening',
-    setup: { ...FORTNIGHT_SETUP, settings: { mode: 'audio' } },
+    setup: { ...TWO_WEEK_SETUP, settings: { mode: 'audio' } },
     async runSteps(driver) {
       await driver.pressControl('Arm');
       await driver.waitForText(/^Armed/);

@@ -29,7 +29,7 @@ export interface Flow {
   runSteps: (driver: Driver) => Promise<void>;
 }
 
-export const FORTNIGHT_SETUP: PreviewSetup = { state: { edition: 'full' }, sampleLibrary: 'fortnight' };
+export const TWO_WEEK_SETUP: PreviewSetup = { state: { edition: 'full' }, sampleLibrary: 'fortnight' };
 
 export function createDriver(page: Page, outputDirectory: string, deviceName: string): Driver {
   return {

@@ -1,5 +1,5 @@
 import { clickControl } from '../support/clickControl';
-import { FORTNIGHT_SETUP, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Flow } from './driver';
 
 const VIDEO_ROW = /^Video, /;
 
@@ -7,7 +7,7 @@ export const LIBRARY_FLOWS: Flow[] = [
   {
     name: 'library',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
       await pressControl('Library');
       await waitForText('Unwatched');
@@ -36,7 +36,7 @@ export const LIBRARY_FLOWS: Flow[] = [
   },
   {
     name: 'library-filters',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ pressControl, fillField, takeScreenshot }) {
       await pressControl('Library');
       await pressControl('Sort');
@@ -88,7 +88,7 @@ export const LIBRARY_FLOWS: Flow[] = [
   },
   {
     name: 'library-leave-out',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
       for (const name of ['Library', 'Select', /^Select: .* night$/, 'Delete']) await pressControl(name);
       await page.evaluate(() => void Object.assign(window.preview.files, { deleteFile: undefined }));
@@ -147,7 +147,7 @@ export const LIBRARY_FLOWS: Flow[] = [
   },
   {
     name: 'map-offline',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ pressControl, setState, takeScreenshot }) {
       await setState({ isOnline: false });
       for (const name of ['Library', 'Select', 'Select all', 'Show on map']) await pressControl(name);

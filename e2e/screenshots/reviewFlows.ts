@@ -1,11 +1,11 @@
 import { clickControl } from '../support/clickControl';
-import { FORTNIGHT_SETUP, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Flow } from './driver';
 
 export const REVIEW_FLOWS: Flow[] = [
   {
     name: 'suggestions',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
       await pressControl('Library');
       await pressControl(/, review$/);
@@ -23,7 +23,7 @@ export const REVIEW_FLOWS: Flow[] = [
   {
     name: 'similar',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ pressControl, takeScreenshot }) {
       for (const name of ['Library', /^Sound, .*Sounds like/, 'Similar']) await pressControl(name);
       await takeScreenshot('similar');
@@ -71,7 +71,7 @@ export const REVIEW_FLOWS: Flow[] = [
   {
     name: 'space-used',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
       await pressControl('Settings');
       await pressControl(/^Space used/);

@@ -1,4 +1,4 @@
-import { FORTNIGHT_SETUP, type Driver, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
 const BACK_BUTTON = /back$/;
 
@@ -15,7 +15,7 @@ export const SESSION_FLOWS: Flow[] = [
   {
     name: 'sessions',
     isMain: true,
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { pressControl, takeScreenshot } = driver;
       await openSessions(driver);
@@ -33,7 +33,7 @@ export const SESSION_FLOWS: Flow[] = [
   },
   {
     name: 'session-playback',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { pressControl, takeScreenshot, waitForText } = driver;
       await openSessions(driver);
@@ -48,7 +48,7 @@ export const SESSION_FLOWS: Flow[] = [
   },
   {
     name: 'session-states',
-    setup: { ...FORTNIGHT_SETUP, settings: { triggerMode: 'level' } },
+    setup: { ...TWO_WEEK_SETUP, settings: { triggerMode: 'level' } },
     async runSteps(driver) {
       const { pressControl, takeScreenshot } = driver;
       await openSessions(driver);
@@ -81,7 +81,7 @@ export const SESSION_FLOWS: Flow[] = [
   },
   {
     name: 'incident-states',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
       const { page, fillField, pressControl, takeScreenshot } = driver;
       await openSessions(driver);

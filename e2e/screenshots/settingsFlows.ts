@@ -1,4 +1,4 @@
-import { FORTNIGHT_SETUP, type Flow } from './driver';
+import { TWO_WEEK_SETUP, type Flow } from './driver';
 
 const CONTACT_SERVER_URL = '/contact-server';
 const SHEET_ROWS = {
@@ -56,7 +56,7 @@ export const SETTINGS_FLOWS: Flow[] = [
   },
   {
     name: 'tags',
-    setup: FORTNIGHT_SETUP,
+    setup: TWO_WEEK_SETUP,
     async runSteps({ pressControl, fillField, takeScreenshot }) {
       await pressControl('Settings');
       await pressControl(/^Tags/);

@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import { LevelBars, type LevelBar } from './LevelBars';
 
-const MARK_SIZE = 88;
+const MARK_SIZE_PT = 88;
 
 function createBars(heightPercents: readonly number[]): LevelBar[] {
   return heightPercents.map((heightPercent) => ({ heightPercent, isHighlighted: false }));
@@ -22,13 +22,13 @@ export function BrandMark({ icon: Icon = Video }: { icon?: LucideIcon }): ReactE
   return (
     <View aria-hidden style={styles.mark}>
       <View style={styles.waveform}>
-        <LevelBars bars={LEFT_BARS} height={MARK_SIZE} alignment="center" />
+        <LevelBars bars={LEFT_BARS} height={MARK_SIZE_PT} alignment="center" />
       </View>
       <View style={styles.tile}>
         <Icon size={42} color={colors.onAccent} />
       </View>
       <View style={styles.waveform}>
-        <LevelBars bars={RIGHT_BARS} height={MARK_SIZE} alignment="center" />
+        <LevelBars bars={RIGHT_BARS} height={MARK_SIZE_PT} alignment="center" />
       </View>
     </View>
   );
@@ -38,8 +38,8 @@ const useStyles = createThemedStyles((colors) => ({
   mark: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.xs },
   waveform: { width: 84 },
   tile: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
+    width: MARK_SIZE_PT,
+    height: MARK_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 28,

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -78,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.fill },
   danger: { backgroundColor: MEDIA_COLORS.recording },
-  plain: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
+  plain: { minHeight: TOUCH_TARGET_SIZE_PT, paddingHorizontal: SPACING.md },
 }));

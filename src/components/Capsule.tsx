@@ -13,7 +13,7 @@ interface CapsuleProps {
   tone?: CapsuleTone;
 }
 
-/** A short status over a picture. */
+/** A short status over an image. */
 export function Capsule({ label, icon: Icon, tone = 'neutral' }: CapsuleProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = { neutral: MEDIA_COLORS.capsule, accent: colors.accent, recording: MEDIA_COLORS.recording }[

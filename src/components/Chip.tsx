@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tag } from '../core/library/tag';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { getTintColor, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { getTintColor, RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import type { Action } from './Button';
 import { TagDot } from './TagDot';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
   icon?: LucideIcon;
-  /** Leave it out for a chip that is a plain button. */
+  /** `undefined` gives the chip the role `button` instead of `checkbox`. */
   isSelected?: boolean;
   /** Gives the chip the tag's colour. */
   tag?: Tag;
@@ -55,8 +55,8 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: {
-    minHeight: TOUCH_TARGET_SIZE,
-    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
+    minWidth: TOUCH_TARGET_SIZE_PT,
     flexShrink: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,

@@ -40,7 +40,7 @@ function DayRow({ label, dayIndex, onChange }: DayRowProps): ReactElement {
 }
 
 interface DayRangePickerProps {
-  /** Of night indexes. */
+  /** Both ends are night indexes. */
   range: DayRange;
   /** Shown after Today. */
   extraPresets?: readonly DayRangePreset[];

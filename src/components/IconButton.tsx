@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { MEDIA_COLORS, RADIUS, TOUCH_TARGET_SIZE, type ColorName } from '../theme/tokens';
+import { MEDIA_COLORS, RADIUS, TOUCH_TARGET_SIZE_PT, type ColorName } from '../theme/tokens';
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps extends Action {
   icon: LucideIcon;
   color?: ColorName;
-  /** Draws a white icon on a dark circle, for use over a picture. */
+  /** Draws a white icon on a dark circle, for use over an image. */
   isOverMedia?: boolean;
   isDisabled?: boolean;
 }
@@ -36,6 +36,6 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  button: { width: TOUCH_TARGET_SIZE_PT, height: TOUCH_TARGET_SIZE_PT, alignItems: 'center', justifyContent: 'center' },
   overMedia: { borderRadius: RADIUS.capsule, backgroundColor: MEDIA_COLORS.capsule },
 });

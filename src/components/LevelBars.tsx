@@ -5,7 +5,7 @@ import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useTheme } from '../theme/ThemeProvider';
 
 const BAR_WIDTH_FRACTION = 0.55;
-const MAX_BAR_WIDTH = 10;
+const MAX_BAR_WIDTH_PT = 10;
 
 export interface LevelBar {
   /** From 0 to 100. */
@@ -43,7 +43,7 @@ export function LevelBars({
   const { colors } = useTheme();
   const [{ width }, handleLayout] = useLayoutSize();
   const pitch = width / Math.max(1, bars.length);
-  const barWidth = Math.min(pitch * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+  const barWidth = Math.min(pitch * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH_PT);
 
   const pathsByColor = new Map<string, string>();
   bars.forEach((bar, index) => {

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: TOUCH_TARGET_SIZE,
-    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
+    minWidth: TOUCH_TARGET_SIZE_PT,
   },
 });

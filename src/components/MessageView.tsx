@@ -16,7 +16,7 @@ interface MessageViewProps {
   children?: ReactNode;
 }
 
-/** Fills the space of missing content with what happened and what to do next. */
+/** An empty or error state, centred in place of the content. */
 export function MessageView({
   title,
   description,
@@ -26,12 +26,12 @@ export function MessageView({
 }: MessageViewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  // In landscape the picture would push the next step out of view.
-  const hasPicture = !useIsLandscape();
+  // In landscape `illustration` or `icon` would push `children` out of view.
+  const showsIllustration = !useIsLandscape();
   return (
     <View style={styles.container}>
-      {hasPicture && illustration}
-      {hasPicture && Icon && (
+      {showsIllustration && illustration}
+      {showsIllustration && Icon && (
         <View style={styles.iconTile}>
           <Icon size={32} strokeWidth={1.75} color={colors.accentText} />
         </View>

@@ -14,7 +14,10 @@ export function useHasMicrophone(): boolean {
   return usePermission('microphone').isGranted && !isPaused;
 }
 
-/** Says why nothing is heard. Renders nothing while the microphone delivers a signal. */
+/**
+ * A banner for a missing microphone permission or an open `gap`. Renders nothing while the microphone delivers a
+ * signal.
+ */
 export function MicrophoneProblem(): ReactElement | null {
   const { capture } = useServices();
   const { isGranted, grantAction } = usePermission('microphone');

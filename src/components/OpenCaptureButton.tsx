@@ -3,7 +3,7 @@ import { useCaptureSettings } from '../hooks/useCaptureSettings';
 import { useAppNavigation } from '../navigation/routes';
 import { Button } from './Button';
 
-/** Leads from an empty state to Capture. */
+/** Navigates from an empty state to Capture. */
 export function OpenCaptureButton(): ReactElement {
   const navigation = useAppNavigation();
   const label = useCaptureSettings().mode === 'audio' ? 'Open recorder' : 'Open camera';

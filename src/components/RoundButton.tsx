@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { RADIUS, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
 
@@ -31,8 +31,8 @@ export function RoundButton({
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
+    width: TOUCH_TARGET_SIZE_PT,
+    height: TOUCH_TARGET_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.capsule,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/ThemeProvider';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -53,11 +53,16 @@ export function SegmentedControl<Value>({ options, value, onChange }: OptionsPro
   );
 }
 
-const SEGMENT_INSET = 3;
+const SEGMENT_INSET_PT = 3;
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.fill },
-  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: SEGMENT_INSET },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control - SEGMENT_INSET },
+  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE_PT, padding: SEGMENT_INSET_PT },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control - SEGMENT_INSET_PT,
+  },
   selectedSegment: { backgroundColor: colors.raisedFill },
 }));

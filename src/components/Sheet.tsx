@@ -8,7 +8,7 @@ import { useContentInsets } from '../hooks/useContentInsets';
 import { useFeedback, type DialogOptions } from '../hooks/useFeedback';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
-import { MAX_CONTENT_WIDTH, MEDIA_COLORS, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH_PT, MEDIA_COLORS, SPACING } from '../theme/tokens';
 import { doubleTapGuard } from './doubleTapGuard';
 import { FeedbackLayer } from './feedback/FeedbackLayer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
@@ -138,6 +138,6 @@ export function Sheet(props: SheetProps): ReactElement {
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: MEDIA_COLORS.backdrop },
   window: { flex: 1, alignItems: 'center' },
-  container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, pointerEvents: 'box-none' },
+  container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH_PT, pointerEvents: 'box-none' },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { SheetGrabber } from './SheetParts';
 import { Text } from './Text';
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
     marginTop: SPACING.xs,
     marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../theme/tokens';
 
 const SLIDE_DURATION_MS = 250;
-const DRAG_THRESHOLD = 10;
+const DRAG_THRESHOLD_PT = 10;
 
 /** Replaces the library's background, which screen readers announce as an adjustable "Bottom Sheet". */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -24,8 +24,8 @@ export const COMMON_SHEET_PROPS = {
   accessibilityRole: null,
   accessibilityLabel: null,
   // Leaves a horizontal drag to a slider or a row of chips.
-  activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-  failOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+  activeOffsetY: [-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT],
+  failOffsetX: [-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT],
   animationConfigs: { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) },
   backgroundComponent: SheetBackground,
 } satisfies Partial<BottomSheetProps>;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '../core/clamp';
 import type { IntegerRange } from '../core/settings/settings';
 import { useTheme } from '../theme/ThemeProvider';
-import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { getAdjustableProps } from './adjustableProps';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   },
   controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
   track: { flex: 1 },
-  slider: { height: TOUCH_TARGET_SIZE },
+  slider: { height: TOUCH_TARGET_SIZE_PT },
 });

@@ -8,7 +8,7 @@ export interface Statistic {
   value: string;
 }
 
-/** A line of large figures, each above its label. */
+/** A row of `statistics`, each with its `value` above its `label`. */
 export function Statistics({
   statistics,
   isCentered,

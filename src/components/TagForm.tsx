@@ -13,7 +13,7 @@ import {
 } from '../core/library/tag';
 import { useFeedback } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useServices';
-import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { TextField } from './TextField';
@@ -47,7 +47,7 @@ function ColorPicker({ value, onChange }: { value: TagColor; onChange: (color: T
 }
 
 interface TagFormProps {
-  /** Leave it out to add a tag. */
+  /** The tag to edit. `undefined` adds a new one. */
   tag?: Tag;
   /** Called whenever the user changes the name or the colour. */
   onEdit?: () => void;
@@ -114,6 +114,11 @@ export function TagForm({ tag, onEdit, onSave }: TagFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   colors: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.sm },
-  colorTarget: { width: '25%', height: TOUCH_TARGET_SIZE + SPACING.xs, alignItems: 'center', justifyContent: 'center' },
+  colorTarget: {
+    width: '25%',
+    height: TOUCH_TARGET_SIZE_PT + SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   swatch: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
 });

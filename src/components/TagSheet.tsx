@@ -4,7 +4,7 @@ import { Sheet } from './Sheet';
 import { TagForm } from './TagForm';
 
 interface TagSheetProps {
-  /** Leave it out to add a tag. */
+  /** The tag to edit. `undefined` adds a new one. */
   tag?: Tag;
   /** Called with the stored tag, before `onClose`. */
   onSave?: (tag: Tag) => void;

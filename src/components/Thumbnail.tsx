@@ -14,7 +14,7 @@ import { getTintColor, MEDIA_COLORS, RADIUS } from '../theme/tokens';
 
 export const KIND_ICONS: Record<RecordingKind, LucideIcon> = { video: Video, photo: ImageIcon, audio: AudioLines };
 
-const DEFAULT_SIZE = 44;
+const DEFAULT_SIZE_PT = 44;
 const ICON_SIZE_FRACTION = 0.45;
 
 interface ThumbnailProps {
@@ -36,7 +36,7 @@ export function Thumbnail({
   tag,
   emptyIcon,
   badgeIcon: BadgeIcon,
-  size = DEFAULT_SIZE,
+  size = DEFAULT_SIZE_PT,
   style,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();

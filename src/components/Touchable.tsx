@@ -12,7 +12,7 @@ const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.4;
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   /** By default a double tap presses twice, unless the first tap changes `label`. With this it presses once. */
   ignoresSecondTap?: boolean;

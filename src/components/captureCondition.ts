@@ -11,7 +11,7 @@ import type { CaptureState } from '../core/capture/captureState';
 import { LITE_MAX_AUDIO_COUNT } from '../core/edition';
 import type { Restriction } from '../core/sessions/session';
 
-/** Why the app does not hear, or does not record as its settings say. */
+/** The `reason` of a gap in the input, or of a restriction on recording. */
 export type CaptureCondition = AudioGap['reason'] | Restriction['reason'];
 
 /** `title` names the cause, and `description` what follows from it. */
@@ -54,7 +54,7 @@ export const CONDITION_TEXTS: Record<CaptureCondition, { icon: LucideIcon; title
   },
 };
 
-/** A gap comes first, because no restriction matters while nothing is heard. */
+/** `gap` takes precedence, because `restriction` has no effect without input. */
 export function findCaptureCondition({ gap, restriction }: CaptureState): CaptureCondition | null {
   return gap?.reason ?? restriction;
 }

@@ -1,6 +1,6 @@
 export const DOUBLE_TAP_INTERVAL_MS = 500;
-/** In points. About half a touch target, so that quick taps on neighbouring controls are separate taps. */
-const DOUBLE_TAP_RADIUS = 24;
+/** About half a touch target, so that quick taps on neighbouring controls are separate taps. */
+const DOUBLE_TAP_RADIUS_PT = 24;
 
 interface TouchStart {
   pageX: number;
@@ -9,7 +9,7 @@ interface TouchStart {
   timestamp: number;
 }
 
-/** Keeps the second tap of a double tap from acting on a control that the first tap put under the finger. */
+/** Keeps the second tap of a double tap from acting on a control that the first tap rendered at the touch position. */
 export interface DoubleTapGuard {
   /** Takes the start of every touch, also of one that hits no control. */
   addTouch(touch: TouchStart): void;
@@ -29,7 +29,7 @@ export function createDoubleTapGuard(): DoubleTapGuard {
       isRepeatedTap =
         firstTap !== null &&
         timestamp - firstTap.timestamp < DOUBLE_TAP_INTERVAL_MS &&
-        Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_RADIUS;
+        Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_RADIUS_PT;
       if (!isRepeatedTap) firstTap = { pageX, pageY, timestamp };
     },
     acceptPress(repeatKey) {
@@ -42,5 +42,5 @@ export function createDoubleTapGuard(): DoubleTapGuard {
   };
 }
 
-/** The guard of the phone's one touch screen. `App` feeds it. */
+/** The app's one instance. `App` calls its `addTouch`. */
 export const doubleTapGuard = createDoubleTapGuard();

@@ -27,13 +27,13 @@ export type RecordingActions = Record<'share' | 'saveToPhotos' | 'findSimilar' |
 export interface DeletionOptions {
   onDelete?: () => void;
   /** Whether deleting the last recording of an incident offers to exclude the incident. Defaults to true. */
-  offersLeaveOut?: boolean;
+  promptsForExclusion?: boolean;
 }
 
 /** The toolbar actions of the lists and of Detail. Each keeps the `selection` that it had when it was pressed. */
 export function useRecordingActions(
   selection: readonly Recording[],
-  { onDelete, offersLeaveOut = true }: DeletionOptions = {},
+  { onDelete, promptsForExclusion = true }: DeletionOptions = {},
 ): RecordingActions {
   const { adapters, editionLimits, incidents, recordings, sharing } = useServices();
   const navigation = useAppNavigation();
@@ -102,7 +102,7 @@ export function useRecordingActions(
     }
   }
 
-  async function offerLeaveOut(keys: readonly IncidentKey[]): Promise<void> {
+  async function promptForExclusion(keys: readonly IncidentKey[]): Promise<void> {
     const isSingle = keys.length === 1;
     const isConfirmed = await feedback.showDialog({
       icon: EyeOff,
@@ -141,8 +141,11 @@ export function useRecordingActions(
         message: `The files of ${formatCount(failed.length, 'deleted recording')} could not be removed. Sound Trigger tries again the next time it starts.`,
       });
     }
-    if (offersLeaveOut && emptiedIncidentKeys.length > 0) {
-      feedback.reportFailure(offerLeaveOut(emptiedIncidentKeys), 'Nothing was left out. Try again from the report.');
+    if (promptsForExclusion && emptiedIncidentKeys.length > 0) {
+      feedback.reportFailure(
+        promptForExclusion(emptiedIncidentKeys),
+        'Nothing was left out. Try again from the report.',
+      );
     }
   }
 

@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set, Android's back gesture calls it instead of leaving the screen. The last one set wins. */
+/**
+ * While `onBack` is set, Android's back gesture calls it instead of leaving the screen. The latest handler takes
+ * precedence.
+ */
 export function useAndroidBack(onBack: (() => void) | null): void {
   const isEnabled = Platform.OS === 'android' && onBack !== null;
   const handleBack = useEffectEvent(() => {

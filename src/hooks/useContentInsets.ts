@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH_PT, SPACING } from '../theme/tokens';
 
 export interface ContentInsets {
   paddingHorizontal: number;
@@ -8,7 +8,7 @@ export interface ContentInsets {
 }
 
 /** Padding that clears the safe area and centres content of at most `maxWidth`. */
-export function useContentInsets(maxWidth = MAX_CONTENT_WIDTH): ContentInsets {
+export function useContentInsets(maxWidth = MAX_CONTENT_WIDTH_PT): ContentInsets {
   const { width } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   return {

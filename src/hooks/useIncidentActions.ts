@@ -9,15 +9,15 @@ import { useAppNavigation } from '../navigation/routes';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
 
-/** Playback starts this long before the moment that the user asked for. */
-const LEAD_SEC = 2;
+/** Playback starts this long before the requested `epochMs`. */
+const PLAYBACK_LEAD_IN_SEC = 2;
 
 export interface IncidentActions {
   openIncident(incident: IncidentReport): void;
   /** Previous and Next in Detail then move through `recordings` only. */
   openRecording(recording: Recording, recordings: readonly Recording[]): void;
   /** Opens the incident's recording at or nearest to `epochMs`. Without recordings it opens the incident. */
-  openMoment(incident: IncidentReport, epochMs: number): void;
+  openRecordingAt(incident: IncidentReport, epochMs: number): void;
   /** Opens the recording that contains the incident's peak. Without one it opens the incident. */
   openPeak(incident: IncidentReport): void;
   playAll(recordings: readonly Recording[]): void;
@@ -26,7 +26,7 @@ export interface IncidentActions {
   editIncident(incident: IncidentReport, changes: IncidentChanges): void;
 }
 
-export function isPlayable(recording: Recording): boolean {
+export function hasPlaybackFile(recording: Recording): boolean {
   return getPlaybackPath(recording) !== null;
 }
 
@@ -51,30 +51,32 @@ export function useIncidentActions(session: Session): IncidentActions {
   /** `undefined` if `recording` does not cover `epochMs`. */
   function findStartSec(recording: Recording, epochMs: number): number | undefined {
     const { startMs, endMs } = getRecordingPeriod(recording, session);
-    return startMs <= epochMs && epochMs <= endMs ? Math.max(0, (epochMs - startMs) / SECOND_MS - LEAD_SEC) : undefined;
+    return startMs <= epochMs && epochMs <= endMs
+      ? Math.max(0, (epochMs - startMs) / SECOND_MS - PLAYBACK_LEAD_IN_SEC)
+      : undefined;
   }
 
-  function openMoment(incident: IncidentReport, epochMs: number): void {
-    const momentMs = clamp(epochMs, incident.startMs, incident.endMs);
-    const recording = findRecordingAt(session, incident.recordings, momentMs);
-    if (recording) openDetail(recording, incident.recordings, { startSec: findStartSec(recording, momentMs) });
+  function openRecordingAt(incident: IncidentReport, epochMs: number): void {
+    const clampedMs = clamp(epochMs, incident.startMs, incident.endMs);
+    const recording = findRecordingAt(session, incident.recordings, clampedMs);
+    if (recording) openDetail(recording, incident.recordings, { startSec: findStartSec(recording, clampedMs) });
     else openIncident(incident);
   }
 
   return {
     openIncident,
-    openMoment,
+    openRecordingAt,
     openRecording: (recording, recordings) => openDetail(recording, recordings),
     openPeak(incident) {
       const peakMs = incident.peak?.epochMs ?? incident.startMs;
       const isRecorded = incident.recordings.some((recording) => findStartSec(recording, peakMs) !== undefined);
-      if (isRecorded) openMoment(incident, peakMs);
+      if (isRecorded) openRecordingAt(incident, peakMs);
       else openIncident(incident);
     },
-    playAll: (recordings) => openDetail(recordings.find(isPlayable), recordings, { autoPlay: 'all' }),
+    playAll: (recordings) => openDetail(recordings.find(hasPlaybackFile), recordings, { autoPlay: 'all' }),
     playHighlights(incidents) {
       const loudestRecordings = incidents.flatMap(
-        ({ recordings }) => findLoudestRecording(recordings.filter(isPlayable)) ?? [],
+        ({ recordings }) => findLoudestRecording(recordings.filter(hasPlaybackFile)) ?? [],
       );
       openDetail(loudestRecordings[0], [...new Set(loudestRecordings)], { autoPlay: 'highlights' });
     },

@@ -63,9 +63,9 @@ export function getTintColor(hexColor: string): string {
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 18, sheet: 26, capsule: 999 };
-export const TOUCH_TARGET_SIZE = 44;
+export const TOUCH_TARGET_SIZE_PT = 44;
 /** Keeps lines readable in landscape. */
-export const MAX_CONTENT_WIDTH = 620;
+export const MAX_CONTENT_WIDTH_PT = 620;
 export const TRANSITION_MS = 200;
 
 /** An equal share of a row. With `flex: 1`, Yoga would keep a view's portrait height as its basis after a rotation. */

@@ -94,11 +94,11 @@ describe('note', () => {
     ['going back without a blur', (app) => app.goBack()],
     ['moving to the next recording without a blur', (app) => app.press('Next recording')],
     ['backgrounding without a blur', (app) => app.performAction(() => app.phone.setVisibility('background'))],
-  ])('is saved to its own recording on %s', async (_, leaveNote) => {
+  ])('is saved to its own recording on %s', async (_, finishEditing) => {
     const app = await openDetail({}, { recordings: THREE_VIDEOS });
     await app.enterText('Note', 'Fox again');
 
-    await leaveNote(app);
+    await finishEditing(app);
 
     const annotatedRecordings = (await app.loadStoredRecordings()).filter(({ note }) => note !== '');
     expect(annotatedRecordings).toMatchObject([{ id: 'shown', note: 'Fox again' }]);

@@ -41,7 +41,7 @@ describe('intro', () => {
   });
 
   test('refusing every permission still leads to Capture and its Library', async () => {
-    const app = await completeIntro({ permissionAnswer: 'denied' });
+    const app = await completeIntro({ permissionResponse: 'denied' });
 
     await app.press('Library');
 
@@ -49,7 +49,7 @@ describe('intro', () => {
   });
 
   test('permissions granted later in system settings take effect on return', async () => {
-    const app = await completeIntro({ permissionAnswer: 'denied' });
+    const app = await completeIntro({ permissionResponse: 'denied' });
 
     app.phone.setPermissions({ camera: 'granted', microphone: 'granted' });
     await backgroundAndResume(app);
@@ -59,9 +59,9 @@ describe('intro', () => {
   });
 
   test('Capture asks again after a refusal that the system lets it repeat', async () => {
-    const app = await completeIntro({ permissionAnswer: 'requestable' });
+    const app = await completeIntro({ permissionResponse: 'requestable' });
 
-    app.phone.device.inputs.setState({ permissionAnswer: 'granted' });
+    app.phone.device.inputs.setState({ permissionResponse: 'granted' });
     await app.press('Allow camera');
     await app.press('Allow microphone');
 

@@ -67,10 +67,10 @@ describe('offline', () => {
   test.each<[string, (app: RenderedApp) => Promise<void>]>([
     ['without a connection', (app) => setOnline(app, false)],
     ['when tiles do not load', (app) => app.performAction(app.phone.views.getMap().onLoadError)],
-  ])('%s the pins still work, under "Map unavailable offline"', async (_, loseTiles) => {
+  ])('%s the pins still work, under "Map unavailable offline"', async (_, disableTiles) => {
     const app = await openMap();
 
-    await loseTiles(app);
+    await disableTiles(app);
 
     expect(screen.getByText('Map unavailable offline')).toBeOnTheScreen();
     await app.press('Pin, 1 recording');

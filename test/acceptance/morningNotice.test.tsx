@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/core/time/units';
 import { captureSound, openArmedCapture, openCapture, openScreen } from './steps';
 
-const UNSEEN_NIGHT = {
+const UNACKNOWLEDGED_NIGHT = {
   sessions: [
     {
       stopReason: 'stopTime' as const,
@@ -13,7 +13,7 @@ const UNSEEN_NIGHT = {
 };
 
 test('Capture offers the report of a night that ended as planned', async () => {
-  const app = await openCapture(UNSEEN_NIGHT);
+  const app = await openCapture(UNACKNOWLEDGED_NIGHT);
   expect(screen.getByText(/^Listened for 8 h/)).toBeOnTheScreen();
 
   await app.press('See the report');
@@ -22,7 +22,7 @@ test('Capture offers the report of a night that ended as planned', async () => {
 });
 
 test('the offer does not return once the report has been opened', async () => {
-  const app = await openScreen(UNSEEN_NIGHT, 'See the report');
+  const app = await openScreen(UNACKNOWLEDGED_NIGHT, 'See the report');
 
   await app.restartApp();
 

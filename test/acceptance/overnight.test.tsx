@@ -109,11 +109,11 @@ describe('a session that ends without the user', () => {
 
   test.each(Object.entries(STOPS))(
     'by %s says when and why, at full brightness',
-    async (_, [reasonText, causeStop]) => {
+    async (_, [reasonText, stopSession]) => {
       const app = await openArmedCapture({ edition: 'lite', recordings: FOUR_VIDEOS });
       await app.press('Dim the screen');
 
-      await causeStop(app);
+      await stopSession(app);
       await app.advanceBy(SETTLE_MS);
 
       expect(screen.getByText(/Stopped listening at 22:0\d/)).toBeOnTheScreen();

@@ -284,11 +284,11 @@ describe.each(['ios', 'android'] as const)('during a Sound session on %s', (plat
   test.each<[string, (app: RenderedApp) => Promise<void>]>([
     ['locking the phone', (app) => app.performAction(() => app.phone.setVisibility('background'))],
     ['going back', (app) => app.press('Back')],
-  ])('%s during playback resumes listening', async (_, leavePlayer) => {
+  ])('%s during playback resumes listening', async (_, interruptPlayback) => {
     const app = await openDetailWhileListening();
     await app.press('Play');
 
-    await leavePlayer(app);
+    await interruptPlayback(app);
 
     expect(await countRecordedSounds(app)).toBe(1);
   });

@@ -58,7 +58,7 @@ export function getDetailParameters() {
   return screen.UNSAFE_getByType(DetailScreen).props.route.params;
 }
 
-/** The large figure of a report or an incident, with the line under it. */
+/** The headline value of a report or an incident, with the line under it. */
 export function getHeadline(): string {
   return screen.getByLabelText(/^[\w ]+ of noise\. /).props['aria-label'];
 }

@@ -34,8 +34,8 @@ describe('the Sessions tab', () => {
   });
 
   test('a night with several sessions lets the user choose one', async () => {
-    const workingDay = { startMs: Date.parse('2027-01-07T09:00Z'), isStopAcknowledged: true };
-    const app = await openScreen({ sessions: [NOISY_SESSION, workingDay] }, 'Library', 'Sessions', /^Thu 7, /);
+    const daytimeSession = { startMs: Date.parse('2027-01-07T09:00Z'), isStopAcknowledged: true };
+    const app = await openScreen({ sessions: [NOISY_SESSION, daytimeSession] }, 'Library', 'Sessions', /^Thu 7, /);
 
     await app.press(/^Thursday daytime/);
 

@@ -46,7 +46,7 @@ describe('in Idle', () => {
 describe('armed', () => {
   test('the first Arm explains the notification permission, whose refusal blocks nothing', async () => {
     const permissions = { notifications: 'requestable' } as const;
-    const app = await openScreen({ ...SOUND_MODE, permissions, deviceInputs: { permissionAnswer: 'denied' } }, 'Arm');
+    const app = await openScreen({ ...SOUND_MODE, permissions, deviceInputs: { permissionResponse: 'denied' } }, 'Arm');
     expect(screen.getByText(/A notification tells you/)).toBeOnTheScreen();
 
     await app.press('Continue');

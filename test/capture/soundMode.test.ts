@@ -70,7 +70,7 @@ test('arming asks for notifications, and a refusal blocks nothing', async () => 
   const app = await launchArmedApp({
     settings,
     permissions: { notifications: 'requestable' },
-    deviceInputs: { permissionAnswer: 'denied' },
+    deviceInputs: { permissionResponse: 'denied' },
   });
 
   expect([app.permissionService.store.getState().notifications, app.getPhase()]).toEqual(['denied', 'armed']);

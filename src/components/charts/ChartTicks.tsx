@@ -9,11 +9,11 @@ import { SPACING, TEXT_VARIANTS } from '../../theme/tokens';
 import { Text } from '../Text';
 import { CHART_MAX_FONT_SCALE, useChartFontScale } from './useChartLimits';
 
-/** An upper bound for the mean character width of a time in the caption font, in points. */
-const CHARACTER_WIDTH = 9;
+/** An upper bound for the mean character width of a time in the caption font. */
+const CHARACTER_WIDTH_PT = 9;
 /** How far a label may reach past either end of the axis, into its card's padding. */
-const MAX_OVERHANG = SPACING.sm;
-const LABEL_TOP = 6;
+const MAX_OVERHANG_PT = SPACING.sm;
+const LABEL_TOP_PT = 6;
 
 /** The clock times under a chart, each centred on its tick mark. */
 export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactElement {
@@ -24,9 +24,9 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
 
   const labels = ticks.map(({ fraction, minuteOfDay }) => {
     const text = formatter.formatAxisTime(minuteOfDay);
-    const labelWidth = text.length * CHARACTER_WIDTH * fontScale;
+    const labelWidth = text.length * CHARACTER_WIDTH_PT * fontScale;
     const centeredLeft = fraction * width - labelWidth / 2;
-    const left = clamp(centeredLeft, -MAX_OVERHANG, width + MAX_OVERHANG - labelWidth);
+    const left = clamp(centeredLeft, -MAX_OVERHANG_PT, width + MAX_OVERHANG_PT - labelWidth);
     return { fraction, text, left, labelWidth };
   });
   const hasOverlap = labels.some(
@@ -38,7 +38,7 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
     <View
       aria-hidden
       onLayout={handleLayout}
-      style={{ height: LABEL_TOP + TEXT_VARIANTS.caption.lineHeight * fontScale }}
+      style={{ height: LABEL_TOP_PT + TEXT_VARIANTS.caption.lineHeight * fontScale }}
     >
       {shownLabels.map(({ fraction, text, left, labelWidth }) => (
         <View key={fraction}>
@@ -61,5 +61,5 @@ export function ChartTicks({ ticks }: { ticks: readonly ChartTick[] }): ReactEle
 
 const useStyles = createThemedStyles((colors) => ({
   mark: { position: 'absolute', top: 0, width: 1, height: 4, backgroundColor: colors.chartBar },
-  label: { position: 'absolute', top: LABEL_TOP },
+  label: { position: 'absolute', top: LABEL_TOP_PT },
 }));

@@ -3,8 +3,8 @@ import type { NoiseBar } from '../../core/sessions/noiseChart';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LevelBars, type LevelBar } from '../LevelBars';
 
-/** In points. One short sound must differ from a quiet interval's dot in shape as well as in colour. */
-const MIN_NOISE_HEIGHT = 7;
+/** One short sound must differ from a quiet interval's dot in shape as well as in colour. */
+const MIN_NOISE_HEIGHT_PT = 7;
 
 /** `color` is hexadecimal. The result has 45% opacity. */
 export function getAddedBarColor(color: string): string {
@@ -16,12 +16,12 @@ interface NoiseBarsProps {
   height: number;
 }
 
-/** Noise is a bar in its type's colour, paler if the user added it. A quiet interval is a dot, an unheard one empty. */
+/** Noise is a bar in its type's colour, paler if the user added it. `quiet` is a dot, and `gap` is empty. */
 export function NoiseBars({ bars, height }: NoiseBarsProps): ReactElement {
   const { colors } = useTheme();
-  const minPercent = (100 * MIN_NOISE_HEIGHT) / height;
+  const minPercent = (100 * MIN_NOISE_HEIGHT_PT) / height;
   const levelBars = bars.map(({ state, noiseFraction, type, isAdded }): LevelBar | null => {
-    if (state === 'unheard') return null;
+    if (state === 'gap') return null;
     if (state === 'quiet') return { heightPercent: 0, isHighlighted: false };
     const color = type?.color ?? colors.accent;
     const heightPercent = minPercent + (100 - minPercent) * noiseFraction;

@@ -9,11 +9,11 @@ import { NoiseBars } from './NoiseBars';
 import { SessionTimeline } from './SessionTimeline';
 import { useChartLimits } from './useChartLimits';
 
-const MIN_BAR_PITCH = 6;
+const MIN_BAR_PITCH_PT = 6;
 
 interface SessionNoiseChartProps {
   report: SessionReport;
-  /** Of the bars, in points. */
+  /** The height of the bars, in points. */
   height: number;
   /** Defaults to the report's. It can reach past the end of a running session. */
   period?: Period;
@@ -22,7 +22,7 @@ interface SessionNoiseChartProps {
 
 /** Noise time per interval. */
 export function SessionNoiseChart({ report, height, period, onPress }: SessionNoiseChartProps): ReactElement {
-  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH);
+  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH_PT);
   const { axis, bars } = useMemo(() => createSessionChart(report, limits, period), [report, limits, period]);
   const label = `Chart of noise per ${formatDurationMs(axis.intervalMs)}: ${describeNoise(getNoiseTotals([report]))}`;
   return (

@@ -11,9 +11,9 @@ import { doubleTapGuard } from '../doubleTapGuard';
 import { Text } from '../Text';
 import { ChartTicks } from './ChartTicks';
 
-const MIN_BAND_WIDTH = 2;
+const MIN_BAND_WIDTH_PT = 2;
 /** A narrower band shows no dB. */
-const MIN_LABELED_BAND_WIDTH = 46;
+const MIN_LABELED_BAND_WIDTH_PT = 46;
 
 export function getBandColors(colors: Colors): { gap: string; raisedBackground: string } {
   return { gap: getTintColor(colors.danger), raisedBackground: getTintColor(colors.textSecondary) };
@@ -22,7 +22,7 @@ export function getBandColors(colors: Colors): { gap: string; raisedBackground: 
 interface SessionTimelineProps {
   session: Session;
   axis: ChartAxis;
-  /** What a screen reader says instead of the chart. */
+  /** The accessibility label of the whole chart. */
   label: string;
   onPress?: (epochMs: number) => void;
   /** The bars. */
@@ -34,7 +34,7 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
   const { colors } = useTheme();
   const bandColors = getBandColors(colors);
   const [{ width }, handleLayout] = useLayoutSize();
-  // A press counts where it began, since a finger slides a little before it lifts.
+  // Set in `onPressIn`, because the touch can move before `onPress`.
   const pressFractionRef = useRef(0);
   const isVisible = (period: Period): boolean => getOverlapMs(period, axis) > 0;
   const backgrounds = session.raisedBackgrounds.filter(isVisible);
@@ -42,7 +42,7 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
 
   function getBandStyle(period: Period, backgroundColor: string): ViewStyle {
     const left = width * Math.max(0, getAxisFraction(axis, period.startMs));
-    return { ...styles.band, left, width: Math.max(MIN_BAND_WIDTH, getBandWidth(period)), backgroundColor };
+    return { ...styles.band, left, width: Math.max(MIN_BAND_WIDTH_PT, getBandWidth(period)), backgroundColor };
   }
 
   function handlePress(): void {
@@ -57,7 +57,7 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
       >
         {backgrounds.map((background) => (
           <View key={background.startMs} style={getBandStyle(background, bandColors.raisedBackground)}>
-            {getBandWidth(background) >= MIN_LABELED_BAND_WIDTH && (
+            {getBandWidth(background) >= MIN_LABELED_BAND_WIDTH_PT && (
               <Text variant="caption" color="textSecondary" isCentered allowFontScaling={false}>
                 +{formatDb(background.riseDb)}
               </Text>

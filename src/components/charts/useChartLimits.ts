@@ -6,8 +6,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 /** A chart has a fixed width, so its labels grow less than other text. */
 export const CHART_MAX_FONT_SCALE = 1.3;
-/** In points, at a font scale of 1. */
-const MIN_TICK_PITCH = 62;
+/** At a font scale of 1. */
+const MIN_TICK_PITCH_PT = 62;
 const MIN_LIMITS: ChartLimits = { maxBarCount: 12, maxTickCount: 2 };
 
 export function useChartFontScale(): number {
@@ -19,6 +19,6 @@ export function useChartLimits(minBarPitch: number): [ChartLimits, (event: Layou
   const [{ width }, handleLayout] = useLayoutSize();
   const fontScale = useChartFontScale();
   const maxBarCount = Math.max(MIN_LIMITS.maxBarCount, Math.floor(width / minBarPitch));
-  const maxTickCount = Math.max(MIN_LIMITS.maxTickCount, Math.floor(width / (MIN_TICK_PITCH * fontScale)));
+  const maxTickCount = Math.max(MIN_LIMITS.maxTickCount, Math.floor(width / (MIN_TICK_PITCH_PT * fontScale)));
   return [useMemo(() => ({ maxBarCount, maxTickCount }), [maxBarCount, maxTickCount]), handleLayout];
 }

@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH_PT, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import { Text } from '../Text';
 import { useFeedback } from '../../hooks/useFeedback';
 
@@ -38,7 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH_PT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,

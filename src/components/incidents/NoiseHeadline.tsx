@@ -9,7 +9,7 @@ interface NoiseHeadlineProps {
   description: string;
 }
 
-/** The large figure at the top of a report's card. */
+/** The large `value` at the top of a report's card. */
 export function NoiseHeadline({ prefix, value, suffix, description }: NoiseHeadlineProps): ReactElement {
   return (
     <View accessible aria-label={`${[prefix, value, suffix].filter(Boolean).join(' ')}. ${description}`}>

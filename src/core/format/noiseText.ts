@@ -61,7 +61,7 @@ export function describeNoise(totals: NoiseTotals): string {
 }
 
 /** `1 h 52`, `~18 min`, or `describeAbsentNoise`, for a narrow column. */
-export function describeNoiseBriefly(totals: NoiseTotals): string {
+export function formatShortNoiseTime(totals: NoiseTotals): string {
   if (totals.incidentCount === 0) return describeAbsentNoise(totals);
   return (totals.isEstimated ? '~' : '') + formatShortDuration(totals.noiseMs);
 }

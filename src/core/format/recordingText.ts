@@ -22,7 +22,7 @@ export function describePeak({ peakAboveBackgroundDb, peakLevel }: Recording): s
 }
 
 /** `+27 dB`, else as `describePeak`. */
-export function describePeakBriefly(recording: Recording): string {
+export function formatShortPeak(recording: Recording): string {
   const { peakAboveBackgroundDb } = recording;
   return peakAboveBackgroundDb === null ? describePeak(recording) : `+${formatDb(Math.max(0, peakAboveBackgroundDb))}`;
 }

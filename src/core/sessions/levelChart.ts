@@ -13,7 +13,7 @@ export interface LevelChartBar {
   heightPercent: number;
   isTriggered: boolean;
   /** False if the phone listened for no part of the interval. */
-  isHeard: boolean;
+  hasListenedTime: boolean;
 }
 
 function convertToHeightsPercent(meterLevels: readonly number[], trigger: TriggerConfig): readonly number[] {
@@ -41,6 +41,6 @@ export function createLevelBars(session: Session, history: readonly number[], ax
   return convertToHeightsPercent(meterLevels, session.trigger).map((heightPercent, index) => ({
     heightPercent,
     isTriggered: meterLevels[index]! >= getMeterThreshold(session.trigger) && noiseSumsMs[index]! > 0,
-    isHeard: listenedSumsMs[index]! > 0,
+    hasListenedTime: listenedSumsMs[index]! > 0,
   }));
 }

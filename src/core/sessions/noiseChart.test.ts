@@ -67,13 +67,13 @@ describe('createSessionChart', () => {
   test('an interval in a gap is not quiet', () => {
     const { bars } = createChart({ gaps: [{ ...parsePeriod('2027-01-07T23:00Z', 50), reason: 'interruption' }] });
 
-    expect(bars.slice(0, 3).map(({ state }) => state)).toEqual(['quiet', 'unheard', 'quiet']);
+    expect(bars.slice(0, 3).map(({ state }) => state)).toEqual(['quiet', 'gap', 'quiet']);
   });
 
   test('a session of length 0 has only gap bars', () => {
     const { bars } = createChart(parsePeriod('2027-01-07T22:20Z', 0));
 
-    expect(new Set(bars.map(({ state }) => state))).toEqual(new Set(['unheard']));
+    expect(new Set(bars.map(({ state }) => state))).toEqual(new Set(['gap']));
   });
 });
 
@@ -123,6 +123,6 @@ describe('createLevelBars', () => {
   });
 
   test('a bar in a gap has no listened time', () => {
-    expect(bars.map(({ isHeard }) => isHeard)).toEqual([true, true, false]);
+    expect(bars.map(({ hasListenedTime }) => hasListenedTime)).toEqual([true, true, false]);
   });
 });

@@ -16,7 +16,7 @@ const MIN_NIGHTS_AXIS_MS = 6 * HOUR_MS;
 /** One interval of an axis. */
 export interface NoiseBar {
   /** An interval without noise is `quiet` only if the phone listened for at least half of it. */
-  state: 'noise' | 'quiet' | 'unheard';
+  state: 'noise' | 'quiet' | 'gap';
   noiseMs: number;
   /** The fraction of the interval that is noise time, from 0 to 1. */
   noiseFraction: number;
@@ -60,7 +60,7 @@ function createNoiseBars(
   return sumPerIntervalMs(axis, listenedPeriods).map((listenedMs, index): NoiseBar => {
     const getSumMs = ({ sumsMs }: { sumsMs: number[] }): number => sumsMs[index]!;
     const noiseMs = sumBy(series, getSumMs);
-    const stateWithoutNoise = listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'unheard';
+    const stateWithoutNoise = listenedMs >= axis.intervalMs / 2 ? 'quiet' : 'gap';
     return {
       state: noiseMs > 0 ? 'noise' : stateWithoutNoise,
       noiseMs,

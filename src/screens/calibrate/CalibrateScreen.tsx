@@ -27,7 +27,7 @@ import { useCalibration } from './useCalibration';
 import { useTriggerDraft } from './useTriggerDraft';
 
 /** Below this window height the number and the chart shrink, so that the control stays in view. */
-const MIN_FULL_SIZE_HEIGHT = 760;
+const MIN_FULL_SIZE_HEIGHT_PT = 760;
 
 const MODE_OPTIONS = [
   { value: 'level', label: 'Fixed level' },
@@ -50,7 +50,7 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
   const store = useCalibration(meteredSettings);
   const canSuggest = useStore(store, ({ readings }) => readings.length > 0);
   const hasMicrophone = useHasMicrophone();
-  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT || activeSettings !== null;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT_PT || activeSettings !== null;
   const isLandscape = useIsLandscape();
   const liveLevel = hasMicrophone && (
     <LiveLevel

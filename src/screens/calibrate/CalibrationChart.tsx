@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { createChartModel } from './chartModel';
 
-const MARK_SIZE = 8;
+const MARK_SIZE_PT = 8;
 
 interface CalibrationChartProps {
   store: Observable<Calibration>;
@@ -62,12 +62,12 @@ export function CalibrationChart({ store, config, isCompact }: CalibrationChartP
 const useStyles = createThemedStyles((colors) => ({
   compactCard: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   chart: { gap: SPACING.xs, paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: colors.separator },
-  marks: { height: MARK_SIZE },
+  marks: { height: MARK_SIZE_PT },
   mark: {
     position: 'absolute',
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    marginLeft: -MARK_SIZE / 2,
+    width: MARK_SIZE_PT,
+    height: MARK_SIZE_PT,
+    marginLeft: -MARK_SIZE_PT / 2,
     borderRadius: RADIUS.capsule,
     backgroundColor: colors.danger,
   },

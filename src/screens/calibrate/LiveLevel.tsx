@@ -9,7 +9,7 @@ import { describeMeterValue, getMeterValue } from '../../core/format/meterText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import type { Observable } from '../../ports/observable';
-import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 
 const HINTS: Record<TriggerConfig['mode'], string> = {
   level: 'Stay quiet for a moment, then tap Suggest',
@@ -24,7 +24,7 @@ const PROBLEM_TEXTS: Record<FixedLevelProblem, string> = {
 };
 
 /** In a narrower window, the button is under the problem's text. */
-const MIN_ROW_WIDTH = 300;
+const MIN_ROW_WIDTH_PT = 300;
 
 interface LiveLevelProps {
   store: Observable<Calibration>;
@@ -33,15 +33,18 @@ interface LiveLevelProps {
   onSelectAutomatic: () => void;
 }
 
-/** The current reading above a hint, which a problem replaces so that the slider never moves under a finger. */
+/**
+ * The current reading above a hint, which a problem replaces so that the layout never shifts during a drag of the
+ * slider.
+ */
 export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveLevelProps): ReactElement {
   const value = useStore(store, ({ readings }) => getMeterValue(readings.at(-1), config.mode));
   const problem = useStore(store, (calibration) =>
     config.mode === 'level' ? findFixedLevelProblem(calibration, config.threshold) : null,
   );
   useAnnouncement(problem && PROBLEM_TEXTS[problem]);
-  const offersAutomatic = problem !== null && problem !== 'belowBackground';
-  const isRow = useScaledWindowSize().width >= MIN_ROW_WIDTH && offersAutomatic;
+  const showsAutomaticAction = problem !== null && problem !== 'belowBackground';
+  const isRow = useScaledWindowSize().width >= MIN_ROW_WIDTH_PT && showsAutomaticAction;
 
   return (
     <View>
@@ -63,7 +66,7 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
         >
           {problem ? PROBLEM_TEXTS[problem] : HINTS[config.mode]}
         </Text>
-        {offersAutomatic && (
+        {showsAutomaticAction && (
           <View>
             <Chip label="Use Automatic" onPress={onSelectAutomatic} />
           </View>
@@ -80,6 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
   },
 });

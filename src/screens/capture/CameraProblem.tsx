@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 
 /** In a lower window, the buttons of a full-size message would be out of view. */
-const MIN_FULL_SIZE_HEIGHT = 700;
+const MIN_FULL_SIZE_HEIGHT_PT = 700;
 
 const DENIED_TEXT = {
   icon: CameraOff,
@@ -23,7 +23,7 @@ export function CameraProblem(): ReactElement {
   const { capture } = useServices();
   const [, updateSettings] = useSettings();
   const { isGranted, grantAction } = usePermission('camera');
-  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT_PT;
   const text = isGranted ? CONDITION_TEXTS.cameraFailed : DENIED_TEXT;
   const cameraAction = isGranted ? { label: 'Try again', onPress: capture.retryCamera } : grantAction;
   const soundAction = { label: 'Use Sound mode', onPress: () => updateSettings({ mode: 'audio' }) };

@@ -29,7 +29,7 @@ import { SessionSummary, SettingsSummary } from './status/SummaryLine';
 import { useCaptureActions } from './useCaptureActions';
 
 /** No API gives a display's corner radius. An outline is whole on every display whose radius is at most its own. */
-const OUTLINE_RADIUS = 62;
+const OUTLINE_RADIUS_PT = 62;
 
 function useDeviceStates(): DeviceStates {
   const hasCameraFailed = useStore(useServices().capture.cameraStatus, (status) => status === 'failed');
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   recordingOutline: {
     ...StyleSheet.absoluteFill,
     borderWidth: 3,
-    borderRadius: OUTLINE_RADIUS,
+    borderRadius: OUTLINE_RADIUS_PT,
     borderCurve: 'continuous',
     borderColor: COLORS.dark.danger,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EQUAL_COLUMN, SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 
 interface CaptureLayoutProps {
   isLandscape: boolean;
@@ -76,12 +76,12 @@ export function CaptureLayout({ isLandscape, ...slots }: CaptureLayoutProps): Re
   );
 }
 
-const SIDE_COLUMN_WIDTH = 152;
+const SIDE_COLUMN_WIDTH_PT = 152;
 
 const styles = StyleSheet.create({
   portrait: { flex: 1, gap: SPACING.md },
   topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
-  cornerButton: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  cornerButton: { width: TOUCH_TARGET_SIZE_PT, height: TOUCH_TARGET_SIZE_PT },
   scrollArea: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   // Two lines high, so that a longer summary does not move the buttons.
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   topBarSide: { ...EQUAL_COLUMN, flexDirection: 'row', gap: SPACING.md },
   topBarEnd: { justifyContent: 'flex-end' },
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.md },
-  spacerColumn: { flexBasis: SIDE_COLUMN_WIDTH, flexShrink: 100 },
+  spacerColumn: { flexBasis: SIDE_COLUMN_WIDTH_PT, flexShrink: 100 },
   centerColumn: { flexBasis: 360, flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
-  mainColumn: { width: SIDE_COLUMN_WIDTH, justifyContent: 'center' },
+  mainColumn: { width: SIDE_COLUMN_WIDTH_PT, justifyContent: 'center' },
 });

@@ -31,7 +31,7 @@ export function CaptureScreen(): ReactElement {
   const usesCamera = useCaptureSettings().mode !== 'audio';
   const zoomGesture = useZoomGesture(usesCamera && !isDimmed);
 
-  /** Sees every touch without taking it. */
+  /** Returns false, so that the touch still reaches its target. */
   function postponeDimming(): boolean {
     screenDimmer.wakeScreen();
     return false;

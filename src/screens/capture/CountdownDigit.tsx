@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { MEDIA_COLORS, RADIUS } from '../../theme/tokens';
 
-/** Large enough to read from across the room. The status chip says the same to a screen reader. */
+/** Hidden from screen readers, because `StatusChip` also has `remainingSec`. */
 export function CountdownDigit({ remainingSec }: { remainingSec: number }): ReactElement {
   return (
     <View aria-hidden style={styles.container}>

@@ -60,15 +60,15 @@ export function MainButtons({
   );
 }
 
-const SIDE_BUTTON_SIZE = 54;
+const SIDE_BUTTON_SIZE_PT = 54;
 const SHUTTER_DISC = { width: 42, height: 42, borderRadius: RADIUS.capsule };
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
   column: { flexDirection: 'column-reverse', alignItems: 'center', gap: 28 },
   libraryButton: {
-    width: SIDE_BUTTON_SIZE,
-    height: SIDE_BUTTON_SIZE,
+    width: SIDE_BUTTON_SIZE_PT,
+    height: SIDE_BUTTON_SIZE_PT,
     borderWidth: 2,
     borderColor: MEDIA_COLORS.white,
     backgroundColor: MEDIA_COLORS.capsule,
@@ -86,8 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
   readyButton: { backgroundColor: colors.accent },
   disarmButton: { borderWidth: 2, borderColor: colors.accent },
   shutterRing: {
-    width: SIDE_BUTTON_SIZE,
-    height: SIDE_BUTTON_SIZE,
+    width: SIDE_BUTTON_SIZE_PT,
+    height: SIDE_BUTTON_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,

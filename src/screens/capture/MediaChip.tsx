@@ -5,14 +5,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useTheme } from '../../theme/ThemeProvider';
-import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE, type ColorName } from '../../theme/tokens';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE_PT, type ColorName } from '../../theme/tokens';
 
 /** In a narrower window, the text takes the icons' width. */
-const MIN_WIDTH_WITH_ICONS = 350;
+const MIN_WIDTH_WITH_ICONS_PT = 350;
 
 interface MediaChipProps {
   text: string;
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   leadingIcon?: LucideIcon;
   trailingIcon: LucideIcon;
@@ -26,7 +26,7 @@ interface MediaChipProps {
 export function MediaChip(props: MediaChipProps): ReactElement {
   const { text, label, leadingIcon: LeadingIcon, trailingIcon: TrailingIcon, color = 'text', onPress } = props;
   const iconColor = useTheme().colors[color];
-  const hasIcons = useScaledWindowSize().width >= MIN_WIDTH_WITH_ICONS;
+  const hasIcons = useScaledWindowSize().width >= MIN_WIDTH_WITH_ICONS_PT;
   return (
     <Touchable label={label} onPress={onPress} style={[styles.target, props.canTruncate && styles.truncatedTarget]}>
       <View style={styles.chip}>
@@ -49,7 +49,7 @@ export function MediaChip(props: MediaChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET_SIZE_PT, justifyContent: 'center' },
   truncatedTarget: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',

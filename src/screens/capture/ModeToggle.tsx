@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { RecordingKind } from '../../core/library/recording';
-import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { MEDIA_COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 import { useAppNavigation } from '../../navigation/routes';
 
 const MODE_OPTIONS = [
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
     backgroundColor: MEDIA_COLORS.capsule,
   },
-  target: { minHeight: TOUCH_TARGET_SIZE, padding: SPACING.xs },
+  target: { minHeight: TOUCH_TARGET_SIZE_PT, padding: SPACING.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -27,8 +27,8 @@ export const PURPOSE_ICONS: Record<PurposeId, LucideIcon> = {
 };
 
 /** In a lower window, a button under the list would be out of view. */
-const MIN_HEIGHT_WITH_BUTTON = 700;
-const MIN_WIDTH_WITH_ICONS = 350;
+const MIN_HEIGHT_WITH_BUTTON_PT = 700;
+const MIN_WIDTH_WITH_ICONS_PT = 350;
 
 function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactElement {
   const { colors } = useTheme();
@@ -49,7 +49,7 @@ export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): Re
   const [{ triggerMode }, updateSettings] = useSettings();
   const [selectedPurpose, setSelectedPurpose] = useState(initialPurpose);
   const { width, height } = useScaledWindowSize();
-  const hasButton = height >= MIN_HEIGHT_WITH_BUTTON;
+  const hasButton = height >= MIN_HEIGHT_WITH_BUTTON_PT;
 
   function applyPurpose(purpose: Purpose): void {
     updateSettings(getPurposeChanges(purpose));
@@ -64,7 +64,7 @@ export function PurposeSheet({ initialPurpose, onClose }: PurposeSheetProps): Re
             key={purpose.id}
             label={purpose.name}
             description={(triggerMode === 'level' && purpose.fixedLevelDescription) || purpose.description}
-            leading={width >= MIN_WIDTH_WITH_ICONS && <IconTile icon={PURPOSE_ICONS[purpose.id]} />}
+            leading={width >= MIN_WIDTH_WITH_ICONS_PT && <IconTile icon={PURPOSE_ICONS[purpose.id]} />}
             trailing={<Checkbox isChecked={purpose === selectedPurpose} />}
             isChecked={purpose === selectedPurpose}
             onPress={() => (hasButton ? setSelectedPurpose(purpose) : applyPurpose(purpose))}

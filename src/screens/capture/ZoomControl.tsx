@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { COLORS, MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
 
 const STEP_PERCENT = 10;
-/** What doubling the distance between the fingers adds to `zoom`, which runs from 0 to 1. */
+/** The increase of `zoom` (0 to 1) for each doubling of the pinch scale. */
 const ZOOM_PER_DOUBLING = 0.2;
 
 export function useZoomGesture(isEnabled: boolean): PinchGesture {

@@ -8,7 +8,7 @@ export interface ControlStates {
   isArmed: boolean;
   /** True during a video or an audio recording. */
   isRecording: boolean;
-  /** What fills the middle of the screen. `null` leaves it to the camera's image or a notice. */
+  /** The content at the centre of the screen. `null` leaves it to the camera's image or a notice. */
   center: 'countdown' | 'sound' | 'cameraProblem' | null;
   /** The card above the buttons. */
   card: 'levelMeter' | 'recordingMeter' | 'tonight' | null;

@@ -73,7 +73,7 @@ const NOTIFICATIONS_DIALOG: DialogOptions = {
 
 export interface CaptureActions {
   startCapture: (intent: StartIntent) => void;
-  /** Resolves with `false` if the trigger is armed and the user wants to keep it so. */
+  /** Resolves with `false` if the trigger is armed and the user cancels `LEAVE_DIALOG`. */
   confirmLeaving: () => Promise<boolean>;
   /** Asks first if leaving would disarm the trigger. */
   openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade' | 'StorageUsage') => void;
@@ -84,13 +84,13 @@ export function useCaptureActions(): CaptureActions {
   const navigation = useAppNavigation();
   const feedback = useFeedback();
 
-  function willRequestNotifications(): boolean {
+  function needsNotificationPermission(): boolean {
     const isSoundModeStart = capture.store.getState().phase === 'idle' && settings.store.getState().mode === 'audio';
     return isSoundModeStart && permissionService.store.getState().notifications === 'requestable';
   }
 
   async function startCapture(intent: StartIntent): Promise<void> {
-    if (willRequestNotifications()) await feedback.showDialog(NOTIFICATIONS_DIALOG);
+    if (needsNotificationPermission()) await feedback.showDialog(NOTIFICATIONS_DIALOG);
     const blocker = await capture.requestStart(intent, (warning) => feedback.showDialog(createWarningDialog(warning)));
     if (blocker && (await feedback.showDialog(BLOCKER_DIALOGS[blocker]))) navigation.navigate('Upgrade');
   }
@@ -98,7 +98,7 @@ export function useCaptureActions(): CaptureActions {
   async function confirmLeaving(): Promise<boolean> {
     const state = capture.store.getState();
     if (state.sessionId === null || state.activeSettings?.mode === 'audio') return true;
-    // An unanswered question must not stay lit all night, or cover the notice that the session has ended.
+    // An open `LEAVE_DIALOG` would cover `DimmedScreen` and `SessionEndBanner`, so either one cancels it.
     const cancelDialog = (): void => feedback.store.getState().dialog?.closeDialog(false);
     const subscriptions = [
       screenDimmer.isDimmed.subscribe(cancelDialog),

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { ActionBar } from '../../components/ActionBar';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 import { DetailHeader } from './DetailHeader';
 import type { LayoutProps } from './layoutProps';
 import { LouderChip } from './LouderChip';
@@ -17,7 +17,7 @@ import { Pages, useSwipePager } from './SwipePager';
 import { TimeCaptions } from './TimeCaptions';
 import { UnplayableMessage } from './UnplayableMessage';
 
-/** Shares of the window's height. */
+/** Fractions of the window's height. */
 const WAVEFORM_HEIGHT_FRACTIONS = { portrait: 0.19, landscape: 0.32 };
 
 /** An audio recording: its waveform and controls, and under or beside them its details. */
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   rows: { gap: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.xxl, paddingTop: SPACING.xs },
-  accessories: { flexDirection: 'row', justifyContent: 'flex-end', minHeight: TOUCH_TARGET_SIZE },
+  accessories: { flexDirection: 'row', justifyContent: 'flex-end', minHeight: TOUCH_TARGET_SIZE_PT },
   // The pages slide out to the screen's edge.
   waveformArea: { marginHorizontal: -SPACING.lg },
   page: { paddingHorizontal: SPACING.lg },

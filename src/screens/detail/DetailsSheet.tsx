@@ -7,17 +7,17 @@ import { Touchable } from '../../components/Touchable';
 import { clamp } from '../../core/clamp';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { SPACING, TEXT_VARIANTS, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 
 /** The grabber, and the padding of a line of chips and of the row under it. */
-const COLLAPSED_PADDING_HEIGHT = 84;
-const COLLAPSED_TEXT_HEIGHT = TEXT_VARIANTS.callout.lineHeight + TEXT_VARIANTS.body.lineHeight;
-const HEADER_HEIGHT = TOUCH_TARGET_SIZE + SPACING.lg;
+const COLLAPSED_PADDING_HEIGHT_PT = 84;
+const COLLAPSED_TEXT_HEIGHT_PT = TEXT_VARIANTS.callout.lineHeight + TEXT_VARIANTS.body.lineHeight;
+const HEADER_HEIGHT_PT = TOUCH_TARGET_SIZE_PT + SPACING.lg;
 
 /** Independent of the recording, so that the playback controls above the sheet never move. */
 export function useCollapsedSheetHeight(): number {
   const { systemFontScale, maxFontScale } = useTheme();
-  return COLLAPSED_PADDING_HEIGHT + COLLAPSED_TEXT_HEIGHT * clamp(systemFontScale, 1, maxFontScale);
+  return COLLAPSED_PADDING_HEIGHT_PT + COLLAPSED_TEXT_HEIGHT_PT * clamp(systemFontScale, 1, maxFontScale);
 }
 
 interface DetailsSheetProps {
@@ -44,7 +44,7 @@ export function DetailsSheet({ isExpanded, onChange, keyboardInset, children }: 
           onChange={(index) => onChange(index > 0)}
           snapPoints={[collapsedHeight]}
           // The content's height is the second snap point, which must stay above the first.
-          maxDynamicContentSize={Math.max(collapsedHeight + 1, height - top - HEADER_HEIGHT)}
+          maxDynamicContentSize={Math.max(collapsedHeight + 1, height - top - HEADER_HEIGHT_PT)}
           handleComponent={null}
           backgroundStyle={{ backgroundColor: colors.surface }}
         >

@@ -12,7 +12,7 @@ import { saveFrame } from '../../core/playback/saveFrame';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePhotosAccessDialog } from '../../hooks/usePhotosAccessDialog';
 import { useServices } from '../../hooks/useServices';
-import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 
 const SAVE_LABEL = 'Save this frame';
 
@@ -60,5 +60,5 @@ export function FrameControls({ videoPath, player }: { videoPath: string; player
 }
 
 const styles = StyleSheet.create({
-  saveButton: { flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  saveButton: { flexShrink: 1, minHeight: TOUCH_TARGET_SIZE_PT, justifyContent: 'center' },
 });

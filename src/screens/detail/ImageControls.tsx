@@ -12,7 +12,7 @@ import { getPlaybackPath, type Recording } from '../../core/library/recording';
 import type { Player, PlayerState } from '../../core/playback/player';
 import { useContentInsets } from '../../hooks/useContentInsets';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 import { FrameControls } from './FrameControls';
 import type { LayoutProps } from './layoutProps';
 import { LouderChip } from './LouderChip';
@@ -20,9 +20,9 @@ import { PlaybackControls } from './PlaybackControls';
 import { Scrubber } from './Scrubber';
 import { TimeCaptions } from './TimeCaptions';
 
-/** The waveform's share of the window's height over an image that is too dark to show anything. */
+/** The waveform's fraction of the window's height over an image that is too dark to show anything. */
 const LARGE_WAVEFORM_HEIGHT_FRACTION = 0.22;
-const LANDSCAPE_BUTTONS_WIDTH = 290;
+const LANDSCAPE_BUTTONS_WIDTH_PT = 290;
 const SCRIM_STOPS = [
   { offset: 0, stopOpacity: 0 },
   { offset: 0.35, stopOpacity: 0.55 },
@@ -70,7 +70,7 @@ export function ImageControls({
   const { recording } = playlist;
   const isPlayable = status !== 'failed' && getPlaybackPath(recording) !== null;
   const isDark = status !== 'failed' && recording.kind !== 'audio' && recording.isDark;
-  const waveformHeight = isDark ? windowHeight * LARGE_WAVEFORM_HEIGHT_FRACTION : TOUCH_TARGET_SIZE;
+  const waveformHeight = isDark ? windowHeight * LARGE_WAVEFORM_HEIGHT_FRACTION : TOUCH_TARGET_SIZE_PT;
 
   return (
     <View style={[styles.controls, { paddingHorizontal }, isLandscape && { paddingBottom }]}>
@@ -106,11 +106,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
     marginBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
-  landscapeButtons: { width: LANDSCAPE_BUTTONS_WIDTH, paddingBottom: SPACING.sm },
+  landscapeButtons: { width: LANDSCAPE_BUTTONS_WIDTH_PT, paddingBottom: SPACING.sm },
   failure: { paddingVertical: SPACING.sm },
 });

@@ -14,12 +14,12 @@ import { Touchable } from '../../components/Touchable';
 import { getPlaybackPath, isSoundMissing } from '../../core/library/recording';
 import type { PlaybackRate, Player } from '../../core/playback/player';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADIUS, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 import { MAX_CONTROL_FONT_SCALE } from './controlFontScale';
 import type { Playlist } from './useDetailPlayback';
 
-const PLAY_BUTTON_SIZE = 68;
-const SKIP_BUTTON_SIZE = 56;
+const PLAY_BUTTON_SIZE_PT = 68;
+const SKIP_BUTTON_SIZE_PT = 56;
 const RATE_LABELS: Record<PlaybackRate, string> = { 0.25: '¼×', 0.5: '½×', 1: '1×', 2: '2×' };
 
 interface PlaybackControlsProps {
@@ -103,8 +103,8 @@ export function PlaybackControls({ playlist, player, isBusy }: PlaybackControlsP
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   button: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
-  sideButton: { width: TOUCH_TARGET_SIZE, backgroundColor: colors.fill },
+  sideButton: { width: TOUCH_TARGET_SIZE_PT, backgroundColor: colors.fill },
   activeButton: { backgroundColor: colors.text },
-  skipButton: { width: SKIP_BUTTON_SIZE },
-  playButton: { width: PLAY_BUTTON_SIZE, backgroundColor: colors.accent },
+  skipButton: { width: SKIP_BUTTON_SIZE_PT },
+  playButton: { width: PLAY_BUTTON_SIZE_PT, backgroundColor: colors.accent },
 }));

@@ -10,9 +10,9 @@ import type { Player } from '../../core/playback/player';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 
-const BAR_PITCH = 5;
-const LARGE_BAR_PITCH = 7;
-const LARGE_WAVEFORM_MIN_HEIGHT = 80;
+const BAR_PITCH_PT = 5;
+const LARGE_BAR_PITCH_PT = 7;
+const LARGE_WAVEFORM_MIN_HEIGHT_PT = 80;
 /** The playhead is taller than the highest bar. */
 const WAVEFORM_HEIGHT_FRACTION = 0.86;
 const SCREEN_READER_STEP_COUNT = 10;
@@ -25,7 +25,7 @@ interface WaveformProps {
 /** The drawing of `Scrubber` without a playhead. */
 export const ScrubberWaveform = memo(function ScrubberWaveform({ recording, height }: WaveformProps): ReactElement {
   const [{ width }, handleLayout] = useLayoutSize();
-  const barPitch = height >= LARGE_WAVEFORM_MIN_HEIGHT ? LARGE_BAR_PITCH : BAR_PITCH;
+  const barPitch = height >= LARGE_WAVEFORM_MIN_HEIGHT_PT ? LARGE_BAR_PITCH_PT : BAR_PITCH_PT;
   return (
     <View onLayout={handleLayout} style={[useStyles().waveform, { height }]}>
       <Envelope

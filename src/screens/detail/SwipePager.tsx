@@ -15,10 +15,10 @@ import { SPACING, TRANSITION_MS } from '../../theme/tokens';
 import type { Playlist } from './useDetailPlayback';
 
 /** Above the 10 pt after which a zoomed image or a row of chips takes the drag. */
-const ACTIVATION_DISTANCE = 20;
+const ACTIVATION_DISTANCE_PT = 20;
 /** Left to the system's back gesture. */
-const BACK_GESTURE_WIDTH = 30;
-/** A release counts as if the finger had kept its velocity for this long. */
+const BACK_GESTURE_WIDTH_PT = 30;
+/** On release, `translationX` is extrapolated by `velocityX` over this duration. */
 const PROJECTION_SEC = 0.2;
 const MIN_SWIPE_PAGE_FRACTION = 0.3;
 const MAX_OVERSCROLL_PAGE_FRACTION = 0.1;
@@ -43,9 +43,9 @@ export function useSwipePager({ recordings, index, showIndex }: Playlist, isEnab
     .withTestId('swipe')
     .enabled(isEnabled)
     .maxPointers(1)
-    .hitSlop({ left: -BACK_GESTURE_WIDTH })
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .hitSlop({ left: -BACK_GESTURE_WIDTH_PT })
+    .activeOffsetX([-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT])
+    .failOffsetY([-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT])
     .onUpdate(({ translationX }) => {
       const draggedPosition = index - translationX / pagePitch;
       position.set(clamp(draggedPosition, -MAX_OVERSCROLL_PAGE_FRACTION, lastIndex + MAX_OVERSCROLL_PAGE_FRACTION));

@@ -6,7 +6,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 const MAX_SCALE = 6;
 
 interface ZoomViewProps {
-  /** Of `children`. Without it they get the whole view. */
+  /** The aspect ratio of `children`. If it is `undefined`, they fill the view. */
   aspectRatio?: number;
   onTap: () => void;
   children: ReactNode;

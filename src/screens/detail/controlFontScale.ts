@@ -1,2 +1,2 @@
-/** The largest text scale in and around the playback controls, which must leave room for the image. */
+/** The largest text scale in and around the playback controls, which must leave space for the image. */
 export const MAX_CONTROL_FONT_SCALE = 1.2;

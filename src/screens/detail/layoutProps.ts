@@ -3,7 +3,7 @@ import type { BarAction } from '../../components/ActionBar';
 import type { Amplification } from './useAmplification';
 import type { DetailPlayback, Playlist } from './useDetailPlayback';
 
-/** What `AudioLayout` and `ImageLayout` arrange. */
+/** The props that `AudioLayout` and `ImageLayout` share. */
 export interface LayoutProps {
   playlist: Playlist;
   playback: DetailPlayback;

@@ -7,7 +7,7 @@ import { Statistics } from '../../components/Statistics';
 import { Text } from '../../components/Text';
 import { listClips, type Diary } from '../../core/export/diary/diary';
 import type { TypeIds } from '../../core/export/diary/diaryScope';
-import { describeFinding, describeOmissions } from '../../core/export/diary/diaryText';
+import { describeDiarySummary, describeOmissions } from '../../core/export/diary/diaryText';
 import { describeNights, formatDurationMs, formatNoiseValue, getTypeName } from '../../core/format/noiseText';
 import { formatCount, formatInteger } from '../../core/format/quantities';
 import type { Tag } from '../../core/library/tag';
@@ -44,7 +44,7 @@ function TypeChips({ diary, typeIds, onTypeIdsChange }: DiaryOverviewProps): Rea
   );
 }
 
-function Finding({ diary }: { diary: Diary }): ReactElement {
+function DiaryHeadline({ diary }: { diary: Diary }): ReactElement {
   const { nights, totals } = diary;
   return totals.incidentCount > 0 ? (
     <NoiseHeadline
@@ -55,7 +55,7 @@ function Finding({ diary }: { diary: Diary }): ReactElement {
     />
   ) : (
     <Text variant="heading" weight="bold" role="heading">
-      {describeFinding(diary)}
+      {describeDiarySummary(diary)}
     </Text>
   );
 }
@@ -73,7 +73,7 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {reports.length > 0 ? `${datesText} · ${formatCount(reports.length, 'session')}` : datesText}
         </Text>
-        <Finding diary={diary} />
+        <DiaryHeadline diary={diary} />
       </View>
       <Statistics
         statistics={[

@@ -4,7 +4,7 @@ import { ChipGroup } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
 
-/** A line of a `Section` with a question and the chips that answer it. */
+/** A line of a `Section` with a `label` above a group of chips. */
 export function ChipField({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.field}>

@@ -25,8 +25,8 @@ function listStatistics({ peak, soundCount, origin }: IncidentReport): Statistic
 export function IncidentCard({ session, incident }: { session: Session; incident: IncidentReport }): ReactElement {
   const actions = useIncidentActions(session);
   const statistics = listStatistics(incident);
-  const sharedMs = isMeasured(incident) ? 0 : getDurationMs(incident) - incident.noiseMs;
-  const sharedText = sharedMs > 0 ? ` · ${formatDurationMs(sharedMs)} of it counts in other incidents` : '';
+  const overlapMs = isMeasured(incident) ? 0 : getDurationMs(incident) - incident.noiseMs;
+  const overlapText = overlapMs > 0 ? ` · ${formatDurationMs(overlapMs)} of it counts in other incidents` : '';
   const isEstimated = session.isEstimated && isMeasured(incident);
   const hasLevelChart =
     (isMeasured(incident) || incident.recordings.length > 0) &&
@@ -38,14 +38,14 @@ export function IncidentCard({ session, incident }: { session: Session; incident
         prefix={isEstimated ? 'About' : undefined}
         value={formatNoiseValue({ noiseMs: incident.noiseMs, isEstimated })}
         suffix="of noise"
-        description={describeIncident(incident) + sharedText}
+        description={describeIncident(incident) + overlapText}
       />
       {hasLevelChart && (
         <IncidentLevelChart
           session={session}
           period={incident}
           color={incident.type?.color}
-          onPress={incident.recordings.length > 0 ? (epochMs) => actions.openMoment(incident, epochMs) : undefined}
+          onPress={incident.recordings.length > 0 ? (epochMs) => actions.openRecordingAt(incident, epochMs) : undefined}
         />
       )}
       {statistics.length > 0 && <Statistics statistics={statistics} />}

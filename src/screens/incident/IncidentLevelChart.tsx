@@ -11,9 +11,9 @@ import type { Session } from '../../core/sessions/session';
 import { SECOND_MS } from '../../core/time/units';
 import { useServices } from '../../hooks/useServices';
 
-const CHART_HEIGHT = 88;
-const MIN_BAR_PITCH = 4;
-/** Of background, shown before and after the incident. */
+const CHART_HEIGHT_PT = 88;
+const MIN_BAR_PITCH_PT = 4;
+/** The axis extends this far before and after `period`. */
 const MARGIN_MS = 10 * SECOND_MS;
 
 type History = readonly number[] | 'failed';
@@ -34,14 +34,14 @@ function useHistory({ id, endMs }: Session): History {
 interface IncidentLevelChartProps {
   session: Session;
   period: Period;
-  /** Of the bars that reach the trigger. */
+  /** The colour of the bars with `isTriggered`. */
   color?: string;
   onPress?: (epochMs: number) => void;
 }
 
 export function IncidentLevelChart({ session, period, color, onPress }: IncidentLevelChartProps): ReactElement {
   const history = useHistory(session);
-  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH);
+  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH_PT);
   const axis = createSessionAxis(
     session,
     { startMs: period.startMs - MARGIN_MS, endMs: period.endMs + MARGIN_MS },
@@ -61,9 +61,9 @@ export function IncidentLevelChart({ session, period, color, onPress }: Incident
       <SessionTimeline session={session} axis={axis} label="Chart of loudness during the incident" onPress={onPress}>
         <LevelBars
           bars={bars.map((bar) =>
-            bar.isHeard ? { heightPercent: bar.heightPercent, isHighlighted: bar.isTriggered } : null,
+            bar.hasListenedTime ? { heightPercent: bar.heightPercent, isHighlighted: bar.isTriggered } : null,
           )}
-          height={CHART_HEIGHT}
+          height={CHART_HEIGHT_PT}
           alignment="bottom"
           highlightColor={color}
           thresholdPercent={session.trigger.mode === 'level' ? session.trigger.threshold : undefined}

@@ -20,12 +20,12 @@ import { listAllIncidents, type IncidentReport } from '../../core/sessions/sessi
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
-import { isPlayable, useIncidentActions } from '../../hooks/useIncidentActions';
+import { hasPlaybackFile, useIncidentActions } from '../../hooks/useIncidentActions';
 import { useSessionReport } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { EQUAL_COLUMN, SPACING } from '../../theme/tokens';
-import { AnswerChips } from './AnswerChips';
+import { IncidentTextChips } from './IncidentTextChips';
 import { IncidentCard } from './IncidentCard';
 import { TypeField } from './TypeField';
 
@@ -44,7 +44,7 @@ interface IncidentProps {
   incident: IncidentReport;
 }
 
-function explainNoRecordings({ session, incident }: IncidentProps): string {
+function describeNoRecordingsCause({ session, incident }: IncidentProps): string {
   const restriction = session.restrictions.find(
     (candidate) => candidate.reason !== 'cameraFailed' && getOverlapMs(candidate, incident) > 0,
   );
@@ -66,7 +66,7 @@ function Footer({ session, incident }: IncidentProps): ReactElement {
         onPress={() => actions.editIncident(incident, { isExcluded: !isExcluded })}
         style={styles.footerButton}
       />
-      {recordings.some(isPlayable) && (
+      {recordings.some(hasPlaybackFile) && (
         <Button
           icon={Play}
           isIconFilled
@@ -115,13 +115,13 @@ function IncidentContent({ session, incident }: IncidentProps): ReactElement {
       />
       {recordings.length === 0 && isMeasured(incident) && (
         <Section>
-          <Row label="No recordings" description={explainNoRecordings({ session, incident })} />
+          <Row label="No recordings" description={describeNoRecordingsCause({ session, incident })} />
         </Section>
       )}
       <Section title="For the noise diary">
         <TypeField incident={incident} onChange={(chosenTagId) => actions.editIncident(incident, { chosenTagId })} />
-        <AnswerChips incidentKey={incidentKey} field="room" answer={incident.room} />
-        <AnswerChips incidentKey={incidentKey} field="effect" answer={incident.effect} />
+        <IncidentTextChips incidentKey={incidentKey} field="room" value={incident.room} />
+        <IncidentTextChips incidentKey={incidentKey} field="effect" value={incident.effect} />
       </Section>
       {!isMeasured(incident) && (
         <Section>

@@ -23,8 +23,8 @@ import {
 
 const ILLUSTRATION_HEIGHT_RANGE = { min: 130, max: 300 };
 /** The height that the texts and the footer need in portrait. */
-const TEXT_AND_FOOTER_HEIGHT = 460;
-const LANDSCAPE_ILLUSTRATION_HEIGHT = 176;
+const TEXT_AND_FOOTER_HEIGHT_PT = 460;
+const LANDSCAPE_ILLUSTRATION_HEIGHT_PT = 176;
 
 interface IntroPage {
   Illustration: ComponentType<IllustrationProps>;
@@ -71,11 +71,11 @@ export function IntroScreen(): ReactElement {
   const { Illustration, title, description, permission, permissionHint } = PAGES[pageIndex]!;
   const isLastPage = pageIndex === PAGES.length - 1;
   const { min, max } = ILLUSTRATION_HEIGHT_RANGE;
-  const portraitHeight = clamp(height - TEXT_AND_FOOTER_HEIGHT, min, max);
+  const portraitHeight = clamp(height - TEXT_AND_FOOTER_HEIGHT_PT, min, max);
   useAnnouncement(title);
   useAndroidBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : null);
 
-  /** Moves on whatever the answer is. */
+  /** Requests `permission`, then advances whether or not it was granted. */
   async function completePage(): Promise<void> {
     await permissionService
       .requestPermission(permission)
@@ -107,7 +107,7 @@ export function IntroScreen(): ReactElement {
           style={[styles.page, isLandscape && styles.landscapePage]}
         >
           <View aria-hidden style={isLandscape ? styles.column : [styles.illustration, { minHeight: portraitHeight }]}>
-            <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT : portraitHeight} />
+            <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT_PT : portraitHeight} />
           </View>
           <View style={[styles.texts, isLandscape && styles.column]}>
             <Text variant="title" role="heading" style={styles.title}>

@@ -79,14 +79,14 @@ const LIBRARY_ROWS = [
     levels: [...CLIP_LEVELS.slice(5, 16), ...SOUND_LEVELS],
   },
 ] as const;
-const LIBRARY_ROW_HEIGHT = 88;
+const LIBRARY_ROW_HEIGHT_PT = 88;
 
 export function LibraryIllustration({ height }: IllustrationProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.stack}>
-      {LIBRARY_ROWS.slice(0, Math.ceil(height / LIBRARY_ROW_HEIGHT)).map(({ subject, label, color, levels }) => (
+      {LIBRARY_ROWS.slice(0, Math.ceil(height / LIBRARY_ROW_HEIGHT_PT)).map(({ subject, label, color, levels }) => (
         <Card key={label} style={[styles.card, styles.line]}>
           <View style={[styles.image, styles.thumbnail]}>
             <NightScene subject={subject} />

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { RecordingFilter } from '../../core/library/filterRecordings';
 import { listGroupItems, type RecordingGroup, type SortOrder } from '../../core/library/groupRecordings';
 import { GroupHeadingRow } from './GroupHeadingRow';
-import { RECORDING_ROW_HEIGHT, RecordingRow } from './RecordingRow';
+import { RECORDING_ROW_HEIGHT_PT, RecordingRow } from './RecordingRow';
 import { useListInsets } from './useListInsets';
 import type { Selection } from './useSelection';
 
@@ -42,7 +42,7 @@ export function GroupedList({
       recycleItems
       data={items}
       extraData={rowInputs}
-      estimatedItemSize={RECORDING_ROW_HEIGHT}
+      estimatedItemSize={RECORDING_ROW_HEIGHT_PT}
       keyExtractor={({ group, recording }) => `${group.key}:${recording?.id ?? ''}`}
       getItemType={({ recording }) => (recording ? 'recording' : 'heading')}
       renderItem={({ item: { group, recording } }) =>

@@ -8,7 +8,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useQuotaText } from '../../hooks/useQuotaText';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
 
 const TAB_OPTIONS = [
   { value: 'recordings', label: 'Recordings' },
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_PT,
   },
 });

@@ -13,7 +13,7 @@ import {
   describeKindAndLength,
   describeOrigin,
   describePeak,
-  describePeakBriefly,
+  formatShortPeak,
   getRowTexts,
 } from '../../core/format/recordingText';
 import {
@@ -32,8 +32,8 @@ import { useSuggestedTag } from '../../hooks/useSuggestedTag';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
-export const ROW_THUMBNAIL_SIZE = 64;
-export const RECORDING_ROW_HEIGHT = ROW_THUMBNAIL_SIZE + SPACING.md;
+export const ROW_THUMBNAIL_SIZE_PT = 64;
+export const RECORDING_ROW_HEIGHT_PT = ROW_THUMBNAIL_SIZE_PT + SPACING.md;
 const MAX_DOT_COUNT = 4;
 
 interface RecordingRowProps {
@@ -92,7 +92,7 @@ export const RecordingRow = memo(function RecordingRow({
       style={rowStyles.row}
     >
       {isSelected !== undefined && <Checkbox isChecked={isSelected} />}
-      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE} badgeIcon={hasPhotoBadge ? ImageIcon : undefined} />
+      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE_PT} badgeIcon={hasPhotoBadge ? ImageIcon : undefined} />
       <View style={rowStyles.details}>
         <View style={rowStyles.titleLine}>
           <Text weight="semibold" numberOfLines={systemFontScale > 1 ? 2 : 1}>
@@ -105,7 +105,7 @@ export const RecordingRow = memo(function RecordingRow({
             ))}
             {sortBy === 'loudness' && (
               <Text variant="callout" weight="semibold" color="textSecondary" isTabular>
-                {describePeakBriefly(recording)}
+                {formatShortPeak(recording)}
               </Text>
             )}
           </View>

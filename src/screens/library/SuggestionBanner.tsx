@@ -19,7 +19,7 @@ function countByTagId(suggestions: Suggestions): Map<string, number> {
   return counts;
 }
 
-/** Leads to the review of the most suggested tag. Non-empty `filterTagIds` limit the choice to those tags. */
+/** Navigates to the review of the most suggested tag. Non-empty `filterTagIds` limit the choice to those tags. */
 export function SuggestionBanner({ filterTagIds }: { filterTagIds: readonly string[] }): ReactElement | null {
   const navigation = useAppNavigation();
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import type { UnsavedCapture } from '../../core/capture/saving/saveQueue';
 import { useRecordingTitle } from '../../hooks/useDateFormatter';
 import { useTheme } from '../../theme/ThemeProvider';
-import { ROW_THUMBNAIL_SIZE, rowStyles } from './RecordingRow';
+import { ROW_THUMBNAIL_SIZE_PT, rowStyles } from './RecordingRow';
 
 const STATUS_TEXTS: Record<UnsavedCapture['status'], string> = {
   capturing: 'Recording…',
@@ -19,7 +19,7 @@ export function UnsavedCaptureRow({ row, status }: UnsavedCapture): ReactElement
   const { colors } = useTheme();
   return (
     <View accessible style={rowStyles.row}>
-      <Thumbnail recording={row} size={ROW_THUMBNAIL_SIZE} />
+      <Thumbnail recording={row} size={ROW_THUMBNAIL_SIZE_PT} />
       <View style={rowStyles.details}>
         <Text weight="semibold">{useRecordingTitle(row)}</Text>
         <Text variant="caption" color="textSecondary">

@@ -9,30 +9,30 @@ import type { Recording } from '../../core/library/recording';
 import type { ViewPoint, ViewSize } from '../../core/map/projection';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { PIN_SIZE } from './PinView';
+import { PIN_SIZE_PT } from './PinView';
 
-const MARGIN = SPACING.md;
+const MARGIN_PT = SPACING.md;
 /** Stays free for the map's attribution. */
-const BOTTOM_MARGIN = 36;
+const BOTTOM_MARGIN_PT = 36;
 const MAX_MAP_FRACTION = 0.42;
 
 /** Positions the card on the side of `pin` that has more space. */
 function getCardFrame({ width, height }: ViewSize, pin: ViewPoint, insets: EdgeInsets): ViewStyle {
-  const left = MARGIN + insets.left;
-  const right = MARGIN + insets.right;
-  const bottom = BOTTOM_MARGIN + insets.bottom;
+  const left = MARGIN_PT + insets.left;
+  const right = MARGIN_PT + insets.right;
+  const bottom = BOTTOM_MARGIN_PT + insets.bottom;
   if (width > height * 1.5) {
     const side = pin.x > width / 2 ? { left } : { right };
     return {
       ...side,
-      top: MARGIN,
+      top: MARGIN_PT,
       width: (width - left - right) * MAX_MAP_FRACTION,
-      maxHeight: height - MARGIN - bottom,
+      maxHeight: height - MARGIN_PT - bottom,
     };
   }
-  const heightAbove = pin.y - PIN_SIZE.height - 2 * MARGIN;
-  const heightBelow = height - bottom - pin.y - MARGIN;
-  const side = heightAbove > heightBelow ? { top: MARGIN } : { bottom };
+  const heightAbove = pin.y - PIN_SIZE_PT.height - 2 * MARGIN_PT;
+  const heightBelow = height - bottom - pin.y - MARGIN_PT;
+  const side = heightAbove > heightBelow ? { top: MARGIN_PT } : { bottom };
   return { ...side, left, right, maxHeight: Math.min(Math.max(heightAbove, heightBelow), height * MAX_MAP_FRACTION) };
 }
 

@@ -8,14 +8,14 @@ import type { Pin } from '../../core/map/pins';
 import type { ViewSize } from '../../core/map/projection';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { getPinLabel, PIN_SIZE, PinView } from './PinView';
+import { getPinLabel, PIN_SIZE_PT, PinView } from './PinView';
 
-const GRID_PITCH = 40;
+const GRID_PITCH_PT = 40;
 
 function createGridPath({ width, height }: ViewSize): string {
   let path = '';
-  for (let x = GRID_PITCH; x < width; x += GRID_PITCH) path += `M${x} 0V${height}`;
-  for (let y = GRID_PITCH; y < height; y += GRID_PITCH) path += `M0 ${y}H${width}`;
+  for (let x = GRID_PITCH_PT; x < width; x += GRID_PITCH_PT) path += `M${x} 0V${height}`;
+  for (let y = GRID_PITCH_PT; y < height; y += GRID_PITCH_PT) path += `M0 ${y}H${width}`;
   return path;
 }
 
@@ -42,7 +42,7 @@ export function OfflineMap({ size, pins, selectedPinId, onPinPress }: OfflineMap
           key={pin.id}
           label={getPinLabel(pin)}
           onPress={() => onPinPress(pin.id)}
-          style={{ position: 'absolute', left: pin.x - PIN_SIZE.width / 2, top: pin.y - PIN_SIZE.height }}
+          style={{ position: 'absolute', left: pin.x - PIN_SIZE_PT.width / 2, top: pin.y - PIN_SIZE_PT.height }}
         >
           <PinView pin={pin} isSelected={pin.id === selectedPinId} />
         </Touchable>

@@ -7,14 +7,14 @@ import type { Pin } from '../../core/map/pins';
 import { useTheme } from '../../theme/ThemeProvider';
 import { COLORS, MEDIA_COLORS, RADIUS } from '../../theme/tokens';
 
-export const PIN_SIZE = { width: 80, height: 72 };
+export const PIN_SIZE_PT = { width: 80, height: 72 };
 const MAX_SHOWN_COUNT = 999;
 
 export function getPinLabel(pin: Pin): string {
   return `Pin, ${formatCount(pin.recordings.length, 'recording')}`;
 }
 
-/** A thumbnail with a pointer at its bottom centre. The count lies inside `PIN_SIZE`, because Android clips markers. */
+/** A thumbnail with a pointer at its bottom centre. The count lies inside `PIN_SIZE_PT`, because Android clips markers. */
 export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }): ReactElement {
   const { colors } = useTheme();
   const color = isSelected ? colors.accent : MEDIA_COLORS.white;
@@ -37,7 +37,7 @@ export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }):
 }
 
 const styles = StyleSheet.create({
-  pin: { ...PIN_SIZE, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 7 },
+  pin: { ...PIN_SIZE_PT, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 7 },
   frame: { padding: 3, borderRadius: 16, boxShadow: '0 1px 6px rgba(0, 0, 0, 0.3)' },
   thumbnail: { borderRadius: 13 },
   pointer: {

@@ -30,7 +30,7 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
   const sections = useMemo(() => [{ recordings }], [recordings]);
   const selection = useSelection(recordings, 'all');
   const { selectedRecordings } = selection;
-  const deleteAction = useRecordingActions(selectedRecordings, { offersLeaveOut: false }).delete;
+  const deleteAction = useRecordingActions(selectedRecordings, { promptsForExclusion: false }).delete;
 
   useReviewHeader('', createListSelectionAction(selection, recordings));
   useGoBackWhen(recordings.length === 0);

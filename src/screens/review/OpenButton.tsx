@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 
 interface OpenButtonProps {
   recording: Recording;
-  /** What Previous and Next move through. */
+  /** The list for Detail's `orderedIds`. */
   listedRecordings: readonly Recording[];
 }
 

@@ -7,7 +7,7 @@ import type { Recording } from '../../core/library/recording';
 import { SPACING } from '../../theme/tokens';
 import { useListInsets } from '../library/useListInsets';
 import { createGroupSelectionAction, type Selection } from '../library/useSelection';
-import { REVIEW_ROW_HEIGHT, ReviewRow } from './ReviewRow';
+import { REVIEW_ROW_HEIGHT_PT, ReviewRow } from './ReviewRow';
 
 export interface ReviewSection {
   /** Unique within a list. A section without it has no heading. */
@@ -67,7 +67,7 @@ export function ReviewList({
       recycleItems
       data={items}
       extraData={selection}
-      estimatedItemSize={REVIEW_ROW_HEIGHT}
+      estimatedItemSize={REVIEW_ROW_HEIGHT_PT}
       keyExtractor={(item) => ('title' in item ? item.title : item.recording.id)}
       getItemType={(item) => ('title' in item ? 'heading' : 'recording')}
       renderItem={renderItem}

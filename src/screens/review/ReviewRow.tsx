@@ -15,7 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
-export const REVIEW_ROW_HEIGHT = 66;
+export const REVIEW_ROW_HEIGHT_PT = 66;
 
 interface ReviewRowProps {
   recording: Recording;
@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: REVIEW_ROW_HEIGHT,
+    minHeight: REVIEW_ROW_HEIGHT_PT,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,

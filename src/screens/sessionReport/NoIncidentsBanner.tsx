@@ -4,18 +4,18 @@ import { Banner } from '../../components/Banner';
 import { getListenedMs, type Session } from '../../core/sessions/session';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useSettings } from '../../hooks/useSettings';
-import { explainNoIncidents } from './reportTexts';
+import { describeNoIncidentsCause } from './reportTexts';
 
-/** Says why a session caught nothing, and offers Automatic if a fixed level may be the cause. */
+/** Explains why `session` has no measured incident, and offers Automatic if a fixed level may be the cause. */
 export function NoIncidentsBanner({ session }: { session: Session }): ReactElement {
   const [{ triggerMode }, updateSettings] = useSettings();
   const listenedMs = getListenedMs(session);
-  const sentences = [explainNoIncidents(session, listenedMs, useDateFormatter())];
+  const sentences = [describeNoIncidentsCause(session, listenedMs, useDateFormatter())];
   const isFixedLevelCause = session.trigger.mode === 'level' && listenedMs > 0;
-  const isAutomaticOffered = isFixedLevelCause && triggerMode === 'level';
+  const showsAutomaticAction = isFixedLevelCause && triggerMode === 'level';
   if (isFixedLevelCause) {
     sentences.push(
-      isAutomaticOffered
+      showsAutomaticAction
         ? 'Automatic records whatever stands out from the background, also soft and brief sounds.'
         : 'Your next session uses Automatic.',
     );
@@ -26,7 +26,7 @@ export function NoIncidentsBanner({ session }: { session: Session }): ReactEleme
       icon={MoonStar}
       title="Nothing set off the trigger"
       description={sentences.join(' ')}
-      actions={isAutomaticOffered ? [automaticAction] : []}
+      actions={showsAutomaticAction ? [automaticAction] : []}
     />
   );
 }

@@ -12,11 +12,11 @@ import { useAllSessions } from '../../hooks/useReports';
 import { ChartLegend } from './ChartLegend';
 import { describeTotals } from './reportTexts';
 
-const CHART_HEIGHT = 96;
-/** A touch reaches an incident within this share of the chart's width, about half a fingertip. */
+const CHART_HEIGHT_PT = 96;
+/** A touch reaches an incident within this fraction of the chart's width, about half a touch target. */
 const TOUCH_TOLERANCE_FRACTION = 0.08;
 
-/** How much noise a session had, when, and of which types. */
+/** The noise time of `report`, with its chart and its legend. */
 export function NoiseCard({ report }: { report: SessionReport }): ReactElement {
   const { session } = report;
   const actions = useIncidentActions(session);
@@ -30,7 +30,7 @@ export function NoiseCard({ report }: { report: SessionReport }): ReactElement {
     // The axis spans at least a minute.
     const toleranceMs = Math.max(MINUTE_MS, durationMs) * TOUCH_TOLERANCE_FRACTION;
     const incident = findIncidentAt(report.incidents, epochMs, toleranceMs);
-    if (incident) actions.openMoment(incident, epochMs);
+    if (incident) actions.openRecordingAt(incident, epochMs);
   }
 
   return (
@@ -48,7 +48,7 @@ export function NoiseCard({ report }: { report: SessionReport }): ReactElement {
       {durationMs > 0 && !session.isManual && (
         <SessionNoiseChart
           report={report}
-          height={totals.incidentCount > 0 ? CHART_HEIGHT : CHART_HEIGHT / 3}
+          height={totals.incidentCount > 0 ? CHART_HEIGHT_PT : CHART_HEIGHT_PT / 3}
           onPress={handleChartPress}
         />
       )}

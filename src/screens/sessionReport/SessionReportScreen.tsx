@@ -20,7 +20,7 @@ import type { SessionReport } from '../../core/sessions/sessionReport';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 import { useFeedback, type DialogOptions } from '../../hooks/useFeedback';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
-import { isPlayable, useIncidentActions } from '../../hooks/useIncidentActions';
+import { hasPlaybackFile, useIncidentActions } from '../../hooks/useIncidentActions';
 import { useSessionReport } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -79,7 +79,7 @@ function ReportContent({ report }: { report: SessionReport }): ReactElement {
       {!isRunning && !session.isManual && !session.incidents.some(isMeasured) && (
         <NoIncidentsBanner session={session} />
       )}
-      {incidents.some(({ recordings }) => recordings.some(isPlayable)) && (
+      {incidents.some(({ recordings }) => recordings.some(hasPlaybackFile)) && (
         <Button
           icon={Play}
           isIconFilled

@@ -6,11 +6,11 @@ import type { NoiseTotals } from '../../core/sessions/noiseTotals';
 import { getSessionTime, type Session } from '../../core/sessions/session';
 import { HOUR_MS } from '../../core/time/units';
 
-/** The share of a shorter session is not a share "of the night". */
+/** Below this `listenedMs`, the percentage reads "of the time" instead of "of the night". */
 const MIN_NIGHT_LISTENED_MS = 5 * HOUR_MS;
 
 /** `23% of the night`. It counts only measured noise, since an added incident can lie outside the listened time. */
-function describeNoiseShare(session: Session, { noiseMs, addedNoiseMs, listenedMs }: NoiseTotals): string {
+function describeNoisePercent(session: Session, { noiseMs, addedNoiseMs, listenedMs }: NoiseTotals): string {
   const percent = Math.min(100, (100 * (noiseMs - addedNoiseMs)) / listenedMs);
   const isNight = isNightSession(session) && listenedMs >= MIN_NIGHT_LISTENED_MS;
   return `${percent < 1 ? 'Under 1' : Math.round(percent)}% of the ${isNight ? 'night' : 'time'}`;
@@ -26,7 +26,7 @@ export function describeTotals(session: Session, totals: NoiseTotals, averageNoi
     parts.push('Added by you, not measured');
   } else {
     parts.push(
-      addedNoiseMs > 0 ? `${formatDurationMs(addedNoiseMs)} of it added by you` : describeNoiseShare(session, totals),
+      addedNoiseMs > 0 ? `${formatDurationMs(addedNoiseMs)} of it added by you` : describeNoisePercent(session, totals),
     );
   }
   if (incidentCount === 0 && excludedCount > 0) parts.push(`${formatCount(excludedCount, 'incident')} left out`);
@@ -34,8 +34,8 @@ export function describeTotals(session: Session, totals: NoiseTotals, averageNoi
   return parts.join(' · ');
 }
 
-/** Why a session has no measured incident. */
-export function explainNoIncidents(session: Session, listenedMs: number, formatter: DateFormatter): string {
+/** For a `session` without a measured incident. */
+export function describeNoIncidentsCause(session: Session, listenedMs: number, formatter: DateFormatter): string {
   const { loudestMoment, trigger } = session;
   if (loudestMoment === null || listenedMs === 0)
     return 'The microphone heard nothing, so sounds may have been missed.';

@@ -16,7 +16,7 @@ interface NumberPickerProps {
   onChange: (value: number) => void;
 }
 
-/** Common values are one tap away, and the slider with its step buttons reaches every other. */
+/** A chip for each of `presets`, and a slider for any other value in `range`. */
 export function NumberPicker({ presets, footnote, formatValue, ...sliderProps }: NumberPickerProps): ReactElement {
   const { value, onChange } = sliderProps;
   return (

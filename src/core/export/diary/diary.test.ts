@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/units';
 import { createDiary, listClips, type Diary } from './diary';
 import { formatClipLabels } from './diaryClip';
 import type { TypeIds } from './diaryScope';
-import { describeFinding, describeOmissions } from './diaryText';
+import { describeDiarySummary, describeOmissions } from './diaryText';
 
 const FIRST_NIGHT_INDEX = Date.parse('2026-11-02') / DAY_MS;
 const TAGS = [createTag({ id: 'dog', name: 'Barking' }), createTag({ id: 'music', name: 'Music' })];
@@ -69,7 +69,7 @@ test('has the same nights as the Sessions tab', () => {
 test('counts a quiet night, but no date without a session', () => {
   const diary = createRangeDiary({ sessions: [createNight(5, []), createNight(0, [{}, {}])] })!;
 
-  expect(describeFinding(diary)).toBe('Noise on 1 of 2 nights, 2 min in all');
+  expect(describeDiarySummary(diary)).toBe('Noise on 1 of 2 nights, 2 min in all');
 });
 
 test('is null for dates that hold nothing', () => {

@@ -26,7 +26,7 @@ function formatIncidentSubject(count: number): string {
 }
 
 /** `Noise on 6 of 7 nights, 8 h 8 min in all`. */
-export function describeFinding({ nights, totals, otherEntries }: Diary): string {
+export function describeDiarySummary({ nights, totals, otherEntries }: Diary): string {
   if (totals.incidentCount > 0) return `${describeNights(nights)}, ${formatNoiseTime(totals)} in all`;
   if (totals.listenedMs > 0 && totals.excludedCount === 0) return describeNights(nights);
   return otherEntries.length > 0 ? formatCount(otherEntries.length, 'recording') : 'No incidents listed';

@@ -18,7 +18,7 @@ import { meterStyles } from './meterStyles';
 /** A sound within this distance of the threshold is called close. */
 const CLOSE_MARGIN_LEVEL = 10;
 /** In a narrower window, a plus sign replaces the words after the dB. */
-const MIN_FULL_TEXT_WIDTH = 350;
+const MIN_FULL_TEXT_WIDTH_PT = 350;
 
 export function getTriggerLabel(config: TriggerConfig): string {
   return config.mode === 'level' ? `Trigger at ${config.threshold}` : 'Automatic';
@@ -26,7 +26,7 @@ export function getTriggerLabel(config: TriggerConfig): string {
 
 /** `value` is on the scale of `getMeterValue`. */
 function LevelReadout({ config, value }: { config: TriggerConfig; value: number }): ReactElement {
-  const isNarrow = useScaledWindowSize().width < MIN_FULL_TEXT_WIDTH;
+  const isNarrow = useScaledWindowSize().width < MIN_FULL_TEXT_WIDTH_PT;
   if (config.mode === 'adaptive') {
     return (
       <Text variant="callout" numberOfLines={1} style={meterStyles.readout}>

@@ -8,8 +8,8 @@ import { createThemedStyles, useTheme } from '../../../theme/ThemeProvider';
 
 const SEGMENT_COUNT = 50;
 const LEVELS_PER_SEGMENT = 100 / SEGMENT_COUNT;
-const SEGMENT_HEIGHT = 16;
-export const METER_BAR_HEIGHT = 30;
+const SEGMENT_HEIGHT_PT = 16;
+export const METER_BAR_HEIGHT_PT = 30;
 const ATTACK_MS = 50;
 const RELEASE_MS = 350;
 const PEAK_HOLD_READING_COUNT = 20;
@@ -48,14 +48,14 @@ export const MeterBar = memo(function MeterBar({ threshold }: { threshold: numbe
 
   return (
     <View onLayout={handleLayout} style={styles.bar}>
-      <LevelBars bars={segments} height={SEGMENT_HEIGHT} alignment="center" highlightColor={colors.chartBar} />
+      <LevelBars bars={segments} height={SEGMENT_HEIGHT_PT} alignment="center" highlightColor={colors.chartBar} />
       <Animated.View style={[styles.layer, fillStyle]}>
         <View style={{ width }}>
-          <LevelBars bars={segments} height={SEGMENT_HEIGHT} alignment="center" color={colors.text} />
+          <LevelBars bars={segments} height={SEGMENT_HEIGHT_PT} alignment="center" color={colors.text} />
         </View>
       </Animated.View>
       <Animated.View style={[styles.layer, { width: pitch }, peakStyle]}>
-        <LevelBars bars={segments.slice(0, 1)} height={SEGMENT_HEIGHT} alignment="center" color={colors.text} />
+        <LevelBars bars={segments.slice(0, 1)} height={SEGMENT_HEIGHT_PT} alignment="center" color={colors.text} />
       </Animated.View>
       <View style={[styles.thresholdLine, { left: `${threshold}%` }]} />
     </View>
@@ -63,7 +63,7 @@ export const MeterBar = memo(function MeterBar({ threshold }: { threshold: numbe
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { height: METER_BAR_HEIGHT, justifyContent: 'center' },
+  bar: { height: METER_BAR_HEIGHT_PT, justifyContent: 'center' },
   layer: { position: 'absolute', left: 0, overflow: 'hidden' },
   thresholdLine: {
     position: 'absolute',

@@ -10,7 +10,7 @@ import { useCaptureSettings } from '../../../hooks/useCaptureSettings';
 import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { describeClipEnd, describeClipStart } from '../clipTexts';
-import { METER_BAR_HEIGHT } from './MeterBar';
+import { METER_BAR_HEIGHT_PT } from './MeterBar';
 import { meterStyles } from './meterStyles';
 import { useElapsedSec } from '../useElapsedSec';
 
@@ -44,7 +44,12 @@ function LiveWaveform({ startMs, windowSec, threshold }: LiveWaveformProps): Rea
 
   const levels = Array.from({ length: BAR_COUNT }, (_, index) => visiblePeaks[index] ?? 0);
   return (
-    <Waveform levels={levels} threshold={threshold} height={METER_BAR_HEIGHT} color={useTheme().colors.textSecondary} />
+    <Waveform
+      levels={levels}
+      threshold={threshold}
+      height={METER_BAR_HEIGHT_PT}
+      color={useTheme().colors.textSecondary}
+    />
   );
 }
 

@@ -10,10 +10,10 @@ import { useServices } from '../../../hooks/useServices';
 
 /** One bar for each reading. */
 export const WAVEFORM_READING_COUNT = 36;
-/** The distance between the two trigger lines, as a share of the height. */
+/** The distance between the two trigger lines, as a percentage of the height. */
 const THRESHOLD_PERCENT = 36;
 
-/** Puts every `threshold` on the lines. The square roots enlarge a quiet room's changes and a small excess. */
+/** Puts every `threshold` on the lines. The square roots magnify a low `meterLevel` and a small `excessFraction`. */
 function getHeightPercent(meterLevel: number, threshold: number): number {
   if (meterLevel < threshold) return THRESHOLD_PERCENT * Math.sqrt(meterLevel / threshold);
   const excessFraction = (meterLevel - threshold) / Math.max(1, MAX_LEVEL - threshold);

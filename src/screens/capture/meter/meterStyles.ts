@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { EQUAL_COLUMN, MEDIA_COLORS, RADIUS, SPACING } from '../../../theme/tokens';
 
-/** The card that `LevelMeter` and `RecordingMeter` take turns in. */
+/** The card styles that `LevelMeter` and `RecordingMeter` share. */
 export const meterStyles = StyleSheet.create({
   card: {
     gap: SPACING.xs,

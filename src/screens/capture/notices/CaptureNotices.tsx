@@ -44,12 +44,12 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-/** What is wrong now, how the last session ended, and the latest event. Dismissing an event shows the one before. */
+/** Banners for the current gap or `restriction`, the last session's end, and the newest undismissed `Notice`. */
 export function CaptureNotices({ controls }: { controls: ControlStates }): ReactElement {
   const { capture, notices, sessions } = useServices();
   const restriction = useStore(capture.store, (state) => (state.gap ? null : state.restriction));
   const isSoundMode = useCaptureSettings().mode === 'audio';
-  const wouldOnlyMeasure = useIsAtLimit('audio') && isSoundMode && controls.isIdle;
+  const isIdleAtAudioLimit = useIsAtLimit('audio') && isSoundMode && controls.isIdle;
   const endedSession = useStore(sessions.store, (state) =>
     controls.isIdle ? state.sessions.find(hasUnacknowledgedStop) : undefined,
   );
@@ -61,7 +61,7 @@ export function CaptureNotices({ controls }: { controls: ControlStates }): React
       {restriction && <RestrictionBanner reason={restriction} />}
       {endedSession && <SessionEndBanner sessionId={endedSession.id} canArm={controls.canArm} />}
       {notice && <NoticeBanner notice={notice} />}
-      {wouldOnlyMeasure && <RestrictionBanner reason="liteLimit" />}
+      {isIdleAtAudioLimit && <RestrictionBanner reason="liteLimit" />}
       <BriefSoundBanner isHidden={endedSession !== undefined} />
     </>
   );

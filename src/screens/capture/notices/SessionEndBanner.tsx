@@ -11,7 +11,7 @@ import { useCaptureActions } from '../useCaptureActions';
 import { useIsAtLimit } from '../useIsAtLimit';
 import { getSessionEndText, listSessionEndActions, type SessionEndAction } from './sessionEnd';
 
-/** Says when and why a session ended, and offers the next step. */
+/** Shows the `endMs` and `stopReason` of `sessionId`, with the actions of `listSessionEndActions`. */
 export function SessionEndBanner({ sessionId, canArm }: { sessionId: string; canArm: boolean }): ReactElement | null {
   const { sessions } = useServices();
   const navigation = useAppNavigation();

@@ -15,7 +15,7 @@ import {
 } from '../../../core/sessions/session';
 import type { SessionReport } from '../../../core/sessions/sessionReport';
 import type { Settings } from '../../../core/settings/settings';
-import { explainNoIncidents } from '../../sessionReport/reportTexts';
+import { describeNoIncidentsCause } from '../../sessionReport/reportTexts';
 import { formatEventTime, SAVE_FAILED_TEXT, type NoticeText } from './noticeTexts';
 
 export type SessionEndAction = 'upgrade' | 'armAgain' | 'selectAutomatic' | 'openReport';
@@ -52,7 +52,7 @@ export function getSessionEndText(
   return {
     icon: Info,
     title: 'Nothing set off the trigger',
-    description: `${endText} ${explainNoIncidents(session, totals.listenedMs, formatter)}`,
+    description: `${endText} ${describeNoIncidentsCause(session, totals.listenedMs, formatter)}`,
   };
 }
 

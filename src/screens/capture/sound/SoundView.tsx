@@ -18,8 +18,8 @@ import { useIsAtLimit } from '../useIsAtLimit';
 import { getActiveHeadline, getIdleHeadline, NO_INPUT_HEADLINE, type Headline } from './soundHeadline';
 
 const WAVEFORM_HEIGHT_RANGE = { min: 36, max: 160 };
-/** In points, at a font scale of 1. */
-const HEADLINE_HEIGHT = 68;
+/** At a font scale of 1. */
+const HEADLINE_HEIGHT_PT = 68;
 
 function HeadlineText({ title, description }: Headline): ReactElement {
   return (
@@ -56,7 +56,7 @@ function ActiveHeadline({ state }: { state: CaptureState }): ReactElement {
 export function SoundView({ state }: { state: CaptureState }): ReactElement {
   const { colors, systemFontScale, maxFontScale } = useTheme();
   const [{ height }, handleLayout] = useLayoutSize();
-  const headlineHeight = HEADLINE_HEIGHT * Math.min(systemFontScale, maxFontScale);
+  const headlineHeight = HEADLINE_HEIGHT_PT * Math.min(systemFontScale, maxFontScale);
   const waveformHeight = Math.min(WAVEFORM_HEIGHT_RANGE.max, height - headlineHeight - SPACING.xxl);
 
   return (

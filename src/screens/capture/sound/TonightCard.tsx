@@ -15,14 +15,14 @@ import { meterStyles } from '../meter/meterStyles';
 import { getSessionProgress } from './sessionProgress';
 
 /** In a lower window the chart shrinks, so that a notice fits above the card. */
-const MIN_FULL_SIZE_HEIGHT = 600;
+const MIN_FULL_SIZE_HEIGHT_PT = 600;
 
 /** The running session's noise so far. It opens the report. */
 export function TonightCard({ sessionId }: { sessionId: string }): ReactElement | null {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const settings = useCaptureSettings();
-  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT_PT;
   const report = useSessionReport(sessionId);
   if (!report) return null;
 

@@ -9,7 +9,7 @@ import { useContentInsets } from '../../../hooks/useContentInsets';
 import { useServices } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigation/routes';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
-import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE_PT } from '../../../theme/tokens';
 import { useCaptureStatus, useConditionTitle } from './useCaptureStatus';
 
 const MAX_FONT_SCALE = 1.3;
@@ -67,7 +67,7 @@ export function ListeningBarLayout({ children }: { children: ReactNode }): React
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   bar: { borderTopWidth: 1, borderColor: COLORS.dark.separator, backgroundColor: COLORS.dark.background },
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: TOUCH_TARGET_SIZE },
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: TOUCH_TARGET_SIZE_PT },
   icon: { width: 18, alignItems: 'center' },
   text: { flex: 1 },
 });

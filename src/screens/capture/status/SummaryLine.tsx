@@ -46,7 +46,7 @@ function Summary({ parts }: { parts: readonly (string | false | null | undefined
   );
 }
 
-/** What arming would do, or what applies to the running manual recording. */
+/** Summarizes the stored settings in Idle, and the `activeSettings` during a manual recording. */
 export function SettingsSummary(): ReactElement {
   const settings = useCaptureSettings();
   const isIdle = !useIsCaptureActive();
@@ -67,7 +67,7 @@ export function SettingsSummary(): ReactElement {
   );
 }
 
-/** What the running session has recorded. */
+/** Summarizes the saved and unsaved recordings of `sessionId`. */
 export function SessionSummary({ sessionId }: { sessionId: string }): ReactElement {
   const formatter = useDateFormatter();
   const recordings = useSessionRecordings(sessionId);

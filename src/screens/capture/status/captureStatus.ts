@@ -23,12 +23,12 @@ export interface CaptureStatus {
 
 export const SAVING_STATUS: CaptureStatus = { name: 'Saving', icon: Download, tone: 'neutral' };
 
-/** True between a session's recordings, if a sound would be heard and recorded. */
+/** True between a session's recordings, if a sound would be detected and recorded. */
 export function isAwaitingSound(state: CaptureState): boolean {
   return (state.phase === 'armed' || state.phase === 'cooldown') && findDegradedStatus(state) === null;
 }
 
-/** What replaces "Armed" while no sound can start a recording. */
+/** The status that replaces "Armed" while no sound can start a recording. */
 function findDegradedStatus({ gap, restriction }: CaptureState): CaptureStatus | null {
   if (gap?.reason === 'noSignal') return { name: 'No signal', icon: MicOff, tone: 'neutral' };
   const isMeasuringOnly = restriction === 'storage' || restriction === 'liteLimit';

@@ -9,18 +9,18 @@ import { CHART_MAX_FONT_SCALE, useChartFontScale, useChartLimits } from '../../.
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { describeNights, describeNoise, describeNoiseBriefly } from '../../../core/format/noiseText';
+import { describeNights, describeNoise, formatShortNoiseTime } from '../../../core/format/noiseText';
 import type { Night } from '../../../core/sessions/nights';
 import { createNightsChart, type NoiseBar } from '../../../core/sessions/noiseChart';
 import type { DayRange } from '../../../core/time/zonedTime';
 import { useDateFormatter, useTodayIndex } from '../../../hooks/useDateFormatter';
-import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { EQUAL_COLUMN, SPACING, TOUCH_TARGET_SIZE_PT } from '../../../theme/tokens';
 
-const BAR_HEIGHT = 24;
-const MIN_BAR_PITCH = 4;
-/** Both widths are in points at a font scale of 1, and include the space beside the bars. */
-const DATE_COLUMN_WIDTH = 62;
-const TOTAL_COLUMN_WIDTH = 74;
+const BAR_HEIGHT_PT = 24;
+const MIN_BAR_PITCH_PT = 4;
+/** Both widths are at a font scale of 1, and include the space beside the bars. */
+const DATE_COLUMN_WIDTH_PT = 62;
+const TOTAL_COLUMN_WIDTH_PT = 74;
 
 interface NightRowProps {
   night: Night;
@@ -39,21 +39,21 @@ function NightRow({ night, bars, onPress }: NightRowProps): ReactElement {
         variant="callout"
         color="textSecondary"
         maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
-        style={{ width: DATE_COLUMN_WIDTH * fontScale }}
+        style={{ width: DATE_COLUMN_WIDTH_PT * fontScale }}
       >
         {dateText}
       </Text>
       <View style={EQUAL_COLUMN}>
-        <NoiseBars bars={bars} height={BAR_HEIGHT} />
+        <NoiseBars bars={bars} height={BAR_HEIGHT_PT} />
       </View>
       <Text
         variant={hasSession ? 'callout' : 'caption'}
         color={hasNoise ? 'text' : 'textSecondary'}
         weight={hasNoise ? 'semibold' : undefined}
         maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
-        style={[styles.total, { width: TOTAL_COLUMN_WIDTH * fontScale }]}
+        style={[styles.total, { width: TOTAL_COLUMN_WIDTH_PT * fontScale }]}
       >
-        {hasSession ? describeNoiseBriefly(night.totals) : 'No session'}
+        {hasSession ? formatShortNoiseTime(night.totals) : 'No session'}
       </Text>
     </>
   );
@@ -90,7 +90,7 @@ export function WeekCard({
 }: WeekCardProps): ReactElement {
   const fontScale = useChartFontScale();
   const weekText = useDateFormatter().formatDayRange(week, useTodayIndex());
-  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH);
+  const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH_PT);
   const { axis, rows } = useMemo(() => createNightsChart([...nights].reverse(), limits), [nights, limits]);
 
   return (
@@ -115,7 +115,7 @@ export function WeekCard({
           onLayout={handleLayout}
           style={[
             styles.ticks,
-            { marginLeft: DATE_COLUMN_WIDTH * fontScale, marginRight: TOTAL_COLUMN_WIDTH * fontScale },
+            { marginLeft: DATE_COLUMN_WIDTH_PT * fontScale, marginRight: TOTAL_COLUMN_WIDTH_PT * fontScale },
           ]}
         >
           <ChartTicks ticks={axis.ticks} />
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   titles: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE_PT },
   total: { textAlign: 'right' },
   ticks: { marginTop: -SPACING.xs },
 });

@@ -85,7 +85,7 @@ function createTotalsSvg(totals: NoiseTotals, widthPt: number, y: number): strin
 }
 
 function createBarSvg({ state, noiseFraction, isAdded }: NoiseBar, x: number, y: number, maxHeightPt: number): string {
-  if (state === 'unheard') return '';
+  if (state === 'gap') return '';
   const noiseHeightPt = MIN_NOISE_BAR_HEIGHT_PT + noiseFraction * (maxHeightPt - MIN_NOISE_BAR_HEIGHT_PT);
   const heightPt = state === 'quiet' ? QUIET_BAR_HEIGHT_PT : noiseHeightPt;
   const position = `x="${(x - BAR_WIDTH_PT / 2).toFixed(1)}" y="${(y - heightPt).toFixed(1)}"`;

@@ -1,7 +1,7 @@
 import type { Diary } from '../diary';
 import {
   describeDateRule,
-  describeFinding,
+  describeDiarySummary,
   describeListening,
   describeNoiseBreakdown,
   describeOmissions,
@@ -55,6 +55,6 @@ export function createSummaryBlock(diary: Diary, datesText: string, context: Doc
     TITLE_RULE,
     ...createPersonalDetailBlocks(personalDetails, widthPt),
     SECTION_GAP,
-    createCellBlock({ finding: describeFinding(diary), body: sentences.join(' ') }, widthPt),
+    createCellBlock({ finding: describeDiarySummary(diary), body: sentences.join(' ') }, widthPt),
   ]);
 }

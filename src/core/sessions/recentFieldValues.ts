@@ -1,13 +1,13 @@
 import { foldCase } from '../library/foldCase';
 import type { Session } from './session';
 
-export type AnswerField = 'room' | 'effect';
+export type IncidentTextField = 'room' | 'effect';
 
-/** The distinct values of `field` in `sessions`, the last edited first, followed by those of `defaultAnswers`. */
-export function listRecentAnswers(
+/** The distinct values of `field` in `sessions`, the last edited first, followed by those of `defaultValues`. */
+export function listRecentFieldValues(
   sessions: readonly Session[],
-  field: AnswerField,
-  defaultAnswers: readonly string[],
+  field: IncidentTextField,
+  defaultValues: readonly string[],
 ): string[] {
   const editTimesByValue = new Map<string, number>();
   for (const { incidents } of sessions) {
@@ -16,7 +16,7 @@ export function listRecentAnswers(
       editTimesByValue.set(incident[field], editedAtMs);
     }
   }
-  const usedValues = [...editTimesByValue].sort((a, b) => b[1] - a[1]).map(([answer]) => answer);
+  const usedValues = [...editTimesByValue].sort((a, b) => b[1] - a[1]).map(([value]) => value);
   const usedKeys = new Set(usedValues.map(foldCase));
-  return [...usedValues, ...defaultAnswers.filter((answer) => !usedKeys.has(foldCase(answer)))];
+  return [...usedValues, ...defaultValues.filter((value) => !usedKeys.has(foldCase(value)))];
 }
