@@ -56,17 +56,18 @@ export function createNoteDetector(): (finePowers: BandPowers, totalPower: numbe
   const measureExcessDb = createExcessMeter();
   const blockExcessesDb = createRollingQuantile(BLOCK_COUNT);
   let block = { bufferCount: 0, excessDb: 0 };
+  let medianDb = 0;
   let isSeries = false;
   return (finePowers, totalPower) => {
     const excessDb = measureExcessDb(finePowers, totalPower);
     block.excessDb += excessDb / BLOCK_BUFFER_COUNT;
     if (++block.bufferCount === BLOCK_BUFFER_COUNT) {
       blockExcessesDb.addValue(block.excessDb);
-      const medianDb = blockExcessesDb.getQuantile(MEDIAN_QUANTILE)!;
+      medianDb = blockExcessesDb.getQuantile(MEDIAN_QUANTILE)!;
       const canContinue = medianDb >= CONTINUE_EXCESS_DB && blockExcessesDb.getQuantile(1)! >= NOTE_EXCESS_DB;
       isSeries = isSeries ? canContinue : medianDb >= NOTE_EXCESS_DB;
       block = { bufferCount: 0, excessDb: 0 };
     }
-    return isSeries && excessDb >= NOTE_EXCESS_DB;
+    return isSeries && excessDb >= Math.max(NOTE_EXCESS_DB, medianDb);
   };
 }
