@@ -11,6 +11,7 @@ import type { RegionalSettings } from '../src/ports/device';
 import { createSetupUrl, type PreviewControls, type PreviewSetup } from './previewControls';
 import { createPreviewState } from './previewState';
 import { writeSampleLibrary } from './sampleLibrary/writeSampleLibrary';
+import { waitForTimeout } from './sleep';
 import { createBeeper } from './standIns/beeper';
 import { openBlobStore } from './standIns/blobStore';
 import { createCameraStandIn } from './standIns/camera';
@@ -48,7 +49,8 @@ export async function createPreview(
   setup: PreviewSetup | null,
 ): Promise<{ adapters: Adapters; controls: PreviewControls }> {
   if (setup) await eraseStorage();
-  const clock = createClock();
+  // The phone's clock yields with `requestIdleCallback`, which a browser may postpone without limit.
+  const clock = { ...createClock(), yieldToEventLoop: () => waitForTimeout(0) };
   const { store, device } = createPreviewState();
   const blobs = await openBlobStore(FILES_DATABASE);
   const files = createFileStore(blobs, store);
