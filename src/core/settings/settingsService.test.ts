@@ -11,7 +11,8 @@ async function loadSettings(phone: TestPhone) {
 
 test('a new install has the documented defaults', async () => {
   expect(await loadSettings(createTestPhone())).toMatchObject({
-    triggerMode: 'level',
+    triggerMode: 'adaptive',
+    mode: 'video',
     threshold: 60,
     lengthMode: 'fixed',
     lengthSec: 30,
