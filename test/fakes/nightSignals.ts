@@ -1,4 +1,4 @@
-// Generated sounds of a night. Each `levelDb` is relative to the room's noise.
+// Generated sounds of a night. Each `levelDb` is relative to `BACKGROUND_NOISE_DB`.
 import { createRandom } from '../../dev/signalMath';
 import { convertSecToBufferCount } from '../../src/core/audio/bufferCount';
 import { BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../src/ports/microphone';
@@ -6,12 +6,12 @@ import { BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../src/ports/microphone'
 /** Returns the sample at `timeSec`. Noise keeps state, so it must be read in order. */
 export type Signal = (timeSec: number) => number;
 
-export const ROOM_DB = -56;
+export const BACKGROUND_NOISE_DB = -56;
 
 // Jest's sandbox makes each read of a global slow.
 const { exp, floor, sin, sqrt, PI, SQRT2 } = Math;
 
-const computeRms = (levelDb: number): number => 10 ** ((ROOM_DB + levelDb) / 20);
+const computeRms = (levelDb: number): number => 10 ** ((BACKGROUND_NOISE_DB + levelDb) / 20);
 const computeSine = (frequencyHz: number, timeSec: number): number => sin(2 * PI * frequencyHz * timeSec);
 
 export function renderBuffers(signal: Signal, durationSec: number): Float32Array[] {
@@ -43,7 +43,7 @@ export function createNoise(levelDb: number, pole: number): Signal {
   return () => (state = pole * state + gain * (getRandom() - 0.5));
 }
 
-export function createRoom(...sounds: Signal[]): Signal {
+export function createBackgroundNoise(...sounds: Signal[]): Signal {
   return mixSignals(createNoise(0, 0.9), ...sounds);
 }
 

@@ -1,7 +1,7 @@
 import {
   createImpulse,
   createNoise,
-  createRoom,
+  createBackgroundNoise,
   createTone,
   mixSignals,
   renderBuffers,
@@ -19,7 +19,7 @@ import {
 } from './trigger';
 
 const MEDIUM: TriggerConfig = { mode: 'adaptive', sensitivity: 'medium' };
-const roomBuffers = renderBuffers(createRoom(), 20);
+const backgroundBuffers = renderBuffers(createBackgroundNoise(), 20);
 
 function playSignal(trigger: Trigger, signal: Signal, durationSec: number) {
   return renderBuffers(signal, durationSec).map(trigger.processBuffer);
@@ -27,16 +27,18 @@ function playSignal(trigger: Trigger, signal: Signal, durationSec: number) {
 
 function createSettledTrigger(config = MEDIUM) {
   const trigger = createTrigger(config, SAMPLE_RATE_HZ);
-  roomBuffers.forEach(trigger.processBuffer);
+  backgroundBuffers.forEach(trigger.processBuffer);
   return trigger;
 }
 
 function playTone(trigger: Trigger, levelDb: number) {
-  return playSignal(trigger, createRoom(createTone(levelDb, 1000)), 0.3).map(({ isTriggered }) => isTriggered);
+  return playSignal(trigger, createBackgroundNoise(createTone(levelDb, 1000)), 0.3).map(
+    ({ isTriggered }) => isTriggered,
+  );
 }
 
 test.each([
-  ['room noise', createRoom()],
+  ['room noise', createBackgroundNoise()],
   ['digital silence', () => 0],
 ])('is ready after 1 s of %s', (_, signal) => {
   expect(playSignal(createTrigger(MEDIUM, SAMPLE_RATE_HZ), signal, 2).findIndex(({ isReady }) => isReady)).toBe(10);
@@ -56,7 +58,7 @@ test.each<[Sensitivity, number, boolean]>([
 
 test.each(sensitivitySchema.options)('at %s sensitivity, exactly the readings at the line fire', (sensitivity) => {
   const trigger = createSettledTrigger({ mode: 'adaptive', sensitivity });
-  const readings = playSignal(trigger, createRoom(createImpulse(25, 800, 0.3)), 3);
+  const readings = playSignal(trigger, createBackgroundNoise(createImpulse(25, 800, 0.3)), 3);
 
   const firings = readings.map(({ isTriggered }) => isTriggered);
   expect(new Set(firings)).toEqual(new Set([true, false]));
@@ -93,12 +95,12 @@ test('ignores 0.2 s after a recorder restart, and keeps the background', () => {
 test("does not fire on the app's own sound, or learn it", () => {
   const trigger = createSettledTrigger();
 
-  const readings = renderBuffers(createRoom(createTone(30, 1000)), 3).map(trigger.processIgnoredBuffer);
+  const readings = renderBuffers(createBackgroundNoise(createTone(30, 1000)), 3).map(trigger.processIgnoredBuffer);
 
   expect(readings.filter(({ isTriggered }) => isTriggered)).toEqual([]);
   expect(playTone(trigger, 0)).toEqual([true, true, true]);
 });
 
 test.each([0, 1, 100, 801])('does not fire on a final buffer of %d samples', (sampleCount) => {
-  expect(createSettledTrigger().processBuffer(roomBuffers[1]!.subarray(0, sampleCount)).isTriggered).toBe(false);
+  expect(createSettledTrigger().processBuffer(backgroundBuffers[1]!.subarray(0, sampleCount)).isTriggered).toBe(false);
 });

@@ -1,18 +1,22 @@
+import { clamp } from '../clamp';
 import { sumPowers, type BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
 
-/** Stands in for the background of a stream that has delivered only digital silence, as a noise gate does. */
+/** The background of a stream that has delivered only digital silence, as a noise gate does. */
 export const ASSUMED_BACKGROUND_DB = -50;
-/** Each buffer of a sound extends the hold by this many buffers per dB, so music outlasts its rests and a gust does not. */
+/**
+ * Each buffer of a sound extends the hold by this many buffers per dB, so the hold spans rests in music but not between
+ * gusts.
+ */
 const HOLD_BUFFERS_PER_DB = 0.35;
 const MAX_HOLD_BUFFER_COUNT = convertSecToBufferCount(6);
-/** Dense music may pass for background this long before it is recognized. */
+/** Dense music may be classified as background this long before it is recognized. */
 const MAX_BASELINE_AGE_BUFFER_COUNT = convertSecToBufferCount(60);
 /** A steady background this far above the baseline, 3 dB, may be such music, and does not replace it. */
 const RAISED_POWER_RATIO = 2;
 
-/** The room without its sounds. */
+/** The ambient spectrum, which excludes distinct sounds. */
 export interface Background {
   /** Each band's median over the latest window that was steady or free of sounds. */
   powers: BandPowers;
@@ -29,7 +33,7 @@ export interface BackgroundModel {
 }
 
 function extendHold(holdBufferCount: number, riseDb: number): number {
-  return Math.max(WINDOW_BUFFER_COUNT, Math.min(MAX_HOLD_BUFFER_COUNT, holdBufferCount + HOLD_BUFFERS_PER_DB * riseDb));
+  return clamp(holdBufferCount + HOLD_BUFFERS_PER_DB * riseDb, WINDOW_BUFFER_COUNT, MAX_HOLD_BUFFER_COUNT);
 }
 
 export function createBackgroundModel(bandCount: number): BackgroundModel {

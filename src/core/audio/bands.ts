@@ -37,7 +37,7 @@ export function sumPowers(powers: BandPowers): number {
   return sum;
 }
 
-/** Weights the bands as the ear does, so that rumble counts for little. */
+/** Applies `A_WEIGHTS`, which attenuate the low bands. */
 export function sumAWeightedPowers(powers: BandPowers): number {
   const bandCount = powers.length;
   let sum = 0;

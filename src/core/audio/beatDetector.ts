@@ -9,7 +9,7 @@ const MIN_LAG_BUFFER_COUNT = convertSecToBufferCount(0.3);
 const MAX_LAG_BUFFER_COUNT = convertSecToBufferCount(2);
 const UPDATE_BUFFER_COUNT = convertSecToBufferCount(1);
 const MIN_CORRELATION = 0.75;
-/** The RMS of the steps. The throb of two machines stays below it. */
+/** The RMS of the steps. The beating of two machine hums stays below it. */
 const MIN_STEP_DB = 3;
 
 /** Returns the mean product of the latest steps at two lags. */

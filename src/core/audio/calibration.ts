@@ -28,7 +28,7 @@ export interface Calibration {
   wouldRecordCount: number;
 }
 
-/** Why any fixed level suits the room badly. */
+/** A property of the background that makes every fixed `threshold` unreliable. */
 export type BackgroundProblem = 'belowScale' | 'unsteady';
 
 /** With `belowBackground` the trigger fires without end. With `tooBrief` a sound reached the level and did not fire. */
@@ -100,7 +100,7 @@ export function findBackgroundProblem(calibration: Calibration): BackgroundProbl
   return getQuantile(0.75) - getQuantile(0.25) > MAX_STEADY_INTERQUARTILE_RANGE ? 'unsteady' : null;
 }
 
-/** Returns the most serious problem that the level trigger has with `threshold` in this room. */
+/** Returns the most serious problem that the level trigger has with `threshold` over the current readings. */
 export function findFixedLevelProblem(calibration: Calibration, threshold: number): FixedLevelProblem | null {
   const backgroundLevel = getBackgroundLevel(calibration);
   if (backgroundLevel !== null && threshold <= Math.round(backgroundLevel)) return 'belowBackground';

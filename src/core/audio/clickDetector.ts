@@ -4,21 +4,21 @@ import { sumAWeightedPowers, sumPowers, type BandPowers } from './bands';
 import { pushBounded } from './pushBounded';
 
 /**
- * The highest power of each frame around a click's peak, as a share of the peak's. A high click may be double, and
+ * The highest power of each frame around a click's peak, as a fraction of the peak's. A high click may be double, and
  * reverberate for 0.5 s. A lower one must be much shorter, because a bark fits the same envelope.
  */
 const HIGH_CLICK_ENVELOPE = [0.15, 0.6, 1, 1, 1, 0.8, 0.5, 0.33, 0.22];
 const LOW_CLICK_ENVELOPE = [0.03, 0.03, 1, 1, 1, 0.2, 0.05, 0.03, 0.03];
-/** A click is high if at least `MIN_HIGH_SHARE` of its A-weighted power lies above 1.8 kHz, from this band on. */
+/** A click is high if at least `MIN_HIGH_FRACTION` of its A-weighted power lies above 1.8 kHz, from this band on. */
 const FIRST_HIGH_BAND = 24;
-const MIN_HIGH_SHARE = 0.35;
+const MIN_HIGH_FRACTION = 0.35;
 const PEAK_INDEX = 3;
 /** The peak's power as a multiple of the quietest frame's. */
 const MIN_PEAK_RATIO = 2.5;
-/** Noise lifts a frame above the quietest one by up to this share of its power. */
-const NOISE_SHARE = 0.5;
-/** A-weighting leaves less than this share of a thud below 300 Hz, such as a footstep or a kick drum. */
-const MIN_A_WEIGHTED_SHARE = 0.25;
+/** Noise lifts a frame above the quietest one by up to this fraction of its power. */
+const NOISE_FRACTION = 0.5;
+/** A-weighting leaves less than this fraction of a thud below 300 Hz, such as a footstep or a kick drum. */
+const MIN_A_WEIGHTED_FRACTION = 0.25;
 
 /** An impulse that is over within about 100 ms, and is not mainly bass. */
 export interface Click {
@@ -44,7 +44,7 @@ function findClick(frames: readonly Frame[]): Click | null {
   const getExcess = ({ totalPower }: Frame): number => totalPower - floor.totalPower;
   const fitsEnvelope = (envelope: readonly number[]): boolean =>
     frames.every(
-      (frame, index) => getExcess(frame) <= envelope[index]! * getExcess(peak) + NOISE_SHARE * floor.totalPower,
+      (frame, index) => getExcess(frame) <= envelope[index]! * getExcess(peak) + NOISE_FRACTION * floor.totalPower,
     );
   if (frames.some(({ totalPower }) => totalPower > peak.totalPower) || !fitsEnvelope(HIGH_CLICK_ENVELOPE)) return null;
 
@@ -56,8 +56,8 @@ function findClick(frames: readonly Frame[]): Click | null {
     ),
   );
   const totalPower = sumAWeightedPowers(powers);
-  if (totalPower <= MIN_A_WEIGHTED_SHARE * sumPowers(powers)) return null;
-  const isHigh = sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MIN_HIGH_SHARE * totalPower;
+  if (totalPower <= MIN_A_WEIGHTED_FRACTION * sumPowers(powers)) return null;
+  const isHigh = sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MIN_HIGH_FRACTION * totalPower;
   if (!isHigh && !fitsEnvelope(LOW_CLICK_ENVELOPE)) return null;
 
   const timeSec = sumBy(coreFrames, (frame) => frame.timeSec * getExcess(frame)) / sumBy(coreFrames, getExcess);

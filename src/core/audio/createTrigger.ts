@@ -35,8 +35,8 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
     return { aboveBackgroundDb, meterLevel, isTriggered, isReady: detector.isReady() };
   }
 
-  function createReading(samples: Float32Array, isOwnSound: boolean): TriggerReading {
-    const isIgnored = isOwnSound || remainingTransientBufferCount > 0;
+  function createReading(samples: Float32Array, isAppSound: boolean): TriggerReading {
+    const isIgnored = isAppSound || remainingTransientBufferCount > 0;
     remainingTransientBufferCount = Math.max(0, remainingTransientBufferCount - 1);
 
     const power = computePower(samples);

@@ -15,7 +15,7 @@ export function decodeLevels(encodedLevels: string): number[] {
   return levels;
 }
 
-/** Returns `count` values, each the maximum of its share of `levels`, so that no peak disappears. */
+/** Returns `count` values, each the maximum of its fraction of `levels`, so that no peak disappears. */
 export function resampleLevels(levels: readonly number[], count: number): number[] {
   return Array.from({ length: count }, (_, outputIndex) => {
     const startIndex = Math.floor((outputIndex * levels.length) / count);

@@ -3,14 +3,14 @@ import {
   createImpulse,
   createMelody,
   createNoise,
-  createRoom,
+  createBackgroundNoise,
   createSnoring,
   createTone,
   limitSignal,
   mixSignals,
   renderBuffers,
   repeatSignal,
-  ROOM_DB,
+  BACKGROUND_NOISE_DB,
   type Signal,
 } from '../../../test/fakes/nightSignals';
 import { BUFFER_DURATION_MS, SAMPLE_RATE_HZ } from '../../ports/microphone';
@@ -32,7 +32,7 @@ function replaySignal(signal: Signal, startSec: number, endSec: number) {
       .length,
     longestPauseMs: Math.max(...pauses.map(({ length }) => length)) * BUFFER_DURATION_MS,
     peakDb: Math.max(...readings.map(({ aboveBackgroundDb }) => aboveBackgroundDb)),
-    backgroundRiseDb: readings[readings.length - 1]!.backgroundDb - ROOM_DB,
+    backgroundRiseDb: readings[readings.length - 1]!.backgroundDb - BACKGROUND_NOISE_DB,
   };
 }
 
@@ -46,7 +46,7 @@ describe('a varying sound that began before the stream', () => {
     ['even footsteps', 25, repeatSignal(createImpulse(14, 70, 0.04), 0.8)],
     ['snoring beside a louder clock', 5, mixSignals(createSnoring(9), createClock(1.0003))],
   ])('%s gives %i sounds in 20 s, after 40 s of it', (_, expectedCount, sound) => {
-    expect(replaySignal(createRoom(sound), 40, 60).soundCount).toBe(expectedCount);
+    expect(replaySignal(createBackgroundNoise(sound), 40, 60).soundCount).toBe(expectedCount);
   });
 
   test.each([
@@ -57,13 +57,13 @@ describe('a varying sound that began before the stream', () => {
   ])('soft bass at %i beats a minute keeps firing', (beatsPerMinute, notesHz) => {
     const music = createBassMusic(10, beatsPerMinute, notesHz);
 
-    expect(replaySignal(createRoom(music), 10, 50).longestPauseMs).toBeLessThan(2000);
+    expect(replaySignal(createBackgroundNoise(music), 10, 50).longestPauseMs).toBeLessThan(2000);
   });
 
   test('a soft melody at a constant level keeps firing', () => {
     const melody = createMelody(10, [262, 330, 392, 220, 523, 440]);
 
-    expect(replaySignal(createRoom(melody), 10, 40).longestPauseMs).toBeLessThan(2000);
+    expect(replaySignal(createBackgroundNoise(melody), 10, 40).longestPauseMs).toBeLessThan(2000);
   });
 });
 
@@ -71,25 +71,25 @@ describe('music that starts in a quiet room', () => {
   test.each([10, 20])('still reads about %i dB above the background after 40 s', (levelDb) => {
     const music = limitSignal(createBassMusic(levelDb, 120, [58, 41, 73, 82]), 10);
 
-    expect(Math.abs(replaySignal(createRoom(music), 50, 60).peakDb - levelDb)).toBeLessThan(2);
+    expect(Math.abs(replaySignal(createBackgroundNoise(music), 50, 60).peakDb - levelDb)).toBeLessThan(2);
   });
 
   describe('if only its pitch varies', () => {
     const bassLine = limitSignal(createMelody(20, [55, 82, 65, 98, 73, 55, 110]), 10);
 
     test('keeps firing once it is recognized', () => {
-      expect(replaySignal(createRoom(bassLine), 20, 60).longestPauseMs).toBeLessThan(2000);
+      expect(replaySignal(createBackgroundNoise(bassLine), 20, 60).longestPauseMs).toBeLessThan(2000);
     });
 
     test('is measured against the room before it', () => {
-      expect(Math.abs(replaySignal(createRoom(bassLine), 30, 40).peakDb - 20)).toBeLessThan(2);
+      expect(Math.abs(replaySignal(createBackgroundNoise(bassLine), 30, 40).peakDb - 20)).toBeLessThan(2);
     });
   });
 
   test('keeps firing beside a clock that ticks on every second beat', () => {
     const music = limitSignal(createBassMusic(15, 120, [58, 41, 73, 82]), 10);
 
-    expect(replaySignal(createRoom(music, createClock(1)), 20, 50).longestPauseMs).toBeLessThan(2000);
+    expect(replaySignal(createBackgroundNoise(music, createClock(1)), 20, 50).longestPauseMs).toBeLessThan(2000);
   });
 });
 
@@ -97,7 +97,7 @@ describe.each<[string, () => Signal]>([
   ['a freezer', () => mixSignals(createTone(12, 50), createTone(12, 441))],
   ['rain', () => createNoise(15, 0.3)],
 ])('%s, starting at 10 s', (_, createSound) => {
-  const createNight = () => createRoom(limitSignal(createSound(), 10));
+  const createNight = () => createBackgroundNoise(limitSignal(createSound(), 10));
 
   test('is one sound', () => {
     expect(replaySignal(createNight(), 0, 15).soundCount).toBe(1);
@@ -116,7 +116,7 @@ test.each<[string, Signal]>([
   ['an induction motor', mixSignals(...[48.5, 97, 145.5, 194].map((frequencyHz) => createTone(15, frequencyHz)))],
   ['two fans that throb', mixSignals(createTone(15, 120), createTone(3, 121.5))],
 ])('the hum of %s is no beat', (_, hum) => {
-  expect(replaySignal(createRoom(limitSignal(hum, 5)), 15, 40).soundCount).toBe(0);
+  expect(replaySignal(createBackgroundNoise(limitSignal(hum, 5)), 15, 40).soundCount).toBe(0);
 });
 
 describe('ticking', () => {
@@ -128,27 +128,27 @@ describe('ticking', () => {
     ['a wooden pendulum clock', repeatSignal(createImpulse(18, 900, 0.015), 1)],
     ['a dripping tap', repeatSignal(createImpulse(18, 1300, 0.012), 1.707)],
   ])('of %s is background after 15 s', (_, ticking) => {
-    expect(replaySignal(createRoom(ticking), 15, 45).soundCount).toBe(0);
+    expect(replaySignal(createBackgroundNoise(ticking), 15, 45).soundCount).toBe(0);
   });
 
   test('does not hide a softer knock', () => {
     const knock = limitSignal(createImpulse(10, 200, 0.03), 20.4);
 
-    expect(replaySignal(createRoom(createClock(1.0003), knock), 15, 25).soundCount).toBe(1);
+    expect(replaySignal(createBackgroundNoise(createClock(1.0003), knock), 15, 25).soundCount).toBe(1);
   });
 
   test('stays background when a recorder restart shifts its phase', () => {
     const clock = mixSignals(limitSignal(createClock(1), 0, 20), limitSignal(createClock(1), 20.37));
 
-    expect(replaySignal(createRoom(clock), 15, 30).soundCount).toBe(0);
+    expect(replaySignal(createBackgroundNoise(clock), 15, 30).soundCount).toBe(0);
   });
 });
 
 describe('a changing background', () => {
   test('that swells by 20 dB in 20 s fires nothing, and is reported', () => {
-    const room = createRoom();
+    const backgroundNoise = createBackgroundNoise();
     const { soundCount, backgroundRiseDb } = replaySignal(
-      (timeSec) => room(timeSec) * 10 ** (timeSec < 20 ? timeSec / 20 : 1),
+      (timeSec) => backgroundNoise(timeSec) * 10 ** (timeSec < 20 ? timeSec / 20 : 1),
       0,
       25,
     );
@@ -160,7 +160,9 @@ describe('a changing background', () => {
   test('that pauses for 3 s is one sound when it returns', () => {
     const noise = createNoise(15, 0);
 
-    expect(replaySignal(createRoom(limitSignal(noise, 0, 10), limitSignal(noise, 13)), 0, 30).soundCount).toBe(1);
+    expect(
+      replaySignal(createBackgroundNoise(limitSignal(noise, 0, 10), limitSignal(noise, 13)), 0, 30).soundCount,
+    ).toBe(1);
   });
 });
 
@@ -175,13 +177,13 @@ describe('a microphone', () => {
     ['drops out for 5 s', (sample, timeSec) => (timeSec > 6.03 && timeSec < 11.07 ? 0 : sample)],
     ['starts with 5 s of zeros', (sample, timeSec) => (timeSec < 5 ? 0 : sample)],
   ])('that %s fires nothing', (_, distortSample) => {
-    const room = createRoom();
+    const backgroundNoise = createBackgroundNoise();
 
-    expect(replaySignal((timeSec) => distortSample(room(timeSec), timeSec), 0, 15).soundCount).toBe(0);
+    expect(replaySignal((timeSec) => distortSample(backgroundNoise(timeSec), timeSec), 0, 15).soundCount).toBe(0);
   });
 
   test('that does not fade in fires on a soft sound 2 s after the start', () => {
-    expect(replaySignal(createRoom(limitSignal(createTone(8, 500), 2, 2.4)), 0, 5).soundCount).toBe(1);
+    expect(replaySignal(createBackgroundNoise(limitSignal(createTone(8, 500), 2, 2.4)), 0, 5).soundCount).toBe(1);
   });
 
   test('with a noise gate fires on each sound, also a soft one after a loud one', () => {

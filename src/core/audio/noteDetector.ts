@@ -18,7 +18,7 @@ const CONTINUE_EXCESS_DB = 0.33;
 
 /**
  * Returns a function that takes each buffer of one stream. It returns how far the bands rose beyond `NOISE_RISE_DB`,
- * each weighted by its share of `totalPower`: about 0.1 dB for noise, 0 for a hum, and 1 or more for most music.
+ * each weighted by its fraction of `totalPower`: about 0.1 dB for noise, 0 for a hum, and 1 or more for most music.
  */
 function createExcessMeter(): (finePowers: BandPowers, totalPower: number) => number {
   const meanLevelsDb: number[] = [];
@@ -50,7 +50,7 @@ function createExcessMeter(): (finePowers: BandPowers, totalPower: number) => nu
 
 /**
  * Returns a function that takes the fine spectrum and the total power of each buffer of one stream. It returns true if
- * the buffer holds one of a series of notes: pitches that come and go, as those of a bass line or a cry do.
+ * the buffer holds one of a series of notes: intermittent pitches, such as those of a bass line or a cry.
  */
 export function createNoteDetector(): (finePowers: BandPowers, totalPower: number) => boolean {
   const measureExcessDb = createExcessMeter();

@@ -14,13 +14,13 @@ const LEARNED_RISE_QUANTILE = 0.98;
 const RECENT_BLOCK_COUNT = 10;
 /** A block whose excess passes this holds a distinct sound. Learning it would hide the next sound. */
 const DISTINCT_EXCESS = 1.2;
-/** Sounds in more of the recent blocks than this are the background's texture, as raindrops are, and are learned. */
+/** Sounds in more of the recent blocks than this are part of the background, as raindrops are, and are learned. */
 const MAX_DISTINCT_BLOCK_COUNT = 7;
 const MIN_RECENT_BLOCK_COUNT = 5;
 /** The novelty is reduced by this multiple of the last blocks' median excess, which is high while rain sets in. */
 const MEDIAN_EXCESS_FACTOR = 2;
 const MEDIAN_BLOCK_COUNT = 8;
-/** Before this many buffers the novelty is scaled down, by the square root of the share that has passed. */
+/** Before this many buffers the novelty is scaled down, by the square root of the elapsed fraction. */
 const SETTLED_BUFFER_COUNT = convertSecToBufferCount(20);
 
 /** Finds a sound, however faint, that lifts some bands further than the background has lifted them in a minute. */

@@ -21,8 +21,8 @@ const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = 
 const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
 /** While the microphone may be fading in, only a sound of this level counts. */
 const FADE_IN_LEVEL_DB = ASSUMED_BACKGROUND_DB + getThresholdDb('medium');
-/** Loud ticks have a beat and a pitch too. Music keeps at least this share of its power in the tick filter. */
-const MIN_MUSIC_SHARE = 0.5;
+/** Loud ticks have a beat and a pitch too. Music keeps at least this fraction of its power in the tick filter. */
+const MIN_MUSIC_FRACTION = 0.5;
 
 export interface BufferSpectra {
   frames: readonly BandPowers[];
@@ -42,10 +42,12 @@ export interface Detection {
 
 export const NO_DETECTION: Detection = { riseDb: 0, novelty: 0, variation: 0 };
 
-/** Tells sounds from the background. docs/triggers.md explains the rules. */
+/** Distinguishes sounds from the background. docs/triggers.md explains the rules. */
 export interface SoundDetector {
   processSignal(spectra: BufferSpectra): Detection;
-  /** Takes a buffer of digital silence. It is not learned, or the room's own noise would stand out from it. */
+  /**
+   * Takes a buffer of digital silence. It is not learned, because ambient noise would fire against a silent background.
+   */
   processSilence(): Detection;
   getBackgroundPowers(): BandPowers;
   isReady(): boolean;
@@ -75,7 +77,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
   function measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb): number {
     if (!window) return 0;
     const novelty = noveltyDetector.measureNovelty(powers, window.upperPowers);
-    // A held background lags behind a swell, so the sound must lift the level above the window's median as well.
+    // A held background lags behind a gradual rise, so `levelsDb` must exceed `window.medianPowers` as well.
     const windowRiseDb = computeRiseDb(levelsDb, measureLevelsDb(window.medianPowers));
     return Math.min(novelty, (THRESHOLDS.medium.novelty * windowRiseDb) / getThresholdDb('medium'));
   }
@@ -83,9 +85,9 @@ export function createSoundDetector(bandCount: number): SoundDetector {
   function detectMusic({ powers, finePowers }: BufferSpectra, powersWithoutTicks: BandPowers): boolean {
     if (!finePowers) return false;
     const totalPower = Math.max(MIN_POWER, sumPowers(powers), sumPowers(finePowers));
-    const hasBeat = detectBeat(finePowers);
-    const hasNote = detectNote(finePowers, totalPower);
-    return (hasBeat || hasNote) && sumPowers(powersWithoutTicks) >= MIN_MUSIC_SHARE * totalPower;
+    const isBeat = detectBeat(finePowers);
+    const isNote = detectNote(finePowers, totalPower);
+    return (isBeat || isNote) && sumPowers(powersWithoutTicks) >= MIN_MUSIC_FRACTION * totalPower;
   }
 
   function detectSound(powers: BandPowers, isMusic: boolean): Detection {
@@ -97,10 +99,10 @@ export function createSoundDetector(bandCount: number): SoundDetector {
     const background = backgroundModel.getBackground();
     // Behind a noise gate the window holds only sounds, so the silence before this one is its trough.
     const troughPowers = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.troughPowers : background.powers;
-    // An unsteady background under music contains it, and the room is no louder than the troughs.
-    const roomPowers = isMusic && !background.isSteady ? troughPowers : background.powers;
+    // An unsteady background under music contains it, and the ambient noise is no louder than the troughs.
+    const ambientPowers = isMusic && !background.isSteady ? troughPowers : background.powers;
     return {
-      riseDb: computeRiseDb(levelsDb, measureLevelsDb(roomPowers)),
+      riseDb: computeRiseDb(levelsDb, measureLevelsDb(ambientPowers)),
       novelty,
       variation: scoreVariation(levelsDb, { background, troughPowers, isMusic }),
     };

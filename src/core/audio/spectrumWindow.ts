@@ -28,7 +28,10 @@ function computeStandardDeviation(values: readonly number[]): number {
 export function createSpectrumWindow(bandCount: number): (powers: BandPowers, isMusic: boolean) => SpectrumStatistics {
   const bands = Array.from({ length: bandCount }, () => createRollingQuantile(WINDOW_BUFFER_COUNT));
   const recentLevelsDb: WeightedLevelsDb[] = [];
-  /** Or since the start of the stream. A window with music is not steady, however even its level. */
+  /**
+   * Before the first `isMusic`, it counts from the start of the stream. A window with music is not steady, however even
+   * its level.
+   */
   let buffersSinceMusic = 0;
 
   const getQuantiles = (fraction: number): BandPowers => bands.map((band) => band.getQuantile(fraction)!);

@@ -17,9 +17,9 @@ const BASS_BAND_COUNT = 3;
 const KNOWN_TICK_COUNT = 32;
 /** A tick may exceed that one by this factor. */
 const MARGIN_RATIO = 3;
-/** The known ticks outlast a sound that masks the clock for this long. */
+/** `tickPowers` stay valid for this many buffers without a tick, as while a sound masks the clock. */
 const TICK_TIMEOUT_BUFFER_COUNT = convertSecToBufferCount(30);
-/** What lasts through this many buffers is no tick, however soft it is. */
+/** Power that is sustained for this many buffers is never subtracted, however low it is. */
 const SUSTAINED_BUFFER_COUNT = convertSecToBufferCount(0.6);
 
 /**

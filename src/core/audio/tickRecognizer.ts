@@ -10,7 +10,7 @@ const MAX_POWER_RATIO = 6.3;
 /** A click is periodic if it completes a series of this many at equal intervals. */
 const SERIES_LENGTH = 4;
 const MAX_PERIOD_SEC = 5.1;
-/** Intervals are equal within this share of the time between two clicks. A person's steps or blows vary by more. */
+/** Intervals are equal within this fraction of the time between two clicks. A person's steps or blows vary by more. */
 const JITTER_RATIO = 0.03;
 const MIN_JITTER_SEC = 0.012;
 
@@ -20,12 +20,12 @@ interface ClassifiedClick extends Click {
 
 /** Tries each of `earlierClicks` (latest first) as the previous tick, since a tock or another clock may lie between. */
 function findSeries(click: Click, earlierClicks: readonly Click[]): Click[] | null {
-  for (const previous of earlierClicks) {
-    const periodSec = click.timeSec - previous.timeSec;
+  for (const previousClick of earlierClicks) {
+    const periodSec = click.timeSec - previousClick.timeSec;
     if (periodSec > MAX_PERIOD_SEC) break;
     const toleranceSec = Math.max(MIN_JITTER_SEC, JITTER_RATIO * (click.timeSec - earlierClicks[0]!.timeSec));
     const series = [click];
-    let member: Click | undefined = previous;
+    let member: Click | undefined = previousClick;
     while (member) {
       series.push(member);
       if (series.length === SERIES_LENGTH) return series;

@@ -36,7 +36,7 @@ export function scoreVariation(levelsDb: WeightedLevelsDb, context: VariationCon
     const riseDb = Math.max(0, levelsDb[weighting] - backgroundLevelsDb[weighting]);
     return scoreWeighting(riseDb, levelsDb[weighting] - troughLevelsDb[weighting], context);
   });
-  // Music needs no rise, because the room may never have been heard without it.
+  // Music needs no rise, because the background may never have been measured without it.
   const musicScore = context.isMusic ? (levelsDb.unweighted - troughLevelsDb.unweighted) / MUSIC_CONTRAST_DB : 0;
   return Math.max(0, musicScore, ...scores);
 }
