@@ -11,7 +11,6 @@ export function createReading(overrides: Partial<TriggerReading> = {}): TriggerR
     isTriggered: false,
     isReady: true,
     isIgnored: false,
-    bandLevelsDb: [],
     backgroundBandLevelsDb: [],
     frameBandPowers: [],
     ...overrides,

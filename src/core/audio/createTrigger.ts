@@ -66,7 +66,6 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
       level,
       isIgnored,
       backgroundDb: convertPowerToDb(sumPowers(backgroundPowers)),
-      bandLevelsDb: powers.map(convertPowerToDb),
       backgroundBandLevelsDb: backgroundPowers.map(convertPowerToDb),
       frameBandPowers,
       ...decision,

@@ -34,9 +34,7 @@ export interface TriggerReading {
   isReady: boolean;
   /** True for the app's own sound and for a recorder's start transient. Such a reading has no `frameBandPowers`. */
   isIgnored: boolean;
-  /** The level in dBFS of each band of `BAND_EDGES_HZ`, from low to high. The array is never modified. */
-  bandLevelsDb: readonly number[];
-  /** The background's level in each of those bands. The array is never modified. */
+  /** The background's level in dBFS in each band of `BAND_EDGES_HZ`, from low to high. The array is never modified. */
   backgroundBandLevelsDb: readonly number[];
   /** The power of each band (1 is 0 dBFS), for each 32 ms frame that ended in the buffer. Frames are 20 ms apart. */
   frameBandPowers: readonly (readonly number[])[];
