@@ -107,7 +107,7 @@ for (const regionCode of ['GB', 'US']) {
       page,
       nights,
       { regionCode },
-      { authorName: 'Sam Okafor', authorAddress: '14 Mill Lane, Oxford' },
+      { authorName: 'Example Tenant', authorAddress: '14 Test Lane, Oxford' },
     );
 
     await expect(page.locator('.page').first().getByRole('table', { name: 'Incidents' })).toBeVisible();

@@ -22,8 +22,8 @@ export const DIARY_FLOWS: Flow[] = [
       await pressControl('Barking');
       await takeScreenshot('diary-one-type');
       await pressControl(/^Names and addresses/);
-      await fillField('Your name', 'Sam Okafor');
-      await fillField('Your address', 'Flat 2, 14 Mill Lane\nOxford OX4 1AB');
+      await fillField('Your name', 'Example Tenant');
+      await fillField('Your address', 'Flat 2, 14 Test Lane\nOxford OX4 1AB');
       await takeScreenshot('diary-details');
       await pressControl('Done');
       await takeScreenshot('diary-options');

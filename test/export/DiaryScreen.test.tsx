@@ -78,14 +78,14 @@ test('a type limits the diary to its incidents', async () => {
 test('a name is stored while it is typed, and is in a PDF after a restart', async () => {
   const app = await openDiary();
   await app.press(/^Names and addresses/);
-  await app.enterText('Your name', 'Sam Okafor');
+  await app.enterText('Your name', 'Example Tenant');
 
   await app.restartApp();
 
   await app.press('Settings');
   await app.press('Noise diary');
   await app.press('Share PDF');
-  expect(app.phone.pdfRenderer.documents[0]!.html).toContain('Sam Okafor');
+  expect(app.phone.pdfRenderer.documents[0]!.html).toContain('Example Tenant');
 });
 
 describe('Diary and clips', () => {

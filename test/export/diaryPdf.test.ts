@@ -182,21 +182,21 @@ describe('personal details', () => {
   test('are printed only where given', async () => {
     const app = await launchWithSession();
 
-    await app.services.personalDetails.updateDetails({ authorName: 'Sam', authorAddress: '4 Mill Lane,\nOxford\n' });
+    await app.services.personalDetails.updateDetails({ authorName: 'Tenant', authorAddress: '4 Test Lane,\nOxford\n' });
 
-    expect(await createText(app)).toContain('|Kept by|Sam|4 Mill Lane, Oxford|No noise on 1 night|');
+    expect(await createText(app)).toContain('|Kept by|Tenant|4 Test Lane, Oxford|No noise on 1 night|');
   });
 
   test('are in no file of a library export', async () => {
     const app = await launchWithNights(1, 1);
-    await app.services.personalDetails.updateDetails({ authorName: 'Sam Okafor' });
+    await app.services.personalDetails.updateDetails({ authorName: 'Example Tenant' });
     const directory = createPickedDirectory();
 
     await runTransfer(app, 'export', directory);
 
     const exportedText = Buffer.concat([...directory.contents.values()]).toString();
     expect(exportedText).toContain('night-0');
-    expect(exportedText).not.toContain('Okafor');
+    expect(exportedText).not.toContain('Example Tenant');
   });
 });
 
