@@ -1,5 +1,5 @@
-import FFT from 'fft.js';
 import { BAND_EDGES_HZ } from './bands';
+import { createBandTransform } from './bandTransform';
 import { createHighPassFilter } from './highPassFilter';
 
 export const HOP_DURATION_SEC = 0.02;
@@ -65,23 +65,6 @@ function applyWindow(samples: Float32Array, weights: readonly number[], output: 
   for (let index = 0; index < sampleCount; index++) output[index] = samples[index]! * weights[index]!;
 }
 
-/** Returns the power between each two `edgeBins`. `spectrum` holds the real and the imaginary part of each bin. */
-function sumBins(spectrum: readonly number[], edgeBins: readonly number[], powerScale: number): number[] {
-  const bandCount = edgeBins.length - 1;
-  const bandPowers = new Array<number>(bandCount);
-  for (let band = 0; band < bandCount; band++) {
-    const endIndex = 2 * edgeBins[band + 1]!;
-    let power = 0;
-    for (let index = 2 * edgeBins[band]!; index < endIndex; index += 2) {
-      const real = spectrum[index]!;
-      const imaginary = spectrum[index + 1]!;
-      power += real * real + imaginary * imaginary;
-    }
-    bandPowers[band] = power * powerScale;
-  }
-  return bandPowers;
-}
-
 export function createBandAnalyzer(
   sampleRateHz: number,
   { analysisRateHz, frameDurationSec, hopDurationSec, paddingSec, bandEdgesHz } = MEL_RESOLUTION,
@@ -94,17 +77,17 @@ export function createBandAnalyzer(
   const filterSamples = createHighPassFilter(HIGH_PASS_CUTOFF_HZ, rateHz);
   const frameLength = Math.round(rateHz * frameDurationSec);
   const hopLength = Math.round(rateHz * hopDurationSec);
-  const fft = new FFT(2 ** Math.ceil(Math.log2(frameLength)));
+  const fftLength = 2 ** Math.ceil(Math.log2(frameLength));
   const edgeBins = bandEdgesHz
-    .map((frequencyHz) => Math.round((frequencyHz / rateHz) * fft.size))
-    .filter((bin) => bin <= fft.size / 2);
+    .map((frequencyHz) => Math.round((frequencyHz / rateHz) * fftLength))
+    .filter((bin) => bin <= fftLength / 2);
   const hannWindow = Array.from(
     { length: frameLength },
     (_, index) => Math.sin((Math.PI * (index + 0.5)) / frameLength) ** 2,
   );
-  const powerScale = 2 / (fft.size * hannWindow.reduce((sum, weight) => sum + weight * weight, 0));
-  const frame = new Array<number>(fft.size).fill(0);
-  const spectrum: number[] = fft.createComplexArray();
+  const powerScale = 2 / (fftLength * hannWindow.reduce((sum, weight) => sum + weight * weight, 0));
+  const frame = new Array<number>(fftLength).fill(0);
+  const computeBandPowers = createBandTransform(fftLength, edgeBins, powerScale);
   let pendingSamples = new Float32Array(Math.round(rateHz * paddingSec));
 
   function appendSamples(samples: Float32Array): void {
@@ -116,8 +99,7 @@ export function createBandAnalyzer(
 
   function measureFrame(samples: Float32Array): number[] {
     applyWindow(samples, hannWindow, frame);
-    fft.realTransform(spectrum, frame);
-    return sumBins(spectrum, edgeBins, powerScale);
+    return computeBandPowers(frame);
   }
 
   return {
