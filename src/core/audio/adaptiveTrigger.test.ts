@@ -66,6 +66,13 @@ test.each(sensitivitySchema.options)('at %s sensitivity, exactly the readings at
   expect(readings.map(({ meterLevel }) => meterLevel >= ADAPTIVE_METER_THRESHOLD)).toEqual(firings);
 });
 
+test('fires on a tone that takes 1 s to rise to -3 dB', () => {
+  const tone = createTone(-3, 1000);
+  const signal = createBackgroundNoise((timeSec) => tone(timeSec) * timeSec);
+
+  expect(playSignal(createSettledTrigger(), signal, 1).some(({ isTriggered }) => isTriggered)).toBe(true);
+});
+
 test('reads a sound that louder rumble hides from the level at its A-weighted rise', () => {
   const trigger = createTrigger(MEDIUM, SAMPLE_RATE_HZ);
   const background = mixSignals(createNoise(0, 0), createTone(20, 40));

@@ -24,7 +24,10 @@ function computeAWeight(frequencyHz: number): number {
   return 1.585 * highPassGain * (1 - computePoleGain(12_194)) ** 2;
 }
 
-const A_WEIGHTS = BAND_EDGES_HZ.slice(1).map((upperHz, band) => computeAWeight((BAND_EDGES_HZ[band]! + upperHz) / 2));
+/** The A-weighting power gain of each band. */
+export const A_WEIGHTS = BAND_EDGES_HZ.slice(1).map((upperHz, band) =>
+  computeAWeight((BAND_EDGES_HZ[band]! + upperHz) / 2),
+);
 
 export function convertPowerToDb(power: number): number {
   return 10 * Math.log10(power + MIN_POWER);

@@ -1,32 +1,48 @@
-import { convertPowerToDb, MIN_POWER, type BandPowers } from './bands';
+import { A_WEIGHTS, BAND_COUNT, convertPowerToDb, MIN_POWER, type BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { pushBounded } from './pushBounded';
 import { createRollingQuantile } from './rollingQuantile';
+import type { WeightedLevelsDb } from './weightedLevels';
 
 /** Steady noise exceeds a band's 80th percentile by up to this factor, 3.6 dB, by chance. */
 const TOLERANCE_RATIO = 2.3;
 const TOLERANCE_DB = convertPowerToDb(TOLERANCE_RATIO);
+/** The reference window ends this many buffers earlier, so that a sound with a slow onset does not raise it. */
+const GUARD_BUFFER_COUNT = convertSecToBufferCount(0.5);
 /** The detector learns in blocks of this length. */
 const BLOCK_BUFFER_COUNT = convertSecToBufferCount(1);
 const LEARNED_BLOCK_COUNT = 60;
-/** The second highest of those blocks' rises, so that one faint sound does not hide the next. */
-const LEARNED_RISE_QUANTILE = 0.98;
+/** A band that fluctuates is weaker evidence: a `learnedRiseDb` of this size halves its excess. */
+const HALVING_RISE_DB = 2 * TOLERANCE_DB;
 const RECENT_BLOCK_COUNT = 10;
 /** A block whose excess passes this holds a distinct sound. Learning it would hide the next sound. */
-const DISTINCT_EXCESS = 1.2;
+const DISTINCT_EXCESS_DB = 2.5;
 /** Sounds in more of the recent blocks than this are part of the background, as raindrops are, and are learned. */
 const MAX_DISTINCT_BLOCK_COUNT = 7;
 const MIN_RECENT_BLOCK_COUNT = 5;
-/** The novelty is reduced by this multiple of the last blocks' median excess, which is high while rain sets in. */
-const MEDIAN_EXCESS_FACTOR = 2;
-const MEDIAN_BLOCK_COUNT = 8;
+/** The novelty is reduced by this multiple of the last blocks' typical excess, which is high while rain sets in. */
+const TYPICAL_EXCESS_FACTOR = 2;
+const TYPICAL_EXCESS_QUANTILE = 0.7;
+const TYPICAL_EXCESS_BLOCK_COUNT = 8;
 /** Before this many buffers the novelty is scaled down, by the square root of the elapsed fraction. */
-const SETTLED_BUFFER_COUNT = convertSecToBufferCount(20);
+const SETTLED_BUFFER_COUNT = LEARNED_BLOCK_COUNT * BLOCK_BUFFER_COUNT;
 
 /** Finds a sound, however faint, that lifts some bands further than the background has lifted them in a minute. */
 export interface NoveltyDetector {
-  /** Returns 0 for a buffer within the background's range. `upperPowers` describes the window before the buffer. */
-  measureNovelty(powers: BandPowers, upperPowers: BandPowers): number;
+  /**
+   * Returns dB, and 0 for a buffer within the background's range. `powers` and `levelsDb` describe the buffer, and
+   * `upperPowers` the window before it.
+   */
+  measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb, upperPowers: BandPowers): number;
+}
+
+/**
+ * Returns a weight from 0 to 1, which is 0.5 for a `power` at the mean of all bands, in the weighting that gives more.
+ * A drip or a chirp in an otherwise empty band adds little to the level, and so counts for little.
+ */
+function computeBandWeight(power: number, bandIndex: number, levelsDb: WeightedLevelsDb): number {
+  const levelDb = Math.min(levelsDb.unweighted, levelsDb.aWeighted - convertPowerToDb(A_WEIGHTS[bandIndex]!));
+  return power / (power + 10 ** (levelDb / 10) / BAND_COUNT);
 }
 
 export function createNoveltyDetector(bandCount: number): NoveltyDetector {
@@ -35,13 +51,14 @@ export function createNoveltyDetector(bandCount: number): NoveltyDetector {
     learnedRiseDb: 0,
     blockRiseDb: 0,
   }));
-  const rankedExcesses = createRollingQuantile(MEDIAN_BLOCK_COUNT);
-  const recentExcesses: number[] = [];
-  let blockExcess = 0;
+  const rankedExcessesDb = createRollingQuantile(TYPICAL_EXCESS_BLOCK_COUNT);
+  const recentExcessesDb: number[] = [];
+  const recentUpperPowers: BandPowers[] = [];
+  let blockExcessDb = 0;
   let bufferCount = 0;
 
-  /** The RMS over all bands of the rise beyond the learned one, as a multiple of the band's range. */
-  function measureExcess(powers: BandPowers, upperPowers: BandPowers): number {
+  /** The weighted RMS over all bands of the rise beyond the learned one. */
+  function measureExcessDb(powers: BandPowers, levelsDb: WeightedLevelsDb, upperPowers: BandPowers): number {
     let sumOfSquares = 0;
     for (let index = 0; index < bandCount; index++) {
       const ratio = powers[index]! / (TOLERANCE_RATIO * (upperPowers[index]! + MIN_POWER));
@@ -49,39 +66,43 @@ export function createNoveltyDetector(bandCount: number): NoveltyDetector {
       const band = bands[index]!;
       const riseDb = convertPowerToDb(ratio);
       band.blockRiseDb = Math.max(band.blockRiseDb, riseDb);
-      sumOfSquares += (Math.max(0, riseDb - band.learnedRiseDb) / (TOLERANCE_DB + band.learnedRiseDb)) ** 2;
+      if (riseDb <= band.learnedRiseDb) continue;
+      const excessDb = (riseDb - band.learnedRiseDb) / (1 + band.learnedRiseDb / HALVING_RISE_DB);
+      sumOfSquares += computeBandWeight(powers[index]!, index, levelsDb) * excessDb * excessDb;
     }
     return Math.sqrt(sumOfSquares / bandCount);
   }
 
   /** The block after a distinct sound counts too, because it holds the decay. */
   function isDistinctBlock(): boolean {
-    const isDistinct = (excess: number): boolean => excess > DISTINCT_EXCESS;
+    const isDistinct = (excessDb: number): boolean => excessDb > DISTINCT_EXCESS_DB;
     return (
-      recentExcesses.length > MIN_RECENT_BLOCK_COUNT &&
-      recentExcesses.slice(-2).some(isDistinct) &&
-      recentExcesses.filter(isDistinct).length <= MAX_DISTINCT_BLOCK_COUNT
+      recentExcessesDb.length > MIN_RECENT_BLOCK_COUNT &&
+      recentExcessesDb.slice(-2).some(isDistinct) &&
+      recentExcessesDb.filter(isDistinct).length <= MAX_DISTINCT_BLOCK_COUNT
     );
   }
 
   function finishBlock(): void {
-    pushBounded(recentExcesses, blockExcess, RECENT_BLOCK_COUNT);
+    pushBounded(recentExcessesDb, blockExcessDb, RECENT_BLOCK_COUNT);
     const isDistinct = isDistinctBlock();
     for (const band of bands) {
       // A block takes effect one block late, so that the start of a sound does not hide its peak.
-      band.learnedRiseDb = band.blockRisesDb.getQuantile(LEARNED_RISE_QUANTILE) ?? 0;
+      band.learnedRiseDb = band.blockRisesDb.getQuantile(1) ?? 0;
       band.blockRisesDb.addValue(isDistinct ? 0 : band.blockRiseDb);
       band.blockRiseDb = 0;
     }
-    rankedExcesses.addValue(blockExcess);
-    blockExcess = 0;
+    rankedExcessesDb.addValue(blockExcessDb);
+    blockExcessDb = 0;
   }
 
   return {
-    measureNovelty(powers, upperPowers) {
-      const excess = measureExcess(powers, upperPowers);
-      const novelty = Math.max(0, excess - MEDIAN_EXCESS_FACTOR * (rankedExcesses.getQuantile(0.5) ?? 0));
-      blockExcess = Math.max(blockExcess, excess);
+    measureNovelty(powers, levelsDb, upperPowers) {
+      pushBounded(recentUpperPowers, upperPowers, GUARD_BUFFER_COUNT + 1);
+      const excessDb = measureExcessDb(powers, levelsDb, recentUpperPowers[0]!);
+      const typicalExcessDb = rankedExcessesDb.getQuantile(TYPICAL_EXCESS_QUANTILE) ?? 0;
+      const novelty = Math.max(0, excessDb - TYPICAL_EXCESS_FACTOR * typicalExcessDb);
+      blockExcessDb = Math.max(blockExcessDb, excessDb);
       bufferCount++;
       if (bufferCount % BLOCK_BUFFER_COUNT === 0) finishBlock();
       return novelty * Math.min(1, Math.sqrt(bufferCount / SETTLED_BUFFER_COUNT));

@@ -13,9 +13,9 @@ import { scoreVariation } from './variation';
 import { computeRiseDb, measureLevelsDb, type WeightedLevelsDb } from './weightedLevels';
 
 const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = {
-  low: { novelty: 0.7, variation: 1.5 },
-  medium: { novelty: 0.23, variation: 1 },
-  high: { novelty: 0.14, variation: 0.75 },
+  low: { novelty: 1.6, variation: 1.5 },
+  medium: { novelty: 0.57, variation: 1 },
+  high: { novelty: 0.3, variation: 0.75 },
 };
 /** Nothing is detected in this many buffers at the start of the stream. */
 const LEARNING_BUFFER_COUNT = convertSecToBufferCount(1);
@@ -76,7 +76,7 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
   function measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb): number {
     if (!window) return 0;
-    const novelty = noveltyDetector.measureNovelty(powers, window.upperPowers);
+    const novelty = noveltyDetector.measureNovelty(powers, levelsDb, window.upperPowers);
     // A held background lags behind a gradual rise, so `levelsDb` must exceed `window.medianPowers` as well.
     const windowRiseDb = computeRiseDb(levelsDb, measureLevelsDb(window.medianPowers));
     return Math.min(novelty, (THRESHOLDS.medium.novelty * windowRiseDb) / getThresholdDb('medium'));
