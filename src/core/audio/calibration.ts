@@ -1,5 +1,6 @@
 import { BUFFER_DURATION_MS } from '../../ports/microphone';
 import { convertSecToBufferCount } from './bufferCount';
+import { isLevelSustained } from './level';
 import { createSoundTracker, type Sound } from './soundTracker';
 import { averageBackgroundLevel, findLevelQuantile, suggestThreshold } from './suggestThreshold';
 import type { TriggerConfig, TriggerReading } from './trigger';
@@ -58,11 +59,10 @@ export function addCalibrationReading(calibration: Calibration, reading: Tracked
  * needs nothing else, so with it the window is marked again for the threshold of `config`.
  */
 export function applyTriggerConfig({ readings, peakLevel }: Calibration, config: TriggerConfig): Calibration {
-  const reachesThreshold = (reading: TriggerReading | undefined): boolean =>
-    config.mode === 'level' && reading !== undefined && !reading.isIgnored && reading.level >= config.threshold;
   const soundTracker = createSoundTracker();
   const trackedReadings = readings.map((storedReading, index): TrackedReading => {
-    const isTriggered = reachesThreshold(readings[index - 1]) && reachesThreshold(storedReading);
+    const isTriggered =
+      config.mode === 'level' && isLevelSustained(readings[index - 1], storedReading, config.threshold);
     const reading = { ...storedReading, aboveBackgroundDb: 0, isTriggered };
     return { ...reading, sound: soundTracker.addReading(reading, index * BUFFER_DURATION_MS)?.sound ?? null };
   });

@@ -1,7 +1,7 @@
 import { createBandAnalyzer, FINE_RESOLUTION } from './bandAnalyzer';
 import { averagePowers, convertPowerToDb, MIN_POWER, sumPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
-import { computePower, convertDbToLevel } from './level';
+import { computePower, convertDbToLevel, isLevelSustained, type LevelReading } from './level';
 import { convertDbToMeterLevel, getThresholdDb } from './meterScale';
 import { createSoundDetector, NO_DETECTION, scoreDetection, type BufferSpectra, type Detection } from './soundDetector';
 import type { Sensitivity, Trigger, TriggerConfig, TriggerReading } from './trigger';
@@ -18,8 +18,7 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
   const detector = createSoundDetector(analyzer.bandCount);
   let config = initialConfig;
   let remainingTransientBufferCount = 0;
-  /** `-Infinity` if the previous buffer was ignored. */
-  let previousLevel = -Infinity;
+  let previousReading: LevelReading | undefined;
 
   function detectSound(power: number, spectra: BufferSpectra): Detection {
     if (spectra.frames.length === 0) return NO_DETECTION;
@@ -41,9 +40,6 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
 
     const power = computePower(samples);
     const level = convertDbToLevel(convertPowerToDb(power));
-    // The level trigger needs two consecutive buffers at its threshold, so that it ignores a click.
-    const sustainedLevel = isIgnored ? -Infinity : Math.min(previousLevel, level);
-    previousLevel = isIgnored ? -Infinity : level;
 
     const frames = analyzer.measureFrames(samples);
     const powers = frames.length > 0 ? averagePowers(frames) : detector.getBackgroundPowers();
@@ -59,9 +55,10 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
               ? 0
               : computeRiseDb(measureLevelsDb(powers), measureLevelsDb(backgroundPowers)),
             meterLevel: level,
-            isTriggered: sustainedLevel >= config.threshold,
+            isTriggered: isLevelSustained(previousReading, { level, isIgnored }, config.threshold),
             isReady: true,
           };
+    previousReading = { level, isIgnored };
     return {
       level,
       isIgnored,

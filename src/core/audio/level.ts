@@ -1,4 +1,5 @@
 import { clamp } from '../clamp';
+import type { TriggerReading } from './trigger';
 
 const FLOOR_DB = -60;
 export const MAX_LEVEL = 100;
@@ -29,4 +30,16 @@ export function computePower(samples: Float32Array): number {
 /** Returns the RMS level of `samples` without their DC offset, from 0 to 100. Digital silence and an empty buffer read 0. */
 export function computeLevel(samples: Float32Array): number {
   return convertDbToLevel(10 * Math.log10(computePower(samples)));
+}
+
+export type LevelReading = Pick<TriggerReading, 'level' | 'isIgnored'>;
+
+/** The level trigger's rule. It needs two consecutive buffers at `threshold`, so that it ignores a click. */
+export function isLevelSustained(
+  previousReading: LevelReading | undefined,
+  reading: LevelReading,
+  threshold: number,
+): boolean {
+  if (previousReading === undefined || previousReading.isIgnored || reading.isIgnored) return false;
+  return Math.min(previousReading.level, reading.level) >= threshold;
 }
