@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { readFile, writeFile } from '../../src/core/export/fileAccess';
+import { readFile, writeFile } from '../../src/core/storage/fileAccess';
 import type { FileTree } from '../../src/ports/files';
 import type { ZipWriter } from '../../src/ports/media';
 

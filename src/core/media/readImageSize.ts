@@ -1,6 +1,7 @@
 import { imageSize } from 'image-size';
 
 import type { FileTree } from '../../ports/files';
+import { readFile } from '../storage/fileAccess';
 import type { DisplaySize } from './probeMedia';
 
 /** A JPEG file states its size after its metadata segments, each of at most 64 KiB. */
@@ -9,13 +10,10 @@ const MAX_HEADER_SIZE_BYTES = 1024 * 1024;
 const MIN_TRANSPOSED_ORIENTATION = 5;
 
 /** Resolves with `null` if the file's header states no size. Rejects on an I/O error. */
-export async function readImageSize(files: FileTree, path: string): Promise<DisplaySize | null> {
-  const reader = await files.openReader(path);
-  try {
-    return parseImageSize(await reader.readBytes(0, Math.min(reader.sizeBytes, MAX_HEADER_SIZE_BYTES)));
-  } finally {
-    await reader.close();
-  }
+export function readImageSize(files: FileTree, path: string): Promise<DisplaySize | null> {
+  return readFile(files, path, async (reader) =>
+    parseImageSize(await reader.readBytes(0, Math.min(reader.sizeBytes, MAX_HEADER_SIZE_BYTES))),
+  );
 }
 
 function parseImageSize(header: Uint8Array): DisplaySize | null {

@@ -1,5 +1,5 @@
 import type { FileTree } from '../../../ports/files';
-import { writeFile } from '../fileAccess';
+import { writeFile } from '../../storage/fileAccess';
 import type { MediaFiles } from './exportDirectory';
 import { guardRead } from './fileIntegrity';
 import { FileProblemError } from './outcome';

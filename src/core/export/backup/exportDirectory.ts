@@ -1,6 +1,6 @@
 import type { FileTree } from '../../../ports/files';
 import { listFilePaths, RECORDINGS_DIRECTORY, THUMBNAILS_DIRECTORY } from '../../storage/paths';
-import { writeTextFile } from '../fileAccess';
+import { writeTextFile } from '../../storage/fileAccess';
 
 export const EXPORT_DIRECTORY_NAME = 'Sound Trigger library';
 

@@ -1,5 +1,5 @@
 import { findThumbnailPath, getMediaPaths } from '../../library/recording';
-import { assertSizeBytes } from '../fileAccess';
+import { assertSizeBytes } from '../../storage/fileAccess';
 import { copyFile } from './copyFile';
 import type { ExportDirectory, MediaFiles } from './exportDirectory';
 import { findReplica, isPlayable, needsRepair, type FileReplica } from './fileIntegrity';

@@ -2,7 +2,7 @@ import type { FileTree } from '../../../ports/files';
 import { getKindFromPath } from '../../library/recording';
 import { probeMedia } from '../../media/probeMedia';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
-import { readFile, readSizeBytes } from '../fileAccess';
+import { readFile, readSizeBytes } from '../../storage/fileAccess';
 import type { MediaFiles } from './exportDirectory';
 import type { RecordingEntry } from './manifest';
 import { FileProblemError } from './outcome';

@@ -1,6 +1,6 @@
 import type { FileReader, FileTree } from '../../../ports/files';
 import { getFileName } from '../../storage/paths';
-import { readFile, readSizeBytes } from '../fileAccess';
+import { readFile, readSizeBytes } from '../../storage/fileAccess';
 import type { ExportDirectory } from './exportDirectory';
 import { EMPTY_MANIFEST, type Manifest, type ManifestAncestry } from './manifest';
 import { mergeManifests } from './mergeManifests';

@@ -1,6 +1,6 @@
 import { createRowFromPaths, groupMediaPathsById } from '../../library/mediaPaths';
 import { getExtension, getIdFromPath, getRecordingPath } from '../../storage/paths';
-import { readSizeBytes } from '../fileAccess';
+import { readSizeBytes } from '../../storage/fileAccess';
 import type { MediaFiles } from './exportDirectory';
 import type { ImportEntry } from './importRecordings';
 import { createRecordingEntry, type Manifest } from './manifest';

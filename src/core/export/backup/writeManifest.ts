@@ -1,4 +1,4 @@
-import { assertSizeBytes, writeFile } from '../fileAccess';
+import { assertSizeBytes, writeFile } from '../../storage/fileAccess';
 import { getManifestPath, type ExportDirectory } from './exportDirectory';
 import { serializeManifest, type Manifest } from './manifest';
 import { TransferError } from './outcome';

@@ -3,7 +3,7 @@ import type { FractionListener, SharedFile, TaskOptions } from '../../../ports/m
 import { cutAudio } from '../../media/cutAudio';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
 import { createYielder } from '../../time/createYielder';
-import { writeTextFile } from '../fileAccess';
+import { writeTextFile } from '../../storage/fileAccess';
 import type { ArchiveClip } from './archiveClips';
 import { attachClips, type Diary } from './diary';
 import { getDiaryFile, getTemporaryFile, type DiaryOptions, type DocumentWriter } from './diaryDocuments';

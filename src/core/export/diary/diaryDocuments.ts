@@ -5,7 +5,7 @@ import { createYielder } from '../../time/createYielder';
 import { applyTimeout } from '../../time/timers';
 import { MINUTE_MS } from '../../time/units';
 import { getDeviceTime } from '../../time/zonedTime';
-import { writeTextFile } from '../fileAccess';
+import { writeTextFile } from '../../storage/fileAccess';
 import { listEntries, type Diary } from './diary';
 import { createDiaryCsv, formatIsoDate } from './diaryCsv';
 import { createDiaryHtml } from './pdf/diaryHtml';

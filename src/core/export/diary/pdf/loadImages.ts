@@ -4,7 +4,7 @@ import type { FractionListener } from '../../../../ports/media';
 import { runBulkOperation } from '../../../library/bulkOperation';
 import type { Recording } from '../../../library/recording';
 import { getThumbnailPath } from '../../../storage/paths';
-import { readFile } from '../../fileAccess';
+import { readFile } from '../../../storage/fileAccess';
 import { findCoverRecording, type DiaryEntry } from '../diaryEntry';
 
 /** The print engine holds each image decoded, at about 0.3 MB. */
