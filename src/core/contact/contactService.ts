@@ -51,7 +51,7 @@ export function createContactService(dependencies: Dependencies): ContactService
   async function deleteDraft(): Promise<void> {
     store.setState(EMPTY_DRAFT);
     await keyValueStore
-      .writeBatch([draftTable.createDelete(DRAFT_ROW_ID)])
+      .writeBatch(draftTable.createDeletes(DRAFT_ROW_ID))
       .catch((error: unknown) => logError('Deleting the contact draft', error));
   }
 

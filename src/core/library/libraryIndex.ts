@@ -123,12 +123,12 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
         const writes = [
           ...(change.addedRecordings ?? []).map(recordingTable.createPut),
           ...(change.updatedRecordings ?? []).map(recordingTable.createPut),
-          ...(change.removedRecordingIds ?? []).map(recordingTable.createDelete),
+          ...(change.removedRecordingIds ?? []).flatMap(recordingTable.createDeletes),
           ...(change.damagedRecordings ?? []).map(recordingTable.createDamagedPut),
           ...(change.addedTombstoneIds ?? []).map((id) => tombstoneTable.createPut({ id })),
-          ...(change.removedTombstoneIds ?? []).map(tombstoneTable.createDelete),
+          ...(change.removedTombstoneIds ?? []).flatMap(tombstoneTable.createDeletes),
           ...(change.savedTags ?? []).map(tagTable.createPut),
-          ...(change.removedTagIds ?? []).map(tagTable.createDelete),
+          ...(change.removedTagIds ?? []).flatMap(tagTable.createDeletes),
         ];
         if (writes.length === 0) return;
         await dependencies.keyValueStore.writeBatch(writes);

@@ -161,7 +161,7 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
     deleteSession: (sessionId) =>
       mutex.runExclusive(async () => {
         const historyDeletes = await createHistoryDeletes(keyValueStore, sessionId);
-        await keyValueStore.writeBatch([sessionTable.createDelete(sessionId), ...historyDeletes]);
+        await keyValueStore.writeBatch([...sessionTable.createDeletes(sessionId), ...historyDeletes]);
         store.setState(({ sessions, runningSession }) => ({
           sessions: sessions.filter(({ id }) => id !== sessionId),
           runningSession: runningSession?.id === sessionId ? null : runningSession,

@@ -12,7 +12,8 @@ export type TableDependencies = Pick<Adapters, 'keyValueStore' | 'clock' | 'logE
 /** One JSON value per row, under the key `<name>:<id>`. */
 export interface Table<Row extends { id: string }> {
   createPut: (row: Row) => KeyValueWrite;
-  createDelete: (id: string) => KeyValueWrite;
+  /** Deletes the row and its `damaged:` copy, which can hold the same private data. */
+  createDeletes: (id: string) => KeyValueWrite[];
   /** Keeps `row` under `damaged:<key>`. */
   createDamagedPut: (row: Row) => KeyValueWrite;
   /** Reads every valid row. An invalid value moves to the key `damaged:<key>`. Rejects if the store is unreadable. */
@@ -52,7 +53,7 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
 
   return {
     createPut: (row) => ({ key: prefix + row.id, value: JSON.stringify(row) }),
-    createDelete: (id) => ({ key: prefix + id, value: null }),
+    createDeletes: (id) => [prefix + id, DAMAGED_KEY_PREFIX + prefix + id].map((key) => ({ key, value: null })),
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
       const rows: Row[] = [];

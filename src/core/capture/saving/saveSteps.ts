@@ -103,7 +103,7 @@ export function createSaveSteps({
       try {
         const paths = (await listFilePaths(files, PENDING_DIRECTORY)).filter((path) => isCapturePath(capture, path));
         await deleteFiles(files, paths);
-        await keyValueStore.writeBatch([pendingCaptureTable.createDelete(capture.id)]);
+        await keyValueStore.writeBatch(pendingCaptureTable.createDeletes(capture.id));
       } catch (error) {
         logError(`Deleting the inputs of capture ${capture.id}`, error);
         await storePendingCapture({ keyValueStore, logError }, { ...capture, isCommitted: true });

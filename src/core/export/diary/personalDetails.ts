@@ -39,7 +39,11 @@ export function createPersonalDetailsService(dependencies: TableDependencies): P
     },
     updateDetails(changes) {
       store.setState(changes);
-      return dependencies.keyValueStore.writeBatch([detailsTable.createPut({ id: ROW_ID, values: store.getState() })]);
+      return dependencies.keyValueStore.writeBatch([
+        // A `damaged:` copy would keep a name that the user has erased.
+        ...detailsTable.createDeletes(ROW_ID),
+        detailsTable.createPut({ id: ROW_ID, values: store.getState() }),
+      ]);
     },
   };
 }
