@@ -1,7 +1,7 @@
 import { TAG_COLORS } from '../../src/core/library/tag';
 import { createExport, importIntoEmptyApp, runTransfer } from './backupHarness';
 import { launchTestApp, type TestApp } from './testApp';
-import { createTwoPhones, getVideo } from './twoPhones';
+import { createTwoPhones, getVideo, INCIDENT_KEY } from './twoPhones';
 
 function listTagNames({ services }: TestApp) {
   return services.library.store.getState().tags.map(({ name }) => name);
@@ -79,5 +79,76 @@ describe('a tag that two phones each created and exported', () => {
     await runTransfer(app, 'export', directory);
 
     expect(listTagNames((await importIntoEmptyApp(directory)).target)).toEqual(['Barking', 'Café']);
+  });
+});
+
+describe('a tag that the user deleted after the export', () => {
+  async function deleteExportedTag(tagId: string) {
+    const { first: app, second, directory } = await createTwoPhones();
+    await app.services.incidents.editIncidents([INCIDENT_KEY], { chosenTagId: 'dog' });
+    await runTransfer(app, 'export', directory);
+    await app.services.tags.deleteTag(tagId);
+    return { app, second, directory };
+  }
+
+  test.each([
+    ['dog', ['Café']],
+    ['unused', ['Dog']],
+  ])('stays deleted after an import (%s)', async (tagId, expectedNames) => {
+    const { app, directory } = await deleteExportedTag(tagId);
+
+    expect(await runTransfer(app, 'import', directory)).toMatchObject({ tags: { addedCount: 0 } });
+    expect(listTagNames(app)).toEqual(expectedNames);
+  });
+
+  test.each([
+    ['dog', ['Café']],
+    ['unused', ['Dog']],
+  ])('does not reach a new phone through the next export (%s)', async (tagId, expectedNames) => {
+    const { app, directory } = await deleteExportedTag(tagId);
+
+    await runTransfer(app, 'export', directory);
+
+    expect(listTagNames((await importIntoEmptyApp(directory)).target)).toEqual(expectedNames);
+  });
+
+  test('stays deleted if the export has it under another id', async () => {
+    const { directory } = await createExport();
+    const app = await launchTestApp((phone) => phone.storeTag({ id: 'own', name: 'Dog' }));
+    await runTransfer(app, 'import', directory);
+    await app.services.tags.deleteTag('own');
+
+    await runTransfer(app, 'import', directory);
+
+    expect(listTagNames(app)).toEqual(['Café']);
+  });
+
+  test('returns with a deleted recording that had it', async () => {
+    const { app, directory } = await deleteExportedTag('dog');
+    await app.services.recordings.deleteRecordings([getVideo(app)], () => {});
+
+    await runTransfer(app, 'import', directory);
+
+    expect(listTagNames(app)).toEqual(['Café', 'Dog']);
+    expect(getVideo(app).tagIds).toEqual(['dog']);
+  });
+
+  test('returns with a deleted session in which it was a type', async () => {
+    const { app, directory } = await deleteExportedTag('dog');
+    await app.services.sessions.deleteSession(INCIDENT_KEY.sessionId);
+
+    await runTransfer(app, 'import', directory);
+
+    expect(listTagNames(app)).toEqual(['Café', 'Dog']);
+  });
+
+  test('returns if another phone has applied it since', async () => {
+    const { app, second, directory } = await deleteExportedTag('dog');
+    await second.services.tags.setTagApplied(['manual'], 'dog', true);
+    await runTransfer(second, 'export', directory);
+
+    await runTransfer(app, 'import', directory);
+
+    expect(listTagNames(app)).toEqual(['Café', 'Dog']);
   });
 });

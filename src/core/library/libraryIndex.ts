@@ -4,7 +4,7 @@ import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
 import { compareNewestFirst, recordingTable, type Recording } from './recording';
 import { tagTable, type Tag } from './tag';
-import { tombstoneTable } from './tombstone';
+import { tagTombstoneTable, tombstoneTable } from './tombstone';
 
 /** Small enough that sorting one batch does not delay the level meter. */
 const SORT_BATCH_ROW_COUNT = 2000;
@@ -29,6 +29,7 @@ export interface LibraryChange {
   /** Added or replaced. */
   savedTags?: readonly Tag[];
   removedTagIds?: readonly string[];
+  addedTagTombstoneIds?: readonly string[];
 }
 
 /** The rows of recordings and tags, in storage and in memory. It touches no media file. */
@@ -129,6 +130,7 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
           ...(change.removedTombstoneIds ?? []).flatMap(tombstoneTable.createDeletes),
           ...(change.savedTags ?? []).map(tagTable.createPut),
           ...(change.removedTagIds ?? []).flatMap(tagTable.createDeletes),
+          ...(change.addedTagTombstoneIds ?? []).map((id) => tagTombstoneTable.createPut({ id })),
         ];
         if (writes.length === 0) return;
         await dependencies.keyValueStore.writeBatch(writes);

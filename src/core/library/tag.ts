@@ -64,6 +64,10 @@ export type Tag = z.infer<typeof tagSchema>;
 
 export const tagTable = defineTable('tag', tagSchema);
 
+export function listTagIds({ id, aliasIds }: Tag): string[] {
+  return [id, ...aliasIds];
+}
+
 /** The members of `tags` that `tagIds` names, in the order of `tags`. */
 export function selectTags(tags: readonly Tag[], tagIds: readonly string[]): Tag[] {
   return tags.filter((tag) => tagIds.includes(tag.id));

@@ -2,7 +2,7 @@ import type { Adapters } from '../../ports/adapters';
 import { applyEdit } from '../storage/edits';
 import type { LibraryIndex } from './libraryIndex';
 import type { Recording } from './recording';
-import { findTagNameProblem, normalizeTagName, type Tag, type TagColor } from './tag';
+import { findTagNameProblem, listTagIds, normalizeTagName, selectTags, type Tag, type TagColor } from './tag';
 import type { TagChanges } from './tagDraft';
 
 /** Each method is one transaction. `addTag` and `updateTag` reject a name that has a `TagNameProblem`. */
@@ -61,8 +61,9 @@ export function createTagService({
     updateTag: (tag, name, color) =>
       saveTag(applyEdit(tag, { name: normalizeTagName(name), color }, clock.getEpochMs())),
     deleteTag: (tagId) =>
-      library.commitChange(({ recordings }) => ({
+      library.commitChange(({ recordings, tags }) => ({
         removedTagIds: [tagId],
+        addedTagTombstoneIds: selectTags(tags, [tagId]).flatMap(listTagIds),
         updatedRecordings: createTaggedRows(recordings, new Map([[tagId, false]]), clock.getEpochMs()),
       })),
     applyTagChanges,

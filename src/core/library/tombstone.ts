@@ -7,3 +7,6 @@ import { defineTable } from '../storage/table';
  * `reconcileLibrary` from giving those files a new row after a process kill.
  */
 export const tombstoneTable = defineTable('tombstone', z.object({ id: idSchema }));
+
+/** Has the `listTagIds` of each tag that the user deleted, so that a merge with an older export does not restore it. */
+export const tagTombstoneTable = defineTable('tagTombstone', z.object({ id: idSchema }));

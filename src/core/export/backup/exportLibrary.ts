@@ -6,6 +6,7 @@ import { mergeManifests } from './mergeManifests';
 import type { TransferSummary } from './outcome';
 import { readLibraryManifest, type LibraryRows } from './readLibraryManifest';
 import { readManifests } from './readManifests';
+import { removeDeletedTags } from './removeDeletedTags';
 import { countChange, createChangeCounts, findChanges, isSessionVisible } from './rowChanges';
 import type { Transfer } from './transfer';
 import { assertManifestFits, writeManifest } from './writeManifest';
@@ -19,10 +20,12 @@ export async function exportLibrary(
   const directory = await openExportDestination(pickedDirectory);
   const storedManifests = await readManifests([directory], transfer);
   const { manifest: previousManifest, damagedManifests, rejectedEntries } = storedManifests;
-  const { manifest: libraryManifest, damagedHistoryIds } = await readLibraryManifest(source, transfer);
-  const mergedManifest = await mergeManifests(libraryManifest, previousManifest, transfer, previousManifest);
+  const libraryManifest = await readLibraryManifest(source, transfer);
+  const mergedManifest = removeDeletedTags(await mergeManifests(libraryManifest, previousManifest, transfer, previousManifest), libraryManifest);
   await assertManifestFits(mergedManifest, transfer);
-  for (const id of damagedHistoryIds) transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
+  for (const id of libraryManifest.damagedHistoryIds) {
+transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
+}
 
   await ensureMarkerFile(directory);
   const libraryEntries = [...libraryManifest.recordings.keys()].map((id) => mergedManifest.recordings.get(id)!);
@@ -46,7 +49,7 @@ export async function exportLibrary(
     isSessionVisible,
   );
   const recordingCounts = createChangeCounts();
-  let needsManifest = [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
+  let needsManifest = mergedManifest.tags.size < previousManifest.tags.size || [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
     ({ length }) => length > 0,
   );
   for (const [id, entry] of recordings) {

@@ -1,23 +1,23 @@
-import type { Clock } from '../../../ports/clock';
 import type { FileTree } from '../../../ports/files';
 import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import type { LibraryIndex } from '../../library/libraryIndex';
 import { compareNewestFirst, recordingTable, sumSizeBytes } from '../../library/recording';
+import { listTagIds } from '../../library/tag';
 import type { SessionService, SessionWrite } from '../../sessions/sessionService';
 import { openImportSources } from './exportDirectory';
 import { importRecordings, splitIntoBatches, type ImportEntry, type RecordingDestination } from './importRecordings';
 import { createRecordingEntry, type Manifest } from './manifest';
 import { copyEdits, mergeManifests } from './mergeManifests';
-import { listTagIds } from './mergeTags';
 import { TransferError, type ChangeCounts, type TransferSummary } from './outcome';
 import { readLibraryManifest, type LibraryRows } from './readLibraryManifest';
 import { readManifests } from './readManifests';
+import { removeDeletedTags } from './removeDeletedTags';
 import { findChanges, isSessionVisible } from './rowChanges';
 import type { Transfer } from './transfer';
 import { createUnlistedEntries } from './unlistedEntries';
 
-export type ImportDestination = RecordingDestination & LibraryRows & { clock: Clock };
+export type ImportDestination = RecordingDestination & LibraryRows;
 
 /** The library before the import, the export, and their merge. */
 type ImportManifests = Record<'previous' | 'exported' | 'merged', Manifest>;
@@ -114,12 +114,9 @@ export async function importLibrary(
     sizeBytes,
   } = await readManifests(directories, transfer);
   const [damagedManifest] = damagedManifests;
-  const { manifest: previous } = await readLibraryManifest(destination, transfer);
-  const merged = await mergeManifests(
-    await addRowsWithMissingFiles(destination, previous, exported, transfer),
-    exported,
-    transfer,
-  );
+  const previous = await readLibraryManifest(destination, transfer);
+  const primary = await addRowsWithMissingFiles(destination, previous, exported, transfer);
+  const merged = removeDeletedTags(await mergeManifests(primary, exported, transfer), previous);
   const entries: ImportEntry[] = [...exported.recordings.keys()]
     .map((id) => merged.recordings.get(id)!)
     .sort((a, b) => compareNewestFirst(a.recording, b.recording))

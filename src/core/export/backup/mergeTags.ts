@@ -1,14 +1,10 @@
 import type { Recording } from '../../library/recording';
-import { getTagNameKey, TAG_EDIT_FIELDS, type Tag } from '../../library/tag';
+import { getTagNameKey, listTagIds, TAG_EDIT_FIELDS, type Tag } from '../../library/tag';
 import type { Session } from '../../sessions/session';
 import { mergeEdits } from '../../storage/edits';
 
 /** Maps each member of a tag's `aliasIds` to its `id`. */
 type TagReplacements = ReadonlyMap<string, string>;
-
-export function listTagIds({ id, aliasIds }: Tag): string[] {
-  return [id, ...aliasIds];
-}
 
 /**
  * Merges the members of `tags` that share an id, so that a rename carries over, and then those that share a name,

@@ -1,22 +1,25 @@
-import type { KeyValueStore } from '../../../ports/keyValueStore';
 import { encodedLevelsSchema } from '../../audio/levelEncoding';
 import type { LibraryIndex } from '../../library/libraryIndex';
+import { tagTombstoneTable } from '../../library/tombstone';
 import { readHistoryText } from '../../sessions/levelHistory';
 import type { SessionService } from '../../sessions/sessionService';
+import type { TableDependencies } from '../../storage/table';
 import { createRecordingEntry, type Manifest, type SessionEntry } from './manifest';
 import type { Transfer } from './transfer';
 
-export interface LibraryRows {
-  keyValueStore: KeyValueStore;
+export interface LibraryRows extends TableDependencies {
   library: LibraryIndex;
   sessions: SessionService;
 }
 
-/** The library's rows. A session of `damagedHistoryIds` has an empty history. */
-export async function readLibraryManifest(
-  { keyValueStore, library, sessions }: LibraryRows,
-  transfer: Transfer,
-): Promise<{ manifest: Manifest; damagedHistoryIds: string[] }> {
+export interface LibraryManifest extends Manifest {
+  /** These sessions have an empty history. */
+  damagedHistoryIds: string[];
+  deletedTagIds: ReadonlySet<string>;
+}
+
+export async function readLibraryManifest(rows: LibraryRows, transfer: Transfer): Promise<LibraryManifest> {
+  const { keyValueStore, library, sessions } = rows;
   const sessionEntries = new Map<string, SessionEntry>();
   const damagedHistoryIds: string[] = [];
   const { sessions: endedSessions, emptySessions } = sessions.store.getState();
@@ -26,11 +29,13 @@ export async function readLibraryManifest(
     if (history === undefined) damagedHistoryIds.push(session.id);
     sessionEntries.set(session.id, { session, history: history ?? '' });
   }
+  const tagTombstones = await tagTombstoneTable.loadRows(rows);
   const { recordings, tags } = library.store.getState();
-  const manifest = {
+  return {
     tags: new Map(tags.map((tag) => [tag.id, tag])),
     sessions: sessionEntries,
     recordings: new Map(recordings.map((recording) => [recording.id, createRecordingEntry(recording)])),
+    damagedHistoryIds,
+    deletedTagIds: new Set(tagTombstones.rows.map(({ id }) => id)),
   };
-  return { manifest, damagedHistoryIds };
 }
