@@ -135,6 +135,21 @@ test('does not call a night that was one gap quiet', async () => {
   expect(text).not.toMatch(/Quiet|No noise/);
 });
 
+test.each([
+  '|No noise in 20 s of listening|',
+  '1 date without noise had too little listening to count as quiet.',
+  '|20 s|Quiet for 20 s|',
+])('limits a night with 20 s of listening to "%s"', async (expectedText) => {
+  expect(await createText(await launchWithSession({ endMs: START_MS + 20 * SECOND_MS }))).toContain(expectedText);
+});
+
+test('says nothing of the night hours for a daytime session', async () => {
+  const period = { startMs: START_MS - 10 * HOUR_MS, endMs: START_MS - 9 * HOUR_MS };
+  const app = await launchWithSession({ ...period, incidents: [createIncident(period)] });
+
+  expect(await createText(app)).not.toContain('between 23:00 and 07:00');
+});
+
 test('marks the dates between sessions as not monitored', async () => {
   const app = await launchTestApp(async (phone) => {
     await phone.storeSession({ startMs: START_MS - 4 * DAY_MS });

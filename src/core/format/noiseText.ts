@@ -1,6 +1,7 @@
+import { maxBy } from '../maxBy';
 import type { Incident, Peak } from '../sessions/incident';
-import { countNights, type Night } from '../sessions/nights';
-import type { NoiseTotals, TypeTotal } from '../sessions/noiseTotals';
+import { isInconclusive, type Night } from '../sessions/nights';
+import { getNoiseTotals, isQuiet, type NoiseTotals, type TypeTotal } from '../sessions/noiseTotals';
 import { getDurationMs, sumDurationsMs } from '../sessions/period';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import { formatCount, formatDb, formatDuration } from './quantities';
@@ -47,12 +48,11 @@ export function formatNoiseTime(noiseTime: NoiseTime): string {
   return (noiseTime.isEstimated ? 'about ' : '') + formatNoiseValue(noiseTime);
 }
 
-/**
- * The label for totals without a counted incident. `Quiet` needs a positive `listenedMs` and an `excludedCount` of 0.
- */
-export function describeAbsentNoise({ listenedMs, excludedCount }: NoiseTotals): string {
-  if (excludedCount > 0) return 'Left out';
-  return listenedMs > 0 ? 'Quiet' : 'Not heard';
+/** The label for `totals` without a counted incident. Unless `isQuiet`, `Quiet` is limited to `listenedText`. */
+export function describeAbsentNoise(totals: NoiseTotals, listenedText = formatDurationMs(totals.listenedMs)): string {
+  if (totals.excludedCount > 0) return 'Left out';
+  if (totals.listenedMs === 0) return 'Not heard';
+  return isQuiet(totals) ? 'Quiet' : `Quiet for ${listenedText}`;
 }
 
 /** `1 h 52 min of noise`, or `describeAbsentNoise`. */
@@ -62,22 +62,40 @@ export function describeNoise(totals: NoiseTotals): string {
 
 /** `1 h 52`, `~18 min`, or `describeAbsentNoise`, for a narrow column. */
 export function formatShortNoiseTime(totals: NoiseTotals): string {
-  if (totals.incidentCount === 0) return describeAbsentNoise(totals);
-  return (totals.isEstimated ? '~' : '') + formatShortDuration(totals.noiseMs);
+  if (totals.incidentCount > 0) return (totals.isEstimated ? '~' : '') + formatShortDuration(totals.noiseMs);
+  // No-break spaces make the label wrap before its duration.
+  return describeAbsentNoise(totals, formatShortDuration(totals.listenedMs).replace(/ /g, '\u00a0'));
 }
 
 export function getTypeName({ type }: Pick<TypeTotal, 'type'>): string {
   return type?.name ?? 'No type';
 }
 
-/** `Noise on 6 of 7 nights`. It counts only observed nights, and says `days` if no session lies in a night. */
+/** `No noise in 40 min of listening`, for `totals` without a counted incident. */
+export function describeListenedTime({ listenedMs, excludedCount }: NoiseTotals): string {
+  if (listenedMs === 0) return 'The phone was not listening';
+  return `No noise ${excludedCount > 0 ? 'counted ' : ''}in ${formatDurationMs(listenedMs)} of listening`;
+}
+
+function isLongestSessionAtNight({ reports }: Night): boolean {
+  return isNightSession(maxBy(reports, ({ session }) => getDurationMs(session))!.session);
+}
+
+/** `Noise on 6 of 7 nights`. It counts only nights with an incident or `isQuiet`, and says `days` if any was a day. */
 export function describeNights(nights: readonly Night[]): string {
-  const { noisyCount, observedCount } = countNights(nights);
-  if (observedCount === 0) return 'The phone was not listening';
-  const hasNightSession = nights.some(({ reports }) => reports.some(({ session }) => isNightSession(session)));
-  const observedText = formatCount(observedCount, hasNightSession ? 'night' : 'day');
-  if (noisyCount === 0) return `No noise on ${observedText}`;
-  return observedCount === 1 ? `Noise on ${observedText}` : `Noise on ${noisyCount} of ${observedText}`;
+  const noisyNights = nights.filter(({ totals }) => totals.incidentCount > 0);
+  const quietNights = nights.filter(({ totals }) => isQuiet(totals));
+  const countedNights = [...noisyNights, ...quietNights];
+  const countText = formatCount(countedNights.length, countedNights.every(isLongestSessionAtNight) ? 'night' : 'day');
+  if (noisyNights.length === 0) {
+    const totals = getNoiseTotals(nights.flatMap(({ reports }) => reports));
+    return quietNights.length > 0 && totals.excludedCount === 0
+      ? `No noise on ${countText}`
+      : describeListenedTime(totals);
+  }
+  // `2 of 2` would claim noise on every night on which the phone listened.
+  const hasTotal = quietNights.length > 0 || (noisyNights.length > 1 && !nights.some(isInconclusive));
+  return hasTotal ? `Noise on ${noisyNights.length} of ${countText}` : `Noise on ${countText}`;
 }
 
 /** `16 sounds in 1 h`, `Almost without a break for 2 h`, `Added by hand · 40 min`. */

@@ -16,6 +16,16 @@ function createJanuarySession(dayOfMonth: number, hour: number, noiseOffsetsHour
   return createSession({ startMs, incidents });
 }
 
+/** 20 seconds without an incident, from 22:00. */
+function createShortSession(dayOfMonth: number) {
+  const session = createJanuarySession(dayOfMonth, 22);
+  return { ...session, endMs: session.startMs + 20_000 };
+}
+
+function excludeIncidents(session: Session) {
+  return { ...session, incidents: session.incidents.map((incident) => ({ ...incident, isExcluded: true })) };
+}
+
 function createJanuaryRange(firstDayOfMonth: number, lastDayOfMonth: number) {
   return { firstDayIndex: NEW_YEAR_INDEX + firstDayOfMonth - 1, lastDayIndex: NEW_YEAR_INDEX + lastDayOfMonth - 1 };
 }
@@ -42,6 +52,12 @@ test.each([
   ['Noise on 1 of 2 nights', [createJanuarySession(3, 22), createJanuarySession(1, 22, [0])]],
   ['Noise on 2 of 2 days', [createJanuarySession(3, 9, [0]), createJanuarySession(1, 9, [0])]],
   ['No noise on 1 night', [createJanuarySession(1, 22)]],
+  ['No noise on 2 nights', [createShortSession(3), createJanuarySession(2, 22), createJanuarySession(1, 22)]],
+  ['No noise in 40 s of listening', [createShortSession(2), createShortSession(1)]],
+  ['Noise on 2 nights', [createShortSession(3), createJanuarySession(2, 22, [0]), createJanuarySession(1, 22, [0])]],
+  ['No noise on 1 day', [createShortSession(1), createJanuarySession(1, 9)]],
+  ['Noise on 1 of 2 days', [createJanuarySession(3, 9), createJanuarySession(1, 22, [0])]],
+  ['No noise counted in 8 h of listening', [excludeIncidents(createJanuarySession(1, 22, [0]))]],
   ['The phone was not listening', []],
 ])('describes a week as "%s"', (expectedText, sessions) => {
   expect(describeNights(createWeek(sessions))).toBe(expectedText);

@@ -1,7 +1,7 @@
 import { sumBy } from '../sumBy';
 import { DAY_MS, HOUR_MS } from '../time/units';
 import { getWallClockMs, type DayRange } from '../time/zonedTime';
-import { getNoiseTotals, type NoiseTotals } from './noiseTotals';
+import { getNoiseTotals, isQuiet, type NoiseTotals } from './noiseTotals';
 import { getDurationMs, getOverlapMs, type Period } from './period';
 import { getSessionNightIndex, getSessionTime, type Session } from './session';
 import { createSessionReports, type ReportSource, type SessionReport } from './sessionReport';
@@ -34,12 +34,9 @@ export function createNights(range: DayRange, source: ReportSource): Night[] {
   }));
 }
 
-/** A night is observed if the phone listened in it or the user added an incident. Any other is not known to be quiet. */
-export function countNights(nights: readonly Night[]): { noisyCount: number; observedCount: number } {
-  return {
-    noisyCount: nights.filter(({ totals }) => totals.incidentCount > 0).length,
-    observedCount: nights.filter(({ totals }) => totals.incidentCount > 0 || totals.listenedMs > 0).length,
-  };
+/** True if the phone listened in `night` and counted no incident, but heard too little of it for `isQuiet`. */
+export function isInconclusive({ totals }: Night): boolean {
+  return totals.listenedMs > 0 && totals.incidentCount === 0 && !isQuiet(totals);
 }
 
 /** The runs of seven nights, counted back from the newest session's night, that have a session. Newest first. */

@@ -100,6 +100,19 @@ test('noise at one clock time has one position on the nights chart, also after a
   expect(rows.map(({ bars }) => bars.findIndex(({ state }) => state === 'noise'))).toEqual([5, 5]);
 });
 
+test('20 minutes that two phones both heard do not make their hour quiet', () => {
+  const period = parsePeriod('2027-01-07T22:00Z', 20);
+  const nightIndex = Math.floor(period.startMs / DAY_MS);
+  const source = { sessions: [createSession(period), createSession(period)], recordings: [], tags: [] };
+
+  const { rows } = createNightsChart(
+    createNights({ firstDayIndex: nightIndex, lastDayIndex: nightIndex }, source),
+    HOURLY_LIMITS,
+  );
+
+  expect(rows[0]!.bars.filter(({ state }) => state === 'quiet')).toEqual([]);
+});
+
 describe('createLevelBars', () => {
   const session = createSession({
     startMs: 0,

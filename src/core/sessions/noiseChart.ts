@@ -6,9 +6,9 @@ import { createChartAxis, createSessionAxis, sumPerIntervalMs, type ChartAxis, t
 import { isMeasured } from './incident';
 import { convertToClockPeriods, NIGHT_HOURS, type Night } from './nights';
 import { getBoundingPeriod, getDurationMs, type Period } from './period';
-import { getListenedPeriods, type Session } from './session';
+import type { Session } from './session';
 import { getReportPeriod, type SessionReport } from './sessionReport';
-import { removeSharedNoise } from './sharedTime';
+import { listUnsharedListenedPeriods, removeSharedNoise } from './sharedTime';
 
 /** On a shorter axis, a session of a few minutes would look like a whole night. */
 const MIN_NIGHTS_AXIS_MS = 6 * HOUR_MS;
@@ -42,14 +42,14 @@ function createNoiseBars(
   axis: ChartAxis,
   convertToAxisPeriods: (session: Session, period: Period) => Period[],
 ): NoiseBar[] {
-  const listenedPeriods: Period[] = [];
+  const listenedPeriods = listUnsharedListenedPeriods(reports).flatMap((periods, index) =>
+    periods.flatMap((period) => convertToAxisPeriods(reports[index]!.session, period)),
+  );
   const addedPeriods: Period[] = [];
   const noisePeriodsByType = new Map<Tag | null, Period[]>();
   for (const { session, incidents } of removeSharedNoise(reports)) {
-    const convertPeriod = (period: Period): Period[] => convertToAxisPeriods(session, period);
-    listenedPeriods.push(...getListenedPeriods(session).flatMap(convertPeriod));
     for (const incident of incidents) {
-      const periods = incident.countedPeriods.flatMap(convertPeriod);
+      const periods = incident.countedPeriods.flatMap((period) => convertToAxisPeriods(session, period));
       noisePeriodsByType.set(incident.type, (noisePeriodsByType.get(incident.type) ?? []).concat(periods));
       if (!isMeasured(incident)) addedPeriods.push(...periods);
     }

@@ -1,12 +1,16 @@
 import { isNightSession } from '../format/sessionText';
 import type { Tag } from '../library/tag';
 import { sumBy } from '../sumBy';
-import { HOUR_MS } from '../time/units';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { isMeasured } from './incident';
-import { getListenedMs, type Session } from './session';
+import { sumDurationsMs } from './period';
+import { getGapDurationMs, getListenedMs, type Session } from './session';
 import { createSessionReports, type SessionReport } from './sessionReport';
-import { removeSharedNoise, sumListenedMs } from './sharedTime';
+import { listUnsharedListenedPeriods, removeSharedNoise } from './sharedTime';
 
+/** Half of `NIGHT_HOURS`. */
+export const MIN_QUIET_LISTENED_MS = 4 * HOUR_MS;
+export const MAX_QUIET_GAP_MS = 30 * MINUTE_MS;
 const MIN_AVERAGED_SESSION_COUNT = 3;
 const MAX_AVERAGED_SESSION_COUNT = 14;
 /** A shorter session is not comparable with a night. */
@@ -25,6 +29,7 @@ export interface NoiseTotals {
   /** True if part of `noiseMs` is an estimate, so that it reads "about". */
   isEstimated: boolean;
   listenedMs: number;
+  gapMs: number;
   incidentCount: number;
   excludedCount: number;
   /** Longest first, and the incidents without a type last. These add up to `noiseMs`. */
@@ -41,11 +46,17 @@ export function getNoiseTotals(reports: readonly SessionReport[]): NoiseTotals {
     noiseMs: sumBy(incidents, ({ noiseMs }) => noiseMs),
     addedNoiseMs: sumBy(incidents, (incident) => (isMeasured(incident) ? 0 : incident.noiseMs)),
     isEstimated: reports.some((report) => report.session.isEstimated && report.incidents.some(isMeasured)),
-    listenedMs: sumListenedMs(reports),
+    listenedMs: sumBy(listUnsharedListenedPeriods(reports), sumDurationsMs),
+    gapMs: sumBy(reports, ({ session }) => getGapDurationMs(session)),
     incidentCount: incidents.length,
     excludedCount: sumBy(reports, ({ excludedIncidents }) => excludedIncidents.length),
     typeTotals: typeTotals.sort((a, b) => Number(a.type === null) - Number(b.type === null) || b.noiseMs - a.noiseMs),
   };
+}
+
+/** True if `totals` has no incident, and enough listening for that to describe a whole night or day. */
+export function isQuiet({ incidentCount, listenedMs, gapMs }: NoiseTotals): boolean {
+  return incidentCount === 0 && listenedMs >= MIN_QUIET_LISTENED_MS && gapMs <= MAX_QUIET_GAP_MS;
 }
 
 /**

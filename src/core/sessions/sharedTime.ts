@@ -1,4 +1,3 @@
-import { sumBy } from '../sumBy';
 import { getOverlapMs, subtractPeriods, sumDurationsMs, type Period } from './period';
 import { getListenedPeriods, getSessionNightIndex } from './session';
 import type { SessionReport } from './sessionReport';
@@ -34,9 +33,10 @@ export function removeSharedNoise(reports: readonly SessionReport[]): SessionRep
   });
 }
 
-export function sumListenedMs(reports: readonly SessionReport[]): number {
-  return sumBy([...reports.entries()], ([index, { session }]) => {
+/** For each of `reports`, its `getListenedPeriods` without those of an earlier report. */
+export function listUnsharedListenedPeriods(reports: readonly SessionReport[]): Period[][] {
+  return reports.map(({ session }, index) => {
     const earlierPeriods = findEarlierOverlaps(reports, index).flatMap((other) => getListenedPeriods(other.session));
-    return sumDurationsMs(subtractFromEach(getListenedPeriods(session), earlierPeriods));
+    return subtractFromEach(getListenedPeriods(session), earlierPeriods);
   });
 }

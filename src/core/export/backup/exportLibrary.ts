@@ -21,11 +21,14 @@ export async function exportLibrary(
   const storedManifests = await readManifests([directory], transfer);
   const { manifest: previousManifest, damagedManifests, rejectedEntries } = storedManifests;
   const libraryManifest = await readLibraryManifest(source, transfer);
-  const mergedManifest = removeDeletedTags(await mergeManifests(libraryManifest, previousManifest, transfer, previousManifest), libraryManifest);
+  const mergedManifest = removeDeletedTags(
+    await mergeManifests(libraryManifest, previousManifest, transfer, previousManifest),
+    libraryManifest,
+  );
   await assertManifestFits(mergedManifest, transfer);
   for (const id of libraryManifest.damagedHistoryIds) {
-transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
-}
+    transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
+  }
 
   await ensureMarkerFile(directory);
   const libraryEntries = [...libraryManifest.recordings.keys()].map((id) => mergedManifest.recordings.get(id)!);
@@ -49,9 +52,11 @@ transfer.omissions.push({ reason: 'historyUnreadable', subject: id });
     isSessionVisible,
   );
   const recordingCounts = createChangeCounts();
-  let needsManifest = mergedManifest.tags.size < previousManifest.tags.size || [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
-    ({ length }) => length > 0,
-  );
+  let needsManifest =
+    mergedManifest.tags.size < previousManifest.tags.size ||
+    [damagedManifests, rejectedEntries, tagChanges.changedRows, sessionChanges.changedRows].some(
+      ({ length }) => length > 0,
+    );
   for (const [id, entry] of recordings) {
     await transfer.yieldIfDue();
     const previousEntry = previousManifest.recordings.get(id);

@@ -72,6 +72,14 @@ test('counts a quiet night, but no date without a session', () => {
   expect(describeDiarySummary(diary)).toBe('Noise on 1 of 2 nights, 2 min in all');
 });
 
+test('the diary of one quiet session does not call its night quiet', () => {
+  const source = { sessions: [createNight(0, [])], recordings: [], tags: TAGS };
+
+  const diary = createDiary({ type: 'session', sessionId: 'night-0' }, source)!;
+
+  expect(describeDiarySummary(diary)).toBe('No noise in 8 h of listening');
+});
+
 test('is null for dates that hold nothing', () => {
   expect(createRangeDiary({ sessions: [createNight(14, [{}])] })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import type { DateFormatter } from '../../format/dateFormatter';
 import {
+  describeListenedTime,
   describeNights,
   formatDurationMs,
   formatNoiseTime,
@@ -7,15 +8,14 @@ import {
   getTypeName,
 } from '../../format/noiseText';
 import { formatCount, formatInteger } from '../../format/quantities';
-import { getNightHoursNoiseMs, NIGHT_HOURS } from '../../sessions/nights';
+import { getNightHoursNoiseMs, isInconclusive, NIGHT_HOURS } from '../../sessions/nights';
 import type { NoiseTotals } from '../../sessions/noiseTotals';
 import { NIGHT_OFFSET_MS } from '../../time/night';
 import { MINUTE_MS } from '../../time/units';
 import type { Diary } from './diary';
 
-/** `None`, `All`, `12 min` or `About 12 min`, for the start of a sentence. */
+/** `All`, `12 min` or `About 12 min`, for the start of a sentence. */
 function describeNoisePortion(noiseMs: number, totals: NoiseTotals): string {
-  if (noiseMs === 0) return 'None';
   if (noiseMs === totals.noiseMs) return 'All';
   return (totals.isEstimated ? 'About ' : '') + formatNoiseValue({ ...totals, noiseMs });
 }
@@ -26,9 +26,12 @@ function formatIncidentSubject(count: number): string {
 }
 
 /** `Noise on 6 of 7 nights, 8 h 8 min in all`. */
-export function describeDiarySummary({ nights, totals, otherEntries }: Diary): string {
+export function describeDiarySummary({ nights, totals, otherEntries, scopeType }: Diary): string {
   if (totals.incidentCount > 0) return `${describeNights(nights)}, ${formatNoiseTime(totals)} in all`;
-  if (totals.listenedMs > 0 && totals.excludedCount === 0) return describeNights(nights);
+  if (totals.listenedMs > 0 && totals.excludedCount === 0) {
+    // Another scope omits sessions, which can have noise on the same night.
+    return scopeType === 'dayRange' ? describeNights(nights) : describeListenedTime(totals);
+  }
   return otherEntries.length > 0 ? formatCount(otherEntries.length, 'recording') : 'No incidents listed';
 }
 
@@ -40,9 +43,13 @@ export function describeNoiseBreakdown({ reports, totals }: Diary, formatter: Da
   const [startText, endText] = [NIGHT_HOURS.startMs, NIGHT_HOURS.endMs].map((clockMs) =>
     formatter.formatAxisTime(clockMs / MINUTE_MS),
   );
-  const nightHoursText = describeNoisePortion(getNightHoursNoiseMs(reports), totals);
+  const nightHoursNoiseMs = getNightHoursNoiseMs(reports);
 
-  const sentences = [`${nightHoursText} of it between ${startText} and ${endText}.`];
+  const sentences: string[] = [];
+  // A value of 0 is not stated, because the phone may not have listened in those hours.
+  if (nightHoursNoiseMs > 0) {
+    sentences.push(`${describeNoisePortion(nightHoursNoiseMs, totals)} of it between ${startText} and ${endText}.`);
+  }
   if (typeTotals.some(({ type }) => type !== null)) {
     sentences.push(
       `${typeTotals.map((total) => `${getTypeName(total)} ${formatTypeTime(total.noiseMs)}`).join(', ')}.`,
@@ -63,7 +70,12 @@ export function describeListening({ dayRange, nights, scopeType, totals }: Diary
   const datesText = hasDatesWithoutListening
     ? `, on ${formatInteger(listenedCount)} of the ${formatCount(dateCount, 'date')}`
     : '';
-  return `The phone listened for ${formatDurationMs(totals.listenedMs)}${datesText}.`;
+  const inconclusiveCount = scopeType === 'dayRange' ? nights.filter(isInconclusive).length : 0;
+  const inconclusiveText =
+    inconclusiveCount > 0
+      ? ` ${formatCount(inconclusiveCount, 'date')} without noise had too little listening to count as quiet.`
+      : '';
+  return `The phone listened for ${formatDurationMs(totals.listenedMs)}${datesText}.${inconclusiveText}`;
 }
 
 /** Sentences that count the incidents which the diary does not list. */

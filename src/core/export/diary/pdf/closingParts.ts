@@ -1,5 +1,7 @@
+import { formatDurationMs } from '../../../format/noiseText';
 import { formatCount, formatInteger } from '../../../format/quantities';
 import { INCIDENT_SEPARATION_MS, isMeasured, NOISE_SEPARATION_MS } from '../../../sessions/incident';
+import { MAX_QUIET_GAP_MS, MIN_QUIET_LISTENED_MS } from '../../../sessions/noiseTotals';
 import { MINUTE_MS, SECOND_MS } from '../../../time/units';
 import { getLocalDayIndex } from '../../../time/zonedTime';
 import { listClips, listEntries, type Diary } from '../diary';
@@ -62,7 +64,9 @@ function getMethodTexts(
       sessions.some(({ raisedBackgrounds }) => raisedBackgrounds.length > 0) &&
       'A steady sound, such as a fan or rain. It is not noise time unless the author added it.',
     'Other recordings': otherEntries.length > 0 && 'These lie outside any incident, and are in no total.',
-    Listening: totals.listenedMs > 0 && `The app knows nothing of noise ${gapText}.`,
+    Listening:
+      totals.listenedMs > 0 &&
+      `The app knows nothing of noise ${gapText}. A date counts as quiet only with at least ${formatDurationMs(MIN_QUIET_LISTENED_MS)} of listening and at most ${formatDurationMs(MAX_QUIET_GAP_MS)} of gaps.`,
     Times: `${periodFormatter.timeZoneText} They follow the phone’s clock. Tables give the calendar date, and the chart the date on which a night began. Lengths are elapsed time.`,
     Clips: describeClips(diary),
     Pictures: images.isLimited && 'To keep this file small, only the loudest entries have a picture.',
