@@ -1,6 +1,6 @@
 import { convertDbToLevel } from '../../src/core/audio/level';
 import { HOUR_MS } from '../../src/core/time/units';
-import { findSoundInRecordings, launchDriver } from '../harness/captureDriver';
+import { findSoundInRecordings, launchDriver, relaunchApp } from '../harness/captureDriver';
 import { createTestPhone } from '../harness/testPhone';
 
 const KNOCK_LEVEL = Math.round(convertDbToLevel(-35));
@@ -38,6 +38,17 @@ test("the knock's row has its peak above the background and a fingerprint", asyn
       fingerprint: expect.any(String),
     },
   ]);
+});
+
+test('a knock that is recovered after a process kill has a fingerprint', async () => {
+  const { phone, armTrigger } = await launchFreshInstall();
+  await armTrigger();
+  await phone.makeSound(KNOCK_LEVEL);
+  await phone.advanceBy(2000);
+
+  const app = await relaunchApp(phone);
+
+  expect(app.getRecordings()).toMatchObject([{ fingerprint: expect.any(String) }]);
 });
 
 test.each([

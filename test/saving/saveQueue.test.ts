@@ -53,12 +53,12 @@ test('the store lists a capture from its start until it has a row', async () => 
   expect(states).toEqual([['capturing'], ['saving'], ['capture']]);
 });
 
-test('a row change after the save does not bring the entry back', async () => {
+test('a location fix after the save does not bring the entry back', async () => {
   const app = await launchSaving();
   const { writer, saveCapture } = await app.recordCapture('audio');
   await saveCapture();
 
-  writer.updateRow({ lat: 1, lon: 2 });
+  writer.setLocation({ lat: 1, lon: 2, accuracyM: null });
   await app.phone.advanceBy(0);
 
   expect(listPendingKeys(app.phone)).toEqual([]);

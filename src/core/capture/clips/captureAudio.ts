@@ -1,4 +1,3 @@
-import { createFingerprintBuilder } from '../../similarity/fingerprintBuilder';
 import type { AudioReading, TriggerStream } from '../triggerStream';
 import { runOnStop, waitForStop, type Clip } from './clip';
 
@@ -6,16 +5,13 @@ import { runOnStop, waitForStop, type Clip } from './clip';
 export async function captureAudio(triggerStream: TriggerStream, clip: Clip): Promise<void> {
   const { request, writer, stopController } = clip;
   if (!request.hasSound) return waitForStop(clip);
-  const fingerprintBuilder = createFingerprintBuilder();
 
   function appendReading(reading: AudioReading): void {
     writer.appendAudio(reading.samples, reading);
-    fingerprintBuilder.addReading(reading);
     if (writer.isJournalFull()) stopController.abort();
   }
 
   request.pastReadings.forEach(appendReading);
   const unsubscribe = triggerStream.subscribeToReadings(appendReading);
   await runOnStop(clip, unsubscribe);
-  writer.updateRow({ fingerprint: fingerprintBuilder.getFingerprint() });
 }

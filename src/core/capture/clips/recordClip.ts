@@ -54,7 +54,7 @@ export function createRecordClip(
 
   async function addLocation({ request, writer }: Clip): Promise<LocationFix | null> {
     const fix = await findLocation(request.settings);
-    if (fix) writer.updateRow(fix);
+    if (fix) writer.setLocation(fix);
     return fix;
   }
 

@@ -1,7 +1,9 @@
 import type { Adapters } from '../../../ports/adapters';
+import type { LocationFix } from '../../../ports/location';
 import { convertSecToBufferCount } from '../../audio/bufferCount';
 import type { TriggerReading } from '../../audio/trigger';
-import type { CameraRecording, Recording } from '../../library/recording';
+import type { Recording } from '../../library/recording';
+import { createFingerprintBuilder } from '../../similarity/fingerprintBuilder';
 import { SECOND_MS } from '../../time/units';
 import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 import { identifyCameraFile, type CameraFile, type CameraFiles } from './cameraFiles';
@@ -16,21 +18,17 @@ import {
 } from './pendingCapture';
 import type { AudioTiming } from './timing';
 
-/** The stored envelope and peaks are at most this far behind the journal. */
+/** The stored level trace, peaks and fingerprint are at most this far behind the journal. */
 const CHECKPOINT_BUFFER_COUNT = convertSecToBufferCount(2);
 const COLLECT_TIMEOUT_MS = 10_000;
-
-type RowChanges = Partial<
-  Pick<CameraRecording, 'fingerprint' | 'lat' | 'lon' | 'accuracyM' | 'camera' | 'orientation'>
->;
 
 /** Stores a running capture so that it survives a process kill. Every offset counts from the trigger. */
 export interface CaptureWriter {
   /** Takes each buffer from the start of the pre-roll to the end of the clip. Copies `samples`. */
-  appendAudio(samples: Float32Array, reading: Pick<TriggerReading, 'level' | 'meterLevel' | 'aboveBackgroundDb'>): void;
+  appendAudio(samples: Float32Array, reading: TriggerReading): void;
   /** True if the clip must end, because the journal has reached its size limit or cannot be written. */
   isJournalFull(): boolean;
-  updateRow(changes: RowChanges): void;
+  setLocation(fix: LocationFix): void;
   /** For a video and a photo. `startCallOffsetSec` is negative if the video continues a pre-roll segment. */
   markCameraStart(startCallOffsetSec: number): void;
   /** Call it only if the app's stop call ended the video. */
@@ -57,6 +55,7 @@ export function createCaptureWriter(
 ): CaptureWriter {
   const journal = createJournal({ files, logError }, getJournalPath(draft.id));
   const levelTracer = createLevelTracer(-draft.preRollSec);
+  const fingerprintBuilder = createFingerprintBuilder();
   const startMs = clock.getMonotonicMs();
   const peaks = { peakLevel: draft.peakLevel, peakAboveBackgroundDb: draft.peakAboveBackgroundDb };
   let capture = createPendingCapture(draft);
@@ -67,7 +66,7 @@ export function createCaptureWriter(
     if (isFinished) return;
     const durationSec = draft.preRollSec + (clock.getMonotonicMs() - startMs) / SECOND_MS;
     capture = { ...capture, ...changes, levelTrace: levelTracer.getTrace() };
-    capture.draft = { ...capture.draft, ...peaks, durationSec };
+    capture.draft = { ...capture.draft, ...peaks, durationSec, fingerprint: fingerprintBuilder.getFingerprint() };
     void storePendingCapture({ keyValueStore, logError }, capture);
   }
 
@@ -82,17 +81,19 @@ export function createCaptureWriter(
   storeChanges({});
 
   return {
-    appendAudio(samples, { level, meterLevel, aboveBackgroundDb }) {
+    appendAudio(samples, reading) {
       if (isFinished) return;
+      const { level, meterLevel, aboveBackgroundDb } = reading;
       journal.appendSamples(samples);
       levelTracer.addLevel(meterLevel);
+      fingerprintBuilder.addReading(reading);
       peaks.peakLevel = Math.max(peaks.peakLevel ?? 0, Math.round(level));
       peaks.peakAboveBackgroundDb = Math.max(peaks.peakAboveBackgroundDb ?? 0, Math.round(aboveBackgroundDb));
       const bufferCountSinceTrigger = ++bufferCount - convertSecToBufferCount(draft.preRollSec);
       if (bufferCountSinceTrigger >= 0 && bufferCountSinceTrigger % CHECKPOINT_BUFFER_COUNT === 0) storeChanges({});
     },
     isJournalFull: () => journal.isFull(),
-    updateRow: (changes) => storeChanges({ draft: { ...capture.draft, ...changes } }),
+    setLocation: (fix) => storeChanges({ draft: { ...capture.draft, ...fix } }),
     markCameraStart(startCallOffsetSec) {
       storeChanges({
         cameraFile: { status: 'started', foreignPaths: cameraFiles.listStalePaths() },
