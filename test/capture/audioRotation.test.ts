@@ -1,3 +1,4 @@
+import { getGapDurationMs } from '../../src/core/sessions/session';
 import { startInterval } from '../../src/core/time/timers';
 import { MINUTE_MS } from '../../src/core/time/units';
 import {
@@ -50,6 +51,16 @@ describe('when the rotation is due', () => {
     await app.phone.advanceBy(5 * MINUTE_MS + 100 - LEAD_IN_MS);
     return app;
   }
+
+  test('a restart that hangs is a gap', async () => {
+    const app = await launchBeforeRotation();
+    app.phone.microphone.injectFault('stop', 'hang');
+
+    await app.phone.advanceBy(10_000);
+    await app.disarmTrigger();
+
+    expect(getGapDurationMs(app.getSessions()[0]!)).toBe(5200);
+  });
 
   test('a sound whose onset is below the threshold is whole, with its pre-roll', async () => {
     const app = await launchBeforeRotation();

@@ -15,7 +15,7 @@ import {
 } from './session';
 
 /** The recorder restarts after each video. A shorter time without readings is not logged as a gap. */
-const MIN_GAP_MS = 2000;
+export const MIN_GAP_MS = 2000;
 
 /**
  * Folds trigger readings into a session row and its level history. It does no I/O. Every `epochMs` is on the session's

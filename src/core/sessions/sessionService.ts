@@ -11,7 +11,7 @@ export interface SessionsState {
   isLoaded: boolean;
   /** Ended sessions, newest first. */
   sessions: readonly Session[];
-  /** As of its last `saveSession` or `publishProgress`. */
+  /** As of its last `saveSession`. */
   runningSession: Session | null;
   /** The rows with `isEmptyManualSession`, which only export and import read. */
   emptySessions: readonly Session[];
@@ -38,8 +38,8 @@ export interface SessionService {
    * on. The row is published even if the write fails, so that the user still learns why the session stopped.
    */
   saveSession(entry: SessionWithHistory, firstChangedIndex: number): Promise<void>;
-  /** Publishes an accumulator's row as `saveSession` does, without a write. */
-  publishProgress(session: Session): Promise<void>;
+  /** Like `saveSession`, but leaves `store` unchanged. */
+  saveSessionUnpublished(entry: SessionWithHistory, firstChangedIndex: number): Promise<void>;
   /**
    * Adds or replaces sessions in one transaction, then publishes them. Calls run one at a time, so `createWrites` sees
    * the result of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
@@ -106,13 +106,9 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
     });
   }
 
-  /** Returns the published row, which has the user's edits. */
-  function publishMeasurements(measuredSession: Session): Session {
+  function addUserEdits(session: Session): Session {
     const { runningSession } = store.getState();
-    const session =
-      runningSession?.id === measuredSession.id ? copySessionEdits(measuredSession, runningSession) : measuredSession;
-    publishSessions([session]);
-    return session;
+    return runningSession?.id === session.id ? copySessionEdits(session, runningSession) : session;
   }
 
   function writeSessions(writes: readonly SessionWrite[], firstChangedIndex = 0): Promise<void> {
@@ -146,8 +142,13 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
     },
     loadHistory: (sessionId) => readHistory(keyValueStore, sessionId),
     saveSession: ({ session, history }, firstChangedIndex) =>
-      mutex.runExclusive(() => writeSessions([{ session: publishMeasurements(session), history }], firstChangedIndex)),
-    publishProgress: (session) => mutex.runExclusive(() => void publishMeasurements(session)),
+      mutex.runExclusive(() => {
+        const row = addUserEdits(session);
+        publishSessions([row]);
+        return writeSessions([{ session: row, history }], firstChangedIndex);
+      }),
+    saveSessionUnpublished: ({ session, history }, firstChangedIndex) =>
+      mutex.runExclusive(() => writeSessions([{ session: addUserEdits(session), history }], firstChangedIndex)),
     acknowledgeStops: () =>
       mutex.runExclusive(async () => {
         const unacknowledgedSessions = store.getState().sessions.filter(hasUnacknowledgedStop);

@@ -12,8 +12,8 @@ import type { AudioReading } from '../triggerStream';
 import { createSessionTimeline } from './sessionTimeline';
 
 const FLUSH_INTERVAL_MS = 30_000;
-/** In the foreground, screens show a sound at most this long after it fired, without waiting for the next flush. */
-const PUBLISH_DELAY_MS = 2000;
+/** A firing is flushed within this delay, so that screens and a report after a process kill agree with its clip. */
+const FIRING_FLUSH_DELAY_MS = 2000;
 /** At the first noon after this duration, a session continues as a new one, so that each night has its own. */
 const MIN_ROLLOVER_DURATION_MS = 12 * HOUR_MS;
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -62,10 +62,11 @@ export function startSessionLog(
   stopEpochMs: number,
 ): SessionLog {
   const cancelFlushInterval = startInterval(clock, FLUSH_INTERVAL_MS, flushSession);
+  const unsubscribeFromVisibility = appVisibility.subscribe(flushSession);
   let timeline = createSessionTimeline(clock);
   let session = openSession(createId(), timeline.getCurrentMs());
   let lastEventMs = session.startMs;
-  let publishDueMs = Infinity;
+  let firingFlushDueMs = Infinity;
   let isStartFixed = false;
 
   function openSession(id: string, startMs: number): OpenSession {
@@ -83,8 +84,12 @@ export function startSessionLog(
     const { id, accumulator, firstChangedIndex } = source;
     const { history } = accumulator;
     const lastIndex = Math.max(0, history.length - 1);
+    // Android would queue every render of the background. The flush on return publishes the session.
+    const shouldPublish = stopReason !== null || appVisibility.getState() === 'foreground';
     try {
-      await sessions.saveSession({ session: accumulator.getSession(endMs, stopReason), history }, firstChangedIndex);
+      const entry = { session: accumulator.getSession(endMs, stopReason), history };
+      if (shouldPublish) await sessions.saveSession(entry, firstChangedIndex);
+      else await sessions.saveSessionUnpublished(entry, firstChangedIndex);
       source.firstChangedIndex = lastIndex;
     } catch (error) {
       logError(`Writing session ${id}`, error);
@@ -104,13 +109,13 @@ export function startSessionLog(
   }
 
   function flushSession(): void {
+    firingFlushDueMs = Infinity;
     writeOpenSession(null);
   }
 
-  function publishIfDue(): void {
-    if (lastEventMs < publishDueMs || appVisibility.getState() === 'background') return;
-    publishDueMs = Infinity;
-    void sessions.publishProgress(session.accumulator.getSession(timeline.getCurrentMs(), null));
+  function stopFlushing(): void {
+    cancelFlushInterval();
+    unsubscribeFromVisibility();
   }
 
   function convertTime(monotonicMs: number): number {
@@ -158,16 +163,16 @@ export function startSessionLog(
       lastEventMs = convertTime(reading.endMs);
       session.accumulator.setRestriction(restriction, startMs);
       session.accumulator.addReading(reading, lastEventMs);
-      if (reading.isTriggered) publishDueMs = Math.min(publishDueMs, lastEventMs + PUBLISH_DELAY_MS);
-      publishIfDue();
+      if (reading.isTriggered) firingFlushDueMs = Math.min(firingFlushDueMs, lastEventMs + FIRING_FLUSH_DELAY_MS);
+      if (lastEventMs >= firingFlushDueMs) flushSession();
     },
     countFailedCapture: () => session.accumulator.countFailedCapture(),
     endSession(reason) {
-      cancelFlushInterval();
+      stopFlushing();
       writeOpenSession(clock.getEpochMs() >= stopEpochMs ? 'stopTime' : reason);
     },
     discardSession() {
-      cancelFlushInterval();
+      stopFlushing();
       sessions.deleteSession(session.id).catch((error: unknown) => logError(`Deleting session ${session.id}`, error));
     },
   };

@@ -1,9 +1,8 @@
 import type { Clock } from '../../../ports/clock';
+import { MIN_GAP_MS } from '../../sessions/sessionAccumulator';
 
 /** A smaller difference between the two clocks is rounding or drift. */
 const MIN_SLEEP_MS = 1000;
-/** A longer time without a buffer is no recorder restart, but a stall that has not been reported yet. */
-const MAX_RESTART_MS = 2000;
 
 /**
  * Maps monotonic time to a session's epoch time. A change of the wall clock does not affect `convertTime`. But the
@@ -30,7 +29,8 @@ export function createSessionTimeline(clock: Clock): SessionTimeline {
   }
 
   function measureSleepMs(): number {
-    const isSleepPossible = isGapOpen || clock.getMonotonicMs() - lastSynchronizationMs > MAX_RESTART_MS;
+    // The phone can sleep before the watchdog has reported a stall.
+    const isSleepPossible = isGapOpen || clock.getMonotonicMs() - lastSynchronizationMs > MIN_GAP_MS;
     const sleepMs = getClockOffsetMs() - lastClockOffsetMs;
     return isSleepPossible && sleepMs >= MIN_SLEEP_MS ? sleepMs : 0;
   }
