@@ -1,3 +1,4 @@
+import { encodeLevels } from '../../src/core/audio/levelEncoding';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { createLibraryIndex } from '../../src/core/library/libraryIndex';
@@ -47,5 +48,7 @@ export async function writeSampleLibrary(
   const savedTags = SAMPLE_TAGS.map((tag) => ({ ...tag, aliasIds: [], createdAt, updatedAtMs: {} }));
   await blobs.writeBlobs(writes);
   await createLibraryIndex(dependencies).commitChange(() => ({ addedRecordings, savedTags }));
-  await createSessionService(dependencies).addSessions(sessions);
+  await createSessionService(dependencies).addSessions(
+    sessions.map(({ session, history }) => ({ session, historyText: encodeLevels(history) })),
+  );
 }

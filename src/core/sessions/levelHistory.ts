@@ -5,6 +5,7 @@ import { decodeLevels, encodedLevelsSchema, encodeLevels } from '../audio/levelE
 export const HISTORY_INTERVAL_MS = 1000;
 /** A history is stored in chunks, so that a flush rewrites only the last one. */
 const CHUNK_VALUE_COUNT = 3600;
+const CHUNK_TEXT_LENGTH = 2 * CHUNK_VALUE_COUNT;
 const CHUNK_INDEX_DIGIT_COUNT = 4;
 
 function getKeyPrefix(sessionId: string): string {
@@ -15,21 +16,22 @@ function listChunks(keyValueStore: KeyValueStore, sessionId: string): Promise<Ke
   return keyValueStore.listEntries(getKeyPrefix(sessionId), '', 10 ** CHUNK_INDEX_DIGIT_COUNT);
 }
 
+/** Writes for the encoded levels `historyText`, which start at the chunk `firstChunkIndex`. */
+export function createHistoryTextPuts(sessionId: string, historyText: string, firstChunkIndex = 0): KeyValueWrite[] {
+  return Array.from({ length: Math.ceil(historyText.length / CHUNK_TEXT_LENGTH) }, (_, index) => ({
+    key: getKeyPrefix(sessionId) + String(firstChunkIndex + index).padStart(CHUNK_INDEX_DIGIT_COUNT, '0'),
+    value: historyText.slice(index * CHUNK_TEXT_LENGTH, (index + 1) * CHUNK_TEXT_LENGTH),
+  }));
+}
+
 /** Writes for every chunk that holds a value at or after `firstChangedIndex`. */
 export function createHistoryPuts(
   sessionId: string,
   levels: readonly number[],
   firstChangedIndex: number,
 ): KeyValueWrite[] {
-  const writes: KeyValueWrite[] = [];
-  const chunkCount = Math.ceil(levels.length / CHUNK_VALUE_COUNT);
-  for (let chunkIndex = Math.floor(firstChangedIndex / CHUNK_VALUE_COUNT); chunkIndex < chunkCount; chunkIndex++) {
-    writes.push({
-      key: getKeyPrefix(sessionId) + String(chunkIndex).padStart(CHUNK_INDEX_DIGIT_COUNT, '0'),
-      value: encodeLevels(levels.slice(chunkIndex * CHUNK_VALUE_COUNT, (chunkIndex + 1) * CHUNK_VALUE_COUNT)),
-    });
-  }
-  return writes;
+  const chunkIndex = Math.floor(firstChangedIndex / CHUNK_VALUE_COUNT);
+  return createHistoryTextPuts(sessionId, encodeLevels(levels.slice(chunkIndex * CHUNK_VALUE_COUNT)), chunkIndex);
 }
 
 export async function createHistoryDeletes(keyValueStore: KeyValueStore, sessionId: string): Promise<KeyValueWrite[]> {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
 import { MINUTE_MS } from '../time/units';
-import { createHistoryDeletes, createHistoryPuts, readHistory } from './levelHistory';
+import { createHistoryDeletes, createHistoryPuts, createHistoryTextPuts, readHistory } from './levelHistory';
 import { getDurationMs } from './period';
 import { isEmptyManualSession, sessionTable, type Session } from './session';
 
@@ -22,10 +22,10 @@ export interface SessionWithHistory {
   history: readonly number[];
 }
 
-/** Without `history`, the stored history stays. */
+/** `historyText` has encoded levels. Without it, the stored history stays. */
 export interface SessionWrite {
   session: Session;
-  history?: readonly number[];
+  historyText?: string;
 }
 
 export interface SessionService {
@@ -111,11 +111,16 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
     return runningSession?.id === session.id ? copySessionEdits(session, runningSession) : session;
   }
 
-  function writeSessions(writes: readonly SessionWrite[], firstChangedIndex = 0): Promise<void> {
+  function writeMeasurements({ session, history }: SessionWithHistory, firstChangedIndex: number): Promise<void> {
+    const historyPuts = createHistoryPuts(session.id, history, firstChangedIndex);
+    return keyValueStore.writeBatch([sessionTable.createPut(session), ...historyPuts]);
+  }
+
+  function writeSessions(writes: readonly SessionWrite[]): Promise<void> {
     return keyValueStore.writeBatch(
-      writes.flatMap(({ session, history = [] }) => [
+      writes.flatMap(({ session, historyText = '' }) => [
         sessionTable.createPut(session),
-        ...createHistoryPuts(session.id, history, firstChangedIndex),
+        ...createHistoryTextPuts(session.id, historyText),
       ]),
     );
   }
@@ -145,10 +150,10 @@ export function createSessionService(dependencies: TableDependencies): SessionSe
       mutex.runExclusive(() => {
         const row = addUserEdits(session);
         publishSessions([row]);
-        return writeSessions([{ session: row, history }], firstChangedIndex);
+        return writeMeasurements({ session: row, history }, firstChangedIndex);
       }),
     saveSessionUnpublished: ({ session, history }, firstChangedIndex) =>
-      mutex.runExclusive(() => writeSessions([{ session: addUserEdits(session), history }], firstChangedIndex)),
+      mutex.runExclusive(() => writeMeasurements({ session: addUserEdits(session), history }, firstChangedIndex)),
     acknowledgeStops: () =>
       mutex.runExclusive(async () => {
         const unacknowledgedSessions = store.getState().sessions.filter(hasUnacknowledgedStop);

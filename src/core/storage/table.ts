@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Adapters } from '../../ports/adapters';
 import type { KeyValueEntry, KeyValueStore, KeyValueWrite } from '../../ports/keyValueStore';
 import { createYielder, type Yielder } from '../time/createYielder';
@@ -56,11 +56,13 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     createDeletes: (id) => [prefix + id, DAMAGED_KEY_PREFIX + prefix + id].map((key) => ({ key, value: null })),
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
+      // On Hermes, a compiled schema validates several times faster.
+      const compiledSchema = z.compile(schema);
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
       await visitEntries(keyValueStore, prefix, createYielder(clock), (entry) => {
         try {
-          rows.push(schema.parse(JSON.parse(entry.value)));
+          rows.push(compiledSchema.parse(JSON.parse(entry.value)));
         } catch (error) {
           logError(`Parsing row ${entry.key}`, error);
           damagedEntries.push(entry);

@@ -1,10 +1,9 @@
 import type { FileTree } from '../../../ports/files';
-import { decodeLevels } from '../../audio/levelEncoding';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import type { LibraryIndex } from '../../library/libraryIndex';
 import { compareNewestFirst, recordingTable, sumSizeBytes } from '../../library/recording';
 import { listTagIds } from '../../library/tag';
-import type { SessionService, SessionWrite } from '../../sessions/sessionService';
+import type { SessionService } from '../../sessions/sessionService';
 import { openImportSources } from './exportDirectory';
 import { importRecordings, splitIntoBatches, type ImportEntry, type RecordingDestination } from './importRecordings';
 import { createRecordingEntry, type Manifest } from './manifest';
@@ -88,12 +87,8 @@ async function importSessions(
     (entry, previousEntry) => exported.sessions.has(entry.session.id) && isSessionVisible(entry, previousEntry),
   );
   for (const batch of splitIntoBatches(changedRows)) {
-    const writes: SessionWrite[] = [];
-    for (const { session, history } of batch) {
-      await transfer.yieldIfDue();
-      writes.push({ session, history: decodeLevels(history) });
-    }
-    await sessions.addSessions(writes);
+    await transfer.yieldIfDue();
+    await sessions.addSessions(batch.map(({ session, history }) => ({ session, historyText: history })));
   }
   return counts;
 }

@@ -9,9 +9,10 @@ import {
   type RecordingKind,
 } from '../../library/recording';
 import { tagSchema } from '../../library/tag';
-import { migrateRows } from '../../storage/migrations/migrateRows';
+import { FORMAT_VERSION, migrateRows } from '../../storage/migrations/migrateRows';
 import { EMPTY_ROW_SET } from '../../storage/migrations/migration';
 import { getExtension, getRecordingPath, getThumbnailPath, idSchema } from '../../storage/paths';
+import { flatMapWithYields } from '../../time/flatMapWithYields';
 import { recordingEntrySchema, sessionEntrySchema, type Manifest, type RecordingEntry } from './manifest';
 import type { Omission } from './outcome';
 import type { Transfer } from './transfer';
@@ -34,8 +35,9 @@ const repairableEntrySchema = z.looseObject({
 export type EntryLists = Record<keyof Manifest, unknown[]>;
 
 async function migrateLists(lists: EntryLists, version: number, { yielder }: Transfer): Promise<EntryLists> {
+  if (version === FORMAT_VERSION) return lists;
   const sessionEntries = lists.sessions.map((entry) => objectSchema.parse(entry));
-  const recordingEntries = lists.recordings.map((entry) => objectSchema.parse(entry));
+  const recordingEntries = await flatMapWithYields(lists.recordings, yielder, (entry) => [objectSchema.parse(entry)]);
   const historyEntries = lists.sessions.flatMap((entry) => historyEntrySchema.safeParse(entry).data ?? []);
   const historyBySessionId = new Map(historyEntries.map(({ session, history }) => [session.id, history]));
   const rows = await migrateRows(
@@ -98,10 +100,11 @@ export async function parseEntries(
     findProblem?: (entry: Entry) => Omission | null,
     repairEntry?: (value: unknown) => Entry | undefined,
   ): Promise<Map<string, Entry>> {
+    const compiledSchema = z.compile(schema);
     const entriesById = new Map<string, Entry>();
     for (const [index, value] of migratedLists[listName].entries()) {
       await transfer.yieldIfDue();
-      const { data, error } = schema.safeParse(value);
+      const { data, error } = compiledSchema.safeParse(value);
       if (error) {
         const subject = [`${listName}[${index}]`, ...error.issues[0]!.path].join('.');
         rejectedEntries.push({ reason: 'entryInvalid', subject });

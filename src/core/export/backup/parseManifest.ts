@@ -14,6 +14,7 @@ const headerSchema = z.object({
 });
 const listSchema = z.array(z.unknown());
 const listsSchema = z.object({ tags: listSchema, sessions: listSchema, recordings: listSchema });
+const emptyListsSchema = z.looseObject({ tags: z.tuple([]), sessions: z.tuple([]), recordings: z.tuple([]) });
 
 export interface ParsedManifest extends ManifestAncestry {
   /** Every entry that is valid. */
@@ -26,40 +27,58 @@ function createUnreadableManifest(damageCause: ManifestDamage['cause']): ParsedM
   return { manifest: EMPTY_MANIFEST, supersededSha256s: [], salvagedSha256s: [], rejectedEntries: [], damageCause };
 }
 
-function getListName(entryLine: string): keyof EntryLists {
-  if (entryLine.startsWith('{"recording":')) return 'recordings';
-  return entryLine.startsWith('{"session":') ? 'sessions' : 'tags';
+function getListName(entry: object): keyof EntryLists {
+  if ('recording' in entry) return 'recordings';
+  return 'session' in entry ? 'sessions' : 'tags';
 }
 
-/** Rebuilds the JSON value of a damaged `serializeManifest` text from those of its lines that are intact. */
-async function parseIntactLines(text: string, transfer: Transfer): Promise<unknown> {
-  const [headerLine, ...lines] = text.split(/,?\r?\n/);
+function removeTrailingComma(line: string): string {
+  const text = line.trimEnd();
+  return text.endsWith(',') ? text.slice(0, -1) : text;
+}
+
+/**
+ * Parses the layout of `serializeManifest` by line, because one `JSON.parse` of a large manifest blocks for a second on
+ * Hermes. Of a damaged text, `json` has the intact lines.
+ */
+async function parseLines(
+  lines: readonly string[],
+  transfer: Transfer,
+): Promise<{ json: unknown; isDamaged: boolean }> {
+  const headerLine = lines[0] ?? '';
   const lists: EntryLists = { tags: [], sessions: [], recordings: [] };
-  for (const line of lines.filter((candidate) => candidate.startsWith('{'))) {
+  const otherLines = [headerLine];
+  for (const line of lines.slice(1)) {
     await transfer.yieldIfDue();
-    const entry = parseJson(line);
-    if (entry !== undefined) lists[getListName(line)].push(entry);
+    const entry = line.startsWith('{') ? parseJson(removeTrailingComma(line)) : undefined;
+    if (entry) lists[getListName(entry)].push(entry);
+    else otherLines.push(line);
   }
-  const header = headerSchema.safeParse(parseJson(`${headerLine}}`)).data;
+  const jsonWithoutEntries = emptyListsSchema.safeParse(parseJson(otherLines.join('\n'))).data;
+  if (jsonWithoutEntries) return { json: { ...jsonWithoutEntries, ...lists }, isDamaged: false };
+
+  // A text editor can change the layout.
+  const json = parseJson(lines.join('\n'));
+  if (json !== undefined) return { json, isDamaged: false };
+
+  const header = headerSchema.safeParse(parseJson(`${removeTrailingComma(headerLine)}}`)).data;
   // Without a header `version` counts as 1. Migrations do not change the rows of a later version.
-  return { format: MANIFEST_FORMAT, version: 1, ...header, ...lists };
+  return { json: { format: MANIFEST_FORMAT, version: 1, ...header, ...lists }, isDamaged: true };
 }
 
 /** Reads a manifest of this or an earlier format version. Rejects with a `TransferError` for a later version. */
-export async function parseManifest(text: string, transfer: Transfer): Promise<ParsedManifest> {
-  const intactJson = parseJson(text);
-  const isTextDamaged = intactJson === undefined;
-  const json = isTextDamaged ? await parseIntactLines(text, transfer) : intactJson;
+export async function parseManifest(lines: readonly string[], transfer: Transfer): Promise<ParsedManifest> {
+  const { json, isDamaged } = await parseLines(lines, transfer);
   const header = headerSchema.safeParse(json).data;
   if (header && header.version > FORMAT_VERSION) {
     throw new TransferError({ type: 'manifestNewer', version: header.version });
   }
   const lists = listsSchema.safeParse(json).data;
-  if (!header || !lists) return createUnreadableManifest(isTextDamaged ? 'syntax' : 'structure');
+  if (!header || !lists) return createUnreadableManifest(isDamaged ? 'syntax' : 'structure');
   return {
     ...(await parseEntries(lists, header.version, transfer)),
     supersededSha256s: header.supersededSha256s,
     salvagedSha256s: header.salvagedSha256s,
-    damageCause: isTextDamaged ? 'syntax' : null,
+    damageCause: isDamaged ? 'syntax' : null,
   };
 }

@@ -28,29 +28,29 @@ export interface StoredManifests {
 }
 
 /** Resolves with `null` if `decoder` rejects the bytes. A character that the end of the file cuts off is dropped. */
-async function readText(reader: FileReader, decoder: TextDecoder, transfer: Transfer): Promise<string | null> {
-  const textChunks: string[] = [];
+async function readLines(reader: FileReader, decoder: TextDecoder, transfer: Transfer): Promise<string[] | null> {
+  const lines = [''];
   for (let offset = 0; offset < reader.sizeBytes; offset += READ_CHUNK_SIZE_BYTES) {
     await transfer.yieldIfDue();
     const bytes = await reader.readBytes(offset, Math.min(offset + READ_CHUNK_SIZE_BYTES, reader.sizeBytes));
     try {
-      textChunks.push(decoder.decode(bytes, { stream: true }));
+      const [continuation, ...nextLines] = decoder.decode(bytes, { stream: true }).split('\n');
+      lines.push(lines.pop()! + continuation, ...nextLines);
     } catch {
       return null;
     }
   }
-  return textChunks.join('');
+  return lines;
 }
 
 async function readManifest(files: FileTree, path: string, transfer: Transfer): Promise<ParsedManifest> {
-  const decodeFile = (options: { fatal: boolean }): Promise<string | null> =>
-    readFile(files, path, (reader) => readText(reader, new TextDecoder('utf-8', options), transfer));
-  const text = await decodeFile({ fatal: true });
-  if (text !== null) return parseManifest(text, transfer);
+  const decodeFile = (options: { fatal: boolean }): Promise<string[] | null> =>
+    readFile(files, path, (reader) => readLines(reader, new TextDecoder('utf-8', options), transfer));
+  const lines = await decodeFile({ fatal: true });
+  if (lines !== null) return parseManifest(lines, transfer);
 
-  const lines = (await decodeFile({ fatal: false }))!.split('\n');
-  const intactText = lines.filter((line) => !line.includes(REPLACEMENT_CHARACTER)).join('\n');
-  return { ...(await parseManifest(intactText, transfer)), damageCause: 'encoding' };
+  const intactLines = (await decodeFile({ fatal: false }))!.filter((line) => !line.includes(REPLACEMENT_CHARACTER));
+  return { ...(await parseManifest(intactLines, transfer)), damageCause: 'encoding' };
 }
 
 /** Reads and merges each manifest of `directories` that no intact one includes. */

@@ -5,7 +5,7 @@ import { TransferError } from './outcome';
 import { MAX_MANIFEST_SIZE_BYTES, type StoredManifests } from './readManifests';
 import type { Transfer } from './transfer';
 
-const CHUNK_LENGTH = 256 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 /** The most that copying adds to a recording's entry: three files, each with a size and a hash under its path. */
 const MAX_FILE_METADATA_BYTES = 750;
 

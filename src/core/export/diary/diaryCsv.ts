@@ -3,6 +3,8 @@ import { ADDED_ORIGIN_TEXTS } from '../../format/noiseText';
 import { formatUtcOffset } from '../../format/quantities';
 import type { Recording } from '../../library/recording';
 import type { Incident } from '../../sessions/incident';
+import type { Yielder } from '../../time/createYielder';
+import { flatMapWithYields } from '../../time/flatMapWithYields';
 import { DAY_MS, SECOND_MS } from '../../time/units';
 import { getLocalDayIndex, getWallClockMs, type ZonedTime } from '../../time/zonedTime';
 import { splitByWeight } from '../splitByWeight';
@@ -71,7 +73,11 @@ function describeOrigin({ origin, soundCount }: Incident): string {
 }
 
 /** UTF-8 text with a byte order mark and CRLF line ends. */
-export function createDiaryCsv(diary: Diary, { includesCoordinates, languageTag }: CsvOptions): string {
+export async function createDiaryCsv(
+  diary: Diary,
+  { includesCoordinates, languageTag }: CsvOptions,
+  yielder: Yielder,
+): Promise<string> {
   // Where the decimal separator is a comma, Excel splits a CSV at semicolons.
   const hasDecimalComma = new Intl.NumberFormat(languageTag).format(0.5).includes(',');
 
@@ -119,10 +125,13 @@ export function createDiaryCsv(diary: Diary, { includesCoordinates, languageTag 
     return [firstGroup, ...otherGroups].map((recordings, index) => createRow(entry, recordings, index === 0));
   }
 
-  const rows = [
+  function formatRows(rows: Cell[][]): string {
+    return `${Papa.unparse(rows, { delimiter: hasDecimalComma ? ';' : ',', escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  }
+
+  const headerText = formatRows([
     [...COLUMNS, ...(includesCoordinates ? COORDINATE_COLUMNS : []), ...INCIDENT_COLUMNS],
-    ...listEntries(diary).flatMap(createRows),
-  ];
-  const csv = Papa.unparse(rows, { delimiter: hasDecimalComma ? ';' : ',', escapeFormulae: FORMULA_PATTERN });
-  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
+  ]);
+  const entryTexts = await flatMapWithYields(listEntries(diary), yielder, (entry) => [formatRows(createRows(entry))]);
+  return Papa.BYTE_ORDER_MARK + headerText + entryTexts.join('');
 }

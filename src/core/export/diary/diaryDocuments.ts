@@ -66,7 +66,8 @@ export function createDocumentWriter(dependencies: DocumentDependencies): Docume
     async writeCsv(diary, { includesCoordinates }) {
       const file = getDiaryFile(diary, 'csv');
       const { languageTag } = regionalSettings.getState();
-      await writeTextFile(files, file.path, createDiaryCsv(diary, { includesCoordinates, languageTag }));
+      const csv = await createDiaryCsv(diary, { includesCoordinates, languageTag }, createYielder(clock));
+      await writeTextFile(files, file.path, csv);
       return file;
     },
     async writePdf(diary, { includesCoordinates, includesImages }, onProgress) {

@@ -96,14 +96,15 @@ function convertPendingCapture(
 }
 
 export async function migrateToFormat2(rows: RowSet, { readHistoryText, yielder }: MigrationContext): Promise<RowSet> {
-  const sessions = rows.session.flatMap((row) => format1.sessionSchema.safeParse(row).data ?? []);
-  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
+  const sessionsById = new Map<string, format1.Session>();
+  const sessionRows = await convertRows(rows.session, format1.sessionSchema, yielder, async (session) => {
+    sessionsById.set(session.id, session);
+    return convertSession(session, await readHistoryText(session.id));
+  });
   return {
     settings: await convertRows(rows.settings, format1.settingsSchema, yielder, convertSettings),
     tag: await convertRows(rows.tag, format1.tagSchema, yielder, (tag) => ({ ...tag, aliasIds: [], updatedAtMs: {} })),
-    session: await convertRows(rows.session, format1.sessionSchema, yielder, async (session) =>
-      convertSession(session, await readHistoryText(session.id)),
-    ),
+    session: sessionRows,
     recording: await convertRows(rows.recording, format1.recordingSchema, yielder, (recording) =>
       convertRecording(recording, sessionsById),
     ),

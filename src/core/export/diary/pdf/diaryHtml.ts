@@ -23,7 +23,7 @@ export async function createDiaryHtml(diary: Diary, context: DocumentContext): P
     await createIncidentPart(diary, context),
     await createOtherRecordingPart(diary, context),
     { title: 'Later dates at a glance', blocks: nightsBlocks.slice(1) },
-    ...createSessionParts(diary, context),
+    ...(await createSessionParts(diary, context)),
     createMethodPart(diary, context),
     createDeclarationPart(context),
     await createClipPart(diary, context),

@@ -5,7 +5,7 @@ import type { Recording } from '../../../library/recording';
 import { isMeasured } from '../../../sessions/incident';
 import { getDurationMs } from '../../../sessions/period';
 import type { IncidentReport } from '../../../sessions/sessionReport';
-import type { Yielder } from '../../../time/createYielder';
+import { flatMapWithYields } from '../../../time/flatMapWithYields';
 import { splitByWeight } from '../../splitByWeight';
 import { listClips, type Diary } from '../diary';
 import { formatClipLabels } from '../diaryClip';
@@ -47,20 +47,6 @@ const TRIGGER_TEXTS: Record<Recording['trigger'], string> = {
   sound: 'Started by a sound',
   unknown: 'Recovered file. Its time may be approximate.',
 };
-
-/** The rows of a long diary take seconds on Hermes, and a Sound session can run meanwhile. */
-async function collectBlocks<Item>(
-  items: readonly Item[],
-  yielder: Yielder,
-  createBlocks: (item: Item) => Block[],
-): Promise<Block[]> {
-  const blocks: Block[] = [];
-  for (const item of items) {
-    blocks.push(...createBlocks(item));
-    if (yielder.isDue()) await yielder.yieldToEventLoop();
-  }
-  return blocks;
-}
 
 function createDetailBlocks(entry: DiaryEntry, { detailsWidthPt }: Table, context: DocumentContext): Block[] {
   const { start, end, incident, recordings } = entry;
@@ -134,13 +120,13 @@ export async function createIncidentPart({ incidents }: Diary, context: Document
   return {
     title: 'Incidents',
     header: table.header,
-    blocks: await collectBlocks(incidents, context.yielder, createRows),
+    blocks: await flatMapWithYields(incidents, context.yielder, createRows),
   };
 }
 
 export async function createOtherRecordingPart({ otherEntries }: Diary, context: DocumentContext): Promise<Part> {
   const table = createTable(OTHER_RECORDING_COLUMNS, getContentWidthPt(context.layout));
-  const blocks = await collectBlocks(otherEntries, context.yielder, (entry) => {
+  const blocks = await flatMapWithYields(otherEntries, context.yielder, (entry) => {
     const recording = entry.recordings[0]!;
     const cells = [
       { label: entry.reference },
@@ -165,6 +151,6 @@ export async function createClipPart(diary: Diary, { layout, yielder }: Document
   const rows = splitByWeight(cells, () => 1, FILE_NAMES_PER_ROW);
   return {
     title: hasAttachedClips ? 'Attached clips' : 'Clips kept by the author',
-    blocks: await collectBlocks(rows, yielder, (rowCells) => [createColumnsBlock(rowCells, widthsPt)]),
+    blocks: await flatMapWithYields(rows, yielder, (rowCells) => [createColumnsBlock(rowCells, widthsPt)]),
   };
 }

@@ -9,6 +9,7 @@ import {
 import { findBackgroundIncident } from '../../../sessions/addedIncident';
 import { getDurationMs, type Period } from '../../../sessions/period';
 import { getListenedMs, getSessionTime, isUnplannedStop, type Session } from '../../../sessions/session';
+import { flatMapWithYields } from '../../../time/flatMapWithYields';
 import type { Diary } from '../diary';
 import type { DocumentContext } from './documentContext';
 import { getContentWidthPt } from './pageLayout';
@@ -76,21 +77,24 @@ function listBackgroundRows(session: Session, referencesByIncidentId: ReadonlyMa
 }
 
 /** The tables of sessions with their notes, of gaps and of raised backgrounds. */
-export function createSessionParts(diary: Diary, { layout, periodFormatter }: DocumentContext): Part[] {
+export async function createSessionParts(
+  diary: Diary,
+  { layout, periodFormatter, yielder }: DocumentContext,
+): Promise<Part[]> {
   const referencesByIncidentId = new Map(diary.incidents.map(({ incident, reference }) => [incident.id, reference]));
   // A manual session consists of its incident, so it is omitted with it.
   const sessions = diary.reports
     .filter(({ session, incidents }) => !session.isManual || incidents.length > 0)
     .map(({ session }) => session);
 
-  function createPart({ title, durationTitle, textTitle, listRows }: PeriodTable): Part {
+  async function createPart({ title, durationTitle, textTitle, listRows }: PeriodTable): Promise<Part> {
     const columns = [
       ...PERIOD_COLUMNS,
       { title: durationTitle, widthPt: DURATION_COLUMN_WIDTH_PT },
       { title: textTitle },
     ];
     const table = createTable(columns, getContentWidthPt(layout));
-    const blocks = sessions.flatMap((session) =>
+    const blocks = await flatMapWithYields(sessions, yielder, (session) =>
       listRows(session).flatMap(({ period, durationMs = getDurationMs(period), text, note = '' }) => {
         const periodCells = periodFormatter.createPeriodCells({
           start: getSessionTime(session, period.startMs),
@@ -104,14 +108,14 @@ export function createSessionParts(diary: Diary, { layout, periodFormatter }: Do
   }
 
   return [
-    createPart({ title: 'Gaps', durationTitle: 'Length', textTitle: 'Reason', listRows: listGapRows }),
-    createPart({
+    await createPart({ title: 'Gaps', durationTitle: 'Length', textTitle: 'Reason', listRows: listGapRows }),
+    await createPart({
       title: 'Raised backgrounds',
       durationTitle: 'Length',
       textTitle: 'Background',
       listRows: (session) => listBackgroundRows(session, referencesByIncidentId),
     }),
-    createPart({
+    await createPart({
       title: 'Sessions and notes',
       durationTitle: 'Listened',
       textTitle: 'Details',
