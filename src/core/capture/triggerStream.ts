@@ -19,6 +19,7 @@ const BEEP_DECAY_MS = 600;
 /** After a longer time without a buffer the phone may have moved, so the background is learned again. */
 const MAX_BACKGROUND_AGE_MS = 5 * MINUTE_MS;
 
+/** A buffer with the trigger's result for it. A reading with `isTriggered` is called a firing. */
 export interface AudioReading extends AudioBuffer, TriggerReading {
   /** The sound up to this buffer. `null` unless `isTriggered`. */
   sound: Sound | null;
@@ -54,8 +55,8 @@ export function createTriggerStream(
   }
 
   audioStream.subscribeToBuffers((buffer) => {
-    const { samples, sampleIndex, endMs } = buffer;
-    if (sampleIndex === 0) handleDiscontinuity();
+    const { samples, isAfterDiscontinuity, endMs } = buffer;
+    if (isAfterDiscontinuity) handleDiscontinuity();
     lastBufferEpochMs = clock.getEpochMs();
 
     const result = endMs > beepEndMs ? trigger.processBuffer(samples) : trigger.processIgnoredBuffer(samples);

@@ -24,12 +24,12 @@ export interface AudioGap {
   startMs: number;
 }
 
-export interface SoundtrackFile extends RecorderFile {
+interface SoundtrackFile extends RecorderFile {
   /** The monotonic time of the file's last sample, if it is closed now. */
   getEndMs(): number;
 }
 
-/** The microphone as timed buffers and gaps. A `Watchdog` retries the input during each gap. */
+/** The microphone as timed buffers and gaps. A `Watchdog` retries the input after a stall or an interruption. */
 export interface AudioStream {
   /** The open gap. It closes before the next buffer is delivered, and when the mode becomes `off`. */
   gap: Observable<AudioGap | null>;
@@ -38,14 +38,15 @@ export interface AudioStream {
   configureStream(mode: RecorderMode, pauseReason: PauseReason | null): void;
   /** Resumes or restarts the recorder immediately. Does nothing without a `gap`, or during a pause. */
   retryInput: () => void;
-  /** `null` unless the recorder is writing a file. */
+  /** The caller must close and later delete the file. `null` unless the recorder is writing one. */
   claimFile(): SoundtrackFile | null;
   /** 0 unless the recorder is writing a file. */
   getFileDurationMs(): number;
-  /** Reports no gap. An unclaimed file is deleted. */
+  /** Deletes an unclaimed file. A restart opens no `gap`, but a session logs one that lasts `MIN_GAP_MS`. */
   restartRecorder: () => void;
 }
 
+/** True if no buffers are delivered, whether the app, the system or a fault has stopped them. */
 export function isInputPaused(gap: AudioGap | null): boolean {
   return gap !== null && gap.reason !== 'noSignal';
 }
@@ -59,17 +60,21 @@ export function createAudioStream(
   let timeline = createBufferTimeline();
   let watchdog: Watchdog | null = null;
   let pauseReason: PauseReason | null = null;
+  /** True from `inputLost` to the next interruption event or buffer. */
   let isInterrupted = false;
-  /** True if a resume cannot repair the recorder. */
+  /** True if `recorder.resume` cannot repair the input. Only Android's events set it. */
   let needsRestart = false;
   let playbackDecayEndMs = -Infinity;
+  /** The `endMs` of the last delivered buffer, or the recorder's start before the first one. */
   let lastSampleMs = 0;
   /** The duration of the current run of constant buffers. */
   let constantMs = 0;
 
+  /** An open gap with another reason ends now, and `startMs` is then ignored. */
   function openGap(reason: AudioGap['reason'], startMs = lastSampleMs): void {
     const currentGap = gap.getState();
-    if (currentGap?.reason !== reason) gap.setState({ reason, startMs: currentGap ? clock.getMonotonicMs() : startMs });
+    if (currentGap === null) gap.setState({ reason, startMs });
+    else if (currentGap.reason !== reason) gap.setState({ reason, startMs: clock.getMonotonicMs() });
   }
 
   function deliverBuffer(buffer: AudioBuffer): void {
@@ -82,14 +87,16 @@ export function createAudioStream(
   }
 
   function handleRecorderBuffer(arrival: RecorderBuffer): void {
-    isInterrupted = needsRestart = false;
+    isInterrupted = false;
+    needsRestart = false;
     watchdog?.reportBuffer();
     if (arrival.isFirst) timeline = createBufferTimeline();
     if (arrival.arrivalMs <= playbackDecayEndMs) return;
     const result = timeline.addArrival(arrival);
+    // A dropout is detected only after its end, so `deliverBuffer` closes this gap at once.
     if (result.isAfterDropout) openGap('noBuffers');
     for (const buffer of result.buffers) {
-      // The end of a video closes the recorder's file, and the remaining buffers are not in the next one.
+      // A listener can end a video and so restart the recorder, whose next file lacks the remaining buffers.
       if (recorder.isDelivering()) deliverBuffer(buffer);
     }
   }
@@ -97,9 +104,11 @@ export function createAudioStream(
   function retryInput(): void {
     const reason = gap.getState()?.reason;
     if (reason === undefined || pauseReason !== null) return;
+    // Android pauses the microphone itself before it reports the notification's Pause.
     const isSuspendedBySystem = reason === 'interruption' || reason === 'userPause';
-    // iOS refuses a start in the background. Only Android's events set `needsRestart`.
-    if (needsRestart || (appVisibility.getState() === 'foreground' && !isSuspendedBySystem)) recorder.restart();
+    // iOS refuses a start in the background.
+    const canRestart = appVisibility.getState() === 'foreground';
+    if (needsRestart || (canRestart && !isSuspendedBySystem)) recorder.restart();
     else recorder.resume();
   }
 
@@ -122,7 +131,8 @@ export function createAudioStream(
     });
   }
 
-  function applySuspension(): void {
+  /** Call it after `pauseReason` or `isInterrupted` has changed. */
+  function suspendOrRetryInput(): void {
     const reason = pauseReason ?? (isInterrupted ? 'interruption' : null);
     restartWatchdog();
     if (reason === null) return retryInput();
@@ -136,15 +146,16 @@ export function createAudioStream(
     isInterrupted = interruption === 'inputLost';
     needsRestart = interruption === 'inputChanged';
     if (needsRestart && pauseReason === null) openGap('noBuffers');
-    applySuspension();
+    suspendOrRetryInput();
   }
 
   function changePauseReason(nextPauseReason: PauseReason | null): void {
     if (pauseReason === 'playback') playbackDecayEndMs = clock.getMonotonicMs() + PLAYBACK_DECAY_MS;
     pauseReason = nextPauseReason;
     detectMissedStall();
+    // `userPause` is about to replace the gap's reason, and `retryInput` would then only resume the stalled recorder.
     if (pauseReason === 'userPause' && gap.getState()?.reason === 'noBuffers') needsRestart = true;
-    applySuspension();
+    suspendOrRetryInput();
   }
 
   function changeMode(mode: RecorderMode): void {

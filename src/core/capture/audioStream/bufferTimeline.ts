@@ -1,4 +1,4 @@
-import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../../ports/microphone';
+import { BUFFER_DURATION_MS } from '../../../ports/microphone';
 
 /** Long enough to contain a buffer that arrived promptly, short enough to follow the drift of the audio clock. */
 const ORIGIN_ESTIMATE_COUNT = 20;
@@ -10,8 +10,8 @@ const MIN_PACED_INTERVAL_MS = 0.8 * BUFFER_DURATION_MS;
 
 export interface AudioBuffer {
   samples: Float32Array;
-  /** The index of `samples[0]`, counted from the last discontinuity: a start, a restart or a gap. */
-  sampleIndex: number;
+  /** True for the first buffer after a start, a restart or a gap without buffers. */
+  isAfterDiscontinuity: boolean;
   /** Monotonic time of the last sample. */
   endMs: number;
 }
@@ -22,7 +22,7 @@ interface Arrival {
 }
 
 /** Gives buffers their capture time, and finds the dropouts that the microphone does not report. */
-export interface BufferTimeline {
+interface BufferTimeline {
   /** Returns no `buffers` while it is undecided whether a late one follows a dropout, and then all of them. */
   addArrival(arrival: Arrival): { buffers: AudioBuffer[]; isAfterDropout: boolean };
 }
@@ -38,8 +38,9 @@ function countPacedArrivals(arrivals: readonly Arrival[]): number {
 }
 
 export function createBufferTimeline(): BufferTimeline {
+  /** The arrivals that `addArrival` has not returned yet, because they were late. */
   const pendingArrivals: Arrival[] = [];
-  /** Estimates of the time of sample 0. Delivery only adds delay, so the minimum is the most accurate. */
+  /** Estimates of the time of the first sample. Delivery only adds delay, so the minimum is the most accurate. */
   let originEstimatesMs: number[] = [];
   let bufferCount = 0;
 
@@ -50,9 +51,11 @@ export function createBufferTimeline(): BufferTimeline {
   return {
     addArrival(arrival) {
       pendingArrivals.push(arrival);
+      // The minimum of no estimates is `Infinity`, so the first arrival is never late.
       const isLate = estimateOriginMs(arrival.arrivalMs) - Math.min(...originEstimatesMs) > MAX_LATENCY_MS;
       if (isLate) {
         if (countPacedArrivals(pendingArrivals) < DROPOUT_ARRIVAL_COUNT) return { buffers: [], isAfterDropout: false };
+        // A dropout: the timeline starts again at `pendingArrivals[0]`.
         originEstimatesMs = [];
         bufferCount = 0;
       }
@@ -61,7 +64,7 @@ export function createBufferTimeline(): BufferTimeline {
       const originMs = Math.min(...originEstimatesMs);
       const buffers = pendingArrivals.splice(0).map(({ samples }, index) => ({
         samples,
-        sampleIndex: (bufferCount + index) * BUFFER_SAMPLE_COUNT,
+        isAfterDiscontinuity: bufferCount + index === 0,
         endMs: originMs + (bufferCount + index + 1) * BUFFER_DURATION_MS,
       }));
       bufferCount += buffers.length;

@@ -32,9 +32,12 @@ export interface Recorder {
   setMode(mode: RecorderMode): void;
   /** Drops buffers and starts nothing until `resume` or `restart`. */
   suspend(): void;
+  /** Continues the started microphone and its file. Restarts a microphone that failed to start. */
   resume(): void;
   restart(): void;
+  /** True while a call of the microphone is running or queued. */
   isBusy(): boolean;
+  /** True if the microphone has started and the recorder is not suspended. */
   isDelivering(): boolean;
   /** 0 if no file is being written. */
   getFileDurationMs: () => number;
@@ -51,6 +54,7 @@ interface Run {
   /** An unclaimed file is deleted when its run stops. */
   isClaimed: boolean;
   bufferCount: number;
+  /** The earliest estimate so far, since delivery only adds delay. */
   firstSampleMs: number;
 }
 
@@ -97,7 +101,7 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
     }
   }
 
-  /** Resolves when `obsoleteRun` has stopped. */
+  /** Stops `obsoleteRun`, if any, and then starts a run if `mode` needs one. Resolves after the stop. */
   function replaceRun(obsoleteRun: Run | null): Promise<void> {
     if (obsoleteRun) obsoleteRun.status = 'obsolete';
     const stopPromise = mutex.runExclusive(stopObsoleteRun);
@@ -105,7 +109,7 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
     return stopPromise;
   }
 
-  async function releaseSession(): Promise<void> {
+  async function releaseAudioSession(): Promise<void> {
     if (run === null) await awaitCall('releaseSession', microphone.releaseSession());
   }
 
@@ -122,7 +126,8 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
     if (!run || !isDelivering()) return;
     const buffer = { samples: samples.slice(), arrivalMs: clock.getMonotonicMs(), isFirst: isNextBufferFirst };
     isNextBufferFirst = false;
-    run.firstSampleMs = Math.min(run.firstSampleMs, buffer.arrivalMs - ++run.bufferCount * BUFFER_DURATION_MS);
+    run.bufferCount++;
+    run.firstSampleMs = Math.min(run.firstSampleMs, buffer.arrivalMs - run.bufferCount * BUFFER_DURATION_MS);
     buffers.emit(buffer);
   });
 
@@ -137,7 +142,7 @@ export function createRecorder({ microphone, files, clock, createId, logError }:
       void replaceRun(run);
       if (mode !== 'off') return;
       isSuspended = false;
-      void mutex.runExclusive(releaseSession);
+      void mutex.runExclusive(releaseAudioSession);
     },
     suspend() {
       isSuspended = true;
