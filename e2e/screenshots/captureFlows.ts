@@ -1,10 +1,10 @@
 import type { PreviewState } from '../../dev/previewState';
-import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
 import { reloadApp } from '../support/openApp';
 import { TWO_WEEK_SETUP, type Flow } from './driver';
 
 /** Its amplitude rounds to 0 in a 32-bit sample. */
 const DIGITAL_SILENCE_LEVEL = -2000;
+const NO_SIGNAL_TIMEOUT_MS = 30_000;
 
 function denyPermission(name: 'camera' | 'microphone'): Partial<PreviewState> {
   return {

@@ -1,8 +1,8 @@
 import type { Orientation } from './device';
 
 export type CameraFacing = 'front' | 'rear';
-export type CaptureMode = 'video' | 'photo';
-export type VideoQuality = '720p' | '1080p';
+type CaptureMode = 'video' | 'photo';
+type VideoQuality = '720p' | '1080p';
 
 /** The encoder's target for each quality. */
 export const VIDEO_BITS_PER_SEC: Record<VideoQuality, number> = { '720p': 4_000_000, '1080p': 8_000_000 };

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
+import { NO_SIGNAL_TIMEOUT_MS } from '../harness/captureDriver';
 import { createAppPhone, renderApp, type AppPhone } from '../harness/renderApp';
 import { SETTLE_MS } from '../harness/testPhone';
 import { makeBriefSound, SOUND_MODE } from './captureSteps';

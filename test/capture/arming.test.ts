@@ -120,7 +120,7 @@ describe('countdown', () => {
     await app.requestStart('record');
     await app.phone.advanceBy(100);
 
-    app.capture.stopClip();
+    app.capture.stopCapture();
     await app.phone.advanceBy(SETTLE_MS);
 
     expect(app.phone.beeper.beepCount).toBe(4);

@@ -156,7 +156,7 @@ test('a stop request that iOS loses before the first frame is repeated', async (
   app.phone.camera.latencies.firstFrameMs = 1800;
   await app.phone.makeSound();
 
-  app.capture.stopClip();
+  app.capture.stopCapture();
   await app.phone.advanceBy(3000);
 
   expect(app.getRecordings()).toMatchObject([{ kind: 'video' }]);

@@ -1,4 +1,3 @@
-import { INTERRUPTION_RETRY_DELAY_MS } from '../../src/core/capture/audioStream/watchdog';
 import { MINUTE_MS } from '../../src/core/time/units';
 import {
   findSoundInRecordings,
@@ -8,6 +7,8 @@ import {
   relaunchApp,
 } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
+
+const INTERRUPTION_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('backgrounding ends the session, and returning does not re-arm', async () => {

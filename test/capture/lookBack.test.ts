@@ -31,7 +31,7 @@ describe.each(['video', 'audio'] as const)('in %s mode', (mode) => {
     app.phone.acousticScene.startSound(CLAP_LEVEL, 2500);
     await app.phone.advanceBy(500);
 
-    app.capture.stopClip();
+    app.capture.stopCapture();
     await app.phone.advanceBy(CYCLE_MS);
 
     expect(app.getRecordings()).toHaveLength(1);

@@ -50,7 +50,7 @@ describe('from Idle', () => {
     await app.phone.advanceBy(elapsedMs);
     expect(app.getPhase()).toBe(phase);
 
-    app.capture.stopClip();
+    app.capture.stopCapture();
 
     expect(app.getPhase()).toBe('idle');
   });

@@ -1,4 +1,3 @@
-import { NO_SIGNAL_TIMEOUT_MS } from '../../src/core/capture/audioStream/audioStream';
 import { MINUTE_MS } from '../../src/core/time/units';
 import {
   CLIP_LENGTH_MS,
@@ -7,6 +6,7 @@ import {
   launchIdleApp,
   launchRecordingApp,
   measureSyncErrorMs,
+  NO_SIGNAL_TIMEOUT_MS,
 } from '../harness/captureDriver';
 import { SETTLE_MS } from '../harness/testPhone';
 

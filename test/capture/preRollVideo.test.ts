@@ -1,4 +1,3 @@
-import { SEGMENT_DURATION_MS } from '../../src/core/capture/camera/cameraController';
 import {
   CLIP_LENGTH_MS,
   failStorage,
@@ -7,6 +6,7 @@ import {
   launchRecordingApp,
   listTemporaryPaths,
   relaunchApp,
+  SEGMENT_DURATION_MS,
 } from '../harness/captureDriver';
 import { findSoundTimesSec, listFrameDurationsSec } from '../harness/savedMedia';
 import { SETTLE_MS, type TestPhone } from '../harness/testPhone';

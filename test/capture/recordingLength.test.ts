@@ -21,7 +21,7 @@ test('a second sound does not extend a fixed length', async () => {
 test('a continuous recording runs past 600 s until Stop', async () => {
   const app = await launchRecordingApp({ settings: { lengthMode: 'continuous' } }, 11 * MINUTE_MS);
 
-  app.capture.stopClip();
+  app.capture.stopCapture();
   await app.phone.advanceBy(SETTLE_MS);
 
   expect(app.getRecordings()[0]!.durationSec).toBeCloseTo(662);
@@ -30,7 +30,7 @@ test('a continuous recording runs past 600 s until Stop', async () => {
 test('Stop ends the clip but not the session', async () => {
   const app = await launchRecordingApp();
 
-  app.capture.stopClip();
+  app.capture.stopCapture();
   await app.phone.advanceBy(SETTLE_MS);
 
   expect(app.getPhase()).toBe('cooldown');
@@ -39,7 +39,7 @@ test('Stop ends the clip but not the session', async () => {
 test.each(['ios', 'android'] as const)('Stop before the first frame still saves a clip on %s', async (platform) => {
   const app = await launchRecordingApp({ platform }, 0);
 
-  app.capture.stopClip();
+  app.capture.stopCapture();
   await app.phone.advanceBy(2 * SETTLE_MS);
 
   expect(app.getRecordings()).toHaveLength(1);

@@ -3,6 +3,7 @@ import {
   COOLDOWN_MS,
   failStorage,
   launchArmedApp,
+  launchDriver,
   launchIdleApp,
   launchRecordingApp,
   relaunchApp,
@@ -31,6 +32,18 @@ describe('a write that keeps failing', () => {
     await app.phone.advanceBy(CLIP_LENGTH_MS + RETRY_PERIOD_MS);
 
     expect([app.getPhase(), app.getStopReason()]).toEqual(['idle', 'saveFailed']);
+  });
+
+  test('does not end the session if it saves a recovered capture', async () => {
+    const { phone } = await launchRecordingApp({ settings: { mode: 'audio' } });
+    phone.killProcess();
+    failStorage(phone, 'moveFile');
+    const app = await launchDriver(phone);
+
+    await app.armTrigger();
+    await phone.advanceBy(RETRY_PERIOD_MS);
+
+    expect([app.getPhase(), app.getNoticeKinds()]).toEqual(['armed', ['saveFailed']]);
   });
 
   test('ends a Continuous audio recording, whose journal cannot grow', async () => {

@@ -39,7 +39,7 @@ test.each([3, -10])('after the clock is set by %i minutes, each clip is in its o
 
 test("setting the clock during the recorder's restart after a video logs no gap", async () => {
   const app = await launchRecordingApp();
-  app.capture.stopClip();
+  app.capture.stopCapture();
 
   app.phone.clock.setEpochMs(app.phone.clock.getEpochMs() + 3 * MINUTE_MS);
   await app.phone.advanceBy(SETTLE_MS);

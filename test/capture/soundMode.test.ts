@@ -59,7 +59,7 @@ test.each([
     await app.requestStart('record');
     await app.phone.advanceBy(20_000);
 
-    app.capture.stopClip();
+    app.capture.stopCapture();
     await app.phone.advanceBy(SETTLE_MS);
 
     expect(app.getRecordings()).toMatchObject([{ trigger: 'manual', durationSec: expect.closeTo(expectedSec, 0) }]);

@@ -1,7 +1,5 @@
 import type { StartIntent, StartWarning } from '../../src/core/capture/limits/startLimits';
-import { RETRY_DELAYS_MS } from '../../src/core/capture/saving/saveQueue';
 import { PENDING_DIRECTORY, RECORDINGS_DIRECTORY } from '../../src/core/storage/paths';
-import { sumBy } from '../../src/core/sumBy';
 import { waitForDelay } from '../../src/core/time/timers';
 import { CAMERA_DIRECTORY } from '../../src/ports/camera';
 import type { Sound } from '../fakes/fakeAcousticScene';
@@ -13,7 +11,10 @@ export const COOLDOWN_MS = 3000;
 /** Longer than the default pre-roll. */
 export const LEAD_IN_MS = 3000;
 /** Until a failing save has used up its retries. */
-export const SAVE_RETRIES_MS = sumBy(RETRY_DELAYS_MS, (delayMs) => delayMs);
+export const SAVE_RETRIES_MS = 6000;
+export const NO_SIGNAL_TIMEOUT_MS = 30_000;
+/** Of the camera's pre-roll recordings. */
+export const SEGMENT_DURATION_MS = 120_000;
 
 /** Launches the core on `phone`, with the user's commands and what a screen would show. */
 export async function launchDriver(phone: TestPhone) {

@@ -1,4 +1,3 @@
-import { BASE_SAVE_TIMEOUT_MS } from '../../src/core/capture/saving/saveQueue';
 import { waitForDelay } from '../../src/core/time/timers';
 import { MINUTE_MS } from '../../src/core/time/units';
 import { failStorage } from '../harness/captureDriver';
@@ -93,7 +92,7 @@ describe('the timeout', () => {
     const { saveCapture } = await app.recordCapture('video');
     app.phone.interceptStorage((methodName) => (methodName === name ? new Promise(() => {}) : undefined));
 
-    expect(await saveCapture(2 * BASE_SAVE_TIMEOUT_MS)).toEqual({ status: 'failed' });
+    expect(await saveCapture(2 * MINUTE_MS)).toEqual({ status: 'failed' });
   });
 
   test.each([

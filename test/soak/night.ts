@@ -1,10 +1,9 @@
-import { SEGMENT_DURATION_MS } from '../../src/core/capture/camera/cameraController';
 import type { Recording } from '../../src/core/library/recording';
 import { PRE_ROLL_SEC_OPTIONS, type Settings } from '../../src/core/settings/settings';
 import { MINUTE_MS } from '../../src/core/time/units';
 import type { Platform } from '../fakes/fakeHardware';
 import type { CapturedBuffer } from '../fakes/fakeMicrophone';
-import { CLIP_LENGTH_MS, launchIdleApp, relaunchApp } from '../harness/captureDriver';
+import { CLIP_LENGTH_MS, launchIdleApp, relaunchApp, SEGMENT_DURATION_MS } from '../harness/captureDriver';
 import { listOrphanPaths } from '../harness/savedMedia';
 import { SETTLE_MS, type TestPhone } from '../harness/testPhone';
 import { findClipErrors } from './clipChecks';
@@ -24,7 +23,7 @@ const HANG_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export const FAILURE_KINDS = ['wrongClip', 'wrongReport', 'orphanFile', 'hang'] as const;
 
-export interface Failure {
+interface Failure {
   kind: (typeof FAILURE_KINDS)[number];
   description: string;
 }

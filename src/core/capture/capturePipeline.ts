@@ -47,8 +47,14 @@ interface PipelineDependencies {
  * 1. `audioStream` turns the microphone into timed buffers and gaps.
  * 2. `triggerStream` turns each buffer into a reading.
  * 3. The session machine (`actor`) starts a capture when a reading fires, and decides when it ends.
- * 4. `recordClip` writes each clip of that capture as a pending capture. Only a gap or a fault causes a second clip.
+ * 4. `recordClip` writes each clip of that capture as a pending capture.
  * 5. `saveQueue` turns each pending capture into a recording.
+ *
+ * Terms:
+ * - A session lasts from Arm until listening ends, and has a report.
+ * - A capture is what one firing or one tap on Record starts. A manual one needs no session.
+ * - A clip is an uninterrupted part of a capture. Only a gap or a fault causes a second one.
+ * - A pending capture is one clip on disk, until it is a recording in the library.
  */
 export function createCapturePipeline(
   { appVisibility, battery, beeper, camera, clock, createId, display, files, location, logError, microphone }: Adapters,
@@ -86,7 +92,7 @@ export function createCapturePipeline(
     monitorLimits: (limits, listener) => monitorLimits({ clock, files, battery, logError }, limits, listener),
   });
   const actor = startSessionActor(clock, createSessionMachine(machineSetup));
-  connectAudio(actor, { clock, gap, triggerStream, conditions });
+  connectAudio(actor, { clock, triggerStream, conditions });
   connectSystem(actor, { appVisibility, gap, permissions });
   connectSaveQueue(actor, saveQueue.store, notices);
 

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../ports/adapters';
+import type { NotificationAction } from '../../ports/backgroundListening';
 import type { Observable } from '../../ports/observable';
 import type { TriggerConfig } from '../audio/trigger';
 import { clamp } from '../clamp';
@@ -31,9 +32,9 @@ export interface CaptureService {
   cameraStatus: Observable<CameraStatus>;
   view: Observable<CaptureView>;
   requestStart: RequestStart;
-  /** Stops and saves the clip, or cancels the countdown before a manual one. A session continues. */
-  stopClip: () => void;
-  /** Saves any clip and returns to Idle. */
+  /** Stops and saves the capture, or cancels the countdown before a manual one. A session continues. */
+  stopCapture: () => void;
+  /** Saves any capture and returns to Idle. */
   disarmTrigger: () => void;
   /** Like `disarmTrigger`, after a rendering error. Call it before the screen's removal disarms as the user would. */
   reportAppError: () => void;
@@ -79,7 +80,7 @@ export function createCaptureService(
     waitForLaunch,
   }: CaptureDependencies,
 ): CaptureService {
-  const store = createCaptureStore(actor, conditions, audioStream.gap);
+  const store = createCaptureStore(actor, conditions);
   const view = createCaptureView({ camera, motionSensor, appVisibility }, settings);
   const requestStart = createRequestStart(
     {
@@ -98,8 +99,8 @@ export function createCaptureService(
       deleteSharedCopies: () => sharing.deleteSharedCopies(),
       evaluateStartLimits: (intent, startSettings) =>
         evaluateStartLimits({ clock, files, battery, logError }, intent, startSettings),
-      startSessionLog: (trigger, stopEpochMs) =>
-        startSessionLog({ appVisibility, clock, createId, logError, sessions }, trigger, stopEpochMs),
+      startSessionLog: (triggerConfig, stopEpochMs) =>
+        startSessionLog({ appVisibility, clock, createId, logError, sessions }, triggerConfig, stopEpochMs),
       retryCamera: cameraController.retryCamera,
       retryInput: audioStream.retryInput,
     },
@@ -107,6 +108,16 @@ export function createCaptureService(
 
   function disarmTrigger(): void {
     actor.send({ type: 'end', reason: 'user' });
+  }
+
+  function handleNotificationAction(action: NotificationAction): void {
+    if (action === 'stop') {
+      disarmTrigger();
+      // The system has stopped the microphone, which a visible meter still needs.
+      audioStream.restartRecorder();
+    } else {
+      actor.send({ type: 'setUserPause', isPausedByUser: action === 'pause' });
+    }
   }
 
   connectCaptureDevices(
@@ -117,16 +128,11 @@ export function createCaptureService(
   connectBackgroundStatus({ backgroundListening, logError }, store);
   connectFileRotation(clock, audioStream, triggerStream, store);
   connectNoticeExpiry({ notices, sessions }, store, quota);
-  // Sound mode starts in the foreground, and its clips in the background take this fix.
+  // Requests a fix when Sound mode starts. `findLocation` reuses it for the clips in the background.
   store.subscribe(({ activeSettings }, previous) => {
     if (activeSettings?.mode === 'audio' && previous.activeSettings === null) void findLocation(activeSettings);
   });
-  backgroundListening.subscribeToActions((action) => {
-    if (action !== 'stop') return actor.send({ type: 'setUserPause', isPausedByUser: action === 'pause' });
-    disarmTrigger();
-    // The system has stopped the microphone, which a visible meter still needs.
-    audioStream.restartRecorder();
-  });
+  backgroundListening.subscribeToActions(handleNotificationAction);
 
   return {
     store,
@@ -136,7 +142,7 @@ export function createCaptureService(
     cameraStatus: cameraController.store,
     retryCamera: cameraController.retryCamera,
     recentReadings: createMeter({ clock, appVisibility }, triggerStream),
-    stopClip: () => actor.send({ type: 'stopCapture' }),
+    stopCapture: () => actor.send({ type: 'stopCapture' }),
     reportAppError: () => actor.send({ type: 'end', reason: 'appError' }),
     resumeListening() {
       if (store.getState().isPausedByUser) actor.send({ type: 'setUserPause', isPausedByUser: false });

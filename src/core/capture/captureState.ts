@@ -4,7 +4,7 @@ import type { Observable } from '../../ports/observable';
 import type { Restriction } from '../sessions/session';
 import type { Settings } from '../settings/settings';
 import { isInputPaused, type AudioGap } from './audioStream/audioStream';
-import type { CaptureRequest } from './session/captureRequest';
+import type { ClipRequest } from './session/clipRequest';
 import type { Conditions } from './session/conditions';
 import type { SessionActor, SessionSnapshot } from './session/sessionActor';
 import type { SessionContext } from './session/sessionContext';
@@ -23,7 +23,7 @@ export interface CaptureState extends Pick<
   activeSettings: Settings | null;
   /** Set from Arm until listening ends. */
   sessionId: string | null;
-  clip: Pick<CaptureRequest, 'kind' | 'trigger' | 'triggerMs' | 'triggerLevel' | 'preRollSec'> | null;
+  clip: Pick<ClipRequest, 'kind' | 'trigger' | 'triggerMs' | 'triggerLevel' | 'preRollSec'> | null;
   /** The cause and start of `paused`, or `noSignal`, which can accompany any phase. Also set in Idle. */
   gap: AudioGap | null;
   /** `cameraFailed` is "sound only". `storage` and `liteLimit` are "measuring only". `null` in Idle. */
@@ -33,7 +33,7 @@ export interface CaptureState extends Pick<
 function getPhase(snapshot: SessionSnapshot, gap: AudioGap | null): CapturePhase {
   if (snapshot.matches('idle')) return 'idle';
   // A running clip and a countdown take precedence over a gap, because a manual video goes on without sound.
-  if (snapshot.context.request !== null) return 'recording';
+  if (snapshot.context.clipRequest !== null) return 'recording';
   if (snapshot.matches({ active: { starting: 'countdown' } })) return 'countdown';
   if (isInputPaused(gap)) return 'paused';
   if (snapshot.matches({ active: 'armed' })) return 'armed';
@@ -44,7 +44,7 @@ function getPhase(snapshot: SessionSnapshot, gap: AudioGap | null): CapturePhase
 
 function selectState(snapshot: SessionSnapshot, conditions: Conditions): CaptureState {
   const { context } = snapshot;
-  const gap = conditions.getGap();
+  const gap = conditions.gap.getState();
   const phase = getPhase(snapshot, gap);
   return {
     phase,
@@ -52,7 +52,7 @@ function selectState(snapshot: SessionSnapshot, conditions: Conditions): Capture
     activeSettings: phase === 'idle' ? null : context.settings,
     restriction: phase === 'idle' ? null : conditions.findRestriction(context),
     sessionId: context.sessionLog?.getSessionId() ?? null,
-    clip: context.request,
+    clip: context.clipRequest,
     trigger: context.trigger,
     countdownRemainingSec: context.countdownRemainingSec,
     phaseStartMs: context.phaseStartMs,
@@ -62,11 +62,7 @@ function selectState(snapshot: SessionSnapshot, conditions: Conditions): Capture
 }
 
 /** Updates after each event of the machine, which includes every reading, and when `gap` changes. */
-export function createCaptureStore(
-  actor: SessionActor,
-  conditions: Conditions,
-  gap: Observable<AudioGap | null>,
-): Observable<CaptureState> {
+export function createCaptureStore(actor: SessionActor, conditions: Conditions): Observable<CaptureState> {
   const store = createStore(() => selectState(actor.getSnapshot(), conditions));
 
   function updateState(): void {
@@ -75,6 +71,6 @@ export function createCaptureStore(
   }
 
   actor.subscribe(updateState);
-  gap.subscribe(updateState);
+  conditions.gap.subscribe(updateState);
   return store;
 }

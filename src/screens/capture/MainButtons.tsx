@@ -51,7 +51,7 @@ export function MainButtons({
       <Touchable
         label={SHUTTER_LABELS[shutter]}
         disabled={!controls.canPressShutter}
-        onPress={shutter === 'stop' ? capture.stopClip : () => startCapture('record')}
+        onPress={shutter === 'stop' ? capture.stopCapture : () => startCapture('record')}
         style={styles.shutterRing}
       >
         <View style={styles[shutter]} />

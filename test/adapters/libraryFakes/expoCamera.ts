@@ -5,7 +5,7 @@ import type { Orientation } from '../../../src/ports/device';
 import { isIos } from '../platform';
 import { CACHE_DIRECTORY_URI } from './systemDirectories';
 
-export interface CapturedFile {
+interface CapturedFile {
   uri: string;
   facing: CameraViewProps['facing'];
   orientation: Orientation;

@@ -8,7 +8,7 @@ import type { Recorder, RecorderBuffer, RecorderFile, RecorderMode } from './rec
 import { startWatchdog, type Watchdog } from './watchdog';
 
 /** A noise gate also delivers constant samples, so a shorter run of them is no gap. */
-export const NO_SIGNAL_TIMEOUT_MS = 30_000;
+const NO_SIGNAL_TIMEOUT_MS = 30_000;
 /** After a longer time without a buffer, the recorder's file is assumed to have stalled too. */
 const MAX_DELIVERY_DELAY_MS = 500;
 /** The input stays paused this long after playback, which covers output and input latency and the echo. */

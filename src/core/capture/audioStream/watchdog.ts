@@ -7,7 +7,7 @@ const STALL_TIMEOUT_MS = 1000;
 const MIN_RETRY_DELAY_MS = 3000;
 const MAX_RETRY_DELAY_MS = 30_000;
 /** iOS does not always report the end of an interruption, but a retry during one can cut off a ringing alarm. */
-export const INTERRUPTION_RETRY_DELAY_MS = 2 * MINUTE_MS;
+const INTERRUPTION_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
 interface WatchedInput {
   /** `waiting`: no buffer is expected. `interrupted`: the system withholds the input. */

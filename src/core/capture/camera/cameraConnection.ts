@@ -13,7 +13,7 @@ const ROTATION_TIMEOUT_MS = 3000;
 export type CameraStatus = 'closed' | 'opening' | 'ready' | 'failed';
 
 /** Opens and closes the camera, with timeouts. The caller serializes the calls. No method rejects. */
-export interface CameraConnection {
+interface CameraConnection {
   store: Observable<CameraStatus>;
   isOpenWith(configuration: CameraConfiguration | null): boolean;
   /** Locks the interface to `configuration.orientation` first. Resolves with `false` if the camera did not open. */

@@ -10,7 +10,7 @@ import type { CameraFiles } from '../saving/cameraFiles';
 import { createCameraConnection, type CameraStatus } from './cameraConnection';
 import { startCameraRecording, type CameraRecordingHandle } from './cameraRecording';
 
-export const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
+const SEGMENT_DURATION_MS = 2 * MINUTE_MS;
 const PHOTO_TIMEOUT_MS = 10_000;
 /** The delay before reopening, indexed by `consecutiveFaultCount`. The last delay repeats. */
 const RETRY_DELAYS_MS = [500, 2000, 8000, 30_000];
@@ -48,6 +48,7 @@ export function createCameraController(
   const mutex = new Mutex();
   let configuration: CameraConfiguration | null = null;
   let isPreRollEnabled = false;
+  /** The running pre-roll recording, until a capture continues it. */
   let segment: { recording: CameraRecordingHandle; isExpired: boolean } | null = null;
   let consecutiveFaultCount = 0;
   /** Set during the delay after a fault. */
@@ -58,8 +59,10 @@ export function createCameraController(
   }
 
   function reportFault(): void {
+    const delayMs = RETRY_DELAYS_MS[consecutiveFaultCount] ?? RETRY_DELAYS_MS.at(-1)!;
+    consecutiveFaultCount++;
     cancelRetry?.();
-    cancelRetry = clock.startTimer(RETRY_DELAYS_MS[consecutiveFaultCount++] ?? RETRY_DELAYS_MS.at(-1)!, retryCamera);
+    cancelRetry = clock.startTimer(delayMs, retryCamera);
     connection.closeCamera('failed');
   }
 
@@ -90,8 +93,10 @@ export function createCameraController(
     await cameraFiles.deleteSegment(path ?? null);
   }
 
+  /** Makes the camera match `configuration` and `isPreRollEnabled`. The caller holds `mutex`. */
   async function updateCamera(): Promise<void> {
     if (segment && (segment.isExpired || !isPreRollEnabled || !isReady())) await discardSegment(segment.recording);
+    // `configuration` can change while the camera opens.
     while (configuration !== null && !isReady() && cancelRetry === null) {
       if (!(await connection.openCamera(configuration))) reportFault();
     }
@@ -139,9 +144,10 @@ export function createCameraController(
       try {
         if (!isReady() || segment?.recording.hasEnded()) await updateCamera();
         if (isReady()) await task(lease);
+        // After `lease.reportFault` the status is `failed`.
         if (connection.store.getState() === 'ready') consecutiveFaultCount = 0;
       } finally {
-        (await acquisition)();
+        mutex.release();
         queueUpdate();
       }
     },

@@ -2,13 +2,13 @@ import type { Adapters } from '../../../ports/adapters';
 import { startInterval } from '../../time/timers';
 import { applyForegroundTimeout } from '../../time/foregroundTimeout';
 
+/** iOS can lose a stop call that precedes the first frame. */
 const STOP_REPEAT_INTERVAL_MS = 500;
 const STOP_TIMEOUT_MS = 10_000;
 
 /** One call of `Camera.recordVideo`. */
 export interface CameraRecordingHandle {
   readonly startCallMs: number;
-  readonly startEpochMs: number;
   /** Resolves when the recording has ended or failed. */
   readonly ended: Promise<void>;
   hasEnded(): boolean;
@@ -28,7 +28,6 @@ export function startCameraRecording({ camera, clock, appVisibility }: Dependenc
 
   return {
     startCallMs: clock.getMonotonicMs(),
-    startEpochMs: clock.getEpochMs(),
     ended: pendingPath.then(markEnded, markEnded),
     hasEnded: () => hasEnded,
     stopRecording() {

@@ -4,13 +4,11 @@ import type { Settings } from '../../settings/settings';
 
 export const FLASH_SIGNAL_MS = 500;
 
-export type TorchSettings = Pick<Settings, 'flashSignal' | 'lightWhileRecording'>;
-
 /** Lights the rear camera's torch for the clip or for `FLASH_SIGNAL_MS`. The returned function turns it off. */
 export function startTorch(
   { camera, clock }: Pick<Adapters, 'camera' | 'clock'>,
   facing: CameraFacing,
-  { flashSignal, lightWhileRecording }: TorchSettings,
+  { flashSignal, lightWhileRecording }: Settings,
 ): () => void {
   const cancelTimer = lightWhileRecording ? undefined : clock.startTimer(FLASH_SIGNAL_MS, stopTorch);
 

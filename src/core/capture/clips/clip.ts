@@ -1,11 +1,11 @@
 import type { Recording } from '../../library/recording';
 import { SECOND_MS } from '../../time/units';
 import type { CaptureWriter } from '../saving/captureWriter';
-import type { CaptureRequest } from '../session/captureRequest';
+import type { ClipRequest } from '../session/clipRequest';
 
 /** The input of `captureVideo`, `capturePhoto` and `captureAudio`. */
 export interface Clip<Row extends Recording = Recording> {
-  request: CaptureRequest;
+  request: ClipRequest;
   row: Row;
   writer: CaptureWriter;
   /** Aborted at the clip's end: by the session machine, or by a part of the clip that cannot go on. */

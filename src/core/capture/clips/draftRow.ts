@@ -4,13 +4,13 @@ import { createBlankRecording } from '../../library/blankRecording';
 import type { Recording } from '../../library/recording';
 import { getNightIndex } from '../../time/night';
 import { getDeviceTime } from '../../time/zonedTime';
-import type { CaptureRequest } from '../session/captureRequest';
+import type { ClipRequest } from '../session/clipRequest';
 
 /** The row of `request`, without the fields that its files and its sound determine. */
 export function createDraftRow(
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
-  { kind, trigger, triggerLevel, preRollSec, settings, sessionPosition: position }: CaptureRequest,
-  configuration: CameraConfiguration | null,
+  { kind, trigger, triggerLevel, preRollSec, settings, sessionPosition: position }: ClipRequest,
+  cameraConfiguration: CameraConfiguration | null,
 ): Recording {
   const epochMs = position ? position.sessionStartMs + position.sessionOffsetMs : clock.getEpochMs();
   const row = {
@@ -26,6 +26,6 @@ export function createDraftRow(
       nightIndex: getNightIndex(getDeviceTime(position.sessionStartMs)),
     }),
   };
-  if (row.kind === 'audio' || configuration === null) return row;
-  return { ...row, camera: configuration.facing, orientation: configuration.orientation };
+  if (row.kind === 'audio' || cameraConfiguration === null) return row;
+  return { ...row, camera: cameraConfiguration.facing, orientation: cameraConfiguration.orientation };
 }

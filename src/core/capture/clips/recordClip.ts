@@ -3,7 +3,7 @@ import type { LocationFix } from '../../../ports/location';
 import type { RecordingOfKind } from '../../library/recording';
 import type { CameraController } from '../camera/cameraController';
 import type { SaveQueue } from '../saving/saveQueue';
-import type { CaptureRequest } from '../session/captureRequest';
+import type { ClipRequest } from '../session/clipRequest';
 import { runOnStop, type Clip } from './clip';
 import { createDraftRow } from './draftRow';
 import type { FindLocation } from './findLocation';
@@ -12,7 +12,7 @@ import type { FindLocation } from './findLocation';
  * Records one clip until `stopSignal`, and starts its save without waiting for it. Resolves before `stopSignal` if the
  * capture must continue in a new clip.
  */
-export type RecordClip = (request: CaptureRequest, stopSignal: AbortSignal) => Promise<void>;
+export type RecordClip = (request: ClipRequest, stopSignal: AbortSignal) => Promise<void>;
 
 /** Each capture function resolves when the clip has stopped and its files are complete. */
 interface ClipSteps {
@@ -44,7 +44,7 @@ export function createRecordClip(
     }
   }
 
-  /** The capture then continues in a new clip, as a video. */
+  /** Ends a `clip` that has only sound because the camera failed, so that its capture continues as a video. */
   function stopWhenCameraRecovers(clip: Clip): void {
     const unsubscribe = cameraController.store.subscribe((status, previousStatus) => {
       if (previousStatus === 'failed' && status === 'ready') clip.stopController.abort();
@@ -63,10 +63,11 @@ export function createRecordClip(
     const clip: Clip = { request, row, writer: saveQueue.openCapture(row), stopController: new AbortController() };
     stopSignal.addEventListener('abort', () => clip.stopController.abort());
 
-    const capture = runCaptureFunction(clip);
+    // The capture function starts first, so that nothing delays its camera call.
+    const capturePromise = runCaptureFunction(clip);
     const pendingFix = addLocation(clip);
     if (request.settings.mode === 'video') stopWhenCameraRecovers(clip);
-    await capture.catch((error: unknown) => {
+    await capturePromise.catch((error: unknown) => {
       logError(`Capturing ${row.id}`, error);
       clip.stopController.abort();
     });

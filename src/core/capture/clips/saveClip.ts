@@ -3,7 +3,7 @@ import { isSoundMissing, type Recording } from '../../library/recording';
 import type { RecordingService } from '../../library/recordingService';
 import type { NoticeKind, Notices } from '../../notices';
 import type { SaveQueue } from '../saving/saveQueue';
-import type { CaptureRequest } from '../session/captureRequest';
+import type { ClipRequest } from '../session/clipRequest';
 import type { Clip } from './clip';
 
 interface Dependencies {
@@ -13,14 +13,17 @@ interface Dependencies {
 }
 
 /** The notice to add if the saved `rows` lack the request's `kind` or its sound. */
-function findLossNotice({ kind, hasSound }: CaptureRequest, rows: readonly Recording[]): NoticeKind | null {
+function findLossNotice({ kind, hasSound }: ClipRequest, rows: readonly Recording[]): NoticeKind | null {
   if (kind === 'audio') return null;
   if (rows.length === 0) return 'captureLost';
   if (!rows.some((row) => row.kind === kind)) return 'savedAsAudio';
   return hasSound && rows.some(isSoundMissing) ? 'soundLost' : null;
 }
 
-/** Saves a stopped `clip` without waiting for `pendingFix`, and adds a late fix to its rows afterwards. */
+/**
+ * Saves a stopped `clip` without waiting for `pendingFix`, and adds a late fix to its rows afterwards. Rejects only if
+ * that update fails.
+ */
 export async function saveClip(
   { saveQueue, recordings, notices }: Dependencies,
   clip: Clip,

@@ -38,8 +38,9 @@ function getCameraConfiguration({
 }: DeviceInputs): CameraConfiguration | null {
   const isPreviewVisible = view.screen === 'capture' && appVisibility === 'foreground';
   if (!isPreviewVisible || permissions.camera !== 'granted' || settings.mode === 'audio') return null;
+  const oppositeFacing = settings.camera === 'rear' ? 'front' : 'rear';
   return {
-    facing: (settings.camera === 'rear') !== view.isFlipped ? 'rear' : 'front',
+    facing: view.isFlipped ? oppositeFacing : settings.camera,
     mode: settings.mode,
     quality: settings.videoQuality,
     orientation: view.orientation,

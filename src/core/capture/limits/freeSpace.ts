@@ -1,10 +1,10 @@
 import { VIDEO_BITS_PER_SEC } from '../../../ports/camera';
-import { AUDIO_BITS_PER_SEC, SAMPLE_RATE_HZ } from '../../../ports/microphone';
+import { AUDIO_BITS_PER_SEC } from '../../../ports/microphone';
 import { getMaxLengthSec, type Settings } from '../../settings/settings';
+import { JOURNAL_BYTES_PER_SEC } from '../saving/journal';
 
 export const MIN_FREE_SPACE_BYTES = 100_000_000;
 export const LOW_FREE_SPACE_BYTES = 200_000_000;
-const WAV_BYTES_PER_SEC = SAMPLE_RATE_HZ * Int16Array.BYTES_PER_ELEMENT;
 
 function getVideoBytesPerSec({ videoQuality }: Settings): number {
   return (VIDEO_BITS_PER_SEC[videoQuality] + AUDIO_BITS_PER_SEC) / 8;
@@ -18,7 +18,7 @@ export function isOutOfSpace(freeSpaceBytes: number, videoDurationSec: number, s
 /** The total recording time in `settings.mode`, video or audio, that fits before `isOutOfSpace` stops the last clip. */
 export function getRemainingRecordingSec(freeSpaceBytes: number, settings: Settings): number {
   const availableBytes = Math.max(0, freeSpaceBytes - MIN_FREE_SPACE_BYTES);
-  if (settings.mode === 'audio') return availableBytes / WAV_BYTES_PER_SEC;
+  if (settings.mode === 'audio') return availableBytes / JOURNAL_BYTES_PER_SEC;
   const capacitySec = availableBytes / getVideoBytesPerSec(settings);
   return capacitySec - Math.min(getMaxLengthSec(settings), capacitySec / 2);
 }

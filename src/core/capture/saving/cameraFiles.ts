@@ -7,6 +7,7 @@ import { listFilePaths } from '../../storage/paths';
 
 /** Identifies a capture's file in `CAMERA_DIRECTORY`. The camera reports a path only when it ends without an error. */
 export const cameraFileSchema = z.discriminatedUnion('status', [
+  /** No file of this capture is known to be there. */
   z.object({ status: z.literal('none') }),
   /** The camera has started. Its file is the one of the capture's kind that is not among `foreignPaths`. */
   z.object({ status: z.literal('started'), foreignPaths: z.array(z.string()) }),
@@ -29,13 +30,17 @@ export interface CameraFiles {
   /** The files that are still in the directory because their move or deletion failed. */
   listStalePaths(): string[];
   moveCameraFile(path: string, destinationPath: string): Promise<void>;
-  /** `path` is `null` if the camera reported none. Never rejects; launch deletes a file that remains. */
+  /**
+   * Deletes a pre-roll segment, or every file that is not stale if the camera reported no `path`. Never rejects; launch
+   * deletes a file that remains.
+   */
   deleteSegment(path: string | null): Promise<void>;
 }
 
 export function createCameraFiles({ files, logError }: Pick<Adapters, 'files' | 'logError'>): CameraFiles {
   const stalePaths = new Set<string>();
 
+  /** `path` stays in `stalePaths` unless `operation`, a move or a deletion, resolves. */
   async function removeFile(path: string, operation: () => Promise<void>): Promise<void> {
     stalePaths.add(path);
     await operation();

@@ -47,7 +47,8 @@ type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'create
 export function createCaptureRecovery(dependencies: Dependencies): CaptureRecovery {
   const { files, keyValueStore, clock, createId, logError, library, notices, saveSteps, saveQueue } = dependencies;
 
-  async function collectCameraFile(storedCapture: PendingCapture): Promise<PendingCapture> {
+  /** Identifies the camera's file, and moves it to `PENDING_DIRECTORY` unless it is already there. */
+  async function recoverCameraFile(storedCapture: PendingCapture): Promise<PendingCapture> {
     const { id, draft, cameraFile } = storedCapture;
     if (findCameraInputPath(await listFilePaths(files, PENDING_DIRECTORY), id) !== undefined) {
       return { ...storedCapture, cameraFile: { status: 'none' } };
@@ -56,7 +57,7 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
     // The save queue repeats a failed move.
     await saveSteps
       .collectCameraFile(capture)
-      .catch((error: unknown) => logError(`Collecting the file of ${id}`, error));
+      .catch((error: unknown) => logError(`Collecting the camera file of ${id}`, error));
     return capture;
   }
 
@@ -69,7 +70,7 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
     }
   }
 
-  /** Creates an entry for each camera input or journal in `paths`, whose own entry was never written or is damaged. */
+  /** Creates a capture for each camera input or journal in `paths`, whose stored one is missing or damaged. */
   async function rebuildCaptures(paths: readonly string[]): Promise<PendingCapture[]> {
     const captures: PendingCapture[] = [];
     for (const id of new Set(paths.map(getIdFromPath))) {
@@ -92,7 +93,7 @@ export function createCaptureRecovery(dependencies: Dependencies): CaptureRecove
       const captures: PendingCapture[] = [];
       for (const capture of storedCaptures) {
         if (capture.isCommitted || library.getRecording(capture.id)) await saveSteps.deleteInputs(capture);
-        else captures.push(await collectCameraFile(capture));
+        else captures.push(await recoverCameraFile(capture));
       }
       await emptyCameraDirectory(captures);
       captures.push(...(await rebuildCaptures(await listUnreferencedPaths(storedCaptures))));

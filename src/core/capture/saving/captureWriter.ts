@@ -59,10 +59,11 @@ export function createCaptureWriter(
   const startMs = clock.getMonotonicMs();
   const peaks = { peakLevel: draft.peakLevel, peakAboveBackgroundDb: draft.peakAboveBackgroundDb };
   let capture = createPendingCapture(draft);
-  let bufferCount = 0;
+  let bufferCountSinceTrigger = -convertSecToBufferCount(draft.preRollSec);
   let isFinished = false;
 
-  function storeChanges(changes: Partial<PendingCapture>): void {
+  /** Stores `capture` with `changes` and the measurements so far. */
+  function storeCheckpoint(changes: Partial<PendingCapture> = {}): void {
     if (isFinished) return;
     const durationSec = draft.preRollSec + (clock.getMonotonicMs() - startMs) / SECOND_MS;
     capture = { ...capture, ...changes, levelTrace: levelTracer.getTrace() };
@@ -70,15 +71,15 @@ export function createCaptureWriter(
     void storePendingCapture({ keyValueStore, logError }, capture);
   }
 
-  async function collectCameraFile(path: string | null): Promise<void> {
+  async function identifyAndMoveCameraFile(path: string | null): Promise<void> {
     const cameraFile: CameraFile =
       path === null ? await identifyCameraFile(files, capture.cameraFile, draft.kind) : { status: 'named', path };
-    storeChanges({ cameraFile });
+    storeCheckpoint({ cameraFile });
     if (cameraFile.status !== 'named') return;
     await cameraFiles.moveCameraFile(cameraFile.path, getCameraInputPath(draft.id, cameraFile.path));
   }
 
-  storeChanges({});
+  storeCheckpoint();
 
   return {
     appendAudio(samples, reading) {
@@ -89,32 +90,32 @@ export function createCaptureWriter(
       fingerprintBuilder.addReading(reading);
       peaks.peakLevel = Math.max(peaks.peakLevel ?? 0, Math.round(level));
       peaks.peakAboveBackgroundDb = Math.max(peaks.peakAboveBackgroundDb ?? 0, Math.round(aboveBackgroundDb));
-      const bufferCountSinceTrigger = ++bufferCount - convertSecToBufferCount(draft.preRollSec);
-      if (bufferCountSinceTrigger >= 0 && bufferCountSinceTrigger % CHECKPOINT_BUFFER_COUNT === 0) storeChanges({});
+      bufferCountSinceTrigger++;
+      if (bufferCountSinceTrigger >= 0 && bufferCountSinceTrigger % CHECKPOINT_BUFFER_COUNT === 0) storeCheckpoint();
     },
     isJournalFull: () => journal.isFull(),
-    setLocation: (fix) => storeChanges({ draft: { ...capture.draft, ...fix } }),
+    setLocation: (fix) => storeCheckpoint({ draft: { ...capture.draft, ...fix } }),
     markCameraStart(startCallOffsetSec) {
-      storeChanges({
+      storeCheckpoint({
         cameraFile: { status: 'started', foreignPaths: cameraFiles.listStalePaths() },
         video: draft.kind === 'video' ? { startCallOffsetSec, stopCallOffsetSec: null, assumedStartLatencySec } : null,
       });
     },
     markVideoStop: (stopCallOffsetSec) =>
-      storeChanges({ video: capture.video && { ...capture.video, stopCallOffsetSec } }),
-    setRecorderFile: (audio) => storeChanges({ audio }),
+      storeCheckpoint({ video: capture.video && { ...capture.video, stopCallOffsetSec } }),
+    setRecorderFile: (audio) => storeCheckpoint({ audio }),
     async collectCameraFile(path) {
       try {
-        const collection = collectCameraFile(path);
+        const collection = identifyAndMoveCameraFile(path);
         await applyForegroundTimeout({ clock, appVisibility }, 'collectCameraFile', COLLECT_TIMEOUT_MS, collection);
       } catch (error) {
         logError(`Collecting the camera file of ${draft.id}`, error);
         // A later search would find the camera's next file.
-        if (capture.cameraFile.status === 'started') storeChanges({ cameraFile: { status: 'none' } });
+        if (capture.cameraFile.status === 'started') storeCheckpoint({ cameraFile: { status: 'none' } });
       }
     },
     finishCapture() {
-      storeChanges({});
+      storeCheckpoint();
       isFinished = true;
       return { capture, closeJournal: () => journal.close() };
     },

@@ -9,7 +9,7 @@ import { createEnvelope } from './levelTrace';
 import { getSeparateAudioId, type PendingCapture } from './pendingCapture';
 
 /** A row whose files are still at `sourcePaths`. Each moves to `getDestinationPath`. */
-export interface UncommittedRow {
+interface UncommittedRow {
   row: Recording;
   sourcePaths: string[];
 }

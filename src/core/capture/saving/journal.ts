@@ -5,14 +5,14 @@ import { SAMPLE_RATE_HZ } from '../../../ports/microphone';
 import { convertToPcm16, createWavHeader, PCM_SAMPLE_SIZE_BYTES, WAV_HEADER_SIZE_BYTES } from '../../media/wav';
 import { sumBy } from '../../sumBy';
 
-const BYTES_PER_SEC = SAMPLE_RATE_HZ * PCM_SAMPLE_SIZE_BYTES;
+export const JOURNAL_BYTES_PER_SEC = SAMPLE_RATE_HZ * PCM_SAMPLE_SIZE_BYTES;
 /** Keeps the file under 2 GiB, because some players read a WAV size as a signed 32-bit number. */
 const MAX_DURATION_SEC = 12 * 60 * 60;
 /** One write is attempted per buffer, so this is 10 s of audio. */
 const MAX_FAILED_WRITE_COUNT = 100;
 
 /** The sound of one capture, as a WAV file that is valid after every write and therefore after a process kill. */
-export interface Journal {
+interface Journal {
   /** Copies `samples`. After a failed write they stay in memory, and the next write includes them. */
   appendSamples(samples: Float32Array): void;
   /** True after `MAX_DURATION_SEC` of audio, or `MAX_FAILED_WRITE_COUNT` consecutive failed writes. */
@@ -51,7 +51,8 @@ export function createJournal({ files, logError }: Pick<Adapters, 'files' | 'log
       unwrittenChunks.push(convertToPcm16(samples));
       if (!mutex.isLocked()) mutex.runExclusive(writeChunks).catch(handleWriteError);
     },
-    isFull: () => failedWriteCount >= MAX_FAILED_WRITE_COUNT || writtenSizeBytes >= MAX_DURATION_SEC * BYTES_PER_SEC,
+    isFull: () =>
+      failedWriteCount >= MAX_FAILED_WRITE_COUNT || writtenSizeBytes >= MAX_DURATION_SEC * JOURNAL_BYTES_PER_SEC,
     close: () =>
       mutex.runExclusive(async () => {
         await writeChunks();

@@ -14,9 +14,9 @@ export const levelTraceSchema = z.object({
   levels: encodedLevelsSchema,
 });
 
-export type LevelTrace = z.infer<typeof levelTraceSchema>;
+type LevelTrace = z.infer<typeof levelTraceSchema>;
 
-export interface LevelTracer {
+interface LevelTracer {
   /** Takes the meter level of the next buffer. */
   addLevel(meterLevel: number): void;
   /** `null` before the first level. */

@@ -13,8 +13,9 @@ const pendingCaptureSchema = z.object({
   /** The row so far, without paths and size. `preRollSec` is the trigger's position in the journal. */
   draft: recordingSchema,
   cameraFile: cameraFileSchema,
+  /** `null` until a video's camera call. */
   video: videoTimingSchema.nullable(),
-  /** The recorder's AAC file. */
+  /** The recorder's AAC file, if a video has claimed one. */
   audio: audioTimingSchema.nullable(),
   levelTrace: levelTraceSchema.nullable(),
   /** How many launches began to save it and ended before the attempt settled. */
@@ -41,7 +42,7 @@ export function createPendingCapture(draft: PendingCapture['draft']): PendingCap
   };
 }
 
-/** Never rejects: a save needs no stored entry, and launch rebuilds a missing one from the capture's files. */
+/** Never rejects: a save uses the `capture` in memory, and launch rebuilds a missing one from its files. */
 export function storePendingCapture(
   { keyValueStore, logError }: Pick<Adapters, 'keyValueStore' | 'logError'>,
   capture: PendingCapture,

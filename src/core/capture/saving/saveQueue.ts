@@ -13,9 +13,9 @@ import { storePendingCapture, type PendingCapture } from './pendingCapture';
 import type { SaveSteps } from './saveSteps';
 
 /** The delay before each retry. */
-export const RETRY_DELAYS_MS = [1000, 5000];
+const RETRY_DELAYS_MS = [1000, 5000];
 /** One attempt may take this long plus the clip's duration. */
-export const BASE_SAVE_TIMEOUT_MS = 60_000;
+const BASE_SAVE_TIMEOUT_MS = 60_000;
 
 /**
  * - `saved`: a video or photo without a playable camera file gives an audio recording. A video with an incomplete
@@ -29,6 +29,8 @@ export type SaveOutcome = { status: 'saved'; recordings: Recording[] } | { statu
 export interface UnsavedCapture {
   row: Recording;
   status: 'capturing' | 'saving' | 'failed';
+  /** True if an earlier process left it. */
+  isRecovered: boolean;
 }
 
 /** Turns captures into recordings, one at a time. No method rejects, and no edition limit applies. */
@@ -49,6 +51,7 @@ type Dependencies = Pick<Adapters, 'files' | 'keyValueStore' | 'clock' | 'appVis
   recordings: RecordingService;
 };
 
+/** Runs a whole save. `retryCount` is 0 for the first. */
 type Attempt = (retryCount: number) => Promise<Recording[]>;
 
 export function createSaveQueue(dependencies: Dependencies): SaveQueue {
@@ -56,12 +59,19 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
   const store = createStore<readonly UnsavedCapture[]>(() => []);
   const mutex = new Mutex();
 
-  function setStatus(row: Recording, status: UnsavedCapture['status']): void {
-    const capturesById = new Map(store.getState().map((capture) => [capture.row.id, capture]));
-    store.setState([...capturesById.set(row.id, { row, status }).values()], true);
+  function addUnsavedCapture(capture: UnsavedCapture): void {
+    store.setState([...store.getState(), capture], true);
   }
 
-  async function commitCapture(capture: PendingCapture): Promise<Recording[]> {
+  /** Does nothing if the capture of `row` has been committed. */
+  function setStatus(row: Recording, status: UnsavedCapture['status']): void {
+    const captures = store
+      .getState()
+      .map((capture) => (capture.row.id === row.id ? { ...capture, row, status } : capture));
+    store.setState(captures, true);
+  }
+
+  async function runSaveSteps(capture: PendingCapture): Promise<Recording[]> {
     await saveSteps.collectCameraFile(capture);
     const rows = await saveSteps.commitCapture(capture);
     store.setState((captures) => captures.filter(({ row }) => row.id !== capture.id), true);
@@ -70,7 +80,19 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
     return rows;
   }
 
-  /** Other captures are saved during a retry delay. An attempt that timed out may still be running, so it is the last. */
+  /** `recoveryCount` stays incremented only if the process ends meanwhile, not after an error such as a full disk. */
+  async function attemptRecovery(capture: PendingCapture): Promise<Recording[]> {
+    await storePendingCapture({ keyValueStore, logError }, { ...capture, recoveryCount: capture.recoveryCount + 1 });
+    try {
+      await saveSteps.rollBackCapture(capture);
+      return await runSaveSteps(capture);
+    } catch (error) {
+      await storePendingCapture({ keyValueStore, logError }, capture);
+      throw error;
+    }
+  }
+
+  /** Other captures are saved during a retry delay. An attempt that timed out may still run, so it is the last. */
   async function runWithRetries(capture: PendingCapture, attempt: Attempt): Promise<Recording[]> {
     const timeoutMs = BASE_SAVE_TIMEOUT_MS + (capture.draft.durationSec ?? 0) * SECOND_MS;
     for (let retryCount = 0; ; retryCount++) {
@@ -93,13 +115,12 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
   }
 
   async function enqueueCapture(capture: PendingCapture, attempt: Attempt): Promise<SaveOutcome> {
-    setStatus(capture.draft, 'saving');
     try {
       const rows = await runWithRetries(capture, attempt);
       return rows.length > 0 ? { status: 'saved', recordings: rows } : { status: 'empty' };
     } catch (error) {
       logError(`Saving capture ${capture.id}`, error);
-      if (store.getState().some(({ row }) => row.id === capture.id)) setStatus(capture.draft, 'failed');
+      setStatus(capture.draft, 'failed');
       return { status: 'failed' };
     }
   }
@@ -107,7 +128,7 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
   return {
     store,
     openCapture(draft) {
-      setStatus(draft, 'capturing');
+      addUnsavedCapture({ row: draft, status: 'capturing', isRecovered: false });
       return createCaptureWriter(
         { files, keyValueStore, clock, appVisibility, logError, cameraFiles },
         draft,
@@ -116,26 +137,17 @@ export function createSaveQueue(dependencies: Dependencies): SaveQueue {
     },
     saveCapture(writer) {
       const { capture, closeJournal } = writer.finishCapture();
+      setStatus(capture.draft, 'saving');
       return enqueueCapture(capture, async (retryCount) => {
         await closeJournal();
+        // The previous attempt's own rollback may have failed too.
         if (retryCount > 0) await saveSteps.rollBackCapture(capture);
-        return commitCapture(capture);
+        return runSaveSteps(capture);
       });
     },
-    recoverCapture: (capture) =>
-      enqueueCapture(capture, async () => {
-        await storePendingCapture(
-          { keyValueStore, logError },
-          { ...capture, recoveryCount: capture.recoveryCount + 1 },
-        );
-        try {
-          await saveSteps.rollBackCapture(capture);
-          return await commitCapture(capture);
-        } catch (error) {
-          // An I/O error, such as a full disk, is no crash, so it restores `recoveryCount`.
-          await storePendingCapture({ keyValueStore, logError }, capture);
-          throw error;
-        }
-      }),
+    recoverCapture(capture) {
+      addUnsavedCapture({ row: capture.draft, status: 'saving', isRecovered: true });
+      return enqueueCapture(capture, () => attemptRecovery(capture));
+    },
   };
 }

@@ -37,7 +37,7 @@ export interface SaveSteps {
   commitCapture(capture: PendingCapture): Promise<Recording[]>;
   /** Undoes an unfinished `commitCapture`: the inputs are in `PENDING_DIRECTORY` again, and no output remains. */
   rollBackCapture(capture: PendingCapture): Promise<void>;
-  /** Deletes the inputs, then the entry. Never rejects: the next launch repeats it. */
+  /** Deletes the inputs, then the stored `capture`. Never rejects: the next launch repeats it. */
   deleteInputs(capture: PendingCapture): Promise<void>;
 }
 
@@ -56,7 +56,7 @@ export function createSaveSteps({
 }: Dependencies): SaveSteps {
   let startLatencySec = DEFAULT_START_LATENCY_SEC;
 
-  async function commitCapture(capture: PendingCapture): Promise<Recording[]> {
+  async function createRecordings(capture: PendingCapture): Promise<Recording[]> {
     const inputs = await findCaptureInputs({ files, clock }, capture);
     if (capture.video && inputs.video) startLatencySec = inputs.video.startLatencySec;
     const rows = createRows(capture, await createOutputs({ files, clock }, capture, inputs));
@@ -74,6 +74,7 @@ export function createSaveSteps({
     const recordingIds = [id, getSeparateAudioId(id)];
     for (const path of await listFilePaths(files, RECORDINGS_DIRECTORY)) {
       if (!recordingIds.includes(getIdFromPath(path))) continue;
+      // A photo, a video that was not muxed and the journal were moved, not copied, so they must move back.
       const isCameraInput = cameraInputPath === undefined && getKindFromPath(path) === draft.kind;
       if (getExtension(path) === 'wav') await files.moveFile(path, getJournalPath(id));
       else if (isCameraInput) await files.moveFile(path, getCameraInputPath(id, path));
@@ -91,7 +92,7 @@ export function createSaveSteps({
     },
     async commitCapture(capture) {
       try {
-        return await commitCapture(capture);
+        return await createRecordings(capture);
       } catch (error) {
         await rollBackCapture(capture).catch((rollBackError: unknown) =>
           logError(`Rolling back capture ${capture.id}`, rollBackError),

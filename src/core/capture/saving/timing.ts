@@ -18,13 +18,13 @@ export const videoTimingSchema = z.object({
 
 export const audioTimingSchema = z.object({
   path: z.string(),
-  /** Negative. The file holds no audio from before it. */
+  /** When the recorder began the file, which was before the trigger. */
   startCallOffsetSec: z.number(),
   /** When the last sample was captured. `null` until the clip ends. */
   endOffsetSec: z.number().nullable(),
 });
 
-export type VideoTiming = z.infer<typeof videoTimingSchema>;
+type VideoTiming = z.infer<typeof videoTimingSchema>;
 export type AudioTiming = z.infer<typeof audioTimingSchema>;
 
 /** The camera does not signal its first frame, but a video ends at the stop call, so its duration gives the start. */

@@ -7,17 +7,17 @@ import { isInputPaused, type AudioGap } from '../audioStream/audioStream';
 import type { CameraStatus } from '../camera/cameraConnection';
 import type { SessionContext } from './sessionContext';
 
-/** Queries over the current `gap`, `cameraStatus`, `permissions` and `quota`. */
+/** What can be recorded now, given the state outside the machine: `gap`, `cameraStatus`, `permissions` and `quota`. */
 export interface Conditions {
-  getGap(): AudioGap | null;
+  gap: Observable<AudioGap | null>;
   /** False for a manual photo, and without the microphone permission. */
   expectsSound(context: SessionContext): boolean;
   /** Like `expectsSound`, and also false while the input is paused. */
   recordsSound(context: SessionContext): boolean;
-  isAtLimit(kind: RecordingKind): boolean;
+  isAtLiteLimit(kind: RecordingKind): boolean;
   /** The kind of the next clip: that of the mode, or audio while the camera has failed. */
   getClipKind(context: SessionContext): RecordingKind;
-  /** Why no clip can start. */
+  /** Why no clip can start. `null` if one can. */
   findClipBlocker(context: SessionContext): 'storage' | 'liteLimit' | null;
   /** Why sounds are recorded without the camera, or only measured. */
   findRestriction(context: SessionContext): Restriction['reason'] | null;
@@ -40,7 +40,7 @@ export function createConditions(editionLimits: EditionLimits, sources: Sources)
     return expectsSound(context) && !isInputPaused(sources.gap.getState());
   }
 
-  function isAtLimit(kind: RecordingKind): boolean {
+  function isAtLiteLimit(kind: RecordingKind): boolean {
     return getRemainingCount(editionLimits, sources.quota.getState(), kind) === 0;
   }
 
@@ -51,17 +51,18 @@ export function createConditions(editionLimits: EditionLimits, sources: Sources)
   return {
     expectsSound,
     recordsSound,
-    isAtLimit,
+    isAtLiteLimit,
     getClipKind,
-    getGap: sources.gap.getState,
+    gap: sources.gap,
     findClipBlocker(context) {
       if (context.isOutOfSpace) return 'storage';
-      return isAtLimit(getClipKind(context)) ? 'liteLimit' : null;
+      return isAtLiteLimit(getClipKind(context)) ? 'liteLimit' : null;
     },
     findRestriction(context) {
       if (context.isOutOfSpace) return 'storage';
       // A running clip counts towards the limit. The video limit restricts nothing, because it ends the session.
-      if (context.request === null && getClipKind(context) === 'audio' && isAtLimit('audio')) return 'liteLimit';
+      if (context.clipRequest === null && getClipKind(context) === 'audio' && isAtLiteLimit('audio'))
+        return 'liteLimit';
       return sources.cameraStatus.getState() === 'failed' ? 'cameraFailed' : null;
     },
   };

@@ -10,16 +10,13 @@ const MAX_DECAY_MS = 2000;
 const STOP_MARGIN_MS = 1000;
 
 /**
- * During a cooldown: the first firing of the `LOOK_BACK_MS` before its end that needs a capture. That sound followed the
- * previous clip, or was still going on at that clip's end, unless the user's Stop cut it off.
+ * The look-back of a cooldown: the first firing in the `LOOK_BACK_MS` before its end whose sound the previous clip
+ * missed or cut off. A sound that the user's Stop cut off does not count.
  */
-export function findLookBackReading(
-  readings: readonly AudioReading[],
-  context: SessionContext,
-): AudioReading | undefined {
+export function findMissedFiring(readings: readonly AudioReading[], context: SessionContext): AudioReading | undefined {
   const { settings, isStoppedByUser, phaseStartMs: clipEndMs } = context;
   const windowStartMs = getCooldownEndMs(context) - LOOK_BACK_MS;
-  // A photo's sound is no longer than `MAX_DECAY_MS`, so every sound would take two photos.
+  // A photo's clip ends within `MAX_DECAY_MS` of its firing, so every sound would count as cut off.
   const decayMs = settings.mode === 'photo' ? SOUND_SEPARATION_MS : MAX_DECAY_MS;
   return readings.find(({ sound }) => {
     if (sound === null || sound.endMs <= windowStartMs) return false;
@@ -27,10 +24,7 @@ export function findLookBackReading(
   });
 }
 
-/**
- * True if ending the capture loses no sound, because the look-back covers the whole cooldown. Until quiet then counts
- * through a gap, so that the capture does not continue in silent clips.
- */
+/** True if ending the capture loses no sound: the session re-arms, and the look-back covers the whole cooldown. */
 export function canRetrigger({ trigger, settings }: SessionContext): boolean {
   return trigger === 'sound' && settings.autoRearm && settings.rearmCooldownSec * SECOND_MS < LOOK_BACK_MS;
 }

@@ -10,9 +10,9 @@ import type { RecordClip } from '../clips/recordClip';
 import { isOutOfSpace } from '../limits/freeSpace';
 import type { LimitEvent, Limits } from '../limits/monitorLimits';
 import type { AudioReading, TriggerStream } from '../triggerStream';
-import { createCaptureRequest, getVideoDurationSec, type CaptureRequest } from './captureRequest';
+import { createClipRequest, getVideoDurationSec, type ClipRequest } from './clipRequest';
 import type { Conditions } from './conditions';
-import { canRetrigger, findLookBackReading } from './lookBack';
+import { canRetrigger, findMissedFiring } from './lookBack';
 import {
   getCaptureLengthMs,
   getCooldownEndMs,
@@ -42,7 +42,7 @@ function getReading(event: SessionEvent): AudioReading {
   return event.reading;
 }
 
-function getFiringStart({ settings }: SessionContext, firing: AudioReading): SessionContext['clipStart'] {
+function getClipStart({ settings }: SessionContext, firing: AudioReading): SessionContext['clipStart'] {
   return { triggerMs: firing.endMs, preRollSec: settings.preRollSec };
 }
 
@@ -51,11 +51,7 @@ function getFiringStart({ settings }: SessionContext, firing: AudioReading): Ses
 export function createMachineSetup(dependencies: Dependencies) {
   const { clock, logError, conditions, notices, triggerStream, monitorLimits, recordClip } = dependencies;
 
-  function findMissedFiring(context: SessionContext): AudioReading | undefined {
-    return findLookBackReading(triggerStream.getRecentReadings(), context);
-  }
-
-  function runClip(request: CaptureRequest, stopSignal: AbortSignal): Promise<void> {
+  function runClip(request: ClipRequest, stopSignal: AbortSignal): Promise<void> {
     return recordClip(request, stopSignal).catch((error: unknown) =>
       logError(`Recording a ${request.kind} clip`, error),
     );
@@ -64,7 +60,7 @@ export function createMachineSetup(dependencies: Dependencies) {
   return setup({
     types: { context: {} as SessionContext, events: {} as SessionEvent },
     actors: {
-      recordClip: fromPromise<void, CaptureRequest>(({ input, signal }) => runClip(input, signal)),
+      recordClip: fromPromise<void, ClipRequest>(({ input, signal }) => runClip(input, signal)),
       monitorLimits: fromCallback<SessionEvent, Limits>(({ input, sendBack }) => monitorLimits(input, sendBack)),
     },
     delays: {
@@ -84,16 +80,16 @@ export function createMachineSetup(dependencies: Dependencies) {
       isSessionReading: ({ context, event }) => isSessionReading(context, getReading(event)),
       expectsSound: ({ context }) => conditions.expectsSound(context),
       recordsSound: ({ context }) => conditions.recordsSound(context),
-      canRecord: ({ context }) => conditions.findClipBlocker(context) === null,
+      canStartClip: ({ context }) => conditions.findClipBlocker(context) === null,
       isOutOfSpace: ({ context }) => context.isOutOfSpace,
-      isAtVideoLimit: ({ context }) => context.settings.mode === 'video' && conditions.isAtLimit('video'),
+      isAtLiteVideoLimit: ({ context }) => context.settings.mode === 'video' && conditions.isAtLiteLimit('video'),
       isQuietPeriodOver: ({ context, event }) => isQuietPeriodOver(context, getReading(event)),
       canRetrigger: ({ context }) => canRetrigger(context),
-      canContinue: ({ context }) =>
+      canContinueCapture: ({ context }) =>
         context.settings.mode !== 'photo' &&
         context.phaseStartMs + getCaptureLengthMs(context) - clock.getMonotonicMs() >= MIN_CONTINUATION_MS,
       isCooldownOver: ({ context }) => clock.getMonotonicMs() >= getCooldownEndMs(context),
-      hasMissedSound: ({ context }) => findMissedFiring(context) !== undefined,
+      hasMissedFiring: ({ context }) => findMissedFiring(triggerStream.getRecentReadings(), context) !== undefined,
     },
     actions: {
       applyStart: assign(({ event }) => {
@@ -101,9 +97,9 @@ export function createMachineSetup(dependencies: Dependencies) {
         const { settings, limits, sessionLog } = event;
         return { settings, limits, sessionLog, trigger: sessionLog ? 'sound' : 'manual' };
       }),
-      applyFreeSpace: assign(({ context: { request, settings }, event }) => {
+      applyFreeSpace: assign(({ context: { clipRequest, settings }, event }) => {
         assertEvent(event, 'freeSpaceMeasured');
-        const videoDurationSec = getVideoDurationSec(request, clock.getMonotonicMs());
+        const videoDurationSec = getVideoDurationSec(clipRequest, clock.getMonotonicMs());
         return { isOutOfSpace: isOutOfSpace(event.freeSpaceBytes, videoDurationSec, settings) };
       }),
       markPhaseStart: assign({ phaseStartMs: () => clock.getMonotonicMs() }),
@@ -114,48 +110,55 @@ export function createMachineSetup(dependencies: Dependencies) {
       },
       startListeningOnce: enqueueActions(({ context, enqueue }) => {
         if (context.listeningStartMs !== null) return;
-        enqueue(() => context.sessionLog?.startListening(conditions.getGap()));
+        enqueue(() => context.sessionLog?.startListening(conditions.gap.getState()));
         enqueue.assign({ listeningStartMs: clock.getMonotonicMs() });
       }),
       /** After a process kill, the stored session then has the incident of a recovered clip. */
       flushSession: ({ context }) => context.sessionLog?.flushSession(),
 
       setClipStartToNow: assign({ clipStart: () => ({ triggerMs: clock.getMonotonicMs(), preRollSec: 0 }) }),
-      setClipStartToFiring: assign({ clipStart: ({ context, event }) => getFiringStart(context, getReading(event)) }),
+      setClipStartToFiring: assign({ clipStart: ({ context, event }) => getClipStart(context, getReading(event)) }),
       setClipStartToMissedFiring: assign({
-        clipStart: ({ context }) => getFiringStart(context, findMissedFiring(context)!),
+        clipStart: ({ context }) =>
+          getClipStart(context, findMissedFiring(triggerStream.getRecentReadings(), context)!),
       }),
       setClipStartToReading: assign({
         clipStart: ({ event }) => ({ triggerMs: getReading(event).endMs - BUFFER_DURATION_MS, preRollSec: 0 }),
       }),
-      createRequest: assign(({ context }) => ({
-        request: createCaptureRequest(context, conditions, triggerStream.getRecentReadings()),
-        quietStartMs: canRetrigger(context)
-          ? Math.max(context.quietStartMs, context.phaseStartMs)
-          : clock.getMonotonicMs(),
-      })),
+      createClipRequest: assign({
+        clipRequest: ({ context }) => createClipRequest(context, conditions, triggerStream.getRecentReadings()),
+      }),
+      /**
+       * With `canRetrigger` the period runs from the capture's start through any gap, so that no silent clip follows
+       * the gap. Otherwise each clip gets a whole period.
+       */
+      startQuietPeriod: assign({
+        quietStartMs: ({ context }) =>
+          canRetrigger(context) ? Math.max(context.quietStartMs, context.phaseStartMs) : clock.getMonotonicMs(),
+      }),
       restartQuietPeriod: assign({ quietStartMs: ({ event }) => getReading(event).endMs }),
       /** Saves the recent readings as an audio recording, in every mode, because no camera filmed them. */
-      saveMissedSound({ context }) {
+      saveMissedFiringAsAudio({ context }) {
         const readings = triggerStream.getRecentReadings();
-        const firing = findMissedFiring(context);
+        const firing = findMissedFiring(readings, context);
         const hasUnsavedAudio = readings.some((reading) => isCapturedAfter(reading, context.phaseStartMs));
-        const isBlocked = conditions.findClipBlocker(context) !== null || conditions.isAtLimit('audio');
+        const isBlocked = conditions.findClipBlocker(context) !== null || conditions.isAtLiteLimit('audio');
         if (firing === undefined || !hasUnsavedAudio || isBlocked) return;
-        const clipStart = getFiringStart(context, firing);
-        const request = createCaptureRequest({ ...context, clipStart }, conditions, readings);
+        const clipStart = getClipStart(context, firing);
+        const request = createClipRequest({ ...context, clipStart }, conditions, readings);
+        // The clip is only `request.pastReadings`, so it stops at once.
         const stopController = new AbortController();
         void runClip({ ...request, kind: 'audio', hasSound: true }, stopController.signal);
         stopController.abort();
       },
 
-      /** A session logs the gap instead, and a pause that the user caused needs no notice. */
+      /** Adds a notice only outside a session, which would log the gap, and not for a pause that the user caused. */
       reportManualInterruption({ context }) {
-        const reason = conditions.getGap()?.reason;
+        const reason = conditions.gap.getState()?.reason;
         const isMicrophoneFault = reason === 'interruption' || reason === 'noBuffers';
         if (context.sessionLog === null && isMicrophoneFault) notices.addNotice('recordingInterrupted');
       },
-      /** A session goes on measuring instead. */
+      /** Does nothing in a session, which goes on measuring. */
       endBlockedManualRecording: enqueueActions(({ context, enqueue }) => {
         const reason = conditions.findClipBlocker(context);
         if (reason !== null && context.sessionLog === null) enqueue.raise({ type: 'end', reason });
@@ -165,6 +168,7 @@ export function createMachineSetup(dependencies: Dependencies) {
         const isComplete = sessionLog === null || (trigger === 'sound' && !settings.autoRearm);
         if (isComplete) enqueue.raise({ type: 'end', reason: 'completed' });
       }),
+      /** A session that the user cancels before it was armed leaves no row. */
       reportEnd({ context: { sessionLog, listeningStartMs }, event }) {
         assertEvent(event, 'end');
         const { reason } = event;

@@ -6,7 +6,7 @@ import { isCapturedAfter } from '../audioStream/bufferTimeline';
 import { FLASH_SIGNAL_MS } from '../camera/torch';
 import type { Limits } from '../limits/monitorLimits';
 import type { AudioReading } from '../triggerStream';
-import type { CaptureRequest } from './captureRequest';
+import type { ClipRequest } from './clipRequest';
 import type { SessionLog } from './sessionLog';
 
 /** A sound-triggered photo keeps the pre-roll and this much sound after the capture's start. */
@@ -19,7 +19,7 @@ export interface SessionContext {
   /** Fixed from the start until Idle. */
   settings: Settings;
   limits: Limits;
-  /** `null` outside a session. */
+  /** `null` outside a session: in Idle, and during a manual capture that started there. */
   sessionLog: SessionLog | null;
   /** `null` until the session is first armed. No pre-roll starts before it. */
   listeningStartMs: number | null;
@@ -31,13 +31,14 @@ export interface SessionContext {
   /** The time and the pre-roll of the next clip. */
   clipStart: { triggerMs: number; preRollSec: number };
   /** The running clip. A capture has several clips if a gap or a camera fault splits it. */
-  request: CaptureRequest | null;
-  /** The capture's start or last firing. Unless `canRetrigger`, each clip's start resets it too. */
+  clipRequest: ClipRequest | null;
+  /** Until quiet counts from here: the last firing, or the start that `startQuietPeriod` set. */
   quietStartMs: number;
   /** True if Stop ended the last capture. */
   isStoppedByUser: boolean;
   /** True from Pause to Resume in Android's notification. */
   isPausedByUser: boolean;
+  /** As of the last `freeSpaceMeasured`. */
   isOutOfSpace: boolean;
 }
 
@@ -55,7 +56,7 @@ export type SessionEvent =
   /** Readings have stopped. The next one ends the gap. */
   | { type: 'inputPaused' }
   | { type: 'freeSpaceMeasured'; freeSpaceBytes: number }
-  /** No capture of this process is running or saving. */
+  /** No capture is running or saving. */
   | { type: 'saveQueueDrained' };
 
 export const INITIAL_CONTEXT: SessionContext = {
@@ -67,7 +68,7 @@ export const INITIAL_CONTEXT: SessionContext = {
   countdownRemainingSec: 0,
   trigger: 'manual',
   clipStart: { triggerMs: 0, preRollSec: 0 },
-  request: null,
+  clipRequest: null,
   quietStartMs: 0,
   isStoppedByUser: false,
   isPausedByUser: false,
@@ -81,6 +82,7 @@ export function isSessionReading({ listeningStartMs }: SessionContext, reading: 
 
 /** The longest time from a capture's start to its end. */
 export function getCaptureLengthMs({ settings, trigger }: SessionContext): number {
+  // A manual photo has no sound, so it lasts only until the torch goes off.
   if (settings.mode === 'photo' && trigger === 'manual') return FLASH_SIGNAL_MS;
   const lengthSec = settings.mode === 'photo' ? PHOTO_SOUND_SEC : getMaxLengthSec(settings);
   // A video ends at the stop call. Other audio ends with a buffer, and the last one arrives at about `lengthSec`.

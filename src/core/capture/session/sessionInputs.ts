@@ -12,13 +12,14 @@ import { isSessionReading } from './sessionContext';
 
 interface AudioSources {
   clock: Clock;
-  gap: Observable<AudioGap | null>;
   triggerStream: TriggerStream;
   conditions: Conditions;
 }
 
 /** Passes each reading and gap to the session log, and then to the machine. */
-export function connectAudio(actor: SessionActor, { clock, gap, triggerStream, conditions }: AudioSources): void {
+export function connectAudio(actor: SessionActor, { clock, triggerStream, conditions }: AudioSources): void {
+  const { gap } = conditions;
+
   triggerStream.subscribeToReadings((reading) => {
     const { context, value } = actor.getSnapshot();
     if (value === 'idle') return;
@@ -61,15 +62,17 @@ export function connectSystem(actor: SessionActor, { appVisibility, gap, permiss
   });
 }
 
+/** Excludes recovered captures, whose failures `CaptureRecovery` reports. */
+function countFailedSaves(captures: readonly UnsavedCapture[]): number {
+  return captures.filter(({ status, isRecovered }) => status === 'failed' && !isRecovered).length;
+}
+
 /** Ends listening after a save with the status `failed`, and after the save of Lite's last video. */
 export function connectSaveQueue(
   actor: SessionActor,
   unsavedCaptures: Observable<readonly UnsavedCapture[]>,
   notices: Notices,
 ): void {
-  /** The ids of the captures that this process started and that have not failed. Recovery reports its own failures. */
-  let activeIds: string[] = [];
-
   function handleFailure(): void {
     const { context, value } = actor.getSnapshot();
     context.sessionLog?.countFailedCapture();
@@ -77,10 +80,9 @@ export function connectSaveQueue(
     else actor.send({ type: 'end', reason: 'saveFailed' });
   }
 
-  unsavedCaptures.subscribe((captures) => {
-    const activeCaptures = captures.filter(({ row, status }) => status === 'capturing' || activeIds.includes(row.id));
-    activeIds = activeCaptures.filter(({ status }) => status !== 'failed').map(({ row }) => row.id);
-    if (activeCaptures.some(({ status }) => status === 'failed')) handleFailure();
-    else if (activeCaptures.length === 0) actor.send({ type: 'saveQueueDrained' });
+  unsavedCaptures.subscribe((captures, previousCaptures) => {
+    const isDrained = !captures.some(({ status }) => status === 'capturing' || status === 'saving');
+    if (countFailedSaves(captures) > countFailedSaves(previousCaptures)) handleFailure();
+    else if (isDrained) actor.send({ type: 'saveQueueDrained' });
   });
 }

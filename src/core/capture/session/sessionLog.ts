@@ -29,7 +29,7 @@ export interface SessionLog {
   /** Changes at the noon rollover. */
   getSessionId(): string;
   getPosition(monotonicMs: number): SessionPosition;
-  /** Fixes the session's start, after the countdown or start delay. Until then it has no duration and takes no input. */
+  /** Sets the session's start, after any countdown or start delay. Call it before `startGap` and `addReading`. */
   startListening(gap: AudioGap | null): void;
   /** Replaces any open gap. The next reading without a `gap` ends it. */
   startGap(gap: AudioGap): void;
@@ -42,7 +42,7 @@ export interface SessionLog {
   discardSession(): void;
 }
 
-interface OpenSession {
+interface RunningSession {
   id: string;
   startMs: number;
   rolloverMs: number;
@@ -55,36 +55,40 @@ type Dependencies = Pick<Adapters, 'appVisibility' | 'clock' | 'createId' | 'log
   sessions: SessionService;
 };
 
-/** Stores the session at once, so that a process kill during the start delay is reported too. */
+/**
+ * Stores the session at once, so that a process kill during the start delay is reported too. Gaps and readings arrive
+ * in monotonic time, `stopEpochMs` is wall-clock time, and every other time is on the `SessionTimeline`.
+ */
 export function startSessionLog(
   { appVisibility, clock, createId, logError, sessions }: Dependencies,
-  trigger: TriggerConfig,
+  triggerConfig: TriggerConfig,
   stopEpochMs: number,
 ): SessionLog {
   const cancelFlushInterval = startInterval(clock, FLUSH_INTERVAL_MS, flushSession);
   const unsubscribeFromVisibility = appVisibility.subscribe(flushSession);
   let timeline = createSessionTimeline(clock);
-  let session = openSession(createId(), timeline.getCurrentMs());
+  let session = createRunningSession(createId(), timeline.getCurrentMs());
+  /** The end of the last reading, or the start of a later gap. */
   let lastEventMs = session.startMs;
   let firingFlushDueMs = Infinity;
-  let isStartFixed = false;
+  let hasStartedListening = false;
 
-  function openSession(id: string, startMs: number): OpenSession {
+  function createRunningSession(id: string, startMs: number): RunningSession {
     const rolloverMs = getNextStopEpochMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
     return {
       id,
       startMs,
       rolloverMs,
-      accumulator: createSessionAccumulator(id, trigger, startMs),
+      accumulator: createSessionAccumulator(id, triggerConfig, startMs),
       firstChangedIndex: 0,
     };
   }
 
-  async function writeSession(source: OpenSession, endMs: number, stopReason: StopReason | null): Promise<void> {
+  async function writeSession(source: RunningSession, endMs: number, stopReason: StopReason | null): Promise<void> {
     const { id, accumulator, firstChangedIndex } = source;
     const { history } = accumulator;
     const lastIndex = Math.max(0, history.length - 1);
-    // Android would queue every render of the background. The flush on return publishes the session.
+    // In the background, Android would queue every render. The flush on return publishes the session.
     const shouldPublish = stopReason !== null || appVisibility.getState() === 'foreground';
     try {
       const entry = { session: accumulator.getSession(endMs, stopReason), history };
@@ -96,21 +100,21 @@ export function startSessionLog(
     }
   }
 
-  /** The stop time on the timeline. It is in the past if the phone slept through it, and nothing is logged after it. */
-  function getStopMs(): number {
+  /** `stopEpochMs` on the timeline. Nothing is logged after it, also if the phone slept through it. */
+  function getStopTimeMs(): number {
     return timeline.getCurrentMs() + stopEpochMs - clock.getEpochMs();
   }
 
-  function writeOpenSession(stopReason: StopReason | null): void {
-    const endMs = Math.max(lastEventMs, Math.min(timeline.getCurrentMs(), getStopMs()));
-    // The accumulator would log the start delay, which has no readings, as a `noBuffers` gap.
-    if (!isStartFixed) session = openSession(session.id, endMs);
+  function writeSessionUntilNow(stopReason: StopReason | null): void {
+    const endMs = Math.max(lastEventMs, Math.min(timeline.getCurrentMs(), getStopTimeMs()));
+    // Keeps the duration 0. The accumulator would log the start delay, which has no readings, as a `noBuffers` gap.
+    if (!hasStartedListening) session = createRunningSession(session.id, endMs);
     void writeSession(session, endMs, stopReason);
   }
 
   function flushSession(): void {
     firingFlushDueMs = Infinity;
-    writeOpenSession(null);
+    writeSessionUntilNow(null);
   }
 
   function stopFlushing(): void {
@@ -124,13 +128,13 @@ export function startSessionLog(
 
   function startGap({ reason, startMs }: AudioGap): void {
     timeline.reportGap();
-    const gapStartMs = Math.min(convertTime(startMs), getStopMs());
+    const gapStartMs = Math.min(convertTime(startMs), getStopTimeMs());
     lastEventMs = Math.max(lastEventMs, gapStartMs);
     session.accumulator.startGap(reason, gapStartMs);
   }
 
   function replaceSession(id: string, startMs: number, gap: AudioGap | null): void {
-    session = openSession(id, startMs);
+    session = createRunningSession(id, startMs);
     lastEventMs = startMs;
     if (gap) startGap(gap);
     flushSession();
@@ -148,7 +152,7 @@ export function startSessionLog(
       sessionOffsetMs: convertTime(monotonicMs) - session.startMs,
     }),
     startListening(gap) {
-      isStartFixed = true;
+      hasStartedListening = true;
       timeline = createSessionTimeline(clock);
       replaceSession(session.id, timeline.getCurrentMs(), gap);
     },
@@ -169,7 +173,7 @@ export function startSessionLog(
     countFailedCapture: () => session.accumulator.countFailedCapture(),
     endSession(reason) {
       stopFlushing();
-      writeOpenSession(clock.getEpochMs() >= stopEpochMs ? 'stopTime' : reason);
+      writeSessionUntilNow(clock.getEpochMs() >= stopEpochMs ? 'stopTime' : reason);
     },
     discardSession() {
       stopFlushing();

@@ -8,12 +8,14 @@ import { INITIAL_CONTEXT } from './sessionContext';
  */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- XState's machine type can only be inferred.
 export function createSessionMachine({ createMachine, createStateConfig }: MachineSetup) {
+  // After Arm or Record. `context.trigger` tells which.
   const starting = createStateConfig({
+    // Outside a session, `endIfComplete` continues from `armed` to `idle`.
     on: { stopCapture: { guard: 'isManual', target: 'armed', actions: 'endIfComplete' } },
     onDone: [{ guard: 'isManual', target: 'recording', actions: 'setClipStartToNow' }, { target: 'armed' }],
     initial: 'preparing',
     states: {
-      // The recorder may be restarting, which would cut off the first beep and the start of a manual clip's sound.
+      // Waits for a reading. The recorder may be restarting, which would cut off the first beep or a manual clip.
       preparing: {
         always: { guard: not('expectsSound'), target: 'countdown' },
         after: { microphoneTimeout: { guard: 'isManualVideo', target: 'countdown' } },
@@ -40,7 +42,7 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
     entry: ['startListeningOnce', assign({ trigger: 'sound' })],
     on: {
       reading: {
-        guard: and(['isTriggered', 'isSessionReading', 'canRecord']),
+        guard: and(['isTriggered', 'isSessionReading', 'canStartClip']),
         target: 'recording',
         actions: 'setClipStartToFiring',
       },
@@ -57,17 +59,18 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
     states: {
       startingClip: {
         always: [
-          { guard: not('canRecord'), target: '#cooldown', actions: 'endBlockedManualRecording' },
+          { guard: not('canStartClip'), target: '#cooldown', actions: 'endBlockedManualRecording' },
           { guard: 'recordsSound', target: 'clip.withSound' },
+          // The input is paused, and Sound mode has nothing else to record.
           { guard: 'isSoundMode', target: 'betweenClips' },
           { target: 'clip.withoutSound' },
         ],
       },
       clip: {
-        entry: 'createRequest',
+        entry: ['createClipRequest', 'startQuietPeriod'],
         // Leaving this state aborts the actor's signal, which stops the clip.
-        invoke: { src: 'recordClip', input: ({ context }) => context.request!, onDone: 'betweenClips' },
-        exit: assign({ request: null }),
+        invoke: { src: 'recordClip', input: ({ context }) => context.clipRequest!, onDone: 'betweenClips' },
+        exit: assign({ clipRequest: null }),
         always: { guard: 'isOutOfSpace', target: '#cooldown', actions: 'endBlockedManualRecording' },
         initial: 'withSound',
         states: {
@@ -81,22 +84,24 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
             },
           },
           // A reading means that the microphone is back, so the capture continues in a clip with sound.
-          withoutSound: { on: { reading: { guard: and(['canContinue', 'canRecord']), target: '#betweenClips' } } },
+          withoutSound: {
+            on: { reading: { guard: and(['canContinueCapture', 'canStartClip']), target: '#betweenClips' } },
+          },
         },
       },
-      // Waits for the end of a gap.
+      // A gap or a fault has ended the clip early. The next reading decides whether another one follows.
       betweenClips: {
         id: 'betweenClips',
         on: {
           reading: [
             { guard: and(['canRetrigger', 'isQuietPeriodOver']), target: '#cooldown' },
-            { guard: 'canContinue', target: 'startingClip', actions: 'setClipStartToReading' },
+            { guard: 'canContinueCapture', target: 'startingClip', actions: 'setClipStartToReading' },
             { target: '#cooldown' },
           ],
         },
         after: {
           microphoneTimeout: {
-            guard: and(['isManualVideo', 'canContinue']),
+            guard: and(['isManualVideo', 'canContinueCapture']),
             target: 'startingClip',
             actions: 'setClipStartToNow',
           },
@@ -107,20 +112,21 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
 
   const cooldown = createStateConfig({
     id: 'cooldown',
+    // `endIfComplete` reads the `trigger` of the ended capture, so it precedes the reset.
     entry: ['endIfComplete', 'markPhaseStart', assign({ trigger: 'sound' })],
     on: {
       reading: [
         {
-          guard: and(['isCooldownOver', 'hasMissedSound', 'canRecord']),
+          guard: and(['isCooldownOver', 'hasMissedFiring', 'canStartClip']),
           target: 'recording',
           actions: 'setClipStartToMissedFiring',
         },
         { guard: 'isCooldownOver', target: 'armed' },
       ],
-      // Each of these prevents the look-back.
-      inputPaused: { guard: 'hasMissedSound', target: 'armed', actions: 'saveMissedSound' },
-      record: { target: 'starting', actions: ['saveMissedSound', assign({ trigger: 'manual' })] },
-      end: { target: '#idle', actions: ['saveMissedSound', 'reportEnd'] },
+      // These events leave the cooldown before its look-back, so each saves a missed firing itself.
+      inputPaused: { guard: 'hasMissedFiring', target: 'armed', actions: 'saveMissedFiringAsAudio' },
+      record: { target: 'starting', actions: ['saveMissedFiringAsAudio', assign({ trigger: 'manual' })] },
+      end: { target: '#idle', actions: ['saveMissedFiringAsAudio', 'reportEnd'] },
     },
   });
 
@@ -139,7 +145,7 @@ export function createSessionMachine({ createMachine, createStateConfig }: Machi
           end: { target: 'idle', actions: 'reportEnd' },
           setUserPause: { actions: assign({ isPausedByUser: ({ event }) => event.isPausedByUser }) },
           freeSpaceMeasured: { actions: 'applyFreeSpace' },
-          saveQueueDrained: { guard: 'isAtVideoLimit', actions: raise({ type: 'end', reason: 'liteLimit' }) },
+          saveQueueDrained: { guard: 'isAtLiteVideoLimit', actions: raise({ type: 'end', reason: 'liteLimit' }) },
         },
         initial: 'starting',
         states: { starting, armed, recording, cooldown },

@@ -19,8 +19,10 @@ export interface SessionTimeline {
 }
 
 export function createSessionTimeline(clock: Clock): SessionTimeline {
+  /** `getClockOffsetMs` at `lastSynchronizationMs`. It grows with a sleep and with a change of the wall clock. */
   let lastClockOffsetMs = getClockOffsetMs();
   let lastSynchronizationMs = clock.getMonotonicMs();
+  /** `getClockOffsetMs` at the session's start, plus each sleep since. */
   let timelineOffsetMs = lastClockOffsetMs;
   let isGapOpen = false;
 
@@ -49,6 +51,7 @@ export function createSessionTimeline(clock: Clock): SessionTimeline {
     convertTime,
     getCurrentMs: () => convertTime(clock.getMonotonicMs() + measureSleepMs()),
     reportGap() {
+      // A first gap starts at the last buffer, before any sleep. One that replaces another starts after it.
       if (isGapOpen) synchronizeClocks();
       isGapOpen = true;
     },

@@ -39,7 +39,7 @@ interface StartSteps {
   /** Frees the space of shared recordings' copies before `evaluateStartLimits` measures it. */
   deleteSharedCopies(): Promise<void>;
   evaluateStartLimits(intent: StartIntent, settings: Settings): Promise<StartDecision>;
-  startSessionLog(trigger: TriggerConfig, stopEpochMs: number): SessionLog;
+  startSessionLog(triggerConfig: TriggerConfig, stopEpochMs: number): SessionLog;
   retryCamera(): void;
   retryInput(): void;
 }
@@ -69,7 +69,7 @@ export function createRequestStart(
 
   /** At the audio limit a session still starts, and measures. */
   function findLiteBlocker(intent: StartIntent, { mode }: Settings): StartBlocker | null {
-    if (!conditions.isAtLimit(mode)) return null;
+    if (!conditions.isAtLiteLimit(mode)) return null;
     if (mode === 'video') return 'liteLimit';
     return intent === 'record' ? 'liteAudioLimit' : null;
   }
@@ -84,7 +84,7 @@ export function createRequestStart(
 
   function retryDevices(): void {
     steps.retryCamera();
-    const gap = conditions.getGap();
+    const gap = conditions.gap.getState();
     if (gap !== null && clock.getMonotonicMs() - gap.startMs >= MIN_GAP_DURATION_FOR_RETRY_MS) steps.retryInput();
   }
 
@@ -109,11 +109,11 @@ export function createRequestStart(
     for (const warning of decision.warnings) {
       if (!(await confirmWarning(warning))) return null;
     }
+    // The user can leave the screen, revoke a permission or tap again during the steps above.
     if (!canStart(intent, settings)) return null;
 
     const { limits } = decision;
-    const trigger = getTriggerConfig(settings);
-    const sessionLog = intent === 'arm' ? steps.startSessionLog(trigger, limits.stopEpochMs) : null;
+    const sessionLog = intent === 'arm' ? steps.startSessionLog(getTriggerConfig(settings), limits.stopEpochMs) : null;
     retryDevices();
     actor.send({ type: 'start', settings, limits, sessionLog });
     return null;

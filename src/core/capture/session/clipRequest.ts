@@ -8,7 +8,7 @@ import { isSessionReading, type SessionContext } from './sessionContext';
 import type { SessionPosition } from './sessionLog';
 
 /** The session machine's request for one clip. */
-export interface CaptureRequest {
+export interface ClipRequest {
   kind: RecordingKind;
   hasSound: boolean;
   trigger: 'sound' | 'manual';
@@ -26,14 +26,15 @@ export interface CaptureRequest {
 }
 
 /** `recentReadings` begin after the last gap, so the pre-roll never reaches into a pause. */
-export function createCaptureRequest(
+export function createClipRequest(
   context: SessionContext,
   conditions: Conditions,
   recentReadings: readonly AudioReading[],
-): CaptureRequest {
+): ClipRequest {
   const { settings, trigger, clipStart, sessionLog } = context;
   const { triggerMs } = clipStart;
   const preRollStartMs = triggerMs - clipStart.preRollSec * SECOND_MS;
+  // A buffer belongs to the pre-roll if its midpoint does.
   const pastReadings = recentReadings
     .filter(({ endMs }) => endMs - BUFFER_DURATION_MS / 2 > preRollStartMs)
     .filter((reading) => sessionLog === null || isSessionReading(context, reading));
@@ -53,6 +54,6 @@ export function createCaptureRequest(
 }
 
 /** The duration at `nowMs`, pre-roll included. 0 unless `request` is a video. */
-export function getVideoDurationSec(request: CaptureRequest | null, nowMs: number): number {
+export function getVideoDurationSec(request: ClipRequest | null, nowMs: number): number {
   return request?.kind === 'video' ? request.preRollSec + (nowMs - request.triggerMs) / SECOND_MS : 0;
 }
