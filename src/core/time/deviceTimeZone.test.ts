@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { getNextStopEpochMs } from '../capture/limits/stopTime';
+import { getNextTimeOfDayMs } from './timeOfDay';
 import { followDeviceTimeZone } from './deviceTimeZone';
 import { getDeviceTime } from './zonedTime';
 
@@ -31,7 +31,7 @@ test.each([
 test('a stop time follows the new zone', () => {
   changeTimeZone('America/New_York');
 
-  expect(getNextStopEpochMs(7 * 60, Date.parse('2027-01-08T22:00-05:00'))).toBe(Date.parse('2027-01-09T07:00-05:00'));
+  expect(getNextTimeOfDayMs(7 * 60, Date.parse('2027-01-08T22:00-05:00'))).toBe(Date.parse('2027-01-09T07:00-05:00'));
 });
 
 test('logs a zone that Intl does not know', () => {

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../time/units';
 import { CRITICAL_BATTERY_PERCENT, isDischargedTo, LOW_BATTERY_PERCENT } from './battery';
 import { isOutOfSpace, LOW_FREE_SPACE_BYTES } from './freeSpace';
 import type { LimitDependencies, Limits } from './monitorLimits';
-import { getNextStopEpochMs } from './stopTime';
+import { getNextTimeOfDayMs } from '../../time/timeOfDay';
 
 export type StartIntent = 'arm' | 'record';
 export type StartBlocker = 'liteLimit' | 'liteAudioLimit' | 'storage' | 'battery' | 'stopTimeBeforeStart';
@@ -26,7 +26,7 @@ export async function evaluateStartLimits(
   const batteryStatus = await battery.getStatus().catch(handleError);
   const isBatteryCritical = isDischargedTo(batteryStatus, CRITICAL_BATTERY_PERCENT);
   const limits: Limits = {
-    stopEpochMs: settings.hasStopTime ? getNextStopEpochMs(settings.stopMinuteOfDay, clock.getEpochMs()) : Infinity,
+    stopEpochMs: settings.hasStopTime ? getNextTimeOfDayMs(settings.stopMinuteOfDay, clock.getEpochMs()) : Infinity,
     stopsOnCriticalBattery: !isBatteryCritical,
   };
   const warnings: StartWarning[] = [];

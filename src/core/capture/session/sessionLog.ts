@@ -7,7 +7,7 @@ import type { SessionService } from '../../sessions/sessionService';
 import { startInterval } from '../../time/timers';
 import { HOUR_MS } from '../../time/units';
 import type { AudioGap } from '../audioStream/audioStream';
-import { getNextStopEpochMs } from '../limits/stopTime';
+import { getNextTimeOfDayMs } from '../../time/timeOfDay';
 import type { AudioReading } from '../triggerStream';
 import { createSessionTimeline } from './sessionTimeline';
 
@@ -74,7 +74,7 @@ export function startSessionLog(
   let hasStartedListening = false;
 
   function createRunningSession(id: string, startMs: number): RunningSession {
-    const rolloverMs = getNextStopEpochMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
+    const rolloverMs = getNextTimeOfDayMs(NOON_MINUTE_OF_DAY, startMs + MIN_ROLLOVER_DURATION_MS);
     return {
       id,
       startMs,

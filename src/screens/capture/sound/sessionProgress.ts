@@ -1,4 +1,4 @@
-import { getNextStopEpochMs } from '../../../core/capture/limits/stopTime';
+import { getNextTimeOfDayMs } from '../../../core/time/timeOfDay';
 import { describeNoise } from '../../../core/format/noiseText';
 import { isNightSession } from '../../../core/format/sessionText';
 import { getNoiseTotals } from '../../../core/sessions/noiseTotals';
@@ -20,7 +20,7 @@ export interface SessionProgress {
 /** `report` is that of the running session, and `settings` are those that it began with. */
 export function getSessionProgress(report: SessionReport, { hasStopTime, stopMinuteOfDay }: Settings): SessionProgress {
   const { startMs, endMs } = report.session;
-  const expectedEndMs = hasStopTime ? getNextStopEpochMs(stopMinuteOfDay, startMs) : startMs + EXPECTED_DURATION_MS;
+  const expectedEndMs = hasStopTime ? getNextTimeOfDayMs(stopMinuteOfDay, startMs) : startMs + EXPECTED_DURATION_MS;
   const period = { startMs, endMs: Math.max(endMs, expectedEndMs) };
   const totals = getNoiseTotals([report]);
   // A session that starts at 3 am is a night's, although most of its expected period is not.

@@ -1,4 +1,4 @@
-import { getNextStopEpochMs } from './stopTime';
+import { getNextTimeOfDayMs } from './timeOfDay';
 
 // The tests run in Europe/London. In 2027 its clocks change at 01:00 UTC on 28 March and on 31 October.
 test.each([
@@ -10,6 +10,6 @@ test.each([
   ['after the clocks go back', '2027-10-30T22:00+01:00', 6 * 60, '2027-10-31T06:00+00:00'],
   ['in the repeated hour, before its first occurrence', '2027-10-30T22:00+01:00', 90, '2027-10-31T01:30+01:00'],
   ['in the repeated hour, after its first occurrence', '2027-10-31T01:45+01:00', 90, '2027-10-31T01:30+00:00'],
-])('finds a stop time %s', (_name, now, minuteOfDay, expected) => {
-  expect(getNextStopEpochMs(minuteOfDay, Date.parse(now))).toBe(Date.parse(expected));
+])('finds a time of day %s', (_name, now, minuteOfDay, expected) => {
+  expect(getNextTimeOfDayMs(minuteOfDay, Date.parse(now))).toBe(Date.parse(expected));
 });
