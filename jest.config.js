@@ -1,4 +1,4 @@
-const ESM_PACKAGE_PATTERN = 'cookie|mediabunny|react-error-boundary';
+const ESM_PACKAGE_PATTERN = '@svta|cookie|mediabunny|react-error-boundary';
 const REACT_NATIVE_PACKAGE_PATTERN =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@legendapp|@maplibre|@dr.pogodin';
 

@@ -58,7 +58,7 @@ test.each([
   ['--audio .', '--audio is not a regular file'],
   ['--output .', '--output is not a regular file'],
   ['--output ./video.mov', '--output and --video are the same file'],
-  ['--video notes.txt', 'notes.txt: the file is not a valid'],
+  ['--video notes.txt', 'notes.txt: the file is not a MOV, MP4 or M4A file'],
   ['--video audio.m4a --output notes.txt', 'audio.m4a: the file has no playable video track'],
 ])('rejects %s and changes no file', async (extraArguments, expectedMessage) => {
   const initialFiles = readFiles();

@@ -6,6 +6,7 @@ import { setImmediate } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { muxClip, type MuxRequest } from '../src/core/media/muxClip';
+import { createYielder } from '../src/core/time/createYielder';
 import { createNodeFileTree } from './nodeFileTree';
 
 const USAGE = 'npm run --silent mux -- --video FILE --audio FILE --video-start-sec N --clip-start-sec N --output FILE';
@@ -34,9 +35,9 @@ export async function runMuxCommand(args: string[], workingDirectory: string): P
   validatePaths({ video: request.videoPath, audio: request.audioPath }, request.outputPath);
 
   const files = createNodeFileTree(workingDirectory);
-  const clock = { getMonotonicMs: () => performance.now(), yieldToEventLoop: () => setImmediate() };
+  const yielder = createYielder({ getMonotonicMs: () => performance.now(), yieldToEventLoop: () => setImmediate() });
   const temporaryPath = join(dirname(request.outputPath), `${randomUUID()}.tmp`);
-  await muxClip({ files, clock }, { ...request, outputPath: temporaryPath });
+  await muxClip({ files, yielder }, { ...request, outputPath: temporaryPath });
   await rename(temporaryPath, request.outputPath).finally(() => files.deleteFile(temporaryPath));
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TAG_COLORS } from '../../src/core/library/tag';
-import { probeMedia } from '../../src/core/media/probeMedia';
 import { createAppPhone, getHeaderTitle, renderApp } from '../harness/renderApp';
+import { readVideoWidthPx } from '../harness/savedMedia';
 import { SETTLE_MS } from '../harness/testPhone';
 import { AUTOMATIC } from './captureSteps';
 import {
@@ -182,7 +182,6 @@ test('acceptance check 12: flat phone records in the landscape orientation it la
   await captureManually(app);
 
   const [recording] = await app.loadStoredRecordings();
-  const { video } = await probeMedia(app.phone.files, recording!.filePath);
   expect(recording!.orientation).toBe('landscapeLeft');
-  expect(video!.displayWidthPx).toBeGreaterThan(video!.displayHeightPx);
+  expect(await readVideoWidthPx(app.phone, recording!.filePath)).toBe(1280);
 });

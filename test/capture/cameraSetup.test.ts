@@ -1,6 +1,5 @@
-import { probeMedia } from '../../src/core/media/probeMedia';
 import { CLIP_LENGTH_MS, launchArmedApp, launchIdleApp, launchRecordingApp } from '../harness/captureDriver';
-import { findSoundTimesSec } from '../harness/savedMedia';
+import { findSoundTimesSec, readVideoWidthPx } from '../harness/savedMedia';
 import { SETTLE_MS } from '../harness/testPhone';
 
 describe('flash signal', () => {
@@ -97,7 +96,7 @@ describe('orientation', () => {
 
     const { orientation, filePath } = app.getRecordings()[0]!;
     expect(orientation).toBe('landscapeLeft');
-    expect((await probeMedia(app.phone.files, filePath)).video).toMatchObject({ displayWidthPx: 1280 });
+    expect(await readVideoWidthPx(app.phone, filePath)).toBe(1280);
   });
 
   test('the interface does not rotate during a recording', async () => {

@@ -7,9 +7,17 @@ import { readPackets } from '../fakes/readPackets';
 import { decodeLevel } from '../fakes/syntheticMedia';
 import type { TestPhone } from './testPhone';
 
-export async function readSavedPackets({ files }: TestPhone, path: string, trackType: 'audio' | 'video') {
-  const input = new Input({ formats: [MP4, QTFF], source: new BufferSource(files.contents.get(path)!) });
-  return readPackets((await input.getTracks()).find(({ type }) => type === trackType) ?? null);
+function openSavedFile({ files }: TestPhone, path: string) {
+  return new Input({ formats: [MP4, QTFF], source: new BufferSource(files.contents.get(path)!) });
+}
+
+export async function readSavedPackets(phone: TestPhone, path: string, trackType: 'audio' | 'video') {
+  return readPackets((await openSavedFile(phone, path).getTracks()).find(({ type }) => type === trackType) ?? null);
+}
+
+/** After rotation. */
+export async function readVideoWidthPx(phone: TestPhone, path: string) {
+  return (await openSavedFile(phone, path).getPrimaryVideoTrack())?.getDisplayWidth();
 }
 
 /** The samples of a 16-bit mono WAV file, in [-1, 1]. */

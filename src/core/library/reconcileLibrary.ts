@@ -7,6 +7,7 @@ import {
   RECORDINGS_DIRECTORY,
   THUMBNAILS_DIRECTORY,
 } from '../storage/paths';
+import { createYielder } from '../time/createYielder';
 import type { LibraryIndex } from './libraryIndex';
 import { groupMediaPathsById } from './mediaPaths';
 import { removePhotoSound, type Recording } from './recording';
@@ -52,14 +53,15 @@ export async function reconcileLibrary(
     return { updatedRecordings, damagedRecordings, removedRecordingIds: damagedRecordings.map(({ id }) => id) };
   });
 
-  await clock.yieldToEventLoop();
+  const yielder = createYielder(clock);
+  await yielder.yieldToEventLoop();
   const orphanPathsById = groupMediaPathsById(mediaPaths.filter(isOrphan));
   const tombstoneIds = new Set((await tombstoneTable.loadRows(dependencies)).rows.map(({ id }) => id));
   const addedRecordings: Recording[] = [];
   const deletedPaths: string[] = [];
   for (const [id, paths] of orphanPathsById) {
     if (tombstoneIds.has(id)) deletedPaths.push(...paths);
-    else addedRecordings.push(await restoreRecording(dependencies, paths));
+    else addedRecordings.push(await restoreRecording(dependencies, paths, yielder));
   }
   await library.commitChange(() => ({ addedRecordings }));
 

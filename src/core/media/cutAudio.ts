@@ -1,8 +1,12 @@
-import { deleteFileOnFailure } from './deleteFileOnFailure';
-import { readAudioSegment, type AudioRange } from './readAudioSegment';
-import { writeMp4, type MuxDependencies } from './writeMp4';
+import { cutAudioTrack } from './cutAudioTrack';
+import type { MediaDependencies } from './mediaDependencies';
+import { readTrack } from './mp4/readTrack';
+import { writeMp4 } from './mp4/writeMp4';
 
-export interface CutAudioRequest extends AudioRange {
+export interface CutAudioRequest {
+  audioPath: string;
+  startSec: number;
+  endSec: number;
   outputPath: string;
 }
 
@@ -13,7 +17,7 @@ export interface CutAudioRequest extends AudioRange {
  * No failure leaves a partial output.
  */
 export async function cutAudio(
-  dependencies: MuxDependencies,
+  dependencies: MediaDependencies,
   { audioPath, startSec, endSec, outputPath }: CutAudioRequest,
 ): Promise<void> {
   if (!(startSec < endSec)) {
@@ -23,8 +27,6 @@ export async function cutAudio(
     throw new RangeError(`outputPath must differ from audioPath, received ${outputPath}`);
   }
 
-  const range = { audioPath, startSec: Math.max(startSec, 0), endSec };
-  await deleteFileOnFailure(dependencies.files, outputPath, () =>
-    readAudioSegment(dependencies.files, range, (segment) => writeMp4(dependencies, [segment], outputPath)),
-  );
+  const audio = await readTrack(dependencies, audioPath, 'audio');
+  await writeMp4(dependencies, [cutAudioTrack(audio, Math.max(startSec, 0), endSec)], outputPath);
 }

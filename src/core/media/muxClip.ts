@@ -1,9 +1,9 @@
-import { createVideoSegment } from './createVideoSegment';
-import { deleteFileOnFailure } from './deleteFileOnFailure';
-import { readAudioSegment } from './readAudioSegment';
-import { readMediaFile } from './readMediaFile';
-import { UnreadableMediaError } from './UnreadableMediaError';
-import { writeMp4, type MuxDependencies } from './writeMp4';
+import { cutAudioTrack } from './cutAudioTrack';
+import { cutVideoTrack } from './cutVideoTrack';
+import type { MediaDependencies } from './mediaDependencies';
+import { readTrack } from './mp4/readTrack';
+import { getEndSec } from './mp4/track';
+import { writeMp4 } from './mp4/writeMp4';
 
 /** Times are on the audio file's timeline. */
 export interface MuxRequest {
@@ -16,49 +16,30 @@ export interface MuxRequest {
   outputPath: string;
 }
 
-export interface MuxResult {
-  clipStartSec: number;
-  clipEndSec: number;
-}
-
 /**
  * Copies the packets of a video and an audio file into one MP4 that ends where the video ends, and resolves with the
- * clip's actual range. A clip that starts before the video holds its first frame, and starts no earlier than the
+ * clip's actual start. A clip that starts before the video holds its first frame, and starts no earlier than the
  * audio. A clip that starts inside the video starts at the key frame at or before `clipStartSec`.
  *
  * Rejects with `UnreadableMediaError` if the video is not playable or the audio has no packet inside the clip. An I/O
  * error passes through unchanged. No failure leaves a partial output.
  */
-export async function muxClip(dependencies: MuxDependencies, request: MuxRequest): Promise<MuxResult> {
+export async function muxClip(dependencies: MediaDependencies, request: MuxRequest): Promise<{ clipStartSec: number }> {
   validateRequest(request);
-  return deleteFileOnFailure(dependencies.files, request.outputPath, () => writeClip(dependencies, request));
-}
-
-function writeClip(dependencies: MuxDependencies, request: MuxRequest): Promise<MuxResult> {
   const { videoPath, audioPath, videoStartSec, outputPath } = request;
 
-  return readMediaFile(dependencies.files, videoPath, async ({ video }) => {
-    if (!video) throw new UnreadableMediaError(videoPath, 'the file has no playable video track');
-    await dependencies.clock.yieldToEventLoop();
+  const video = await readTrack(dependencies, videoPath, 'video');
+  const earliestStartSec = audioPath === null ? videoStartSec : Math.min(videoStartSec, 0);
+  const videoCut = cutVideoTrack(video, Math.max(request.clipStartSec, earliestStartSec) - videoStartSec);
+  const clipStartSec = videoStartSec + videoCut.startSec;
 
-    const earliestStartSec = audioPath === null ? videoStartSec : Math.min(videoStartSec, 0);
-    const clampedStartSec = Math.max(request.clipStartSec, earliestStartSec);
-    const keyPacket = (await video.packetSink.getKeyPacket(clampedStartSec - videoStartSec)) ?? video.firstKeyPacket;
-    const keyFrameSec = videoStartSec + keyPacket.timestamp;
-    const clipStartSec = Math.min(clampedStartSec, keyFrameSec);
-    const clipEndSec = videoStartSec + video.endSec;
-    const videoSegment = createVideoSegment(videoPath, video, keyPacket, keyFrameSec - clipStartSec);
-
-    if (audioPath === null) {
-      await writeMp4(dependencies, [videoSegment], outputPath);
-    } else {
-      const audioRange = { audioPath, startSec: clipStartSec, endSec: clipEndSec };
-      await readAudioSegment(dependencies.files, audioRange, (audioSegment) =>
-        writeMp4(dependencies, [videoSegment, audioSegment], outputPath),
-      );
-    }
-    return { clipStartSec, clipEndSec };
-  });
+  const tracks = [videoCut.track];
+  if (audioPath !== null) {
+    const audio = await readTrack(dependencies, audioPath, 'audio');
+    tracks.push(cutAudioTrack(audio, clipStartSec, videoStartSec + getEndSec(video)));
+  }
+  await writeMp4(dependencies, tracks, outputPath);
+  return { clipStartSec };
 }
 
 function validateRequest({ videoPath, audioPath, videoStartSec, clipStartSec, outputPath }: MuxRequest): void {

@@ -1,3 +1,4 @@
+import { WaveFile } from 'wavefile';
 import { createSyntheticVideo } from '../../../test/fakes/syntheticMedia';
 import { createMuxDependencies, readMediaFixture } from '../../../test/fixtures/media/mediaFixtures';
 import { probeMedia } from './probeMedia';
@@ -6,7 +7,7 @@ import { UnreadableMediaError } from './UnreadableMediaError';
 const LANDSCAPE_VIDEO = readMediaFixture('landscape.mp4');
 
 function probeBytes(bytes: Uint8Array) {
-  return probeMedia(createMuxDependencies({ file: bytes }).files, 'file');
+  return probeMedia(createMuxDependencies({ file: bytes }), 'file');
 }
 
 test.each([
@@ -44,15 +45,44 @@ test('reports a finished recording with no frame as unreadable', async () => {
   await expect(probeBytes(bytes)).rejects.toThrow(UnreadableMediaError);
 });
 
+describe('a WAV file', () => {
+  /** 1 s of sound. */
+  function createWav(channelCount = 1, sampleRateHz = 16_000) {
+    const wav = new WaveFile();
+    wav.fromScratch(channelCount, sampleRateHz, '16', new Int16Array(channelCount * sampleRateHz));
+    return wav.toBuffer();
+  }
+
+  const ODD_SIZED_CHUNK = Buffer.from('note\x03\0\0\0abc\0', 'latin1');
+
+  test.each([
+    ['that the app wrote', createWav(), 1],
+    ['in stereo at 44.1 kHz', createWav(2, 44_100), 1],
+    [
+      'with a tag before its data',
+      Buffer.concat([createWav().slice(0, 36), ODD_SIZED_CHUNK, createWav().slice(36)]),
+      1,
+    ],
+    ['with more data than its header states', Buffer.concat([createWav(), new Uint8Array(3200)]), 1],
+    ['that is truncated', createWav().slice(0, -16_000), 0.5],
+  ])('%s has its duration', async (_description, bytes, durationSec) => {
+    expect(await probeBytes(bytes)).toEqual({ durationSec, sizeBytes: bytes.length, hasAudio: true, video: null });
+  });
+
+  test.each([30, 44])('of only %d bytes is unreadable', async (sizeBytes) => {
+    await expect(probeBytes(createWav().slice(0, sizeBytes))).rejects.toThrow(UnreadableMediaError);
+  });
+});
+
 test('does not report a missing file as unreadable', async () => {
-  await expect(probeMedia(createMuxDependencies({}).files, 'file')).rejects.not.toBeInstanceOf(UnreadableMediaError);
+  await expect(probeMedia(createMuxDependencies({}), 'file')).rejects.not.toBeInstanceOf(UnreadableMediaError);
 });
 
 test('does not report a short read as unreadable', async () => {
   const reader = { sizeBytes: 1000, readBytes: async () => new Uint8Array(10), close: async () => {} };
-  const files = { ...createMuxDependencies({}).files, openReader: async () => reader };
+  const { files, yielder } = createMuxDependencies({});
 
-  await expect(probeMedia(files, 'file')).rejects.toThrow(
+  await expect(probeMedia({ files: { ...files, openReader: async () => reader }, yielder }, 'file')).rejects.toThrow(
     new Error('Read of range [0, 1000) of file returned only 10 bytes'),
   );
 });

@@ -1,5 +1,4 @@
 import type { FileReader, FileTree } from '../../ports/files';
-import { deleteFileOnFailure } from '../media/deleteFileOnFailure';
 
 /** Keeps the file open while `readContent` runs. */
 export async function readFile<Result>(
@@ -15,6 +14,20 @@ export async function readFile<Result>(
   }
 }
 
+/** Reads [`startOffset`, `endOffset`) of the file at `path`, and rejects if the result is shorter. */
+export async function readRange(
+  reader: FileReader,
+  path: string,
+  startOffset: number,
+  endOffset: number,
+): Promise<Uint8Array> {
+  const bytes = await reader.readBytes(startOffset, endOffset);
+  if (bytes.length < endOffset - startOffset) {
+    throw new Error(`Read of range [${startOffset}, ${endOffset}) of ${path} returned only ${bytes.length} bytes`);
+  }
+  return bytes;
+}
+
 export function readSizeBytes(files: FileTree, path: string): Promise<number> {
   return readFile(files, path, async (reader) => reader.sizeBytes);
 }
@@ -28,12 +41,12 @@ export async function assertSizeBytes(files: FileTree, path: string, expectedSiz
 }
 
 /** Replaces the file with the bytes that `writeContent` appends. A failure deletes the partial file. */
-export function writeFile(
+export async function writeFile(
   files: FileTree,
   path: string,
   writeContent: (appendBytes: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
 ): Promise<void> {
-  return deleteFileOnFailure(files, path, async () => {
+  try {
     const writer = await files.openWriter(path);
     let sizeBytes = 0;
     try {
@@ -44,7 +57,10 @@ export function writeFile(
     } finally {
       await writer.close();
     }
-  });
+  } catch (error) {
+    await files.deleteFile(path);
+    throw error;
+  }
 }
 
 export function writeTextFile(files: FileTree, path: string, text: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Clock } from '../../ports/clock';
 
-/** Two frames, because on iOS a yield can cost one. */
-const YIELD_INTERVAL_MS = 32;
+/** On iOS a yield lasts until the next frame. Work of a frame and a half then takes two frames. */
+const YIELD_INTERVAL_MS = 25;
 
 export type YieldClock = Pick<Clock, 'getMonotonicMs' | 'yieldToEventLoop'>;
 

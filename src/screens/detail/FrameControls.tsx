@@ -21,7 +21,7 @@ export function FrameControls({ videoPath, player }: { videoPath: string; player
   const { adapters, permissionService } = useServices();
   const feedback = useFeedback();
   const showAccessDialog = usePhotosAccessDialog();
-  const frameIndex = useMemo(() => createFrameIndex(adapters.files, videoPath), [adapters, videoPath]);
+  const frameIndex = useMemo(() => createFrameIndex(adapters, videoPath), [adapters, videoPath]);
 
   async function seekToFrame(frameOffset: -1 | 0 | 1): Promise<number> {
     const startSec = player.store.getState().timeSec;

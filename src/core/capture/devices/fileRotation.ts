@@ -10,7 +10,7 @@ import type { AudioReading, TriggerStream } from '../triggerStream';
 
 /**
  * From this duration on, the file is replaced after `QUIET_BEFORE_ROTATION_MS` without a loud buffer. A save parses the
- * file's index in one synchronous step of mediabunny, which takes about 2 ms per minute of AAC on Hermes.
+ * file's whole index.
  */
 const ROTATION_DURATION_MS = 5 * MINUTE_MS;
 const QUIET_BEFORE_ROTATION_MS = 10_000;

@@ -1,9 +1,9 @@
-import type { Adapters } from '../../../ports/adapters';
 import type { FileStore } from '../../../ports/files';
 import { probeMedia, type DisplaySize, type MediaInfo } from '../../media/probeMedia';
 import { readImageSize } from '../../media/readImageSize';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
 import { listFilePaths, PENDING_DIRECTORY } from '../../storage/paths';
+import type { Yielder } from '../../time/createYielder';
 import { findCameraInputPath, getJournalPath, type PendingCapture } from './pendingCapture';
 import { getStartLatencySec, getTriggerPositionSec } from './timing';
 
@@ -22,21 +22,30 @@ export interface CaptureInputs {
   journal: TimedFile | null;
 }
 
+export interface SaveDependencies {
+  files: FileStore;
+  yielder: Yielder;
+}
+
 export function getEndOffsetSec(file: TimedFile): number {
   return file.startOffsetSec + file.durationSec;
 }
 
-async function probeIfPlayable(files: FileStore, path: string): Promise<MediaInfo | null> {
+async function probeIfPlayable(dependencies: SaveDependencies, path: string): Promise<MediaInfo | null> {
   try {
-    return await probeMedia(files, path);
+    return await probeMedia(dependencies, path);
   } catch (error) {
     if (error instanceof UnreadableMediaError) return null;
     throw error;
   }
 }
 
-async function readVideo(files: FileStore, capture: PendingCapture, path: string): Promise<CaptureInputs['video']> {
-  const mediaInfo = await probeIfPlayable(files, path);
+async function readVideo(
+  dependencies: SaveDependencies,
+  capture: PendingCapture,
+  path: string,
+): Promise<CaptureInputs['video']> {
+  const mediaInfo = await probeIfPlayable(dependencies, path);
   if (!mediaInfo?.video) return null;
   const startLatencySec = capture.video ? getStartLatencySec(capture.video, mediaInfo.durationSec) : 0;
   const startOffsetSec = (capture.video?.startCallOffsetSec ?? 0) + startLatencySec;
@@ -52,30 +61,28 @@ async function readPhoto(files: FileStore, path: string): Promise<CaptureInputs[
 
 /** Probes the files of `capture` in `PENDING_DIRECTORY`. Rejects on an I/O error. */
 export async function findCaptureInputs(
-  { files, clock }: Pick<Adapters, 'files' | 'clock'>,
+  dependencies: SaveDependencies,
   capture: PendingCapture,
 ): Promise<CaptureInputs> {
+  const { files } = dependencies;
   const { id, draft, audio } = capture;
   const paths = await listFilePaths(files, PENDING_DIRECTORY);
   const inputs: CaptureInputs = { video: null, photo: null, recorderFile: null, journal: null };
 
-  // mediabunny parses an index in one synchronous step, so each file gets its own turn of the event loop.
-  await clock.yieldToEventLoop();
   const cameraPath = findCameraInputPath(paths, id);
-  if (cameraPath !== undefined && draft.kind === 'video') inputs.video = await readVideo(files, capture, cameraPath);
+  if (cameraPath !== undefined && draft.kind === 'video')
+    inputs.video = await readVideo(dependencies, capture, cameraPath);
   if (cameraPath !== undefined && draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
-  await clock.yieldToEventLoop();
   if (audio && paths.includes(audio.path)) {
-    const mediaInfo = await probeIfPlayable(files, audio.path);
+    const mediaInfo = await probeIfPlayable(dependencies, audio.path);
     inputs.recorderFile = mediaInfo && {
       ...mediaInfo,
       path: audio.path,
       startOffsetSec: -getTriggerPositionSec(audio, mediaInfo.durationSec),
     };
   }
-  await clock.yieldToEventLoop();
   if (paths.includes(getJournalPath(id))) {
-    const mediaInfo = await probeIfPlayable(files, getJournalPath(id));
+    const mediaInfo = await probeIfPlayable(dependencies, getJournalPath(id));
     inputs.journal = mediaInfo && { ...mediaInfo, path: getJournalPath(id), startOffsetSec: -draft.preRollSec };
   }
   return inputs;

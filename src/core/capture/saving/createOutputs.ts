@@ -1,19 +1,15 @@
-import type { Adapters } from '../../../ports/adapters';
 import { cutAudio } from '../../media/cutAudio';
 import { muxClip } from '../../media/muxClip';
 import { probeMedia } from '../../media/probeMedia';
-import { readMediaHeader } from '../../media/readMediaFile';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
 import { SECOND_MS } from '../../time/units';
-import { getEndOffsetSec, type CaptureInputs, type TimedFile } from './captureInputs';
+import { getEndOffsetSec, type CaptureInputs, type SaveDependencies, type TimedFile } from './captureInputs';
 import { getOutputPath, type PendingCapture } from './pendingCapture';
 
 /** A mux that crashes the app must not do so at every launch. The second attempt allows for a user who closed it. */
 const MAX_MUX_RECOVERY_COUNT = 2;
 /** A soundtrack may lack this much of the journal at either end and still replace it. */
 const MAX_SOUND_LOSS_SEC = 0.5;
-
-type Dependencies = Pick<Adapters, 'files' | 'clock'>;
 
 /** The files in `PENDING_DIRECTORY` that become recordings. Each is an unchanged input or a new file. */
 export interface CaptureOutputs {
@@ -29,13 +25,13 @@ function roundToMs(timeSec: number): number {
 
 /** Omits a `soundtrack` that is unreadable, and resolves with the unchanged `video` if that cannot be muxed. */
 async function muxVideo(
-  { files, clock }: Dependencies,
+  dependencies: SaveDependencies,
   capture: PendingCapture,
   video: TimedFile,
   soundtrack: TimedFile | null,
 ): Promise<TimedFile> {
   const { id, draft } = capture;
-  const freeSpaceBytes = await files.getFreeSpaceBytes();
+  const freeSpaceBytes = await dependencies.files.getFreeSpaceBytes();
   // Filling the disk would fail the journal of the running capture too.
   if (freeSpaceBytes < video.sizeBytes) {
     throw new Error(`Muxing ${video.path} needs ${video.sizeBytes} bytes, and freeSpaceBytes is ${freeSpaceBytes}`);
@@ -44,28 +40,24 @@ async function muxVideo(
   const clipOffsetSec = draft.trigger === 'sound' ? -draft.preRollSec : Math.max(0, video.startOffsetSec);
   const path = getOutputPath(id, 'mp4');
   try {
-    const { clipStartSec, clipEndSec } = await muxClip(
-      { files, clock },
-      {
-        videoPath: video.path,
-        audioPath: soundtrack?.path ?? null,
-        videoStartSec: triggerSec + video.startOffsetSec,
-        clipStartSec: triggerSec + clipOffsetSec,
-        outputPath: path,
-      },
-    );
-    await clock.yieldToEventLoop();
-    const timing = { startOffsetSec: clipStartSec - triggerSec, durationSec: roundToMs(clipEndSec - clipStartSec) };
-    return { ...video, ...(await readMediaHeader(files, path)), ...timing, path };
+    const { clipStartSec } = await muxClip(dependencies, {
+      videoPath: video.path,
+      audioPath: soundtrack?.path ?? null,
+      videoStartSec: triggerSec + video.startOffsetSec,
+      clipStartSec: triggerSec + clipOffsetSec,
+      outputPath: path,
+    });
+    const clip = await probeMedia(dependencies, path);
+    return { ...clip, path, startOffsetSec: clipStartSec - triggerSec, durationSec: roundToMs(clip.durationSec) };
   } catch (error) {
     if (!(error instanceof UnreadableMediaError)) throw error;
-    return error.path === soundtrack?.path ? muxVideo({ files, clock }, capture, video, null) : video;
+    return error.path === soundtrack?.path ? muxVideo(dependencies, capture, video, null) : video;
   }
 }
 
 /** The sound of a capture without a journal. The recorder's file starts minutes before the pre-roll. */
 async function cutRecorderFile(
-  { files, clock }: Dependencies,
+  dependencies: SaveDependencies,
   { id, draft }: PendingCapture,
   file: TimedFile,
 ): Promise<TimedFile | null> {
@@ -73,8 +65,8 @@ async function cutRecorderFile(
   const startSec = startOffsetSec - file.startOffsetSec;
   const path = getOutputPath(id, 'm4a');
   try {
-    await cutAudio({ files, clock }, { audioPath: file.path, startSec, endSec: Infinity, outputPath: path });
-    return { ...(await probeMedia(files, path)), path, startOffsetSec };
+    await cutAudio(dependencies, { audioPath: file.path, startSec, endSec: Infinity, outputPath: path });
+    return { ...(await probeMedia(dependencies, path)), path, startOffsetSec };
   } catch (error) {
     if (error instanceof UnreadableMediaError) return null;
     throw error;
@@ -91,16 +83,16 @@ function isSoundtrackComplete(video: TimedFile | null, { recorderFile, journal }
 
 /** Changes no input. Rejects on an I/O error. */
 export async function createOutputs(
-  { files, clock }: Dependencies,
+  dependencies: SaveDependencies,
   capture: PendingCapture,
   inputs: CaptureInputs,
 ): Promise<CaptureOutputs> {
   const { photo, recorderFile, journal } = inputs;
   const video =
     inputs.video && capture.recoveryCount < MAX_MUX_RECOVERY_COUNT
-      ? await muxVideo({ files, clock }, capture, inputs.video, recorderFile)
+      ? await muxVideo(dependencies, capture, inputs.video, recorderFile)
       : inputs.video;
   if (isSoundtrackComplete(video, inputs)) return { video, photo, sound: null };
-  const sound = journal ?? (recorderFile && (await cutRecorderFile({ files, clock }, capture, recorderFile)));
+  const sound = journal ?? (recorderFile && (await cutRecorderFile(dependencies, capture, recorderFile)));
   return { video, photo, sound };
 }

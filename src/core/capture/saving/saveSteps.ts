@@ -10,6 +10,7 @@ import {
   PENDING_DIRECTORY,
   RECORDINGS_DIRECTORY,
 } from '../../storage/paths';
+import { createYielder } from '../../time/createYielder';
 import type { CameraFiles } from './cameraFiles';
 import { findCaptureInputs } from './captureInputs';
 import { createOutputs } from './createOutputs';
@@ -57,9 +58,10 @@ export function createSaveSteps({
   let startLatencySec = DEFAULT_START_LATENCY_SEC;
 
   async function createRecordings(capture: PendingCapture): Promise<Recording[]> {
-    const inputs = await findCaptureInputs({ files, clock }, capture);
+    const yielder = createYielder(clock);
+    const inputs = await findCaptureInputs({ files, yielder }, capture);
     if (capture.video && inputs.video) startLatencySec = inputs.video.startLatencySec;
-    const rows = createRows(capture, await createOutputs({ files, clock }, capture, inputs));
+    const rows = createRows(capture, await createOutputs({ files, yielder }, capture, inputs));
     for (const { row, sourcePaths } of rows) {
       for (const path of sourcePaths) await files.moveFile(path, getDestinationPath(row.id, path));
     }

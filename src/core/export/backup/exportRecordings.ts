@@ -36,7 +36,7 @@ export async function exportRecordings(
     const libraryReplica = await findReplica(libraryFiles, path);
     const exportedReplica = await findReplica(destination, path);
     if (!libraryReplica) throw new FileProblemError('fileMissing', path);
-    if (exportedReplica && !(await needsRepair(exportedReplica, libraryReplica, entry))) {
+    if (exportedReplica && !(await needsRepair(exportedReplica, libraryReplica, entry, transfer.yielder))) {
       const isLibraryFileDamaged = libraryReplica.sha256 !== exportedReplica.sha256;
       return { replica: exportedReplica, isCopied: false, isLibraryFileDamaged };
     }
@@ -51,7 +51,7 @@ export async function exportRecordings(
     for (const path of getMediaPaths(recording)) {
       const { replica, isCopied, isLibraryFileDamaged } = await exportFile(entry, path);
       if (isLibraryFileDamaged) transfer.omissions.push({ reason: 'libraryFileDamaged', subject: path, recording });
-      if (isCopied && !(await isPlayable(replica))) {
+      if (isCopied && !(await isPlayable(replica, transfer.yielder))) {
         transfer.omissions.push({ reason: 'libraryFileUnplayable', subject: path, recording });
       }
       replicas.push(replica);

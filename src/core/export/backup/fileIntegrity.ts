@@ -3,6 +3,7 @@ import { getKindFromPath } from '../../library/recording';
 import { probeMedia } from '../../media/probeMedia';
 import { UnreadableMediaError } from '../../media/UnreadableMediaError';
 import { readFile, readSizeBytes } from '../../storage/fileAccess';
+import type { Yielder } from '../../time/createYielder';
 import type { MediaFiles } from './exportDirectory';
 import type { RecordingEntry } from './manifest';
 import { FileProblemError } from './outcome';
@@ -36,13 +37,13 @@ export async function findReplica({ files, storedPaths }: MediaFiles, path: stri
   return storedPath === undefined ? null : guardRead(path, measureReplica(files, storedPath, path));
 }
 
-async function canParseFile({ files, path, storedPath }: FileReplica): Promise<boolean> {
+async function canParseFile({ files, path, storedPath }: FileReplica, yielder: Yielder): Promise<boolean> {
   if (getKindFromPath(path) === 'photo') {
     const header = await readFile(files, storedPath, (reader) => reader.readBytes(0, JPEG_SIGNATURE.length));
     return JPEG_SIGNATURE.every((byte, index) => header[index] === byte);
   }
   try {
-    await probeMedia(files, storedPath);
+    await probeMedia({ files, yielder }, storedPath);
     return true;
   } catch (error) {
     if (error instanceof UnreadableMediaError) return false;
@@ -50,8 +51,8 @@ async function canParseFile({ files, path, storedPath }: FileReplica): Promise<b
   }
 }
 
-export function isPlayable(replica: FileReplica): Promise<boolean> {
-  return guardRead(replica.path, canParseFile(replica));
+export function isPlayable(replica: FileReplica, yielder: Yielder): Promise<boolean> {
+  return guardRead(replica.path, canParseFile(replica, yielder));
 }
 
 function matchesManifest({ path, sizeBytes, sha256 }: FileReplica, entry: RecordingEntry): boolean {
@@ -67,10 +68,11 @@ export async function needsRepair(
   destination: FileReplica,
   source: FileReplica,
   entry: RecordingEntry,
+  yielder: Yielder,
 ): Promise<boolean> {
   if (destination.sha256 === source.sha256) return false;
   const criteria: ((replica: FileReplica) => Promise<boolean> | boolean | number)[] = [
-    isPlayable,
+    (replica) => isPlayable(replica, yielder),
     ({ sizeBytes }) => sizeBytes === entry.recording.sizeBytes,
     (replica) => matchesManifest(replica, entry),
     ({ sizeBytes }) => sizeBytes,
@@ -83,11 +85,11 @@ export async function needsRepair(
 }
 
 /** Rejects with a `FileProblemError` unless `replica` is the file that `entry` describes. */
-export async function assertIntact(replica: FileReplica, entry: RecordingEntry): Promise<void> {
+export async function assertIntact(replica: FileReplica, entry: RecordingEntry, yielder: Yielder): Promise<void> {
   const { path, sizeBytes, sha256 } = replica;
   const expectedSizeBytes = entry.sizeBytesByPath[path] ?? sizeBytes;
   const expectedSha256 = entry.sha256ByPath[path];
   if (sizeBytes < expectedSizeBytes) throw new FileProblemError('fileTruncated', path);
-  const isContentValid = expectedSha256 === undefined ? await isPlayable(replica) : sha256 === expectedSha256;
+  const isContentValid = expectedSha256 === undefined ? await isPlayable(replica, yielder) : sha256 === expectedSha256;
   if (sizeBytes > expectedSizeBytes || !isContentValid) throw new FileProblemError('fileChanged', path);
 }

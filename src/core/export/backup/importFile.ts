@@ -26,7 +26,7 @@ async function stageFile(
     try {
       await copyFile(source, path, files, STAGING_PATH, transfer);
       const replica = await measureReplica(files, STAGING_PATH, path);
-      await assertIntact(replica, entry);
+      await assertIntact(replica, entry, transfer.yielder);
       return replica;
     } catch (error) {
       if (!(error instanceof FileProblemError)) throw error;
@@ -54,7 +54,7 @@ export async function importFile(
   try {
     const stagedReplica = await stageFile(sources, files, entry, path, transfer);
     if (libraryReplica) {
-      if (!(await needsRepair(libraryReplica, stagedReplica, entry))) return false;
+      if (!(await needsRepair(libraryReplica, stagedReplica, entry, transfer.yielder))) return false;
       // After a process kill before the move, `reconcileLibrary` keeps the row for the next import.
       await files.deleteFile(path);
     }

@@ -72,7 +72,7 @@ export async function importRecordings(
     if (isCopied && library.getRecording(row.id)) repairedCount++;
     if (entry.isUnlisted) {
       recoveredCount++;
-      return restoreRecording(destination, getMediaPaths(row));
+      return restoreRecording(destination, getMediaPaths(row), transfer.yielder);
     }
     if (row.kind === 'audio' || row.thumbnailPath === null) return row;
 

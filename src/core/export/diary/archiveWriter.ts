@@ -74,7 +74,8 @@ export function createArchiveWriter(
     if (!clip.isSoundtrack) return clip;
     const { path, fileName } = clip.files[0]!;
     const soundtrack = getTemporaryFile(fileName);
-    await cutAudio({ files, clock }, { audioPath: path, startSec: 0, endSec: Infinity, outputPath: soundtrack.path });
+    const request = { audioPath: path, startSec: 0, endSec: Infinity, outputPath: soundtrack.path };
+    await cutAudio({ files, yielder: createYielder(clock) }, request);
     return { ...clip, files: [soundtrack] };
   }
 

@@ -1,0 +1,104 @@
+// The expected values come from mediabunny, an independent reader.
+import { createSyntheticAudio } from '../../../../test/fakes/syntheticMedia';
+import { appendToBox, removeBoxes, setWords } from '../../../../test/fixtures/media/editBoxes';
+import {
+  createMuxDependencies,
+  parseMedia,
+  readMediaFixture,
+  shiftPackets,
+} from '../../../../test/fixtures/media/mediaFixtures';
+import { encodeBox } from './box';
+import { readTrack } from './readTrack';
+import { convertTicksToSec, type TrackKind } from './track';
+import { encodeWords } from './words';
+
+const PORTRAIT_VIDEO = readMediaFixture('portrait.mov');
+const FRAGMENTED_VIDEO = readMediaFixture('twoTrackFragments.mp4');
+const AAC_AUDIO = readMediaFixture('aac.m4a');
+
+async function readTimedPayloads(bytes: Uint8Array, kind: TrackKind) {
+  const track = await readTrack(createMuxDependencies({ file: bytes }), 'file', kind);
+  return track.packets.map(({ timeTicks, fileOffset, sizeBytes }) => ({
+    timeSec: convertTicksToSec(track, timeTicks),
+    payload: Buffer.from(bytes.subarray(fileOffset, fileOffset + sizeBytes)).toString('hex'),
+  }));
+}
+
+test.each([
+  ['portrait.mov', 'video'],
+  ['portrait.mov', 'audio'],
+  ['landscape.mp4', 'video'],
+  ['fragmented.mov', 'video'],
+  ['twoTrackFragments.mp4', 'video'],
+  ['twoTrackFragments.mp4', 'audio'],
+  ['aac.m4a', 'audio'],
+  ['opus.mp4', 'audio'],
+] as const)('reads the packets of %s, %s', async (fileName, kind) => {
+  const bytes = readMediaFixture(fileName);
+
+  expect(await readTimedPayloads(bytes, kind)).toEqual(shiftPackets((await parseMedia(bytes))[`${kind}Packets`], 0));
+});
+
+test.each(['portrait.mov', 'fragmented.mov', 'twoTrackFragments.mp4'])('finds the key frames of %s', async (name) => {
+  const { packets } = await readTrack(createMuxDependencies({ file: readMediaFixture(name) }), 'file', 'video');
+
+  expect(packets.flatMap(({ isKey }, index) => (isKey ? [index] : []))).toEqual([0, 10, 20]);
+});
+
+describe("Apple's variants", () => {
+  test('a fragment without a time follows the previous packets', async () => {
+    const packets = await readTimedPayloads(removeBoxes(FRAGMENTED_VIDEO, 'tfdt'), 'video');
+
+    expect(packets).toEqual(await readTimedPayloads(FRAGMENTED_VIDEO, 'video'));
+  });
+
+  test('the data box that a process kill left unfinished is ignored', async () => {
+    const bytes = Buffer.concat([FRAGMENTED_VIDEO, Buffer.from('\0\0\0\0mdat'), Buffer.alloc(100, 1)]);
+
+    expect(await readTimedPayloads(bytes, 'video')).toHaveLength(30);
+  });
+
+  test('a list of boxes may end with 4 zero bytes', async () => {
+    const bytes = appendToBox(PORTRAIT_VIDEO, 'moov/trak', new Uint8Array(4));
+
+    expect(await readTimedPayloads(bytes, 'video')).toHaveLength(30);
+  });
+
+  test('the tag iTunSMPB gives the encoder delay of a file without an edit list', async () => {
+    const tag = encodeBox('----', [
+      encodeBox('mean', [encodeWords([0]), Buffer.from('com.apple.iTunes')]),
+      encodeBox('name', [encodeWords([0]), Buffer.from('iTunSMPB')]),
+      encodeBox('data', [encodeWords([1, 0]), Buffer.from(' 00000000 00000840 000001C0 0000000000046200')]),
+    ]);
+    const bytes = appendToBox(
+      removeBoxes(AAC_AUDIO, 'edts'),
+      'moov/udta',
+      encodeBox('meta', [encodeWords([0]), encodeBox('ilst', [tag])]),
+    );
+    bytes.write('free', bytes.indexOf('meta'));
+
+    expect((await readTimedPayloads(bytes, 'audio'))[0]!.timeSec).toBe(-0x840 / 48_000);
+  });
+});
+
+test('yields to the event loop within a long index', async () => {
+  const { files } = createMuxDependencies({ file: await createSyntheticAudio(Array(10_000).fill(20)) });
+  let yieldCount = 0;
+  const yielder = { isDue: () => true, yieldToEventLoop: async () => void yieldCount++ };
+
+  await readTrack({ files, yielder }, 'file', 'audio');
+
+  expect(yieldCount).toBeGreaterThanOrEqual(20);
+});
+
+test.each([
+  ['a timescale of 0', setWords(PORTRAIT_VIDEO, 'mdhd', 3, [0]), 'timescale of 0'],
+  ['no size table', removeBoxes(PORTRAIT_VIDEO, 'stsz'), 'stbl has no stsz'],
+  ['a box that is smaller than its header', setWords(PORTRAIT_VIDEO, 'stbl', 0, [1, 0, 0, 0]), 'less than its header'],
+  ['a fragment of 4 billion packets', setWords(FRAGMENTED_VIDEO, 'trun', 0, [0, 4e9]), 'at most 100000 packets'],
+])('names the cause for a track with %s', async (_description, bytes, expectedText) => {
+  await expect(readTimedPayloads(bytes, 'video')).rejects.toMatchObject({
+    name: 'UnreadableMediaError',
+    message: expect.stringContaining(expectedText),
+  });
+});
