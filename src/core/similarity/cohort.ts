@@ -16,7 +16,7 @@ const NEUTRAL_DISTANCE = 8.3;
 /** Added neighbors at `NEUTRAL_DISTANCE`, which weaken the effect of a small cohort. */
 const PRIOR_NEIGHBOR_COUNT = 2;
 const TOLERANCE_PER_DISTANCE = 0.4;
-const MAX_TOLERANCE = 0.7;
+export const MAX_TOLERANCE = 0.7;
 
 /**
  * Score normalization against a sample of the library. A sound that resembles much of the library must be nearer to an

@@ -53,7 +53,7 @@ export function computeDistance(first: Fingerprint, second: Fingerprint, limit =
     MODULATION_WEIGHT * Math.abs(first.modulation - second.modulation) +
     TONALITY_WEIGHT * Math.abs(first.tonality - second.tonality) +
     ENVELOPE_WEIGHT_PER_DB * computeEnvelopeDifferenceDb(first, second) +
-    PEAK_NORM_WEIGHT * Math.abs(Math.log(first.peakNormDb / second.peakNormDb)) -
+    PEAK_NORM_WEIGHT * Math.abs(first.logPeakNorm - second.logPeakNorm) -
     (first.tolerance + second.tolerance);
   if (partialDistance >= limit) return partialDistance;
   const peakWeight = PEAK_WEIGHT + PEAK_WEIGHT_PER_TONALITY * Math.min(first.tonality, second.tonality);

@@ -48,6 +48,7 @@ export interface Fingerprint extends SoundFeatures {
   text: string;
   /** The regularized Euclidean norm of `peaksDb`. */
   peakNormDb: number;
+  logPeakNorm: number;
   /** Subtracted from every distance to this fingerprint. It is 0 unless a `Cohort` has set it. */
   tolerance: number;
 }
@@ -94,7 +95,8 @@ export function decodeFingerprint(text: string | null): Fingerprint | null {
   const maskDb = readValues(ENVELOPE_BAND_COUNT, ENVELOPE_SCALE);
   const peaksDb = readValues(BAND_COUNT, PEAK_SCALE);
   const peakNormDb = Math.sqrt(PEAK_REGULARIZER + Math.hypot(...peaksDb) ** 2);
-  return { text, modulation, tonality, envelopeDb, maskDb, peaksDb, peakNormDb, tolerance: 0 };
+  const logPeakNorm = Math.log(peakNormDb);
+  return { text, modulation, tonality, envelopeDb, maskDb, peaksDb, peakNormDb, logPeakNorm, tolerance: 0 };
 }
 
 /** True if `recording` can be compared with others. */

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Yielder } from '../time/createYielder';
-import { createCohort, selectCohortMembers, type Cohort } from './cohort';
+import { createCohort, MAX_TOLERANCE, selectCohortMembers, type Cohort } from './cohort';
+import { MATCH_DISTANCE } from './distance';
 import { decodeFingerprint } from './fingerprint';
 import { getModelKey, matchTagModel, trainTagModel, type TagModel } from './tagModel';
 import { collectTrainingSets, type LabeledFingerprint, type TrainingSet } from './trainingSet';
@@ -31,13 +32,20 @@ interface TagMatch {
   distance: number;
 }
 
+/**
+ * The tolerance of `text` shifts all its distances equally and costs a comparison with the whole `cohort`. Distances
+ * therefore assume `MAX_TOLERANCE`, and the true value is computed only if it can change the result.
+ */
 function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort): TagMatch[] {
   const decodedFingerprint = tags.length > 0 ? decodeFingerprint(text) : null;
   if (!decodedFingerprint) return [];
-  const fingerprint = cohort.applyTolerance(decodedFingerprint);
+  const fingerprint = { ...decodedFingerprint, tolerance: MAX_TOLERANCE };
   return tags.flatMap((tag) => {
     const distance = matchTagModel(tag.model, fingerprint);
-    return distance === null ? [] : { tag, distance };
+    if (distance === null) return [];
+    const requiredTolerance = distance + MAX_TOLERANCE - MATCH_DISTANCE;
+    const isMatch = requiredTolerance < -MAX_TOLERANCE || requiredTolerance < cohort.applyTolerance(fingerprint).tolerance;
+    return isMatch ? { tag, distance } : [];
   });
 }
 
