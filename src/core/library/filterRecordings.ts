@@ -15,8 +15,12 @@ export interface RecordingFilter {
 
 export const EMPTY_FILTER: RecordingFilter = { searchText: '', isUnwatchedOnly: false, tagIds: [], dayRange: null };
 
+/** On Hermes, `normalize` is a slow call into the platform, which such a text does not need. */
+const ASCII_PATTERN = /^[\n -~]*$/;
+
 /** Ignores case, Latin accents, and the difference between straight and typographic quotes. */
 function normalizeForSearch(text: string): string {
+  if (ASCII_PATTERN.test(text)) return text.toUpperCase();
   return foldCase(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -107,7 +107,9 @@ export function groupRecordings(
 
 /** Each recording of `groups` once, at its first position. */
 export function listDistinctRecordings(groups: readonly RecordingGroup[]): Recording[] {
-  return [...new Set(groups.flatMap((group) => group.recordings))];
+  // On Hermes, `concat` is many times faster than `flatMap`.
+  const recordings = new Array<Recording>().concat(...groups.map((group) => group.recordings));
+  return groups.some(({ heading }) => heading.type === 'tag') ? [...new Set(recordings)] : recordings;
 }
 
 /** One item for each heading and each recording, in list order. An item without `recording` is the heading of `group`. */

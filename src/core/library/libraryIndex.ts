@@ -2,12 +2,11 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../ports/observable';
 import type { TableDependencies } from '../storage/table';
-import { compareNewestFirst, recordingTable, type Recording } from './recording';
+import { createYielder } from '../time/createYielder';
+import { recordingTable, type Recording } from './recording';
+import { insertNewestFirst, sortNewestFirst } from './sortRecordings';
 import { tagTable, type Tag } from './tag';
 import { tagTombstoneTable, tombstoneTable } from './tombstone';
-
-/** Small enough that sorting one batch does not delay the level meter. */
-const SORT_BATCH_ROW_COUNT = 2000;
 
 export interface LibraryState {
   isLoaded: boolean;
@@ -44,19 +43,6 @@ export interface LibraryIndex {
    * of every earlier call. Rejects, and changes nothing, if it throws or the write fails.
    */
   commitChange(createChange: (state: LibraryState) => LibraryChange): Promise<void>;
-}
-
-/** Merges instead of sorting again, because Hermes takes as long to sort an ordered array as a shuffled one. */
-function insertNewestFirst(recordings: readonly Recording[], addedRecordings: readonly Recording[]): Recording[] {
-  const mergedRecordings: Recording[] = [];
-  let index = 0;
-  for (const addedRecording of [...addedRecordings].sort(compareNewestFirst)) {
-    while (index < recordings.length && compareNewestFirst(recordings[index]!, addedRecording) < 0) {
-      mergedRecordings.push(recordings[index++]!);
-    }
-    mergedRecordings.push(addedRecording);
-  }
-  return mergedRecordings.concat(recordings.slice(index));
 }
 
 export function createLibraryIndex(dependencies: TableDependencies): LibraryIndex {
@@ -102,14 +88,11 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
       mutex.runExclusive(async () => {
         const tags = await tagTable.loadRows(dependencies);
         const recordings = await recordingTable.loadRows(dependencies);
+        const sortedRecordings = await sortNewestFirst(recordings.rows, createYielder(dependencies.clock));
+        await dependencies.clock.yieldToEventLoop();
         recordingsById.clear();
         tagsById.clear();
-        let sortedRecordings: readonly Recording[] = [];
-        for (let index = 0; index < recordings.rows.length; index += SORT_BATCH_ROW_COUNT) {
-          const addedRecordings = recordings.rows.slice(index, index + SORT_BATCH_ROW_COUNT);
-          sortedRecordings = applyRecordingChange(sortedRecordings, { addedRecordings });
-          await dependencies.clock.yieldToEventLoop();
-        }
+        for (const recording of sortedRecordings) recordingsById.set(recording.id, recording);
         store.setState({
           isLoaded: true,
           recordings: sortedRecordings,

@@ -27,8 +27,9 @@ export interface SharingService {
  * names unique without reference to other recordings, so a diary and a later share always agree.
  */
 export function getSharedFiles(recording: Recording): SharedFile[] {
-  const wallClockText = new Date(getWallClockMs(getRecordingTime(recording))).toISOString();
-  const baseName = wallClockText.slice(0, -1).replace(/[T.]/g, '_').replace(/:/g, '-');
+  const text = new Date(getWallClockMs(getRecordingTime(recording))).toISOString();
+  const timeText = `${text.slice(11, 13)}-${text.slice(14, 16)}-${text.slice(17, 19)}`;
+  const baseName = `${text.slice(0, 10)}_${timeText}_${text.slice(20, 23)}`;
   return getMediaPaths(recording).map((path) => ({ path, fileName: `${baseName}.${getExtension(path)}` }));
 }
 

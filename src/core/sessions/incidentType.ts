@@ -1,16 +1,18 @@
+import { groupBy } from '../groupBy';
 import type { Recording } from '../library/recording';
 import type { Tag } from '../library/tag';
 import { maxBy } from '../maxBy';
 import type { Incident } from './incident';
 
+function findTag(tags: readonly Tag[], tagId: string | null): Tag | undefined {
+  return tagId === null ? undefined : tags.find(({ id }) => id === tagId);
+}
+
 /** Of equally frequent tags, the one that `recordings` name first. */
-function findMostFrequentTagId(recordings: readonly Recording[], tags: readonly Tag[]): string | undefined {
-  const countsByTagId = new Map<string, number>();
-  for (const { tagIds } of recordings) {
-    for (const tagId of tagIds) countsByTagId.set(tagId, (countsByTagId.get(tagId) ?? 0) + 1);
-  }
-  const knownTagIds = [...countsByTagId.keys()].filter((tagId) => tags.some(({ id }) => id === tagId));
-  return maxBy(knownTagIds, (tagId) => countsByTagId.get(tagId)!);
+function findMostFrequentTag(recordings: readonly Recording[], tags: readonly Tag[]): Tag | undefined {
+  const usedTags = recordings.flatMap(({ tagIds }) => tagIds).flatMap((tagId) => findTag(tags, tagId) ?? []);
+  if (usedTags.every((tag) => tag === usedTags[0])) return usedTags[0];
+  return maxBy([...groupBy(usedTags, (tag) => tag).values()], ({ length }) => length)![0];
 }
 
 /**
@@ -22,11 +24,10 @@ export function findIncidentType(
   recordings: readonly Recording[],
   tags: readonly Tag[],
 ): Tag | null {
-  const findTag = (tagId: string | null | undefined): Tag | undefined => tags.find(({ id }) => id === tagId);
   return (
-    findTag(incident.chosenTagId) ??
-    findTag(incident.inheritedTagId) ??
-    findTag(findMostFrequentTagId(recordings, tags)) ??
+    findTag(tags, incident.chosenTagId) ??
+    findTag(tags, incident.inheritedTagId) ??
+    findMostFrequentTag(recordings, tags) ??
     null
   );
 }

@@ -1,4 +1,5 @@
 import { isNightSession } from '../format/sessionText';
+import { groupBy } from '../groupBy';
 import type { Tag } from '../library/tag';
 import { sumBy } from '../sumBy';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
@@ -38,10 +39,14 @@ export interface NoiseTotals {
 
 export function getNoiseTotals(reports: readonly SessionReport[]): NoiseTotals {
   const incidents = removeSharedNoise(reports).flatMap((report) => report.incidents);
-  const typeTotals = [...new Set(incidents.map(({ type }) => type))].map((type) => {
-    const typeIncidents = incidents.filter((incident) => incident.type === type);
-    return { type, noiseMs: sumBy(typeIncidents, ({ noiseMs }) => noiseMs), incidentCount: typeIncidents.length };
-  });
+  const typeTotals = Array.from(
+    groupBy(incidents, ({ type }) => type),
+    ([type, typeIncidents]) => ({
+      type,
+      noiseMs: sumBy(typeIncidents, ({ noiseMs }) => noiseMs),
+      incidentCount: typeIncidents.length,
+    }),
+  );
   return {
     noiseMs: sumBy(incidents, ({ noiseMs }) => noiseMs),
     addedNoiseMs: sumBy(incidents, (incident) => (isMeasured(incident) ? 0 : incident.noiseMs)),

@@ -50,22 +50,29 @@ function getCountedPeriods(incident: Incident, sessions: readonly Session[]): re
   return subtractPeriods(incident, otherPeriods);
 }
 
+/** Maps the `sourceRecordingId` of each incident of `sessions` to its session's id. */
+export function mapSourceRecordingIds(sessions: readonly Session[]): Map<string, string> {
+  const sessionIdsBySourceId = new Map<string, string>();
+  for (const { id, incidents } of sessions) {
+    for (const { sourceRecordingId } of incidents) {
+      if (sourceRecordingId !== null) sessionIdsBySourceId.set(sourceRecordingId, id);
+    }
+  }
+  return sessionIdsBySourceId;
+}
+
 /** For each of `sessions`, oldest first: the recordings made in it, and those from which its incidents were added. */
 function groupRecordingsBySession(
   sessions: readonly Session[],
   recordings: readonly Recording[],
 ): Map<string | null, Recording[]> {
-  const recordingsBySessionId = new Map<string | null, Recording[]>();
-  const sessionIdsBySourceId = new Map<string, string>();
-  for (const { id, incidents } of sessions) {
-    recordingsBySessionId.set(id, []);
-    for (const { sourceRecordingId } of incidents) {
-      if (sourceRecordingId !== null) sessionIdsBySourceId.set(sourceRecordingId, id);
-    }
-  }
+  const recordingsBySessionId = new Map<string | null, Recording[]>(sessions.map(({ id }) => [id, []]));
+  const sessionIdsBySourceId = mapSourceRecordingIds(sessions);
+  const hasSourceRecordings = sessionIdsBySourceId.size > 0;
   for (let index = recordings.length - 1; index >= 0; index--) {
     const recording = recordings[index]!;
-    recordingsBySessionId.get(sessionIdsBySourceId.get(recording.id) ?? recording.sessionId)?.push(recording);
+    const sourceSessionId = hasSourceRecordings ? sessionIdsBySourceId.get(recording.id) : undefined;
+    recordingsBySessionId.get(sourceSessionId ?? recording.sessionId)?.push(recording);
   }
   return recordingsBySessionId;
 }

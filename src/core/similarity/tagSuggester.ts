@@ -44,7 +44,8 @@ function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort):
     const distance = matchTagModel(tag.model, fingerprint);
     if (distance === null) return [];
     const requiredTolerance = distance + MAX_TOLERANCE - MATCH_DISTANCE;
-    const isMatch = requiredTolerance < -MAX_TOLERANCE || requiredTolerance < cohort.applyTolerance(fingerprint).tolerance;
+    const isMatch =
+      requiredTolerance < -MAX_TOLERANCE || requiredTolerance < cohort.applyTolerance(fingerprint).tolerance;
     return isMatch ? { tag, distance } : [];
   });
 }

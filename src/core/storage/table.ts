@@ -56,11 +56,12 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     createDeletes: (id) => [prefix + id, DAMAGED_KEY_PREFIX + prefix + id].map((key) => ({ key, value: null })),
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
+      const yielder = createYielder(clock);
       // On Hermes, a compiled schema validates several times faster.
       const compiledSchema = z.compile(schema);
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
-      await visitEntries(keyValueStore, prefix, createYielder(clock), (entry) => {
+      await visitEntries(keyValueStore, prefix, yielder, (entry) => {
         try {
           rows.push(compiledSchema.parse(JSON.parse(entry.value)));
         } catch (error) {

@@ -2,7 +2,7 @@ import type { Yielder } from './createYielder';
 
 /** `items.flatMap(mapItem)`, with a yield between items whenever `yielder` is due. */
 export async function flatMapWithYields<Item, Result>(
-  items: readonly Item[],
+  items: Iterable<Item>,
   yielder: Yielder,
   mapItem: (item: Item) => readonly Result[],
 ): Promise<Result[]> {

@@ -1,6 +1,7 @@
 import type { FileTree } from '../../../ports/files';
 import { listFilePaths, RECORDINGS_DIRECTORY, THUMBNAILS_DIRECTORY } from '../../storage/paths';
 import { writeTextFile } from '../../storage/fileAccess';
+import type { Yielder } from '../../time/createYielder';
 
 export const EXPORT_DIRECTORY_NAME = 'Sound Trigger library';
 
@@ -33,9 +34,29 @@ export function getManifestPath({ pathPrefix }: ExportDirectory, generation: num
   return `${pathPrefix}sound-trigger-${generation}.json`;
 }
 
-export async function listLibraryFiles<Files extends FileTree>(files: Files): Promise<MediaFiles<Files>> {
-  const paths = (await Promise.all(MEDIA_DIRECTORIES.map((directory) => listFilePaths(files, directory)))).flat();
-  return { files, storedPaths: new Map(paths.map((path) => [path.toLowerCase(), path])) };
+/** The `storedPaths` of the directories `pathPrefix + name`, for each of `directoryNames`. */
+async function listStoredPaths(
+  files: FileTree,
+  pathPrefix: string,
+  directoryNames: readonly string[],
+  yielder: Yielder,
+): Promise<Map<string, string>> {
+  const storedPaths = new Map<string, string>();
+  for (const name of directoryNames) {
+    await yielder.yieldToEventLoop();
+    for (const path of await listFilePaths(files, pathPrefix + name)) {
+      storedPaths.set(path.slice(pathPrefix.length).toLowerCase(), path);
+      if (yielder.isDue()) await yielder.yieldToEventLoop();
+    }
+  }
+  return storedPaths;
+}
+
+export async function listLibraryFiles<Files extends FileTree>(
+  files: Files,
+  yielder: Yielder,
+): Promise<MediaFiles<Files>> {
+  return { files, storedPaths: await listStoredPaths(files, '', MEDIA_DIRECTORIES, yielder) };
 }
 
 /** Copying through another file system can change the case of names. */
@@ -49,15 +70,11 @@ async function isExportDirectory(files: FileTree, directory: string): Promise<bo
   );
 }
 
-async function openExportDirectory(files: FileTree, directory: string): Promise<ExportDirectory> {
+async function openExportDirectory(files: FileTree, directory: string, yielder: Yielder): Promise<ExportDirectory> {
   const pathPrefix = directory === '' ? '' : `${directory}/`;
   const directoryNames = await files.listDirectoryNames(directory);
-  const storedPaths = new Map<string, string>();
-  for (const name of directoryNames.filter((candidate) => MEDIA_DIRECTORIES.includes(candidate.toLowerCase()))) {
-    for (const path of await listFilePaths(files, pathPrefix + name)) {
-      storedPaths.set(path.slice(pathPrefix.length).toLowerCase(), path);
-    }
-  }
+  const mediaDirectoryNames = directoryNames.filter((name) => MEDIA_DIRECTORIES.includes(name.toLowerCase()));
+  const storedPaths = await listStoredPaths(files, pathPrefix, mediaDirectoryNames, yielder);
   const manifestFiles = (await files.listFileNames(directory)).flatMap((name) => {
     const match = MANIFEST_NAME_PATTERN.exec(name);
     return match ? { path: pathPrefix + name, generation: Number(match[1]) } : [];
@@ -75,19 +92,19 @@ async function openExportDirectory(files: FileTree, directory: string): Promise<
 }
 
 /** `pickedDirectory` itself if it is an export, and otherwise its subdirectory `EXPORT_DIRECTORY_NAME`. */
-export async function openExportDestination(pickedDirectory: FileTree): Promise<ExportDirectory> {
-  if (await isExportDirectory(pickedDirectory, '')) return openExportDirectory(pickedDirectory, '');
+export async function openExportDestination(pickedDirectory: FileTree, yielder: Yielder): Promise<ExportDirectory> {
+  if (await isExportDirectory(pickedDirectory, '')) return openExportDirectory(pickedDirectory, '', yielder);
   const directoryNames = await pickedDirectory.listDirectoryNames('');
-  return openExportDirectory(pickedDirectory, findNameIgnoringCase(directoryNames, EXPORT_DIRECTORY_NAME));
+  return openExportDirectory(pickedDirectory, findNameIgnoringCase(directoryNames, EXPORT_DIRECTORY_NAME), yielder);
 }
 
 /** Every export among `pickedDirectory` and the visible directories directly in it. */
-export async function openImportSources(pickedDirectory: FileTree): Promise<ExportDirectory[]> {
+export async function openImportSources(pickedDirectory: FileTree, yielder: Yielder): Promise<ExportDirectory[]> {
   const directoryNames = (await pickedDirectory.listDirectoryNames('')).filter((name) => !name.startsWith('.'));
   const sources: ExportDirectory[] = [];
   for (const directory of ['', ...directoryNames]) {
     if (await isExportDirectory(pickedDirectory, directory))
-      sources.push(await openExportDirectory(pickedDirectory, directory));
+      sources.push(await openExportDirectory(pickedDirectory, directory, yielder));
   }
   return sources;
 }

@@ -17,7 +17,7 @@ export async function exportLibrary(
   pickedDirectory: FileTree,
   transfer: Transfer,
 ): Promise<TransferSummary> {
-  const directory = await openExportDestination(pickedDirectory);
+  const directory = await openExportDestination(pickedDirectory, transfer.yielder);
   const storedManifests = await readManifests([directory], transfer);
   const { manifest: previousManifest, damagedManifests, rejectedEntries } = storedManifests;
   const libraryManifest = await readLibraryManifest(source, transfer);
@@ -33,13 +33,14 @@ export async function exportLibrary(
   await ensureMarkerFile(directory);
   const libraryEntries = [...libraryManifest.recordings.keys()].map((id) => mergedManifest.recordings.get(id)!);
   const exportedRecordings = await exportRecordings(
-    await listLibraryFiles(source.files),
+    await listLibraryFiles(source.files, transfer.yielder),
     directory,
     libraryEntries,
     transfer,
   );
 
   transfer.progress.phase = 'finishing';
+  await transfer.yielder.yieldToEventLoop();
   // A recording whose files could not be copied is listed only if the export already had it.
   const recordings = new Map([...mergedManifest.recordings].filter(([id]) => previousManifest.recordings.has(id)));
   for (const { entry } of exportedRecordings) recordings.set(entry.recording.id, entry);

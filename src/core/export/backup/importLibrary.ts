@@ -1,7 +1,8 @@
 import type { FileTree } from '../../../ports/files';
 import { MIN_FREE_SPACE_BYTES } from '../../capture/limits/freeSpace';
 import type { LibraryIndex } from '../../library/libraryIndex';
-import { compareNewestFirst, recordingTable, sumSizeBytes } from '../../library/recording';
+import { recordingTable, sumSizeBytes } from '../../library/recording';
+import { sortNewestFirst } from '../../library/sortRecordings';
 import { listTagIds } from '../../library/tag';
 import type { SessionService } from '../../sessions/sessionService';
 import { openImportSources } from './exportDirectory';
@@ -28,6 +29,7 @@ async function addRowsWithMissingFiles(
   exported: Manifest,
   transfer: Transfer,
 ): Promise<Manifest> {
+  await transfer.yieldIfDue();
   const recordings = new Map(library.recordings);
   for (const row of await recordingTable.listValidDamagedRows(keyValueStore, transfer.yielder)) {
     if (exported.recordings.has(row.id) && !recordings.has(row.id)) recordings.set(row.id, createRecordingEntry(row));
@@ -99,7 +101,7 @@ export async function importLibrary(
   pickedDirectory: FileTree,
   transfer: Transfer,
 ): Promise<TransferSummary> {
-  const directories = await openImportSources(pickedDirectory);
+  const directories = await openImportSources(pickedDirectory, transfer.yielder);
   if (directories.every(({ manifestFiles }) => manifestFiles.length === 0))
     throw new TransferError({ type: 'manifestMissing' });
   const {
@@ -112,9 +114,9 @@ export async function importLibrary(
   const previous = await readLibraryManifest(destination, transfer);
   const primary = await addRowsWithMissingFiles(destination, previous, exported, transfer);
   const merged = removeDeletedTags(await mergeManifests(primary, exported, transfer), previous);
-  const entries: ImportEntry[] = [...exported.recordings.keys()]
-    .map((id) => merged.recordings.get(id)!)
-    .sort((a, b) => compareNewestFirst(a.recording, b.recording))
+  const listedRows = [...exported.recordings.keys()].map((id) => merged.recordings.get(id)!.recording);
+  const entries: ImportEntry[] = (await sortNewestFirst(listedRows, transfer.yielder))
+    .map(({ id }) => merged.recordings.get(id)!)
     .concat(await createUnlistedEntries(directories, merged, destination.clock.getEpochMs(), transfer));
   if (damagedManifest && entries.length + exported.sessions.size === 0) {
     throw new TransferError({ type: 'manifestDamaged', ...damagedManifest });

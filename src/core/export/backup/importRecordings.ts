@@ -47,7 +47,7 @@ export async function importRecordings(
   transfer: Transfer,
 ): Promise<Pick<TransferSummary, 'recordings' | 'repairedCount' | 'recoveredCount'>> {
   const { files, library, recordings, getRemainingCount } = destination;
-  const libraryFiles = await listLibraryFiles(files);
+  const libraryFiles = await listLibraryFiles(files, transfer.yielder);
   const counts = createChangeCounts();
   let repairedCount = 0;
   let recoveredCount = 0;

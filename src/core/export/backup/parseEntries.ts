@@ -100,11 +100,10 @@ export async function parseEntries(
     findProblem?: (entry: Entry) => Omission | null,
     repairEntry?: (value: unknown) => Entry | undefined,
   ): Promise<Map<string, Entry>> {
-    const compiledSchema = z.compile(schema);
     const entriesById = new Map<string, Entry>();
     for (const [index, value] of migratedLists[listName].entries()) {
       await transfer.yieldIfDue();
-      const { data, error } = compiledSchema.safeParse(value);
+      const { data, error } = schema.safeParse(value);
       if (error) {
         const subject = [`${listName}[${index}]`, ...error.issues[0]!.path].join('.');
         rejectedEntries.push({ reason: 'entryInvalid', subject });

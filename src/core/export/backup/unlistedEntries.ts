@@ -1,6 +1,7 @@
 import { createRowFromPaths, groupMediaPathsById } from '../../library/mediaPaths';
 import { getExtension, getIdFromPath, getRecordingPath } from '../../storage/paths';
 import { readSizeBytes } from '../../storage/fileAccess';
+import { flatMapWithYields } from '../../time/flatMapWithYields';
 import type { MediaFiles } from './exportDirectory';
 import type { ImportEntry } from './importRecordings';
 import { createRecordingEntry, type Manifest } from './manifest';
@@ -20,7 +21,9 @@ export async function createUnlistedEntries(
   const knownIds = new Set([...mergedManifest.recordings.keys()].map((id) => id.toLowerCase()));
   const entries: ImportEntry[] = [];
   for (const { files, storedPaths } of sources) {
-    const unlistedPaths = [...storedPaths.keys()].filter((path) => !knownIds.has(getIdFromPath(path)));
+    const unlistedPaths = await flatMapWithYields(storedPaths.keys(), transfer.yielder, (path) =>
+      knownIds.has(getIdFromPath(path)) ? [] : [path],
+    );
     for (const [id, paths] of groupMediaPathsById(unlistedPaths.filter(isRecordingPath))) {
       await transfer.yieldIfDue();
       const row = createRowFromPaths(paths, nowMs);

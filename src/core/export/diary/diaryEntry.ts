@@ -33,7 +33,10 @@ export interface DiaryEntry extends ZonedPeriod {
 export type IncidentEntry = DiaryEntry & { incident: IncidentReport };
 
 function getTags(tags: readonly Tag[], recordings: readonly Recording[]): Tag[] {
-  return selectTags(tags, [...new Set(recordings.flatMap(({ tagIds }) => tagIds))]);
+  return selectTags(
+    tags,
+    recordings.flatMap(({ tagIds }) => tagIds),
+  );
 }
 
 export function createIncidentEntries(reports: readonly SessionReport[], tags: readonly Tag[]): IncidentEntry[] {

@@ -3,6 +3,7 @@ import { getSessionNightIndex, type Session } from '../../sessions/session';
 import {
   createSessionReports,
   findRecordingSessions,
+  mapSourceRecordingIds,
   type IncidentReport,
   type ReportSource,
   type SessionReport,
@@ -27,6 +28,13 @@ export interface DiaryContent {
 
 type RecordingPredicate = (recording: Recording) => boolean;
 
+function filterIncidentRecordings(incident: IncidentReport, includesRecording: RecordingPredicate): IncidentReport {
+  const { recordings } = incident;
+  return recordings.every(includesRecording)
+    ? incident
+    : { ...incident, recordings: recordings.filter(includesRecording) };
+}
+
 /**
  * Adds the incidents that fail `includesIncident` to `excludedIncidents`, so that their night does not count as quiet.
  * A recording that covers an excluded incident is removed from every other incident too, since it contains that
@@ -49,7 +57,7 @@ function filterContent(
       session: report.session,
       incidents: report.incidents
         .filter(includesIncident)
-        .map((incident) => ({ ...incident, recordings: incident.recordings.filter(includesRecording) })),
+        .map((incident) => filterIncidentRecordings(incident, includesRecording)),
       excludedIncidents,
       otherRecordings: report.otherRecordings.filter(includesOtherRecording),
     };
@@ -64,14 +72,11 @@ function createContent(
   source: ReportSource,
 ): DiaryContent {
   const sessionIds = new Set<string | null>(source.sessions.map(({ id }) => id));
-  const sourceRecordingIds = new Set(
-    source.sessions.flatMap(({ incidents }) => incidents.map(({ sourceRecordingId }) => sourceRecordingId)),
-  );
+  const unassignedRecordings = recordings.filter(({ sessionId }) => !sessionIds.has(sessionId));
+  const sessionIdsBySourceId = mapSourceRecordingIds(source.sessions);
   return {
     reports: createSessionReports([...sessions].reverse(), source),
-    sessionlessRecordings: recordings
-      .filter(({ id, sessionId }) => !sessionIds.has(sessionId) && !sourceRecordingIds.has(id))
-      .reverse(),
+    sessionlessRecordings: unassignedRecordings.filter(({ id }) => !sessionIdsBySourceId.has(id)).reverse(),
   };
 }
 

@@ -18,6 +18,7 @@ export async function createDiaryHtml(diary: Diary, context: DocumentContext): P
   const title = `Noise diary, ${datesText}`;
 
   const nightsBlocks = createNightsBlocks(diary, context).map((block) => joinBlocks([SECTION_GAP, block]));
+  await context.yielder.yieldToEventLoop();
   const firstBlock = joinBlocks([createSummaryBlock(diary, datesText, context), ...nightsBlocks.slice(0, 1)]);
   const parts = [
     await createIncidentPart(diary, context),
