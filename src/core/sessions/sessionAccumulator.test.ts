@@ -75,6 +75,15 @@ describe('gaps', () => {
     expect(accumulator.getSession(9000, 'user').gaps).toEqual([{ startMs: 0, endMs: 9000, reason: 'noBuffers' }]);
   });
 
+  test('readings that arrive after a flush remove the gap that it reported', () => {
+    const accumulator = createAccumulator();
+    expect(accumulator.getSession(3000, null).gaps).toEqual([{ startMs: 0, endMs: 3000, reason: 'noBuffers' }]);
+
+    for (const epochMs of [1000, 2000, 3000]) accumulator.addReading(QUIET, epochMs);
+
+    expect(accumulator.getSession(3000, 'user').gaps).toEqual([]);
+  });
+
   test('a reported gap is logged with its reason, however short it is', () => {
     const accumulator = createAccumulator();
 

@@ -51,8 +51,12 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
   let loggedUntilMs = startMs;
   let maxLoudness = -Infinity;
 
+  function hasMissingReadings(epochMs: number): boolean {
+    return !gapLog.isOpen() && epochMs - loggedUntilMs >= MIN_GAP_MS;
+  }
+
   function logMissingReadings(epochMs: number): void {
-    if (gapLog.isOpen() || epochMs - loggedUntilMs < MIN_GAP_MS) return;
+    if (!hasMissingReadings(epochMs)) return;
     gapLog.setReason('noBuffers', loggedUntilMs);
     gapLog.setReason(null, epochMs);
   }
@@ -104,8 +108,12 @@ export function createSessionAccumulator(id: string, trigger: TriggerConfig, sta
       session.failedCaptureCount++;
     },
     getSession(endMs, stopReason) {
-      logMissingReadings(endMs);
-      const gaps = gapLog.getPeriods(endMs);
+      if (stopReason !== null) logMissingReadings(endMs);
+      const gaps = [...gapLog.getPeriods(endMs)];
+      // While the session runs, the missing readings may only be queued, so their gap is reported but not logged.
+      if (stopReason === null && hasMissingReadings(endMs)) {
+        gaps.push({ startMs: loggedUntilMs, endMs, reason: 'noBuffers' });
+      }
       return {
         ...session,
         endMs,
