@@ -180,6 +180,16 @@ describe('after a process kill', () => {
     expect(app.getRecordings()).toMatchObject([{ kind: 'video', durationSec: expect.closeTo(4) }, { kind: 'audio' }]);
   });
 
+  test('a video whose last fragment ends before the trigger still states when it starts', async () => {
+    const { phone } = await launchArmedApp({ settings });
+    await advanceToSegmentAge(phone, 11_100);
+    await phone.makeSound();
+
+    const [video] = (await relaunchApp(phone)).getRecordings();
+
+    expect(video).toMatchObject({ kind: 'video', durationSec: expect.closeTo(1), preRollSec: expect.closeTo(2) });
+  });
+
   test('a triggered segment whose last fragment ends before the pre-roll leaves only the sound', async () => {
     const { phone } = await launchArmedApp({ settings });
     await advanceToSegmentAge(phone, 15_000);

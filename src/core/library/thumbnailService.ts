@@ -63,7 +63,10 @@ export function createThumbnailService({
   async function createThumbnail({ id, kind, filePath, preRollSec, durationSec }: Recording): Promise<void> {
     if (kind === 'audio') return;
     const thumbnailPath = getThumbnailPath(id);
-    const timeSec = Math.min(preRollSec + THUMBNAIL_DELAY_SEC, (preRollSec + (durationSec ?? 0)) / 2);
+    const endSec = durationSec ?? 0;
+    // A fault can end a video within its pre-roll.
+    const startSec = preRollSec < endSec ? preRollSec : 0;
+    const timeSec = Math.min(startSec + THUMBNAIL_DELAY_SEC, (startSec + endSec) / 2);
     try {
       await runThumbnailer(() =>
         kind === 'video'

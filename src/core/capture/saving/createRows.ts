@@ -1,5 +1,4 @@
 import type { Orientation } from '../../../ports/device';
-import { clamp } from '../../clamp';
 import { recordingSchema, type CameraRecording, type Recording } from '../../library/recording';
 import type { DisplaySize } from '../../media/probeMedia';
 import { getExtension, getRecordingPath } from '../../storage/paths';
@@ -32,7 +31,7 @@ function getOrientation(draft: CameraRecording, size: DisplaySize | null): Orien
 function getPlaybackFields({ levelTrace }: PendingCapture, { startOffsetSec, durationSec }: TimedFile): PlaybackFields {
   return {
     durationSec,
-    preRollSec: clamp(-startOffsetSec, 0, durationSec),
+    preRollSec: Math.max(0, -startOffsetSec),
     envelope: createEnvelope(levelTrace, startOffsetSec, durationSec),
   };
 }
