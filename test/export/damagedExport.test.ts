@@ -189,6 +189,8 @@ describe('a manifest that is cut short in its last entry', () => {
 test.each([
   ['a byte order mark', (text: string) => `\ufeff${text}`],
   ['CRLF line ends', (text: string) => text.replaceAll('\n', '\r\n')],
+  ['no line breaks', (text: string) => JSON.stringify(JSON.parse(text))],
+  ['one wrapped entry', (text: string) => text.replace('"lat":51.7', '\n"lat":51.7')],
   ['indentation', (text: string) => JSON.stringify(JSON.parse(text), null, 2)],
 ])('reads a manifest that was saved again with %s', async (_, editText) => {
   editManifestText(directory, editText);

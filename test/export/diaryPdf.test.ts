@@ -1,5 +1,4 @@
-import { MAX_PDF_ENTRY_COUNT, PDF_TIMEOUT_MS, type DiaryOptions } from '../../src/core/export/diary/diaryDocuments';
-import { MAX_IMAGE_COUNT, MAX_IMAGE_TOTAL_BYTES } from '../../src/core/export/diary/pdf/loadImages';
+import { MAX_PDF_ENTRY_COUNT, type DiaryOptions } from '../../src/core/export/diary/diaryDocuments';
 import type { Session } from '../../src/core/sessions/session';
 import { TimeoutError } from '../../src/core/time/timers';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/core/time/units';
@@ -225,12 +224,12 @@ describe('images', () => {
   test('are limited in number, which the document says', async () => {
     const html = await createHtml(await launchWithNights(3, 70), WITH_IMAGES);
 
-    expect(html.match(/<img/g)).toHaveLength(MAX_IMAGE_COUNT);
+    expect(html.match(/<img/g)).toHaveLength(200);
     expect(html).toContain('only the loudest entries have a picture');
   });
 
   test('are limited in total size', async () => {
-    const app = await launchWithNights(1, 3, new Uint8Array(MAX_IMAGE_TOTAL_BYTES / 2 + 1));
+    const app = await launchWithNights(1, 3, new Uint8Array(3_000_001));
 
     expect((await createHtml(app, WITH_IMAGES)).match(/<img/g)).toHaveLength(1);
   });
@@ -268,7 +267,7 @@ test('rejects if the renderer never settles', async () => {
   app.phone.pdfRenderer.renderPdf = () => new Promise(() => {});
   const result = createDiaryFile(app, 'pdf').catch((error: unknown) => error);
 
-  await app.phone.advanceBy(PDF_TIMEOUT_MS);
+  await app.phone.advanceBy(3 * MINUTE_MS);
 
   expect(await result).toBeInstanceOf(TimeoutError);
 });

@@ -1,4 +1,3 @@
-import { COPY_CHUNK_SIZE_BYTES } from '../../src/core/export/backup/copyFile';
 import { MAX_MANIFEST_SIZE_BYTES } from '../../src/core/export/backup/readManifests';
 import {
   copyExportRoot,
@@ -54,14 +53,15 @@ describe('a first export', () => {
   test('copies a large file without reading more than one chunk at a time', async () => {
     const source = await launchTestApp(storeSmallLibrary);
     const { files } = source.phone;
-    const media = Buffer.alloc(2.5 * COPY_CHUNK_SIZE_BYTES, 'pattern');
+    const chunkSizeBytes = 2 * 1024 * 1024;
+    const media = Buffer.alloc(2.5 * chunkSizeBytes, 'pattern');
     files.writeFile('recordings/video.mp4', media);
     const { openReader } = files;
     files.openReader = async (path) => {
       const reader = await openReader(path);
       return {
         ...reader,
-        readBytes: (start, end) => reader.readBytes(start, Math.min(end, start + COPY_CHUNK_SIZE_BYTES)),
+        readBytes: (start, end) => reader.readBytes(start, Math.min(end, start + chunkSizeBytes)),
       };
     };
     const directory = createPickedDirectory();

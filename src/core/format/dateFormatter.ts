@@ -32,7 +32,7 @@ function joinRange(startText: string, endText: string): string {
   return startText === endText ? startText : `${startText} – ${endText}`;
 }
 
-function getYear(dayIndex: number): number {
+export function getYear(dayIndex: number): number {
   return new Date(dayIndex * DAY_MS).getUTCFullYear();
 }
 

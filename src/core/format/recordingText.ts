@@ -37,7 +37,7 @@ export function describeKindAndLength({ kind, durationSec }: Recording): string 
   return kind === 'photo' ? KIND_LABELS.photo : `${KIND_LABELS[kind]}, ${formatDuration(durationSec ?? 0)}`;
 }
 
-export interface RowTexts {
+interface RowTexts {
   title: string;
   /** Those of the time, the length and the tag names that `title` does not give. */
   details: string[];

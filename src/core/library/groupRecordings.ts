@@ -8,7 +8,7 @@ export type SortOrder = Pick<Settings, 'sortBy' | 'sortDir'>;
  * - `night`: one session, or consecutive recordings of one night without a session.
  * - `levelOnly`: in a sort by loudness, the recordings without `peakAboveBackgroundDb`.
  */
-export type GroupHeading =
+type GroupHeading =
   | { type: 'night'; nightIndex: number; sessionId: string | null }
   | { type: 'tag'; tag: Tag }
   | { type: 'untagged' | 'all' | 'levelOnly' };

@@ -16,7 +16,7 @@ export interface LibraryState {
   tags: readonly Tag[];
 }
 
-export interface LibraryChange {
+interface LibraryChange {
   addedRecordings?: readonly Recording[];
   /** Replaces rows with the same `id`. */
   updatedRecordings?: readonly Recording[];

@@ -10,7 +10,7 @@ import { utcOffsetMinutesSchema, type ZonedTime } from '../time/zonedTime';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_ENVELOPE_VALUE_COUNT = 120;
-export const MAX_FINGERPRINT_LENGTH = 512;
+const MAX_FINGERPRINT_LENGTH = 512;
 export const RECORDING_EDIT_FIELDS = ['note', 'tagIds', 'refusedTagIds'] as const;
 
 const levelSchema = z.number().min(0).max(100);

@@ -6,7 +6,7 @@ import type { LibraryIndex } from './libraryIndex';
 import { getMediaPaths, hasNote, MAX_NOTE_LENGTH, type Recording } from './recording';
 import { createThumbnailService, type ThumbnailService } from './thumbnailService';
 
-export type RecordingChanges = Partial<Pick<Recording, 'isWatched' | 'lat' | 'lon' | 'accuracyM'>>;
+type RecordingChanges = Partial<Pick<Recording, 'isWatched' | 'lat' | 'lon' | 'accuracyM'>>;
 
 export interface RecordingService extends ThumbnailService {
   /** Writes one row. Does nothing if the recording was deleted. */

@@ -9,7 +9,7 @@ import { getMediaPaths, getRecordingTime, sumSizeBytes, type CameraRecording, ty
 /** Android passes the file list through a 1 MB transaction buffer, and few receiving apps accept more. */
 export const MAX_SHARE_RECORDING_COUNT = 100;
 
-export type ShareResult = 'shared' | 'tooMany' | 'noSpace';
+type ShareResult = 'shared' | 'tooMany' | 'noSpace';
 
 export interface SharingService {
   shareRecordings(recordings: readonly Recording[], onProgress: ProgressListener): Promise<ShareResult>;

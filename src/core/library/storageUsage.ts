@@ -3,7 +3,7 @@ import { hasNote, sumSizeBytes, type Recording, type RecordingKind } from './rec
 
 const KINDS: readonly RecordingKind[] = ['video', 'audio', 'photo'];
 
-export interface KindUsage {
+interface KindUsage {
   kind: RecordingKind;
   recordingCount: number;
   sizeBytes: number;

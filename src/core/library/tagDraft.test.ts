@@ -1,5 +1,5 @@
 import { createRecording } from '../../../test/fakes/factories';
-import { cycleTagState, getTagState, type TagChanges, type TagState } from './tagDraft';
+import { cycleTagState, getTagState, type TagChanges } from './tagDraft';
 
 test.each([
   [[['fox'], ['fox', 'owl']], true],
@@ -11,7 +11,7 @@ test.each([
   expect(getTagState(recordings, 'fox')).toBe(expectedState);
 });
 
-test.each<[TagState, (boolean | undefined)[]]>([
+test.each<[boolean | 'mixed', (boolean | undefined)[]]>([
   ['mixed', [true, false, undefined]],
   [true, [false, undefined]],
   [false, [true, undefined]],

@@ -1,7 +1,7 @@
 import type { Recording } from './recording';
 
 /** Whether all of a selection has a tag, none of it, or some. */
-export type TagState = boolean | 'mixed';
+type TagState = boolean | 'mixed';
 
 /** For each tag id, `true` adds the tag and `false` removes it. A tag without an entry stays as it is. */
 export type TagChanges = ReadonlyMap<string, boolean>;

@@ -20,7 +20,7 @@ interface Interval extends Period {
  * Finds the periods in which a steady sound raised the background. The baseline is the session's quietest two minutes,
  * wherever they lie, so a gradual rise and a sound that began before the session are found too.
  */
-export interface BackgroundLog {
+interface BackgroundLog {
   addReading(reading: Pick<TriggerReading, 'backgroundDb' | 'isTriggered'>, epochMs: number): void;
   /** No result overlaps one of `gaps`. */
   findRaisedBackgrounds(gaps: readonly Period[]): RaisedBackground[];

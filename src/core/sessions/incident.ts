@@ -66,3 +66,8 @@ export function createBlankIncident(id: string, origin: Incident['origin'], { st
 export function isMeasured(incident: Incident): boolean {
   return incident.origin === 'trigger';
 }
+
+/** The sort key of `peak`: its `aboveBackgroundDb`, else its `level`, else 0. */
+export function getPeakLoudness(peak: Peak | null): number {
+  return peak?.aboveBackgroundDb ?? peak?.level ?? 0;
+}

@@ -2,7 +2,7 @@ import type { SoundUpdate } from '../audio/soundTracker';
 import { createBlankIncident, INCIDENT_SEPARATION_MS, NOISE_SEPARATION_MS, type Incident, type Peak } from './incident';
 
 /** Groups the sounds of one session into noise periods and incidents. */
-export interface IncidentTracker {
+interface IncidentTracker {
   /** Takes every update of a `SoundTracker`, in order. */
   addSoundUpdate(update: SoundUpdate): void;
   /** Returns copies, which later updates do not change. */

@@ -8,7 +8,7 @@ import { getListenedPeriods, type Session } from './session';
 const MIN_TOP_DB = 20;
 
 /** One interval of an axis. */
-export interface LevelChartBar {
+interface LevelChartBar {
   /** Of the interval's loudest second: its level under the level trigger, and linear in dB under the adaptive one. */
   heightPercent: number;
   isTriggered: boolean;

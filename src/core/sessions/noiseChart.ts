@@ -26,7 +26,7 @@ export interface NoiseBar {
   isAdded: boolean;
 }
 
-export interface SessionChart {
+interface SessionChart {
   axis: ChartAxis;
   bars: NoiseBar[];
 }

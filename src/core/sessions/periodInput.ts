@@ -12,7 +12,7 @@ import { getDistanceMs, getOverlapMs, type Period } from './period';
 import { getSessionTime, type Session } from './session';
 
 /** A period as the user enters it, in local time. An end before the start is on the next day. */
-export interface PeriodInput {
+interface PeriodInput {
   dayIndex: number;
   startMinuteOfDay: number;
   endMinuteOfDay: number;

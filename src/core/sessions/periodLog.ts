@@ -1,7 +1,7 @@
 import type { Period } from './period';
 
 /** Logs disjoint periods in time order, each with a reason. Adjacent periods with one reason are joined. */
-export interface PeriodLog<Reason> {
+interface PeriodLog<Reason> {
   isOpen(): boolean;
   /**
    * Ends the open period at `epochMs` and, unless `reason` is `null`, opens the next. An `epochMs` before that of the

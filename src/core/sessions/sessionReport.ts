@@ -1,7 +1,7 @@
 import type { Recording } from '../library/recording';
 import type { Tag } from '../library/tag';
 import { maxBy } from '../maxBy';
-import { isMeasured, MAX_ADDED_INCIDENT_MS, type Incident } from './incident';
+import { getPeakLoudness, isMeasured, MAX_ADDED_INCIDENT_MS, type Incident } from './incident';
 import { createIncidentFinder } from './incidentRecordings';
 import { findIncidentType } from './incidentType';
 import { getBoundingPeriod, getDistanceMs, getOverlapMs, subtractPeriods, sumDurationsMs, type Period } from './period';
@@ -123,7 +123,7 @@ export function getReportPeriod({ session, incidents }: SessionReport): Period {
 
 /** Considers measured incidents only. */
 export function findLoudestIncident(incidents: readonly IncidentReport[]): IncidentReport | undefined {
-  return maxBy(incidents.filter(isMeasured), ({ peak }) => peak?.aboveBackgroundDb ?? peak?.level ?? 0);
+  return maxBy(incidents.filter(isMeasured), ({ peak }) => getPeakLoudness(peak));
 }
 
 /** The incident whose counted noise is nearest to `epochMs`, if that is within `toleranceMs`. */

@@ -7,7 +7,7 @@ import { createHistoryDeletes, createHistoryPuts, createHistoryTextPuts, readHis
 import { getDurationMs } from './period';
 import { isEmptyManualSession, sessionTable, type Session } from './session';
 
-export interface SessionsState {
+interface SessionsState {
   isLoaded: boolean;
   /** Ended sessions, newest first. */
   sessions: readonly Session[];
@@ -23,7 +23,7 @@ export interface SessionWithHistory {
 }
 
 /** `historyText` has encoded levels. Without it, the stored history stays. */
-export interface SessionWrite {
+interface SessionWrite {
   session: Session;
   historyText?: string;
 }

@@ -3,7 +3,6 @@ import { generateScene, splitIntoBuffers, type SceneOptions } from '../../../tes
 import { SAMPLE_RATE_HZ } from '../../ports/microphone';
 import { createTrigger } from '../audio/createTrigger';
 import type { TriggerConfig, TriggerReading } from '../audio/trigger';
-import { MAX_FINGERPRINT_LENGTH } from '../library/recording';
 import { computeDistance, MATCH_DISTANCE } from './distance';
 import { decodeFingerprint } from './fingerprint';
 import { createFingerprintBuilder } from './fingerprintBuilder';
@@ -31,7 +30,7 @@ const barkReadings = measureReadings(generateScene(['bark']));
 const bark = buildFingerprint(barkReadings);
 
 test('returns printable ASCII that fits the row', () => {
-  expect(bark).toMatch(new RegExp(`^[ -~]{1,${MAX_FINGERPRINT_LENGTH}}$`));
+  expect(bark).toMatch(/^[ -~]{1,512}$/);
 });
 
 test.each<[string, Float32Array]>([

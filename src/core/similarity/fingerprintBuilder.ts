@@ -12,7 +12,7 @@ const SEGMENT_GAP_BUFFER_COUNT = convertSecToBufferCount(0.5);
 const MAX_CLUSTER_COUNT = 8;
 
 /** Describes one capture. Its memory does not grow with the capture's length. */
-export interface FingerprintBuilder {
+interface FingerprintBuilder {
   /** Takes the capture's next reading, from the pre-roll on. */
   addReading(reading: TriggerReading): void;
   /** The fingerprint of the readings so far, or `null` if none stood out from the background. */

@@ -35,7 +35,7 @@ export function createSimilarityService({
 
     return library.commitChange(({ tags }) => {
       if (!tags.some(({ id }) => id === tagId)) return {};
-      const recordings = recordingIds.flatMap((id) => library.getRecording(id) ?? []);
+      const recordings = library.getRecordings(recordingIds);
       return {
         updatedRecordings: recordings.filter((recording) => !recording[field].includes(tagId)).map(editRecording),
       };

@@ -12,7 +12,7 @@ import { collectTrainingSets, type LabeledFingerprint, type TrainingSet } from '
 const COHORT_RENEWAL_RATIO = 0.1;
 
 /** Learns tags from examples. It caches its results, so each call repeats only the work that a change invalidated. */
-export interface TagSuggester {
+interface TagSuggester {
   /** Learns from `recordings`, which are ordered newest first. Calls must not overlap. */
   trainModels(recordings: readonly LabeledFingerprint[], yielder: Yielder): Promise<void>;
   /** Compares `recording`, unless it has a tag, with the models that changed since its last comparison. */

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 /** For each field, the epoch time of the user's last edit. A field that the user never edited has no entry. */
-export type EditTimes<Field extends string> = Partial<Record<Field, number>>;
+type EditTimes<Field extends string> = Partial<Record<Field, number>>;
 
 type EditableRow<Field extends string> = Record<Field, unknown> & { updatedAtMs: EditTimes<Field> };
 

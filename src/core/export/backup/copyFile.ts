@@ -5,7 +5,7 @@ import { guardRead } from './fileIntegrity';
 import { FileProblemError } from './outcome';
 import type { Transfer } from './transfer';
 
-export const COPY_CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
+const COPY_CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
 
 /**
  * Copies the file whose row states `path`, in chunks. A fault of `source` rejects with a `FileProblemError`, and one of

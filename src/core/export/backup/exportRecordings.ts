@@ -7,7 +7,7 @@ import type { RecordingEntry } from './manifest';
 import { FileProblemError, ignoreFileProblem } from './outcome';
 import { startCopyingPhase, transferRecording, type Transfer } from './transfer';
 
-export interface ExportedRecording {
+interface ExportedRecording {
   /** States the sizes and hashes of the exported files. */
   entry: RecordingEntry;
   isMediaCopied: boolean;

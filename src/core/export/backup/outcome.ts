@@ -1,7 +1,7 @@
 import type { Recording } from '../../library/recording';
 
-export type FileProblem = 'fileMissing' | 'fileTruncated' | 'fileChanged' | 'fileUnreadable';
-export type EntryProblem = 'entryInvalid' | 'idDuplicated' | 'pathOutside' | 'pathMismatched';
+type FileProblem = 'fileMissing' | 'fileTruncated' | 'fileChanged' | 'fileUnreadable';
+type EntryProblem = 'entryInvalid' | 'idDuplicated' | 'pathOutside' | 'pathMismatched';
 /**
  * - `libraryFileDamaged`: an export kept its own intact file instead of the library's.
  * - `libraryFileUnplayable`: an export copied a damaged file, because it had no better one.

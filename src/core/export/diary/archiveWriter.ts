@@ -23,7 +23,7 @@ export interface Archive {
   unreadableClips: ArchiveClip[];
 }
 
-export interface ArchiveWriter {
+interface ArchiveWriter {
   /** Rejects soon after an abort. The caller then empties `SHARE_DIRECTORY`, which holds everything that was written. */
   writeArchive(request: ArchiveRequest, task: TaskOptions): Promise<Archive>;
 }

@@ -52,7 +52,7 @@ const INCIDENT_COLUMNS = [
 
 type Cell = string | number | null;
 
-export interface CsvOptions {
+interface CsvOptions {
   includesCoordinates: boolean;
   languageTag: string;
 }

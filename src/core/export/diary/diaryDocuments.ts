@@ -17,7 +17,7 @@ import type { PersonalDetailsService } from './personalDetails';
 /** About 150 pages. iOS builds the whole PDF in memory. */
 export const MAX_PDF_ENTRY_COUNT = 2000;
 /** expo-print never settles if the system ends its web view's process. */
-export const PDF_TIMEOUT_MS = 3 * MINUTE_MS;
+const PDF_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Printing, the remainder, reports no progress. */
 const IMAGES_PROGRESS_FRACTION = 0.6;
 

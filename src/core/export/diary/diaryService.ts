@@ -19,7 +19,7 @@ import {
 /** For the PDF, the CSV and their copies. */
 const DOCUMENT_SPACE_BYTES = 30_000_000;
 
-export type ArchiveOutcome =
+type ArchiveOutcome =
   | ({ type: 'created' } & Archive)
   | { type: 'noSpace'; missingBytes: number }
   | { type: 'fullEditionOnly' | 'listening' | 'cancelled' };

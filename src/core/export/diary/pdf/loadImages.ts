@@ -3,24 +3,21 @@ import type { Adapters } from '../../../../ports/adapters';
 import type { FractionListener } from '../../../../ports/media';
 import { runBulkOperation } from '../../../library/bulkOperation';
 import type { Recording } from '../../../library/recording';
+import { getPeakLoudness } from '../../../sessions/incident';
 import { getThumbnailPath } from '../../../storage/paths';
 import { readFile } from '../../../storage/fileAccess';
 import { findCoverRecording, type DiaryEntry } from '../diaryEntry';
 
 /** The print engine holds each image decoded, at about 0.3 MB. */
-export const MAX_IMAGE_COUNT = 200;
+const MAX_IMAGE_COUNT = 200;
 /** Keeps the PDF small enough for email. */
-export const MAX_IMAGE_TOTAL_BYTES = 6_000_000;
+const MAX_IMAGE_TOTAL_BYTES = 6_000_000;
 
 export interface DiaryImages {
   /** JPEG data URIs. */
   urisByReference: ReadonlyMap<string, string>;
   /** True if `MAX_IMAGE_COUNT` or `MAX_IMAGE_TOTAL_BYTES` left an entry without its image. */
   isLimited: boolean;
-}
-
-function getLoudness({ peak }: DiaryEntry): number {
-  return peak?.aboveBackgroundDb ?? peak?.level ?? 0;
 }
 
 /**
@@ -33,7 +30,7 @@ export async function loadImages(
   onProgress: FractionListener,
 ): Promise<DiaryImages> {
   const referencesByRecording = new Map<Recording, string>();
-  for (const entry of [...entries].sort((a, b) => getLoudness(b) - getLoudness(a))) {
+  for (const entry of [...entries].sort((a, b) => getPeakLoudness(b.peak) - getPeakLoudness(a.peak))) {
     const recording = findCoverRecording(entry);
     if (recording && !referencesByRecording.has(recording)) referencesByRecording.set(recording, entry.reference);
   }

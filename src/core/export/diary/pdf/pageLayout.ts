@@ -3,7 +3,7 @@ import type { PageLayout } from '../../../../ports/media';
 /** The regions whose paper size is US Letter in Unicode CLDR. */
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-export type PaperSize = 'A4' | 'Letter';
+type PaperSize = 'A4' | 'Letter';
 
 export const PAGE_LAYOUTS: Record<PaperSize, PageLayout> = {
   A4: { widthPt: 595, heightPt: 842, marginPt: 40 },

@@ -1,6 +1,5 @@
-import type { DateFormatter } from '../../../format/dateFormatter';
+import { getYear, type DateFormatter } from '../../../format/dateFormatter';
 import { formatUtcOffset } from '../../../format/quantities';
-import { DAY_MS } from '../../../time/units';
 import { getLocalDayIndex } from '../../../time/zonedTime';
 import type { Diary } from '../diary';
 import type { ZonedPeriod } from '../diaryEntry';
@@ -37,7 +36,7 @@ export function createPeriodFormatter(diary: Diary, formatter: DateFormatter): P
   const hasOneUtcOffset = utcOffsets.length === 1;
   // The last night ends on the following date.
   const outerDayIndexes = [diary.dayRange.firstDayIndex, diary.dayRange.lastDayIndex + 1];
-  const hasOneYear = new Set(outerDayIndexes.map((index) => new Date(index * DAY_MS).getUTCFullYear())).size === 1;
+  const hasOneYear = new Set(outerDayIndexes.map(getYear)).size === 1;
 
   function formatDay(dayIndex: number): string {
     return hasOneYear ? formatter.formatDate(dayIndex, dayIndex) : formatter.formatFullDate(dayIndex);
