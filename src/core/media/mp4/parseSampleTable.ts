@@ -16,7 +16,8 @@ function createRunReader(box: Box | undefined): () => number {
     for (; remainingCount === 0; entryIndex++) {
       if (entryIndex === readWord(1)) return 0;
       remainingCount = readWord(2 + 2 * entryIndex);
-      value = readWord(3 + 2 * entryIndex);
+      // The standard declares the value as unsigned, but some cameras store negative ones.
+      value = convertToSigned(readWord(3 + 2 * entryIndex));
     }
     remainingCount--;
     return value;
@@ -70,8 +71,7 @@ export function* parseSampleTable(stbl: Box): Generator<Packet, number> {
     for (let { fileOffset } = chunk; index < endIndex; index++) {
       const sizeBytes = commonSizeBytes || readSizeWord(3 + index);
       const durationTicks = readDuration();
-      // QuickTime stores negative offsets in a table that is declared as unsigned.
-      const timeTicks = decodeTicks + convertToSigned(readCompositionOffset());
+      const timeTicks = decodeTicks + readCompositionOffset();
       yield { fileOffset, sizeBytes, timeTicks, durationTicks, isKey: keyPacketNumbers?.has(index + 1) ?? true };
       fileOffset += sizeBytes;
       decodeTicks += durationTicks;

@@ -81,6 +81,12 @@ describe("Apple's variants", () => {
   });
 });
 
+test('a duration with its top bit set is negative', async () => {
+  const packets = await readTimedPayloads(setWords(AAC_AUDIO, 'stts', 2, [1, -48]), 'audio');
+
+  expect(packets[1]!.timeSec - packets[0]!.timeSec).toBeCloseTo(-0.001, 6);
+});
+
 test('yields to the event loop within a long index', async () => {
   const { files } = createMuxDependencies({ file: await createSyntheticAudio(Array(10_000).fill(20)) });
   let yieldCount = 0;
