@@ -34,6 +34,12 @@ function appendToRuns(runWords: number[], value: number): void {
   else runWords.push(1, value);
 }
 
+function shiftRuns(runWords: readonly number[], valueOffset: number): number[] {
+  const shiftedWords = runWords.slice();
+  for (let index = 1; index < shiftedWords.length; index += 2) shiftedWords[index]! += valueOffset;
+  return shiftedWords;
+}
+
 /** Declares how many packets prime the decoder. Without it, Apple's players add a fixed delay to the edit list's. */
 function encodeRollGroup(packetCount: number): Uint8Array[] {
   const groupType = fourCcToUint32('roll');
@@ -54,6 +60,7 @@ export function createSampleTableBuilder(track: Track): SampleTableBuilder {
   const keyPacketNumbers: number[] = [];
   const chunkEntries: number[] = [];
   const chunkOffsetWords: number[] = [];
+  let chunkCount = 0;
   let decodeTicks = 0;
   let firstPacketTicks = 0;
 
@@ -71,15 +78,17 @@ export function createSampleTableBuilder(track: Track): SampleTableBuilder {
   return {
     addChunk(packets, fileOffset) {
       chunkOffsetWords.push(...splitIntoWords(fileOffset));
-      if (chunkEntries.at(-2) !== packets.length) chunkEntries.push(chunkOffsetWords.length / 2, packets.length, 1);
+      chunkCount++;
+      // An entry is (first chunk number, packet count, description number), and holds until the next entry.
+      if (chunkEntries.at(-2) !== packets.length) chunkEntries.push(chunkCount, packets.length, 1);
       packets.forEach(addPacket);
     },
     buildTable() {
       const packetCount = sizesBytes.length;
       const boxes = [stsd, encodeTable('stts', 2, durationRuns)];
-      if (compositionOffsetRuns.length > 2) {
-        const delayedRuns = compositionOffsetRuns.map((word, index) => (index % 2 ? word + firstPacketTicks : word));
-        boxes.push(encodeTable('ctts', 2, delayedRuns));
+      const hasReorderedFrames = compositionOffsetRuns.length > 2;
+      if (hasReorderedFrames) {
+        boxes.push(encodeTable('ctts', 2, shiftRuns(compositionOffsetRuns, firstPacketTicks)));
       }
       if (keyPacketNumbers.length < packetCount) boxes.push(encodeTable('stss', 1, keyPacketNumbers));
       boxes.push(

@@ -5,7 +5,7 @@ import { readFile, readRange, writeFile } from '../../storage/fileAccess';
 import { sumBy } from '../../sumBy';
 import type { MediaDependencies } from '../mediaDependencies';
 import { LARGE_BOX_HEADER_SIZE_BYTES, LARGE_SIZE_MARKER } from './box';
-import { listInputRanges, splitIntoChunks } from './chunk';
+import { interleaveTracks, listInputRanges } from './interleaveTracks';
 import { encodeFileType, encodeMovie } from './encodeMovie';
 import { createSampleTableBuilder, type SampleTable } from './sampleTableBuilder';
 import type { Track } from './track';
@@ -23,7 +23,8 @@ function openInputs(
   );
 }
 
-function encodeDataHeader(dataSizeBytes: number): Uint8Array {
+function encodeDataHeader(tracks: readonly Track[]): Uint8Array {
+  const dataSizeBytes = sumBy(tracks, ({ packets }) => sumBy(packets, (packet) => packet.sizeBytes));
   const sizeWords = splitIntoWords(LARGE_BOX_HEADER_SIZE_BYTES + dataSizeBytes);
   return encodeWords([LARGE_SIZE_MARKER, fourCcToUint32('mdat'), ...sizeWords]);
 }
@@ -39,20 +40,19 @@ export async function writeMp4(
 ): Promise<void> {
   const tableBuilders = tracks.map(createSampleTableBuilder);
   await yielder.yieldToEventLoop();
-  const chunks = tracks.flatMap(splitIntoChunks).sort((left, right) => left.startSec - right.startSec);
-  const headers = [encodeFileType(), encodeDataHeader(sumBy(chunks, (chunk) => chunk.sizeBytes))];
+  const headers = [encodeFileType(), encodeDataHeader(tracks)];
 
   await writeFile(files, outputPath, async (appendBytes) => {
     for (const header of headers) await appendBytes(header);
     let outputOffset = sumBy(headers, (header) => header.length);
 
     await openInputs(files, tracks, async (readers) => {
-      for (const { trackIndex, packets, sizeBytes } of chunks) {
+      for (const { trackIndex, packets } of interleaveTracks(tracks)) {
         tableBuilders[trackIndex]!.addChunk(packets, outputOffset);
-        outputOffset += sizeBytes;
         for (const { startOffset, endOffset } of listInputRanges(packets)) {
           if (yielder.isDue()) await yielder.yieldToEventLoop();
           await appendBytes(await readRange(readers[trackIndex]!, tracks[trackIndex]!.path, startOffset, endOffset));
+          outputOffset += endOffset - startOffset;
         }
       }
     });
