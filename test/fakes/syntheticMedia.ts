@@ -20,8 +20,6 @@ export interface SyntheticVideoOptions {
   isPortrait: boolean;
   /** An integer. Each second starts with a key frame. */
   frameRate?: number;
-  /** Added to the presentation time of the frame at `index` in decode order. */
-  getFrameShiftSec?: (index: number) => number;
 }
 
 const AUDIO_PACKET_DURATION_SEC = 0.1;
@@ -56,7 +54,6 @@ export async function createSyntheticVideo({
   container,
   isPortrait,
   frameRate = 5,
-  getFrameShiftSec = () => 0,
 }: SyntheticVideoOptions): Promise<Uint8Array> {
   const format =
     container === 'mov' ? new MovOutputFormat({ fastStart: false }) : new Mp4OutputFormat({ fastStart: false });
@@ -68,7 +65,7 @@ export async function createSyntheticVideo({
   const frameCount = Math.ceil((durationSec - ROUNDING_TOLERANCE_SEC) * frameRate);
   for (let index = 0; index < frameCount; index++) {
     const type = index % frameRate === 0 ? 'key' : 'delta';
-    const timestampSec = index / frameRate + getFrameShiftSec(index);
+    const timestampSec = index / frameRate;
     const frameDurationSec = Math.min(1 / frameRate, durationSec - timestampSec);
     await source.add(new EncodedPacket(FRAME_PAYLOADS[type], type, timestampSec, frameDurationSec), VIDEO_METADATA);
   }
@@ -78,7 +75,7 @@ export async function createSyntheticVideo({
 /** An AAC M4A file with one packet for each level, which is its payload. `tailSec` lengthens the last. */
 export async function createSyntheticAudio(
   levels: readonly number[],
-  { packetSizeBytes = Float64Array.BYTES_PER_ELEMENT, packetDurationSec = AUDIO_PACKET_DURATION_SEC, tailSec = 0 } = {},
+  { packetSizeBytes = Float64Array.BYTES_PER_ELEMENT, tailSec = 0 } = {},
 ): Promise<Uint8Array> {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new BufferTarget() });
   const source = new EncodedAudioPacketSource('aac');
@@ -86,8 +83,8 @@ export async function createSyntheticAudio(
   await output.start();
 
   for (const [index, level] of levels.entries()) {
-    const timestampSec = index * packetDurationSec;
-    const durationSec = packetDurationSec + (index === levels.length - 1 ? tailSec : 0);
+    const timestampSec = index * AUDIO_PACKET_DURATION_SEC;
+    const durationSec = AUDIO_PACKET_DURATION_SEC + (index === levels.length - 1 ? tailSec : 0);
     await source.add(
       new EncodedPacket(encodeLevel(level, packetSizeBytes), 'key', timestampSec, durationSec),
       AUDIO_METADATA,
