@@ -11,31 +11,31 @@ import {
 import { findSoundTimesSec } from '../harness/savedMedia';
 import { SETTLE_MS } from '../harness/testPhone';
 
-test('after 5 minutes a new temporary audio file replaces the old one', async () => {
+test('after 30 minutes a new temporary audio file replaces the old one', async () => {
   const { phone } = await launchArmedApp();
   const firstPath = phone.microphone.getOutputPath();
 
-  await phone.advanceBy(5 * MINUTE_MS);
+  await phone.advanceBy(30 * MINUTE_MS);
 
   expect(phone.microphone.getOutputPath()).not.toBe(firstPath);
   expect(listTemporaryPaths(phone)).toEqual([phone.microphone.getOutputPath()]);
 });
 
-test('clicks postpone the rotation, but not beyond 7 minutes', async () => {
+test('clicks postpone the rotation, but not beyond 32 minutes', async () => {
   const { phone } = await launchArmedApp();
   const firstPath = phone.microphone.getOutputPath();
   startInterval(phone.clock, 5000, () => phone.acousticScene.startSound(80, 100));
 
-  await phone.advanceBy(6 * MINUTE_MS);
+  await phone.advanceBy(31 * MINUTE_MS);
   expect(phone.microphone.getOutputPath()).toBe(firstPath);
 
   await phone.advanceBy(MINUTE_MS);
   expect(phone.microphone.getOutputPath()).not.toBe(firstPath);
 });
 
-test('a clip that runs across the fifth minute keeps its sound', async () => {
+test('a clip that runs across the thirtieth minute keeps its sound', async () => {
   const app = await launchArmedApp({ settings: { lengthSec: 120 } });
-  await app.phone.advanceBy(4 * MINUTE_MS);
+  await app.phone.advanceBy(29 * MINUTE_MS);
   await app.phone.makeSound(80);
 
   app.phone.acousticScene.startSound(95, 300, 110_000);
@@ -45,10 +45,10 @@ test('a clip that runs across the fifth minute keeps its sound', async () => {
 });
 
 describe('when the rotation is due', () => {
-  /** The file starts 200 ms after Arm, so the next buffer completes its fifth minute. */
+  /** The file starts 200 ms after Arm, so the next buffer completes its thirtieth minute. */
   async function launchBeforeRotation() {
     const app = await launchArmedApp();
-    await app.phone.advanceBy(5 * MINUTE_MS + 100 - LEAD_IN_MS);
+    await app.phone.advanceBy(30 * MINUTE_MS + 100 - LEAD_IN_MS);
     return app;
   }
 

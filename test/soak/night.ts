@@ -1,3 +1,4 @@
+import { MAX_FILE_DURATION_MS } from '../../src/core/capture/devices/fileRotation';
 import type { Recording } from '../../src/core/library/recording';
 import { PRE_ROLL_SEC_OPTIONS, type Settings } from '../../src/core/settings/settings';
 import { MINUTE_MS } from '../../src/core/time/units';
@@ -108,9 +109,9 @@ export async function startNight(platform: Platform, random: Random) {
     await restartApp();
   }
 
-  /** Some sounds fall on the change of a segment, and some start a new incident after a rotation of the audio file. */
+  /** Some sounds fall on the change of a segment, some start a new incident, and a few follow a file rotation. */
   function getRandomQuietMs() {
-    if (random.getBoolean(0.003)) return 6 * MINUTE_MS;
+    if (random.getBoolean(0.003)) return phone.microphone.getOutputPath() ? MAX_FILE_DURATION_MS : 6 * MINUTE_MS;
     if (!camera.isRecording() || random.getBoolean(0.95)) return random.getInteger(2000, 6000);
     const segmentEndMs = camera.captures.at(-1)!.callMs + SEGMENT_DURATION_MS;
     return Math.max(2000, segmentEndMs - clock.getMonotonicMs() + random.getInteger(-400, 200));

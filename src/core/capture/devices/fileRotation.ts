@@ -8,14 +8,11 @@ import type { AudioStream } from '../audioStream/audioStream';
 import type { CaptureState } from '../captureState';
 import type { AudioReading, TriggerStream } from '../triggerStream';
 
-/**
- * From this duration on, the file is replaced after `QUIET_BEFORE_ROTATION_MS` without a loud buffer. A save parses the
- * file's whole index.
- */
-const ROTATION_DURATION_MS = 5 * MINUTE_MS;
+/** From this duration on, the file is replaced after `QUIET_BEFORE_ROTATION_MS` without a loud buffer. */
+const ROTATION_DURATION_MS = 30 * MINUTE_MS;
 const QUIET_BEFORE_ROTATION_MS = 10_000;
 /** From this duration on, one quiet buffer is enough. A ticking clock would otherwise prevent rotation all night. */
-export const MAX_FILE_DURATION_MS = 7 * MINUTE_MS;
+export const MAX_FILE_DURATION_MS = 32 * MINUTE_MS;
 
 /** True if `reading` is louder than most of `recentReadings`, as the onset of a sound that has not fired yet is. */
 function isPossibleOnset(reading: AudioReading, recentReadings: readonly AudioReading[]): boolean {
