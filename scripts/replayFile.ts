@@ -1,6 +1,5 @@
 import { CALIBRATION_READING_COUNT } from '../src/core/audio/calibration';
 import { createTrigger } from '../src/core/audio/createTrigger';
-import { computeLevel } from '../src/core/audio/level';
 import { suggestThreshold } from '../src/core/audio/suggestThreshold';
 import type { TriggerConfig } from '../src/core/audio/trigger';
 import { BUFFER_DURATION_MS } from '../src/ports/microphone';
@@ -10,9 +9,10 @@ import type { ReplayTriggerConfig } from './replayOptions';
 const BUFFER_DURATION_SEC = BUFFER_DURATION_MS / 1000;
 
 async function calibrateLevelTrigger(audio: WavAudio): Promise<TriggerConfig> {
+  const trigger = createTrigger({ mode: 'level', threshold: 0 }, audio.sampleRateHz);
   const levels: number[] = [];
   for await (const buffer of audio.readBuffers()) {
-    levels.push(computeLevel(buffer));
+    levels.push(trigger.processBuffer(buffer).level);
     if (levels.length === CALIBRATION_READING_COUNT) break;
   }
   if (levels.length === 0) throw new Error('--threshold suggest requires audio, but the file has no samples');

@@ -1,10 +1,9 @@
 import '../setUpApp';
 import { createCamera } from '../../src/adapters/camera';
 import { createMicrophone } from '../../src/adapters/microphone';
-import { computeLevel } from '../../src/core/audio/level';
 import { startInterval } from '../../src/core/time/timers';
 import { BUFFER_DURATION_MS } from '../../src/ports/microphone';
-import { createNoiseBuffer } from '../fakes/signals';
+import { createNoiseBuffer, measureLevels } from '../fakes/signals';
 import { createSyntheticAudio, createSyntheticVideo } from '../fakes/syntheticMedia';
 import { type AppPhone, createAppPhone, renderApp, type RenderedApp } from '../harness/renderApp';
 import { findSoundTimesSec, listOrphanPaths } from '../harness/savedMedia';
@@ -45,7 +44,7 @@ function installRealAdapters({ adapters, clock, files, acousticScene }: AppPhone
   fakeAudio.writeFile = async ({ uri, buffers }) => {
     // The file runs on past the last delivered buffer until the stop call.
     const tailSec = (clock.getMonotonicMs() - lastBufferMs) / 1000;
-    const levels = buffers.map((samples) => Math.round(computeLevel(samples)));
+    const levels = measureLevels(buffers).map(Math.round);
     files.writeFile(convertUriToPath(uri), await createSyntheticAudio(levels, { tailSec }));
   };
   let cancelBuffers = () => {};

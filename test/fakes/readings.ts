@@ -11,7 +11,7 @@ export function createReading(overrides: Partial<TriggerReading> = {}): TriggerR
     isTriggered: false,
     isReady: true,
     isIgnored: false,
-    backgroundBandLevelsDb: [],
+    backgroundBandPowers: new Float64Array(0),
     frameBandPowers: [],
     ...overrides,
   };

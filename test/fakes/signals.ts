@@ -1,4 +1,5 @@
 import { convertLevelToRms, createRandom } from '../../dev/signalMath';
+import { createTrigger } from '../../src/core/audio/createTrigger';
 import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '../../src/ports/microphone';
 
 const NOISE_POOL_SIZE = 64;
@@ -35,6 +36,12 @@ export function createToneBuffer(level: number, frequencyHz: number, sampleRateH
   return new Float32Array((sampleRateHz * BUFFER_DURATION_MS) / 1000).map(
     (_, index) => amplitude * sin(radiansPerSample * index),
   );
+}
+
+/** Returns the `level` that the trigger reads for each of `buffers`. */
+export function measureLevels(buffers: readonly Float32Array[]): number[] {
+  const trigger = createTrigger({ mode: 'level', threshold: 0 }, SAMPLE_RATE_HZ);
+  return buffers.map((samples) => trigger.processBuffer(samples).level);
 }
 
 export function mixBuffers(first: Float32Array, second: Float32Array): Float32Array {

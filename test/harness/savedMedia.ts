@@ -1,9 +1,9 @@
 import { BufferSource, Input, MP4, QTFF } from 'mediabunny';
-import { computeLevel } from '../../src/core/audio/level';
 import { findThumbnailPath, getMediaPaths, getPlaybackPath, type Recording } from '../../src/core/library/recording';
 import { WAV_HEADER_SIZE_BYTES } from '../../src/core/media/wav';
 import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
 import { readPackets } from '../fakes/readPackets';
+import { measureLevels } from '../fakes/signals';
 import { decodeLevel } from '../fakes/syntheticMedia';
 import type { TestPhone } from './testPhone';
 
@@ -34,9 +34,12 @@ export async function readSavedLevels(phone: TestPhone, recording: Recording) {
   if (path === null) return [];
   if (path.endsWith('.wav')) {
     const samples = readWavSamples(phone, path);
-    return Array.from({ length: samples.length / BUFFER_SAMPLE_COUNT }, (_, index) => ({
+    const buffers = Array.from({ length: samples.length / BUFFER_SAMPLE_COUNT }, (_, index) =>
+      samples.subarray(index * BUFFER_SAMPLE_COUNT, (index + 1) * BUFFER_SAMPLE_COUNT),
+    );
+    return measureLevels(buffers).map((level, index) => ({
       timeSec: (index * BUFFER_DURATION_MS) / 1000,
-      level: Math.round(computeLevel(samples.subarray(index * BUFFER_SAMPLE_COUNT, (index + 1) * BUFFER_SAMPLE_COUNT))),
+      level: Math.round(level),
     }));
   }
   return (await readSavedPackets(phone, path, 'audio'))

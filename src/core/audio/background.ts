@@ -1,7 +1,7 @@
 import { clamp } from '../clamp';
-import { sumPowers, type BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { WINDOW_BUFFER_COUNT, type SpectrumStatistics } from './spectrumWindow';
+import { measureSpectrum, type Spectrum } from './weightedLevels';
 
 /** The background of a stream that has delivered only digital silence, as a noise gate does. */
 export const ASSUMED_BACKGROUND_DB = -50;
@@ -13,13 +13,13 @@ const HOLD_BUFFERS_PER_DB = 0.35;
 const MAX_HOLD_BUFFER_COUNT = convertSecToBufferCount(6);
 /** Dense music may be classified as background this long before it is recognized. */
 const MAX_BASELINE_AGE_BUFFER_COUNT = convertSecToBufferCount(60);
-/** A steady background this far above the baseline, 3 dB, may be such music, and does not replace it. */
-const RAISED_POWER_RATIO = 2;
+/** A steady background this far above the baseline may be such music, and does not replace it. */
+const RAISED_DB = 3;
 
 /** The ambient spectrum, which excludes distinct sounds. */
 export interface Background {
   /** Each band's median over the latest window that was steady or free of sounds. */
-  powers: BandPowers;
+  spectrum: Spectrum;
   /** True if it was measured in a steady window. False in gusts, or beside a machine that rattles. */
   isSteady: boolean;
 }
@@ -37,36 +37,36 @@ function extendHold(holdBufferCount: number, riseDb: number): number {
 }
 
 export function createBackgroundModel(bandCount: number): BackgroundModel {
-  const assumedPowers = new Array<number>(bandCount).fill(10 ** (ASSUMED_BACKGROUND_DB / 10) / bandCount);
-  let background: Background = { powers: assumedPowers, isSteady: true };
+  const assumedPowers = new Float64Array(bandCount).fill(10 ** (ASSUMED_BACKGROUND_DB / 10) / bandCount);
+  let background: Background = { spectrum: measureSpectrum(assumedPowers), isSteady: true };
   /** For this many buffers, an unsteady window can lower the background but not raise it. */
   let holdBufferCount = 0;
   /** The latest steady background that was not raised. */
-  let baseline = { powers: background.powers, ageBufferCount: Infinity };
+  let baseline = { spectrum: background.spectrum, ageBufferCount: Infinity };
 
   const hasBaseline = (): boolean => baseline.ageBufferCount <= MAX_BASELINE_AGE_BUFFER_COUNT;
 
-  function setSteadyPowers(powers: BandPowers): void {
-    background = { powers, isSteady: true };
+  function setSteadySpectrum(spectrum: Spectrum): void {
+    background = { spectrum, isSteady: true };
     // The hold covers the slow start of a sound such as a snore, which ends the steadiness before it fires.
     holdBufferCount = WINDOW_BUFFER_COUNT;
-    const isRaised = hasBaseline() && sumPowers(powers) > RAISED_POWER_RATIO * sumPowers(baseline.powers);
-    if (!isRaised) baseline = { powers, ageBufferCount: 0 };
+    const isRaised = hasBaseline() && spectrum.levelsDb.unweighted > baseline.spectrum.levelsDb.unweighted + RAISED_DB;
+    if (!isRaised) baseline = { spectrum, ageBufferCount: 0 };
   }
 
   return {
     getBackground: () => background,
-    addWindow({ medianPowers, isSteady }, soundRiseDb) {
+    addWindow({ median, isSteady }, soundRiseDb) {
       baseline.ageBufferCount++;
       holdBufferCount =
         soundRiseDb === null ? Math.max(0, holdBufferCount - 1) : extendHold(holdBufferCount, soundRiseDb);
-      if (isSteady && soundRiseDb === null) setSteadyPowers(medianPowers);
-      else if (holdBufferCount === 0) background = { powers: medianPowers, isSteady: false };
-      else if (sumPowers(medianPowers) < sumPowers(background.powers))
-        background = { ...background, powers: medianPowers };
+      if (isSteady && soundRiseDb === null) setSteadySpectrum(median);
+      else if (holdBufferCount === 0) background = { spectrum: median, isSteady: false };
+      else if (median.levelsDb.unweighted < background.spectrum.levelsDb.unweighted)
+        background = { ...background, spectrum: median };
     },
     restoreBaseline() {
-      if (!background.isSteady && hasBaseline()) setSteadyPowers(baseline.powers);
+      if (!background.isSteady && hasBaseline()) setSteadySpectrum(baseline.spectrum);
     },
   };
 }

@@ -1,11 +1,9 @@
-import { BAND_EDGES_HZ } from './bands';
+import { BAND_EDGES_HZ, type BandPowers } from './bands';
 import { createBandTransform } from './bandTransform';
-import { createHighPassFilter } from './highPassFilter';
+import { decimateSamples } from './decimateSamples';
+import { createFrameSplitter } from './frameSplitter';
 
 export const HOP_DURATION_SEC = 0.02;
-const MIN_SAMPLE_RATE_HZ = 8000;
-/** Keeps a DC offset and infrasound from leaking into the lowest band. It costs 1 dB at 35 Hz. */
-const HIGH_PASS_CUTOFF_HZ = 25;
 
 interface Resolution {
   /** Higher rates are decimated toward this one, which cuts the cost of the FFT. */
@@ -43,74 +41,39 @@ export interface BandAnalyzer {
    * Takes the next mono PCM. For each frame that ends in it, returns the power of each band, from low to high. A power
    * of 1 is 0 dBFS. Samples that complete no frame are kept for the next call.
    */
-  measureFrames(samples: Float32Array): number[][];
-}
-
-/** Averages each `factor` samples. The aliasing is harmless, because a band is only compared with its own past. */
-function decimateSamples(samples: Float32Array, factor: number): Float32Array {
-  if (factor === 1) return samples;
-  const outputLength = Math.floor(samples.length / factor);
-  const output = new Float32Array(outputLength);
-  for (let outputIndex = 0; outputIndex < outputLength; outputIndex++) {
-    const endIndex = (outputIndex + 1) * factor;
-    let sum = 0;
-    for (let index = endIndex - factor; index < endIndex; index++) sum += samples[index]!;
-    output[outputIndex] = sum / factor;
-  }
-  return output;
-}
-
-function applyWindow(samples: Float32Array, weights: readonly number[], output: number[]): void {
-  const sampleCount = weights.length;
-  for (let index = 0; index < sampleCount; index++) output[index] = samples[index]! * weights[index]!;
+  measureFrames(samples: Float32Array): BandPowers[];
 }
 
 export function createBandAnalyzer(
   sampleRateHz: number,
   { analysisRateHz, frameDurationSec, hopDurationSec, paddingSec, bandEdgesHz } = MEL_RESOLUTION,
 ): BandAnalyzer {
-  if (sampleRateHz < MIN_SAMPLE_RATE_HZ) {
-    throw new RangeError(`sampleRateHz must be at least ${MIN_SAMPLE_RATE_HZ}, received ${sampleRateHz}`);
-  }
   const decimationFactor = Math.max(1, Math.floor(sampleRateHz / analysisRateHz));
   const rateHz = sampleRateHz / decimationFactor;
-  const filterSamples = createHighPassFilter(HIGH_PASS_CUTOFF_HZ, rateHz);
   const frameLength = Math.round(rateHz * frameDurationSec);
   const hopLength = Math.round(rateHz * hopDurationSec);
   const fftLength = 2 ** Math.ceil(Math.log2(frameLength));
   const edgeBins = bandEdgesHz
     .map((frequencyHz) => Math.round((frequencyHz / rateHz) * fftLength))
     .filter((bin) => bin <= fftLength / 2);
-  const hannWindow = Array.from(
+  const hannWindow = Float64Array.from(
     { length: frameLength },
     (_, index) => Math.sin((Math.PI * (index + 0.5)) / frameLength) ** 2,
   );
-  const powerScale = 2 / (fftLength * hannWindow.reduce((sum, weight) => sum + weight * weight, 0));
-  const frame = new Array<number>(fftLength).fill(0);
-  const computeBandPowers = createBandTransform(fftLength, edgeBins, powerScale);
-  let pendingSamples = new Float32Array(Math.round(rateHz * paddingSec));
-
-  function appendSamples(samples: Float32Array): void {
-    const joinedSamples = new Float32Array(pendingSamples.length + samples.length);
-    joinedSamples.set(pendingSamples);
-    filterSamples(samples, joinedSamples.subarray(pendingSamples.length));
-    pendingSamples = joinedSamples;
-  }
-
-  function measureFrame(samples: Float32Array): number[] {
-    applyWindow(samples, hannWindow, frame);
-    return computeBandPowers(frame);
-  }
+  // With this scale, the band powers sum to the mean square of the signal.
+  const windowScale = 1 / Math.sqrt(fftLength * hannWindow.reduce((sum, weight) => sum + weight * weight, 0));
+  const windowWeights = hannWindow.map((weight) => weight * windowScale);
+  const computeBandPowers = createBandTransform(fftLength, edgeBins);
+  const frame = new Float64Array(fftLength);
+  const paddingLength = Math.round(rateHz * paddingSec);
+  const splitFrames = createFrameSplitter(rateHz, { windowWeights, hopLength, paddingLength }, frame);
 
   return {
     bandCount: edgeBins.length - 1,
     measureFrames(samples) {
-      appendSamples(decimateSamples(samples, decimationFactor));
-      const frames: number[][] = [];
-      while (pendingSamples.length >= frameLength) {
-        frames.push(measureFrame(pendingSamples));
-        pendingSamples = pendingSamples.subarray(hopLength);
-      }
+      const input = decimationFactor > 1 ? decimateSamples(samples, decimationFactor).decimatedSamples : samples;
+      const frames: BandPowers[] = [];
+      splitFrames(input, () => frames.push(computeBandPowers(frame)));
       return frames;
     },
   };

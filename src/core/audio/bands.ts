@@ -14,8 +14,8 @@ export const BAND_EDGES_HZ: readonly number[] = Array.from(
 /** -110 dBFS: above the rounding noise of 16-bit audio in one band, and below the noise of any microphone. */
 export const MIN_POWER = 1e-11;
 
-/** The power of each band, from low to high. A power of 1 is 0 dBFS. */
-export type BandPowers = readonly number[];
+/** The power of each band, from low to high. A power of 1 is 0 dBFS. Hermes fills a new plain array half as fast. */
+export type BandPowers = Readonly<Float64Array>;
 
 /** The power gain of the A-weighting curve of IEC 61672 at `frequencyHz`, which is 1 at 1 kHz. */
 function computeAWeight(frequencyHz: number): number {
@@ -43,17 +43,21 @@ export function sumPowers(powers: BandPowers): number {
 /** Applies `A_WEIGHTS`, which attenuate the low bands. */
 export function sumAWeightedPowers(powers: BandPowers): number {
   const bandCount = powers.length;
+  const weights = A_WEIGHTS;
   let sum = 0;
-  for (let band = 0; band < bandCount; band++) sum += powers[band]! * A_WEIGHTS[band]!;
+  for (let band = 0; band < bandCount; band++) sum += powers[band]! * weights[band]!;
   return sum;
 }
 
 /** Returns the mean of each band. `spectra` must not be empty. */
 export function averagePowers(spectra: readonly BandPowers[]): BandPowers {
   const count = spectra.length;
-  return spectra[0]!.map((_, band) => {
+  const bandCount = spectra[0]!.length;
+  const meanPowers = new Float64Array(bandCount);
+  for (let band = 0; band < bandCount; band++) {
     let sum = 0;
     for (let index = 0; index < count; index++) sum += spectra[index]![band]!;
-    return sum / count;
-  });
+    meanPowers[band] = sum / count;
+  }
+  return meanPowers;
 }

@@ -1,20 +1,26 @@
 import { createBandAnalyzer, FINE_RESOLUTION } from './bandAnalyzer';
-import { averagePowers, convertPowerToDb, MIN_POWER, sumPowers } from './bands';
+import { averagePowers, convertPowerToDb, MIN_POWER } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
-import { computePower, convertDbToLevel, isLevelSustained, type LevelReading } from './level';
+import { decimateSamples } from './decimateSamples';
+import { convertDbToLevel, isLevelSustained, type LevelReading } from './level';
 import { convertDbToMeterLevel, getThresholdDb } from './meterScale';
 import { createSoundDetector, NO_DETECTION, scoreDetection, type BufferSpectra, type Detection } from './soundDetector';
 import type { Sensitivity, Trigger, TriggerConfig, TriggerReading } from './trigger';
-import { computeRiseDb, measureLevelsDb } from './weightedLevels';
+import { computeRiseDb, measureSpectrum } from './weightedLevels';
 
+const MIN_SAMPLE_RATE_HZ = 8000;
 /** Covers the pop with which a recorder may start. */
 const START_TRANSIENT_BUFFER_COUNT = convertSecToBufferCount(0.2);
 
 type Decision = Pick<TriggerReading, 'aboveBackgroundDb' | 'meterLevel' | 'isTriggered' | 'isReady'>;
 
 export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number): Trigger {
+  if (sampleRateHz < MIN_SAMPLE_RATE_HZ) {
+    throw new RangeError(`sampleRateHz must be at least ${MIN_SAMPLE_RATE_HZ}, received ${sampleRateHz}`);
+  }
   const analyzer = createBandAnalyzer(sampleRateHz);
-  const fineAnalyzer = createBandAnalyzer(sampleRateHz, FINE_RESOLUTION);
+  const decimationFactor = Math.floor(sampleRateHz / FINE_RESOLUTION.analysisRateHz);
+  const fineAnalyzer = createBandAnalyzer(sampleRateHz / decimationFactor, FINE_RESOLUTION);
   const detector = createSoundDetector(analyzer.bandCount);
   let config = initialConfig;
   let remainingTransientBufferCount = 0;
@@ -38,22 +44,20 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
     const isIgnored = isAppSound || remainingTransientBufferCount > 0;
     remainingTransientBufferCount = Math.max(0, remainingTransientBufferCount - 1);
 
-    const power = computePower(samples);
-    const level = convertDbToLevel(convertPowerToDb(power));
+    const { decimatedSamples, inputPower } = decimateSamples(samples, decimationFactor);
+    const level = convertDbToLevel(convertPowerToDb(inputPower));
 
     const frames = analyzer.measureFrames(samples);
-    const powers = frames.length > 0 ? averagePowers(frames) : detector.getBackgroundPowers();
+    const powers = frames.length > 0 ? averagePowers(frames) : detector.getBackgroundSpectrum().powers;
     const frameBandPowers = isIgnored ? [] : frames;
-    const finePowers = fineAnalyzer.measureFrames(samples).pop();
-    const detection = detectSound(power, { frames: frameBandPowers, powers, finePowers });
-    const backgroundPowers = detector.getBackgroundPowers();
+    const finePowers = fineAnalyzer.measureFrames(decimatedSamples).pop();
+    const detection = detectSound(inputPower, { frames: frameBandPowers, powers, finePowers });
+    const background = detector.getBackgroundSpectrum();
     const decision: Decision =
       config.mode === 'adaptive'
         ? decideAdaptively(detection, config.sensitivity)
         : {
-            aboveBackgroundDb: isIgnored
-              ? 0
-              : computeRiseDb(measureLevelsDb(powers), measureLevelsDb(backgroundPowers)),
+            aboveBackgroundDb: isIgnored ? 0 : computeRiseDb(measureSpectrum(powers), background),
             meterLevel: level,
             isTriggered: isLevelSustained(previousReading, { level, isIgnored }, config.threshold),
             isReady: true,
@@ -62,8 +66,8 @@ export function createTrigger(initialConfig: TriggerConfig, sampleRateHz: number
     return {
       level,
       isIgnored,
-      backgroundDb: convertPowerToDb(sumPowers(backgroundPowers)),
-      backgroundBandLevelsDb: backgroundPowers.map(convertPowerToDb),
+      backgroundDb: background.levelsDb.unweighted,
+      backgroundBandPowers: background.powers,
       frameBandPowers,
       ...decision,
     };

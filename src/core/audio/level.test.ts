@@ -1,5 +1,5 @@
-import { createNoiseBuffer } from '../../../test/fakes/signals';
-import { computeLevel, convertDbToLevel } from './level';
+import { createNoiseBuffer, measureLevels } from '../../../test/fakes/signals';
+import { convertDbToLevel } from './level';
 
 test.each([
   [-90, 0],
@@ -12,17 +12,19 @@ test.each([
 });
 
 test('measures the RMS, not the peak', () => {
-  expect(computeLevel(Float32Array.of(-0.2, 0.2, 0, 0, 0, 0, 0, 0))).toBeCloseTo(convertDbToLevel(-20));
+  const [level] = measureLevels([Float32Array.of(-0.2, 0.2, 0, 0, 0, 0, 0, 0)]);
+
+  expect(level).toBeCloseTo(convertDbToLevel(-20));
 });
 
 test('reads 0 for digital silence', () => {
-  expect(computeLevel(new Float32Array(4800))).toBe(0);
+  expect(measureLevels([new Float32Array(4800)])).toEqual([0]);
 });
 
 test('reads 0 for an empty buffer', () => {
-  expect(computeLevel(new Float32Array(0))).toBe(0);
+  expect(measureLevels([new Float32Array(0)])).toEqual([0]);
 });
 
 test('does not round the level', () => {
-  expect(computeLevel(createNoiseBuffer(59.6))).toBeCloseTo(59.6, 5);
+  expect(measureLevels([createNoiseBuffer(59.6)])).toEqual([expect.closeTo(59.6, 5)]);
 });

@@ -44,3 +44,9 @@ test("does not fire on a recorder's start transient", () => {
     true,
   );
 });
+
+test('rejects a sample rate below 8 kHz', () => {
+  expect(() => createTrigger({ mode: 'level', threshold: 60 }, 4000)).toThrow(
+    'sampleRateHz must be at least 8000, received 4000',
+  );
+});

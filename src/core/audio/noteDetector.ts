@@ -1,4 +1,5 @@
-import { convertPowerToDb, type BandPowers } from './bands';
+import { sumBy } from '../sumBy';
+import { convertPowerToDb, MIN_POWER, type BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { createRollingQuantile } from './rollingQuantile';
 
@@ -16,33 +17,45 @@ const NOTE_EXCESS_DB = 0.72;
 /** It continues down to this median, while any of the blocks still reaches `NOTE_EXCESS_DB`. */
 const CONTINUE_EXCESS_DB = 0.33;
 
+/** How far the bands of one buffer lie above their mean levels. */
+interface BandRises {
+  meanRiseDb: number;
+  /** The bands beyond `NOISE_RISE_DB`. */
+  peaks: { riseDb: number; power: number }[];
+}
+
+/** Moves `meanLevelsDb` toward `finePowers` by `1 / meanBufferCount` of each band's rise. */
+function updateMeanLevels(meanLevelsDb: Float64Array, finePowers: BandPowers, meanBufferCount: number): BandRises {
+  const bandCount = finePowers.length;
+  const peaks: BandRises['peaks'] = [];
+  const { log10 } = Math;
+  const minPower = MIN_POWER;
+  let riseSumDb = 0;
+  for (let band = 0; band < bandCount; band++) {
+    const power = finePowers[band]!;
+    const meanLevelDb = meanLevelsDb[band]!;
+    const riseDb = 10 * log10(power + minPower) - meanLevelDb;
+    meanLevelsDb[band] = meanLevelDb + riseDb / meanBufferCount;
+    riseSumDb += riseDb;
+    if (riseDb > NOISE_RISE_DB) peaks.push({ riseDb, power });
+  }
+  return { meanRiseDb: riseSumDb / bandCount, peaks };
+}
+
 /**
  * Returns a function that takes each buffer of one stream. It returns how far the bands rose beyond `NOISE_RISE_DB`,
  * each weighted by its fraction of `totalPower`: about 0.1 dB for noise, 0 for a hum, and 1 or more for most music.
  */
 function createExcessMeter(): (finePowers: BandPowers, totalPower: number) => number {
-  const meanLevelsDb: number[] = [];
-  const risesDb: number[] = [];
+  let meanLevelsDb: Float64Array | undefined;
   let meanBufferCount = 0;
   return (finePowers, totalPower) => {
-    const bandCount = finePowers.length;
+    meanLevelsDb ??= finePowers.map(convertPowerToDb);
     meanBufferCount = Math.min(MEAN_BUFFER_COUNT, meanBufferCount + 1);
-    let riseSumDb = 0;
-    for (let band = 0; band < bandCount; band++) {
-      const levelDb = convertPowerToDb(finePowers[band]!);
-      const meanLevelDb = meanLevelsDb[band] ?? levelDb;
-      const riseDb = levelDb - meanLevelDb;
-      meanLevelsDb[band] = meanLevelDb + riseDb / meanBufferCount;
-      risesDb[band] = riseDb;
-      riseSumDb += riseDb;
-    }
+    const { peaks, meanRiseDb } = updateMeanLevels(meanLevelsDb, finePowers, meanBufferCount);
     // A gust lifts all bands alike, so the rise that they share does not count.
-    const minRiseDb = NOISE_RISE_DB + Math.max(0, riseSumDb / bandCount);
-    let weightedSum = 0;
-    for (let band = 0; band < bandCount; band++) {
-      const excessDb = risesDb[band]! - minRiseDb;
-      if (excessDb > 0) weightedSum += excessDb * finePowers[band]!;
-    }
+    const minRiseDb = NOISE_RISE_DB + Math.max(0, meanRiseDb);
+    const weightedSum = sumBy(peaks, ({ riseDb, power }) => Math.max(0, riseDb - minRiseDb) * power);
     // A mean of few buffers is uncertain, so the first rises of a stream count for less.
     return (weightedSum / totalPower) * (meanBufferCount / MEAN_BUFFER_COUNT);
   };

@@ -2,7 +2,7 @@ import { A_WEIGHTS, BAND_COUNT, convertPowerToDb, MIN_POWER, type BandPowers } f
 import { convertSecToBufferCount } from './bufferCount';
 import { pushBounded } from './pushBounded';
 import { createRollingQuantile } from './rollingQuantile';
-import type { WeightedLevelsDb } from './weightedLevels';
+import type { Spectrum, WeightedLevelsDb } from './weightedLevels';
 
 /** Steady noise exceeds a band's 80th percentile by up to this factor, 3.6 dB, by chance. */
 const TOLERANCE_RATIO = 2.3;
@@ -30,10 +30,10 @@ const SETTLED_BUFFER_COUNT = LEARNED_BLOCK_COUNT * BLOCK_BUFFER_COUNT;
 /** Finds a sound, however faint, that lifts some bands further than the background has lifted them in a minute. */
 export interface NoveltyDetector {
   /**
-   * Returns dB, and 0 for a buffer within the background's range. `powers` and `levelsDb` describe the buffer, and
+   * Returns dB, and 0 for a buffer within the background's range. `spectrum` describes the buffer, and
    * `upperPowers` the window before it.
    */
-  measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb, upperPowers: BandPowers): number;
+  measureNovelty(spectrum: Spectrum, upperPowers: BandPowers): number;
 }
 
 /**
@@ -58,10 +58,11 @@ export function createNoveltyDetector(bandCount: number): NoveltyDetector {
   let bufferCount = 0;
 
   /** The weighted RMS over all bands of the rise beyond the learned one. */
-  function measureExcessDb(powers: BandPowers, levelsDb: WeightedLevelsDb, upperPowers: BandPowers): number {
+  function measureExcessDb({ powers, levelsDb }: Spectrum, upperPowers: BandPowers): number {
+    const minPower = MIN_POWER;
     let sumOfSquares = 0;
     for (let index = 0; index < bandCount; index++) {
-      const ratio = powers[index]! / (TOLERANCE_RATIO * (upperPowers[index]! + MIN_POWER));
+      const ratio = powers[index]! / (TOLERANCE_RATIO * (upperPowers[index]! + minPower));
       if (ratio <= 1) continue;
       const band = bands[index]!;
       const riseDb = convertPowerToDb(ratio);
@@ -97,9 +98,9 @@ export function createNoveltyDetector(bandCount: number): NoveltyDetector {
   }
 
   return {
-    measureNovelty(powers, levelsDb, upperPowers) {
+    measureNovelty(spectrum, upperPowers) {
       pushBounded(recentUpperPowers, upperPowers, GUARD_BUFFER_COUNT + 1);
-      const excessDb = measureExcessDb(powers, levelsDb, recentUpperPowers[0]!);
+      const excessDb = measureExcessDb(spectrum, recentUpperPowers[0]!);
       const typicalExcessDb = rankedExcessesDb.getQuantile(TYPICAL_EXCESS_QUANTILE) ?? 0;
       const novelty = Math.max(0, excessDb - TYPICAL_EXCESS_FACTOR * typicalExcessDb);
       blockExcessDb = Math.max(blockExcessDb, excessDb);

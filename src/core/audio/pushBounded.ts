@@ -1,5 +1,5 @@
-/** Appends `item`, and removes the oldest item if `items` is then longer than `maxLength`. */
-export function pushBounded<Item>(items: Item[], item: Item, maxLength: number): void {
+/** Appends `item`, and removes and returns the oldest item if `items` is then longer than `maxLength`. */
+export function pushBounded<Item>(items: Item[], item: Item, maxLength: number): Item | undefined {
   items.push(item);
-  if (items.length > maxLength) items.shift();
+  return items.length > maxLength ? items.shift() : undefined;
 }

@@ -4,24 +4,39 @@ export interface RollingQuantile {
   getQuantile(fraction: number): number | undefined;
 }
 
+/** Returns the index of the quantile `fraction`, from 0 to 1, among `valueCount` sorted values. */
+export function getQuantileIndex(valueCount: number, fraction: number): number {
+  return Math.round((valueCount - 1) * fraction);
+}
+
+/** Removes `expiredValue` from `sortedValues`, and inserts `value` at its rank. */
+export function replaceSortedValue(sortedValues: Float64Array, expiredValue: number, value: number): void {
+  const expiredIndex = sortedValues.indexOf(expiredValue);
+  const lastIndex = sortedValues.length - 1;
+  let index = expiredIndex;
+  if (value < expiredValue) {
+    while (index > 0 && sortedValues[index - 1]! > value) index--;
+    sortedValues.copyWithin(index + 1, index, expiredIndex);
+  } else if (value > expiredValue) {
+    while (index < lastIndex && sortedValues[index + 1]! < value) index++;
+    sortedValues.copyWithin(expiredIndex, expiredIndex + 1, index + 1);
+  }
+  sortedValues[index] = value;
+}
+
 /** Tracks the quantiles of the last `windowLength` values. */
 export function createRollingQuantile(windowLength: number): RollingQuantile {
-  const values: number[] = [];
-  const sortedValues: number[] = [];
-  let oldestIndex = 0;
+  // `Infinity` pads a window that is not full.
+  const values = new Float64Array(windowLength).fill(Infinity);
+  const sortedValues = values.slice();
+  let valueCount = 0;
   return {
     addValue(value) {
-      // The new value takes the slot of the one that it replaces, and moves from there to its rank.
-      let index = values.length < windowLength ? values.length : sortedValues.indexOf(values[oldestIndex]!);
-      values[oldestIndex] = value;
-      oldestIndex = (oldestIndex + 1) % windowLength;
-      const lastIndex = values.length - 1;
-      for (; index > 0 && sortedValues[index - 1]! > value; index--) sortedValues[index] = sortedValues[index - 1]!;
-      for (; index < lastIndex && sortedValues[index + 1]! < value; index++) {
-        sortedValues[index] = sortedValues[index + 1]!;
-      }
-      sortedValues[index] = value;
+      const index = valueCount++ % windowLength;
+      replaceSortedValue(sortedValues, values[index]!, value);
+      values[index] = value;
     },
-    getQuantile: (fraction) => sortedValues[Math.round((sortedValues.length - 1) * fraction)],
+    getQuantile: (fraction) =>
+      valueCount > 0 ? sortedValues[getQuantileIndex(Math.min(valueCount, windowLength), fraction)] : undefined,
   };
 }

@@ -10,7 +10,7 @@ import { createSpectrumWindow, WINDOW_BUFFER_COUNT, type SpectrumStatistics } fr
 import { createTickFilter } from './tickFilter';
 import type { Sensitivity } from './trigger';
 import { scoreVariation } from './variation';
-import { computeRiseDb, measureLevelsDb, type WeightedLevelsDb } from './weightedLevels';
+import { computeRiseDb, measureSpectrum, type Spectrum } from './weightedLevels';
 
 const THRESHOLDS: Record<Sensitivity, { novelty: number; variation: number }> = {
   low: { novelty: 1.6, variation: 1.5 },
@@ -49,7 +49,7 @@ export interface SoundDetector {
    * Takes a buffer of digital silence. It is not learned, because ambient noise would fire against a silent background.
    */
   processSilence(): Detection;
-  getBackgroundPowers(): BandPowers;
+  getBackgroundSpectrum(): Spectrum;
   isReady(): boolean;
 }
 
@@ -74,11 +74,11 @@ export function createSoundDetector(bandCount: number): SoundDetector {
 
   const isReady = (): boolean => bufferCount > LEARNING_BUFFER_COUNT;
 
-  function measureNovelty(powers: BandPowers, levelsDb: WeightedLevelsDb): number {
+  function measureNovelty(spectrum: Spectrum): number {
     if (!window) return 0;
-    const novelty = noveltyDetector.measureNovelty(powers, levelsDb, window.upperPowers);
-    // A held background lags behind a gradual rise, so `levelsDb` must exceed `window.medianPowers` as well.
-    const windowRiseDb = computeRiseDb(levelsDb, measureLevelsDb(window.medianPowers));
+    const novelty = noveltyDetector.measureNovelty(spectrum, window.upperPowers);
+    // A held background lags behind a gradual rise, so `spectrum` must exceed `window.median` as well.
+    const windowRiseDb = computeRiseDb(spectrum, window.median);
     return Math.min(novelty, (THRESHOLDS.medium.novelty * windowRiseDb) / getThresholdDb('medium'));
   }
 
@@ -90,35 +90,35 @@ export function createSoundDetector(bandCount: number): SoundDetector {
     return (isBeat || isNote) && sumPowers(powersWithoutTicks) >= MIN_MUSIC_FRACTION * totalPower;
   }
 
-  function detectSound(powers: BandPowers, isMusic: boolean): Detection {
-    const levelsDb = measureLevelsDb(powers);
-    const novelty = measureNovelty(powers, levelsDb);
-    const isFadeIn = detectFadeIn(levelsDb.unweighted) && levelsDb.unweighted < FADE_IN_LEVEL_DB;
+  function detectSound(spectrum: Spectrum, isMusic: boolean): Detection {
+    const levelDb = spectrum.levelsDb.unweighted;
+    const novelty = measureNovelty(spectrum);
+    const isFadeIn = detectFadeIn(levelDb) && levelDb < FADE_IN_LEVEL_DB;
     if (!isReady() || isFadeIn) return NO_DETECTION;
 
     const background = backgroundModel.getBackground();
     // Behind a noise gate the window holds only sounds, so the silence before this one is its trough.
-    const troughPowers = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.troughPowers : background.powers;
+    const trough = window && buffersSinceSilence > WINDOW_BUFFER_COUNT ? window.trough : background.spectrum;
     // An unsteady background under music contains it, and the ambient noise is no louder than the troughs.
-    const ambientPowers = isMusic && !background.isSteady ? troughPowers : background.powers;
+    const ambientSpectrum = isMusic && !background.isSteady ? trough : background.spectrum;
     return {
-      riseDb: computeRiseDb(levelsDb, measureLevelsDb(ambientPowers)),
+      riseDb: computeRiseDb(spectrum, ambientSpectrum),
       novelty,
-      variation: scoreVariation(levelsDb, { background, troughPowers, isMusic }),
+      variation: scoreVariation(spectrum, { background, trough, isMusic }),
     };
   }
 
   return {
     isReady,
-    getBackgroundPowers: () => backgroundModel.getBackground().powers,
+    getBackgroundSpectrum: () => backgroundModel.getBackground().spectrum,
     processSignal(spectra) {
       bufferCount++;
       buffersSinceSilence++;
-      const powers = tickFilter.removeTicks(spectra.frames, spectra.powers);
-      const isMusic = detectMusic(spectra, powers);
+      const spectrum = measureSpectrum(tickFilter.removeTicks(spectra.frames, spectra.powers));
+      const isMusic = detectMusic(spectra, spectrum.powers);
       if (isMusic) backgroundModel.restoreBaseline();
-      const detection = detectSound(powers, isMusic);
-      window = advanceWindow(powers, isMusic);
+      const detection = detectSound(spectrum, isMusic);
+      window = advanceWindow(spectrum, isMusic);
       // One sensitivity decides what the background leaves out, so that a sound reads the same dB under every config.
       const soundRiseDb = scoreDetection(detection, 'medium') >= 1 ? detection.riseDb : null;
       backgroundModel.addWindow(window, soundRiseDb);

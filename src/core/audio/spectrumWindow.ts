@@ -1,9 +1,8 @@
-import { sumBy } from '../sumBy';
 import type { BandPowers } from './bands';
 import { convertSecToBufferCount } from './bufferCount';
 import { pushBounded } from './pushBounded';
-import { createRollingQuantile } from './rollingQuantile';
-import { measureLevelsDb, WEIGHTINGS, type WeightedLevelsDb } from './weightedLevels';
+import { getQuantileIndex, replaceSortedValue } from './rollingQuantile';
+import { measureSpectrum, WEIGHTINGS, type Spectrum, type WeightedLevelsDb } from './weightedLevels';
 
 export const WINDOW_BUFFER_COUNT = convertSecToBufferCount(2);
 /** Steady noise varies from buffer to buffer by less than this standard deviation. Rumble varies most. */
@@ -12,46 +11,65 @@ const MAX_STEADY_DEVIATION_DB: WeightedLevelsDb = { unweighted: 1.3, aWeighted: 
 /** Describes the last 2 s, sounds included. */
 export interface SpectrumStatistics {
   /** Each band's 10th percentile. */
-  troughPowers: BandPowers;
-  medianPowers: BandPowers;
+  trough: Spectrum;
+  median: Spectrum;
   /** Each band's 80th percentile. */
   upperPowers: BandPowers;
   isSteady: boolean;
 }
 
-function computeStandardDeviation(values: readonly number[]): number {
-  const mean = sumBy(values, (value) => value) / values.length;
-  return Math.sqrt(sumBy(values, (value) => (value - mean) * (value - mean)) / values.length);
+function isLevelSteady(spectra: readonly Spectrum[]): boolean {
+  const count = spectra.length;
+  return WEIGHTINGS.every((weighting) => {
+    let sum = 0;
+    let sumOfSquares = 0;
+    for (const { levelsDb } of spectra) {
+      const levelDb = levelsDb[weighting];
+      sum += levelDb;
+      sumOfSquares += levelDb * levelDb;
+    }
+    return sumOfSquares / count - (sum / count) ** 2 <= MAX_STEADY_DEVIATION_DB[weighting] ** 2;
+  });
+}
+
+function replacePowers(
+  sortedBands: readonly Float64Array[],
+  expiredPowers: BandPowers | undefined,
+  powers: BandPowers,
+): void {
+  const bandCount = sortedBands.length;
+  for (let band = 0; band < bandCount; band++) {
+    replaceSortedValue(sortedBands[band]!, expiredPowers ? expiredPowers[band]! : Infinity, powers[band]!);
+  }
+}
+
+function getQuantiles(sortedBands: readonly Float64Array[], count: number, fraction: number): BandPowers {
+  const index = getQuantileIndex(count, fraction);
+  const bandCount = sortedBands.length;
+  const powers = new Float64Array(bandCount);
+  for (let band = 0; band < bandCount; band++) powers[band] = sortedBands[band]![index]!;
+  return powers;
 }
 
 /** Returns a function that takes each buffer of one stream, and describes the window that ends with it. */
-export function createSpectrumWindow(bandCount: number): (powers: BandPowers, isMusic: boolean) => SpectrumStatistics {
-  const bands = Array.from({ length: bandCount }, () => createRollingQuantile(WINDOW_BUFFER_COUNT));
-  const recentLevelsDb: WeightedLevelsDb[] = [];
+export function createSpectrumWindow(bandCount: number): (spectrum: Spectrum, isMusic: boolean) => SpectrumStatistics {
+  const spectra: Spectrum[] = [];
+  /** For each band, its powers in `spectra` in ascending order, padded with `Infinity`. */
+  const sortedBands = Array.from({ length: bandCount }, () => new Float64Array(WINDOW_BUFFER_COUNT).fill(Infinity));
   /**
    * Before the first `isMusic`, it counts from the start of the stream. A window with music is not steady, however even
    * its level.
    */
   let buffersSinceMusic = 0;
 
-  const getQuantiles = (fraction: number): BandPowers => bands.map((band) => band.getQuantile(fraction)!);
-
-  function hasSteadyLevel(): boolean {
-    return WEIGHTINGS.every((weighting) => {
-      const deviationDb = computeStandardDeviation(recentLevelsDb.map((levelsDb) => levelsDb[weighting]));
-      return deviationDb <= MAX_STEADY_DEVIATION_DB[weighting];
-    });
-  }
-
-  return (powers, isMusic) => {
+  return (spectrum, isMusic) => {
     buffersSinceMusic = isMusic ? 0 : buffersSinceMusic + 1;
-    bands.forEach((band, index) => band.addValue(powers[index]!));
-    pushBounded(recentLevelsDb, measureLevelsDb(powers), WINDOW_BUFFER_COUNT);
+    replacePowers(sortedBands, pushBounded(spectra, spectrum, WINDOW_BUFFER_COUNT)?.powers, spectrum.powers);
     return {
-      troughPowers: getQuantiles(0.1),
-      medianPowers: getQuantiles(0.5),
-      upperPowers: getQuantiles(0.8),
-      isSteady: buffersSinceMusic >= WINDOW_BUFFER_COUNT && hasSteadyLevel(),
+      trough: measureSpectrum(getQuantiles(sortedBands, spectra.length, 0.1)),
+      median: measureSpectrum(getQuantiles(sortedBands, spectra.length, 0.5)),
+      upperPowers: getQuantiles(sortedBands, spectra.length, 0.8),
+      isSteady: buffersSinceMusic >= WINDOW_BUFFER_COUNT && isLevelSteady(spectra),
     };
   };
 }

@@ -72,9 +72,11 @@ export function createTickFilter(): TickFilter {
       }
       for (const { bands, spectra } of ranges) pushBounded(spectra, powers.slice(...bands), SUSTAINED_BUFFER_COUNT);
       if (!isTicking()) return powers;
-      return ranges.flatMap(({ spectra, tickPowers }) =>
-        subtractTick(spectra, (MARGIN_RATIO * Math.max(...tickPowers)) / frames.length),
-      );
+      const filteredPowers = new Float64Array(powers.length);
+      for (const { bands, spectra, tickPowers } of ranges) {
+        filteredPowers.set(subtractTick(spectra, (MARGIN_RATIO * Math.max(...tickPowers)) / frames.length), bands[0]);
+      }
+      return filteredPowers;
     },
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { BandPowers } from './bands';
 
 export const sensitivitySchema = z.enum(['low', 'medium', 'high']);
 export type Sensitivity = z.infer<typeof sensitivitySchema>;
@@ -34,10 +35,10 @@ export interface TriggerReading {
   isReady: boolean;
   /** True for the app's own sound and for a recorder's start transient. Such a reading has no `frameBandPowers`. */
   isIgnored: boolean;
-  /** The background's level in dBFS in each band of `BAND_EDGES_HZ`, from low to high. The array is never modified. */
-  backgroundBandLevelsDb: readonly number[];
+  /** The background's power in each band of `BAND_EDGES_HZ`. The array is never modified. */
+  backgroundBandPowers: BandPowers;
   /** The power of each band (1 is 0 dBFS), for each 32 ms frame that ended in the buffer. Frames are 20 ms apart. */
-  frameBandPowers: readonly (readonly number[])[];
+  frameBandPowers: readonly BandPowers[];
 }
 
 /** Keeps a model of the background between buffers, so one instance serves one stream of audio. */

@@ -1,6 +1,5 @@
 import type { Background } from './background';
-import type { BandPowers } from './bands';
-import { measureLevelsDb, WEIGHTINGS, type WeightedLevelsDb } from './weightedLevels';
+import { WEIGHTINGS, type Spectrum } from './weightedLevels';
 
 /** The rise above a steady background that a varying sound needs. */
 const STEADY_RISE_DB = 6;
@@ -13,8 +12,8 @@ const MUSIC_CONTRAST_DB = 2.5;
 
 export interface VariationContext {
   background: Background;
-  /** `SpectrumStatistics.troughPowers` of the window before the buffer. */
-  troughPowers: BandPowers;
+  /** `SpectrumStatistics.trough` of the window before the buffer. */
+  trough: Spectrum;
   /** True on a beat, and on each of a series of notes. */
   isMusic: boolean;
 }
@@ -29,9 +28,9 @@ function scoreWeighting(riseDb: number, contrastDb: number, { background }: Vari
  * Scores a buffer as part of a varying sound, which it is from 1 up. It must rise above the background, and contrast
  * with its own troughs. A steady sound loses its contrast within 2 s, and a varying one never does.
  */
-export function scoreVariation(levelsDb: WeightedLevelsDb, context: VariationContext): number {
-  const backgroundLevelsDb = measureLevelsDb(context.background.powers);
-  const troughLevelsDb = measureLevelsDb(context.troughPowers);
+export function scoreVariation({ levelsDb }: Spectrum, context: VariationContext): number {
+  const backgroundLevelsDb = context.background.spectrum.levelsDb;
+  const troughLevelsDb = context.trough.levelsDb;
   const scores = WEIGHTINGS.map((weighting) => {
     const riseDb = Math.max(0, levelsDb[weighting] - backgroundLevelsDb[weighting]);
     return scoreWeighting(riseDb, levelsDb[weighting] - troughLevelsDb[weighting], context);

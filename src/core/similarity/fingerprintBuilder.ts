@@ -60,7 +60,7 @@ export function createFingerprintBuilder(): FingerprintBuilder {
   return {
     addReading(reading) {
       // A sample rate below 16 kHz lacks the upper bands.
-      if (reading.backgroundBandLevelsDb.length !== BAND_COUNT) return;
+      if (reading.backgroundBandPowers.length !== BAND_COUNT) return;
       if (containsSound(reading)) {
         openSegment ??= createSoundSums();
         gapBufferCount = 0;

@@ -1,4 +1,4 @@
-import { BAND_COUNT } from '../audio/bands';
+import { BAND_COUNT, MIN_POWER, type BandPowers } from '../audio/bands';
 import type { TriggerReading } from '../audio/trigger';
 
 /** In a single frame, steady noise reaches this multiple of its background power by chance. */
@@ -36,7 +36,7 @@ export function createSoundSums(): SoundSums {
 }
 
 /** From 0, if the amplitude of `band` equals the mean of the adjacent bands, to 1. */
-function computeContrast(powers: readonly number[], band: number): number {
+function computeContrast(powers: BandPowers, band: number): number {
   const amplitude = Math.sqrt(powers[band]!);
   const lowerPower = powers[band === 0 ? 1 : band - 1]!;
   const upperPower = powers[band === BAND_COUNT - 1 ? band - 1 : band + 1]!;
@@ -44,7 +44,7 @@ function computeContrast(powers: readonly number[], band: number): number {
   return Math.abs(amplitude - adjacentAmplitude) / (amplitude + adjacentAmplitude);
 }
 
-function addFrame(sums: SoundSums, powers: readonly number[], backgroundPowers: readonly number[]): void {
+function addFrame(sums: SoundSums, powers: BandPowers, backgroundPowers: BandPowers): void {
   let amplitude = 0;
   let contrast = 0;
   for (let band = 0; band < BAND_COUNT; band++) {
@@ -66,7 +66,7 @@ function addFrame(sums: SoundSums, powers: readonly number[], backgroundPowers: 
 }
 
 export function addReadingToSums(sums: SoundSums, reading: TriggerReading): void {
-  const backgroundPowers = reading.backgroundBandLevelsDb.map((levelDb) => 10 ** (levelDb / 10));
+  const backgroundPowers = reading.backgroundBandPowers.map((power) => power + MIN_POWER);
   for (const powers of reading.frameBandPowers) addFrame(sums, powers, backgroundPowers);
 }
 
