@@ -2,7 +2,6 @@ import { createReading } from '../../../test/fakes/readings';
 import {
   addCalibrationReading,
   EMPTY_CALIBRATION,
-  findBackgroundProblem,
   findFixedLevelProblem,
   getBackgroundLevel,
   getSuggestedThreshold,
@@ -57,7 +56,7 @@ test.each([
   ['a steady room with a test clap', [...repeatLevel(25, 45), ...repeatLevel(90, 5)], null],
   ['noise that rises and falls', [...repeatLevel(25, 25), ...repeatLevel(40, 25)], 'unsteady'],
 ])('the background problem of %s', (_, levels, expectedProblem) => {
-  expect(findBackgroundProblem(calibrateLevels(levels))).toBe(expectedProblem);
+  expect(findFixedLevelProblem(calibrateLevels(levels), 60)).toBe(expectedProblem);
 });
 
 test.each([3, 15, 35])(

@@ -30,7 +30,7 @@ export interface Calibration {
 }
 
 /** A property of the background that makes every fixed `threshold` unreliable. */
-export type BackgroundProblem = 'belowScale' | 'unsteady';
+type BackgroundProblem = 'belowScale' | 'unsteady';
 
 /** With `belowBackground` the trigger fires without end. With `tooBrief` a sound reached the level and did not fire. */
 export type FixedLevelProblem = 'belowBackground' | 'tooBrief' | BackgroundProblem;
@@ -93,7 +93,7 @@ export function hasBriefCrossing(readings: readonly TriggerReading[], threshold:
 }
 
 /** Judges a full window by its quartiles, so that a test clap does not count as background. */
-export function findBackgroundProblem(calibration: Calibration): BackgroundProblem | null {
+function findBackgroundProblem(calibration: Calibration): BackgroundProblem | null {
   if (calibration.readings.length < CALIBRATION_READING_COUNT) return null;
   const getQuantile = (fraction: number): number => findLevelQuantile(getLevels(calibration), fraction);
   if (getQuantile(0.5) === 0) return 'belowScale';
