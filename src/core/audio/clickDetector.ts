@@ -1,6 +1,6 @@
 import { sumBy } from '../sumBy';
 import { HOP_DURATION_SEC } from './bandAnalyzer';
-import { sumAWeightedPowers, sumPowers, type BandPowers } from './bands';
+import { averagePowers, sumAWeightedPowers, sumPowers, type BandPowers } from './bands';
 import { pushBounded } from './pushBounded';
 
 /**
@@ -19,10 +19,17 @@ const MIN_PEAK_RATIO = 2.5;
 const NOISE_FRACTION = 0.5;
 /** A-weighting leaves less than this fraction of a thud below 300 Hz, such as a footstep or a kick drum. */
 const MIN_A_WEIGHTED_FRACTION = 0.25;
+/** A knock has less than this fraction of its power from `FIRST_HIGH_BAND` on: doors up to 0.1, clocks from 0.3. */
+const MAX_KNOCK_HIGH_FRACTION = 0.2;
+/** It also has `MIN_KNOCK_LOW_FRACTION` in this many bands, below 700 Hz, or else is loud. */
+const LOW_BAND_COUNT = 13;
+const MIN_KNOCK_LOW_FRACTION = 0.1;
+/** A loud click's power as a multiple of the quietest frame's: 26 dB over 100 ms, A-weighted. */
+const LOUD_POWER_RATIO = 2000;
 
-/** An impulse that is over within about 100 ms, and is not mainly bass. */
+/** An impulse that is over within about 100 ms, and is neither mainly bass nor a knock. */
 export interface Click {
-  /** From the stream's first frame to the click's centre of energy. */
+  /** From the stream's first frame to the click's centroid, within about 6 ms. */
   timeSec: number;
   /** The power that it added to each band, summed over its frames. */
   powers: BandPowers;
@@ -37,30 +44,37 @@ interface Frame {
   totalPower: number;
 }
 
+function isKnock(powers: BandPowers, floor: Frame): boolean {
+  const power = sumPowers(powers);
+  if (sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MAX_KNOCK_HIGH_FRACTION * power) return false;
+  const isLoud = sumAWeightedPowers(powers) >= LOUD_POWER_RATIO * floor.totalPower;
+  return isLoud || sumPowers(powers.slice(0, LOW_BAND_COUNT)) >= MIN_KNOCK_LOW_FRACTION * power;
+}
+
 function findClick(frames: readonly Frame[]): Click | null {
-  const floor = frames.reduce((quietest, frame) => (frame.totalPower < quietest.totalPower ? frame : quietest));
   const peak = frames[PEAK_INDEX]!;
+  if (frames.some(({ totalPower }) => totalPower > peak.totalPower)) return null;
+  const floor = frames.reduce((quietest, frame) => (frame.totalPower < quietest.totalPower ? frame : quietest));
   if (peak.totalPower <= MIN_PEAK_RATIO * floor.totalPower) return null;
   const getExcess = ({ totalPower }: Frame): number => totalPower - floor.totalPower;
   const fitsEnvelope = (envelope: readonly number[]): boolean =>
     frames.every(
       (frame, index) => getExcess(frame) <= envelope[index]! * getExcess(peak) + NOISE_FRACTION * floor.totalPower,
     );
-  if (frames.some(({ totalPower }) => totalPower > peak.totalPower) || !fitsEnvelope(HIGH_CLICK_ENVELOPE)) return null;
+  if (!fitsEnvelope(HIGH_CLICK_ENVELOPE)) return null;
 
   const coreFrames = frames.slice(PEAK_INDEX - 1, PEAK_INDEX + 2);
-  const powers = floor.powers.map((floorPower, band) =>
-    Math.max(
-      0,
-      sumBy(coreFrames, (frame) => frame.powers[band]! - floorPower),
-    ),
+  const powers = averagePowers(coreFrames.map((frame) => frame.powers)).map(
+    (power, band) => Math.max(0, power - floor.powers[band]!) * coreFrames.length,
   );
   const totalPower = sumAWeightedPowers(powers);
   if (totalPower <= MIN_A_WEIGHTED_FRACTION * sumPowers(powers)) return null;
   const isHigh = sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MIN_HIGH_FRACTION * totalPower;
   if (!isHigh && !fitsEnvelope(LOW_CLICK_ENVELOPE)) return null;
+  if (isKnock(powers, floor)) return null;
 
-  const timeSec = sumBy(coreFrames, (frame) => frame.timeSec * getExcess(frame)) / sumBy(coreFrames, getExcess);
+  const getAmplitude = (frame: Frame): number => Math.sqrt(getExcess(frame));
+  const timeSec = sumBy(coreFrames, (frame) => frame.timeSec * getAmplitude(frame)) / sumBy(coreFrames, getAmplitude);
   return { timeSec, powers, totalPower };
 }
 

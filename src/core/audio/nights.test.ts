@@ -10,6 +10,7 @@ import {
   mixSignals,
   renderBuffers,
   repeatSignal,
+  repeatWithJitter,
   BACKGROUND_NOISE_DB,
   type Signal,
 } from '../../../test/fakes/nightSignals';
@@ -127,8 +128,8 @@ describe('ticking', () => {
     ['two clocks', mixSignals(createClock(1.002), createClock(0.731, 3400, 20))],
     ['a wooden pendulum clock', repeatSignal(createImpulse(18, 900, 0.015), 1)],
     ['a dripping tap', repeatSignal(createImpulse(18, 1300, 0.012), 1.707)],
-  ])('of %s is background after 15 s', (_, ticking) => {
-    expect(replaySignal(createBackgroundNoise(ticking), 15, 45).soundCount).toBe(0);
+  ])('of %s is background after 30 s, the length of one clip', (_, ticking) => {
+    expect(replaySignal(createBackgroundNoise(ticking), 30, 55).soundCount).toBe(0);
   });
 
   test('does not hide a softer knock', () => {
@@ -141,6 +142,27 @@ describe('ticking', () => {
     const clock = mixSignals(limitSignal(createClock(1), 0, 20), limitSignal(createClock(1), 20.37));
 
     expect(replaySignal(createBackgroundNoise(clock), 15, 30).soundCount).toBe(0);
+  });
+});
+
+describe('even knocking', () => {
+  const doorKnock = createImpulse(15, 500, 0.01);
+
+  test.each<[string, number, Signal]>([
+    ['sharp knocks on a door, in exact time', 40, repeatSignal(doorKnock, 0.75)],
+    ['loud hammering on wood, in exact time', 30, repeatSignal(createImpulse(28, 900, 0.015), 1)],
+    [
+      'hammering with the sound of a clock, at intervals that vary by 2%',
+      40,
+      repeatWithJitter(createImpulse(15, 2600, 0.008), 0.75, 0.02),
+    ],
+    [
+      'knocks between the ticks of a clock',
+      30,
+      mixSignals(createClock(1), limitSignal(repeatSignal(doorKnock, 1), 0.7)),
+    ],
+  ])('%s: counts all %i in 30 s', (_, expectedCount, knocking) => {
+    expect(replaySignal(createBackgroundNoise(knocking), 15.4, 45.4).soundCount).toBe(expectedCount);
   });
 });
 
