@@ -1,12 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Locator } from '@playwright/test';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/doubleTapGuard';
+import type { Locator, Page } from '@playwright/test';
 
-let lastClickMs = -Infinity;
+/** The app ignores a faster second click at the same position. */
+const MIN_CLICK_INTERVAL_MS = 500;
 
-/** Clicks once `DOUBLE_TAP_INTERVAL_MS` has passed since the last call. The app would ignore a faster second click. */
+const lastClickMsByPage = new WeakMap<Page, number>();
+
+/** Clicks once `MIN_CLICK_INTERVAL_MS` has passed since the last call for the page of `control`. */
 export async function clickControl(control: Locator): Promise<void> {
-  await setTimeout(Math.max(0, lastClickMs + DOUBLE_TAP_INTERVAL_MS - performance.now()));
+  const lastClickMs = lastClickMsByPage.get(control.page()) ?? -Infinity;
+  await setTimeout(Math.max(0, lastClickMs + MIN_CLICK_INTERVAL_MS - performance.now()));
   await control.click();
-  lastClickMs = performance.now();
+  lastClickMsByPage.set(control.page(), performance.now());
 }

@@ -3,6 +3,7 @@ import { useServices } from '../hooks/useServices';
 import type { DateTimePickerProps } from '../ports/views';
 import { useTheme } from '../theme/ThemeProvider';
 import { Row } from './Row';
+import { SecondTapBlocker } from './SecondTapBlocker';
 
 interface DateTimeRowProps extends Pick<DateTimePickerProps, 'mode' | 'wallClockMs' | 'valueLabel' | 'onChange'> {
   label: string;
@@ -16,13 +17,15 @@ export function DateTimeRow({ label, ...pickerProps }: DateTimeRowProps): ReactE
     <Row
       label={label}
       trailing={
-        <DateTimePicker
-          accessibilityLabel={label}
-          accentColor={colors.accentText}
-          backgroundColor={colors.fill}
-          colorScheme={colorScheme}
-          {...pickerProps}
-        />
+        <SecondTapBlocker>
+          <DateTimePicker
+            accessibilityLabel={label}
+            accentColor={colors.accentText}
+            backgroundColor={colors.fill}
+            colorScheme={colorScheme}
+            {...pickerProps}
+          />
+        </SecondTapBlocker>
       }
     />
   );

@@ -10,6 +10,7 @@ import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { getAdjustableProps } from './adjustableProps';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
+import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 interface SliderProps {
@@ -47,18 +48,20 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
         {/* The native slider would announce a percentage and step by a tenth of its range. */}
         <View style={styles.track} {...getAdjustableProps({ label, value, valueText, range, onStep: stepValue })}>
           <View aria-hidden>
-            <NativeSlider
-              value={value}
-              minimumValue={range.min}
-              maximumValue={range.max}
-              step={1}
-              tapToSeek
-              onValueChange={(nextValue) => onChange(Math.round(nextValue))}
-              minimumTrackTintColor={colors.accent}
-              maximumTrackTintColor={colors.chartBar}
-              thumbTintColor={colorScheme === 'dark' ? colors.text : colors.accent}
-              style={styles.slider}
-            />
+            <SecondTapBlocker>
+              <NativeSlider
+                value={value}
+                minimumValue={range.min}
+                maximumValue={range.max}
+                step={1}
+                tapToSeek
+                onValueChange={(nextValue) => onChange(Math.round(nextValue))}
+                minimumTrackTintColor={colors.accent}
+                maximumTrackTintColor={colors.chartBar}
+                thumbTintColor={colorScheme === 'dark' ? colors.text : colors.accent}
+                style={styles.slider}
+              />
+            </SecondTapBlocker>
           </View>
         </View>
         <IconButton

@@ -3,6 +3,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, TEXT_VARIANTS } from '../theme/tokens';
+import { SecondTapBlocker } from './SecondTapBlocker';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
@@ -39,27 +40,29 @@ export function TextField({
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.textSecondary}
-        // Android paints this colour opaquely behind selected text.
-        selectionColor={Platform.OS === 'android' ? colors.chartBar : colors.accent}
-        cursorColor={colors.accent}
-        selectionHandleColor={colors.accent}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={maxFontScale}
-        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus?.();
-        }}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
-        style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid, style]}
-        {...inputProps}
-      />
+      <SecondTapBlocker>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          // Android paints this colour opaquely behind selected text.
+          selectionColor={Platform.OS === 'android' ? colors.chartBar : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={maxFontScale}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid, style]}
+          {...inputProps}
+        />
+      </SecondTapBlocker>
       {message !== undefined && (
         <Text
           variant="caption"

@@ -1,12 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { encodeLevels } from '../../src/core/audio/levelEncoding';
 import { LISTENING_RESUME_DELAY_MS } from '../../src/core/playback/player';
 import { PENDING_DIRECTORY } from '../../src/core/storage/paths';
 import { LEAD_IN_MS } from '../harness/captureDriver';
 import { getHeaderTitle, PORTRAIT_WINDOW, type RenderedApp } from '../harness/renderApp';
 import { openDetail } from './detailSteps';
-import { captureSound, getButton, openArmedCapture, openScreen, THREE_VIDEOS, type Scenario } from './steps';
+import {
+  captureSound,
+  getButton,
+  getGesture,
+  openArmedCapture,
+  openScreen,
+  THREE_VIDEOS,
+  type Scenario,
+} from './steps';
 
 function reportTime(app: RenderedApp, timeSec: number) {
   return app.performAction(() => app.phone.views.getPlayer().onTimeChange(timeSec));
@@ -38,7 +46,9 @@ describe('controls', () => {
     // GestureDetector takes over the callbacks of the latest render in a later task.
     await app.advanceBy(0);
 
-    await app.performAction(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x: PORTRAIT_WINDOW.width / 4 }]));
+    await app.performAction(() =>
+      fireGestureHandler(getGesture(screen.getByLabelText('Playback position')), [{ x: PORTRAIT_WINDOW.width / 4 }]),
+    );
 
     expect(app.phone.views.seekTimesSec).toEqual([0, 10]);
   });

@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { GestureDetector, type GestureType } from 'react-native-gesture-handler';
+import { TagDot } from '../../src/components/TagDot';
 import type { Recording } from '../../src/core/library/recording';
 import { TAG_COLORS, type Tag } from '../../src/core/library/tag';
 import type { Session } from '../../src/core/sessions/session';
@@ -93,8 +95,13 @@ function sortByListOffset(elements: ReturnType<typeof getRow>[]) {
 
 export function listDotColors(timeOfDay: string) {
   return within(getRow(timeOfDay))
-    .queryAllByTestId('tag-dot')
-    .map((dot) => StyleSheet.flatten(dot.props.style).backgroundColor);
+    .UNSAFE_queryAllByType(TagDot)
+    .map((dot) => dot.props.tag.color);
+}
+
+/** The gesture of the innermost `GestureDetector` that contains `element`. */
+export function getGesture(element: ReturnType<typeof getRow>): GestureType {
+  return element.type === GestureDetector ? element.props.gesture : getGesture(element.parent!);
 }
 
 /** Long-presses the first row and presses the others. */

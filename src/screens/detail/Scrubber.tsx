@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { getAdjustableProps } from '../../components/adjustableProps';
+import { SecondTapBlocker } from '../../components/SecondTapBlocker';
 import { Envelope } from '../../components/Waveform';
 import { formatTimer } from '../../core/format/quantities';
 import type { Recording } from '../../core/library/recording';
@@ -59,7 +60,6 @@ export function Scrubber({ recording, height, player }: WaveformProps & { player
 
   // With `minDistance` 0 it activates before the page's scrolling and the swipe to the next recording, and cancels them.
   const gesture = Gesture.Pan()
-    .withTestId('scrub')
     .runOnJS(true)
     .minDistance(0)
     .onBegin((event) => {
@@ -70,21 +70,23 @@ export function Scrubber({ recording, height, player }: WaveformProps & { player
     .onFinalize(() => player.setScrubbing(false));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        {...getAdjustableProps({
-          label: 'Playback position',
-          value: roundedTimeSec,
-          valueText: `${formatTimer(roundedTimeSec)} of ${formatTimer(durationSec)}`,
-          range: { min: 0, max: Math.round(durationSec) },
-          onStep: stepPosition,
-        })}
-        onLayout={handleLayout}
-      >
-        <ScrubberWaveform recording={recording} height={height} />
-        <Playhead player={player} pointsPerSec={durationSec > 0 ? width / durationSec : 0} />
-      </View>
-    </GestureDetector>
+    <SecondTapBlocker>
+      <GestureDetector gesture={gesture}>
+        <View
+          {...getAdjustableProps({
+            label: 'Playback position',
+            value: roundedTimeSec,
+            valueText: `${formatTimer(roundedTimeSec)} of ${formatTimer(durationSec)}`,
+            range: { min: 0, max: Math.round(durationSec) },
+            onStep: stepPosition,
+          })}
+          onLayout={handleLayout}
+        >
+          <ScrubberWaveform recording={recording} height={height} />
+          <Playhead player={player} pointsPerSec={durationSec > 0 ? width / durationSec : 0} />
+        </View>
+      </GestureDetector>
+    </SecondTapBlocker>
   );
 }
 
