@@ -8,7 +8,7 @@ import { useServices } from '../hooks/useServices';
 import { TextField } from './TextField';
 
 /** The longest time for which typed text is not stored. */
-export const NOTE_SAVE_INTERVAL_MS = 300;
+const NOTE_SAVE_INTERVAL_MS = 300;
 /** The character count appears from this length on. */
 const COUNTER_MIN_LENGTH = 1800;
 

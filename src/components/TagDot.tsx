@@ -3,7 +3,5 @@ import { View } from 'react-native';
 import type { Tag } from '../core/library/tag';
 
 export function TagDot({ tag, size = 10 }: { tag: Pick<Tag, 'color'>; size?: number }): ReactElement {
-  return (
-    <View testID="tag-dot" style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: tag.color }} />
-  );
+  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: tag.color }} />;
 }

@@ -48,9 +48,7 @@ export function Thumbnail({
   const thumbnailPath = recording && findVisibleThumbnailPath(recording);
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }, tagColor && styles.tintedTile, style]}>
-      {tagColor && (
-        <View testID="tile-tint" style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(tagColor) }]} />
-      )}
+      {tagColor && <View style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(tagColor) }]} />}
       {Icon && (
         <View>
           <Icon size={Math.round(size * ICON_SIZE_FRACTION)} color={tagColor ?? colors.textSecondary} />
@@ -58,7 +56,6 @@ export function Thumbnail({
       )}
       {thumbnailPath && (
         <Image
-          testID="thumbnail-image"
           source={{ uri: adapters.files.getUri(thumbnailPath) }}
           recyclingKey={recording.id}
           // expo-image's disk cache would keep a copy of a deleted thumbnail.

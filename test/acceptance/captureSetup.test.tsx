@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { PORTRAIT_WINDOW } from '../harness/renderApp';
-import { captureSound, getButton, openArmedCapture, openCapture, openScreen } from './steps';
+import { captureSound, getButton, getGesture, openArmedCapture, openCapture, openScreen } from './steps';
 
 describe('setup by purpose', () => {
   function applyPurpose(name: string) {
@@ -57,7 +57,7 @@ describe('zoom', () => {
     const app = await openCapture();
 
     await app.performAction(() =>
-      fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale: 4 }]),
+      fireGestureHandler(getGesture(screen.getByLabelText('Zoom')), [{ scale: 1 }, { scale: 1 }, { scale: 4 }]),
     );
 
     expect(app.phone.camera.getZoom()).toBeCloseTo(0.4);

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Modal } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { NOTE_SAVE_INTERVAL_MS } from '../../src/components/NoteField';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { Pages } from '../../src/screens/detail/SwipePager';
 import { createFingerprint } from '../fakes/fingerprints';
 import { failStorage } from '../harness/captureDriver';
 import { getHeaderTitle, PORTRAIT_WINDOW, type RenderedApp } from '../harness/renderApp';
@@ -12,10 +12,13 @@ import {
   EMPTY_LIBRARY_TEXT,
   GARDEN_TAG,
   getButton,
+  getGesture,
   getRow,
   openLibrary,
   THREE_VIDEOS,
 } from './steps';
+
+const MAX_NOTE_SAVE_DELAY_MS = 300;
 
 const LANDSCAPE_WINDOW = { ...PORTRAIT_WINDOW, width: 844, height: 390 };
 
@@ -108,7 +111,7 @@ describe('note', () => {
     const app = await openDetail();
     for (const text of ['Fox', 'Fox again']) {
       await app.enterText('Note', text);
-      await app.advanceBy(NOTE_SAVE_INTERVAL_MS / 2);
+      await app.advanceBy(MAX_NOTE_SAVE_DELAY_MS / 2);
     }
 
     await app.restartApp();
@@ -120,7 +123,7 @@ describe('note', () => {
     const app = await openDetail();
 
     await app.enterText('Note', 'Fox ');
-    await app.advanceBy(NOTE_SAVE_INTERVAL_MS);
+    await app.advanceBy(MAX_NOTE_SAVE_DELAY_MS);
 
     expect(screen.getByLabelText('Note')).toHaveProp('value', 'Fox ');
   });
@@ -130,7 +133,7 @@ describe('note', () => {
     failStorage(app.phone, 'writeBatch');
 
     await app.enterText('Note', 'Fox');
-    await app.advanceBy(NOTE_SAVE_INTERVAL_MS);
+    await app.advanceBy(MAX_NOTE_SAVE_DELAY_MS);
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
   });
@@ -188,10 +191,9 @@ describe('previous and next', () => {
     [-40, 'Today, 21:02'],
   ])('a swipe by %d pt shows "%s"', async (translationX, expectedTitle) => {
     const app = await openDetail({}, { recordings: THREE_VIDEOS });
+    const gesture = getGesture(screen.UNSAFE_getByType(Pages));
 
-    await app.performAction(() =>
-      fireGestureHandler(getByGestureTestId('swipe'), [{ state: State.END, translationX, velocityX: 0 }]),
-    );
+    await app.performAction(() => fireGestureHandler(gesture, [{ state: State.END, translationX, velocityX: 0 }]));
 
     expect(getHeaderTitle()).toBe(expectedTitle);
   });

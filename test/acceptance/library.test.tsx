@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { KIND_ICONS } from '../../src/components/Thumbnail';
 import { recordingTable } from '../../src/core/library/recording';
 import { MINUTE_MS } from '../../src/core/time/units';
-import { getTintColor } from '../../src/theme/tokens';
 import { createRecording } from '../fakes/factories';
 import { DEFAULT_START_MS } from '../fakes/fakeClock';
 import { CLIP_LENGTH_MS } from '../harness/captureDriver';
@@ -40,16 +41,21 @@ describe('rows', () => {
     );
   });
 
+  test('a video that is not dark shows its thumbnail', async () => {
+    await openLibrary(LIBRARY);
+
+    expect(within(getRow('21:03')).UNSAFE_getByType(Image).props.source.uri).toContain('thumbs/');
+  });
+
   test.each([
     ['an audio recording', { kind: 'audio' }],
-    ['a dark video', { isDark: true }],
+    ['a dark video', { kind: 'video', isDark: true }],
   ] as const)("%s shows a tile in its tag's colour and no image", async (_, overrides) => {
     await openLibrary({ tags: [GARDEN_TAG], recordings: { '21:01': { ...overrides, tagIds: ['garden'] } } });
 
     const row = within(getRow('21:01'));
-    const options = { includeHiddenElements: true };
-    expect(row.getByTestId('tile-tint', options)).toHaveStyle({ backgroundColor: getTintColor(GARDEN_TAG.color) });
-    expect(row.queryByTestId('thumbnail-image', options)).toBeNull();
+    expect(row.UNSAFE_getByType(KIND_ICONS[overrides.kind]).props.color).toBe(GARDEN_TAG.color);
+    expect(row.UNSAFE_queryByType(Image)).toBeNull();
   });
 
   test('a session that crosses midnight has one heading, which plays it', async () => {

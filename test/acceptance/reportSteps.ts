@@ -47,7 +47,7 @@ export function openReport(scenario: Scenario, ...labels: (string | RegExp)[]) {
 }
 
 export async function pressChart(app: RenderedApp, widthFraction: number) {
-  const touchArea = screen.getByTestId('chart-touch-area');
+  const touchArea = screen.getByLabelText(/^Chart of /).find((element) => element.props.onPressIn !== undefined);
   await app.performAction(() => {
     fireEvent(touchArea, 'pressIn', { nativeEvent: { locationX: widthFraction * PORTRAIT_WINDOW.width } });
     fireEvent.press(touchArea);

@@ -70,7 +70,6 @@ export function SessionTimeline({ session, axis, label, onPress, children }: Ses
         {children}
         {onPress && (
           <Pressable
-            testID="chart-touch-area"
             focusable={false}
             onPressIn={({ nativeEvent }) => (pressFractionRef.current = nativeEvent.locationX / width)}
             onPress={handlePress}

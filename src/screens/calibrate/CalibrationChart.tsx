@@ -33,7 +33,7 @@ export function CalibrationChart({ store, config, isCompact }: CalibrationChartP
               wouldRecord && (
                 <View
                   key={index}
-                  testID="would-record-mark"
+
                   style={[styles.mark, { left: `${((index + 0.5) * 100) / bars.length}%` }]}
                 />
               ),

@@ -25,3 +25,11 @@ test('highlights both buffers of a sound that fired, and not one that was too br
 
   expect(bars.slice(-4).map(({ isHighlighted }) => isHighlighted)).toEqual([false, false, true, true]);
 });
+
+test('marks only the bar at which a recording would start', () => {
+  const readings = [false, true, false].map((wouldRecord) => ({ ...createReading({}), sound: null, wouldRecord }));
+
+  const { bars } = createChartModel({ ...EMPTY_CALIBRATION, readings }, { mode: 'adaptive', sensitivity: 'medium' });
+
+  expect(bars.slice(-3).map(({ wouldRecord }) => wouldRecord)).toEqual([false, true, false]);
+});

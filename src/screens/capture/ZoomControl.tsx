@@ -17,7 +17,6 @@ export function useZoomGesture(isEnabled: boolean): PinchGesture {
   return useMemo(
     () =>
       Gesture.Pinch()
-        .withTestId('zoom')
         .enabled(isEnabled)
         .runOnJS(true)
         .onChange(({ scaleChange }) =>

@@ -40,7 +40,6 @@ export function useSwipePager({ recordings, index, showIndex }: Playlist, isEnab
   useEffect(() => position.set(withTiming(index, SLIDE_CONFIG)), [position, index]);
 
   const gesture = Gesture.Pan()
-    .withTestId('swipe')
     .enabled(isEnabled)
     .maxPointers(1)
     .hitSlop({ left: -BACK_GESTURE_WIDTH_PT })
