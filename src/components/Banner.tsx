@@ -44,7 +44,7 @@ export function Banner({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="plain" {...action} />
+              <Button key={action.label} variant="plain" isCompact {...action} />
             ))}
           </View>
         )}

@@ -18,6 +18,8 @@ interface ButtonProps extends Action {
   isIconFilled?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Uses the `callout` text size, for a button beside small text. */
+  isCompact?: boolean;
   /** The header's height is fixed, so its text keeps its size, as the system's own does. */
   isInHeader?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,17 +33,20 @@ export function Button({
   isIconFilled,
   isDisabled,
   isBusy,
+  isCompact,
   isInHeader,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // A translucent accent turns brown on a dark background.
+  const shownVariant = isDisabled && variant !== 'plain' ? 'secondary' : variant;
   const color = {
     primary: colors.onAccent,
     secondary: colors.text,
     danger: MEDIA_COLORS.white,
     plain: colors.accentText,
-  }[variant];
+  }[shownVariant];
 
   return (
     <Touchable
@@ -50,14 +55,20 @@ export function Button({
       onPress={isBusy ? undefined : onPress}
       disabled={isDisabled}
       aria-busy={isBusy}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[shownVariant], style]}
     >
       {isBusy ? (
         <ActivityIndicator color={color} />
       ) : (
         Icon && <Icon size={20} color={color} fill={isIconFilled ? color : 'none'} />
       )}
-      <Text weight="semibold" isCentered allowFontScaling={!isInHeader} style={{ color }}>
+      <Text
+        variant={isCompact ? 'callout' : 'body'}
+        weight="semibold"
+        isCentered
+        allowFontScaling={!isInHeader}
+        style={{ color }}
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
+import { SPACING, SPLIT_ROW, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,13 +48,7 @@ export function ListHeading({ title, caption, leading, action }: ListHeadingProp
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    paddingTop: SPACING.xs,
-  },
+  heading: { ...SPLIT_ROW, paddingTop: SPACING.xs },
   titles: {
     flexGrow: 1,
     flexShrink: 1,

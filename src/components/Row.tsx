@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { MEDIA_COLORS, SPACING } from '../theme/tokens';
+import { MEDIA_COLORS, SPACING, SPLIT_ROW } from '../theme/tokens';
 import { doubleTapGuard } from './doubleTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ function RowContent({ label, description, value, icon: Icon, leading, isDestruct
         </View>
       )}
       <View style={styles.texts}>
-        <View style={styles.labelAndValue}>
+        <View style={SPLIT_ROW}>
           <Text color={isDestructive ? 'danger' : 'text'} weight={leading && description ? 'semibold' : undefined}>
             {label}
           </Text>
@@ -67,9 +67,12 @@ export function Row({ onPress, trailing, ...content }: RowProps): ReactElement {
       </View>
     );
   }
+  // With a `description`, the line of `label` is above the chevron, so `value` gets its own column.
+  const hasValueColumn = content.value !== undefined && content.description !== undefined;
   return (
     <Touchable label={getAccessibilityLabel(content)} onPress={onPress} style={styles.row}>
-      <RowContent {...content} />
+      <RowContent {...content} value={hasValueColumn ? undefined : content.value} />
+      {hasValueColumn && <Text color="textSecondary">{content.value}</Text>}
       {!content.isDestructive && (
         <View style={styles.chevron}>
           <ChevronRight size={18} color={colors.textSecondary} />
@@ -147,7 +150,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: { flex: 1, paddingVertical: 2 },
-  labelAndValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   switch: { alignSelf: 'center' },
   check: { width: 20 },

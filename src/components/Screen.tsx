@@ -1,54 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useCollapsedTitle } from '../hooks/useCollapsedTitle';
 import { useContentInsets } from '../hooks/useContentInsets';
-import { SPACING, TEXT_VARIANTS } from '../theme/tokens';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useTheme } from '../theme/ThemeProvider';
+import { SPACING } from '../theme/tokens';
+import { Scrim } from './Scrim';
 import { Text } from './Text';
 
+/** Content above a `ScreenFooter` needs this bottom padding, so that its end can scroll clear of the fade. */
+export const FOOTER_FADE_HEIGHT_PT = SPACING.md;
+const FOOTER_FADE_STOPS = [
+  { offset: 0, stopOpacity: 0 },
+  { offset: 1, stopOpacity: 1 },
+];
+
+/** Leaves `title` to the header in landscape; see `useCollapsedTitle`. */
+export function LargeTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactElement | null {
+  const isLandscape = useIsLandscape();
+  if (isLandscape && subtitle === undefined) return null;
+  return (
+    <View style={styles.titles}>
+      {!isLandscape && (
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      )}
+      {subtitle !== undefined && (
+        <Text variant="callout" color="textSecondary" isCentered={isLandscape}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Main actions, which stay at the bottom. The content above them fades out. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.footer, useContentInsets()]}>
+      <View style={styles.fade}>
+        <Scrim stops={FOOTER_FADE_STOPS} color={colors.background} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
 interface ScreenLayoutProps {
-  /** Shown above the content, and in the header once it has scrolled away. */
   largeTitle?: string;
   subtitle?: string;
-  /** Main actions, which stay at the bottom. */
+  /** Shown in the header once the top of the content has scrolled away. Defaults to `largeTitle`. */
+  collapsedTitle?: string;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen under a header. It clears the safe area and the keyboard. */
-export function Screen({ largeTitle, subtitle, footer, children }: ScreenLayoutProps): ReactElement {
+export function Screen({
+  largeTitle,
+  subtitle,
+  collapsedTitle = largeTitle,
+  footer,
+  children,
+}: ScreenLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useContentInsets();
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const [headerTitle, scrollProps] = useCollapsedTitle(collapsedTitle ?? '');
 
   useLayoutEffect(() => {
-    if (largeTitle) navigation.setOptions({ headerTitle: isTitleHidden ? largeTitle : '' });
-  }, [navigation, largeTitle, isTitleHidden]);
+    if (collapsedTitle !== undefined) navigation.setOptions({ headerTitle });
+  }, [navigation, collapsedTitle, headerTitle]);
 
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
+        {...scrollProps}
         bottomOffset={SPACING.xxl}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TEXT_VARIANTS.title.lineHeight)}
         contentContainerStyle={[styles.content, insets, footer !== undefined && styles.contentAboveFooter]}
       >
-        {largeTitle !== undefined && (
-          <View style={styles.titles}>
-            <Text variant="title" role="heading">
-              {largeTitle}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="callout" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-        )}
+        {largeTitle !== undefined && <LargeTitle title={largeTitle} subtitle={subtitle} />}
         {children}
       </KeyboardAwareScrollView>
-      {footer !== undefined && <View style={[styles.footer, insets]}>{footer}</View>}
+      {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }
@@ -56,7 +94,15 @@ export function Screen({ largeTitle, subtitle, footer, children }: ScreenLayoutP
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs },
-  contentAboveFooter: { paddingBottom: SPACING.sm },
+  contentAboveFooter: { paddingBottom: FOOTER_FADE_HEIGHT_PT },
   titles: { gap: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  fade: {
+    position: 'absolute',
+    top: -FOOTER_FADE_HEIGHT_PT,
+    left: 0,
+    right: 0,
+    height: FOOTER_FADE_HEIGHT_PT,
+    pointerEvents: 'none',
+  },
 });

@@ -7,10 +7,11 @@ import { MEDIA_COLORS } from '../theme/tokens';
 interface ScrimProps {
   /** `offset` runs from 0 at the top to 1 at the bottom. */
   stops: readonly { offset: number; stopOpacity: number }[];
+  color?: string;
 }
 
-/** A black gradient that fills its parent, so that text over an image stays readable. */
-export function Scrim({ stops }: ScrimProps): ReactElement {
+/** A gradient that fills its parent, such as a black one that keeps text over an image readable. */
+export function Scrim({ stops, color = MEDIA_COLORS.black }: ScrimProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const gradientId = useId();
   return (
@@ -19,7 +20,7 @@ export function Scrim({ stops }: ScrimProps): ReactElement {
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             {stops.map((stop) => (
-              <Stop key={stop.offset} stopColor={MEDIA_COLORS.black} {...stop} />
+              <Stop key={stop.offset} stopColor={color} {...stop} />
             ))}
           </LinearGradient>
         </Defs>

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import PenOff from 'lucide-react-native/icons/pen-off';
 import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,6 +16,7 @@ import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { COMMON_SHEET_PROPS } from './SheetParts';
 
 const DISCARD_DIALOG: DialogOptions = {
+  icon: PenOff,
   title: 'Discard your changes?',
   message: 'What you entered has not been saved.',
   confirmLabel: 'Discard',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '../core/clamp';
 import type { IntegerRange } from '../core/settings/settings';
 import { useTheme } from '../theme/ThemeProvider';
-import { SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
+import { SPACING, SPLIT_ROW, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { getAdjustableProps } from './adjustableProps';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
@@ -31,7 +31,7 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={SPLIT_ROW}>
         <Text>{label}</Text>
         <Text variant="heading" weight="bold" color="accentText" isTabular>
           {valueText}
@@ -77,14 +77,7 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  card: { gap: 0, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
   track: { flex: 1 },
   slider: { height: TOUCH_TARGET_SIZE_PT },

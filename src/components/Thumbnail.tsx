@@ -23,7 +23,7 @@ interface ThumbnailProps {
   tag?: Tag;
   /** Shown if `recording` is undefined. */
   emptyIcon?: LucideIcon;
-  /** Shown in a corner. */
+  /** Shown in a corner of the image, or as the icon of a tile without one. */
   badgeIcon?: LucideIcon;
   /** The side of the square, in points. */
   size?: number;
@@ -44,7 +44,7 @@ export function Thumbnail({
   const { adapters, library } = useServices();
   const firstTag = useStore(library.store, ({ tags }) => tags.find(({ id }) => recording?.tagIds.includes(id)));
   const tagColor = (tag ?? firstTag)?.color;
-  const Icon = recording ? KIND_ICONS[recording.kind] : emptyIcon;
+  const Icon = BadgeIcon ?? (recording ? KIND_ICONS[recording.kind] : emptyIcon);
   const thumbnailPath = recording && findVisibleThumbnailPath(recording);
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }, tagColor && styles.tintedTile, style]}>
@@ -63,7 +63,7 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {BadgeIcon && (
+      {BadgeIcon && thumbnailPath && (
         <View style={styles.badge}>
           <BadgeIcon size={11} strokeWidth={2.5} color={MEDIA_COLORS.white} />
         </View>

@@ -11,7 +11,7 @@ const TOAST_DURATION_MS = { success: 2500, failure: 6000 };
 export interface DialogOptions {
   title: string;
   message: string;
-  icon?: LucideIcon;
+  icon: LucideIcon;
   /** Without it the dialog only informs. */
   confirmLabel?: string;
   cancelLabel?: string;

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -70,6 +70,16 @@ export const TRANSITION_MS = 200;
 
 /** An equal share of a row. With `flex: 1`, Yoga would keep a view's portrait height as its basis after a rotation. */
 export const EQUAL_COLUMN = { width: 0, flexGrow: 1 };
+
+/** Two children at the ends of a row. The second wraps under the first when they do not fit. */
+export const SPLIT_ROW = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  alignContent: 'center',
+  justifyContent: 'space-between',
+  columnGap: SPACING.sm,
+} satisfies ViewStyle;
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 84, lineHeight: 92, fontWeight: '200' },

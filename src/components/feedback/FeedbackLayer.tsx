@@ -30,7 +30,7 @@ function Overlays({ dialog, progress }: Pick<FeedbackState, 'dialog' | 'progress
             />
           )}
           <Button
-            variant="secondary"
+            variant={dialog.confirmLabel === undefined ? 'primary' : 'secondary'}
             label={dialog.cancelLabel ?? (dialog.confirmLabel ? 'Cancel' : 'OK')}
             onPress={() => dialog.closeDialog(false)}
           />

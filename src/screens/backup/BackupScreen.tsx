@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -20,6 +21,7 @@ export function BackupScreen(): ReactElement {
   usePreventRemove(state.status === 'running', ({ data }) => {
     if (state.status !== 'running') return;
     const confirmation = feedback.showDialog({
+      icon: CirclePause,
       title: `Stop the ${state.direction}?`,
       message: RESUME_HINTS[state.direction],
       confirmLabel: 'Stop and leave',

@@ -4,11 +4,11 @@ import FolderUp from 'lucide-react-native/icons/folder-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LoadingView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
+import { StopListeningBanner } from '../../components/StopListeningBanner';
 import { Text } from '../../components/Text';
 import { getRemainingCount, type EditionLimits, type QuotaCounts } from '../../core/edition';
 import { EXPORT_DIRECTORY_NAME } from '../../core/export/backup/exportDirectory';
@@ -66,13 +66,7 @@ export function TransferChoices(): ReactElement {
   const contentText = `${formatCount(recordings.length, 'recording')} · ${formatBytes(sumSizeBytes(recordings))}`;
   return (
     <Screen>
-      {isListening && (
-        <Banner
-          title="Stop listening first"
-          description="Copying files now could make the app miss a sound."
-          actions={[{ label: 'Stop listening', onPress: capture.disarmTrigger }]}
-        />
-      )}
+      {isListening && <StopListeningBanner taskText="Copying files" />}
       <Card>
         <CardHeading icon={FolderUp} title="Export" subtitle={isEmpty ? 'Nothing to export yet' : contentText} />
         <Text variant="callout">

@@ -80,9 +80,9 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
             label="Suggest"
             isDisabled={!canSuggest}
             onPress={suggestFixedLevel}
-            style={styles.button}
+            style={isLandscape ? EQUAL_COLUMN : styles.button}
           />
-          <Button label="Save" onPress={saveDraft} style={styles.button} />
+          <Button label="Save" onPress={saveDraft} style={isLandscape ? EQUAL_COLUMN : styles.button} />
         </View>
       }
     >
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   button: { flexGrow: 1, minWidth: '46%', paddingHorizontal: SPACING.md },
   cards: { gap: SPACING.md },
-  cardRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  cardColumn: { ...EQUAL_COLUMN, gap: SPACING.xs },
+  cardRow: { flexDirection: 'row' },
+  cardColumn: { ...EQUAL_COLUMN, justifyContent: 'flex-end', gap: SPACING.sm },
   sensitivityCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

@@ -60,7 +60,7 @@ export function CalibrationChart({ store, config, isCompact }: CalibrationChartP
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  compactCard: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  compactCard: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingVertical: SPACING.sm },
   chart: { gap: SPACING.xs, paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: colors.separator },
   marks: { height: MARK_SIZE_PT },
   mark: {

@@ -47,7 +47,7 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
   const isRow = useScaledWindowSize().width >= MIN_ROW_WIDTH_PT && showsAutomaticAction;
 
   return (
-    <View>
+    <View style={isCompact && styles.compact}>
       <View accessible aria-label={describeMeterValue(value, config.mode)} style={styles.readout}>
         <View style={EQUAL_COLUMN} />
         <Text variant={isCompact ? 'title' : 'display'} isTabular>
@@ -77,6 +77,7 @@ export function LiveLevel({ store, config, isCompact, onSelectAutomatic }: LiveL
 }
 
 const styles = StyleSheet.create({
+  compact: { marginVertical: -SPACING.xs },
   readout: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   row: { flexDirection: 'row' },
   problemArea: {

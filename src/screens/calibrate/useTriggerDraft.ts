@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import PenOff from 'lucide-react-native/icons/pen-off';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -8,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 
 const DISCARD_DIALOG: DialogOptions = {
+  icon: PenOff,
   title: 'Discard your change?',
   message: 'The trigger that you tried here has not been saved.',
   confirmLabel: 'Discard',

@@ -13,17 +13,22 @@ import { useCaptureStatus, useConditionTitle } from './status/useCaptureStatus';
 
 function TimeAndStatus({ recordingCount }: { recordingCount: number }): ReactElement {
   const { clock } = useServices().adapters;
-  const { name, icon: Icon } = useCaptureStatus();
+  const { name, icon: Icon, tone } = useCaptureStatus();
   const conditionTitle = useConditionTitle();
+  const isRecording = tone === 'recording';
   return (
     <>
       <Text variant="display" isTabular style={styles.time}>
         {useDateFormatter().formatTime(getDeviceTime(clock.getEpochMs()))}
       </Text>
       <View style={styles.status}>
-        <Icon size={15} color={MEDIA_COLORS.dimmedAccent} />
+        <Icon
+          size={isRecording ? 11 : 15}
+          color={MEDIA_COLORS.dimmedAccent}
+          fill={isRecording ? MEDIA_COLORS.dimmedAccent : 'none'}
+        />
         <Text variant="callout" style={styles.statusText}>
-          {recordingCount > 0 ? `${name} · ${formatCount(recordingCount, 'recording')}` : name}
+          {recordingCount > 0 && !isRecording ? `${name} · ${formatCount(recordingCount, 'recording')}` : name}
         </Text>
       </View>
       {conditionTitle && (

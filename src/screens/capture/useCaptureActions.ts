@@ -13,13 +13,17 @@ import { formatBytes } from '../../core/format/quantities';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 
-const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
+type ScreenName = 'Library' | 'Settings' | 'Calibrate' | 'Upgrade' | 'StorageUsage';
+
+/** Confirming a dialog opens its `screenName`. */
+const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions & { screenName?: ScreenName }> = {
   liteLimit: {
     icon: Lock,
     title: 'Storage limit reached',
     message: `Lite keeps up to ${LITE_MAX_VIDEO_COUNT} videos. Delete one to make room, or get the full edition.`,
     confirmLabel: 'Upgrade',
     cancelLabel: 'Not now',
+    screenName: 'Upgrade',
   },
   liteAudioLimit: {
     icon: Lock,
@@ -27,11 +31,15 @@ const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
     message: `Lite keeps up to ${LITE_MAX_AUDIO_COUNT} sound recordings. Delete one to make room, or get the full edition.`,
     confirmLabel: 'Upgrade',
     cancelLabel: 'Not now',
+    screenName: 'Upgrade',
   },
   storage: {
     icon: HardDrive,
     title: 'No room to record',
     message: `Your phone has less than ${formatBytes(MIN_FREE_SPACE_BYTES)} free. Delete some recordings or other files first.`,
+    confirmLabel: 'Free up space',
+    cancelLabel: 'Not now',
+    screenName: 'StorageUsage',
   },
   battery: {
     icon: BatteryLow,
@@ -42,6 +50,9 @@ const BLOCKER_DIALOGS: Record<StartBlocker, DialogOptions> = {
     icon: AlarmClock,
     title: 'It would stop before it starts',
     message: 'The stop time comes before the start delay ends. Change one of them in Settings.',
+    confirmLabel: 'Go to Settings',
+    cancelLabel: 'Not now',
+    screenName: 'Settings',
   },
 };
 
@@ -76,7 +87,7 @@ export interface CaptureActions {
   /** Resolves with `false` if the trigger is armed and the user cancels `LEAVE_DIALOG`. */
   confirmLeaving: () => Promise<boolean>;
   /** Asks first if leaving would disarm the trigger. */
-  openScreen: (name: 'Library' | 'Settings' | 'Calibrate' | 'Upgrade' | 'StorageUsage') => void;
+  openScreen: (name: ScreenName) => void;
 }
 
 export function useCaptureActions(): CaptureActions {
@@ -92,7 +103,9 @@ export function useCaptureActions(): CaptureActions {
   async function startCapture(intent: StartIntent): Promise<void> {
     if (needsNotificationPermission()) await feedback.showDialog(NOTIFICATIONS_DIALOG);
     const blocker = await capture.requestStart(intent, (warning) => feedback.showDialog(createWarningDialog(warning)));
-    if (blocker && (await feedback.showDialog(BLOCKER_DIALOGS[blocker]))) navigation.navigate('Upgrade');
+    if (!blocker) return;
+    const { screenName, ...dialog } = BLOCKER_DIALOGS[blocker];
+    if ((await feedback.showDialog(dialog)) && screenName) navigation.navigate(screenName);
   }
 
   async function confirmLeaving(): Promise<boolean> {

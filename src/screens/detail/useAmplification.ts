@@ -1,3 +1,4 @@
+import Ear from 'lucide-react-native/icons/ear';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { formatBytes } from '../../core/format/quantities';
 import type { Recording } from '../../core/library/recording';
@@ -27,7 +28,7 @@ export function useAmplification(recording: Recording): Amplification {
       reason === 'noSpace'
         ? `Your phone is almost full, and this needs ${formatBytes(recording.sizeBytes)} for a temporary copy.`
         : 'The file may be damaged. It plays as it was recorded.';
-    void feedback.showDialog({ title: 'This recording can’t be played louder', message });
+    void feedback.showDialog({ icon: Ear, title: 'This recording can’t be played louder', message });
   });
 
   useEffect(() => {

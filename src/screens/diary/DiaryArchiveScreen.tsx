@@ -1,13 +1,15 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileArchive from 'lucide-react-native/icons/file-archive';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NoiseHeadline } from '../../components/incidents/NoiseHeadline';
 import { ProgressView } from '../../components/ProgressView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
+import { StopListeningBanner } from '../../components/StopListeningBanner';
 import { Text } from '../../components/Text';
 import {
   DEFAULT_CLIP_OPTIONS,
@@ -75,7 +77,7 @@ export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): Reac
     const outcome = await services.diary.createArchive(request, task);
     if (outcome.type === 'noSpace') {
       const message = `Free up ${formatBytes(outcome.missingBytes)} on your phone, or choose fewer clips.`;
-      void feedback.showDialog({ title: 'Not enough space', message });
+      void feedback.showDialog({ icon: HardDrive, title: 'Not enough space', message });
     }
     if (outcome.type !== 'created') return null;
 
@@ -83,6 +85,7 @@ export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): Reac
     if (unreadableClips.length === 0) return file;
     const labelsText = unreadableClips.length <= MAX_NAMED_CLIP_COUNT ? formatClipLabels(unreadableClips) : 'them';
     const isConfirmed = await feedback.showDialog({
+      icon: CircleAlert,
       title: `${formatCount(unreadableClips.length, 'clip')} couldn’t be read`,
       message: `The ZIP and its diary were made without ${labelsText}.`,
       confirmLabel: 'Share anyway',
@@ -95,12 +98,7 @@ export function DiaryArchiveScreen({ route }: ScreenProps<'DiaryArchive'>): Reac
     void diarySharing.shareFile((task) => createArchiveFile({ diary, options, clips }, task));
   return (
     <Screen footer={<Button icon={Share} label="Share ZIP" isDisabled={isListening} onPress={shareArchive} />}>
-      {isListening && (
-        <Banner
-          title="The phone is listening"
-          description="Making a ZIP now could make it miss a sound. Stop listening first, or share the PDF."
-        />
-      )}
+      {isListening && <StopListeningBanner taskText="Making a ZIP" />}
       <Card>
         <NoiseHeadline
           value={clips.length > 0 ? formatCount(clips.length, 'clip') : 'No clips'}

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
@@ -48,6 +49,7 @@ export function useDiarySharing(): DiarySharing {
   async function shareFile(createFile: FileFactory): Promise<void> {
     while (!(await attemptSharing(createFile))) {
       const isRetryConfirmed = await feedback.showDialog({
+        icon: CircleAlert,
         title: 'The diary couldn’t be shared',
         message: 'Check that your phone has free space. If it fails again, try fewer days or another format.',
         confirmLabel: 'Try again',

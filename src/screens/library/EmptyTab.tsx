@@ -7,6 +7,7 @@ import { LoadingView, MessageView } from '../../components/MessageView';
 import { OpenCaptureButton } from '../../components/OpenCaptureButton';
 import { Screen } from '../../components/Screen';
 import { useCaptureSettings } from '../../hooks/useCaptureSettings';
+import { LIBRARY_TITLE } from './headerOptions';
 
 interface EmptyTabProps {
   header: ReactElement;
@@ -21,7 +22,7 @@ interface EmptyTabProps {
 export function EmptyTab({ header, isLoaded, icon, children, ...texts }: EmptyTabProps): ReactElement {
   const modeIcon = useCaptureSettings().mode === 'audio' ? Mic : Video;
   return (
-    <Screen>
+    <Screen collapsedTitle={LIBRARY_TITLE}>
       {header}
       {isLoaded ? (
         <MessageView illustration={<BrandMark icon={icon ?? modeIcon} />} {...texts}>

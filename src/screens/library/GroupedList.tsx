@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { RecordingFilter } from '../../core/library/filterRecordings';
 import { listGroupItems, type RecordingGroup, type SortOrder } from '../../core/library/groupRecordings';
+import type { ScrollListenerProps } from '../../hooks/useCollapsedTitle';
 import { GroupHeadingRow } from './GroupHeadingRow';
 import { RECORDING_ROW_HEIGHT_PT, RecordingRow } from './RecordingRow';
 import { useListInsets } from './useListInsets';
@@ -15,6 +16,7 @@ interface GroupedListProps {
   selection: Selection | null;
   header: ReactElement;
   emptyView: ReactElement | null;
+  scrollProps: ScrollListenerProps;
   onPress: (recordingId: string) => void;
   onLongPress: (recordingId: string) => void;
 }
@@ -27,6 +29,7 @@ export function GroupedList({
   selection,
   header,
   emptyView,
+  scrollProps,
   onPress,
   onLongPress,
 }: GroupedListProps): ReactElement {
@@ -38,6 +41,7 @@ export function GroupedList({
 
   return (
     <LegendList
+      {...scrollProps}
       ref={listRef}
       recycleItems
       data={items}

@@ -4,11 +4,13 @@ import { useStore } from 'zustand';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useCaptureSettings } from '../../hooks/useCaptureSettings';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useQuotaText } from '../../hooks/useQuotaText';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
-import { SPACING, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
+import { SPACING, SPLIT_ROW, TOUCH_TARGET_SIZE_PT } from '../../theme/tokens';
+import { LIBRARY_TITLE } from './headerOptions';
 
 const TAB_OPTIONS = [
   { value: 'recordings', label: 'Recordings' },
@@ -20,18 +22,19 @@ export type LibraryTab = (typeof TAB_OPTIONS)[number]['value'];
 function QuotaChips(): ReactElement | null {
   const navigation = useAppNavigation();
   const hasAudio = useStore(useServices().quota, ({ audio }) => audio > 0);
+  const isSoundMode = useCaptureSettings().mode === 'audio';
   const videoText = useQuotaText('video');
   const audioText = useQuotaText('audio');
   if (videoText === null || audioText === null) return null;
   return (
     <ChipGroup>
       <Chip label={videoText} onPress={() => navigation.navigate('Upgrade')} />
-      {hasAudio && <Chip label={audioText} onPress={() => navigation.navigate('Upgrade')} />}
+      {(hasAudio || isSoundMode) && <Chip label={audioText} onPress={() => navigation.navigate('Upgrade')} />}
     </ChipGroup>
   );
 }
 
-/** In landscape the title is in the navigation bar instead; see `PLAIN_HEADER_OPTIONS`. */
+/** In landscape the title is in the navigation bar instead; see `useCollapsedTitle`. */
 export function LibraryHeader({
   tab,
   onTabChange,
@@ -53,7 +56,7 @@ export function LibraryHeader({
     <View style={styles.header}>
       <View style={styles.titleLine}>
         <Text variant="title" role="heading">
-          Library
+          {LIBRARY_TITLE}
         </Text>
         <QuotaChips />
       </View>
@@ -66,11 +69,5 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   landscapeHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   landscapeTabs: { width: 256 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: TOUCH_TARGET_SIZE_PT,
-  },
+  titleLine: { ...SPLIT_ROW, minHeight: TOUCH_TARGET_SIZE_PT },
 });

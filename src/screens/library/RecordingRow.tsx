@@ -16,13 +16,7 @@ import {
   formatShortPeak,
   getRowTexts,
 } from '../../core/format/recordingText';
-import {
-  findVisibleThumbnailPath,
-  getRecordingTime,
-  hasNote,
-  isSoundMissing,
-  type Recording,
-} from '../../core/library/recording';
+import { getRecordingTime, hasNote, isSoundMissing, type Recording } from '../../core/library/recording';
 import { selectTags } from '../../core/library/tag';
 import type { Settings } from '../../core/settings/settings';
 import { useDateFormatter, useRecordingTitle } from '../../hooks/useDateFormatter';
@@ -60,8 +54,6 @@ export const RecordingRow = memo(function RecordingRow({
   const libraryTags = useStore(useServices().library.store, (state) => state.tags);
   const tags = selectTags(libraryTags, recording.tagIds);
   const suggestedTag = useSuggestedTag(id);
-  // Without an image, the tile itself shows the photo icon.
-  const hasPhotoBadge = kind === 'photo' && findVisibleThumbnailPath(recording) !== null;
 
   const timeText = sortBy === 'date' ? formatter.formatTime(getRecordingTime(recording)) : dayAndTimeText;
   const { title, details } = getRowTexts(recording, tags, timeText);
@@ -92,7 +84,11 @@ export const RecordingRow = memo(function RecordingRow({
       style={rowStyles.row}
     >
       {isSelected !== undefined && <Checkbox isChecked={isSelected} />}
-      <Thumbnail recording={recording} size={ROW_THUMBNAIL_SIZE_PT} badgeIcon={hasPhotoBadge ? ImageIcon : undefined} />
+      <Thumbnail
+        recording={recording}
+        size={ROW_THUMBNAIL_SIZE_PT}
+        badgeIcon={kind === 'photo' ? ImageIcon : undefined}
+      />
       <View style={rowStyles.details}>
         <View style={rowStyles.titleLine}>
           <Text weight="semibold" numberOfLines={systemFontScale > 1 ? 2 : 1}>
@@ -118,7 +114,7 @@ export const RecordingRow = memo(function RecordingRow({
           )}
           {subtitleParts.filter(Boolean).join(' · ')}
         </Text>
-        {recording.envelope !== '' && <Envelope recording={recording} barCount={isLandscape ? 90 : 48} height={20} />}
+        {recording.envelope !== '' && <Envelope recording={recording} barCount={isLandscape ? 110 : 56} height={18} />}
       </View>
     </Touchable>
   );
@@ -126,7 +122,7 @@ export const RecordingRow = memo(function RecordingRow({
 
 export const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md / 2 },
-  details: { flex: 1, gap: 1 },
+  details: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { EMPTY_FILTER, filterRecordings, type RecordingFilter } from '../../core/library/filterRecordings';
 import { groupRecordings, listDistinctRecordings } from '../../core/library/groupRecordings';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useCollapsedTitle } from '../../hooks/useCollapsedTitle';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,7 +14,12 @@ import { SPACING } from '../../theme/tokens';
 import { EmptyTab } from './EmptyTab';
 import { FilterBar } from './FilterBar';
 import { GroupedList } from './GroupedList';
-import { createBrowsingHeaderOptions, createSelectionHeaderOptions, PLAIN_HEADER_OPTIONS } from './headerOptions';
+import {
+  createBrowsingHeaderOptions,
+  createSelectionHeaderOptions,
+  LIBRARY_TITLE,
+  PLAIN_HEADER_OPTIONS,
+} from './headerOptions';
 import { NoResults } from './NoResults';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
@@ -37,6 +43,8 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
     .filter(({ row }) => !library.getRecording(row.id))
     .reverse();
   const isEmpty = recordings.length === 0;
+  const hasList = isLoaded && (!isEmpty || unsavedCaptures.length > 0);
+  const [collapsedTitle, scrollProps] = useCollapsedTitle(LIBRARY_TITLE);
   const order = useStore(
     settings.store,
     useShallow(({ sortBy, sortDir }) => ({ sortBy, sortDir })),
@@ -91,10 +99,14 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
         onSort: () => setIsSorting(true),
         onSelect: () => setIsSelecting(true),
       });
-  useLayoutEffect(() => navigation.setOptions(isEmpty ? PLAIN_HEADER_OPTIONS : headerOptions));
+  // `EmptyTab` sets its own `headerTitle`.
+  const titleOptions = hasList && { headerTitle: isSearching ? LIBRARY_TITLE : collapsedTitle };
+  useLayoutEffect(() =>
+    navigation.setOptions({ ...titleOptions, ...(isEmpty ? PLAIN_HEADER_OPTIONS : headerOptions) }),
+  );
   useAndroidBack(useIsFocused() && isSelecting ? endSelection : null);
 
-  if (!isLoaded || (isEmpty && unsavedCaptures.length === 0)) {
+  if (!hasList) {
     return <EmptyTab header={header} isLoaded={isLoaded} title="No recordings yet — arm the trigger or tap Record." />;
   }
   return (
@@ -109,6 +121,7 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
         selection={isSelecting ? selection : null}
         onPress={isSelecting ? toggleRecording : openRecording}
         onLongPress={startSelection}
+        scrollProps={scrollProps}
         emptyView={isEmpty ? null : <NoResults filter={deferredFilter} onClear={() => onFilterChange(EMPTY_FILTER)} />}
         header={
           <View>

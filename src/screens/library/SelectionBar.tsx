@@ -37,6 +37,7 @@ export function SelectionBar({ selection, onDelete }: SelectionBarProps): ReactE
           <Text variant="caption">Lite shares one at a time.</Text>
           <Button
             variant="plain"
+            isCompact
             label="Upgrade"
             onPress={() => navigation.navigate('Upgrade')}
             style={styles.upgradeButton}

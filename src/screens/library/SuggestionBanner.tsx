@@ -11,7 +11,7 @@ import type { Suggestions } from '../../core/similarity/suggestionStore';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, SPLIT_ROW } from '../../theme/tokens';
 
 function countByTagId(suggestions: Suggestions): Map<string, number> {
   const counts = new Map<string, number>();
@@ -60,12 +60,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  texts: { ...SPLIT_ROW, flex: 1 },
 });

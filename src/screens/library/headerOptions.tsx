@@ -3,26 +3,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { formatInteger } from '../../core/format/quantities';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 
-function LandscapeTitle(): ReactElement | null {
-  if (!useIsLandscape()) return null;
-  return (
-    <Text weight="semibold" role="heading" allowFontScaling={false}>
-      Library
-    </Text>
-  );
-}
+export const LIBRARY_TITLE = 'Library';
 
-/** Resets everything that the other two sets of options change. */
+/** Resets everything but `headerTitle` that the other two sets of options change. */
 export const PLAIN_HEADER_OPTIONS: NativeStackNavigationOptions = {
-  headerTitle: () => <LandscapeTitle />,
   headerLeft: undefined,
   headerRight: undefined,
   gestureEnabled: true,

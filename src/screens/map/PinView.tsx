@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { formatCount } from '../../core/format/quantities';
+import { findVisibleThumbnailPath } from '../../core/library/recording';
 import type { Pin } from '../../core/map/pins';
 import { useTheme } from '../../theme/ThemeProvider';
 import { COLORS, MEDIA_COLORS, RADIUS } from '../../theme/tokens';
@@ -23,7 +24,11 @@ export function PinView({ pin, isSelected }: { pin: Pin; isSelected: boolean }):
     <View style={styles.pin}>
       <View style={[styles.frame, { backgroundColor: color }]}>
         <View style={[styles.pointer, { backgroundColor: color }]} />
-        <Thumbnail recording={pin.recordings[0]} size={50} style={styles.thumbnail} />
+        <Thumbnail
+          recording={pin.recordings.find(findVisibleThumbnailPath) ?? pin.recordings[0]}
+          size={50}
+          style={styles.thumbnail}
+        />
       </View>
       {count > 1 && (
         <View style={styles.badge}>

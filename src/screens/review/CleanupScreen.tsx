@@ -3,25 +3,22 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { ScreenFooter } from '../../components/Screen';
 import { useRecordingActions } from '../../components/useRecordingActions';
 import { formatBytes, formatCount } from '../../core/format/quantities';
 import { describeLength } from '../../core/format/recordingText';
 import { listCleanupCandidates } from '../../core/library/storageUsage';
-import { useContentInsets } from '../../hooks/useContentInsets';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/tokens';
 import { createListSelectionAction, useSelection } from '../library/useSelection';
 import { OpenButton } from './OpenButton';
 import { ReviewList } from './ReviewList';
-import { useReviewHeader } from './useReviewHeader';
 
 /** A recording that gets a tag or a note in Detail leaves this list, and with it the selection. */
 export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
   const { minAgeDays } = route.params;
   const { adapters, library } = useServices();
-  const insets = useContentInsets();
   const allRecordings = useStore(library.store, (state) => state.recordings);
   const recordings = useMemo(
     () => listCleanupCandidates(allRecordings, minAgeDays, adapters.clock.getEpochMs()),
@@ -32,7 +29,6 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
   const { selectedRecordings } = selection;
   const deleteAction = useRecordingActions(selectedRecordings, { promptsForExclusion: false }).delete;
 
-  useReviewHeader('', createListSelectionAction(selection, recordings));
   useGoBackWhen(recordings.length === 0);
 
   return (
@@ -42,10 +38,11 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
         subtitle="These have no tag or note. Untick any that you want to keep."
         sections={sections}
         selection={selection}
+        headerAction={createListSelectionAction(selection, recordings)}
         renderLeading={(recording) => <OpenButton recording={recording} listedRecordings={recordings} />}
         describeRecording={(recording) => `${describeLength(recording)} · ${formatBytes(recording.sizeBytes)}`}
       />
-      <View style={[styles.footer, insets]}>
+      <ScreenFooter>
         <Button
           variant="danger"
           icon={Trash}
@@ -53,12 +50,9 @@ export function CleanupScreen({ route }: ScreenProps<'Cleanup'>): ReactElement {
           isDisabled={deleteAction.isDisabled}
           onPress={deleteAction.onPress}
         />
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  footer: { paddingTop: SPACING.sm },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,9 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../../components/Button';
 import { ListHeading } from '../../components/ListHeading';
-import { Text } from '../../components/Text';
+import { LargeTitle, FOOTER_FADE_HEIGHT_PT } from '../../components/Screen';
 import type { Recording } from '../../core/library/recording';
+import { useCollapsedTitle } from '../../hooks/useCollapsedTitle';
+import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { useListInsets } from '../library/useListInsets';
 import { createGroupSelectionAction, type Selection } from '../library/useSelection';
@@ -30,6 +33,9 @@ interface ReviewListProps {
   selection: Selection;
   renderLeading: (recording: Recording) => ReactNode;
   describeRecording?: (recording: Recording) => string;
+  /** Replaces `title` in the header. */
+  headerTitle?: string;
+  headerAction?: Action;
 }
 
 /** Cards of recordings, each with a checkbox. Mounts only the rows near the viewport. */
@@ -40,8 +46,19 @@ export function ReviewList({
   selection,
   renderLeading,
   describeRecording,
+  headerTitle,
+  headerAction,
 }: ReviewListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const [collapsedTitle, scrollProps] = useCollapsedTitle(title);
   const items = useMemo(() => sections.flatMap(listItems), [sections]);
+
+  useLayoutEffect(() =>
+    navigation.setOptions({
+      headerTitle: headerTitle ?? collapsedTitle,
+      headerRight: headerAction && (() => <Button variant="plain" isInHeader {...headerAction} />),
+    }),
+  );
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     const { recordings } = item.section;
@@ -64,6 +81,7 @@ export function ReviewList({
 
   return (
     <LegendList
+      {...scrollProps}
       recycleItems
       data={items}
       extraData={selection}
@@ -73,12 +91,7 @@ export function ReviewList({
       renderItem={renderItem}
       ListHeaderComponent={
         <View style={styles.titles}>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <Text variant="callout" color="textSecondary">
-            {subtitle}
-          </Text>
+          <LargeTitle title={title} subtitle={subtitle} />
         </View>
       }
       maintainVisibleContentPosition={false}
@@ -90,6 +103,6 @@ export function ReviewList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingBottom: SPACING.lg },
-  titles: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  content: { paddingBottom: FOOTER_FADE_HEIGHT_PT },
+  titles: { paddingBottom: SPACING.md },
 });

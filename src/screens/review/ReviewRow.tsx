@@ -67,7 +67,7 @@ export function ReviewRow({
               </Text>
             )}
             {recording.envelope !== '' && (
-              <Envelope recording={recording} barCount={isLandscape ? 84 : 40} height={20} />
+              <Envelope recording={recording} barCount={isLandscape ? 100 : 46} height={18} />
             )}
           </View>
           <Checkbox isChecked={isSelected} />
@@ -93,6 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
   },
-  details: { flex: 1 },
+  details: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

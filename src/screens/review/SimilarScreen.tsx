@@ -17,7 +17,6 @@ import { SelectionBar } from '../library/SelectionBar';
 import { useSelection } from '../library/useSelection';
 import { OpenButton } from './OpenButton';
 import { ReviewList, type ReviewSection } from './ReviewList';
-import { useReviewHeader } from './useReviewHeader';
 
 const SECTION_TITLES: Record<SimilarRecording['similarity'], string> = {
   high: 'Very alike',
@@ -60,10 +59,6 @@ function MatchList({
   const selection = useSelection(recordings, 'none');
   const selectedCount = selection.selectedRecordings.length;
 
-  useReviewHeader(
-    selectedCount > 0 ? `${formatInteger(selectedCount)} selected` : '',
-    selectedCount > 0 ? { label: 'Clear', onPress: selection.clearSelection } : null,
-  );
   useGoBackWhen(recordings.length === 0);
 
   return (
@@ -73,6 +68,8 @@ function MatchList({
         subtitle="The most alike come first"
         sections={sections}
         selection={selection}
+        headerTitle={selectedCount > 0 ? `${formatInteger(selectedCount)} selected` : undefined}
+        headerAction={selectedCount > 0 ? { label: 'Clear', onPress: selection.clearSelection } : undefined}
         renderLeading={(recording) => <OpenButton recording={recording} listedRecordings={recordings} />}
         describeRecording={(recording) => (recording.id === referenceId ? 'This recording' : describeLength(recording))}
       />

@@ -3,27 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { PlayerSurface } from '../../components/PlayerSurface';
+import { ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatInteger } from '../../core/format/quantities';
 import type { Tag } from '../../core/library/tag';
 import { hasFingerprint } from '../../core/similarity/fingerprint';
-import { useContentInsets } from '../../hooks/useContentInsets';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { usePlayer } from '../../hooks/usePlayer';
 import { useRecordings } from '../../hooks/useRecordings';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/tokens';
 import { createListSelectionAction, useSelection } from '../library/useSelection';
 import { PlayButton } from './PlayButton';
 import { ReviewList } from './ReviewList';
-import { useReviewHeader } from './useReviewHeader';
 
 function SuggestionReview({ tag }: { tag: Tag }): ReactElement {
   const { library, similarity } = useServices();
   const feedback = useFeedback();
-  const insets = useContentInsets();
   const player = usePlayer();
   const exampleCount = useStore(
     library.store,
@@ -41,7 +38,6 @@ function SuggestionReview({ tag }: { tag: Tag }): ReactElement {
   const confirmedIds = selection.selectedRecordings.map(({ id }) => id);
   const refusedIds = suggestedIds.filter((id) => !selection.selectedIds.has(id));
 
-  useReviewHeader('', createListSelectionAction(selection, recordings));
   useGoBackWhen(isSaved || recordings.length === 0);
 
   async function saveReview(): Promise<void> {
@@ -59,9 +55,10 @@ function SuggestionReview({ tag }: { tag: Tag }): ReactElement {
         subtitle={`Compared with the ${formatInteger(exampleCount)} that you tagged`}
         sections={sections}
         selection={selection}
+        headerAction={createListSelectionAction(selection, recordings)}
         renderLeading={(recording) => <PlayButton player={player} recording={recording} />}
       />
-      <View style={[styles.footer, insets]}>
+      <ScreenFooter>
         {refusedIds.length > 0 && (
           <Text variant="caption" color="textSecondary" isCentered>
             {`${formatInteger(refusedIds.length)} unticked won’t be suggested as ${tag.name} again.`}
@@ -74,7 +71,7 @@ function SuggestionReview({ tag }: { tag: Tag }): ReactElement {
           }
           onPress={() => feedback.reportFailure(saveReview(), 'That could not be saved. Try again.')}
         />
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
@@ -85,7 +82,4 @@ export function SuggestionsScreen({ route }: ScreenProps<'Suggestions'>): ReactE
   return tag ? <SuggestionReview tag={tag} /> : null;
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -64,7 +64,7 @@ export function OvernightSection(): ReactElement {
       <SwitchRow
         icon={Moon}
         label="Dim the screen"
-        description={`In Video and Photo, after ${DIM_DELAY_SEC} s armed without a touch.`}
+        description={`After ${DIM_DELAY_SEC} s armed without a touch, in Video and Photo.`}
         isOn={dimScreen}
         onChange={(value) => updateSettings({ dimScreen: value })}
       />

@@ -1,10 +1,10 @@
+import Aperture from 'lucide-react-native/icons/aperture';
 import Camera from 'lucide-react-native/icons/camera';
 import Film from 'lucide-react-native/icons/film';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { Row, SwitchRow } from '../../components/Row';
@@ -77,7 +77,7 @@ export function CameraSection(): ReactElement {
         onChange={(camera) => updateSettings({ camera })}
       />
       <ChoiceRow
-        icon={Sparkles}
+        icon={Aperture}
         label="Video quality"
         options={QUALITY_OPTIONS}
         value={settings.videoQuality}

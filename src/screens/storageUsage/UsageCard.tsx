@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -8,9 +8,9 @@ import { formatBytes, formatCount } from '../../core/format/quantities';
 import { sumSizeBytes, type Recording, type RecordingKind } from '../../core/library/recording';
 import { getUsageByKind } from '../../core/library/storageUsage';
 import { TAG_COLORS } from '../../core/library/tag';
-import { useServices } from '../../hooks/useServices';
+import { useFreeSpaceBytes } from '../../hooks/useFreeSpaceBytes';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, SPLIT_ROW } from '../../theme/tokens';
 
 const KIND_STYLES: Record<RecordingKind, { noun: string; color: string }> = {
   video: { noun: 'video', color: TAG_COLORS.blue },
@@ -18,21 +18,11 @@ const KIND_STYLES: Record<RecordingKind, { noun: string; color: string }> = {
   photo: { noun: 'photo', color: TAG_COLORS.green },
 };
 
-/** Reads again whenever `usedBytes` changes. `null` until a read has succeeded. */
-function useFreeSpaceBytes(usedBytes: number): number | null {
-  const { files, logError } = useServices().adapters;
-  const [freeSpaceBytes, setFreeSpaceBytes] = useState<number | null>(null);
-  useEffect(() => {
-    files.getFreeSpaceBytes().then(setFreeSpaceBytes, (error: unknown) => logError('Reading the free space', error));
-  }, [files, logError, usedBytes]);
-  return freeSpaceBytes;
-}
-
 export function UsageCard({ recordings }: { recordings: readonly Recording[] }): ReactElement {
   const styles = useStyles();
   const usages = getUsageByKind(recordings);
   const usedBytes = sumSizeBytes(recordings);
-  const freeSpaceBytes = useFreeSpaceBytes(usedBytes);
+  const freeSpaceBytes = useFreeSpaceBytes();
 
   return (
     <Section>
@@ -74,13 +64,7 @@ export function UsageCard({ recordings }: { recordings: readonly Recording[] }):
 
 const useStyles = createThemedStyles((colors) => ({
   summary: { gap: SPACING.md, padding: SPACING.lg },
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  totals: { ...SPLIT_ROW, alignItems: 'baseline' },
   bar: { flexDirection: 'row', gap: 2, height: 20, overflow: 'hidden', borderRadius: 6 },
   emptyBar: { backgroundColor: colors.fill },
   segment: { minWidth: SPACING.xs },

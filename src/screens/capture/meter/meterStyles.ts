@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { EQUAL_COLUMN, MEDIA_COLORS, RADIUS, SPACING } from '../../../theme/tokens';
+import { EQUAL_COLUMN, MEDIA_COLORS, RADIUS, SPACING, SPLIT_ROW } from '../../../theme/tokens';
 
 /** The card styles that `LevelMeter` and `RecordingMeter` share. */
 export const meterStyles = StyleSheet.create({
@@ -10,13 +10,7 @@ export const meterStyles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: MEDIA_COLORS.capsule,
   },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  header: SPLIT_ROW,
   // It takes the remaining width, so that a longer number never wraps the header.
   readout: EQUAL_COLUMN,
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,34 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '../../../components/Text';
 import { getRemainingRecordingSec } from '../../../core/capture/limits/freeSpace';
 import { getRecordingTime } from '../../../core/library/recording';
-import { startForegroundInterval } from '../../../core/time/timers';
 import { useCaptureSettings, useIsCaptureActive } from '../../../hooks/useCaptureSettings';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useFreeSpaceBytes } from '../../../hooks/useFreeSpaceBytes';
 import { useQuotaText } from '../../../hooks/useQuotaText';
 import { useServices } from '../../../hooks/useServices';
 import { useSessionRecordings } from '../../../hooks/useSessionRecordings';
 import { describeCaptures, describeRemainingCapacity, describeSessionRecordings } from './summaryTexts';
-
-const FREE_SPACE_INTERVAL_MS = 5000;
-
-function useFreeSpaceBytes(): number | null {
-  const { clock, appVisibility, files, logError } = useServices().adapters;
-  const [freeSpaceBytes, setFreeSpaceBytes] = useState<number | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      function readFreeSpace(): void {
-        files.getFreeSpaceBytes().then(setFreeSpaceBytes, (error: unknown) => logError('Reading free space', error));
-      }
-      readFreeSpace();
-      return startForegroundInterval({ clock, appVisibility }, FREE_SPACE_INTERVAL_MS, readFreeSpace);
-    }, [clock, appVisibility, files, logError]),
-  );
-  return freeSpaceBytes;
-}
 
 /** Lite's count for the current mode. `null` in the full edition. */
 function useModeQuotaText(): string | null {

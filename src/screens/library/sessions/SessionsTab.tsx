@@ -12,7 +12,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/tokens';
 import { EmptyTab } from '../EmptyTab';
-import { PLAIN_HEADER_OPTIONS } from '../headerOptions';
+import { LIBRARY_TITLE, PLAIN_HEADER_OPTIONS } from '../headerOptions';
 import { SessionWeeks } from './SessionWeeks';
 
 function AddIncidentButton(): ReactElement {
@@ -62,7 +62,7 @@ export function SessionsTab({ header }: { header: ReactElement }): ReactElement 
     );
   }
   return (
-    <Screen>
+    <Screen collapsedTitle={LIBRARY_TITLE}>
       <View style={styles.header}>{header}</View>
       <SessionWeeks sessions={sessions} weeks={weeks} weekIndex={weekIndex} onWeekIndexChange={setSelectedWeekIndex} />
       <AddIncidentButton />
