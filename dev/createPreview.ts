@@ -11,7 +11,7 @@ import type { RegionalSettings } from '../src/ports/device';
 import { createSetupUrl, type PreviewControls, type PreviewSetup } from './previewControls';
 import { createPreviewState } from './previewState';
 import { writeSampleLibrary } from './sampleLibrary/writeSampleLibrary';
-import { waitForTimeout } from './sleep';
+import { waitForTimeout } from './waitForTimeout';
 import { createBeeper } from './standIns/beeper';
 import { openBlobStore } from './standIns/blobStore';
 import { createCameraStandIn } from './standIns/camera';

@@ -6,8 +6,8 @@ import { createSimulatedDevice, type DeviceInputs, type SimulatedDevice } from '
 /**
  * - `unreadableIndex`: every read of the key-value store rejects.
  * - `failingWrites`: every write of the app rejects, to a file or to the key-value store.
- * - `slowFiles`: every file operation of the app is delayed.
- * - `stalledFiles`: every file operation of the app stays pending until the fault is cleared.
+ * - `slowFiles`: every file operation of the app, and the loading of its library, is delayed.
+ * - `stalledFiles`: these stay pending until the fault is cleared.
  */
 export type StorageFault = 'none' | 'unreadableIndex' | 'failingWrites' | 'slowFiles' | 'stalledFiles';
 

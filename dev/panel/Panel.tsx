@@ -121,6 +121,7 @@ export function Panel({ controls }: { controls: PreviewControls }): ReactElement
         {renderCheckbox('Alarm', 'isAlarmRinging')}
         {renderCheckbox('Answered call', 'isInCall')}
         {renderCheckbox('Stalled microphone', 'isMicrophoneStalled')}
+        {renderCheckbox('Unavailable camera', 'isCameraUnavailable')}
         {renderSelect('Storage fault', 'storageFault', STORAGE_FAULTS)}
       </fieldset>
       <fieldset>

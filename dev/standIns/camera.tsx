@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { CAMERA_DIRECTORY, type Camera, type CameraConfiguration } from '../../src/ports/camera';
 import type { PreviewStore } from '../previewState';
-import { waitForTimeout } from '../sleep';
+import { waitForTimeout } from '../waitForTimeout';
 import type { BlobStore } from './blobStore';
 import { addVideoTrack, createMp4Output, finalizeMp4 } from './mp4Encoder';
 import { drawCoverImage, encodeJpeg, loadScene, setFrameSize, type SourceImage, type SceneName } from './images';
@@ -89,6 +89,10 @@ export function createCameraStandIn(blobs: BlobStore, store: PreviewStore): Came
     if (activeRecording) activeRecording.stopMs = performance.now();
     activeRecording = null;
   }
+
+  store.subscribe(({ isCameraUnavailable }) => {
+    if (isCameraUnavailable) stopRecording();
+  });
 
   async function writeCameraFile(blob: Blob, extension: string): Promise<string> {
     const path = `${CAMERA_DIRECTORY}/${crypto.randomUUID()}.${extension}`;

@@ -1,7 +1,7 @@
 import { getFileName } from '../../src/core/storage/paths';
 import type { Adapters } from '../../src/ports/adapters';
 import type { PreviewStore } from '../previewState';
-import { waitForTimeout } from '../sleep';
+import { waitForTimeout } from '../waitForTimeout';
 import type { BlobStore } from './blobStore';
 import { assertWritable, waitForDisk } from './storageFaults';
 

@@ -1,7 +1,7 @@
 import { openDB, type DBSchema } from 'idb';
 import type { KeyValueEntry, KeyValueStore } from '../../src/ports/keyValueStore';
 import type { PreviewStore } from '../previewState';
-import { assertIndexReadable, assertWritable } from './storageFaults';
+import { assertIndexReadable, assertWritable, waitForDisk } from './storageFaults';
 
 interface KeyValueSchema extends DBSchema {
   entries: { key: string; value: KeyValueEntry };
@@ -20,6 +20,8 @@ export async function openKeyValueStore(databaseName: string, store: PreviewStor
     },
     async listEntries(prefix, afterKey, limit) {
       assertIndexReadable(store);
+      // The first screen needs only the settings.
+      if (prefix !== 'settings:') await waitForDisk(store);
       const upperKey = `${prefix}\uffff`;
       const range =
         afterKey < prefix ? IDBKeyRange.bound(prefix, upperKey) : IDBKeyRange.bound(afterKey, upperKey, true);

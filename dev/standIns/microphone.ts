@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { BackgroundListening, BackgroundStatus } from '../../src/ports/backgroundListening';
+import { createEmitter } from '../../src/core/createEmitter';
+import type { BackgroundListening, BackgroundStatus, NotificationAction } from '../../src/ports/backgroundListening';
 import type { AudioInterruption, Microphone } from '../../src/ports/microphone';
 import type { PreviewState, PreviewStore } from '../previewState';
 import type { BlobStore } from './blobStore';
@@ -11,6 +12,8 @@ export interface MicrophoneControls {
   backgroundStatus: StoreApi<BackgroundStatus>;
   /** Mixes `sound` into the generated noise floor, but not into the input of the computer's microphone. */
   makeSound: (sound: Sound) => void;
+  /** Presses a button of Android's notification. */
+  sendNotificationAction: (action: NotificationAction) => void;
   /** Rejects if the browser cannot open the computer's microphone. */
   setComputerMicrophone: (isEnabled: boolean) => Promise<void>;
 }
@@ -49,8 +52,9 @@ function isInterrupted({ isAlarmRinging, isInCall }: PreviewState): boolean {
 
 /** Behaves as on iOS: an alarm or a call suspends the input until the app resumes or restarts it afterwards. */
 export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): MicrophoneStandIn {
-  const bufferListeners = new Set<(samples: Float32Array) => void>();
-  const interruptionListeners = new Set<(interruption: AudioInterruption) => void>();
+  const buffers = createEmitter<Float32Array>();
+  const interruptions = createEmitter<AudioInterruption>();
+  const notificationActions = createEmitter<NotificationAction>();
   const backgroundStatus = createStore<BackgroundStatus>(() => 'off');
   let status: 'stopped' | 'running' | 'suspended' = 'stopped';
   let audioFile: AudioFile | null = null;
@@ -61,7 +65,7 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
     if (status !== 'running' || isMicrophoneStalled) return;
     if (isInBackground && backgroundStatus.getState() === 'off') return;
     audioFile?.appendSamples(samples);
-    for (const listener of [...bufferListeners]) listener(samples);
+    buffers.emit(samples);
   }
 
   const makeSound = startGeneratedSound(
@@ -78,7 +82,7 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
   store.subscribe((state, previousState) => {
     if (isInterrupted(state) === isInterrupted(previousState)) return;
     if (isInterrupted(state) && status === 'running') status = 'suspended';
-    for (const listener of [...interruptionListeners]) listener(isInterrupted(state) ? 'inputLost' : 'ended');
+    interruptions.emit(isInterrupted(state) ? 'inputLost' : 'ended');
   });
 
   return {
@@ -99,21 +103,16 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
         await audioFile?.close();
         audioFile = null;
       },
-      subscribeToBuffers(listener) {
-        bufferListeners.add(listener);
-        return () => bufferListeners.delete(listener);
-      },
-      subscribeToInterruptions(listener) {
-        interruptionListeners.add(listener);
-        return () => interruptionListeners.delete(listener);
-      },
+      subscribeToBuffers: buffers.subscribe,
+      subscribeToInterruptions: interruptions.subscribe,
     },
     backgroundListening: {
       setStatus: async (nextStatus) => backgroundStatus.setState(nextStatus),
-      subscribeToActions: () => () => {},
+      subscribeToActions: notificationActions.subscribe,
     },
     backgroundStatus,
     makeSound,
+    sendNotificationAction: notificationActions.emit,
     async setComputerMicrophone(isEnabled) {
       await stopComputerSound?.();
       stopComputerSound = isEnabled ? await startComputerSound(deliverBuffer) : null;

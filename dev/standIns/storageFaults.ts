@@ -1,5 +1,5 @@
 import type { PreviewStore } from '../previewState';
-import { waitForTimeout } from '../sleep';
+import { waitForTimeout } from '../waitForTimeout';
 
 const SLOW_OPERATION_MS = 250;
 

@@ -15,20 +15,19 @@ export const CALIBRATE_FLOWS: Flow[] = [
     isMain: true,
     setup: {},
     async runSteps(driver) {
-      const { page, pressControl, waitForText, makeSound, setState, takeScreenshot } = driver;
-      await pressControl(/^Calibrate/);
+      const { page, pressControls, makeSound, setState, takeScreenshot } = driver;
+      await pressControls(/^Calibrate/);
       await page.waitForTimeout(3500);
       await makeSound(62);
       await takeScreenshot('calibrate-automatic');
-      await pressControl('Fixed level');
+      await pressControls('Fixed level');
       await takeScreenshot('calibrate-fixed');
       await makeBriefSound(driver);
       await takeScreenshot('calibrate-too-brief');
-      await pressControl('Suggest');
+      await pressControls('Suggest');
       await setState({ backgroundLevel: 55 });
-      await waitForText('without end');
-      await takeScreenshot('calibrate-under-background');
-      await pressControl(/back$/);
+      await takeScreenshot('calibrate-under-background', 'without end');
+      await pressControls(/back$/);
       await takeScreenshot('calibrate-discard-dialog');
     },
   },
@@ -36,14 +35,25 @@ export const CALIBRATE_FLOWS: Flow[] = [
     name: 'fixed-level',
     setup: { settings: { triggerMode: 'level', dimScreen: false } },
     async runSteps(driver) {
-      const { pressControl, waitForText, takeScreenshot } = driver;
-      await pressControl('Arm');
+      const { pressControls, waitForText, takeScreenshot } = driver;
+      await pressControls('Arm');
       await waitForText(/^Armed/);
       await makeBriefSound(driver);
       await takeScreenshot('capture-too-brief');
       await waitForText(/^Armed · 0:[2-5][1-9]/);
-      await pressControl('Disarm');
+      await pressControls('Disarm');
       await takeScreenshot('capture-nothing-caught');
+    },
+  },
+  {
+    name: 'calibrate-background',
+    setup: { state: { backgroundLevel: -10 }, settings: { triggerMode: 'level' } },
+    async runSteps({ page, pressControls, setState, takeScreenshot }) {
+      await pressControls(/^Calibrate/);
+      await takeScreenshot('calibrate-too-quiet', 'too quiet');
+      await setState({ backgroundLevel: 15 });
+      await page.evaluate(() => window.preview.makeSound({ name: 'bass', level: 40, durationMs: 30_000 }));
+      await takeScreenshot('calibrate-uneven', 'too uneven');
     },
   },
 ];

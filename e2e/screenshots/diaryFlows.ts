@@ -1,13 +1,11 @@
 import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
-async function openDiary({ pressControl }: Driver): Promise<void> {
-  await pressControl('Settings');
-  await pressControl('Noise diary');
+async function openDiary({ pressControls }: Driver): Promise<void> {
+  await pressControls('Settings', 'Noise diary');
 }
 
-async function openArchive({ pressControl }: Driver): Promise<void> {
-  await pressControl('Diary and clips');
-  await pressControl('Choose clips');
+async function openArchive({ pressControls }: Driver): Promise<void> {
+  await pressControls('Diary and clips', 'Choose clips');
 }
 
 export const DIARY_FLOWS: Flow[] = [
@@ -16,16 +14,16 @@ export const DIARY_FLOWS: Flow[] = [
     isMain: true,
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { fillField, pressControl, takeScreenshot } = driver;
+      const { fillField, pressControls, takeScreenshot } = driver;
       await openDiary(driver);
       await takeScreenshot('diary');
-      await pressControl('Barking');
+      await pressControls('Barking');
       await takeScreenshot('diary-one-type');
-      await pressControl(/^Names and addresses/);
+      await pressControls(/^Names and addresses/);
       await fillField('Your name', 'Example Tenant');
       await fillField('Your address', 'Flat 2, 14 Test Lane\nOxford OX4 1AB');
       await takeScreenshot('diary-details');
-      await pressControl('Done');
+      await pressControls('Done');
       await takeScreenshot('diary-options');
       await openArchive(driver);
       await takeScreenshot('diary-clips');
@@ -35,43 +33,39 @@ export const DIARY_FLOWS: Flow[] = [
     name: 'diary-archive-states',
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { page, pressControl, setState, takeScreenshot, waitForText } = driver;
-      await pressControl('Library');
-      await pressControl('Sessions');
-      await pressControl(/ night, /);
-      await pressControl('Share noise diary');
+      const { damageFiles, pressControls, setState, takeScreenshot, waitForText } = driver;
+      await pressControls('Library', 'Sessions', / night, /, 'Share noise diary');
       await takeScreenshot('diary-session');
+      await setState({ storageFault: 'stalledFiles' });
+      await pressControls('CSV', 'Share CSV');
+      await takeScreenshot('diary-csv-progress', 'Making the diary…');
+      await setState({ storageFault: 'none' });
+      await waitForText('Share CSV');
       await openArchive(driver);
-      await pressControl('All clips');
-      await pressControl('With picture');
+      await pressControls('All clips', 'With picture');
       await takeScreenshot('diary-clips-with-picture');
       await setState({ freeSpaceBytes: 10e6 });
-      await pressControl('Share ZIP');
+      await pressControls('Share ZIP');
       await takeScreenshot('diary-clips-no-space');
-      await pressControl('OK');
+      await pressControls('OK');
       await setState({ freeSpaceBytes: 16e9, storageFault: 'stalledFiles' });
-      await pressControl('Share ZIP');
+      await pressControls('Share ZIP');
       await takeScreenshot('diary-clips-progress');
-      await pressControl('Cancel');
+      await pressControls('Cancel');
       await setState({ storageFault: 'failingWrites' });
-      await pressControl('Share ZIP');
+      await pressControls('Share ZIP');
       await takeScreenshot('diary-clips-failed');
       await setState({ storageFault: 'none' });
-      await page.evaluate(async () => {
-        const { files } = window.preview;
-        for (const fileName of await files.listFileNames('recordings'))
-          await files.deleteFile(`recordings/${fileName}`);
-      });
-      await pressControl('Try again');
-      await waitForText(/couldn’t be read/);
-      await takeScreenshot('diary-clips-unreadable');
+      await damageFiles('delete', 'recordings');
+      await pressControls('Try again');
+      await takeScreenshot('diary-clips-unreadable', /couldn’t be read/);
     },
   },
   {
     name: 'diary-listening',
     setup: { ...TWO_WEEK_SETUP, settings: { mode: 'audio' } },
     async runSteps(driver) {
-      await driver.pressControl('Arm');
+      await driver.pressControls('Arm');
       await driver.waitForText(/^Armed/);
       await openDiary(driver);
       await openArchive(driver);

@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { Browser } from '@playwright/test';
+import { Semaphore } from 'async-mutex';
 import { openApp, PHONE_CONTEXT_OPTIONS } from '../support/openApp';
 import { runInPreview } from '../support/runInPreview';
 import { BACKUP_FLOWS } from './backupFlows';
@@ -9,6 +11,7 @@ import { DETAIL_FLOWS } from './detailFlows';
 import { DIARY_FLOWS } from './diaryFlows';
 import { createDriver, type Flow } from './driver';
 import { LIBRARY_FLOWS } from './libraryFlows';
+import { NOTICE_FLOWS } from './noticeFlows';
 import { REVIEW_FLOWS } from './reviewFlows';
 import { SESSION_FLOWS } from './sessionFlows';
 import { SETTINGS_FLOWS } from './settingsFlows';
@@ -16,6 +19,7 @@ import { SOUND_FLOWS } from './soundFlows';
 
 const FLOWS = [
   ...CAPTURE_FLOWS,
+  ...NOTICE_FLOWS,
   ...SOUND_FLOWS,
   ...CALIBRATE_FLOWS,
   ...LIBRARY_FLOWS,
@@ -37,6 +41,9 @@ const DEVICES = [
   },
   { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20 }, attitude: 'portrait' },
 ] as const;
+
+/** A flow mostly waits, but one that records video needs a core in real time. */
+const MAX_PAGE_COUNT = Math.ceil(availableParallelism() / 2);
 
 interface Target {
   browser: Browser;
@@ -73,11 +80,14 @@ async function runFlow(
 
 function writeScreenshots(outputDirectory: string, flows: readonly Flow[]): Promise<void> {
   return runInPreview(async (browser, baseURL) => {
-    for (const flow of flows) {
-      for (const device of flow.isMain ? DEVICES : DEVICES.slice(0, 1)) {
-        await runFlow({ browser, baseURL, outputDirectory }, flow, device);
-      }
-    }
+    const semaphore = new Semaphore(MAX_PAGE_COUNT);
+    await Promise.all(
+      flows.flatMap((flow) =>
+        (flow.isMain ? DEVICES : DEVICES.slice(0, 1)).map((device) =>
+          semaphore.runExclusive(() => runFlow({ browser, baseURL, outputDirectory }, flow, device)),
+        ),
+      ),
+    );
   });
 }
 

@@ -6,17 +6,16 @@ export const REVIEW_FLOWS: Flow[] = [
     name: 'suggestions',
     isMain: true,
     setup: TWO_WEEK_SETUP,
-    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
-      await pressControl('Library');
-      await pressControl(/, review$/);
+    async runSteps({ page, pressControls, waitForText, damageFiles, takeScreenshot }) {
+      await pressControls('Library', /, review$/);
       await waitForText('that you tagged');
       await clickControl(page.getByRole('checkbox', { checked: true }).nth(1));
-      await pressControl(/^Play \w+, /);
+      await pressControls(/^Play \w+, /);
       await takeScreenshot('suggestions');
-      await pressControl('Clear');
-      await takeScreenshot('suggestions-none-selected');
-      await pressControl('Select all');
-      await pressControl(/^Tag \d+ as /);
+      await damageFiles('corrupt', 'recordings');
+      await pressControls(/^Play \w+, /, 'Clear');
+      await takeScreenshot('suggestions-none-selected-one-unplayable');
+      await pressControls('Select all', /^Tag \d+ as /);
       await takeScreenshot('suggestions-confirmed');
     },
   },
@@ -24,63 +23,69 @@ export const REVIEW_FLOWS: Flow[] = [
     name: 'similar',
     isMain: true,
     setup: TWO_WEEK_SETUP,
-    async runSteps({ pressControl, takeScreenshot }) {
-      for (const name of ['Library', /^Sound, .*Sounds like/, 'Similar']) await pressControl(name);
+    async runSteps({ pressControls, takeScreenshot }) {
+      await pressControls('Library', /^Sound, .*Sounds like/, 'Similar');
       await takeScreenshot('similar');
-      await pressControl('Select: Very alike');
+      await pressControls('Select: Very alike');
       await takeScreenshot('similar-selection');
     },
   },
   {
     name: 'library-saving',
     setup: { settings: { mode: 'audio' } },
-    async runSteps({ pressControl, waitForText, setState, takeScreenshot }) {
-      await pressControl('Library');
+    async runSteps({ pressControls, setState, takeScreenshot }) {
+      await pressControls('Library');
       await takeScreenshot('library-empty-sound-mode');
-      for (const name of ['Open recorder', 'Record', 'Library']) await pressControl(name);
-      await waitForText('Recording…');
-      await takeScreenshot('library-recording');
-      await pressControl(/back to Capture$/);
+      await pressControls('Open recorder', 'Record', 'Library');
+      await takeScreenshot('library-recording', 'Recording…');
+      await pressControls(/back to Capture$/);
       await setState({ storageFault: 'stalledFiles' });
-      await pressControl('Stop');
-      await pressControl('Library');
-      await waitForText('Saving…');
-      await takeScreenshot('library-saving');
+      await pressControls('Stop', 'Library');
+      await takeScreenshot('library-saving', 'Saving…');
       await setState({ storageFault: 'none' });
-      await pressControl(/^Sound, /);
-      await pressControl('Similar');
+      await pressControls(/^Sound, /, 'Similar');
       await takeScreenshot('similar-no-fingerprint');
     },
   },
   {
     name: 'first-sound',
     setup: { settings: { mode: 'audio' } },
-    async runSteps({ pressControl, waitForText, makeSound, takeScreenshot }) {
-      await pressControl('Arm');
+    async runSteps({ page, pressControls, fillField, waitForText, makeSound, takeScreenshot }) {
+      await pressControls('Arm');
       await waitForText(/^Armed · 0:(?!00)/);
       await makeSound(70);
       await waitForText(/^Recording 00:(?!0[01])/);
-      for (const name of ['Disarm', 'Library', 'Select', 'Select all', 'Save to Photos']) await pressControl(name);
-      await waitForText('Photos takes only videos and photos');
-      await takeScreenshot('library-save-audio-dialog');
-      for (const name of ['OK', 'Cancel', /^Sound, /, 'Similar']) await pressControl(name);
-      await waitForText('Nothing to compare');
-      await takeScreenshot('similar-nothing-to-compare');
+      await pressControls('Disarm', 'Library', 'Select', 'Select all', 'Save to Photos');
+      await takeScreenshot('library-save-audio-dialog', 'Photos takes only videos and photos');
+      await pressControls('OK', 'Cancel', /^Sound, /, 'Similar');
+      await takeScreenshot('similar-nothing-to-compare', 'Nothing to compare');
+      await pressControls('Back to the recording', 'Back', 'Unwatched');
+      await takeScreenshot('library-all-watched', 'All caught up');
+      await pressControls('All', 'Select', 'Select all', 'Tag');
+      await fillField('Name', 'Drums');
+      await takeScreenshot('library-first-tag-sheet');
+      await page.keyboard.press('Escape');
+      await takeScreenshot('sheet-discard-dialog', 'Discard your changes?');
+      await pressControls('Keep editing', 'Save tag');
+      await waitForText('Tag 1 recording');
+      await pressControls('Cancel');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+      await pressControls('Cancel', 'Drums');
+      await takeScreenshot('library-unused-tag', 'Nothing has this tag');
     },
   },
   {
     name: 'space-used',
     isMain: true,
     setup: TWO_WEEK_SETUP,
-    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
-      await pressControl('Settings');
-      await pressControl(/^Space used/);
+    async runSteps({ page, pressControls, waitForText, takeScreenshot }) {
+      await pressControls('Settings', /^Space used/);
       await takeScreenshot('space-used');
-      await pressControl(/^Review /);
+      await pressControls(/^Review /);
       await takeScreenshot('space-cleanup');
-      await pressControl(/^Delete /);
+      await pressControls(/^Delete /);
       await takeScreenshot('space-cleanup-dialog');
-      await pressControl('Delete');
+      await pressControls('Delete');
       await waitForText('Nothing to review');
       await page.getByText('Deleting').waitFor({ state: 'hidden' });
       await takeScreenshot('space-nothing-to-review');

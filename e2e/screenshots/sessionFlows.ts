@@ -2,9 +2,8 @@ import { TWO_WEEK_SETUP, type Driver, type Flow } from './driver';
 
 const BACK_BUTTON = /back$/;
 
-async function openSessions({ pressControl }: Driver): Promise<void> {
-  await pressControl('Library');
-  await pressControl('Sessions');
+async function openSessions({ pressControls }: Driver): Promise<void> {
+  await pressControls('Library', 'Sessions');
 }
 
 async function scrollToText({ page }: Driver, text: string): Promise<void> {
@@ -17,16 +16,16 @@ export const SESSION_FLOWS: Flow[] = [
     isMain: true,
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { pressControl, takeScreenshot } = driver;
+      const { pressControls, takeScreenshot } = driver;
       await openSessions(driver);
       await takeScreenshot('sessions');
-      await pressControl(/ night, /);
+      await pressControls(/ night, /);
       await takeScreenshot('session-report');
       await scrollToText(driver, 'Not in totals or the diary');
       await takeScreenshot('session-report-incidents');
-      await pressControl(/· Barking, /);
+      await pressControls(/· Barking, /);
       await takeScreenshot('incident');
-      await pressControl('Bedroom');
+      await pressControls('Bedroom');
       await scrollToText(driver, 'Other effect');
       await takeScreenshot('incident-answers');
     },
@@ -35,14 +34,11 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'session-playback',
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { pressControl, takeScreenshot, waitForText } = driver;
+      const { pressControls, takeScreenshot } = driver;
       await openSessions(driver);
-      await pressControl(/ night, /);
-      await pressControl('Play the loudest moments');
-      await waitForText('Loudest moments · 2 of');
-      await takeScreenshot('detail-loudest-moments');
-      await pressControl('Back');
-      await pressControl(/^Loudest/);
+      await pressControls(/ night, /, 'Play the loudest moments');
+      await takeScreenshot('detail-loudest-moments', 'Loudest moments · 2 of');
+      await pressControls('Back', /^Loudest/);
       await takeScreenshot('detail-at-peak');
     },
   },
@@ -50,32 +46,27 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'session-states',
     setup: { ...TWO_WEEK_SETUP, settings: { triggerMode: 'level' } },
     async runSteps(driver) {
-      const { pressControl, takeScreenshot } = driver;
+      const { pressControls, takeScreenshot } = driver;
       await openSessions(driver);
-      await pressControl(/Quiet$/);
+      await pressControls(/Quiet$/);
       await takeScreenshot('session-quiet');
-      await pressControl('Use Automatic');
-      await pressControl('Delete session');
+      await pressControls('Share noise diary');
+      await takeScreenshot('diary-quiet');
+      await pressControls(BACK_BUTTON, 'Use Automatic', 'Delete session');
       await takeScreenshot('session-delete-dialog');
-      await pressControl('Cancel');
-      await pressControl(BACK_BUTTON);
-      await pressControl(/Stopped early$/);
+      await pressControls('Cancel', BACK_BUTTON, /Stopped early$/);
       await takeScreenshot('session-stopped-early');
-      await pressControl(BACK_BUTTON);
-      await pressControl(/Window open$/);
+      await pressControls(BACK_BUTTON, /Window open$/);
       await takeScreenshot('session-with-gaps');
       await scrollToText(driver, 'Delete session');
       await takeScreenshot('session-details');
-      await pressControl(BACK_BUTTON);
-      await pressControl('Earlier week');
+      await pressControls(BACK_BUTTON, 'Earlier week');
       await takeScreenshot('sessions-earlier-week');
-      await pressControl(/ daytime, /);
+      await pressControls(/ daytime, /);
       await takeScreenshot('session-daytime');
-      await pressControl(BACK_BUTTON);
-      await pressControl(/, about /);
+      await pressControls(BACK_BUTTON, /, about /);
       await takeScreenshot('session-estimated');
-      await pressControl(BACK_BUTTON);
-      await pressControl(/^\w+ \d+, [23] h/);
+      await pressControls(BACK_BUTTON, /^\w+ \d+, [23] h/);
       await takeScreenshot('sessions-of-one-date');
     },
   },
@@ -83,26 +74,22 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'incident-states',
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { page, fillField, pressControl, takeScreenshot } = driver;
+      const { page, fillField, pressControls, takeScreenshot } = driver;
       await openSessions(driver);
-      await pressControl(/Window open$/);
-      await pressControl(/^5:41/);
-      await pressControl('Leave out');
+      await pressControls(/Window open$/, /^5:41/, 'Leave out');
       await takeScreenshot('incident-left-out');
-      await pressControl(BACK_BUTTON);
-      await pressControl('Add');
+      await pressControls(BACK_BUTTON, 'Add');
       await takeScreenshot('incident-from-steady-sound');
-      await pressControl('Other effect');
+      await pressControls('Other effect');
       await fillField('How it affected you', 'Had to close the window');
       await takeScreenshot('incident-effect-sheet');
-      await pressControl('Save');
+      await pressControls('Save');
       await page.getByRole('dialog').first().waitFor({ state: 'detached' });
-      await pressControl(BACK_BUTTON);
-      await pressControl('Add an incident');
+      await pressControls(BACK_BUTTON, 'Add an incident');
       await takeScreenshot('incident-add-sheet');
-      await pressControl('Add');
+      await pressControls('Add');
       await takeScreenshot('incident-by-hand');
-      await pressControl(BACK_BUTTON);
+      await pressControls(BACK_BUTTON);
       await scrollToText(driver, 'of noise');
       await takeScreenshot('session-with-added-incidents');
     },
@@ -111,14 +98,13 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'session-running',
     setup: { settings: { mode: 'audio', lengthSec: 5 } },
     async runSteps(driver) {
-      const { makeSound, pressControl, takeScreenshot, waitForText } = driver;
-      await pressControl('Arm');
+      const { makeSound, pressControls, takeScreenshot, waitForText } = driver;
+      await pressControls('Arm');
       await waitForText(/^Armed/);
       await makeSound(70);
       await openSessions(driver);
-      await waitForText(/ of noise/);
-      await takeScreenshot('sessions-running');
-      await pressControl(/Listening now$/);
+      await takeScreenshot('sessions-running', / of noise/);
+      await pressControls(/Listening now$/);
       await takeScreenshot('session-running');
     },
   },
@@ -126,20 +112,22 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'sessions-empty',
     setup: {},
     async runSteps(driver) {
-      const { page, pressControl, takeScreenshot } = driver;
+      const { page, pressControls, takeScreenshot } = driver;
       await openSessions(driver);
       await takeScreenshot('sessions-empty');
-      await pressControl('Add an incident by hand');
+      await pressControls('Add an incident by hand');
       const dateField = page.getByLabel('Date', { exact: true });
       const initialDateText = await dateField.inputValue();
       await dateField.fill('2099-01-01');
       await takeScreenshot('incident-add-error');
       await dateField.fill(initialDateText);
-      await pressControl('Add');
+      await pressControls('Add');
       await takeScreenshot('incident-without-session');
-      await pressControl(BACK_BUTTON);
+      await pressControls('Delete incident');
+      await takeScreenshot('incident-delete-dialog');
+      await pressControls('Cancel', BACK_BUTTON);
       await takeScreenshot('sessions-by-hand');
-      await pressControl(/Added by you$/);
+      await pressControls(/Added by you$/);
       await takeScreenshot('session-by-hand');
     },
   },

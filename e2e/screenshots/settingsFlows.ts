@@ -1,4 +1,4 @@
-import { TWO_WEEK_SETUP, type Flow } from './driver';
+import { createPermissions, TWO_WEEK_SETUP, type Flow } from './driver';
 
 const CONTACT_SERVER_URL = '/contact-server';
 const SHEET_ROWS = {
@@ -17,69 +17,66 @@ export const SETTINGS_FLOWS: Flow[] = [
     name: 'settings',
     isMain: true,
     setup: { sampleLibrary: 'lite' },
-    async runSteps({ page, pressControl, takeScreenshot }) {
-      await pressControl('Settings');
+    async runSteps({ page, pressControls, takeScreenshot }) {
+      await pressControls('Settings');
       await takeScreenshot('settings');
-      await pressControl(/^Length/);
+      await pressControls(/^Length/);
       await takeScreenshot('settings-length-sheet');
-      await pressControl('Until quiet');
+      await pressControls('Until quiet');
       await takeScreenshot('settings-until-quiet-sheet');
-      await pressControl('Done');
+      await pressControls('Done');
       await page.getByText('Start delay').scrollIntoViewIfNeeded();
       await takeScreenshot('settings-camera');
       await page.getByText(/^Sound Trigger \d/).scrollIntoViewIfNeeded();
       await takeScreenshot('settings-end');
-      await pressControl(/^Edition/);
+      await pressControls(/^Edition/);
       await takeScreenshot('upgrade');
     },
   },
   {
     name: 'settings-sheets',
     setup: { settings: { hasStopTime: true, stopMinuteOfDay: 7 * 60 } },
-    async runSteps({ pressControl, setState, takeScreenshot }) {
-      await pressControl('Settings');
+    async runSteps({ pressControls, setState, takeScreenshot }) {
+      await pressControls('Settings');
       for (const [name, row] of Object.entries(SHEET_ROWS)) {
-        await pressControl(row);
+        await pressControls(row);
         await takeScreenshot(`settings-${name}-sheet`);
-        await pressControl('Done');
+        await pressControls('Done');
       }
-      await pressControl('Privacy');
+      await pressControls('Privacy');
       await takeScreenshot('privacy');
-      await pressControl(/back$/);
-      await pressControl(/^Tags/);
+      await pressControls(/back$/, /^Tags/);
       await takeScreenshot('tags-empty');
-      await pressControl(/back$/);
+      await pressControls(/back$/);
       await setState({ storageFault: 'failingWrites' });
-      await pressControl('Flash signal');
+      await pressControls('Flash signal');
       await takeScreenshot('settings-save-failed');
     },
   },
   {
     name: 'tags',
     setup: TWO_WEEK_SETUP,
-    async runSteps({ pressControl, fillField, takeScreenshot }) {
-      await pressControl('Settings');
-      await pressControl(/^Tags/);
+    async runSteps({ pressControls, fillField, takeScreenshot }) {
+      await pressControls('Settings', /^Tags/);
       await takeScreenshot('tags');
-      await pressControl('New tag');
+      await pressControls('New tag');
       await fillField('Name', ' GARDEN ');
       await takeScreenshot('tags-duplicate-name');
-      await pressControl('Cancel');
-      await pressControl(/^Garden/);
+      await pressControls('Cancel', /^Garden/);
       await takeScreenshot('tags-edit-sheet');
-      await pressControl('Delete tag');
+      await pressControls('Delete tag');
       await takeScreenshot('tags-delete-dialog');
     },
   },
   {
     name: 'contact',
     setup: { state: { contactServerUrl: CONTACT_SERVER_URL } },
-    async runSteps({ page, pressControl, fillField, waitForText, takeScreenshot }) {
+    async runSteps({ page, pressControls, fillField, takeScreenshot }) {
       const requestPattern = `**${CONTACT_SERVER_URL}/**`;
-      for (const name of ['Settings', 'Contact developer']) await pressControl(name);
+      await pressControls('Settings', 'Contact developer');
       await takeScreenshot('contact');
       await fillField('Your email', 'not an address');
-      await pressControl('Send');
+      await pressControls('Send');
       await takeScreenshot('contact-invalid');
       await fillField('Your email', '');
       await fillField('Message', 'Could the diary cover a whole month?');
@@ -87,29 +84,53 @@ export const SETTINGS_FLOWS: Flow[] = [
         await takeScreenshot('contact-sending');
         await route.abort();
       });
-      await pressControl('Send');
-      await waitForText('We can’t tell if it was sent');
-      await takeScreenshot('contact-unconfirmed');
+      await pressControls('Send');
+      await takeScreenshot('contact-unconfirmed', 'We can’t tell if it was sent');
       await page.route(requestPattern, (route) =>
         route.fulfill({ contentType: 'text/html', body: 'Sign in to Wi-Fi' }),
       );
-      await pressControl('Send');
-      await waitForText('Not sent');
-      await takeScreenshot('contact-failed');
+      await pressControls('Send');
+      await takeScreenshot('contact-failed', 'Not sent');
+      for (const [status, expectedText] of [
+        [429, 'a lot of messages'],
+        [400, 'could not pass it on'],
+      ] as const) {
+        await page.route(requestPattern, (route) => route.fulfill({ status, json: {} }));
+        await pressControls('Send');
+        await takeScreenshot(`contact-status-${status}`, expectedText);
+      }
       await page.route(requestPattern, (route) => route.fulfill({ json: { status: 'sent' } }));
-      await pressControl('Send');
-      await waitForText('Message sent');
-      await takeScreenshot('contact-sent');
+      await pressControls('Send');
+      await takeScreenshot('contact-sent', 'Message sent');
     },
   },
   {
     name: 'unexpected-error',
     setup: { sampleLibrary: 'lite' },
-    async runSteps({ page, pressControl, waitForText, takeScreenshot }) {
+    async runSteps({ page, pressControls, takeScreenshot }) {
       await page.evaluate(() => Object.assign(window.preview.files, { getUri: undefined }));
-      await pressControl(/^(Library|Try again)$/);
-      await waitForText('Something went wrong');
-      await takeScreenshot('error-unexpected');
+      await pressControls(/^(Library|Try again)$/);
+      await takeScreenshot('error-unexpected', 'Something went wrong');
+    },
+  },
+  {
+    name: 'settings-empty',
+    setup: {
+      state: { edition: 'full', permissions: createPermissions({ location: 'denied', notifications: 'denied' }) },
+      settings: { mode: 'audio' },
+    },
+    async runSteps({ page, pressControls, takeScreenshot }) {
+      await pressControls('Settings');
+      await page.getByText('Location access is off').scrollIntoViewIfNeeded();
+      await takeScreenshot('settings-location-denied');
+      await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
+      await takeScreenshot('settings-notifications-denied');
+      await pressControls(/^Space used/);
+      await takeScreenshot('space-empty');
+      await pressControls(/back$/, 'Export and import');
+      await takeScreenshot('backup-empty');
+      await pressControls(/back$/, 'Contact developer');
+      await takeScreenshot('contact-without-server');
     },
   },
 ];

@@ -54,7 +54,7 @@ function describeRemainingCapacity(limits: EditionLimits, counts: QuotaCounts): 
 
 export function TransferChoices(): ReactElement {
   const styles = useStyles();
-  const { backup, capture, library, sessions, editionLimits, quota } = useServices();
+  const { backup, library, sessions, editionLimits, quota } = useServices();
   const { isLoaded, recordings } = useStore(library.store);
   const sessionCount = useStore(sessions.store, (state) => state.sessions.length);
   const capacityText = describeRemainingCapacity(editionLimits, useStore(quota));
