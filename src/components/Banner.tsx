@@ -35,7 +35,7 @@ export function Banner({
         <Icon size={20} color={colors.accentText} />
       </View>
       <View style={styles.texts}>
-        <Text variant="callout" weight="semibold">
+        <Text variant="callout" weight="semibold" style={onDismiss && styles.titleBesideButton}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row' },
   texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md, marginBottom: -SPACING.md },
-  dismissButton: { margin: -SPACING.md },
+  titleBesideButton: { marginRight: SPACING.xl },
+  dismissButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

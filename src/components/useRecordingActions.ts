@@ -84,7 +84,11 @@ export function useRecordingActions(
       .map((recording) => getRecordingTitle(recording, formatter, todayIndex));
     if (failed.length > lines.length) lines.push(`and ${failed.length - lines.length} more`);
     const title = `${formatCount(failed.length, 'recording')} could not be saved`;
-    await feedback.showDialog({ icon: CircleAlert, title, message: lines.join('\n') });
+    await feedback.showDialog({
+      icon: CircleAlert,
+      title,
+      message: `${lines.join('\n')}\n\nCheck that your phone has free space.`,
+    });
   }
 
   async function saveSelection(): Promise<void> {

@@ -67,7 +67,11 @@ export function createFeedback({ clock, logError }: Pick<Adapters, 'clock' | 'lo
           store.setState({ dialog: null });
           resolve(isConfirmed);
         }
-        store.setState({ dialog: { ...options, closeDialog } });
+        // An earlier success toast could contradict the dialog.
+        store.setState(({ toast }) => ({
+          dialog: { ...options, closeDialog },
+          toast: toast?.kind === 'failure' ? toast : null,
+        }));
       });
     },
     reportFailure(operation, message) {

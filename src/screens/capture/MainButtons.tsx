@@ -1,7 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -24,11 +24,20 @@ export function MainButtons({
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { capture, library } = useServices();
+  const { capture, launcher, library } = useServices();
   const { startCapture, openScreen } = useCaptureActions();
   const latestRecording = useStore(library.store, (state) => state.recordings[0]);
   const { isArmed, shutter } = controls;
   const armTextColor = controls.canArm ? 'onAccent' : 'text';
+  // `startCapture` waits for the launch, which takes seconds with a large library.
+  const isLaunching = useStore(launcher.store, (status) => status !== 'ready');
+  const [hasPressedArm, setHasPressedArm] = useState(false);
+  const ArmIcon = isLaunching && hasPressedArm ? ActivityIndicator : AudioLines;
+
+  function armTrigger(): void {
+    setHasPressedArm(true);
+    startCapture('arm');
+  }
 
   return (
     <View style={isLandscape ? styles.column : styles.row}>
@@ -39,10 +48,10 @@ export function MainButtons({
         <Touchable
           label={isArmed ? 'Disarm' : 'Arm'}
           disabled={!isArmed && !controls.canArm}
-          onPress={isArmed ? capture.disarmTrigger : () => startCapture('arm')}
+          onPress={isArmed ? capture.disarmTrigger : armTrigger}
           style={[styles.armButton, controls.canArm && styles.readyButton, isArmed && styles.disarmButton]}
         >
-          {!isArmed && <AudioLines size={22} color={colors[armTextColor]} />}
+          {!isArmed && <ArmIcon size={22} color={colors[armTextColor]} />}
           <Text variant="heading" weight="bold" color={isArmed ? 'accentText' : armTextColor}>
             {isArmed ? 'Disarm' : 'Arm'}
           </Text>

@@ -40,6 +40,7 @@ export function PlaybackControls({ playlist, player, isBusy }: PlaybackControlsP
   );
   const isUnplayable = status === 'failed' || getPlaybackPath(recording) === null;
   const PlayIcon = status === 'playing' ? Pause : Play;
+  const playColor = isUnplayable ? colors.text : colors.onAccent;
   const VolumeIcon = isMuted || isSoundMissing(recording) ? VolumeX : Volume2;
 
   function renderSkipButton(Icon: LucideIcon, label: string, targetIndex: number): ReactElement {
@@ -79,13 +80,9 @@ export function PlaybackControls({ playlist, player, isBusy }: PlaybackControlsP
         aria-busy={isBusy}
         disabled={isUnplayable}
         onPress={status === 'playing' ? player.pause : player.play}
-        style={[styles.button, styles.playButton]}
+        style={[styles.button, styles.playButton, !isUnplayable && styles.enabledPlayButton]}
       >
-        {isBusy ? (
-          <ActivityIndicator color={colors.onAccent} />
-        ) : (
-          <PlayIcon size={28} color={colors.onAccent} fill={colors.onAccent} />
-        )}
+        {isBusy ? <ActivityIndicator color={playColor} /> : <PlayIcon size={28} color={playColor} fill={playColor} />}
       </Touchable>
       {renderSkipButton(SkipForward, 'Next recording', index + 1)}
       <Touchable
@@ -106,5 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
   sideButton: { width: TOUCH_TARGET_SIZE_PT, backgroundColor: colors.fill },
   activeButton: { backgroundColor: colors.text },
   skipButton: { width: SKIP_BUTTON_SIZE_PT },
-  playButton: { width: PLAY_BUTTON_SIZE_PT, backgroundColor: colors.accent },
+  playButton: { width: PLAY_BUTTON_SIZE_PT, backgroundColor: colors.fill },
+  enabledPlayButton: { backgroundColor: colors.accent },
 }));

@@ -21,11 +21,13 @@ export type LibraryTab = (typeof TAB_OPTIONS)[number]['value'];
 
 function QuotaChips(): ReactElement | null {
   const navigation = useAppNavigation();
-  const hasAudio = useStore(useServices().quota, ({ audio }) => audio > 0);
+  const { library, quota } = useServices();
+  const isLoaded = useStore(library.store, (state) => state.isLoaded);
+  const hasAudio = useStore(quota, ({ audio }) => audio > 0);
   const isSoundMode = useCaptureSettings().mode === 'audio';
   const videoText = useQuotaText('video');
   const audioText = useQuotaText('audio');
-  if (videoText === null || audioText === null) return null;
+  if (!isLoaded || videoText === null || audioText === null) return null;
   return (
     <ChipGroup>
       <Chip label={videoText} onPress={() => navigation.navigate('Upgrade')} />

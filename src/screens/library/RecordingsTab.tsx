@@ -129,7 +129,7 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
               {!isSearching && header}
               {!isEmpty && <FilterBar filter={filter} onChange={onFilterChange} />}
             </View>
-            {!isSearching && <SuggestionBanner filterTagIds={filter.tagIds} />}
+            {!isSearching && listedRecordings.length > 0 && <SuggestionBanner filterTagIds={filter.tagIds} />}
             {unsavedCaptures.map((capture) => (
               <UnsavedCaptureRow key={capture.row.id} {...capture} />
             ))}

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { NoteField } from '../../components/NoteField';
 import { PagedSection } from '../../components/PagedSection';
+import { preventLineBreaks } from '../../components/preventLineBreaks';
 import { CompactRecordingRow } from '../../components/RecordingList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -49,6 +50,7 @@ function ReportContent({ report }: { report: SessionReport }): ReactElement {
   const actions = useIncidentActions(session);
   const isRunning = session.stopReason === null;
   const gapDurationMs = getGapDurationMs(session);
+  const pausedText = preventLineBreaks(`Paused ${formatDurationMs(gapDurationMs)}`);
   const periodText = formatSessionDateAndPeriod(session, session, formatter, useTodayIndex());
 
   useLayoutEffect(() => {
@@ -67,7 +69,7 @@ function ReportContent({ report }: { report: SessionReport }): ReactElement {
   return (
     <Screen
       largeTitle={getSessionTitle(session, formatter)}
-      subtitle={gapDurationMs > 0 ? `${periodText} · Paused ${formatDurationMs(gapDurationMs)}` : periodText}
+      subtitle={gapDurationMs > 0 ? `${periodText} · ${pausedText}` : periodText}
     >
       {isRunning && (
         <Banner icon={AudioLines} title="Still listening" description="This report grows until the session ends." />

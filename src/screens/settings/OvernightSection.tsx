@@ -71,8 +71,9 @@ export function OvernightSection(): ReactElement {
       {mode === 'audio' && !notifications.isGranted && (
         <Row
           icon={BellOff}
-          description="Notifications are off, so nothing tells you if listening stops."
-          {...notifications.grantAction}
+          label="Notifications are off"
+          description="Nothing tells you if listening stops. Tap to allow them."
+          onPress={notifications.grantAction.onPress}
         />
       )}
     </CaptureSection>

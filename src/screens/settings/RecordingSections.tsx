@@ -59,7 +59,12 @@ export function RecordingSection(): ReactElement {
         onChange={(saveLocation) => updateSettings({ saveLocation })}
       />
       {settings.saveLocation && !isGranted && (
-        <Row icon={MapPinOff} description="Location access is off, so none is saved." {...grantAction} />
+        <Row
+          icon={MapPinOff}
+          label="Location access is off"
+          description="None is saved. Tap to allow it."
+          onPress={grantAction.onPress}
+        />
       )}
     </CaptureSection>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { Text } from '../../../components/Text';
 import { getRemainingRecordingSec } from '../../../core/capture/limits/freeSpace';
 import { getRecordingTime } from '../../../core/library/recording';
@@ -22,7 +23,7 @@ function Summary({ parts }: { parts: readonly (string | false | null | undefined
   const stopText = hasStopTime && `Stops at ${formatter.formatMinuteOfDay(stopMinuteOfDay)}`;
   return (
     <Text variant="caption" isCentered>
-      {[...parts, stopText].filter(Boolean).join(' · ')}
+      {[...parts, stopText].flatMap((part) => (part ? preventLineBreaks(part) : [])).join(' · ')}
     </Text>
   );
 }
