@@ -1,7 +1,6 @@
 import { deleteDB } from 'idb';
 import { createStore } from 'zustand/vanilla';
 import { version as appVersion } from '../package.json';
-import { createClock } from '../src/adapters/clock';
 import { createContactClient } from '../src/adapters/contactClient';
 import { logError } from '../src/adapters/logError';
 import { createSettingsService } from '../src/core/settings/settingsService';
@@ -11,7 +10,6 @@ import type { RegionalSettings } from '../src/ports/device';
 import { createSetupUrl, type PreviewControls, type PreviewSetup } from './previewControls';
 import { createPreviewState } from './previewState';
 import { writeSampleLibrary } from './sampleLibrary/writeSampleLibrary';
-import { waitForTimeout } from './waitForTimeout';
 import { createBeeper } from './standIns/beeper';
 import { openBlobStore } from './standIns/blobStore';
 import { createCameraStandIn } from './standIns/camera';
@@ -22,6 +20,7 @@ import { openKeyValueStore } from './standIns/keyValueStore';
 import { MapView } from './standIns/MapView';
 import { MediaPlayer } from './standIns/MediaPlayer';
 import { createMicrophoneStandIn } from './standIns/microphone';
+import { createPreviewClock } from './standIns/previewClock';
 import { createThumbnailer } from './standIns/thumbnailer';
 import { createZipWriter } from './standIns/zipWriter';
 
@@ -49,8 +48,7 @@ export async function createPreview(
   setup: PreviewSetup | null,
 ): Promise<{ adapters: Adapters; controls: PreviewControls }> {
   if (setup) await eraseStorage();
-  // The phone's clock yields with `requestIdleCallback`, which a browser may postpone without limit.
-  const clock = { ...createClock(), yieldToEventLoop: () => waitForTimeout(0) };
+  const clock = createPreviewClock();
   const { store, device } = createPreviewState();
   const blobs = await openBlobStore(FILES_DATABASE);
   const files = createFileStore(blobs, store);
@@ -67,7 +65,7 @@ export async function createPreview(
   }
 
   const { camera, CameraPreview, ...cameraControls } = createCameraStandIn(blobs, store);
-  const { microphone, backgroundListening, ...microphoneControls } = createMicrophoneStandIn(blobs, store);
+  const { microphone, backgroundListening, ...microphoneControls } = createMicrophoneStandIn(blobs, store, clock);
   const { edition, contactServerUrl = process.env.EXPO_PUBLIC_CONTACT_SERVER_URL } = store.getState();
 
   const adapters: Adapters = {

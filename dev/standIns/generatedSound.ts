@@ -1,9 +1,12 @@
 import { BUFFER_DURATION_MS, BUFFER_SAMPLE_COUNT } from '../../src/ports/microphone';
 import { convertLevelToRms } from '../signalMath';
 import { synthesizeSound, type SoundName } from '../synthesizeSound';
+import type { PreviewClock } from './previewClock';
 
 /** Pole of the low-pass filter that is applied to white noise. */
 const LOW_PASS_COEFFICIENT = 0.8;
+/** Of skipped time. The app's writes and saves advance only during a yield. */
+const FAST_FORWARD_YIELD_INTERVAL_MS = 5000;
 
 export interface Sound {
   /** It repeats for `durationMs`. The default is noise. */
@@ -41,32 +44,46 @@ function generateBuffers({ name, level, durationMs }: Sound): Float32Array[] {
   );
 }
 
-/**
- * Delivers a noise floor in real time, and returns a function that adds a sound to it. A timer drives it, because a
- * browser suspends an AudioContext until the first click.
- */
+export interface GeneratedSoundControls {
+  /** Mixes `sound` into the generated noise floor, but not into the input of the computer's microphone. */
+  makeSound: (sound: Sound) => void;
+  /** Delivers `durationMs` of buffers as fast as possible, and advances the app's clock with each. */
+  fastForward: (durationMs: number) => Promise<void>;
+}
+
+/** Delivers a noise floor in real time, from a timer, because a browser suspends an AudioContext until the first click. */
 export function startGeneratedSound(
+  clock: PreviewClock,
   getBackgroundLevel: () => number,
   onBuffer: (samples: Float32Array) => void,
-): (sound: Sound) => void {
+): GeneratedSoundControls {
   /** The sum of the sounds in each coming buffer. It is sparse. */
   const queuedBuffers: Float32Array[] = [];
-  let nextBufferEndMs = performance.now() + BUFFER_DURATION_MS;
+  let nextBufferEndMs = clock.getMonotonicMs() + BUFFER_DURATION_MS;
 
   function deliverDueBuffers(): void {
-    while (nextBufferEndMs <= performance.now()) {
+    while (nextBufferEndMs <= clock.getMonotonicMs()) {
       onBuffer(mixBuffers(generateNoise(getBackgroundLevel()), queuedBuffers.shift()));
       nextBufferEndMs += BUFFER_DURATION_MS;
     }
   }
   setInterval(deliverDueBuffers, BUFFER_DURATION_MS / 4);
 
-  return (sound) => {
-    const startMs = performance.now() + (sound.delayMs ?? 0);
-    const firstIndex = Math.ceil((startMs - nextBufferEndMs) / BUFFER_DURATION_MS) + 1;
-    for (const [index, samples] of generateBuffers(sound).entries()) {
-      queuedBuffers[firstIndex + index] = mixBuffers(samples, queuedBuffers[firstIndex + index]);
-    }
+  return {
+    makeSound(sound) {
+      const startMs = clock.getMonotonicMs() + (sound.delayMs ?? 0);
+      const firstIndex = Math.ceil((startMs - nextBufferEndMs) / BUFFER_DURATION_MS) + 1;
+      for (const [index, samples] of generateBuffers(sound).entries()) {
+        queuedBuffers[firstIndex + index] = mixBuffers(samples, queuedBuffers[firstIndex + index]);
+      }
+    },
+    async fastForward(durationMs) {
+      for (let skippedMs = 0; skippedMs < durationMs; skippedMs += BUFFER_DURATION_MS) {
+        clock.skipTime(BUFFER_DURATION_MS);
+        deliverDueBuffers();
+        if (skippedMs % FAST_FORWARD_YIELD_INTERVAL_MS === 0) await clock.yieldToEventLoop();
+      }
+    },
   };
 }
 

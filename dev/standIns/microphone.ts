@@ -5,13 +5,12 @@ import type { AudioInterruption, Microphone } from '../../src/ports/microphone';
 import type { PreviewState, PreviewStore } from '../previewState';
 import type { BlobStore } from './blobStore';
 import { startComputerSound } from './computerSound';
-import { startGeneratedSound, type Sound } from './generatedSound';
+import { startGeneratedSound, type GeneratedSoundControls } from './generatedSound';
 import { addAudioTrack, createAudioBuffer, createMp4Output, finalizeMp4 } from './mp4Encoder';
+import type { PreviewClock } from './previewClock';
 
-export interface MicrophoneControls {
+export interface MicrophoneControls extends GeneratedSoundControls {
   backgroundStatus: StoreApi<BackgroundStatus>;
-  /** Mixes `sound` into the generated noise floor, but not into the input of the computer's microphone. */
-  makeSound: (sound: Sound) => void;
   /** Presses a button of Android's notification. */
   sendNotificationAction: (action: NotificationAction) => void;
   /** Rejects if the browser cannot open the computer's microphone. */
@@ -51,7 +50,7 @@ function isInterrupted({ isAlarmRinging, isInCall }: PreviewState): boolean {
 }
 
 /** Behaves as on iOS: an alarm or a call suspends the input until the app resumes or restarts it afterwards. */
-export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): MicrophoneStandIn {
+export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore, clock: PreviewClock): MicrophoneStandIn {
   const buffers = createEmitter<Float32Array>();
   const interruptions = createEmitter<AudioInterruption>();
   const notificationActions = createEmitter<NotificationAction>();
@@ -68,7 +67,8 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
     buffers.emit(samples);
   }
 
-  const makeSound = startGeneratedSound(
+  const soundControls = startGeneratedSound(
+    clock,
     () => store.getState().backgroundLevel,
     (samples) => {
       if (!stopComputerSound) deliverBuffer(samples);
@@ -110,8 +110,8 @@ export function createMicrophoneStandIn(blobs: BlobStore, store: PreviewStore): 
       setStatus: async (nextStatus) => backgroundStatus.setState(nextStatus),
       subscribeToActions: notificationActions.subscribe,
     },
+    ...soundControls,
     backgroundStatus,
-    makeSound,
     sendNotificationAction: notificationActions.emit,
     async setComputerMicrophone(isEnabled) {
       await stopComputerSound?.();

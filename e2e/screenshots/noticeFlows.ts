@@ -78,15 +78,13 @@ export const NOTICE_FLOWS: Flow[] = [
     },
   },
   {
-    name: 'video-faults',
+    name: 'saved-as-sound',
     setup: {},
     async runSteps(driver) {
       const { page, pressControls, takeScreenshot } = driver;
       await startManualRecording(driver);
       // `recordVideo` then rejects.
-      await page.evaluate(
-        () => void Object.assign(VideoEncoder.prototype, { flush: () => Promise.reject(new Error('Simulated fault')) }),
-      );
+      await page.evaluate(() => void Object.assign(VideoEncoder.prototype, { flush: undefined }));
       await pressControls('Stop');
       await takeScreenshot('notice-saved-as-sound', 'saved as sound only');
     },

@@ -101,8 +101,9 @@ export const SESSION_FLOWS: Flow[] = [
       const { makeSound, pressControls, takeScreenshot, waitForText } = driver;
       await pressControls('Arm');
       await waitForText(/^Armed/);
-      await makeSound(70);
       await openSessions(driver);
+      await takeScreenshot('sessions-starting', 'A session is starting');
+      await makeSound(70);
       await takeScreenshot('sessions-running', / of noise/);
       await pressControls(/Listening now$/);
       await takeScreenshot('session-running');

@@ -8,24 +8,20 @@ import { createPermissions, type Driver, type Flow } from './driver';
 const NIGHT_PERIODS: { minuteCount: number; sound?: Sound }[] = [
   { minuteCount: 20 },
   { minuteCount: 15, sound: { name: 'bass', level: 56, durationMs: 25_000 } },
-  { minuteCount: 30, sound: { name: 'bass', level: 56, durationMs: 55_000 } },
+  { minuteCount: 30, sound: { name: 'bass', level: 56, durationMs: 45_000 } },
   { minuteCount: 15, sound: { name: 'bass', level: 56, durationMs: 35_000 } },
   { minuteCount: 50 },
   { minuteCount: 25, sound: { name: 'knock', level: 62, durationMs: 15_000 } },
   { minuteCount: 30 },
 ];
 
-/** The generated microphone delivers every buffer that a jump of the clock skips, so the app hears all of the night. */
 async function fastForwardNight({ page }: Driver): Promise<void> {
-  // In real time, the delay of processing a minute's buffers would count as a dropout.
-  await page.clock.pauseAt('2027-01-07T23:01:00Z');
   for (const { minuteCount, sound } of NIGHT_PERIODS) {
     for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex++) {
       if (sound) await page.evaluate((nextSound) => window.preview.makeSound(nextSound), sound);
-      await page.clock.fastForward(MINUTE_MS);
+      await page.evaluate((durationMs) => window.preview.fastForward(durationMs), MINUTE_MS);
     }
   }
-  await page.clock.resume();
 }
 
 export const SOUND_FLOWS: Flow[] = [
@@ -100,11 +96,11 @@ export const SOUND_FLOWS: Flow[] = [
     name: 'sound-night',
     setup: {
       state: { edition: 'full' },
-      settings: { mode: 'audio', lengthSec: 5, rearmCooldownSec: 60, hasStopTime: true, stopMinuteOfDay: 6 * 60 },
+      settings: { mode: 'audio', lengthMode: 'untilQuiet', hasStopTime: true, stopMinuteOfDay: 6 * 60 },
     },
     async runSteps(driver) {
       const { page, pressControls, waitForText, setState, takeScreenshot } = driver;
-      await page.clock.install({ time: '2027-01-07T23:00:00Z' });
+      await page.clock.setSystemTime('2027-01-07T23:00:00Z');
       await reloadApp(page);
       await pressControls('Arm');
       await waitForText(/^Armed/);
@@ -112,7 +108,7 @@ export const SOUND_FLOWS: Flow[] = [
       await fastForwardNight(driver);
       await setState({ isInBackground: false });
       await page.getByText('saving').waitFor({ state: 'hidden', timeout: 5 * MINUTE_MS });
-      await takeScreenshot('sound-tonight');
+      await takeScreenshot('sound-tonight', 'of noise');
       await pressControls('Dim the screen');
       await takeScreenshot('sound-dimmed');
       await pressControls('Wake the screen', /^Tonight/);

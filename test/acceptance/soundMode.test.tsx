@@ -123,3 +123,12 @@ describe('on other screens', () => {
     expect(screen.queryByText(/Stops at/)).toBeNull();
   });
 });
+
+test('a session that has just been armed is not reported as unheard', async () => {
+  const app = await openArmedCapture({ settings: { mode: 'audio' } });
+
+  for (const label of ['Library', 'Sessions']) await app.press(label);
+
+  expect(screen.getByText('A session is starting')).toBeOnTheScreen();
+  expect(screen.queryByText(/Not heard/)).toBeNull();
+});

@@ -6,6 +6,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { isSessionStarting } from '../../components/incidents/isSessionStarting';
 import { NoteField } from '../../components/NoteField';
 import { PagedSection } from '../../components/PagedSection';
 import { preventLineBreaks } from '../../components/preventLineBreaks';
@@ -77,7 +78,7 @@ function ReportContent({ report }: { report: SessionReport }): ReactElement {
       {isUnplannedStop(session.stopReason) && (
         <Banner title="Stopped early" description={STOP_REASON_TEXTS[session.stopReason]} />
       )}
-      <NoiseCard report={report} />
+      {!isSessionStarting(session) && <NoiseCard report={report} />}
       {!isRunning && !session.isManual && !session.incidents.some(isMeasured) && (
         <NoIncidentsBanner session={session} />
       )}

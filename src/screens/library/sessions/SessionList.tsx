@@ -3,6 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
+import { isSessionStarting } from '../../../components/incidents/isSessionStarting';
 import { PagedSection } from '../../../components/PagedSection';
 import { Row } from '../../../components/Row';
 import { describeNoise } from '../../../core/format/noiseText';
@@ -46,8 +47,9 @@ export function SessionList({ reports, onPress }: SessionListProps): ReactElemen
   function renderRow(report: SessionReport): ReactElement {
     const { session } = report;
     const Icon = getIcon(session);
+    const noiseText = isSessionStarting(session) ? 'Starting' : describeNoise(getNoiseTotals([report]));
     const lines = [
-      `${formatSessionPeriod(session, session, formatter)} · ${describeNoise(getNoiseTotals([report]))}`,
+      `${formatSessionPeriod(session, session, formatter)} · ${noiseText}`,
       [findStatusText(session), getNoteExcerpt(session.note)].filter(Boolean).join(' · '),
     ];
     return (

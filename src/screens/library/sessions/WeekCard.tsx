@@ -7,6 +7,7 @@ import { ChartTicks } from '../../../components/charts/ChartTicks';
 import { NoiseBars } from '../../../components/charts/NoiseBars';
 import { CHART_MAX_FONT_SCALE, useChartFontScale, useChartLimits } from '../../../components/charts/useChartLimits';
 import { IconButton } from '../../../components/IconButton';
+import { isSessionStarting } from '../../../components/incidents/isSessionStarting';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { describeNights, describeNoise, formatShortNoiseTime } from '../../../core/format/noiseText';
@@ -22,6 +23,10 @@ const MIN_BAR_PITCH_PT = 4;
 const DATE_COLUMN_WIDTH_PT = 62;
 const TOTAL_COLUMN_WIDTH_PT = 74;
 
+function hasOnlyStartingSession(reports: Night['reports']): boolean {
+  return reports.length === 1 && isSessionStarting(reports[0]!.session);
+}
+
 interface NightRowProps {
   night: Night;
   bars: readonly NoiseBar[];
@@ -32,6 +37,8 @@ function NightRow({ night, bars, onPress }: NightRowProps): ReactElement {
   const fontScale = useChartFontScale();
   const dateText = useDateFormatter().formatWeekdayAndDay(night.nightIndex);
   const hasSession = night.reports.length > 0;
+  const isStarting = hasOnlyStartingSession(night.reports);
+  const totalText = isStarting ? 'Starting' : formatShortNoiseTime(night.totals);
   const hasNoise = night.totals.incidentCount > 0;
   const content = (
     <>
@@ -53,12 +60,16 @@ function NightRow({ night, bars, onPress }: NightRowProps): ReactElement {
         maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
         style={[styles.total, { width: TOTAL_COLUMN_WIDTH_PT * fontScale }]}
       >
-        {hasSession ? formatShortNoiseTime(night.totals) : 'No session'}
+        {hasSession ? totalText : 'No session'}
       </Text>
     </>
   );
   return hasSession ? (
-    <Touchable label={`${dateText}, ${describeNoise(night.totals)}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={`${dateText}, ${isStarting ? totalText : describeNoise(night.totals)}`}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (
@@ -90,6 +101,7 @@ export function WeekCard({
 }: WeekCardProps): ReactElement {
   const fontScale = useChartFontScale();
   const weekText = useDateFormatter().formatDayRange(week, useTodayIndex());
+  const isStarting = hasOnlyStartingSession(nights.flatMap(({ reports }) => reports));
   const [limits, handleLayout] = useChartLimits(MIN_BAR_PITCH_PT);
   const { axis, rows } = useMemo(() => createNightsChart([...nights].reverse(), limits), [nights, limits]);
 
@@ -101,7 +113,7 @@ export function WeekCard({
             {weekText}
           </Text>
           <Text variant="heading" weight="bold" role="heading">
-            {describeNights(nights)}
+            {isStarting ? 'A session is starting' : describeNights(nights)}
           </Text>
         </View>
         <IconButton icon={ChevronLeft} label="Earlier week" isDisabled={!hasEarlierWeek} onPress={() => onPage(1)} />
