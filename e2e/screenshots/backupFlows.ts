@@ -95,10 +95,12 @@ export const BACKUP_FLOWS: Flow[] = [
       await pressControls('Import library');
       await takeScreenshot('backup-imported-damaged-file', 'Left out');
       await truncateFile(driver, EXPORT_DIRECTORY_NAME, '.json');
+      await openApp(page);
+      await openBackup(driver);
+      await pressControls('Import library');
+      await takeScreenshot('backup-imported-damaged-manifest', 'A list of contents is damaged');
       await pressControls('Done', 'Export library');
       await takeScreenshot('backup-exported-over-damaged-manifest', 'A list of contents is damaged');
-      await pressControls('Done', 'Import library');
-      await takeScreenshot('backup-imported-damaged-manifest', 'A list of contents is damaged');
     },
   },
   {

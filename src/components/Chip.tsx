@@ -53,7 +53,7 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: {
     minHeight: TOUCH_TARGET_SIZE_PT,
     minWidth: TOUCH_TARGET_SIZE_PT,

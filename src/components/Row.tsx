@@ -6,6 +6,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { MEDIA_COLORS, SPACING, SPLIT_ROW } from '../theme/tokens';
 import { doubleTapGuard } from './doubleTapGuard';
+import { preventUnitBreaks } from './preventLineBreaks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,7 +39,7 @@ function RowContent({ label, description, value, icon: Icon, leading, isDestruct
         </View>
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
-            {description}
+            {preventUnitBreaks(description)}
           </Text>
         )}
       </View>

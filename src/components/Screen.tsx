@@ -5,13 +5,15 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useCollapsedTitle } from '../hooks/useCollapsedTitle';
 import { useContentInsets } from '../hooks/useContentInsets';
 import { useIsLandscape } from '../hooks/useIsLandscape';
-import { useTheme } from '../theme/ThemeProvider';
+import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
 /** Content above a `ScreenFooter` needs this bottom padding, so that its end can scroll clear of the fade. */
 export const FOOTER_FADE_HEIGHT_PT = SPACING.md;
+/** A footer does not scroll, so larger text would leave little height for the content. */
+const FOOTER_MAX_FONT_SCALE = 1.4;
 const FOOTER_FADE_STOPS = [
   { offset: 0, stopOpacity: 0 },
   { offset: 1, stopOpacity: 1 },
@@ -39,13 +41,15 @@ export function LargeTitle({ title, subtitle }: { title: string; subtitle?: stri
 
 /** Main actions, which stay at the bottom. The content above them fades out. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   return (
     <View style={[styles.footer, useContentInsets()]}>
       <View style={styles.fade}>
         <Scrim stops={FOOTER_FADE_STOPS} color={colors.background} />
       </View>
-      {children}
+      <ThemeProvider colorScheme={colorScheme} maxFontScale={FOOTER_MAX_FONT_SCALE}>
+        {children}
+      </ThemeProvider>
     </View>
   );
 }

@@ -38,11 +38,13 @@ export function SheetHeader({
       )}
       {confirmAction ? (
         <View style={styles.titleRow}>
-          {closeButton}
+          <View style={styles.side}>{closeButton}</View>
           <Text variant="heading" role="heading" isCentered>
             {title}
           </Text>
-          <Button variant="plain" isInHeader {...confirmAction} style={styles.button} />
+          <View style={[styles.side, styles.trailingSide]}>
+            <Button variant="plain" isInHeader {...confirmAction} style={styles.button} />
+          </View>
         </View>
       ) : (
         <View style={styles.titleRow}>
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     minHeight: TOUCH_TARGET_SIZE_PT,
     marginTop: SPACING.xs,
     marginBottom: SPACING.sm,
@@ -70,4 +72,7 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 26 },
   button: { marginHorizontal: -SPACING.md },
+  // Equal sides centre the title.
+  side: { minWidth: 60, flexDirection: 'row' },
+  trailingSide: { justifyContent: 'flex-end' },
 });

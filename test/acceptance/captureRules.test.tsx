@@ -120,4 +120,13 @@ describe('storage errors', () => {
 
     expect(screen.getByText('No room to record')).toBeOnTheScreen();
   });
+
+  test('the dialog for a full phone leads to Space used', async () => {
+    const app = await openCapture();
+    app.phone.files.disk.freeSpaceBytes = 99_000_000;
+
+    for (const label of ['Record', 'Free up space']) await app.press(label);
+
+    expect(screen.getByRole('heading', { name: 'Space used' })).toBeOnTheScreen();
+  });
 });

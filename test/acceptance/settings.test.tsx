@@ -98,7 +98,7 @@ test('Flash signal and the light each say that they need the rear camera', async
 test('in Sound mode, says what denied notifications mean', async () => {
   await openSettings({ settings: { mode: 'audio' }, permissions: { notifications: 'denied' } });
 
-  expect(screen.getByText(/nothing tells you if listening stops/)).toBeOnTheScreen();
+  expect(screen.getByText(/Nothing tells you if listening stops/)).toBeOnTheScreen();
 });
 
 test.each([

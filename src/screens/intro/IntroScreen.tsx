@@ -1,5 +1,5 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -9,10 +9,11 @@ import { clamp } from '../../core/clamp';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { PermissionName } from '../../ports/permissions';
-import { createThemedStyles } from '../../theme/ThemeProvider';
+import { createThemedStyles, ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { EQUAL_COLUMN, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import {
   LibraryIllustration,
@@ -66,7 +67,8 @@ export function IntroScreen(): ReactElement {
   const [, updateSettings] = useSettings();
   const [pageIndex, setPageIndex] = useState(0);
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
+  const { colorScheme } = useTheme();
   const isLandscape = useIsLandscape();
   const { Illustration, title, description, permission, permissionHint } = PAGES[pageIndex]!;
   const isLastPage = pageIndex === PAGES.length - 1;
@@ -107,7 +109,9 @@ export function IntroScreen(): ReactElement {
           style={[styles.page, isLandscape && styles.landscapePage]}
         >
           <View aria-hidden style={isLandscape ? styles.column : [styles.illustration, { minHeight: portraitHeight }]}>
-            <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT_PT : portraitHeight} />
+            <ThemeProvider colorScheme={colorScheme} maxFontScale={1}>
+              <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT_PT : portraitHeight} />
+            </ThemeProvider>
           </View>
           <View style={[styles.texts, isLandscape && styles.column]}>
             <Text variant="title" role="heading" style={styles.title}>

@@ -29,6 +29,8 @@ import { SPACING } from '../../theme/tokens';
 export const ROW_THUMBNAIL_SIZE_PT = 64;
 export const RECORDING_ROW_HEIGHT_PT = ROW_THUMBNAIL_SIZE_PT + SPACING.md;
 const MAX_DOT_COUNT = 4;
+/** Leaves the width of a word to the title. */
+const PEAK_MAX_FONT_SCALE = 1.3;
 
 interface RecordingRowProps {
   recording: Recording;
@@ -100,7 +102,13 @@ export const RecordingRow = memo(function RecordingRow({
               <TagDot key={tag.id} tag={tag} />
             ))}
             {sortBy === 'loudness' && (
-              <Text variant="callout" weight="semibold" color="textSecondary" isTabular>
+              <Text
+                variant="callout"
+                weight="semibold"
+                color="textSecondary"
+                isTabular
+                maxFontSizeMultiplier={PEAK_MAX_FONT_SCALE}
+              >
                 {formatShortPeak(recording)}
               </Text>
             )}

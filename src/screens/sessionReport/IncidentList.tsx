@@ -85,7 +85,7 @@ export function IncidentList({ report }: { report: SessionReport }): ReactElemen
   return (
     <View>
       <View style={styles.heading}>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" style={styles.title}>
           {incidents.length === 0 ? 'No incidents' : formatCount(incidents.length, 'incident')}
         </Text>
         <IconButton icon={Plus} label="Add an incident" onPress={() => setIsAdding(true)} />
@@ -98,6 +98,7 @@ export function IncidentList({ report }: { report: SessionReport }): ReactElemen
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginTop: -SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   excludedRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   excludedContent: {
     flex: 1,
