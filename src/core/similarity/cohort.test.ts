@@ -2,11 +2,15 @@ import { createFingerprint } from '../../../test/fakes/fingerprints';
 import { createCohort, selectCohortMembers } from './cohort';
 import { computeDistance } from './distance';
 import { decodeFingerprint } from './fingerprint';
+import { matchTagModel, trainTagModel } from './tagModel';
+import { createTagSuggester } from './tagSuggester';
+import { collectTrainingSets } from './trainingSet';
 
+const YIELDER = { isDue: () => false, yieldToEventLoop: async () => {} };
 const DOG_TEXTS = Array.from({ length: 300 }, (_, index) => createFingerprint(0, index));
 
 function selectMembers(texts: string[]) {
-  return selectCohortMembers(texts, { isDue: () => false, yieldToEventLoop: async () => {} });
+  return selectCohortMembers(texts, YIELDER);
 }
 
 /** How much a library of one dog changes the distance between two occurrences of `sourceIndex`. */
@@ -29,4 +33,25 @@ test('adds at most 1.4 to the distance between common sounds', async () => {
 
 test('subtracts at most 1.4 from the distance between distinctive sounds', async () => {
   expect(await measureDistanceChange(1)).toBeCloseTo(-1.4);
+});
+
+test('the suggester, which skips most tolerances, matches as if it had applied each', async () => {
+  const recordings = Array.from({ length: 300 }, (_, index) => ({
+    fingerprint: createFingerprint(0, index, 5),
+    tagIds: index < 5 ? ['dog'] : [],
+    refusedTagIds: [],
+  }));
+  const untaggedRecordings = recordings.slice(5);
+  const cohort = createCohort(await selectMembers(recordings.map(({ fingerprint }) => fingerprint)));
+  const model = await trainTagModel(collectTrainingSets(recordings).get('dog')!, cohort, YIELDER);
+  const expectedTagIds = untaggedRecordings.map(({ fingerprint }) =>
+    matchTagModel(model, cohort.applyTolerance(decodeFingerprint(fingerprint)!)) === null ? null : 'dog',
+  );
+  const suggester = createTagSuggester();
+
+  await suggester.trainModels(recordings, YIELDER);
+  untaggedRecordings.forEach(suggester.matchRecording);
+
+  expect(new Set(expectedTagIds)).toEqual(new Set(['dog', null]));
+  expect(untaggedRecordings.map(suggester.getSuggestedTagId)).toEqual(expectedTagIds);
 });

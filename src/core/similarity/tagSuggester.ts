@@ -45,7 +45,7 @@ function findMatches(text: string, tags: readonly TrainedTag[], cohort: Cohort):
     if (distance === null) return [];
     const requiredTolerance = distance + MAX_TOLERANCE - MATCH_DISTANCE;
     const isMatch =
-      requiredTolerance < -MAX_TOLERANCE || requiredTolerance < cohort.applyTolerance(fingerprint).tolerance;
+      requiredTolerance < -MAX_TOLERANCE || requiredTolerance < cohort.applyTolerance(decodedFingerprint).tolerance;
     return isMatch ? { tag, distance } : [];
   });
 }
