@@ -1,5 +1,5 @@
 import type { FileStore } from '../../../ports/files';
-import { PENDING_DIRECTORY } from '../../storage/paths';
+import { getFileName, PENDING_DIRECTORY } from '../../storage/paths';
 import { copyFile } from './copyFile';
 import type { MediaFiles } from './exportDirectory';
 import { assertIntact, measureReplica, needsRepair, type FileReplica } from './fileIntegrity';
@@ -8,10 +8,12 @@ import { FileProblemError } from './outcome';
 import type { Transfer } from './transfer';
 
 /** Launch deletes it after a process kill. */
-const STAGING_PATH = `${PENDING_DIRECTORY}/import.tmp`;
+function getStagingPath(path: string): string {
+  return `${PENDING_DIRECTORY}/import.${getFileName(path)}.tmp`;
+}
 
 /**
- * Copies the first intact replica among `sources` to `STAGING_PATH`. If there is none, it rejects with the
+ * Copies the first intact replica among `sources` to `getStagingPath(path)`. If there is none, it rejects with the
  * `FileProblemError` of the last.
  */
 async function stageFile(
@@ -21,11 +23,11 @@ async function stageFile(
   path: string,
   transfer: Transfer,
 ): Promise<FileReplica> {
-  let problem = new FileProblemError('fileMissing', path);
+  let problem: FileProblemError | undefined;
   for (const source of sources.filter(({ storedPaths }) => storedPaths.has(path.toLowerCase()))) {
     try {
-      await copyFile(source, path, files, STAGING_PATH, transfer);
-      const replica = await measureReplica(files, STAGING_PATH, path);
+      await copyFile(source, path, files, getStagingPath(path), transfer);
+      const replica = await measureReplica(files, getStagingPath(path), path);
       await assertIntact(replica, entry, transfer.yielder);
       return replica;
     } catch (error) {
@@ -33,7 +35,7 @@ async function stageFile(
       problem = error;
     }
   }
-  throw problem;
+  throw problem ?? new FileProblemError('fileMissing', path);
 }
 
 /**
@@ -58,9 +60,9 @@ export async function importFile(
       // After a process kill before the move, `reconcileLibrary` keeps the row for the next import.
       await files.deleteFile(path);
     }
-    await files.moveFile(STAGING_PATH, path);
+    await files.moveFile(getStagingPath(path), path);
     return true;
   } finally {
-    await files.deleteFile(STAGING_PATH);
+    await files.deleteFile(getStagingPath(path));
   }
 }
