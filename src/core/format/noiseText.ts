@@ -52,7 +52,8 @@ export function formatNoiseTime(noiseTime: NoiseTime): string {
 export function describeAbsentNoise(totals: NoiseTotals, listenedText = formatDurationMs(totals.listenedMs)): string {
   if (totals.excludedCount > 0) return 'Left out';
   if (totals.listenedMs === 0) return 'Not heard';
-  return isQuiet(totals) ? 'Quiet' : `Quiet for ${listenedText}`;
+  // No-break spaces make the label wrap before `listenedText`.
+  return isQuiet(totals) ? 'Quiet' : `Quiet for ${listenedText.replace(/ /g, '\u00a0')}`;
 }
 
 /** `1 h 52 min of noise`, or `describeAbsentNoise`. */
@@ -63,8 +64,7 @@ export function describeNoise(totals: NoiseTotals): string {
 /** `1 h 52`, `~18 min`, or `describeAbsentNoise`, for a narrow column. */
 export function formatShortNoiseTime(totals: NoiseTotals): string {
   if (totals.incidentCount > 0) return (totals.isEstimated ? '~' : '') + formatShortDuration(totals.noiseMs);
-  // No-break spaces make the label wrap before its duration.
-  return describeAbsentNoise(totals, formatShortDuration(totals.listenedMs).replace(/ /g, '\u00a0'));
+  return describeAbsentNoise(totals, formatShortDuration(totals.listenedMs));
 }
 
 export function getTypeName({ type }: Pick<TypeTotal, 'type'>): string {

@@ -71,8 +71,8 @@ test('totals by type are longest first, and incidents without a type come last',
 
 test.each<[string, Partial<Session>]>([
   ['Quiet', {}],
-  ['Quiet for 20 s', { endMs: 20_000 }],
-  ['Quiet for 5 h', { gaps: [{ startMs: 0, endMs: 3 * HOUR_MS, reason: 'noBuffers' }] }],
+  ['Quiet for 20\u00a0s', { endMs: 20_000 }],
+  ['Quiet for 5\u00a0h', { gaps: [{ startMs: 0, endMs: 3 * HOUR_MS, reason: 'noBuffers' }] }],
   ['Not heard', { gaps: [{ startMs: 0, endMs: 8 * HOUR_MS, reason: 'noSignal' }] }],
   ['Left out', { incidents: [createIncident({ ...createMinutes(0, 5), isExcluded: true })] }],
   ['about 5 min of noise', { isEstimated: true, incidents: [createIncident(createMinutes(0, 5))] }],
