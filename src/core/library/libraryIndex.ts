@@ -88,11 +88,11 @@ export function createLibraryIndex(dependencies: TableDependencies): LibraryInde
       mutex.runExclusive(async () => {
         const tags = await tagTable.loadRows(dependencies);
         const recordings = await recordingTable.loadRows(dependencies);
-        const sortedRecordings = await sortNewestFirst(recordings.rows, createYielder(dependencies.clock));
         await dependencies.clock.yieldToEventLoop();
         recordingsById.clear();
         tagsById.clear();
-        for (const recording of sortedRecordings) recordingsById.set(recording.id, recording);
+        for (const recording of recordings.rows) recordingsById.set(recording.id, recording);
+        const sortedRecordings = await sortNewestFirst(recordings.rows, createYielder(dependencies.clock));
         store.setState({
           isLoaded: true,
           recordings: sortedRecordings,

@@ -36,6 +36,7 @@ export async function reconcileLibrary(
   pendingIds: ReadonlySet<string>,
 ): Promise<{ restoredCount: number; missingCount: number }> {
   const { clock, files, library, logError } = dependencies;
+  await clock.yieldToEventLoop();
   const mediaPaths = await listFilePaths(files, RECORDINGS_DIRECTORY);
   const thumbnailPaths = await listFilePaths(files, THUMBNAILS_DIRECTORY);
   const existingPaths = new Set(mediaPaths.concat(thumbnailPaths));
@@ -45,6 +46,7 @@ export async function reconcileLibrary(
     return !library.getRecording(id) && !pendingIds.has(id) && idSchema.safeParse(id).success;
   }
 
+  await clock.yieldToEventLoop();
   let missingCount = 0;
   await library.commitChange(({ recordings }) => {
     const damagedRecordings = recordings.filter(({ filePath }) => !existingPaths.has(filePath));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Adapters } from '../../ports/adapters';
 import type { KeyValueEntry, KeyValueStore, KeyValueWrite } from '../../ports/keyValueStore';
 import { createYielder, type Yielder } from '../time/createYielder';
+import { flatMapWithYields } from '../time/flatMapWithYields';
 import { parseJson } from './parseJson';
 
 const PAGE_ROW_COUNT = 250;
@@ -41,6 +42,13 @@ export async function visitEntries(
   } while (page.length === PAGE_ROW_COUNT);
 }
 
+/** On Hermes, a compiled schema validates several times faster, but each option of a union takes 15 ms to compile. */
+async function compileSchema<Row>(schema: z.ZodType<Row>, yielder: Yielder): Promise<z.ZodType<Row>> {
+  if (!(schema instanceof z.ZodDiscriminatedUnion)) return z.compile(schema);
+  const options = await flatMapWithYields(schema.options, yielder, (option) => [z.compile(option)]);
+  return schema.clone({ ...schema.def, options }) as z.ZodType<Row>;
+}
+
 function createQuarantineWrites({ key, value }: KeyValueEntry): KeyValueWrite[] {
   return [
     { key: DAMAGED_KEY_PREFIX + key, value },
@@ -57,8 +65,7 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
       const yielder = createYielder(clock);
-      // On Hermes, a compiled schema validates several times faster.
-      const compiledSchema = z.compile(schema);
+      const compiledSchema = await compileSchema(schema, yielder);
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
       await visitEntries(keyValueStore, prefix, yielder, (entry) => {
