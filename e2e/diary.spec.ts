@@ -2,15 +2,15 @@ import { pressButton } from './support/appActions';
 import { chooseOption, openDocument, openSampleSessions, parseCsv, shareFile } from './support/diaryActions';
 import { expect, test } from './support/test';
 
-test('the Sessions tab, the Diary screen and the PDF give one finding', async ({ page }) => {
+test('the Sessions tab, the Diary screen and the PDF give one summary', async ({ page }) => {
   await openSampleSessions(page);
-  const weekFinding = await page.getByRole('heading', { name: /^Noise on/ }).innerText();
+  const weekSummary = await page.getByRole('heading', { name: /^Noise on/ }).innerText();
 
   await pressButton(page, 'Noise diary');
 
-  const headline = await page.getByLabel(`in all. ${weekFinding}`).getAttribute('aria-label');
+  const headline = await page.getByLabel(`in all. ${weekSummary}`).getAttribute('aria-label');
   const documentPage = await openDocument(page, await shareFile(page, 'PDF'));
-  await expect(documentPage.locator('.finding')).toHaveText(`${weekFinding}, ${headline!.split('.')[0]}`);
+  await expect(documentPage.locator('.finding')).toHaveText(`${weekSummary}, ${headline!.split('.')[0]}`);
 });
 
 test('a session report gives a diary of its counted incidents', async ({ page }) => {
@@ -30,7 +30,7 @@ test('a session report gives a diary of its counted incidents', async ({ page })
   expect(rows.map((row) => row['Noise type'])).toEqual(titles.map((title) => title.split(' · ')[1]));
 });
 
-test('pictures and coordinates appear only after the user includes them', async ({ page }) => {
+test('images and coordinates appear only after the user includes them', async ({ page }) => {
   await openSampleSessions(page);
   await pressButton(page, 'Noise diary');
   expect(String(await shareFile(page, 'PDF'))).not.toMatch(/<img|Location:/);

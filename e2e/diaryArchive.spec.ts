@@ -58,7 +58,7 @@ test('by default it holds the sound of the one clip that the table names for eac
   await expect(page.getByText(`${clipNames.length} clips`)).toBeVisible();
 });
 
-test('with all clips and pictures, the table, the file list, the CSV and SHA256SUMS name the same files', async ({
+test('with all clips and images, the table, the file list, the CSV and SHA256SUMS name the same files', async ({
   page,
 }) => {
   await openArchiveScreen(page);

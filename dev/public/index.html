@@ -31,6 +31,15 @@
         font-family: Inter, sans-serif !important;
         scrollbar-width: none;
       }
+      /* As every native view, an icon does not shrink, and is drawn over its earlier positioned siblings. */
+      svg {
+        flex-shrink: 0;
+        position: relative;
+      }
+      /* A gesture detector disables touch scrolling in a browser. That of a sound's page must keep it. */
+      [style*='touch-action']:has([aria-label='Playback speed']) {
+        touch-action: pan-y !important;
+      }
       /* A phone shows the focus of a text field by its caret alone. */
       input,
       textarea {

@@ -27,7 +27,7 @@ export const SESSION_FLOWS: Flow[] = [
       await takeScreenshot('incident');
       await pressControls('Bedroom');
       await scrollToText(driver, 'Other effect');
-      await takeScreenshot('incident-answers');
+      await takeScreenshot('incident-fields');
     },
   },
   {

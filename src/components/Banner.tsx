@@ -31,9 +31,7 @@ export function Banner({
   useAnnouncement(title);
   return (
     <Card role="alert" style={styles.banner}>
-      <View>
-        <Icon size={20} color={colors.accentText} />
-      </View>
+      <Icon size={20} color={colors.accentText} />
       <View style={styles.texts}>
         <Text variant="callout" weight="semibold" style={onDismiss && styles.titleBesideButton}>
           {title}

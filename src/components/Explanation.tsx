@@ -16,9 +16,7 @@ export function Explanation({ icon: Icon, title, children }: ExplanationProps): 
   const { colors } = useTheme();
   return (
     <View accessible style={styles.row}>
-      <View>
-        <Icon size={22} color={colors.accentText} />
-      </View>
+      <Icon size={22} color={colors.accentText} />
       <View style={styles.texts}>
         <Text weight="semibold">{title}</Text>
         <Text variant="callout" color="textSecondary">

@@ -25,11 +25,7 @@ function RowContent({ label, description, value, icon: Icon, leading, isDestruct
   return (
     <>
       {leading}
-      {Icon && (
-        <View>
-          <Icon size={20} color={isDestructive ? colors.danger : colors.textSecondary} />
-        </View>
-      )}
+      {Icon && <Icon size={20} color={isDestructive ? colors.danger : colors.textSecondary} />}
       <View style={styles.texts}>
         <View style={SPLIT_ROW}>
           <Text color={isDestructive ? 'danger' : 'text'} weight={leading && description ? 'semibold' : undefined}>
@@ -135,7 +131,9 @@ export function OptionRow({ role = 'radio', isChecked, onPress, trailing, ...con
     >
       <RowContent {...content} />
       {trailing ?? (
-        <View style={styles.check}>{isChecked && <Check size={20} strokeWidth={2.5} color={colors.accentText} />}</View>
+        <View style={styles.checkMark}>
+          {isChecked && <Check size={20} strokeWidth={2.5} color={colors.accentText} />}
+        </View>
       )}
     </Touchable>
   );
@@ -153,5 +151,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 2 },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   switch: { alignSelf: 'center' },
-  check: { width: 20 },
+  checkMark: { width: 20 },
 });

@@ -49,11 +49,7 @@ export function Thumbnail({
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }, tagColor && styles.tintedTile, style]}>
       {tagColor && <View style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(tagColor) }]} />}
-      {Icon && (
-        <View>
-          <Icon size={Math.round(size * ICON_SIZE_FRACTION)} color={tagColor ?? colors.textSecondary} />
-        </View>
-      )}
+      {Icon && <Icon size={Math.round(size * ICON_SIZE_FRACTION)} color={tagColor ?? colors.textSecondary} />}
       {thumbnailPath && (
         <Image
           source={{ uri: adapters.files.getUri(thumbnailPath) }}

@@ -21,9 +21,7 @@ export function Toast(): ReactElement | null {
   return (
     <View style={[styles.container, { top: top + SPACING.sm }]}>
       <Animated.View role="status" entering={FadeIn.duration(TRANSITION_MS)} style={styles.toast}>
-        <View>
-          <Icon size={20} color={colors.background} />
-        </View>
+        <Icon size={20} color={colors.background} />
         <Text variant="callout" weight="medium" color="background">
           {toast.message}
         </Text>

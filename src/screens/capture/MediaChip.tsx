@@ -30,19 +30,11 @@ export function MediaChip(props: MediaChipProps): ReactElement {
   return (
     <Touchable label={label} onPress={onPress} style={[styles.target, props.canTruncate && styles.truncatedTarget]}>
       <View style={styles.chip}>
-        {hasIcons && LeadingIcon && (
-          <View>
-            <LeadingIcon size={16} color={iconColor} />
-          </View>
-        )}
+        {hasIcons && LeadingIcon && <LeadingIcon size={16} color={iconColor} />}
         <Text variant="callout" weight="semibold" color={color} numberOfLines={1}>
           {text}
         </Text>
-        {hasIcons && (
-          <View>
-            <TrailingIcon size={16} color={iconColor} />
-          </View>
-        )}
+        {hasIcons && <TrailingIcon size={16} color={iconColor} />}
       </View>
     </Touchable>
   );

@@ -49,7 +49,7 @@ export function AudioLayout({
         // An iOS scroll view takes over its child's drag unless scrolling is off.
         scrollEnabled={!isScrubbing}
       >
-        <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+        <GestureDetector gesture={pager.gesture}>
           <View style={[{ paddingHorizontal, paddingBottom }, isLandscape ? styles.columns : styles.rows]}>
             <View style={isLandscape && EQUAL_COLUMN}>
               <View style={styles.accessories}>{!hasFailed && <LouderChip {...amplification} />}</View>

@@ -85,7 +85,7 @@ export function ImageLayout({
       {isFocused && <StatusBar style="light" hidden={overlay === 'none'} />}
       <View style={[styles.fill, hasBottomBars && { paddingBottom: collapsedSheetHeight }]}>
         <ThemeProvider colorScheme="dark" maxFontScale={MAX_CONTROL_FONT_SCALE}>
-          <View style={styles.stage}>
+          <View style={styles.imageArea}>
             <GestureDetector gesture={pager.gesture}>
               <View style={StyleSheet.absoluteFill}>
                 <Pages
@@ -163,7 +163,7 @@ export function ImageLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: MEDIA_COLORS.black },
   fill: { flex: 1 },
-  stage: { flex: 1, justifyContent: 'space-between' },
+  imageArea: { flex: 1, justifyContent: 'space-between' },
   widePage: { bottom: 64 },
   header: { paddingBottom: SPACING.xxl, marginBottom: -SPACING.xxl, pointerEvents: 'box-none' },
 });

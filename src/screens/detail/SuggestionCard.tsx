@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
@@ -24,9 +24,7 @@ export function SuggestionCard({ recordingId }: { recordingId: string }): ReactE
 
   return (
     <Card style={styles.card}>
-      <View>
-        <Sparkles size={22} color={colors.accentText} />
-      </View>
+      <Sparkles size={22} color={colors.accentText} />
       <Text weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.title}>
         Sounds like {tag.name}
       </Text>

@@ -45,11 +45,11 @@ export function useDetailPlayback(playlist: Playlist, { navigation, route }: Scr
 
   const loadRecording = useEffectEvent(() => {
     // Playback pauses a running session, so then it starts only if the user asked for it.
-    const isPlayRequested = autoPlay !== undefined || player.store.getState().status === 'playing';
+    const hasPlayIntent = autoPlay !== undefined || player.store.getState().status === 'playing';
     player.load(recording, {
       selection: autoPlay && SELECTION_BY_AUTO_PLAY[autoPlay],
       startSec: recording.id === recordingId ? startSec : undefined,
-      shouldPlay: isFocused && (isPlayRequested || capture.store.getState().phase === 'idle'),
+      shouldPlay: isFocused && (hasPlayIntent || capture.store.getState().phase === 'idle'),
     });
   });
   useLayoutEffect(() => loadRecording(), [recording.id]);

@@ -60,7 +60,7 @@ function DiaryHeadline({ diary }: { diary: Diary }): ReactElement {
   );
 }
 
-/** The finding of the diary's first page, and the types that it covers. */
+/** The summary on the diary's first page, and the types that it covers. */
 export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
   const { diary } = props;
   const { dayRange, reports, totals } = diary;

@@ -38,9 +38,7 @@ export function SuggestionBanner({ filterTagIds }: { filterTagIds: readonly stri
   return (
     <Touchable label={`${title}, review`} onPress={() => navigation.navigate('Suggestions', { tagId: tag.id })}>
       <Card style={styles.card}>
-        <View>
-          <Sparkles size={20} color={colors.accentText} />
-        </View>
+        <Sparkles size={20} color={colors.accentText} />
         <View style={styles.texts}>
           <Text weight="semibold">{title}</Text>
           <Text variant="callout" weight="semibold" color="accentText">
