@@ -167,6 +167,8 @@ export const CAPTURE_FLOWS: Flow[] = [
       await takeScreenshot('capture-dark', /\d dB/);
       await pressControls('Record');
       await takeScreenshot('capture-manual-recording', 'Until stopped');
+      await pressControls('Stop');
+      await takeScreenshot('notice-dark-video', 'too dark');
     },
   },
 ];

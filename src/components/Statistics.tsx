@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../core/format/quantities';
 import { SPACING } from '../theme/tokens';
 import { Text } from './Text';
 
 export interface Statistic {
   label: string;
   value: string;
+}
+
+export function createCountStatistic(count: number, singularLabel: string): Statistic {
+  return { label: count === 1 ? singularLabel : `${singularLabel}s`, value: formatInteger(count) };
 }
 
 /** A row of `statistics`, each with its `value` above its `label`. */

@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { PIXEL_GRID_SIZE_PX } from '../../src/ports/media';
 import { PORTRAIT_WINDOW } from '../harness/renderApp';
-import { captureSound, getButton, getGesture, openArmedCapture, openCapture, openScreen } from './steps';
+import {
+  captureManually,
+  captureSound,
+  getButton,
+  getGesture,
+  openArmedCapture,
+  openCapture,
+  openScreen,
+} from './steps';
 
 describe('setup by purpose', () => {
   function applyPurpose(name: string) {
@@ -49,6 +58,35 @@ describe('setup by purpose', () => {
     const app = await openScreen({ settings: { lengthSec: 30 } }, 'Set up for…', 'Noisy neighbours', 'Close');
 
     expect(await app.loadStoredSettings()).toMatchObject({ mode: 'video', purposeId: null });
+  });
+});
+
+describe('a dark video', () => {
+  const BANNER_TITLE = 'Your last video is too dark to see';
+
+  async function recordDarkVideo() {
+    const app = await openCapture();
+    app.phone.adapters.thumbnailer.readPixels = async () => new Uint8Array(4 * PIXEL_GRID_SIZE_PX ** 2);
+    await captureManually(app);
+    return app;
+  }
+
+  test('offers the light', async () => {
+    const app = await recordDarkVideo();
+
+    await app.press('Use the light');
+
+    expect(await app.loadStoredSettings()).toMatchObject({ lightWhileRecording: true });
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+  });
+
+  test('has no banner after a restart', async () => {
+    const app = await recordDarkVideo();
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+
+    await app.restartApp();
+
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
   });
 });
 

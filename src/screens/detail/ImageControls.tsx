@@ -56,12 +56,18 @@ export function FullScreenControls({ recording, player, onExit }: FullScreenCont
   );
 }
 
+interface ImageControlsProps extends Pick<LayoutProps, 'playlist' | 'playback' | 'amplification'> {
+  /** Hides the row above the waveform, which the expanded `DetailsSheet` may cover only in part. */
+  isCovered: boolean;
+}
+
 /** The waveform and the buttons at the bottom of a video or photo. */
 export function ImageControls({
   playlist,
   playback: { player },
   amplification,
-}: Pick<LayoutProps, 'playlist' | 'playback' | 'amplification'>): ReactElement {
+  isCovered,
+}: ImageControlsProps): ReactElement {
   const isLandscape = useIsLandscape();
   const { paddingHorizontal, paddingBottom } = useContentInsets(Infinity);
   const windowHeight = useWindowDimensions().height;
@@ -75,7 +81,7 @@ export function ImageControls({
   return (
     <View style={[styles.controls, { paddingHorizontal }, isLandscape && { paddingBottom }]}>
       <Scrim stops={SCRIM_STOPS} />
-      <View style={styles.accessories}>
+      <View style={[styles.accessories, isCovered && styles.hidden]}>
         {isPausedVideo && <FrameControls videoPath={recording.filePath} player={player} />}
         {isDark && !isPausedVideo && <Capsule icon={Moon} label="Recorded in the dark" />}
         {isPlayable && <LouderChip {...amplification} />}
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
   landscapeButtons: { width: LANDSCAPE_BUTTONS_WIDTH_PT, paddingBottom: SPACING.sm },
   failure: { paddingVertical: SPACING.sm },

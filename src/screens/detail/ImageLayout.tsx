@@ -116,7 +116,12 @@ export function ImageLayout({
                     menuActions={[{ icon: Maximize2, label: 'Full screen', onPress: () => setOverlay('none') }]}
                   />
                 </View>
-                <ImageControls playlist={playlist} playback={playback} amplification={amplification} />
+                <ImageControls
+                  playlist={playlist}
+                  playback={playback}
+                  amplification={amplification}
+                  isCovered={overlay === 'details'}
+                />
               </>
             )}
           </View>

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { NoiseHeadline } from '../../components/incidents/NoiseHeadline';
-import { Statistics } from '../../components/Statistics';
+import { createCountStatistic, Statistics } from '../../components/Statistics';
 import { Text } from '../../components/Text';
 import { listClips, type Diary } from '../../core/export/diary/diary';
 import type { TypeIds } from '../../core/export/diary/diaryScope';
 import { describeDiarySummary, describeOmissions } from '../../core/export/diary/diaryText';
 import { describeNights, formatDurationMs, formatNoiseValue, getTypeName } from '../../core/format/noiseText';
-import { formatCount, formatInteger } from '../../core/format/quantities';
+import { formatCount } from '../../core/format/quantities';
 import type { Tag } from '../../core/library/tag';
 import { useDateFormatter, useTodayIndex } from '../../hooks/useDateFormatter';
 
@@ -77,9 +77,9 @@ export function DiaryOverview(props: DiaryOverviewProps): ReactElement {
       </View>
       <Statistics
         statistics={[
-          { label: 'Incidents', value: formatInteger(totals.incidentCount) },
+          createCountStatistic(totals.incidentCount, 'Incident'),
           { label: 'Listened', value: formatDurationMs(totals.listenedMs) },
-          { label: 'Clips', value: formatInteger(listClips(diary).length) },
+          createCountStatistic(listClips(diary).length, 'Clip'),
         ]}
       />
       <TypeChips {...props} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { NoiseHeadline } from '../../components/incidents/NoiseHeadline';
-import { Statistics, type Statistic } from '../../components/Statistics';
+import { createCountStatistic, Statistics, type Statistic } from '../../components/Statistics';
 import { describeIncident, formatDurationMs, formatNoiseValue, formatPeak } from '../../core/format/noiseText';
-import { formatInteger } from '../../core/format/quantities';
 import { isMeasured } from '../../core/sessions/incident';
 import { getDurationMs, getOverlapMs } from '../../core/sessions/period';
 import { getListenedPeriods, type Session } from '../../core/sessions/session';
@@ -16,9 +15,7 @@ function listStatistics({ peak, soundCount, origin }: IncidentReport): Statistic
   const peakLabel = peak.aboveBackgroundDb === null ? 'Loudest' : 'Peak above background';
   return [
     { label: origin === 'raisedBackground' ? 'Rise of the background' : peakLabel, value: formatPeak(peak) },
-    ...(soundCount === null
-      ? []
-      : [{ label: soundCount === 1 ? 'Sound' : 'Sounds', value: formatInteger(soundCount) }]),
+    ...(soundCount === null ? [] : [createCountStatistic(soundCount, 'Sound')]),
   ];
 }
 

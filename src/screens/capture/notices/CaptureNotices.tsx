@@ -16,6 +16,7 @@ import type { ControlStates } from '../controlStates';
 import { useCaptureActions } from '../useCaptureActions';
 import { useIsAtLimit } from '../useIsAtLimit';
 import { BriefSoundBanner } from './BriefSoundBanner';
+import { DarkImageBanner } from './DarkImageBanner';
 import { formatEventTime, getNoticeText } from './noticeTexts';
 import { SessionEndBanner } from './SessionEndBanner';
 
@@ -63,6 +64,7 @@ export function CaptureNotices({ controls }: { controls: ControlStates }): React
       {notice && <NoticeBanner notice={notice} />}
       {isIdleAtAudioLimit && <RestrictionBanner reason="liteLimit" />}
       <BriefSoundBanner isHidden={endedSession !== undefined} />
+      <DarkImageBanner isHidden={!controls.canArm || endedSession !== undefined || notice !== undefined} />
     </>
   );
 }

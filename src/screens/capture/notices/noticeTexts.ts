@@ -56,7 +56,7 @@ export function getNoticeText({ kind, count }: Notice): NoticeText {
     case 'recordingRecovered':
       return {
         title: `${recordingsText} recovered`,
-        description: 'Saving had been interrupted, and is now finished. Look in your Library.',
+        description: 'Saving had been interrupted, so a video may have only its sound. Look in your Library.',
       };
     case 'fileMissing':
       return {
