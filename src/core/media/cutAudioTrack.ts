@@ -1,4 +1,11 @@
-import { AUDIO_PRIMING_PACKET_COUNT, convertSecToTicks, convertTicksToSec, getEndSec, type Track } from './mp4/track';
+import {
+  AUDIO_PRIMING_PACKET_COUNT,
+  convertSecToTicks,
+  convertTicksToSec,
+  cutTrack,
+  getEndSec,
+  type Track,
+} from './mp4/track';
 import { UnreadableMediaError } from './UnreadableMediaError';
 
 /** A shorter overlap with the range is a rounding error, and would give a packet of zero length. */
@@ -21,7 +28,7 @@ export function cutAudioTrack(audio: Track, startSec: number, endSec: number): T
   const lastPacket = audio.packets[lastIndex]!;
   const durationTicks = Math.min(lastPacket.durationTicks, convertSecToTicks(audio, endSec) - lastPacket.timeTicks);
   const packets = audio.packets.slice(firstIndex, lastIndex).concat({ ...lastPacket, durationTicks });
-  return { ...audio, originTicks: convertSecToTicks(audio, startSec), packets };
+  return cutTrack(audio, packets, convertSecToTicks(audio, startSec));
 }
 
 /** The packet that plays at `timeSec`, or the nearest one. */

@@ -1,4 +1,4 @@
-import { convertSecToTicks, convertTicksToSec, type Track } from './mp4/track';
+import { convertSecToTicks, convertTicksToSec, cutTrack, type Track } from './mp4/track';
 
 /**
  * The video from `startSec` to its end, with the time at which it really starts. A start before the first key frame
@@ -16,6 +16,7 @@ export function cutVideoTrack(video: Track, startSec: number): { track: Track; s
   const holdTicks = keyPacket.timeTicks - originTicks;
   const heldPacket = {
     ...keyPacket,
+    // Some files do not mark their first frame as a key frame.
     isKey: true,
     timeTicks: originTicks,
     durationTicks: holdTicks + keyPacket.durationTicks,
@@ -24,7 +25,7 @@ export function cutVideoTrack(video: Track, startSec: number): { track: Track; s
   const laterPackets = packets.slice(keyIndex + 1).filter(({ timeTicks }) => timeTicks >= keyPacket.timeTicks);
 
   return {
-    track: { ...video, originTicks, packets: [heldPacket].concat(laterPackets) },
+    track: cutTrack(video, [heldPacket].concat(laterPackets), originTicks),
     startSec: Math.min(startSec, convertTicksToSec(video, keyPacket.timeTicks)),
   };
 }

@@ -1,5 +1,6 @@
 import { WaveFile } from 'wavefile';
 import { createSyntheticVideo } from '../../../test/fakes/syntheticMedia';
+import { removeBoxes } from '../../../test/fixtures/media/editBoxes';
 import { createMuxDependencies, readMediaFixture } from '../../../test/fixtures/media/mediaFixtures';
 import { probeMedia } from './probeMedia';
 import { UnreadableMediaError } from './UnreadableMediaError';
@@ -30,6 +31,17 @@ test('does not count a frame that truncation removed', async () => {
   expect((await probeBytes(LANDSCAPE_VIDEO.slice(0, -1))).durationSec).toBeCloseTo(2.9);
 });
 
+test('describes a video with a damaged audio track as silent', async () => {
+  const bytes = Buffer.from(readMediaFixture('portrait.mov'));
+  bytes.write('free', bytes.indexOf('stsz', bytes.indexOf('soun')));
+
+  expect(await probeBytes(bytes)).toMatchObject({ durationSec: 3, hasAudio: false });
+});
+
+test('names the cause for an audio file with a damaged track', async () => {
+  await expect(probeBytes(removeBoxes(readMediaFixture('aac.m4a'), 'stsz'))).rejects.toThrow('stbl has no stsz');
+});
+
 test.each([
   ['is empty', new Uint8Array()],
   ['is not media', new TextEncoder().encode('This is a text file.')],
@@ -53,16 +65,17 @@ describe('a WAV file', () => {
     return wav.toBuffer();
   }
 
-  const ODD_SIZED_CHUNK = Buffer.from('note\x03\0\0\0abc\0', 'latin1');
+  function createTaggedWav(tagSizeBytes: number) {
+    const chunk = Buffer.alloc(8 + tagSizeBytes + (tagSizeBytes % 2), 'note');
+    chunk.writeUint32LE(tagSizeBytes, 4);
+    return Buffer.concat([createWav().slice(0, 36), chunk, createWav().slice(36)]);
+  }
 
   test.each([
     ['that the app wrote', createWav(), 1],
     ['in stereo at 44.1 kHz', createWav(2, 44_100), 1],
-    [
-      'with a tag before its data',
-      Buffer.concat([createWav().slice(0, 36), ODD_SIZED_CHUNK, createWav().slice(36)]),
-      1,
-    ],
+    ['with a tag of an odd size before its data', createTaggedWav(3), 1],
+    ['with a cover image before its data', createTaggedWav(200_000), 1],
     ['with more data than its header states', Buffer.concat([createWav(), new Uint8Array(3200)]), 1],
     ['that is truncated', createWav().slice(0, -16_000), 0.5],
   ])('%s has its duration', async (_description, bytes, durationSec) => {
@@ -83,6 +96,6 @@ test('does not report a short read as unreadable', async () => {
   const { files, yielder } = createMuxDependencies({});
 
   await expect(probeMedia({ files: { ...files, openReader: async () => reader }, yielder }, 'file')).rejects.toThrow(
-    new Error('Read of range [0, 1000) of file returned only 10 bytes'),
+    new Error('Read of range [0, 12) of file returned only 10 bytes'),
   );
 });

@@ -31,7 +31,11 @@ function getDisplaySize({ matrix, widthPx, heightPx }: Track): DisplaySize {
 async function probeMp4(dependencies: MediaDependencies, path: string): Promise<MediaInfo> {
   const index = await readIndex(dependencies, path);
   const video = await parseTrack(index, 'video', dependencies.yielder);
-  const audio = await parseTrack(index, 'audio', dependencies.yielder);
+  const audio = await parseTrack(index, 'audio', dependencies.yielder).catch((error: unknown) => {
+    // A video with a damaged audio track is still playable.
+    if (video) return null;
+    throw error;
+  });
   const primaryTrack = video ?? audio;
   if (!primaryTrack) throw new UnreadableMediaError(path, 'the file has no playable track');
 
@@ -49,8 +53,9 @@ async function probeWav(reader: FileReader, path: string): Promise<MediaInfo | n
   if (!header) return null;
   const dataSizeBytes = Math.min(header.dataSizeBytes, reader.sizeBytes - header.dataOffset);
   const durationSec = Math.floor(dataSizeBytes / header.frameSizeBytes) / header.sampleRateHz;
-  if (durationSec === 0 || !Number.isFinite(durationSec))
+  if (durationSec === 0 || !Number.isFinite(durationSec)) {
     throw new UnreadableMediaError(path, 'the file has no samples');
+  }
   return { durationSec, sizeBytes: reader.sizeBytes, hasAudio: true, video: null };
 }
 

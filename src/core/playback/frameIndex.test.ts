@@ -43,6 +43,16 @@ test.each<[string, number, -1 | 0 | 1, number]>([
   expect(await frameIndex.findFrameTime(timeSec, frameOffset)).toBeCloseTo(expectedSec, 4);
 });
 
+test('reads the file once for overlapping calls', async () => {
+  const { files, clock } = createMuxDependencies({ video: readMediaFixture('landscape.mp4') });
+  const openReader = jest.fn(files.openReader);
+  const frameIndex = createFrameIndex({ files: { ...files, openReader }, clock }, 'video');
+
+  await Promise.all([frameIndex.findFrameTime(0, 1), frameIndex.findFrameTime(0, 1)]);
+
+  expect(openReader).toHaveBeenCalledTimes(1);
+});
+
 test('rejects a file without video', async () => {
   await expect(openVideo(readMediaFixture('aac.m4a')).findFrameTime(0, 1)).rejects.toThrow(UnreadableMediaError);
 });

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { FileTree } from '../../ports/files';
 import { clamp } from '../clamp';
 import { readTrack } from '../media/mp4/readTrack';
@@ -20,7 +21,9 @@ export function createFrameIndex(
   { files, clock }: { files: FileTree; clock: YieldClock },
   videoPath: string,
 ): FrameIndex {
-  let timesSec: Float64Array | undefined;
+  // Overlapping calls would each parse the whole index.
+  const mutex = new Mutex();
+  let cachedTimesSec: Float64Array | undefined;
 
   async function readFrameTimes(): Promise<Float64Array> {
     const video = await readTrack({ files, yielder: createYielder(clock) }, videoPath, 'video');
@@ -30,7 +33,7 @@ export function createFrameIndex(
 
   return {
     async findFrameTime(timeSec, frameOffset) {
-      timesSec ??= await readFrameTimes();
+      const timesSec = await mutex.runExclusive(async () => (cachedTimesSec ??= await readFrameTimes()));
       const shownIndex = timesSec.findLastIndex((frameSec) => frameSec <= timeSec + POSITION_TOLERANCE_SEC);
       return timesSec[clamp(shownIndex + frameOffset, 0, timesSec.length - 1)]!;
     },

@@ -70,9 +70,10 @@ export async function findCaptureInputs(
   const inputs: CaptureInputs = { video: null, photo: null, recorderFile: null, journal: null };
 
   const cameraPath = findCameraInputPath(paths, id);
-  if (cameraPath !== undefined && draft.kind === 'video')
-    inputs.video = await readVideo(dependencies, capture, cameraPath);
-  if (cameraPath !== undefined && draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
+  if (cameraPath !== undefined) {
+    if (draft.kind === 'video') inputs.video = await readVideo(dependencies, capture, cameraPath);
+    if (draft.kind === 'photo') inputs.photo = await readPhoto(files, cameraPath);
+  }
   if (audio && paths.includes(audio.path)) {
     const mediaInfo = await probeIfPlayable(dependencies, audio.path);
     inputs.recorderFile = mediaInfo && {

@@ -36,19 +36,25 @@ async function muxVideo(
   if (freeSpaceBytes < video.sizeBytes) {
     throw new Error(`Muxing ${video.path} needs ${video.sizeBytes} bytes, and freeSpaceBytes is ${freeSpaceBytes}`);
   }
-  const triggerSec = -(soundtrack?.startOffsetSec ?? 0);
-  const clipOffsetSec = draft.trigger === 'sound' ? -draft.preRollSec : Math.max(0, video.startOffsetSec);
+  const clipStartOffsetSec = draft.trigger === 'sound' ? -draft.preRollSec : Math.max(0, video.startOffsetSec);
+  // An offset counts from the trigger, and a time of `muxClip` from the start of `soundtrack`.
+  const triggerPositionSec = -(soundtrack?.startOffsetSec ?? 0);
   const path = getOutputPath(id, 'mp4');
   try {
     const { clipStartSec } = await muxClip(dependencies, {
       videoPath: video.path,
       audioPath: soundtrack?.path ?? null,
-      videoStartSec: triggerSec + video.startOffsetSec,
-      clipStartSec: triggerSec + clipOffsetSec,
+      videoStartSec: triggerPositionSec + video.startOffsetSec,
+      clipStartSec: triggerPositionSec + clipStartOffsetSec,
       outputPath: path,
     });
     const clip = await probeMedia(dependencies, path);
-    return { ...clip, path, startOffsetSec: clipStartSec - triggerSec, durationSec: roundToMs(clip.durationSec) };
+    return {
+      ...clip,
+      path,
+      startOffsetSec: clipStartSec - triggerPositionSec,
+      durationSec: roundToMs(clip.durationSec),
+    };
   } catch (error) {
     if (!(error instanceof UnreadableMediaError)) throw error;
     return error.path === soundtrack?.path ? muxVideo(dependencies, capture, video, null) : video;

@@ -8,23 +8,43 @@ export interface Box {
   payload: Uint8Array;
 }
 
+interface BoxHeader {
+  type: string;
+  headerSizeBytes: number;
+  /** Including the header. */
+  sizeBytes: number;
+}
+
 /** A 32-bit size and the type. */
-export const BOX_HEADER_SIZE_BYTES = 8;
+const BOX_HEADER_SIZE_BYTES = 8;
 /** The 32-bit size is `LARGE_SIZE_MARKER`, and a 64-bit size follows the type. */
 export const LARGE_BOX_HEADER_SIZE_BYTES = 16;
 export const LARGE_SIZE_MARKER = 1;
 
+/** `null` unless `bytes` starts with the header of a box that fits in the `remainingSizeBytes` of its parent or file. */
+export function parseBoxHeader(bytes: Uint8Array, remainingSizeBytes: number): BoxHeader | null {
+  if (bytes.length < BOX_HEADER_SIZE_BYTES) return null;
+  const view = new IsoBoxReadView(bytes);
+  // A box of size 0 extends to the end of its parent.
+  let sizeBytes = view.readUint(4) || remainingSizeBytes;
+  const type = view.readString(4);
+  if (sizeBytes === LARGE_SIZE_MARKER && bytes.length >= LARGE_BOX_HEADER_SIZE_BYTES) sizeBytes = view.readUint(8);
+  const headerSizeBytes = view.cursor;
+  return sizeBytes >= headerSizeBytes && sizeBytes <= remainingSizeBytes ? { type, headerSizeBytes, sizeBytes } : null;
+}
+
 /**
- * The children of `parent`. `readIsoBoxes` would throw on the 4 zero bytes with which QuickTime may end
- * a list of boxes.
+ * The children of `parent`, up to the first bytes that are not a box. `readIsoBoxes` would throw on those, such as the
+ * 4 zero bytes with which QuickTime may end a list of boxes.
  */
 export function parseBoxes(parent: Box): Box[] {
-  const parentView = openBox(parent);
   const boxes: Box[] = [];
-  while (parentView.bytesRemaining >= BOX_HEADER_SIZE_BYTES) {
-    const { type, view } = parentView.readBox();
-    if (view.bytesRemaining < 0) throw new RangeError(`Box ${type} has ${view.byteLength} bytes, less than its header`);
-    boxes.push({ type, payload: view.readData(view.bytesRemaining) });
+  let bytes = parent.payload;
+  while (bytes.length > 0) {
+    const header = parseBoxHeader(bytes, bytes.length);
+    if (!header) break;
+    boxes.push({ type: header.type, payload: bytes.subarray(header.headerSizeBytes, header.sizeBytes) });
+    bytes = bytes.subarray(header.sizeBytes);
   }
   return boxes;
 }

@@ -33,8 +33,8 @@ function encodeAudioEntry(entry: Box): Uint8Array {
 }
 
 /**
- * The `stsd` box of `track` without the parts that only a MOV file may have. Throws `UnreadableMediaError` if it is
- * damaged, or if the codec's configuration changes within the track.
+ * The `stsd` box of `track`, with a MOV file's entry converted to the layout of MP4. Throws `UnreadableMediaError` if it
+ * is damaged, or if the codec's configuration changes within the track.
  */
 export function encodeSampleDescription({ path, kind, stsd }: Track): Uint8Array {
   try {

@@ -1,24 +1,26 @@
 import { readElst, readMvhd } from '@svta/cml-iso-bmff';
 
+import { decodeAscii } from '../decodeAscii';
 import { findBox, findChildren, getBox, openBox, skipFields, type Box } from './box';
 import type { TrackKind } from './track';
 
-/** A `meta` box in `udta` has a version and flags before its children. */
-const META_HEADER_SIZE_BYTES = 4;
-/** A tag's `data` box has a type and a locale before its text. */
-const DATA_HEADER_SIZE_BYTES = 8;
+const VERSION_AND_FLAGS_SIZE_BYTES = 4;
+/** A tag's `name` box has a version and flags before its text, and its `data` box a type and a locale. */
+const TEXT_OFFSET_BY_BOX_TYPE = { name: VERSION_AND_FLAGS_SIZE_BYTES, data: 8 };
+const MAX_TAG_TEXT_LENGTH = 100;
 
-function readText({ payload }: Box, offset: number): string {
-  return String.fromCharCode(...payload.subarray(offset));
+function parseTagText(tag: Box, boxType: 'name' | 'data'): string {
+  const box = findBox(tag, boxType);
+  return box ? decodeAscii(box.payload, TEXT_OFFSET_BY_BOX_TYPE[boxType], MAX_TAG_TEXT_LENGTH) : '';
 }
 
 /** Apple's M4A writer adds no edit list. Its tag iTunSMPB has the encoder's delay as the second hexadecimal number. */
 function parseEncoderDelayTicks(moov: Box): number {
   const meta = findBox(moov, 'udta', 'meta');
-  const ilst = meta && findBox(skipFields(meta, META_HEADER_SIZE_BYTES), 'ilst');
-  const tag = ilst && findChildren(ilst, '----').find((box) => readText(getBox(box, 'name'), 0).endsWith('iTunSMPB'));
+  const ilst = meta && findBox(skipFields(meta, VERSION_AND_FLAGS_SIZE_BYTES), 'ilst');
+  const tag = ilst && findChildren(ilst, '----').find((box) => parseTagText(box, 'name') === 'iTunSMPB');
   if (!tag) return 0;
-  const [, delayText = ''] = readText(getBox(tag, 'data'), DATA_HEADER_SIZE_BYTES).trim().split(' ');
+  const [, delayText = ''] = parseTagText(tag, 'data').trim().split(' ');
   return Number.parseInt(delayText, 16) || 0;
 }
 

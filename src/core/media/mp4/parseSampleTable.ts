@@ -42,7 +42,7 @@ function* parseChunks(stbl: Box): Generator<{ fileOffset: number; packetCount: n
 
   for (let index = 0; index < readOffsetWord(1); index++) {
     // An stsc entry is (first chunk number, packet count, description number), and holds until the next entry.
-    if (entryIndex < readCountWord(1) && readCountWord(2 + 3 * entryIndex) === index + 1) {
+    while (entryIndex < readCountWord(1) && readCountWord(2 + 3 * entryIndex) <= index + 1) {
       packetCount = readCountWord(3 + 3 * entryIndex);
       entryIndex++;
     }

@@ -43,6 +43,7 @@ function shiftRuns(runWords: readonly number[], valueOffset: number): number[] {
 /** Declares how many packets prime the decoder. Without it, Apple's players add a fixed delay to the edit list's. */
 function encodeRollGroup(packetCount: number): Uint8Array[] {
   const groupType = fourCcToUint32('roll');
+  // The distance is a 16-bit field.
   const rollDistance = encodeWords([-AUDIO_PRIMING_PACKET_COUNT]).subarray(-Int16Array.BYTES_PER_ELEMENT);
   return [
     encodeBox('sgpd', [encodeWords([VERSION_1_WORD, groupType, rollDistance.length, 1]), rollDistance]),
@@ -61,10 +62,15 @@ export function createSampleTableBuilder(track: Track): SampleTableBuilder {
   const chunkEntries: number[] = [];
   const chunkOffsetWords: number[] = [];
   let chunkCount = 0;
+  let inputDurationTicks = 0;
   let decodeTicks = 0;
   let firstPacketTicks = 0;
 
-  function addPacket({ sizeBytes, timeTicks, durationTicks, isKey }: Packet): void {
+  function addPacket(packet: Packet): void {
+    const { sizeBytes, timeTicks, isKey } = packet;
+    inputDurationTicks += packet.durationTicks;
+    // stts allows only positive durations. The next packets are shortened by what this one gains.
+    const durationTicks = inputDurationTicks > decodeTicks ? inputDurationTicks - decodeTicks : 1;
     const compositionOffsetTicks = timeTicks - startTicks - decodeTicks;
     // No packet may be presented before it is decoded, so all are delayed by the largest lead.
     if (-compositionOffsetTicks > firstPacketTicks) firstPacketTicks = -compositionOffsetTicks;

@@ -7,7 +7,7 @@ export interface Packet {
   sizeBytes: number;
   /** The presentation time. */
   timeTicks: number;
-  /** Until the next packet in decode order. */
+  /** Until the next packet in decode order. Some cameras store 0 or a negative value. */
   durationTicks: number;
   isKey: boolean;
 }
@@ -25,9 +25,9 @@ export interface Track {
   kind: TrackKind;
   /** The sample description: the codec and its configuration. */
   stsd: Box;
-  /** In seconds since 1904, or 0. A photo library shows it as the video's date. */
-  creationTime: number;
-  /** The 3×3 display matrix, row by row. It holds a video's rotation and mirroring. */
+  /** The date of `originTicks`, counted from 1904, or 0 if unknown. A photo library shows it as the video's date. */
+  creationTimeSec: number;
+  /** The 3×3 display matrix, row by row, read as 16.16 fixed point. It holds a video's rotation and mirroring. */
   matrix: number[];
   /** Before `matrix` is applied. 0 for audio. */
   widthPx: number;
@@ -45,6 +45,13 @@ export function convertTicksToSec(track: Track, timeTicks: number): number {
 
 export function convertSecToTicks(track: Track, timeSec: number): number {
   return track.originTicks + Math.round(timeSec * track.ticksPerSec);
+}
+
+/** A copy of `track` that has only `packets`, and plays `originTicks` at 0 s. */
+export function cutTrack(track: Track, packets: Packet[], originTicks: number): Track {
+  const startSec = Math.round(convertTicksToSec(track, originTicks));
+  const creationTimeSec = track.creationTimeSec === 0 ? 0 : track.creationTimeSec + startSec;
+  return { ...track, packets, originTicks, creationTimeSec };
 }
 
 /** The end of the packet that is presented last. With B-frames, that is any one from the last key frame on. */
