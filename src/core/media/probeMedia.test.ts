@@ -46,6 +46,7 @@ test.each([
   ['is empty', new Uint8Array()],
   ['is not media', new TextEncoder().encode('This is a text file.')],
   ['has no index', readMediaFixture('portrait.mov').slice(0, 2000)],
+  ['has an incomplete index', readMediaFixture('portrait.mov').slice(0, -1)],
   ['has an index and no data', LANDSCAPE_VIDEO.slice(0, Buffer.from(LANDSCAPE_VIDEO).indexOf('mdat'))],
 ])('reports a file that %s as unreadable', async (_description, bytes) => {
   await expect(probeBytes(bytes)).rejects.toThrow(UnreadableMediaError);

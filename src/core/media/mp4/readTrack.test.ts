@@ -38,6 +38,7 @@ test.each([
   ['fragmented.mov', 'video'],
   ['twoTrackFragments.mp4', 'video'],
   ['twoTrackFragments.mp4', 'audio'],
+  ['relativeFragments.mp4', 'audio'],
   ['aac.m4a', 'audio'],
   ['opus.mp4', 'audio'],
 ] as const)('reads the packets of %s, %s', async (fileName, kind) => {
@@ -50,6 +51,12 @@ test.each(['portrait.mov', 'fragmented.mov', 'twoTrackFragments.mp4'])('finds th
   const { packets } = await readTrack(createMuxDependencies({ file: readMediaFixture(name) }), 'file', 'video');
 
   expect(packets.flatMap(({ isKey }, index) => (isKey ? [index] : []))).toEqual([0, 10, 20]);
+});
+
+test('a fragment starts at the time that it states', async () => {
+  const bytes = setWords(readMediaFixture('opus.mp4'), 'tfdt', 1, [0, 480]);
+
+  expect((await readTimedPayloads(bytes, 'audio'))[0]!.timeSec).toBe(0.01);
 });
 
 describe("Apple's variants", () => {
