@@ -136,7 +136,7 @@ test('does not call a night that was one gap quiet', async () => {
 
 test.each([
   '|No noise in 20 s of listening|',
-  '1 date without noise had too little listening to count as quiet.',
+  '1 date without noise had too much unheard time to count as quiet.',
   '|20 s|Quiet for 20\u00a0s|',
 ])('limits a night with 20 s of listening to "%s"', async (expectedText) => {
   expect(await createText(await launchWithSession({ endMs: START_MS + 20 * SECOND_MS }))).toContain(expectedText);

@@ -73,7 +73,7 @@ export function describeListening({ dayRange, nights, scopeType, totals }: Diary
   const inconclusiveCount = scopeType === 'dayRange' ? nights.filter(isInconclusive).length : 0;
   const inconclusiveText =
     inconclusiveCount > 0
-      ? ` ${formatCount(inconclusiveCount, 'date')} without noise had too little listening to count as quiet.`
+      ? ` ${formatCount(inconclusiveCount, 'date')} without noise had too much unheard time to count as quiet.`
       : '';
   return `The phone listened for ${formatDurationMs(totals.listenedMs)}${datesText}.${inconclusiveText}`;
 }
