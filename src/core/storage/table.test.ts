@@ -37,6 +37,13 @@ test.each(['{"id":', '{"id":7}', 'null'])('sets the invalid value %s aside and l
   expect(phone.keyValueStore.values.has('item:a')).toBe(false);
 });
 
+test('a large table, whose schema is compiled, sets an invalid value aside too', async () => {
+  const phone = await createPhoneWithRows(1000);
+  phone.keyValueStore.values.set('item:a', '{"id":7}');
+
+  expect((await table.loadRows(phone.adapters)).damagedRowCount).toBe(1);
+});
+
 test('loads the valid rows even if an invalid one cannot be set aside', async () => {
   const phone = await createPhoneWithRows(1);
   phone.keyValueStore.values.set('item:a', '');

@@ -6,6 +6,8 @@ import { flatMapWithYields } from '../time/flatMapWithYields';
 import { parseJson } from './parseJson';
 
 const PAGE_ROW_COUNT = 250;
+/** With fewer rows, compiling a table's schema takes longer than it saves. */
+const MIN_COMPILED_ROW_COUNT = 100;
 const DAMAGED_KEY_PREFIX = 'damaged:';
 
 export type TableDependencies = Pick<Adapters, 'keyValueStore' | 'clock' | 'logError'>;
@@ -65,12 +67,13 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
       const yielder = createYielder(clock);
-      const compiledSchema = await compileSchema(schema, yielder);
+      const firstEntries = await keyValueStore.listEntries(prefix, '', MIN_COMPILED_ROW_COUNT);
+      const rowSchema = firstEntries.length < MIN_COMPILED_ROW_COUNT ? schema : await compileSchema(schema, yielder);
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
       await visitEntries(keyValueStore, prefix, yielder, (entry) => {
         try {
-          rows.push(compiledSchema.parse(JSON.parse(entry.value)));
+          rows.push(rowSchema.parse(JSON.parse(entry.value)));
         } catch (error) {
           logError(`Parsing row ${entry.key}`, error);
           damagedEntries.push(entry);
