@@ -17,6 +17,12 @@ test('measures the RMS, not the peak', () => {
   expect(level).toBeCloseTo(convertDbToLevel(-20));
 });
 
+test('includes the last samples of a buffer of any length', () => {
+  const [level] = measureLevels([Float32Array.of(-0.1, 0.1)]);
+
+  expect(level).toBeCloseTo(convertDbToLevel(-20));
+});
+
 test('reads 0 for digital silence', () => {
   expect(measureLevels([new Float32Array(4800)])).toEqual([0]);
 });
