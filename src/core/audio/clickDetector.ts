@@ -21,13 +21,10 @@ const NOISE_FRACTION = 0.5;
 const MIN_A_WEIGHTED_FRACTION = 0.25;
 /** A knock has less than this fraction of its power from `FIRST_HIGH_BAND` on: doors up to 0.1, clocks from 0.3. */
 const MAX_KNOCK_HIGH_FRACTION = 0.2;
-/** It also has `MIN_KNOCK_LOW_FRACTION` in this many bands, below 700 Hz, or else is loud. */
-const LOW_BAND_COUNT = 13;
-const MIN_KNOCK_LOW_FRACTION = 0.1;
 /** A loud click's power as a multiple of the quietest frame's: 26 dB over 100 ms, A-weighted. */
 const LOUD_POWER_RATIO = 2000;
 
-/** An impulse that is over within about 100 ms, and is neither mainly bass nor a knock. */
+/** An impulse that is over within about 100 ms, and is not mainly bass. */
 export interface Click {
   /** From the stream's first frame to the click's centroid, within about 6 ms. */
   timeSec: number;
@@ -35,6 +32,8 @@ export interface Click {
   powers: BandPowers;
   /** The A-weighted sum of `powers`. */
   totalPower: number;
+  /** True if it is loud or lacks treble, as a knock or a hammer blow does. Some clocks do too. */
+  resemblesKnock: boolean;
 }
 
 interface Frame {
@@ -44,11 +43,9 @@ interface Frame {
   totalPower: number;
 }
 
-function isKnock(powers: BandPowers, floor: Frame): boolean {
-  const power = sumPowers(powers);
-  if (sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MAX_KNOCK_HIGH_FRACTION * power) return false;
+function resemblesKnock(powers: BandPowers, floor: Frame): boolean {
   const isLoud = sumAWeightedPowers(powers) >= LOUD_POWER_RATIO * floor.totalPower;
-  return isLoud || sumPowers(powers.slice(0, LOW_BAND_COUNT)) >= MIN_KNOCK_LOW_FRACTION * power;
+  return isLoud || sumPowers(powers.slice(FIRST_HIGH_BAND)) < MAX_KNOCK_HIGH_FRACTION * sumPowers(powers);
 }
 
 function findClick(frames: readonly Frame[]): Click | null {
@@ -71,11 +68,10 @@ function findClick(frames: readonly Frame[]): Click | null {
   if (totalPower <= MIN_A_WEIGHTED_FRACTION * sumPowers(powers)) return null;
   const isHigh = sumPowers(powers.slice(FIRST_HIGH_BAND)) >= MIN_HIGH_FRACTION * totalPower;
   if (!isHigh && !fitsEnvelope(LOW_CLICK_ENVELOPE)) return null;
-  if (isKnock(powers, floor)) return null;
 
   const getAmplitude = (frame: Frame): number => Math.sqrt(getExcess(frame));
   const timeSec = sumBy(coreFrames, (frame) => frame.timeSec * getAmplitude(frame)) / sumBy(coreFrames, getAmplitude);
-  return { timeSec, powers, totalPower };
+  return { timeSec, powers, totalPower, resemblesKnock: resemblesKnock(powers, floor) };
 }
 
 /** Returns a function that takes each frame of one stream, and returns the click whose decay that frame completes. */
