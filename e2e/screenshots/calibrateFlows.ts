@@ -43,6 +43,10 @@ export const CALIBRATE_FLOWS: Flow[] = [
       await waitForText(/^Armed · 0:[2-5][1-9]/);
       await pressControls('Disarm');
       await takeScreenshot('capture-nothing-caught');
+      await pressControls('Report');
+      await takeScreenshot('session-short-and-quiet', /^Quiet for/);
+      await pressControls(/back$/, 'Library', 'Sessions');
+      await takeScreenshot('sessions-short-and-quiet');
     },
   },
   {

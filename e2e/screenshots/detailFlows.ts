@@ -39,8 +39,10 @@ export const DETAIL_FLOWS: Flow[] = [
       await takeScreenshot('detail-menu');
       await pressControls('Full screen');
       await takeScreenshot('detail-full-screen');
+      await pressControls('Save this frame');
+      await takeScreenshot('detail-frame-saved', 'Frame saved');
       await pressControls('Exit full screen', 'Details');
-      await page.getByText('Loudest').waitFor();
+      await page.getByText('Frame saved').waitFor({ state: 'hidden' });
       await takeScreenshot('detail-expanded');
     },
   },

@@ -74,7 +74,7 @@ export const SESSION_FLOWS: Flow[] = [
     name: 'incident-states',
     setup: TWO_WEEK_SETUP,
     async runSteps(driver) {
-      const { page, fillField, pressControls, takeScreenshot } = driver;
+      const { page, fillField, pressControls, setState, takeScreenshot } = driver;
       await openSessions(driver);
       await pressControls(/Window open$/, /^5:41/, 'Leave out');
       await takeScreenshot('incident-left-out');
@@ -90,8 +90,12 @@ export const SESSION_FLOWS: Flow[] = [
       await pressControls('Add');
       await takeScreenshot('incident-by-hand');
       await pressControls(BACK_BUTTON);
+      await driver.waitForText('Steady sounds');
       await scrollToText(driver, 'of noise');
       await takeScreenshot('session-with-added-incidents');
+      await setState({ storageFault: 'unreadableIndex' });
+      await pressControls(/· Barking, /);
+      await takeScreenshot('incident-chart-failed', 'could not be loaded');
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../theme/ThemeProvider';
+import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE_PT } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +22,7 @@ export interface OptionsProps<Value> {
 
 export function SegmentedControl<Value>({ options, value, onChange }: OptionsProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useTheme().systemFontScale > 1;
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => {
@@ -33,7 +34,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: OptionsPro
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasLargeText ? styles.proportionalTarget : styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -57,7 +58,10 @@ const SEGMENT_INSET_PT = 3;
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.fill },
-  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE_PT, padding: SEGMENT_INSET_PT },
+  target: { minHeight: TOUCH_TARGET_SIZE_PT, padding: SEGMENT_INSET_PT },
+  equalTarget: { flex: 1 },
+  // Gives a longer label more of the width.
+  proportionalTarget: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

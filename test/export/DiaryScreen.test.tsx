@@ -72,7 +72,7 @@ test('a type limits the diary to its incidents', async () => {
 
   await app.press('Dog next door');
 
-  expect(screen.getByLabelText('Incidents: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Incident: 1')).toBeOnTheScreen();
 });
 
 test('a name is stored while it is typed, and is in a PDF after a restart', async () => {

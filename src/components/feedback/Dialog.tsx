@@ -2,11 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { clamp } from '../../core/clamp';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { MEDIA_COLORS, RADIUS, SPACING, TRANSITION_MS } from '../../theme/tokens';
 import { Text } from '../Text';
+
+/** At a font scale of 1. */
+const MAX_WIDTH_PT = 340;
 
 interface DialogProps {
   title: string;
@@ -20,7 +24,7 @@ interface DialogProps {
 /** An overlay and not a `Modal`, because iOS cannot present the share sheet while a modal opens or closes. */
 export function Dialog({ title, message, icon: Icon, isDestructive, onCancel, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, systemFontScale, maxFontScale } = useTheme();
   useAndroidBack(onCancel);
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -33,7 +37,7 @@ export function Dialog({ title, message, icon: Icon, isDestructive, onCancel, ch
           collapsable={false}
           aria-label={title}
           onAccessibilityEscape={onCancel}
-          style={styles.dialog}
+          style={[styles.dialog, { maxWidth: MAX_WIDTH_PT * clamp(systemFontScale, 1, maxFontScale) }]}
         >
           <View style={styles.texts}>
             {Icon && <Icon size={32} strokeWidth={1.75} color={isDestructive ? colors.danger : colors.accentText} />}
@@ -56,7 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   dialog: {
     width: '100%',
-    maxWidth: 340,
     gap: 20,
     padding: SPACING.xl,
     borderWidth: 1,

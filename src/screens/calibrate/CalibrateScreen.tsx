@@ -15,7 +15,7 @@ import { getSuggestedThreshold } from '../../core/audio/calibration';
 import { sensitivitySchema, type Sensitivity } from '../../core/audio/trigger';
 import { SENSITIVITY_LABELS } from '../../core/format/sessionText';
 import { getTriggerConfig, THRESHOLD_RANGE } from '../../core/settings/settings';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useFitsTwoColumns } from '../../hooks/useFitsTwoColumns';
 import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -51,7 +51,7 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
   const canSuggest = useStore(store, ({ readings }) => readings.length > 0);
   const hasMicrophone = useHasMicrophone();
   const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_HEIGHT_PT || activeSettings !== null;
-  const isLandscape = useIsLandscape();
+  const hasTwoColumns = useFitsTwoColumns();
   const liveLevel = hasMicrophone && (
     <LiveLevel
       store={store}
@@ -80,9 +80,9 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
             label="Suggest"
             isDisabled={!canSuggest}
             onPress={suggestFixedLevel}
-            style={isLandscape ? EQUAL_COLUMN : styles.button}
+            style={hasTwoColumns ? EQUAL_COLUMN : styles.button}
           />
-          <Button label="Save" onPress={saveDraft} style={isLandscape ? EQUAL_COLUMN : styles.button} />
+          <Button label="Save" onPress={saveDraft} style={hasTwoColumns ? EQUAL_COLUMN : styles.button} />
         </View>
       }
     >
@@ -99,13 +99,13 @@ export function CalibrateScreen({ navigation }: ScreenProps<'Calibrate'>): React
         />
       )}
       <MicrophoneProblem />
-      {!isLandscape && liveLevel}
-      <View style={[styles.cards, isLandscape && styles.cardRow]}>
-        <View style={isLandscape && styles.cardColumn}>
+      {!hasTwoColumns && liveLevel}
+      <View style={[styles.cards, hasTwoColumns && styles.cardRow]}>
+        <View style={hasTwoColumns && styles.cardColumn}>
           <CalibrationChart store={store} config={config} isCompact={isCompact} />
         </View>
-        <View style={isLandscape && styles.cardColumn}>
-          {isLandscape && liveLevel}
+        <View style={hasTwoColumns && styles.cardColumn}>
+          {hasTwoColumns && liveLevel}
           {draft.triggerMode === 'level' ? (
             <Slider
               label="Trigger level"

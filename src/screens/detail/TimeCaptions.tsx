@@ -47,7 +47,7 @@ export function TimeCaptions({ recording, player, color }: TimeCaptionsProps): R
         {positionText}
       </Text>
       <Text {...textProps} isCentered style={styles.description}>
-        {isListening ? 'Listening pauses while this plays' : describeStart(recording)}
+        {isListening ? 'Playing pauses listening' : describeStart(recording)}
       </Text>
       <Text {...textProps} style={[styles.time, styles.duration]}>
         {formatTimer(recording.durationSec ?? 0)}

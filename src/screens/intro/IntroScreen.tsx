@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { clamp } from '../../core/clamp';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFitsTwoColumns } from '../../hooks/useFitsTwoColumns';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { useServices } from '../../hooks/useServices';
@@ -23,9 +24,11 @@ import {
 } from './illustrations';
 
 const ILLUSTRATION_HEIGHT_RANGE = { min: 130, max: 300 };
-/** The height that the texts and the footer need in portrait. */
+/** The height that the texts and the footer need under the illustration. */
 const TEXT_AND_FOOTER_HEIGHT_PT = 460;
-const LANDSCAPE_ILLUSTRATION_HEIGHT_PT = 176;
+/** Breaks each title into two lines, at a font scale of 1. */
+const MAX_TITLE_WIDTH_PT = 280;
+const COLUMN_ILLUSTRATION_HEIGHT_PT = 176;
 
 interface IntroPage {
   Illustration: ComponentType<IllustrationProps>;
@@ -68,12 +71,13 @@ export function IntroScreen(): ReactElement {
   const [pageIndex, setPageIndex] = useState(0);
   const { top } = useSafeAreaInsets();
   const { height } = useScaledWindowSize();
-  const { colorScheme } = useTheme();
-  const isLandscape = useIsLandscape();
+  const { colorScheme, systemFontScale } = useTheme();
+  const hasTwoColumns = useFitsTwoColumns();
+  const hasIllustration = !useIsLandscape() || hasTwoColumns;
   const { Illustration, title, description, permission, permissionHint } = PAGES[pageIndex]!;
   const isLastPage = pageIndex === PAGES.length - 1;
   const { min, max } = ILLUSTRATION_HEIGHT_RANGE;
-  const portraitHeight = clamp(height - TEXT_AND_FOOTER_HEIGHT_PT, min, max);
+  const stackedHeight = clamp(height - TEXT_AND_FOOTER_HEIGHT_PT, min, max);
   useAnnouncement(title);
   useAndroidBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : null);
 
@@ -106,15 +110,20 @@ export function IntroScreen(): ReactElement {
         <Animated.View
           key={pageIndex}
           entering={FadeIn.duration(TRANSITION_MS)}
-          style={[styles.page, isLandscape && styles.landscapePage]}
+          style={[styles.page, hasTwoColumns && styles.twoColumnPage]}
         >
-          <View aria-hidden style={isLandscape ? styles.column : [styles.illustration, { minHeight: portraitHeight }]}>
-            <ThemeProvider colorScheme={colorScheme} maxFontScale={1}>
-              <Illustration height={isLandscape ? LANDSCAPE_ILLUSTRATION_HEIGHT_PT : portraitHeight} />
-            </ThemeProvider>
-          </View>
-          <View style={[styles.texts, isLandscape && styles.column]}>
-            <Text variant="title" role="heading" style={styles.title}>
+          {hasIllustration && (
+            <View
+              aria-hidden
+              style={hasTwoColumns ? styles.column : [styles.illustration, { minHeight: stackedHeight }]}
+            >
+              <ThemeProvider colorScheme={colorScheme} maxFontScale={1}>
+                <Illustration height={hasTwoColumns ? COLUMN_ILLUSTRATION_HEIGHT_PT : stackedHeight} />
+              </ThemeProvider>
+            </View>
+          )}
+          <View style={[styles.texts, hasTwoColumns && styles.column]}>
+            <Text variant="title" role="heading" style={{ maxWidth: MAX_TITLE_WIDTH_PT * systemFontScale }}>
               {title}
             </Text>
             <Text color="textSecondary">{description}</Text>
@@ -128,11 +137,10 @@ export function IntroScreen(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
   page: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACING.lg, paddingHorizontal: SPACING.sm },
-  landscapePage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
+  twoColumnPage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
   column: EQUAL_COLUMN,
   illustration: { justifyContent: 'center' },
   texts: { gap: SPACING.md },
-  title: { maxWidth: 280 },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: RADIUS.capsule, backgroundColor: colors.chartBar },
   currentDot: { width: 24, backgroundColor: colors.accent },

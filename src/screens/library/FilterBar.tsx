@@ -33,7 +33,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={!isLandscape && styles.edgeToEdgeBar}
+        style={isLandscape ? styles.inlineBar : styles.edgeToEdgeBar}
         contentContainerStyle={[styles.chips, !isLandscape && styles.edgeToEdgeChips]}
       >
         <Chip
@@ -75,6 +75,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { gap: SPACING.sm },
+  // With less than this width beside the tabs, the bar wraps under them.
+  inlineBar: { width: 200, flexGrow: 1 },
   edgeToEdgeBar: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   edgeToEdgeChips: { paddingHorizontal: SPACING.lg },
 });

@@ -69,7 +69,7 @@ export function LibraryHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  landscapeHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  landscapeHeader: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   landscapeTabs: { width: 256 },
   titleLine: { ...SPLIT_ROW, minHeight: TOUCH_TARGET_SIZE_PT },
 });

@@ -144,5 +144,5 @@ export function RecordingsTab({ header, filter, onFilterChange }: RecordingsTabP
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
-  landscapeControls: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  landscapeControls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACING.md },
 });

@@ -20,9 +20,12 @@ import { isMeasured } from '../../core/sessions/incident';
 import { listAllIncidents, type IncidentReport, type SessionReport } from '../../core/sessions/sessionReport';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useIncidentActions, type IncidentActions } from '../../hooks/useIncidentActions';
+import { useScaledWindowSize } from '../../hooks/useScaledWindowSize';
 import { SPACING } from '../../theme/tokens';
 
 const INITIAL_ROW_COUNT = 20;
+/** In a narrower window, Undo is under the texts of its row. */
+const MIN_ROW_WIDTH_PT = 240;
 
 interface IncidentRowProps {
   incident: IncidentReport;
@@ -50,8 +53,9 @@ function CountedRow({ incident, periodText, actions }: IncidentRowProps): ReactE
 
 function ExcludedRow({ incident, periodText, actions }: IncidentRowProps): ReactElement {
   const label = `${periodText} · Left out`;
+  const isRow = useScaledWindowSize().width >= MIN_ROW_WIDTH_PT;
   return (
-    <View style={styles.excludedRow}>
+    <View style={isRow && styles.excludedRow}>
       <Touchable label={label} onPress={() => actions.openIncident(incident)} style={styles.excludedContent}>
         <Thumbnail recording={undefined} emptyIcon={EyeOff} />
         <View style={styles.excludedTexts}>
@@ -101,7 +105,8 @@ const styles = StyleSheet.create({
   title: { paddingVertical: SPACING.sm },
   excludedRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   excludedContent: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

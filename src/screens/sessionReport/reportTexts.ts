@@ -2,7 +2,7 @@ import type { DateFormatter } from '../../core/format/dateFormatter';
 import { formatDurationMs } from '../../core/format/noiseText';
 import { formatCount } from '../../core/format/quantities';
 import { isNightSession } from '../../core/format/sessionText';
-import type { NoiseTotals } from '../../core/sessions/noiseTotals';
+import { isQuiet, type NoiseTotals } from '../../core/sessions/noiseTotals';
 import { getSessionTime, type Session } from '../../core/sessions/session';
 import { HOUR_MS } from '../../core/time/units';
 
@@ -16,12 +16,19 @@ function describeNoisePercent(session: Session, { noiseMs, addedNoiseMs, listene
   return `${percent < 1 ? 'Under 1' : Math.round(percent)}% of the ${isNight ? 'night' : 'time'}`;
 }
 
+/** Unless `isQuiet`, the headline of `describeAbsentNoise` already has `listenedMs`. */
+function describeListenedTime(totals: NoiseTotals): string {
+  if (totals.listenedMs === 0) return 'The phone did not listen';
+  if (totals.excludedCount === 0 && !isQuiet(totals)) return 'No noise while the phone listened';
+  return `Listened for ${formatDurationMs(totals.listenedMs)}`;
+}
+
 /** The line under a report's noise time. */
 export function describeTotals(session: Session, totals: NoiseTotals, averageNoiseMs: number | null): string {
-  const { noiseMs, addedNoiseMs, listenedMs, incidentCount, excludedCount } = totals;
+  const { noiseMs, addedNoiseMs, incidentCount, excludedCount } = totals;
   const parts: string[] = [];
   if (incidentCount === 0) {
-    parts.push(listenedMs > 0 ? `Listened for ${formatDurationMs(listenedMs)}` : 'The phone did not listen');
+    parts.push(describeListenedTime(totals));
   } else if (addedNoiseMs === noiseMs) {
     parts.push('Added by you, not measured');
   } else {
