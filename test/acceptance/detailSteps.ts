@@ -1,4 +1,5 @@
 import type { Recording } from '../../src/core/library/recording';
+import type { RenderedApp } from '../harness/renderApp';
 import { getRow, openLibrary, type Scenario } from './steps';
 
 /** Opens the recording of 21:02, whose id is `shown`. */
@@ -9,4 +10,8 @@ export async function openDetail(overrides: Partial<Recording> = {}, scenario: S
   });
   await app.pressElement(getRow('21:02'));
   return app;
+}
+
+export function reportTime(app: RenderedApp, timeSec: number) {
+  return app.performAction(() => app.phone.views.getPlayer().onTimeChange(timeSec));
 }

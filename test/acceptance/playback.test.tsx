@@ -5,7 +5,7 @@ import { LISTENING_RESUME_DELAY_MS } from '../../src/core/playback/player';
 import { PENDING_DIRECTORY } from '../../src/core/storage/paths';
 import { LEAD_IN_MS } from '../harness/captureDriver';
 import { getHeaderTitle, PORTRAIT_WINDOW, type RenderedApp } from '../harness/renderApp';
-import { openDetail } from './detailSteps';
+import { openDetail, reportTime } from './detailSteps';
 import {
   captureSound,
   getButton,
@@ -15,10 +15,6 @@ import {
   THREE_VIDEOS,
   type Scenario,
 } from './steps';
-
-function reportTime(app: RenderedApp, timeSec: number) {
-  return app.performAction(() => app.phone.views.getPlayer().onTimeChange(timeSec));
-}
 
 function reportEnd(app: RenderedApp) {
   return app.performAction(app.phone.views.getPlayer().onEnd);
@@ -134,58 +130,6 @@ describe('frames of a video at 1 fps', () => {
     await app.press('Save this frame');
 
     expect(screen.getByText('Photos access is off')).toBeOnTheScreen();
-  });
-});
-
-describe('Louder', () => {
-  test('plays a temporary copy from the same position', async () => {
-    const app = await openDetail({ kind: 'audio' });
-    await reportTime(app, 7);
-
-    await app.press('Louder');
-
-    expect(app.phone.views.getPlayer()).toMatchObject({
-      uri: expect.stringContaining(PENDING_DIRECTORY),
-      isPlaying: true,
-    });
-    expect(app.phone.views.seekTimesSec).toEqual([0, 7]);
-  });
-
-  test('Share sends the recording and not the copy', async () => {
-    const app = await openDetail({ kind: 'audio' });
-    await app.press('Louder');
-
-    await app.press('Share');
-
-    expect(app.phone.shareSheet.shares.flat().map(({ path }) => path)).toEqual(['recordings/shown.wav']);
-  });
-
-  test('leaving deletes the copy', async () => {
-    const app = await openDetail({ kind: 'audio' });
-    await app.press('Louder');
-
-    await app.press('Back');
-
-    expect(await app.phone.files.listFileNames(PENDING_DIRECTORY)).toEqual([]);
-  });
-
-  test('the launch after a process kill deletes the copy and makes no recording of it', async () => {
-    const app = await openDetail({ kind: 'audio' });
-    await app.press('Louder');
-
-    await app.restartApp();
-
-    expect(app.phone.files.listPaths()).toEqual(['recordings/shown.wav']);
-  });
-
-  test('on a full phone says so and plays the recording itself', async () => {
-    const app = await openDetail({ kind: 'audio' });
-    app.phone.files.disk.freeSpaceBytes = 50_000_000;
-
-    await app.press('Louder');
-
-    expect(screen.getByText(/^Your phone is almost full/)).toBeOnTheScreen();
-    expect(app.phone.views.getPlayer().uri).toBe('file:///documents/recordings/shown.wav');
   });
 });
 
