@@ -97,7 +97,7 @@ describe('while the library loads', () => {
   async function launchWithSlowLibrary() {
     const phone = await createPhoneWithLibrary();
     phone.interceptStorage((_methodName, prefix) =>
-      prefix === 'recording:' ? waitForDelay(phone.clock, 2500) : undefined,
+      prefix === 'recording:' ? waitForDelay(phone.clock, 5000) : undefined,
     );
     return launchDriver(phone);
   }

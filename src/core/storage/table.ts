@@ -27,21 +27,31 @@ export interface Table<Row extends { id: string }> {
   listValidDamagedRows(keyValueStore: KeyValueStore, yielder: Yielder): Promise<Row[]>;
 }
 
+async function visitPages(
+  keyValueStore: KeyValueStore,
+  prefix: string,
+  visitPage: (page: KeyValueEntry[]) => Promise<void>,
+): Promise<void> {
+  let page: KeyValueEntry[] = [];
+  do {
+    page = await keyValueStore.listEntries(prefix, page[page.length - 1]?.key ?? '', PAGE_ROW_COUNT);
+    await visitPage(page);
+  } while (page.length === PAGE_ROW_COUNT);
+}
+
 /** Calls `visitEntry` for each entry whose key starts with `prefix`, in key order. */
-export async function visitEntries(
+export function visitEntries(
   keyValueStore: KeyValueStore,
   prefix: string,
   yielder: Yielder,
   visitEntry: (entry: KeyValueEntry) => void,
 ): Promise<void> {
-  let page: KeyValueEntry[] = [];
-  do {
-    page = await keyValueStore.listEntries(prefix, page[page.length - 1]?.key ?? '', PAGE_ROW_COUNT);
+  return visitPages(keyValueStore, prefix, async (page) => {
     for (const entry of page) {
       visitEntry(entry);
       if (yielder.isDue()) await yielder.yieldToEventLoop();
     }
-  } while (page.length === PAGE_ROW_COUNT);
+  });
 }
 
 /** On Hermes, a compiled schema validates several times faster, but each option of a union takes 15 ms to compile. */
@@ -67,16 +77,19 @@ export function defineTable<Row extends { id: string }>(name: string, schema: z.
     createDamagedPut: (row) => ({ key: DAMAGED_KEY_PREFIX + prefix + row.id, value: JSON.stringify(row) }),
     async loadRows({ keyValueStore, clock, logError }) {
       const yielder = createYielder(clock);
-      const firstEntries = await keyValueStore.listEntries(prefix, '', MIN_COMPILED_ROW_COUNT);
-      const rowSchema = firstEntries.length < MIN_COMPILED_ROW_COUNT ? schema : await compileSchema(schema, yielder);
       const rows: Row[] = [];
       const damagedEntries: KeyValueEntry[] = [];
-      await visitEntries(keyValueStore, prefix, yielder, (entry) => {
-        try {
-          rows.push(rowSchema.parse(JSON.parse(entry.value)));
-        } catch (error) {
-          logError(`Parsing row ${entry.key}`, error);
-          damagedEntries.push(entry);
+      let rowSchema: z.ZodType<Row> | undefined;
+      await visitPages(keyValueStore, prefix, async (page) => {
+        rowSchema ??= page.length < MIN_COMPILED_ROW_COUNT ? schema : await compileSchema(schema, yielder);
+        for (const entry of page) {
+          try {
+            rows.push(rowSchema.parse(JSON.parse(entry.value)));
+          } catch (error) {
+            logError(`Parsing row ${entry.key}`, error);
+            damagedEntries.push(entry);
+          }
+          if (yielder.isDue()) await yielder.yieldToEventLoop();
         }
       });
 
