@@ -36,6 +36,11 @@
         flex-shrink: 0;
         position: relative;
       }
+      /* As on a phone, a covered screen keeps its layout. Its list would otherwise mount rows of height 0 without end. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A gesture detector disables touch scrolling in a browser. That of a sound's page must keep it. */
       [style*='touch-action']:has([aria-label='Playback speed']) {
         touch-action: pan-y !important;
