@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { PreviewSetup } from '../../dev/previewControls';
 import type { PreviewState } from '../../dev/previewState';
 import { createPermissionStatuses } from '../../dev/standIns/simulatedDevice';
-import { clickControl } from '../support/clickControl';
+import { clickControl, waitForClickInterval } from '../support/clickControl';
 
 /** Longer than any transition. */
 const SETTLE_MS = 400;
@@ -48,6 +48,8 @@ export function createDriver(page: Page, outputDirectory: string, deviceName: st
     page,
     async pressControls(...names) {
       for (const name of names) {
+        // The previous press may still be opening a dialog.
+        await waitForClickInterval(page);
         const overlays = page.getByRole('dialog').or(page.getByRole('alertdialog'));
         const scope = (await overlays.count()) > 0 ? overlays.last() : page;
         await clickControl(scope.getByLabel(name, { exact: true }).filter({ visible: true }).first());

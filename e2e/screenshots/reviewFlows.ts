@@ -31,6 +31,24 @@ export const REVIEW_FLOWS: Flow[] = [
     },
   },
   {
+    name: 'similar-loading',
+    setup: { state: { edition: 'full' }, sampleLibrary: 'large' },
+    async runSteps({ page, pressControls, takeScreenshot }) {
+      await pressControls('Library', /^Video, /);
+      // On a slow CPU the comparison yields with a 0 ms timer. Delaying those keeps it unfinished.
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+      await page.evaluate(() => {
+        const startTimer = window.setTimeout;
+        Reflect.set(window, 'setTimeout', (callback: () => void, delayMs: number) =>
+          startTimer(callback, delayMs || 60_000),
+        );
+      });
+      await pressControls('Similar');
+      await takeScreenshot('similar-loading', 'Comparing sounds');
+    },
+  },
+  {
     name: 'library-saving',
     setup: { settings: { mode: 'audio' } },
     async runSteps({ pressControls, setState, takeScreenshot }) {
