@@ -27,7 +27,7 @@ export function PrivacyScreen(): ReactElement {
         </Explanation>
         <Explanation icon={Video} title="In Video mode">
           Sound goes to a temporary file, so that a clip can start before its trigger. What no clip needs is deleted
-          every few minutes and when you disarm. So is video from before the sound.
+          about every half hour and when you disarm. Video from before the sound is deleted every two minutes.
         </Explanation>
         <Explanation icon={Lock} title="With the screen locked">
           Only Sound mode listens in the background, and only while it is armed or recording. Your phone shows its
