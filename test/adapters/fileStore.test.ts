@@ -1,5 +1,5 @@
 import { fileStore } from '../../src/adapters/files/fileStore';
-import { fakeFileSystem } from './libraryFakes/expoFileSystem';
+import { fakeFileSystem, FileHandle } from './libraryFakes/expoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./libraryFakes/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./libraryFakes/expoFileSystem'));
@@ -32,6 +32,16 @@ test('listFileNames rejects when the document directory cannot be read', async (
   fakeFileSystem.unreadableUris.add('file:///app/Documents');
 
   await expect(fileStore.listFileNames('recordings')).rejects.toThrow('could not be read');
+});
+
+test("a reader returns a copy, because Hermes does not count the library's buffer", async () => {
+  const libraryBytes = Uint8Array.of(1, 2, 3);
+  jest.spyOn(FileHandle.prototype, 'readBytes').mockReturnValueOnce(libraryBytes);
+
+  const bytes = await (await fileStore.openReader(CAMERA_PATH)).readBytes(0, 3);
+  libraryBytes.fill(0);
+
+  expect([...bytes]).toEqual([1, 2, 3]);
 });
 
 test('a writer overwrites bytes at an earlier offset', async () => {

@@ -50,7 +50,9 @@ export function openLocalReader(file: File): FileReader {
     sizeBytes: file.size,
     async readBytes(startOffset, endOffset) {
       handle.offset = startOffset;
-      return handle.readBytes(endOffset - startOffset);
+      // On iOS the result is native memory, which Hermes does not count, so a copy loop could fill the phone's memory
+      // without a garbage collection. Hermes counts the slice, and the collection that follows frees both.
+      return handle.readBytes(endOffset - startOffset).slice();
     },
     close: async () => handle.close(),
   };

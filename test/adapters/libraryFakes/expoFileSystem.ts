@@ -135,7 +135,7 @@ export class File extends Path {
   }
 }
 
-class FileHandle {
+export class FileHandle {
   offset = 0;
   private isOpen = true;
 
