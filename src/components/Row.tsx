@@ -6,7 +6,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { MEDIA_COLORS, SPACING, SPLIT_ROW } from '../theme/tokens';
 import { doubleTapGuard } from './doubleTapGuard';
-import { preventUnitBreaks } from './preventLineBreaks';
+import { preventUnitBreaks } from '../core/format/preventLineBreaks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -4,6 +4,7 @@ import { isInconclusive, type Night } from '../sessions/nights';
 import { getNoiseTotals, isQuiet, type NoiseTotals, type TypeTotal } from '../sessions/noiseTotals';
 import { getDurationMs, sumDurationsMs } from '../sessions/period';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
+import { preventLineBreaks } from './preventLineBreaks';
 import { formatCount, formatDb, formatDuration } from './quantities';
 import { isNightSession } from './sessionText';
 
@@ -52,8 +53,7 @@ export function formatNoiseTime(noiseTime: NoiseTime): string {
 export function describeAbsentNoise(totals: NoiseTotals, listenedText = formatDurationMs(totals.listenedMs)): string {
   if (totals.excludedCount > 0) return 'Left out';
   if (totals.listenedMs === 0) return 'Not heard';
-  // No-break spaces make the label wrap before `listenedText`.
-  return isQuiet(totals) ? 'Quiet' : `Quiet for ${listenedText.replace(/ /g, '\u00a0')}`;
+  return isQuiet(totals) ? 'Quiet' : `Quiet for ${preventLineBreaks(listenedText)}`;
 }
 
 /** `1 h 52 min of noise`, or `describeAbsentNoise`. */

@@ -31,11 +31,7 @@ export function CalibrationChart({ store, config, isCompact }: CalibrationChartP
           {bars.map(
             ({ wouldRecord }, index) =>
               wouldRecord && (
-                <View
-                  key={index}
-
-                  style={[styles.mark, { left: `${((index + 0.5) * 100) / bars.length}%` }]}
-                />
+                <View key={index} style={[styles.mark, { left: `${((index + 0.5) * 100) / bars.length}%` }]} />
               ),
           )}
         </View>

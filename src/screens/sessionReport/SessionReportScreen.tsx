@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { isSessionStarting } from '../../components/incidents/isSessionStarting';
 import { NoteField } from '../../components/NoteField';
 import { PagedSection } from '../../components/PagedSection';
-import { preventLineBreaks } from '../../components/preventLineBreaks';
+import { preventLineBreaks } from '../../core/format/preventLineBreaks';
 import { CompactRecordingRow } from '../../components/RecordingList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

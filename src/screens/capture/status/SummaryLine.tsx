@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { preventLineBreaks } from '../../../components/preventLineBreaks';
+import { preventLineBreaks } from '../../../core/format/preventLineBreaks';
 import { Text } from '../../../components/Text';
 import { getRemainingRecordingSec } from '../../../core/capture/limits/freeSpace';
 import { getRecordingTime } from '../../../core/library/recording';
